@@ -1,0 +1,33 @@
+import { pino } from 'pino';
+import { parseConfig } from '../src/config.js';
+import { createContext } from '../src/createContext.js';
+import { scheduleJobs } from '../src/jobs/scheduler.js';
+import { startServer, stopOnSignals } from '../src/server.js';
+import { acceptAnyAuthenticator } from './acceptAnyAuthenticator.js';
+import { startMailCatcher } from './mailCatcher.js';
+import { seedDemoData } from './seed/index.js';
+
+const {
+  PREVIEW_PORT = '5173',
+  MAIL_PAGE_PORT = '8025',
+  LOG_LEVEL = 'warn',
+  SEED = 'true',
+} = process.env;
+const previewUrl = `http://localhost:${PREVIEW_PORT}`;
+
+const { smtpUrl } = await startMailCatcher(Number(MAIL_PAGE_PORT));
+const config = parseConfig({
+  DATA_DIRECTORY: '.data',
+  PUBLIC_URL: previewUrl,
+  MAIL_FROM: 'Kingpost <kingpost@example.com>',
+  ...process.env,
+  SMTP_URL: smtpUrl,
+});
+// Links open the preview, unless PUBLIC_URL is set for a phone.
+if (config.publicUrl === previewUrl) config.appLinkPrefix = `${previewUrl}/app/#`;
+
+const context = createContext(config, { logger: pino({ level: LOG_LEVEL }) });
+if (process.env.AUTHENTICATOR === 'accept-any') context.authenticator = acceptAnyAuthenticator;
+if (SEED === 'true') await seedDemoData(context);
+const server = await startServer(context);
+stopOnSignals(scheduleJobs(context), server);

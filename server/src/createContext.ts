@@ -1,0 +1,31 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { pino } from 'pino';
+import type { Config } from './config.js';
+import type { Context } from './context.js';
+import { openDatabase } from './database/database.js';
+import { createSmtpTransport } from './mail/transport.js';
+import { passwordAuthenticator } from './modules/auth/authenticator.js';
+import { createSocketPushGateway } from './modules/notifications/pushGateway.js';
+import { Realtime } from './realtime/realtime.js';
+import { DiskBlobStore } from './storage/blobStore.js';
+
+/** Builds the production dependencies, except for those given in `overrides`. */
+export function createContext(config: Config, overrides: Partial<Context> = {}): Context {
+  mkdirSync(config.dataDirectory, { recursive: true });
+  const database =
+    overrides.database ?? openDatabase(path.join(config.dataDirectory, 'kingpost.db'));
+  const realtime = new Realtime();
+  return {
+    config,
+    clock: Date,
+    logger: pino(),
+    database,
+    blobStore: new DiskBlobStore(config.dataDirectory),
+    mailTransport: createSmtpTransport(config),
+    realtime,
+    pushGateway: createSocketPushGateway(realtime),
+    authenticator: passwordAuthenticator,
+    ...overrides,
+  };
+}

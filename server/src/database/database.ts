@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
+
+export type Database = ReturnType<typeof openDatabase>;
+
+export function openDatabase(filePath: string) {
+  const client = new Sqlite(filePath);
+  client.pragma('journal_mode = WAL');
+  // A reopened WAL database defaults to NORMAL, which can lose a commit on power loss.
+  client.pragma('synchronous = FULL');
+  client.pragma('foreign_keys = ON');
+  const database = drizzle({ client, casing: 'snake_case' });
+  migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  return database;
+}
+
+/** Returns an accessor that runs `prepare` once per database and reuses the statement. */
+export function cacheStatement<Statement>(prepare: (database: Database) => Statement) {
+  const statements = new WeakMap<Database, Statement>();
+  return (database: Database): Statement => {
+    const statement = statements.get(database) ?? prepare(database);
+    statements.set(database, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,52 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+import { RepeatedRequestError } from '../database/write.js';
+import { limits } from '../limits.js';
+import { HttpError } from './errors.js';
+
+/** The shape of the 4xx errors that Express and its body parser raise. */
+const requestErrorSchema = z.object({ status: z.number().min(400).max(499), message: z.string() });
+const diskFullErrorSchema = z.object({ code: z.enum(['ENOSPC', 'EDQUOT', 'SQLITE_FULL']) });
+
+function toHttpError(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  const requestError = requestErrorSchema.safeParse(error).data;
+  if (requestError?.status === 413) {
+    return new HttpError(413, {
+      code: 'body_too_large',
+      message: `The JSON body exceeds ${limits.jsonBodyBytes} bytes`,
+      userMessage: 'That is too much to send at once. The limit is 256 KB.',
+    });
+  }
+  if (requestError) {
+    return new HttpError(requestError.status, {
+      code: 'invalid_request',
+      message: requestError.message,
+      userMessage: "The server couldn't read that request.",
+    });
+  }
+  if (diskFullErrorSchema.safeParse(error).success) {
+    return new HttpError(507, {
+      code: 'storage_full',
+      message: 'DATA_DIRECTORY has no free space',
+      userMessage: 'The server has run out of storage space. Tell the person who runs it.',
+    });
+  }
+  return new HttpError(500, {
+    code: 'internal_error',
+    message: 'Unexpected error; the server log has the details',
+    userMessage: 'Something went wrong on our side. Please try again.',
+  });
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, request, response, next) => {
+    if (response.headersSent) return next(error);
+    if (error instanceof RepeatedRequestError) return void response.status(204).end();
+    const { status, details } = toHttpError(error);
+    if (status >= 500) logger.error({ err: error, requestId: request.id }, 'Request failed');
+    response.removeHeader('Content-Disposition');
+    response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: details });
+  };
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { limits } from '../limits.js';
+import { roles, visibilities } from '../policy.js';
+
+export const idSchema = z.uuid().toLowerCase();
+/** Path ids accept any string, so that a malformed id answers 404 like an unknown one. */
+export const idParams = z.object({ id: z.string() });
+export const timestampSchema = z.iso.datetime();
+export const roleSchema = z.enum(roles).meta({ id: 'Role' });
+export const visibilitySchema = z.enum(visibilities).meta({ id: 'Visibility' });
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** A trimmed string of at most `maxLength` code points. `subject` begins the user's message. */
+export function createTextSchema(subject: string, maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine(text => text.length <= maxLength || countCodePoints(text) <= maxLength, {
+      error: `${subject} must be ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+    })
+    .meta({ maxLength });
+}
+
+export function createRequiredTextSchema(subject: string, maxLength: number) {
+  return createTextSchema(subject, maxLength).min(1, `${subject} can't be empty.`);
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(limits.emailLength, 'Enter a valid e-mail address.')
+  .check(z.email('Enter a valid e-mail address.'));
+
+export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
+  return z.object({ items: z.array(itemSchema) });
+}

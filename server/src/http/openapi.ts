@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import {
+  createDocument,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+} from 'zod-openapi';
+import { limits } from '../limits.js';
+import { permissionTable } from '../policy.js';
+import { errorSchema } from './errors.js';
+import type { Route } from './route.js';
+import { idempotencyKeySchema } from './router.js';
+
+function describeRequestBody({ body, multipartBody }: Route) {
+  if (body) return { required: true, content: { 'application/json': { schema: body } } };
+  if (multipartBody) {
+    return { required: true, content: { 'multipart/form-data': { schema: multipartBody } } };
+  }
+  return undefined;
+}
+
+function describeSuccess({ reply, replyType, status = 200 }: Route) {
+  if (reply) {
+    return {
+      [status]: { description: 'Success', content: { 'application/json': { schema: reply } } },
+    };
+  }
+  if (replyType) return { [status]: { description: 'Success', content: { [replyType]: {} } } };
+  return { 204: { description: 'Success' } };
+}
+
+function describeOperation(route: Route): ZodOpenApiOperationObject {
+  const isIdempotent = !route.isPublic && route.method !== 'get';
+  return {
+    summary: route.summary,
+    security: route.isPublic ? [] : [{ accessToken: [] }],
+    requestParams: {
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+      ...(isIdempotent && { header: z.object({ 'Idempotency-Key': idempotencyKeySchema }) }),
+    },
+    requestBody: describeRequestBody(route),
+    responses: {
+      ...describeSuccess(route),
+      default: { description: 'Error', content: { 'application/json': { schema: errorSchema } } },
+    },
+  };
+}
+
+export function createOpenApiDocument(routes: Route[]) {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const route of routes) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: {
+      title: 'Kingpost API',
+      version: '1.0.0',
+      description: 'A write that repeats an Idempotency-Key answers 204 and applies nothing.',
+    },
+    components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    paths,
+    'x-limits': limits,
+    'x-permissions': permissionTable,
+  });
+}

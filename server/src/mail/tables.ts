@@ -1,0 +1,21 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** Messages that SMTP has not accepted yet. A row is deleted once it is sent. */
+export const queuedMail = sqliteTable(
+  'queued_mail',
+  {
+    sequence: integer().primaryKey({ autoIncrement: true }),
+    /** The id of the invite, user or other record that the message is about. */
+    referenceId: text().notNull(),
+    to: text().notNull(),
+    subject: text().notNull(),
+    text: text().notNull(),
+    html: text().notNull(),
+    attemptCount: integer().notNull().default(0),
+    nextAttemptAt: text().notNull(),
+  },
+  table => [
+    index('queued_mail_by_next_attempt').on(table.nextAttemptAt),
+    index('queued_mail_by_reference').on(table.referenceId),
+  ],
+);

@@ -1,0 +1,69 @@
+import { and, eq } from 'drizzle-orm';
+import type { Write } from '../../database/write.js';
+import { comments } from '../comments/tables.js';
+import { updateMediaRow } from '../media/rows.js';
+import { media, type MediaRow, type ParentType } from '../media/tables.js';
+import { findRow, updateRow } from '../sync/rows.js';
+import { parentCollections, type ParentRow } from './parents.js';
+
+function getLabelIds(write: Write, parent: ParentRow): Pick<MediaRow, 'roomId' | 'categoryId'> {
+  if ('parentType' in parent) {
+    return getLabelIds(
+      write,
+      findRow(write, parentCollections[parent.parentType], parent.parentId)!,
+    );
+  }
+  return { roomId: parent.roomId, categoryId: 'categoryId' in parent ? parent.categoryId : null };
+}
+
+function getInheritedAccess(parent: ParentRow, file: MediaRow) {
+  // A decision keeps its photo even when the post that supplied it is deleted.
+  const isListed = file.isLocked || (parent.isListed && file.deletedAt === null);
+  return { visibility: parent.visibility, isListed };
+}
+
+/** Returns the fields that an attachment takes from its parent. */
+export function getInheritedFields(write: Write, parent: ParentRow, file: MediaRow) {
+  return { ...getInheritedAccess(parent, file), ...getLabelIds(write, parent) };
+}
+
+/** Carries a change of an item's visibility, deletion or labels to its comments and attachments. */
+export function propagateToChildren(
+  write: Write,
+  parentType: ParentType,
+  previous: ParentRow,
+  parent: ParentRow,
+): void {
+  const hasAccessChanged =
+    previous.visibility !== parent.visibility || previous.isListed !== parent.isListed;
+  const [previousLabels, labels] = [getLabelIds(write, previous), getLabelIds(write, parent)];
+  const haveLabelsChanged =
+    previousLabels.roomId !== labels.roomId || previousLabels.categoryId !== labels.categoryId;
+  if (!hasAccessChanged && !haveLabelsChanged) return;
+
+  const files = write.database
+    .select()
+    .from(media)
+    .where(and(eq(media.parentId, parent.id), eq(media.parentType, parentType)))
+    .all();
+  for (const file of files) {
+    updateMediaRow(write, file, {
+      ...getInheritedAccess(parent, file),
+      ...(haveLabelsChanged && labels),
+    });
+  }
+
+  if (parentType === 'comment' || !hasAccessChanged) return;
+  const thread = write.database
+    .select()
+    .from(comments)
+    .where(and(eq(comments.parentId, parent.id), eq(comments.parentType, parentType)))
+    .all();
+  for (const comment of thread) {
+    const updatedComment = updateRow(write, 'comments', comment, {
+      visibility: parent.visibility,
+      isListed: parent.isListed && comment.deletedAt === null,
+    });
+    propagateToChildren(write, 'comment', comment, updatedComment);
+  }
+}

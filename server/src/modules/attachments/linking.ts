@@ -1,0 +1,103 @@
+import { and, eq } from 'drizzle-orm';
+import type { Write } from '../../database/write.js';
+import { createValidationError } from '../../http/errors.js';
+import { limits } from '../../limits.js';
+import { canRead } from '../../policy.js';
+import { updateMediaRow } from '../media/rows.js';
+import type { MediaRow, ParentType } from '../media/tables.js';
+import type { Member } from '../members/access.js';
+import { findRow, updateRow } from '../sync/rows.js';
+import { getInheritedFields } from './inheritance.js';
+import { getLinkedMediaIds, parentCollections, type ParentRow } from './parents.js';
+import { ATTACHMENT_LIMIT_MESSAGE } from './schemas.js';
+import { mediaReferences } from './tables.js';
+
+function isLinkable(file: MediaRow, member: Member): boolean {
+  if (file.projectId !== member.projectId || file.deletedAt) return false;
+  if (file.isUnclaimed) return file.uploaderId === member.userId;
+  return file.isListed && canRead(member.role, file.visibility);
+}
+
+function loadLinkableFile(write: Write, member: Member, mediaId: string): MediaRow {
+  const file = findRow(write, 'media', mediaId);
+  if (!file || !isLinkable(file, member)) {
+    throw createValidationError(
+      'mediaIds',
+      `mediaIds contains "${mediaId}", which is not a readable file of project "${member.projectId}"`,
+      'One of the attached files is no longer available. Remove it and try again.',
+    );
+  }
+  return file;
+}
+
+function assertWithinLimits(write: Write, mediaIds: string[]): void {
+  const kinds = mediaIds.map(mediaId => findRow(write, 'media', mediaId)?.kind);
+  const photoCount = kinds.filter(kind => kind === 'photo').length;
+  const documentCount = kinds.filter(kind => kind === 'document').length;
+  if (photoCount > limits.attachedPhotoCount || documentCount > limits.attachedDocumentCount) {
+    throw createValidationError(
+      'mediaIds',
+      `mediaIds contains ${photoCount} photos and ${documentCount} documents`,
+      ATTACHMENT_LIMIT_MESSAGE,
+    );
+  }
+}
+
+/** Deletes a removed attachment, or drops the reference to a removed document. */
+function unlinkFile(write: Write, parentType: ParentType, parentId: string, mediaId: string): void {
+  const file = findRow(write, 'media', mediaId);
+  if (file?.parentType === parentType && file.parentId === parentId) {
+    const deletion = file.isLocked
+      ? {}
+      : { isListed: false, deletedAt: file.deletedAt ?? write.now };
+    updateMediaRow(write, file, { parentType: null, parentId: null, ...deletion });
+  }
+  write.database
+    .delete(mediaReferences)
+    .where(and(eq(mediaReferences.mediaId, mediaId), eq(mediaReferences.parentId, parentId)))
+    .run();
+}
+
+/**
+ * Applies the difference between the files of `previous` and `parent`: claims new attachments,
+ * references documents from Docs and releases removed files. Returns the current parent row.
+ */
+export function linkMedia<Type extends ParentType>(
+  write: Write,
+  member: Member,
+  parentType: Type,
+  parent: ParentRow<Type>,
+  previous?: ParentRow<Type>,
+): ParentRow<Type> {
+  const linkedIds = getLinkedMediaIds(parent);
+  const previousIds = previous ? getLinkedMediaIds(previous) : [];
+  const addedFiles = linkedIds
+    .filter(mediaId => !previousIds.includes(mediaId))
+    .map(mediaId => loadLinkableFile(write, member, mediaId));
+  if (addedFiles.length > 0) assertWithinLimits(write, parent.mediaIds);
+
+  for (const mediaId of previousIds.filter(id => !linkedIds.includes(id))) {
+    unlinkFile(write, parentType, parent.id, mediaId);
+  }
+  const teamMediaIds = parent.teamMediaIds.filter(mediaId => linkedIds.includes(mediaId));
+  for (const file of addedFiles) {
+    const link = { parentType, parentId: parent.id };
+    if (file.isUnclaimed) {
+      updateMediaRow(write, file, {
+        ...link,
+        ...getInheritedFields(write, parent, file),
+        isUnclaimed: false,
+      });
+    } else {
+      write.database
+        .insert(mediaReferences)
+        .values({ ...link, mediaId: file.id })
+        .run();
+      if (file.visibility === 'team') teamMediaIds.push(file.id);
+    }
+  }
+  if (teamMediaIds.join() === parent.teamMediaIds.join()) return parent;
+  return updateRow(write, parentCollections[parentType], parent, { teamMediaIds } as Partial<
+    ParentRow<Type>
+  >);
+}

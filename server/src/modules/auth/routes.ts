@@ -1,0 +1,55 @@
+import { createUnauthorizedError } from '../../http/errors.js';
+import { definePublicRoute } from '../../http/route.js';
+import {
+  loginSchema,
+  refreshTokenSchema,
+  sessionSchema,
+  signUpSchema,
+  tokenPairSchema,
+} from './schemas.js';
+import { endSession, refreshSession, startSession } from './sessions.js';
+import { createUser } from './users.js';
+
+export const authRoutes = [
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/signup',
+    summary: 'Create an account and start a session',
+    body: signUpSchema,
+    reply: sessionSchema,
+    status: 201,
+    handle: async ({ context, body }) => startSession(context, await createUser(context, body)),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Start a session with an e-mail address and a password',
+    body: loginSchema,
+    reply: sessionSchema,
+    async handle({ context, body }) {
+      const user = await context.authenticator.verifyCredentials(context, body);
+      if (!user) {
+        throw createUnauthorizedError(
+          'email and password match no account',
+          "That e-mail and password don't match.",
+        );
+      }
+      return startSession(context, user);
+    },
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Get a new access token',
+    body: refreshTokenSchema,
+    reply: tokenPairSchema,
+    handle: ({ context, body }) => refreshSession(context, body.refreshToken),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'End a session',
+    body: refreshTokenSchema,
+    handle: ({ context, body }) => endSession(context, body.refreshToken),
+  }),
+];

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createNotFoundError, createValidationError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize } from '../../policy.js';
+import { propagateToChildren } from '../attachments/inheritance.js';
+import { linkMedia } from '../attachments/linking.js';
+import { mergeMediaIds, parentCollections, type ParentRow } from '../attachments/parents.js';
+import { requireActiveMember, type Member } from '../members/access.js';
+import { assertUsersCanRead } from '../members/mentions.js';
+import { notifyUsers, type Notice } from '../notifications/notify.js';
+import { loadWritableRow } from '../sync/access.js';
+import { findRow, insertRow, updateRow } from '../sync/rows.js';
+import {
+  serializeComment,
+  type Comment,
+  type CreateCommentInput,
+  type UpdateCommentInput,
+} from './schemas.js';
+import { comments, type CommentRow } from './tables.js';
+
+function describeNotice(kind: 'mention' | 'comment', comment: CommentRow): Notice {
+  const { id, parentType, parentId, projectId, visibility } = comment;
+  return {
+    kind,
+    refType: parentType,
+    item: { id: parentId, projectId, visibility },
+    commentId: id,
+  };
+}
+
+/** Validates a saved comment, links its files and notifies the people it newly mentions. */
+function completeCommentWrite(
+  write: Write,
+  member: Member,
+  comment: CommentRow,
+  previous?: CommentRow,
+): Comment {
+  if (comment.text === '' && comment.mediaIds.length === 0) {
+    throw createValidationError(
+      'text',
+      'text and mediaIds are both empty',
+      'Write a comment first.',
+    );
+  }
+  const newMentionIds = comment.mentionedUserIds.filter(
+    id => !previous?.mentionedUserIds.includes(id),
+  );
+  assertUsersCanRead(write, comment, 'mentionedUserIds', newMentionIds);
+  notifyUsers(write, newMentionIds, describeNotice('mention', comment));
+  return serializeComment(linkMedia(write, member, 'comment', comment, previous), member.role);
+}
+
+function addToCommentCount(
+  write: Write,
+  { parentType, parentId }: CommentRow,
+  difference: number,
+): void {
+  const collection = parentCollections[parentType];
+  const parent = findRow(write, collection, parentId)!;
+  updateRow(write, collection, parent, { commentCount: parent.commentCount + difference });
+}
+
+function listParticipantIds({ database }: Write, parent: ParentRow<'post' | 'task'>) {
+  const commenters = database
+    .selectDistinct({ authorId: comments.authorId })
+    .from(comments)
+    .where(and(eq(comments.parentId, parent.id), eq(comments.isListed, true)))
+    .all();
+  const ownerIds = 'authorId' in parent ? [parent.authorId] : [parent.createdBy, parent.assigneeId];
+  return [...ownerIds, ...commenters.map(commenter => commenter.authorId)];
+}
+
+export function createComment(
+  context: Context,
+  caller: Caller,
+  projectId: string,
+  input: CreateCommentInput,
+): Comment {
+  const {
+    id = randomUUID(),
+    parentType,
+    parentId,
+    text,
+    mediaIds = [],
+    mentionedUserIds = [],
+  } = input;
+  return runWrite(context, caller, write => {
+    const member = requireActiveMember(write, projectId, caller.userId);
+    const { row: parent } = loadWritableRow(
+      write,
+      caller.userId,
+      parentCollections[parentType],
+      parentId,
+    );
+    if (parent.projectId !== projectId) throw createNotFoundError(parentType, parentId);
+    const comment = insertRow(write, 'comments', {
+      id,
+      projectId,
+      parentType,
+      parentId,
+      authorId: caller.userId,
+      text,
+      mediaIds,
+      teamMediaIds: [],
+      mentionedUserIds,
+      visibility: parent.visibility,
+      isListed: true,
+    });
+    const reply = completeCommentWrite(write, member, comment);
+    addToCommentCount(write, comment, 1);
+    notifyUsers(write, listParticipantIds(write, parent), describeNotice('comment', comment));
+    return reply;
+  });
+}
+
+export function updateComment(
+  context: Context,
+  caller: Caller,
+  commentId: string,
+  input: UpdateCommentInput,
+): Comment {
+  return runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'comments', commentId);
+    authorize(member, 'editText', { ownerId: row.authorId });
+    const mediaIds = mergeMediaIds(row, input.mediaIds, member.role);
+    const comment = updateRow(write, 'comments', row, { ...input, mediaIds, editedAt: write.now });
+    return completeCommentWrite(write, member, comment, row);
+  });
+}
+
+export function deleteComment(context: Context, caller: Caller, commentId: string): void {
+  runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'comments', commentId);
+    authorize(member, 'manageItem', { ownerId: row.authorId });
+    const comment = updateRow(write, 'comments', row, { isListed: false, deletedAt: write.now });
+    propagateToChildren(write, 'comment', row, comment);
+    addToCommentCount(write, comment, -1);
+  });
+}

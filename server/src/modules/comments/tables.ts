@@ -1,0 +1,31 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { users } from '../auth/tables.js';
+import {
+  createAttachmentColumns,
+  createStringListColumn,
+  createSyncedColumns,
+} from '../sync/tables.js';
+
+export const comments = sqliteTable(
+  'comments',
+  {
+    ...createSyncedColumns(),
+    ...createAttachmentColumns(),
+    parentType: text({ enum: ['post', 'task'] }).notNull(),
+    parentId: text().notNull(),
+    authorId: text()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    mentionedUserIds: createStringListColumn(),
+    editedAt: text(),
+  },
+  table => [
+    index('comments_by_project').on(table.projectId),
+    index('comments_by_version').on(table.projectId, table.version),
+    index('comments_by_creation').on(table.projectId, table.createdAt),
+    index('comments_by_parent').on(table.parentId),
+  ],
+);
+
+export type CommentRow = typeof comments.$inferSelect;

@@ -1,0 +1,13 @@
+import { definePublicRoute } from '../../http/route.js';
+import { projects } from '../projects/tables.js';
+
+export const healthRoutes = [
+  definePublicRoute({
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the server can read its database',
+    handle({ context }) {
+      context.database.select({ id: projects.id }).from(projects).limit(1).get();
+    },
+  }),
+];

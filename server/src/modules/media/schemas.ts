@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema, visibilitySchema } from '../../http/fields.js';
+import { mediaKinds, type MediaRow } from './tables.js';
+
+export const mediaSchema = z
+  .object({
+    id: idSchema,
+    projectId: idSchema,
+    uploaderId: idSchema,
+    fileName: z.string(),
+    mime: z.string(),
+    sizeBytes: z.int(),
+    kind: z.enum(mediaKinds),
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    roomId: idSchema.nullable(),
+    categoryId: idSchema.nullable(),
+    visibility: visibilitySchema,
+    versionNumber: z.int(),
+    hasThumbnail: z.boolean(),
+    isAttachment: z.boolean().describe('Whether the file follows a post, task or comment'),
+    isLocked: z.boolean().describe('Whether a decision keeps the file'),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Media' });
+
+export const uploadFieldsSchema = z.object({
+  projectId: idSchema,
+  id: idSchema.optional(),
+  fileName: z.string().optional(),
+  roomId: idSchema.optional(),
+  categoryId: idSchema.optional(),
+  visibility: visibilitySchema.optional(),
+  isAttachment: z.stringbool().optional(),
+});
+
+export const updateMediaSchema = z
+  .object({
+    fileName: z.string(),
+    roomId: idSchema.nullable(),
+    categoryId: idSchema.nullable(),
+    visibility: visibilitySchema,
+  })
+  .partial()
+  .meta({ id: 'UpdateMedia' });
+
+export type Media = z.infer<typeof mediaSchema>;
+export type UploadFields = z.infer<typeof uploadFieldsSchema>;
+export type UpdateMediaInput = z.infer<typeof updateMediaSchema>;
+
+export function serializeMedia(row: MediaRow): Media {
+  return {
+    id: row.id,
+    projectId: row.projectId,
+    uploaderId: row.uploaderId,
+    fileName: row.fileName,
+    mime: row.mime,
+    sizeBytes: row.sizeBytes,
+    kind: row.kind,
+    width: row.width,
+    height: row.height,
+    roomId: row.roomId,
+    categoryId: row.categoryId,
+    visibility: row.visibility,
+    versionNumber: row.versionNumber,
+    hasThumbnail: row.gridThumbnailKey !== null,
+    isAttachment: row.isUnclaimed || row.parentId !== null,
+    isLocked: row.isLocked,
+    createdAt: row.createdAt,
+  };
+}

@@ -1,0 +1,82 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { cacheStatement, type Database } from '../../database/database.js';
+import { createConflictError, createNotFoundError } from '../../http/errors.js';
+import type { Role } from '../../policy.js';
+import { projects } from '../projects/tables.js';
+import { memberships } from './tables.js';
+
+/** A membership with the project fields that authorization needs. */
+export interface Member {
+  projectId: string;
+  userId: string;
+  role: Role;
+  version: number;
+  lastReadAt: string;
+  isArchived: boolean;
+  timeZone: string;
+}
+
+function selectMembers(database: Database) {
+  const { projectId, userId, role, version, lastReadAt } = memberships;
+  return database
+    .select({
+      projectId,
+      userId,
+      role,
+      version,
+      lastReadAt,
+      isArchived: projects.archived,
+      timeZone: projects.timeZone,
+    })
+    .from(memberships)
+    .innerJoin(projects, eq(projects.id, memberships.projectId));
+}
+
+const isUser = eq(memberships.userId, sql.placeholder('userId'));
+
+const selectMember = cacheStatement(database =>
+  selectMembers(database)
+    .where(and(isUser, eq(memberships.projectId, sql.placeholder('projectId'))))
+    .prepare(),
+);
+
+const selectMembershipsOfUser = cacheStatement(database =>
+  selectMembers(database).where(isUser).orderBy(desc(projects.createdAt)).prepare(),
+);
+
+export function findMember(
+  { database }: Context,
+  projectId: string,
+  userId: string,
+): Member | undefined {
+  return selectMember(database).get({ projectId, userId });
+}
+
+export function listMembershipsOfUser({ database }: Context, userId: string): Member[] {
+  return selectMembershipsOfUser(database).all({ userId });
+}
+
+/** Returns the user's membership. A non-member gets the same 404 as for an unknown project. */
+export function requireMember(context: Context, projectId: string, userId: string): Member {
+  const member = findMember(context, projectId, userId);
+  if (!member) throw createNotFoundError('project', projectId);
+  return member;
+}
+
+export function assertNotArchived({ isArchived, projectId }: Member): void {
+  if (isArchived) {
+    throw createConflictError(
+      'project_archived',
+      `Project "${projectId}" is archived`,
+      "This project is archived, so it can't be changed.",
+    );
+  }
+}
+
+/** Returns the user's membership in a project that accepts writes. */
+export function requireActiveMember(context: Context, projectId: string, userId: string): Member {
+  const member = requireMember(context, projectId, userId);
+  assertNotArchived(member);
+  return member;
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  visibilitySchema,
+} from '../../http/fields.js';
+import { limits } from '../../limits.js';
+import type { Role } from '../../policy.js';
+import { getReadableMediaIds } from '../attachments/parents.js';
+import { mediaIdsSchema } from '../attachments/schemas.js';
+import { mentionedUserIdsSchema } from '../members/mentions.js';
+import type { PostRow } from './tables.js';
+
+export const postSchema = z
+  .object({
+    id: idSchema,
+    projectId: idSchema,
+    authorId: idSchema,
+    text: z.string(),
+    roomId: idSchema,
+    categoryId: idSchema,
+    mediaIds: z.array(idSchema),
+    mentionedUserIds: z.array(idSchema),
+    visibility: visibilitySchema,
+    commentCount: z.int(),
+    createdAt: timestampSchema,
+    editedAt: timestampSchema.nullable(),
+  })
+  .meta({ id: 'Post' });
+
+const postFieldsSchema = z.object({
+  text: createTextSchema('A post', limits.postTextLength).optional(),
+  roomId: z.uuid('Choose a room.'),
+  categoryId: z.uuid('Choose a category.'),
+  mediaIds: mediaIdsSchema.optional(),
+  mentionedUserIds: mentionedUserIdsSchema.optional(),
+  visibility: visibilitySchema.optional(),
+});
+
+export const createPostSchema = postFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .meta({ id: 'CreatePost' });
+export const updatePostSchema = postFieldsSchema.partial().meta({ id: 'UpdatePost' });
+
+export type Post = z.infer<typeof postSchema>;
+export type CreatePostInput = z.infer<typeof createPostSchema>;
+export type UpdatePostInput = z.infer<typeof updatePostSchema>;
+
+export function serializePost(row: PostRow, role: Role): Post {
+  return {
+    id: row.id,
+    projectId: row.projectId,
+    authorId: row.authorId,
+    text: row.text,
+    roomId: row.roomId,
+    categoryId: row.categoryId,
+    mediaIds: getReadableMediaIds(row, role),
+    mentionedUserIds: row.mentionedUserIds,
+    visibility: row.visibility,
+    commentCount: row.commentCount,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
+  };
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createValidationError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize, authorizeNewItem } from '../../policy.js';
+import { propagateToChildren } from '../attachments/inheritance.js';
+import { linkMedia } from '../attachments/linking.js';
+import { mergeMediaIds } from '../attachments/parents.js';
+import { requireActiveMember, type Member } from '../members/access.js';
+import { assertUsersCanRead } from '../members/mentions.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { assertLabelsExist } from '../projects/labels.js';
+import { loadWritableRow } from '../sync/access.js';
+import { insertRow, updateRow } from '../sync/rows.js';
+import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
+import type { PostRow } from './tables.js';
+
+/** Validates a saved post, links its files and notifies the people it newly mentions. */
+function completePostWrite(write: Write, member: Member, post: PostRow, previous?: PostRow): Post {
+  if (post.text === '' && post.mediaIds.length === 0) {
+    throw createValidationError(
+      'text',
+      'text and mediaIds are both empty',
+      'Write something or add a photo.',
+    );
+  }
+  const newMentionIds = post.mentionedUserIds.filter(
+    id => !previous?.mentionedUserIds.includes(id),
+  );
+  assertUsersCanRead(write, post, 'mentionedUserIds', newMentionIds);
+  notifyUsers(write, newMentionIds, { kind: 'mention', refType: 'post', item: post });
+  return serializePost(linkMedia(write, member, 'post', post, previous), member.role);
+}
+
+/** Updates a post together with the comments and attachments that follow it. */
+export function updatePostRow(write: Write, row: PostRow, changes: Partial<PostRow>): PostRow {
+  const post = updateRow(write, 'posts', row, changes);
+  propagateToChildren(write, 'post', row, post);
+  return post;
+}
+
+export function createPost(
+  context: Context,
+  caller: Caller,
+  projectId: string,
+  input: CreatePostInput,
+): Post {
+  const {
+    id = randomUUID(),
+    text = '',
+    mediaIds = [],
+    mentionedUserIds = [],
+    visibility = 'everyone',
+  } = input;
+  return runWrite(context, caller, write => {
+    const member = requireActiveMember(write, projectId, caller.userId);
+    authorizeNewItem(member, visibility);
+    assertLabelsExist(write, projectId, input);
+    const post = insertRow(write, 'posts', {
+      id,
+      projectId,
+      authorId: caller.userId,
+      text,
+      roomId: input.roomId,
+      categoryId: input.categoryId,
+      mediaIds,
+      teamMediaIds: [],
+      mentionedUserIds,
+      visibility,
+      isListed: true,
+    });
+    return completePostWrite(write, member, post);
+  });
+}
+
+export function updatePost(
+  context: Context,
+  caller: Caller,
+  postId: string,
+  input: UpdatePostInput,
+): Post {
+  const { visibility, ...content } = input;
+  return runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'posts', postId);
+    const hasContent = Object.keys(content).length > 0;
+    if (hasContent || !visibility) authorize(member, 'editText', { ownerId: row.authorId });
+    if (visibility) authorize(member, 'setVisibility', { ownerId: row.authorId });
+    assertLabelsExist(write, row.projectId, content);
+    const post = updatePostRow(write, row, {
+      ...input,
+      mediaIds: mergeMediaIds(row, content.mediaIds, member.role),
+      editedAt: hasContent ? write.now : undefined,
+    });
+    return completePostWrite(write, member, post, row);
+  });
+}
+
+export function deletePost(context: Context, caller: Caller, postId: string): void {
+  runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'posts', postId);
+    authorize(member, 'manageItem', { ownerId: row.authorId });
+    updatePostRow(write, row, { isListed: false, deletedAt: write.now });
+  });
+}

@@ -1,0 +1,31 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { users } from '../auth/tables.js';
+import {
+  createAttachmentColumns,
+  createStringListColumn,
+  createSyncedColumns,
+} from '../sync/tables.js';
+
+export const posts = sqliteTable(
+  'posts',
+  {
+    ...createSyncedColumns(),
+    ...createAttachmentColumns(),
+    authorId: text()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    roomId: text().notNull(),
+    categoryId: text().notNull(),
+    mentionedUserIds: createStringListColumn(),
+    commentCount: integer().notNull().default(0),
+    editedAt: text(),
+  },
+  table => [
+    index('posts_by_project').on(table.projectId),
+    index('posts_by_version').on(table.projectId, table.version),
+    index('posts_by_creation').on(table.projectId, table.createdAt),
+  ],
+);
+
+export type PostRow = typeof posts.$inferSelect;

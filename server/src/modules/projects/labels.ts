@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
+import type { Write } from '../../database/write.js';
+import { createValidationError, HttpError } from '../../http/errors.js';
+import { labels, type LabelKind } from './tables.js';
+
+const selectLabels = cacheStatement(database =>
+  database
+    .select({ id: labels.id, name: labels.name })
+    .from(labels)
+    .where(
+      and(
+        eq(labels.projectId, sql.placeholder('projectId')),
+        eq(labels.kind, sql.placeholder('kind')),
+      ),
+    )
+    .orderBy(labels.sequence)
+    .prepare(),
+);
+
+export function listLabels({ database }: Context, projectId: string, kind: LabelKind) {
+  return selectLabels(database).all({ projectId, kind });
+}
+
+export function findLabelByName(
+  context: Context,
+  projectId: string,
+  kind: LabelKind,
+  name: string,
+) {
+  const foldName = (text: string) => text.normalize().toLowerCase();
+  return listLabels(context, projectId, kind).find(
+    label => foldName(label.name) === foldName(name),
+  );
+}
+
+export function createDuplicateLabelError(kind: LabelKind, name: string) {
+  return new HttpError(409, {
+    code: 'duplicate_name',
+    message: `The project has a ${kind} with name "${name}"`,
+    userMessage: `There is already a ${kind} called “${name}”.`,
+    field: 'name',
+  });
+}
+
+export function insertLabel(write: Write, projectId: string, kind: LabelKind, name: string): void {
+  if (findLabelByName(write, projectId, kind, name)) throw createDuplicateLabelError(kind, name);
+  write.database.insert(labels).values({ id: randomUUID(), projectId, kind, name }).run();
+}
+
+/** Throws 400 unless each given id is a room or category of the project. */
+export function assertLabelsExist(
+  context: Context,
+  projectId: string,
+  { roomId, categoryId }: { roomId?: string | null; categoryId?: string | null },
+): void {
+  for (const [kind, id] of [
+    ['room', roomId],
+    ['category', categoryId],
+  ] as const) {
+    if (id && !listLabels(context, projectId, kind).some(label => label.id === id)) {
+      throw createValidationError(
+        `${kind}Id`,
+        `${kind}Id "${id}" is not a ${kind} of project "${projectId}"`,
+        `That ${kind} no longer exists. Choose another.`,
+      );
+    }
+  }
+}

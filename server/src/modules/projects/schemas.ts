@@ -1,0 +1,71 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  roleSchema,
+  timestampSchema,
+} from '../../http/fields.js';
+import { limits } from '../../limits.js';
+import { personSchema } from '../members/schemas.js';
+
+const labelSchema = z.object({ id: idSchema, name: z.string() }).meta({ id: 'Label' });
+
+export const projectSummarySchema = z
+  .object({
+    id: idSchema,
+    ownerId: idSchema,
+    name: z.string(),
+    siteLabel: z.string().nullable(),
+    timeZone: z.string(),
+    archived: z.boolean(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    role: roleSchema,
+    unreadCount: z.int(),
+    openTaskCount: z.int(),
+    overdueTaskCount: z.int(),
+    cover: z
+      .object({ id: idSchema, versionNumber: z.int() })
+      .nullable()
+      .describe('The newest photo that the caller can read'),
+    memberCount: z.int(),
+    firstMembers: z.array(personSchema),
+  })
+  .meta({ id: 'ProjectSummary' });
+
+export const projectSchema = projectSummarySchema
+  .extend({ rooms: z.array(labelSchema), categories: z.array(labelSchema) })
+  .meta({ id: 'Project' });
+
+export const labelNameSchema = createRequiredTextSchema('The name', limits.labelNameLength);
+
+function createLabelNamesSchema(plural: string) {
+  return z
+    .array(labelNameSchema)
+    .min(1, `Keep at least one of the ${plural}.`)
+    .max(limits.labelCount, `A project can have up to ${limits.labelCount} ${plural}.`);
+}
+
+const settingsSchema = z.object({
+  name: createRequiredTextSchema('The project name', limits.projectNameLength),
+  siteLabel: createTextSchema('The site label', limits.siteLabelLength).nullish(),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(zone => IANAZone.isValidZone(zone), 'Choose a time zone from the list.'),
+});
+
+export const createProjectSchema = settingsSchema.extend({
+  id: idSchema.optional(),
+  rooms: createLabelNamesSchema('rooms').optional(),
+  categories: createLabelNamesSchema('categories').optional(),
+});
+
+export const updateProjectSchema = settingsSchema.extend({ archived: z.boolean() }).partial();
+
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+export type Project = z.infer<typeof projectSchema>;
+export type CreateProjectInput = z.infer<typeof createProjectSchema>;
+export type UpdateProjectInput = z.infer<typeof updateProjectSchema>;

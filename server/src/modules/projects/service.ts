@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize } from '../../policy.js';
+import { assertNotArchived, requireMember } from '../members/access.js';
+import { addMember } from '../members/service.js';
+import { memberships } from '../members/tables.js';
+import { recordProjectChange } from '../sync/revisions.js';
+import { rescheduleTasks } from '../tasks/rows.js';
+import { insertLabel } from './labels.js';
+import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.js';
+import { getProject } from './summary.js';
+import { projects } from './tables.js';
+
+const DEFAULT_ROOMS = ['Kitchen', 'Living', 'Bath', 'Exterior', 'General'];
+const DEFAULT_CATEGORIES = [
+  'Daily log',
+  'Plans',
+  'Framing',
+  'Plumbing',
+  'Electrical',
+  'Cabinets',
+  'Tile',
+  'Flooring',
+  'Paint',
+  'General',
+];
+
+export function createProject(
+  context: Context,
+  caller: Caller,
+  input: CreateProjectInput,
+): Project {
+  const { id = randomUUID(), name, siteLabel, timeZone } = input;
+  return runWrite(context, caller, write => {
+    const { changes } = write.database
+      .insert(projects)
+      .values({
+        id,
+        ownerId: caller.userId,
+        name,
+        siteLabel: siteLabel || null,
+        timeZone,
+        createdAt: write.now,
+        updatedAt: write.now,
+      })
+      .onConflictDoNothing()
+      .run();
+    if (changes === 0) {
+      throw createConflictError(
+        'duplicate_id',
+        `id "${id}" is already used by a project`,
+        'This project was already created.',
+      );
+    }
+    for (const room of input.rooms ?? DEFAULT_ROOMS) insertLabel(write, id, 'room', room);
+    for (const category of input.categories ?? DEFAULT_CATEGORIES)
+      insertLabel(write, id, 'category', category);
+    addMember(write, id, caller.userId, 'pro');
+    return getProject(write, id, caller.userId);
+  });
+}
+
+export function updateProject(
+  context: Context,
+  caller: Caller,
+  projectId: string,
+  input: UpdateProjectInput,
+): Project {
+  return runWrite(context, caller, write => {
+    const member = requireMember(write, projectId, caller.userId);
+    authorize(member, 'manageProject');
+    const { archived: isArchived = member.isArchived, ...settings } = input;
+    if (isArchived && Object.keys(settings).length > 0) assertNotArchived(member);
+    write.database
+      .update(projects)
+      .set({
+        ...input,
+        siteLabel: input.siteLabel === '' ? null : input.siteLabel,
+        updatedAt: write.now,
+      })
+      .where(eq(projects.id, projectId))
+      .run();
+    recordProjectChange(write, projectId);
+    const { timeZone = member.timeZone } = input;
+    const isUnarchived = member.isArchived && !isArchived;
+    if (isUnarchived || timeZone !== member.timeZone) rescheduleTasks(write, projectId, timeZone);
+    return getProject(write, projectId, caller.userId);
+  });
+}
+
+export function markProjectRead(context: Context, caller: Caller, projectId: string): void {
+  runWrite(context, caller, write => {
+    requireMember(write, projectId, caller.userId);
+    write.database
+      .update(memberships)
+      .set({ lastReadAt: write.now })
+      .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, caller.userId)))
+      .run();
+  });
+}

@@ -1,0 +1,108 @@
+import { and, count, desc, eq, gt, ne, or, sql } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
+import { comments } from '../comments/tables.js';
+import { media } from '../media/tables.js';
+import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
+import { listMembers } from '../members/directory.js';
+import { posts } from '../posts/tables.js';
+import { getAudience } from '../sync/collections.js';
+import { tasks } from '../tasks/tables.js';
+import { listLabels } from './labels.js';
+import type { Project, ProjectSummary } from './schemas.js';
+import { projects } from './tables.js';
+
+const FIRST_MEMBER_COUNT = 4;
+
+function isReadable(table: typeof posts | typeof comments | typeof tasks | typeof media) {
+  return and(
+    eq(table.projectId, sql.placeholder('projectId')),
+    eq(table.isListed, true),
+    or(eq(table.visibility, 'everyone'), sql`${sql.placeholder('audience')} = 'team'`),
+  );
+}
+
+const getStatements = cacheStatement(database => {
+  const prepareUnreadCount = (table: typeof posts | typeof comments) =>
+    database
+      .select({ count: count() })
+      .from(table)
+      .where(
+        and(
+          isReadable(table),
+          gt(table.createdAt, sql.placeholder('lastReadAt')),
+          ne(table.authorId, sql.placeholder('userId')),
+        ),
+      )
+      .prepare();
+  return {
+    project: database
+      .select()
+      .from(projects)
+      .where(eq(projects.id, sql.placeholder('projectId')))
+      .prepare(),
+    unreadPosts: prepareUnreadCount(posts),
+    unreadComments: prepareUnreadCount(comments),
+    openTasks: database
+      .select({
+        openTaskCount: count(),
+        overdueTaskCount: count(
+          sql`case when ${tasks.dueDate} < ${sql.placeholder('today')} then 1 end`,
+        ),
+      })
+      .from(tasks)
+      .where(and(isReadable(tasks), sql`${tasks.status} in ('open', 'in_progress')`))
+      .prepare(),
+    cover: database
+      .select({ id: media.id, versionNumber: media.versionNumber })
+      .from(media)
+      .where(and(isReadable(media), eq(media.kind, 'photo')))
+      .orderBy(desc(media.sequence))
+      .prepare(),
+  };
+});
+
+function summarizeProject(context: Context, member: Member): ProjectSummary {
+  const statements = getStatements(context.database);
+  const parameters = {
+    ...member,
+    audience: getAudience(member.role),
+    today: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }).toISODate(),
+  };
+  const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
+    statements.project.get(parameters)!;
+  const members = listMembers(context, id);
+  return {
+    id,
+    ownerId,
+    name,
+    siteLabel,
+    timeZone,
+    archived,
+    createdAt,
+    updatedAt,
+    role: member.role,
+    unreadCount:
+      statements.unreadPosts.get(parameters)!.count +
+      statements.unreadComments.get(parameters)!.count,
+    ...statements.openTasks.get(parameters)!,
+    cover: statements.cover.get(parameters) ?? null,
+    memberCount: members.length,
+    firstMembers: members
+      .slice(0, FIRST_MEMBER_COUNT)
+      .map(({ userId, name, avatarUrl }) => ({ userId, name, avatarUrl })),
+  };
+}
+
+export function listProjects(context: Context, userId: string): ProjectSummary[] {
+  return listMembershipsOfUser(context, userId).map(member => summarizeProject(context, member));
+}
+
+export function getProject(context: Context, projectId: string, userId: string): Project {
+  return {
+    ...summarizeProject(context, requireMember(context, projectId, userId)),
+    rooms: listLabels(context, projectId, 'room'),
+    categories: listLabels(context, projectId, 'category'),
+  };
+}

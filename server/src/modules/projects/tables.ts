@@ -1,0 +1,34 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { users } from '../auth/tables.js';
+
+export const projects = sqliteTable('projects', {
+  id: text().primaryKey(),
+  ownerId: text()
+    .notNull()
+    .references(() => users.id),
+  name: text().notNull(),
+  siteLabel: text(),
+  timeZone: text().notNull(),
+  archived: integer({ mode: 'boolean' }).notNull().default(false),
+  lastTaskNumber: integer().notNull().default(0),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+});
+
+export const labelKinds = ['room', 'category'] as const;
+export type LabelKind = (typeof labelKinds)[number];
+
+/** Rooms and categories. */
+export const labels = sqliteTable(
+  'labels',
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id),
+    kind: text({ enum: labelKinds }).notNull(),
+    name: text().notNull(),
+  },
+  table => [index('labels_by_project').on(table.projectId, table.kind)],
+);

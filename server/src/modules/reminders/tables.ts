@@ -1,0 +1,15 @@
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { tasks } from '../tasks/tables.js';
+
+/** The notices already sent for a task's current due date. */
+export const reminderMarkers = sqliteTable(
+  'reminder_markers',
+  {
+    taskId: text()
+      .notNull()
+      .references(() => tasks.id, { onDelete: 'cascade' }),
+    userId: text().notNull(),
+    kind: text({ enum: ['due_soon', 'overdue'] }).notNull(),
+  },
+  table => [primaryKey({ columns: [table.taskId, table.userId, table.kind] })],
+);

@@ -1,0 +1,136 @@
+import { and, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
+import { createConflictError } from '../../http/errors.js';
+import type { Member } from '../members/access.js';
+import { getAudience, type Collection } from './collections.js';
+import { decodePosition, encodePosition, type Position } from './positions.js';
+import { getLatestRevision, hasRevision } from './revisions.js';
+import { collectionTables, type Row } from './rows.js';
+import { tombstones } from './tables.js';
+
+const FIRST_PAGE_SEQUENCE = 999_999_999_999_999;
+
+function cachePageSelects(table: (typeof collectionTables)[Collection]) {
+  const isReadable = and(
+    eq(table.projectId, sql.placeholder('projectId')),
+    eq(table.isListed, true),
+    or(eq(table.visibility, 'everyone'), sql`${sql.placeholder('audience')} = 'team'`),
+  );
+  // The unary plus stops SQLite from scanning by sequence, so a delta reads the version index.
+  const unindexedSequence = sql`+${table.sequence}`;
+  return cacheStatement(database => ({
+    complete: database
+      .select()
+      .from(table)
+      .where(and(isReadable, lt(table.sequence, sql.placeholder('beforeSequence'))))
+      .orderBy(desc(table.sequence))
+      .limit(sql.placeholder('limit'))
+      .prepare(),
+    delta: database
+      .select()
+      .from(table)
+      .where(
+        and(
+          isReadable,
+          gt(table.version, sql.placeholder('sinceVersion')),
+          lt(unindexedSequence, sql.placeholder('beforeSequence')),
+        ),
+      )
+      .orderBy(desc(unindexedSequence))
+      .limit(sql.placeholder('limit'))
+      .prepare(),
+  }));
+}
+
+const pageSelects = {
+  posts: cachePageSelects(collectionTables.posts),
+  tasks: cachePageSelects(collectionTables.tasks),
+  comments: cachePageSelects(collectionTables.comments),
+  media: cachePageSelects(collectionTables.media),
+};
+
+const selectTombstones = cacheStatement(database =>
+  database
+    .select({ rowId: tombstones.rowId })
+    .from(tombstones)
+    .where(
+      and(
+        eq(tombstones.projectId, sql.placeholder('projectId')),
+        eq(tombstones.collection, sql.placeholder('collection')),
+        eq(tombstones.audience, sql.placeholder('audience')),
+        gt(tombstones.version, sql.placeholder('sinceVersion')),
+      ),
+    )
+    .prepare(),
+);
+
+/** A position is stale after a restore from backup or a change of the caller's membership. */
+function isStale(context: Context, member: Member, position: Position): boolean {
+  return (
+    member.version > position.startVersion ||
+    !hasRevision(context, member.projectId, position.revision)
+  );
+}
+
+interface PageQuery {
+  since?: string;
+  cursor?: string;
+  limit: number;
+}
+
+function resolvePosition(context: Context, member: Member, { since, cursor }: PageQuery) {
+  const revision = getLatestRevision(context, member.projectId);
+  if (cursor) {
+    const position = decodePosition('cursor', cursor);
+    if (isStale(context, member, position)) {
+      throw createConflictError(
+        'stale_cursor',
+        `cursor "${cursor}" precedes a restore or a membership change; restart the pull`,
+        'This project changed while it was loading. Please try again.',
+      );
+    }
+    return { position: { ...position, revision }, isReset: false };
+  }
+  const token = since ? decodePosition('since', since) : undefined;
+  const isReset = token !== undefined && isStale(context, member, token);
+  const position: Position = {
+    startVersion: revision.version,
+    revision,
+    sinceVersion: token && !isReset ? token.startVersion : 0,
+    beforeSequence: FIRST_PAGE_SEQUENCE,
+  };
+  return { position, isReset };
+}
+
+/** Reads one page of the rows that `member` can read, newest first. */
+export function readPage<Name extends Collection>(
+  context: Context,
+  member: Member,
+  collection: Name,
+  query: PageQuery,
+) {
+  const { position, isReset } = resolvePosition(context, member, query);
+  const isDelta = position.sinceVersion > 0;
+  const parameters = {
+    projectId: member.projectId,
+    collection,
+    audience: getAudience(member.role),
+    sinceVersion: position.sinceVersion,
+    beforeSequence: position.beforeSequence,
+    limit: query.limit + 1,
+  };
+  const selects = pageSelects[collection](context.database);
+  const selectedRows = (isDelta ? selects.delta : selects.complete).all(parameters) as Row<Name>[];
+  const rows = selectedRows.slice(0, query.limit);
+  const lastRow = selectedRows.length > query.limit ? rows.at(-1) : undefined;
+  const lostRows =
+    isDelta && !query.cursor ? selectTombstones(context.database).all(parameters) : [];
+  return {
+    rows,
+    deletedIds: lostRows.map(tombstone => tombstone.rowId),
+    nextCursor: lastRow ? encodePosition({ ...position, beforeSequence: lastRow.sequence }) : null,
+    syncToken: encodePosition({ ...position, sinceVersion: 0, beforeSequence: 0 }),
+    isReset,
+  };
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { idParams } from '../../http/fields.js';
+import { defineRoute, type Route } from '../../http/route.js';
+import type { Role } from '../../policy.js';
+import { requireMember } from '../members/access.js';
+import type { Collection } from './collections.js';
+import { readPage } from './pages.js';
+import type { Row } from './rows.js';
+
+const pageQuerySchema = z.object({
+  since: z.string().max(200).optional().describe('The syncToken of the previous pull'),
+  cursor: z.string().max(200).optional().describe('The nextCursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(1000).default(200),
+});
+
+/** Defines the list route of a collection, which is also its sync route. */
+export function defineCollectionRoute<Name extends Collection, Item>(
+  collection: Name,
+  itemSchema: z.ZodType<Item>,
+  serializeRow: (row: Row<Name>, role: Role) => Item,
+): Route {
+  return defineRoute({
+    method: 'get',
+    path: `/projects/:id/${collection}`,
+    summary: `List a project's ${collection}, or the changes since a sync token`,
+    params: idParams,
+    query: pageQuerySchema,
+    reply: z.object({
+      items: z.array(itemSchema),
+      deletedIds: z.array(z.string()),
+      nextCursor: z.string().nullable(),
+      syncToken: z.string(),
+      isReset: z.boolean(),
+    }),
+    handle({ context, caller, params, query }) {
+      const member = requireMember(context, params.id, caller.userId);
+      const { rows, ...page } = readPage(context, member, collection, query);
+      return { items: rows.map(row => serializeRow(row, member.role)), ...page };
+    },
+  });
+}

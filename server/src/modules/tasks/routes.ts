@@ -1,0 +1,53 @@
+import { idParams } from '../../http/fields.js';
+import { defineRoute } from '../../http/route.js';
+import { defineCollectionRoute } from '../sync/routes.js';
+import { approveOption } from './selections.js';
+import {
+  createDecisionSchema,
+  createTaskSchema,
+  taskSchema,
+  serializeTask,
+  updateTaskSchema,
+} from './schemas.js';
+import { createTask, deleteTask, updateTask } from './service.js';
+
+export const taskRoutes = [
+  defineCollectionRoute('tasks', taskSchema, serializeTask),
+  defineRoute({
+    method: 'post',
+    path: '/projects/:id/tasks',
+    summary: 'Create a task',
+    params: idParams,
+    body: createTaskSchema,
+    reply: taskSchema,
+    status: 201,
+    handle: ({ context, caller, params, body }) => createTask(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/tasks/:id',
+    summary: 'Change the given fields of a task',
+    params: idParams,
+    body: updateTaskSchema,
+    reply: taskSchema,
+    handle: ({ context, caller, params, body }) => updateTask(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/tasks/:id',
+    summary: 'Delete a task',
+    params: idParams,
+    handle: ({ context, caller, params }) => deleteTask(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/decisions',
+    summary: 'Approve an option of a selection',
+    params: idParams,
+    body: createDecisionSchema,
+    reply: taskSchema,
+    status: 201,
+    handle: ({ context, caller, params, body }) =>
+      approveOption(context, caller, params.id, body.optionId),
+  }),
+];

@@ -1,0 +1,71 @@
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import type { Write } from '../../database/write.js';
+import type { Role } from '../../policy.js';
+import { propagateToChildren } from '../attachments/inheritance.js';
+import { reminderMarkers } from '../reminders/tables.js';
+import { updateRow } from '../sync/rows.js';
+import { tasks, type TaskRow } from './tables.js';
+
+const DEFAULT_DUE_TIME = '17:00';
+
+export function computeDueAt(
+  { dueDate, dueTime }: Pick<TaskRow, 'dueDate' | 'dueTime'>,
+  zone: string,
+): string | null {
+  return (
+    dueDate &&
+    DateTime.fromISO(`${dueDate}T${dueTime ?? DEFAULT_DUE_TIME}`, { zone })
+      .toUTC()
+      .toISO()
+  );
+}
+
+/** Updates a task with its comments and attachments, and has the reminder job examine it. */
+export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskRow>): TaskRow {
+  const { dueDate = row.dueDate } = changes;
+  const hasDueDateChanged = dueDate !== row.dueDate;
+  if (hasDueDateChanged) {
+    write.database.delete(reminderMarkers).where(eq(reminderMarkers.taskId, row.id)).run();
+  }
+  const task = updateRow(write, 'tasks', row, {
+    ...changes,
+    reminderSentAt: hasDueDateChanged ? null : undefined,
+    reminderCheckAt: dueDate && write.now,
+  });
+  propagateToChildren(write, 'task', row, task);
+  return task;
+}
+
+/** Recomputes the due instants of a project's tasks in `timeZone`. */
+export function rescheduleTasks(write: Write, projectId: string, timeZone: string): void {
+  const datedTasks = write.database
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.projectId, projectId), isNotNull(tasks.dueDate)))
+    .all();
+  for (const task of datedTasks)
+    updateTaskRow(write, task, { dueAt: computeDueAt(task, timeZone) });
+}
+
+/** Unassigns the open tasks that a user cannot read with `role`; null means no membership. */
+export function unassignUnreadableTasks(
+  write: Write,
+  projectId: string,
+  userId: string,
+  role: Role | null,
+): void {
+  if (role === 'pro' || role === 'team') return;
+  const unreadableTasks = write.database
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.projectId, projectId),
+        eq(tasks.assigneeId, userId),
+        role === 'client' ? eq(tasks.visibility, 'team') : ne(tasks.status, 'done'),
+      ),
+    )
+    .all();
+  for (const task of unreadableTasks) updateTaskRow(write, task, { assigneeId: null });
+}

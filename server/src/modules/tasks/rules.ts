@@ -1,0 +1,65 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createConflictError, createValidationError } from '../../http/errors.js';
+import { authorize } from '../../policy.js';
+import type { Member } from '../members/access.js';
+import type { UpdateTaskInput } from './schemas.js';
+import { isApproved } from './selections.js';
+import type { TaskRow } from './tables.js';
+
+export function authorizeTaskUpdate(member: Member, task: TaskRow, input: UpdateTaskInput): void {
+  const { status, assigneeId, visibility, ...fields } = input;
+  const ownership = { ownerId: task.createdBy, assigneeId: task.assigneeId };
+  if (Object.keys(fields).length > 0 || Object.keys(input).length === 0)
+    authorize(member, 'editTask', ownership);
+  if (assigneeId !== undefined) authorize(member, 'assignTask');
+  if (visibility) authorize(member, 'setVisibility', ownership);
+  if (status) authorize(member, 'changeTaskStatus', ownership);
+  if (status === 'open' && isApproved(task)) authorize(member, 'reopenSelection');
+}
+
+/** Throws when the fields of `task`, or its transition from `previous`, break a product rule. */
+export function assertValidTask(task: TaskRow, previous?: TaskRow): void {
+  if (task.dueTime && !task.dueDate) {
+    throw createValidationError(
+      'dueTime',
+      `dueTime is "${task.dueTime}" without a dueDate`,
+      'Choose a due date first.',
+    );
+  }
+  if (task.type !== 'selection' && task.options.length > 0) {
+    throw createValidationError(
+      'options',
+      `options is not empty, but type is "${task.type}"`,
+      'Only a selection can have options.',
+    );
+  }
+  if (task.type !== 'selection' && task.decisions.length > 0) {
+    throw createConflictError(
+      'has_decisions',
+      `Task "${task.id}" has decisions, so type must stay "selection"`,
+      'A selection with a decision stays a selection.',
+    );
+  }
+  if (previous?.status === 'done' && task.status === 'in_progress') {
+    throw createConflictError(
+      'invalid_status_change',
+      'status cannot change from "done" to "in_progress"',
+      'This task is done. Reopen it first.',
+    );
+  }
+  if (previous?.status === 'done' && task.status === 'done') {
+    if (!isDeepStrictEqual(task.options, previous.options)) {
+      throw createConflictError(
+        'options_locked',
+        `options of task "${task.id}" cannot change while status is "done"`,
+        'Reopen this selection to change its options.',
+      );
+    }
+  } else if (task.status === 'done' && task.options.length > 0) {
+    throw createConflictError(
+      'approval_required',
+      `Task "${task.id}" has options, so status cannot be set to "done"`,
+      'Approve an option to complete this selection.',
+    );
+  }
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize, authorizeNewItem, canRead } from '../../policy.js';
+import { linkMedia } from '../attachments/linking.js';
+import { mergeMediaIds } from '../attachments/parents.js';
+import { findMember, requireActiveMember, type Member } from '../members/access.js';
+import { assertUsersCanRead } from '../members/mentions.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { assertLabelsExist } from '../projects/labels.js';
+import { projects } from '../projects/tables.js';
+import { loadWritableRow } from '../sync/access.js';
+import { insertRow } from '../sync/rows.js';
+import { computeDueAt, updateTaskRow } from './rows.js';
+import { assertValidTask, authorizeTaskUpdate } from './rules.js';
+import { serializeTask, type CreateTaskInput, type Task, type UpdateTaskInput } from './schemas.js';
+import { resolveOptions } from './selections.js';
+import type { TaskRow } from './tables.js';
+
+const incrementTaskNumber = cacheStatement(database =>
+  database
+    .update(projects)
+    .set({ lastTaskNumber: sql`${projects.lastTaskNumber} + 1` })
+    .where(eq(projects.id, sql.placeholder('projectId')))
+    .returning({ number: projects.lastTaskNumber })
+    .prepare(),
+);
+
+function getCompletion(write: Write, status: TaskRow['status']) {
+  return status === 'done'
+    ? { completedAt: write.now, completedBy: write.actorId }
+    : { completedAt: null, completedBy: null };
+}
+
+/** Validates a saved task, links its files and sends its notifications. */
+function completeTaskWrite(write: Write, member: Member, task: TaskRow, previous?: TaskRow): Task {
+  assertValidTask(task, previous);
+  if (task.status === 'done' && previous?.status !== 'done') {
+    notifyUsers(write, [task.createdBy], { kind: 'completed', refType: 'task', item: task });
+  }
+  if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
+    assertUsersCanRead(write, task, 'assigneeId', [task.assigneeId]);
+    notifyUsers(write, [task.assigneeId], { kind: 'assigned', refType: 'task', item: task });
+  }
+  return serializeTask(linkMedia(write, member, 'task', task, previous), member.role);
+}
+
+export function createTask(
+  context: Context,
+  caller: Caller,
+  projectId: string,
+  input: CreateTaskInput,
+): Task {
+  const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
+  return runWrite(context, caller, write => {
+    const member = requireActiveMember(write, projectId, caller.userId);
+    authorizeNewItem(member, visibility);
+    if (input.assigneeId) authorize(member, 'assignTask');
+    if (status !== 'open') authorize(member, 'changeTaskStatus', input);
+    assertLabelsExist(write, projectId, input);
+    const task = insertRow(write, 'tasks', {
+      ...input,
+      ...getCompletion(write, status),
+      id: input.id ?? randomUUID(),
+      projectId,
+      number: incrementTaskNumber(write.database).get({ projectId }).number,
+      type: input.type ?? (input.options?.length ? 'selection' : 'task'),
+      notes: input.notes || null,
+      status,
+      dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
+      reminderCheckAt: dueDate && write.now,
+      tags: input.tags ?? [],
+      mediaIds: input.mediaIds ?? [],
+      teamMediaIds: [],
+      options: resolveOptions(input.options ?? [], []),
+      decisions: [],
+      createdBy: caller.userId,
+      visibility,
+      isListed: true,
+    });
+    return completeTaskWrite(write, member, task);
+  });
+}
+
+/** Returns the assignee after an update. One who cannot read the changed task is unassigned. */
+function resolveAssigneeId(write: Write, row: TaskRow, input: UpdateTaskInput): string | null {
+  if (input.assigneeId !== undefined && input.assigneeId !== row.assigneeId)
+    return input.assigneeId;
+  if (!row.assigneeId) return null;
+  const assignee = findMember(write, row.projectId, row.assigneeId);
+  // A done task keeps the name of an assignee who has left.
+  if (!assignee) return (input.status ?? row.status) === 'done' ? row.assigneeId : null;
+  return canRead(assignee.role, input.visibility ?? row.visibility) ? row.assigneeId : null;
+}
+
+export function updateTask(
+  context: Context,
+  caller: Caller,
+  taskId: string,
+  input: UpdateTaskInput,
+): Task {
+  return runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
+    authorizeTaskUpdate(member, row, input);
+    assertLabelsExist(write, row.projectId, input);
+    const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = input;
+    const task = updateTaskRow(write, row, {
+      ...input,
+      ...(status !== row.status && getCompletion(write, status)),
+      notes: input.notes === '' ? null : input.notes,
+      assigneeId: resolveAssigneeId(write, row, input),
+      dueTime,
+      dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
+      mediaIds: mergeMediaIds(row, input.mediaIds, member.role),
+      options: input.options && resolveOptions(input.options, row.options),
+    });
+    return completeTaskWrite(write, member, task, row);
+  });
+}
+
+export function deleteTask(context: Context, caller: Caller, taskId: string): void {
+  runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
+    authorize(member, 'manageItem', { ownerId: row.createdBy });
+    if (row.decisions.length > 0) {
+      throw createConflictError(
+        'has_decisions',
+        `Task "${taskId}" has decisions and cannot be deleted`,
+        "A selection with a decision is a permanent record and can't be deleted.",
+      );
+    }
+    updateTaskRow(write, row, { isListed: false, deletedAt: write.now });
+  });
+}

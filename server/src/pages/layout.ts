@@ -1,0 +1,74 @@
+import escapeHtml from 'escape-html';
+
+interface Link {
+  label: string;
+  url: string;
+}
+
+/** The content of an e-mail or a web page. Every string is plain text. */
+export interface PageContent {
+  heading: string;
+  paragraphs: string[];
+  links?: (Link & { detail?: string })[];
+  button?: Link;
+  footnote?: string;
+}
+
+const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+
+function renderLink({ label, url, detail = '' }: Link & { detail?: string }): string {
+  return `<p style="margin:0;padding:12px 0;border-top:1px solid #E2E8F0">
+<a href="${escapeHtml(url)}" style="color:#2563EB;font-weight:600;text-decoration:none">${escapeHtml(label)}</a><br>
+<span style="font-size:13px;color:#556378">${escapeHtml(detail)}</span></p>`;
+}
+
+function renderButton({ label, url }: Link): string {
+  return `<a href="${escapeHtml(url)}" style="display:block;margin-top:20px;padding:14px;border-radius:14px;background:#2563EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
+}
+
+/** Renders content in Kingpost's look. Styles are inline, because mail clients drop style sheets. */
+export function renderHtml({
+  heading,
+  paragraphs,
+  links = [],
+  button,
+  footnote = '',
+}: PageContent): string {
+  return `<!doctype html>
+<html lang="en">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title></head>
+<body style="margin:0;padding:32px 16px;background:#F1F5F9;color:#0F172A;font-size:15px;line-height:1.5;${FONT}">
+<main style="display:block;max-width:480px;margin:0 auto;overflow-wrap:anywhere">
+<div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">Kingpost</div>
+<div style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
+<h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
+${paragraphs.map(paragraph => `<p style="margin:0 0 12px">${escapeHtml(paragraph)}</p>`).join('\n')}
+${links.map(renderLink).join('\n')}
+${button ? renderButton(button) : ''}
+</div>
+<p style="margin:16px 24px;font-size:13px;color:#556378;text-align:center">${escapeHtml(footnote)}</p>
+</main>
+</body>
+</html>`;
+}
+
+export function renderText({
+  heading,
+  paragraphs,
+  links = [],
+  button,
+  footnote,
+}: PageContent): string {
+  const linkBlocks = links.map(({ label, detail, url }) =>
+    [label, detail, url].filter(Boolean).join('\n'),
+  );
+  return [
+    heading,
+    ...paragraphs,
+    ...linkBlocks,
+    button && `${button.label}: ${button.url}`,
+    footnote,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,66 @@
+import { createForbiddenError } from './http/errors.js';
+
+export const roles = ['pro', 'team', 'client'] as const;
+export type Role = (typeof roles)[number];
+
+export const visibilities = ['everyone', 'team'] as const;
+export type Visibility = (typeof visibilities)[number];
+
+interface Actor {
+  userId: string;
+  role: Role;
+}
+
+/** The users that an item belongs to. */
+export interface Ownership {
+  ownerId?: string;
+  assigneeId?: string | null;
+}
+
+type Scope = 'any' | 'own' | 'assigned' | 'none';
+
+const permissions = {
+  editText: { pro: 'own', team: 'own', client: 'own' },
+  editTask: { pro: 'any', team: 'any', client: 'own' },
+  assignTask: { pro: 'any', team: 'any', client: 'none' },
+  setVisibility: { pro: 'any', team: 'own', client: 'none' },
+  changeTaskStatus: { pro: 'any', team: 'any', client: 'assigned' },
+  approveSelection: { pro: 'any', team: 'assigned', client: 'assigned' },
+  reopenSelection: { pro: 'any', team: 'any', client: 'none' },
+  /** Delete, restore, rename, relabel, add a version, copy and move. */
+  manageItem: { pro: 'any', team: 'own', client: 'own' },
+  readVersionHistory: { pro: 'any', team: 'any', client: 'none' },
+  /** Settings, rooms, categories, archive, invites, roles, member removal and export. */
+  manageProject: { pro: 'any', team: 'none', client: 'none' },
+} as const satisfies Record<string, Record<Role, Scope>>;
+
+/** Published in openapi.json, so that the app hides exactly what the server refuses. */
+export const permissionTable: Record<Action, Record<Role, Scope>> = permissions;
+
+export type Action = keyof typeof permissions;
+
+export function canRead(role: Role, visibility: Visibility): boolean {
+  return role !== 'client' || visibility === 'everyone';
+}
+
+export function canPerform(actor: Actor, action: Action, item: Ownership = {}): boolean {
+  switch (permissionTable[action][actor.role]) {
+    case 'any':
+      return true;
+    case 'own':
+      return item.ownerId === actor.userId;
+    case 'assigned':
+      return item.assigneeId === actor.userId;
+    case 'none':
+      return false;
+  }
+}
+
+export function authorize(actor: Actor, action: Action, item?: Ownership): void {
+  if (!canPerform(actor, action, item)) throw createForbiddenError(action, actor.role);
+}
+
+/** Authorizes the visibility of an item that `actor` creates. */
+export function authorizeNewItem(actor: Actor, visibility: Visibility): void {
+  if (visibility === 'team') authorize(actor, 'setVisibility', { ownerId: actor.userId });
+}

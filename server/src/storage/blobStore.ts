@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, rmSync } from 'node:fs';
+import { link, mkdir, open, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Immutable files, addressed by a random key. */
+export interface BlobStore {
+  /** Returns an unused path for a file that is later stored or removed. */
+  createTemporaryPath(): string;
+  /** Moves a temporary file into the store. The blob is durable when the promise resolves. */
+  store(temporaryPath: string): Promise<string>;
+  /** Stores the bytes of `key` under a new key. */
+  copy(key: string): Promise<string>;
+  getPath(key: string): string;
+  remove(key: string): Promise<void>;
+}
+
+async function flushToDisk(filePath: string): Promise<void> {
+  const handle = await open(filePath, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+export class DiskBlobStore implements BlobStore {
+  private readonly blobDirectory: string;
+  private readonly temporaryDirectory: string;
+
+  constructor(dataDirectory: string) {
+    this.blobDirectory = path.resolve(dataDirectory, 'blobs');
+    this.temporaryDirectory = path.resolve(dataDirectory, 'temporary');
+    rmSync(this.temporaryDirectory, { recursive: true, force: true });
+    mkdirSync(this.temporaryDirectory, { recursive: true });
+    mkdirSync(this.blobDirectory, { recursive: true });
+  }
+
+  createTemporaryPath(): string {
+    return path.join(this.temporaryDirectory, randomUUID());
+  }
+
+  async store(temporaryPath: string): Promise<string> {
+    await flushToDisk(temporaryPath);
+    return this.createBlob(blobPath => rename(temporaryPath, blobPath));
+  }
+
+  copy(key: string): Promise<string> {
+    // Blobs never change, so a hard link is an independent copy.
+    return this.createBlob(blobPath => link(this.getPath(key), blobPath));
+  }
+
+  getPath(key: string): string {
+    return path.join(this.blobDirectory, key.slice(0, 2), key);
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(this.getPath(key), { force: true });
+  }
+
+  private async createBlob(createFile: (blobPath: string) => Promise<void>): Promise<string> {
+    const key = randomUUID();
+    const directory = path.dirname(this.getPath(key));
+    const createdDirectory = await mkdir(directory, { recursive: true });
+    if (createdDirectory) await flushToDisk(this.blobDirectory);
+    await createFile(this.getPath(key));
+    await flushToDisk(directory);
+    return key;
+  }
+}
