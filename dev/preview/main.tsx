@@ -1,0 +1,16 @@
+import '../../global.css';
+import './preview.css';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/app/App';
+import { createBrowserServices } from '../standIns/browserServices';
+
+const isWideWindow = window.innerWidth > 700 && window.innerHeight > 600;
+
+// A frame gives the app a phone's window size, which its sheets and layouts measure.
+createRoot(document.getElementById('root')!).render(
+  isWideWindow ? (
+    <iframe title="Kingpost" className="phone-frame" src={location.href} />
+  ) : (
+    <App services={createBrowserServices()} />
+  ),
+);

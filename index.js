@@ -1,0 +1,15 @@
+import 'react-native-get-random-values';
+import './global.css';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/shared/infrastructure/nativeServices';
+
+// Babel inlines the variable when the bundle is built.
+const services = createNativeServices(process.env.KINGPOST_SERVER_URL);
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

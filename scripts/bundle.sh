@@ -1,0 +1,25 @@
+#!/usr/bin/env bash
+# Builds the iOS and Android release bundles, compiles them to Hermes bytecode, and checks that
+# neither contains development code. It needs no platform SDK.
+set -euo pipefail
+cd "$(dirname "$0")/.."
+
+export KINGPOST_SERVER_URL="${KINGPOST_SERVER_URL:-https://kingpost.example}"
+output_directory=build/bundles
+case "$(uname)" in
+  Darwin) hermesc=node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
+  *) hermesc=node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
+esac
+
+mkdir -p "$output_directory"
+for platform in ios android; do
+  bundle="$output_directory/$platform.jsbundle"
+  npx react-native bundle --platform "$platform" --dev false --entry-file index.js \
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" --assets-dest "$output_directory/$platform"
+  if grep -qE "\"$PWD/(dev|e2e|server)/" "$bundle.map" || grep -qE 'kingpost-demo|dana@example' "$bundle"; then
+    echo "$bundle contains development code or a test login" >&2
+    exit 1
+  fi
+  "$hermesc" -O -w -emit-binary -out "$output_directory/$platform.hbc" "$bundle"
+  echo "$platform: $(wc -c <"$output_directory/$platform.hbc") bytes of bytecode"
+done

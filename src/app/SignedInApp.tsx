@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { documentScreens } from '../features/documents';
+import { postScreens } from '../features/posts';
+import { projectScreens } from '../features/projects';
+import { taskScreens } from '../features/tasks';
+import type { User } from '../shared/api/types';
+import { defineScreen } from '../shared/navigation/routes';
+import { SessionContext } from '../shared/session/hooks';
+import type { SyncClient } from '../shared/sync/syncClient';
+import { ProjectScreen } from './ProjectScreen';
+import { StackNavigation } from './StackNavigation';
+import { TabsScreen } from './TabsScreen';
+
+const screens = [
+  defineScreen('Tabs', TabsScreen),
+  defineScreen('Project', ProjectScreen),
+  ...projectScreens,
+  ...postScreens,
+  ...taskScreens,
+  ...documentScreens,
+];
+
+export function SignedInApp({ session }: { session: { user: User; sync: SyncClient } }) {
+  const { sync } = session;
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') void sync.resume();
+    });
+    return () => subscription.remove();
+  }, [sync]);
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={sync.queryClient}>
+        <StackNavigation screens={screens} />
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

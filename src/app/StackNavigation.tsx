@@ -1,0 +1,48 @@
+import { NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import type { RootRoutes, ScreenDefinition } from '../shared/navigation/routes';
+import { fontFamilies, useColors } from '../shared/ui';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+function useNavigationTheme(): Theme {
+  const { link, background, card, foreground, border, dangerFill } = useColors();
+  const describeFont = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
+  return {
+    dark: useColorScheme() === 'dark',
+    colors: { primary: link, background, card, text: foreground, border, notification: dangerFill },
+    fonts: {
+      regular: describeFont(fontFamilies.normal),
+      medium: describeFont(fontFamilies.medium),
+      bold: describeFont(fontFamilies.semibold),
+      heavy: describeFont(fontFamilies.bold),
+    },
+  };
+}
+
+interface StackNavigationProps {
+  /** The first screen is the initial one. */
+  screens: ScreenDefinition[];
+  /** Components without a screen that need navigation. They mount once the stack is ready. */
+  children?: ReactNode;
+}
+
+export function StackNavigation({ screens, children }: StackNavigationProps) {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+        {screens.map(screen => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+      {isReady && children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,9 @@
+export { AttachmentButtons } from './components/AttachmentButtons';
+export { AttachmentList } from './components/AttachmentList';
+export { AttachmentTray } from './components/AttachmentTray';
+export {
+  createDraftAttachment,
+  createUploadChanges,
+  type DraftAttachment,
+} from './domain/draftAttachments';
+export { useAttachmentEditor, type AttachmentEditor } from './hooks/useAttachmentEditor';

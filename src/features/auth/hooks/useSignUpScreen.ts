@@ -1,0 +1,27 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { unwrapReply } from '../../../shared/api/client';
+import { emailSchema, passwordSchema, userNameSchema } from '../../../shared/api/fields';
+import { useSessionManager } from '../../../shared/session/hooks';
+import { createSubmitHandler } from '../../../shared/ui';
+
+const signUpSchema = z.object({
+  name: userNameSchema,
+  email: emailSchema,
+  password: passwordSchema,
+});
+
+export function useSignUpScreen(email = '') {
+  const sessionManager = useSessionManager();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { name: '', email, password: '' },
+  });
+  const submit = createSubmitHandler(form, async body =>
+    sessionManager.signIn(
+      await unwrapReply(sessionManager.publicApi.POST('/auth/signup', { body })),
+    ),
+  );
+  return { form, submit };
+}

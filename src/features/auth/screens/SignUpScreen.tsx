@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { Button, FieldError, FormField, Text } from '../../../shared/ui';
+import { AuthLayout } from '../components/AuthLayout';
+import { emailFieldProps } from '../components/emailFieldProps';
+import { useSignUpScreen } from '../hooks/useSignUpScreen';
+
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
+  const { form, submit } = useSignUpScreen(route.params?.email);
+  return (
+    <AuthLayout>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        {...emailFieldProps}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label="Password"
+        hint="At least 8 characters."
+        isPassword
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+      <FieldError message={form.formState.errors.root?.message} />
+      <Button label="Create account" isBusy={form.formState.isSubmitting} onPress={submit} />
+      <View className="flex-row flex-wrap items-center justify-center">
+        <Text color="mutedText">Already have an account?</Text>
+        <Button
+          label="Sign in"
+          variant="link"
+          size="compact"
+          onPress={() => navigation.popTo('SignIn')}
+        />
+      </View>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,1 @@
+export { usePhotoSource } from './hooks/usePhotoSource';

@@ -1,0 +1,78 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import type { ProjectSummary } from '../../../shared/api/types';
+import { MediaImage } from '../../../shared/files/MediaImage';
+import { formatCount } from '../../../shared/format/text';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { Avatar, Card, Icon, Illustration, Pill, Text } from '../../../shared/ui';
+
+function MemberAvatars({ project }: { project: ProjectSummary }) {
+  const hiddenCount = project.memberCount - project.firstMembers.length;
+  return (
+    <View className="flex-row items-center">
+      {project.firstMembers.map(person => (
+        <View key={person.userId} className="-ml-1.5 rounded-full border-2 border-card">
+          <Avatar person={person} size={26} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="label" color="mutedText" className="ml-1">
+          +{hiddenCount}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }) {
+  const navigation = useAppNavigation();
+  const { id, cover, name, siteLabel, unreadCount, openTaskCount, overdueTaskCount } = project;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Project', { projectId: id })}
+      className="mb-3 active:opacity-80"
+    >
+      <Card>
+        {cover ? (
+          <MediaImage media={{ ...cover, projectId: id }} variant="feed" className="h-32" />
+        ) : (
+          <View className="h-32 items-center justify-center overflow-hidden bg-info-tint">
+            <Illustration name="house" />
+          </View>
+        )}
+        <View className="gap-2.5 p-4 pt-3">
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text variant="heading" numberOfLines={2}>
+                {name}
+              </Text>
+              {siteLabel ? (
+                <View className="flex-row items-center gap-1">
+                  <Icon icon={MapPin} color="mutedText" size={13} />
+                  <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
+                    {siteLabel}
+                  </Text>
+                </View>
+              ) : null}
+            </View>
+            {unreadCount > 0 && (
+              <Pill label={`${unreadCount > 99 ? '99+' : unreadCount} new`} tone="primary" />
+            )}
+          </View>
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1 flex-row flex-wrap gap-2">
+              <Pill label={formatCount(openTaskCount, 'open task')} icon={ListChecks} />
+              {overdueTaskCount > 0 && !project.archived && (
+                <Pill label={`${overdueTaskCount} overdue`} tone="danger" />
+              )}
+            </View>
+            <MemberAvatars project={project} />
+          </View>
+        </View>
+      </Card>
+    </Pressable>
+  );
+});

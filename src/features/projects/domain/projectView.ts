@@ -1,0 +1,58 @@
+import type { Member, Person, Project, Role, Schemas } from '../../../shared/api/types';
+import { isPermitted, type Action, type Ownership } from './permissions';
+
+/** A project as the signed-in user sees it. It omits the counts, which change with every write. */
+export interface ProjectView extends Pick<
+  Project,
+  'id' | 'name' | 'siteLabel' | 'timeZone' | 'archived' | 'role' | 'rooms' | 'categories'
+> {
+  members: Member[];
+  clients: Member[];
+  /** Returns a member or former member. `role` is undefined for the latter. */
+  getPerson: (userId: string) => Person & { role?: Role };
+  /** Returns the name of a room or category. */
+  getLabelName: (labelId: string | null) => string | undefined;
+  /** Whether the user may make a change. Always false in an archived project. */
+  can: (action: Action, item?: Ownership) => boolean;
+}
+
+export type ProjectSettings = Omit<
+  ProjectView,
+  'members' | 'clients' | 'getPerson' | 'getLabelName' | 'can'
+>;
+
+export function selectSettings({
+  id,
+  name,
+  siteLabel,
+  timeZone,
+  archived,
+  role,
+  rooms,
+  categories,
+}: Project): ProjectSettings {
+  return { id, name, siteLabel, timeZone, archived, role, rooms, categories };
+}
+
+export function createProjectView(
+  settings: ProjectSettings,
+  memberList: Schemas['MemberList'],
+  userId: string,
+): ProjectView {
+  const people = new Map(
+    [...memberList.formerMembers, ...memberList.items].map(person => [person.userId, person]),
+  );
+  const labelNames = new Map<string | null, string>(
+    [...settings.rooms, ...settings.categories].map(label => [label.id, label.name]),
+  );
+  return {
+    ...settings,
+    members: memberList.items,
+    clients: memberList.items.filter(member => member.role === 'client'),
+    getPerson: personId =>
+      people.get(personId) ?? { userId: personId, name: 'Former member', avatarUrl: null },
+    getLabelName: labelId => labelNames.get(labelId),
+    can: (action, item) =>
+      !settings.archived && isPermitted({ userId, role: settings.role }, action, item),
+  };
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { hasStatus } from '../../../shared/api/errors';
+import type { Project } from '../../../shared/api/types';
+import { useSync } from '../../../shared/session/hooks';
+import type { CacheEntry } from '../../../shared/sync/cachedSource';
+import { useCachedSource } from '../../../shared/sync/hooks';
+import { createProjectView, selectSettings } from '../domain/projectView';
+
+/** The user's projects. `value` is undefined until the first pull. */
+export function useProjectList() {
+  return useCachedSource(useSync().cache.projects);
+}
+
+/** Reads a project from the cache, and keeps it and its collections up to date from then on. */
+export function useProject(projectId: string) {
+  const { cache, puller, userId } = useSync();
+  const sources = cache.getProjectSources(projectId);
+  const selectProjectSettings = useShallow(
+    ({ value }: CacheEntry<Project>) => value && selectSettings(value),
+  );
+  const { data: settings } = useQuery({ ...sources.project.query, select: selectProjectSettings });
+  const { data: projectError } = useQuery({
+    ...sources.project.query,
+    select: entry => entry.error,
+  });
+  const { data: isListed } = useQuery({
+    ...cache.projects.query,
+    select: entry => entry.value?.some(({ id }) => id === projectId),
+  });
+  const { value: memberList, error: membersError } = useCachedSource(sources.members);
+
+  useEffect(() => puller.openProject(projectId), [puller, projectId, isListed]);
+
+  const project = useMemo(
+    () => settings && memberList && createProjectView(settings, memberList, userId),
+    [settings, memberList, userId],
+  );
+  const error = projectError ?? membersError;
+  return { project, error, isUnavailable: hasStatus(error, 404) && !isListed };
+}

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Screen,
+  SectionLabel,
+  TabHeader,
+} from '../../../shared/ui';
+import { ProjectCard } from '../components/ProjectCard';
+import { useProjectsScreen } from '../hooks/useProjectsScreen';
+
+export function ProjectsScreen() {
+  const { projects, error, firstArchivedId, refreshProps, openNewProject } = useProjectsScreen();
+  const hasProjects = projects !== undefined && projects.length > 0;
+  return (
+    <Screen>
+      <TabHeader
+        title="Projects"
+        trailing={
+          hasProjects && (
+            <IconButton
+              icon={Plus}
+              label="New project"
+              color="onPrimary"
+              className="bg-primary"
+              onPress={openNewProject}
+            />
+          )
+        }
+      />
+      {!projects && <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />}
+      {projects?.length === 0 && (
+        <EmptyState
+          illustration="house"
+          title="Every job gets its own space"
+          message="Keep photos, decisions, tasks and plans together, and share them with your crew and clients."
+        >
+          <Button label="Create your first project" onPress={openNewProject} />
+        </EmptyState>
+      )}
+      {hasProjects && (
+        <FlashList
+          {...refreshProps}
+          data={projects}
+          keyExtractor={project => project.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+          renderItem={({ item }) => (
+            <>
+              {item.id === firstArchivedId && <SectionLabel label="Archived" />}
+              <ProjectCard project={item} />
+            </>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { unwrapReply, type Api } from './client';
+import { hasStatus } from './errors';
+
+interface AccessTokenOptions {
+  publicApi: Api;
+  initialToken?: string;
+  readRefreshToken: () => Promise<string>;
+  onSessionExpired: () => void;
+}
+
+/** Holds the access token in memory and refreshes it once for all concurrent requests. */
+export class AccessTokens {
+  private token: string | undefined;
+  private pendingRefresh: Promise<string> | undefined;
+
+  constructor(private readonly options: AccessTokenOptions) {
+    this.token = options.initialToken;
+  }
+
+  /** Returns the current token, or a new one when the current one is `rejectedToken`. */
+  getToken(rejectedToken?: string): Promise<string> {
+    if (this.token && this.token !== rejectedToken) return Promise.resolve(this.token);
+    this.pendingRefresh ??= this.refreshToken().finally(() => {
+      this.pendingRefresh = undefined;
+    });
+    return this.pendingRefresh;
+  }
+
+  /** Calls `send` with an Authorization header, and once more with a new token after a 401. */
+  async sendAuthorized<Reply extends { status: number }>(
+    send: (authorization: string) => Promise<Reply>,
+  ): Promise<Reply> {
+    const token = await this.getToken();
+    const reply = await send(`Bearer ${token}`);
+    return reply.status === 401 ? send(`Bearer ${await this.getToken(token)}`) : reply;
+  }
+
+  private async refreshToken(): Promise<string> {
+    const { publicApi, readRefreshToken, onSessionExpired } = this.options;
+    try {
+      const body = { refreshToken: await readRefreshToken() };
+      this.token = (await unwrapReply(publicApi.POST('/auth/refresh', { body }))).accessToken;
+      return this.token;
+    } catch (error) {
+      if (hasStatus(error, 401)) onSessionExpired();
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { limits } from './generated/rules';
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** A trimmed string of at most `maxLength` code points. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine(
+      text => countCodePoints(text) <= maxLength,
+      `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+    );
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .check(z.email('Enter a valid e-mail address.'));
+
+export const passwordSchema = z
+  .string()
+  .refine(
+    password => countCodePoints(password) >= limits.passwordMinLength,
+    `Use at least ${limits.passwordMinLength} characters.`,
+  )
+  .refine(
+    password => countCodePoints(password) <= limits.passwordLength,
+    `Use ${limits.passwordLength} characters or fewer.`,
+  );
+
+export const userNameSchema = createTextSchema(limits.userNameLength).min(1, 'Enter your name.');

@@ -1,0 +1,80 @@
+// Generated from server/openapi.json by `npm run generate`.
+
+export const limits = {
+  "userNameLength": 80,
+  "emailLength": 254,
+  "passwordMinLength": 8,
+  "passwordLength": 256,
+  "projectNameLength": 80,
+  "siteLabelLength": 120,
+  "labelNameLength": 40,
+  "labelCount": 100,
+  "memberCount": 200,
+  "postTextLength": 10000,
+  "commentTextLength": 2000,
+  "taskTitleLength": 120,
+  "taskNotesLength": 10000,
+  "tagLength": 40,
+  "tagCount": 20,
+  "optionCount": 12,
+  "optionNameLength": 80,
+  "optionDetailLength": 200,
+  "attachedPhotoCount": 10,
+  "attachedDocumentCount": 10,
+  "fileNameLength": 120,
+  "fileBytes": 52428800,
+  "imagePixels": 250000000,
+  "jsonBodyBytes": 262144
+} as const;
+export const permissions = {
+  "editText": {
+    "pro": "own",
+    "team": "own",
+    "client": "own"
+  },
+  "editTask": {
+    "pro": "any",
+    "team": "any",
+    "client": "own"
+  },
+  "assignTask": {
+    "pro": "any",
+    "team": "any",
+    "client": "none"
+  },
+  "setVisibility": {
+    "pro": "any",
+    "team": "own",
+    "client": "none"
+  },
+  "changeTaskStatus": {
+    "pro": "any",
+    "team": "any",
+    "client": "assigned"
+  },
+  "approveSelection": {
+    "pro": "any",
+    "team": "assigned",
+    "client": "assigned"
+  },
+  "reopenSelection": {
+    "pro": "any",
+    "team": "any",
+    "client": "none"
+  },
+  "manageItem": {
+    "pro": "any",
+    "team": "own",
+    "client": "own"
+  },
+  "readVersionHistory": {
+    "pro": "any",
+    "team": "any",
+    "client": "none"
+  },
+  "manageProject": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
+  }
+} as const;

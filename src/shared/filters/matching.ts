@@ -1,0 +1,39 @@
+export interface FilterField<Row> {
+  name: string;
+  label: string;
+  options: { id: string; name: string }[];
+  /** Returns the ids of the options that the row has. */
+  getOptionIds(row: Row): (string | null)[];
+}
+
+/** The selected option ids by field name. */
+export type FilterSelection = Record<string, string[]>;
+
+/** Keeps the rows that match every field (AND) in at least one selected option (OR). */
+export function filterRows<Row>(
+  rows: Row[],
+  fields: FilterField<Row>[],
+  selection: FilterSelection,
+): Row[] {
+  const activeFields = fields.filter(field => selection[field.name]?.length);
+  if (activeFields.length === 0) return rows;
+  return rows.filter(row =>
+    activeFields.every(field =>
+      field.getOptionIds(row).some(id => id !== null && selection[field.name]?.includes(id)),
+    ),
+  );
+}
+
+/** Counts, for each option of `field`, the rows that have it and match the other fields. */
+export function countOptionMatches<Row>(
+  rows: Row[],
+  fields: FilterField<Row>[],
+  selection: FilterSelection,
+  field: FilterField<Row>,
+) {
+  const counts = new Map<string | null, number>();
+  for (const row of filterRows(rows, fields, { ...selection, [field.name]: [] })) {
+    for (const id of field.getOptionIds(row)) counts.set(id, (counts.get(id) ?? 0) + 1);
+  }
+  return counts;
+}

@@ -1,0 +1,14 @@
+/** Formats "1 post" or "3 posts". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats "Ana", "Ana and Ben" or "Ana, Ben and Cy". */
+export function formatList(names: string[]): string {
+  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  const sizeKilobytes = Math.ceil(sizeBytes / 1024);
+  return sizeKilobytes < 1000 ? `${sizeKilobytes} KB` : `${(sizeKilobytes / 1024).toFixed(1)} MB`;
+}

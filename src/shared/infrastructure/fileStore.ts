@@ -1,0 +1,78 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readFile,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import BlobUtil from 'react-native-blob-util';
+import { postMultipart } from '../api/multipart';
+import type { FileStore } from '../ports/fileStore';
+
+export function resolvePath(path: string): string {
+  return `${DocumentDirectoryPath}/kingpost/${path}`;
+}
+
+export function toFileUri(absolutePath: string): string {
+  return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function toAbsolutePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
+}
+
+async function removeIfPresent(absolutePath: string): Promise<void> {
+  if (await exists(absolutePath)) await unlink(absolutePath);
+}
+
+function createParentDirectory(absolutePath: string): Promise<void> {
+  return mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+}
+
+export const nativeFileStore: FileStore = {
+  async importFile(sourceUri, path) {
+    const targetPath = resolvePath(path);
+    await createParentDirectory(targetPath);
+    await moveFile(toAbsolutePath(sourceUri), targetPath);
+    return (await stat(targetPath)).size;
+  },
+
+  async getUri(path) {
+    return (await exists(resolvePath(path))) ? toFileUri(resolvePath(path)) : null;
+  },
+
+  remove: path => removeIfPresent(resolvePath(path)),
+
+  async download({ url, headers, path, signal, onProgress }) {
+    const targetPath = resolvePath(path);
+    const partialPath = `${targetPath}.partial`;
+    await createParentDirectory(targetPath);
+    const task = BlobUtil.config({ path: partialPath }).fetch('GET', url, headers);
+    void task.progress((receivedBytes, totalBytes) =>
+      onProgress(Math.max(0, receivedBytes / totalBytes)),
+    );
+    signal.addEventListener('abort', () => void task.cancel());
+    try {
+      const { status } = (await task).info();
+      if (status !== 200) return { status, body: await readFile(partialPath) };
+      await removeIfPresent(targetPath);
+      await moveFile(partialPath, targetPath);
+      return { status, body: '' };
+    } finally {
+      await removeIfPresent(partialPath);
+    }
+  },
+
+  upload: request =>
+    postMultipart(request, form =>
+      form.append('file', {
+        uri: toFileUri(resolvePath(request.path)),
+        name: 'file',
+        type: 'application/octet-stream',
+      }),
+    ),
+};

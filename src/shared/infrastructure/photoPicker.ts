@@ -1,0 +1,25 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import type { PhotoPicker } from '../ports/pickers';
+
+export const nativePhotoPicker: PhotoPicker = {
+  async pickPhotos(limit) {
+    const {
+      assets = [],
+      errorCode,
+      errorMessage,
+    } = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      quality: 1,
+      assetRepresentationMode: 'compatible',
+    });
+    if (errorCode)
+      throw new Error(`launchImageLibrary failed with "${errorCode}": ${errorMessage}`);
+    // Older Android pickers ignore selectionLimit.
+    return assets
+      .slice(0, limit)
+      .flatMap(({ uri, fileName = 'Photo.jpg', type = 'image/jpeg' }) =>
+        uri ? [{ uri, name: fileName, mime: type }] : [],
+      );
+  },
+};

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type DocumentRoutes = {
+  DocumentViewer: { projectId: string; mediaId: string };
+  RecentlyDeleted: { projectId: string };
+};

@@ -1,0 +1,47 @@
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import type { AccountRoutes } from './accountRoutes';
+import type { DocumentRoutes } from './documentRoutes';
+import type { PostRoutes } from './postRoutes';
+import type { ProjectRoutes } from './projectRoutes';
+import type { TaskRoutes } from './taskRoutes';
+
+export type TabRoutes = {
+  Projects: undefined;
+  MyTasks: undefined;
+  Inbox: undefined;
+  Account: undefined;
+};
+
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  ProjectRoutes &
+  PostRoutes &
+  TaskRoutes &
+  DocumentRoutes;
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export interface ScreenDefinition {
+  name: keyof RootRoutes;
+  component: ComponentType;
+  options?: NativeStackNavigationOptions;
+}
+
+/** Declares a screen of the root stack, checking that the component takes its route's parameters. */
+export function defineScreen<Name extends keyof RootRoutes>(
+  name: Name,
+  component: ComponentType<ScreenProps<Name>>,
+  options?: NativeStackNavigationOptions,
+): ScreenDefinition {
+  return { name, component: component as ComponentType, options };
+}
+
+/** Editors slide up as cards. A native modal would cover the toasts and dialogs on iOS. */
+export const editorOptions: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from './pickers';
+
+export interface PhotoServices {
+  photoPicker: PhotoPicker;
+}

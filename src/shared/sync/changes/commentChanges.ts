@@ -1,0 +1,50 @@
+import { unwrapReply } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { createProjectRequest, createRowRequest, type ChangeHandler } from './handler';
+
+export interface CommentChangeBodies {
+  'comment.create': Omit<Schemas['CreateComment'], 'id'>;
+  'comment.update': Schemas['UpdateComment'];
+  'comment.delete': null;
+}
+
+export const commentChangeHandlers: {
+  [Type in keyof CommentChangeBodies]: ChangeHandler<'comments', CommentChangeBodies[Type]>;
+} = {
+  'comment.create': {
+    collection: 'comments',
+    effect: 'create',
+    relatedCollections: ['posts', 'tasks', 'media'],
+    send: (body, context) =>
+      unwrapReply(context.api.POST('/projects/{id}/comments', createProjectRequest(context, body))),
+    apply: (row, body, { rowId, projectId, userId, createdAt }) =>
+      row ?? {
+        id: rowId,
+        projectId,
+        authorId: userId,
+        createdAt,
+        editedAt: null,
+        mediaIds: [],
+        mentionedUserIds: [],
+        ...body,
+      },
+    getReferencedIds: body => [body.parentId, ...(body.mediaIds ?? [])],
+  },
+  'comment.update': {
+    collection: 'comments',
+    effect: 'update',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(context.api.PATCH('/comments/{id}', { ...createRowRequest(context), body })),
+    apply: (row, body, { createdAt }) => row && { ...row, ...body, editedAt: createdAt },
+    getReferencedIds: body => body.mediaIds ?? [],
+  },
+  'comment.delete': {
+    collection: 'comments',
+    effect: 'delete',
+    relatedCollections: ['posts', 'tasks', 'media'],
+    send: (_body, context) =>
+      unwrapReply(context.api.DELETE('/comments/{id}', createRowRequest(context))),
+    apply: () => undefined,
+  },
+};

@@ -1,0 +1,47 @@
+import type { Api } from '../../api/client';
+import type { LocalFile } from '../../ports/fileStore';
+import type { Collection, Rows } from '../collections';
+import type { Transport } from '../transport';
+
+export interface ChangeTarget {
+  projectId: string;
+  /** The id of the row that the change creates or modifies. */
+  rowId: string;
+}
+
+export interface SendContext extends ChangeTarget {
+  api: Api;
+  transport: Transport;
+  /** Holds the operation's Idempotency-Key. */
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+export interface ApplyContext extends ChangeTarget {
+  userId: string;
+  createdAt: string;
+}
+
+/** Defines how one type of change is sent, and how it shows before the server has it. */
+export interface ChangeHandler<Name extends Collection, Body> {
+  collection: Name;
+  effect: 'create' | 'update' | 'delete';
+  /** The other collections that the server changes as a result. */
+  relatedCollections: Collection[];
+  send(body: Body, context: SendContext): Promise<unknown>;
+  /** Returns the row after the change, or undefined when it does not exist. */
+  apply(row: Rows[Name] | undefined, body: Body, context: ApplyContext): Rows[Name] | undefined;
+  /** The other rows that must exist on the server first. */
+  getReferencedIds?(body: Body): string[];
+  /** The file that the change uploads, which the outbox removes with the operation. */
+  getLocalFile?(body: Body): LocalFile;
+}
+
+export function createRowRequest({ rowId, headers }: SendContext) {
+  return { params: { path: { id: rowId } }, headers };
+}
+
+export function createProjectRequest<Body>({ projectId, rowId, headers }: SendContext, body: Body) {
+  return { params: { path: { id: projectId } }, headers, body: { ...body, id: rowId } };
+}

@@ -1,0 +1,53 @@
+import { unwrapReply } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { createProjectRequest, createRowRequest, type ChangeHandler } from './handler';
+
+export interface PostChangeBodies {
+  'post.create': Omit<Schemas['CreatePost'], 'id'>;
+  'post.update': Schemas['UpdatePost'];
+  'post.delete': null;
+}
+
+export const postChangeHandlers: {
+  [Type in keyof PostChangeBodies]: ChangeHandler<'posts', PostChangeBodies[Type]>;
+} = {
+  'post.create': {
+    collection: 'posts',
+    effect: 'create',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(context.api.POST('/projects/{id}/posts', createProjectRequest(context, body))),
+    apply: (row, body, { rowId, projectId, userId, createdAt }) =>
+      row ?? {
+        id: rowId,
+        projectId,
+        authorId: userId,
+        createdAt,
+        editedAt: null,
+        text: '',
+        mediaIds: [],
+        mentionedUserIds: [],
+        visibility: 'everyone',
+        commentCount: 0,
+        ...body,
+      },
+    getReferencedIds: body => body.mediaIds ?? [],
+  },
+  'post.update': {
+    collection: 'posts',
+    effect: 'update',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(context.api.PATCH('/posts/{id}', { ...createRowRequest(context), body })),
+    apply: (row, body) => row && { ...row, ...body },
+    getReferencedIds: body => body.mediaIds ?? [],
+  },
+  'post.delete': {
+    collection: 'posts',
+    effect: 'delete',
+    relatedCollections: ['comments', 'media'],
+    send: (_body, context) =>
+      unwrapReply(context.api.DELETE('/posts/{id}', createRowRequest(context))),
+    apply: () => undefined,
+  },
+};

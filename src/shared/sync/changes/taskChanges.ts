@@ -1,0 +1,124 @@
+import { unwrapReply } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import type { TaskRow } from '../collections';
+import {
+  createProjectRequest,
+  createRowRequest,
+  type ApplyContext,
+  type ChangeHandler,
+} from './handler';
+
+/** The phone gives every option its id, so that an approval can be queued behind the task. */
+export type TaskFields = Omit<Schemas['UpdateTask'], 'options'> & {
+  options?: Schemas['SelectionOption'][];
+};
+
+export interface TaskChangeBodies {
+  'task.create': TaskFields & { title: string };
+  'task.update': TaskFields;
+  'task.decide': { optionId: string };
+  'task.delete': null;
+}
+
+function applyFields(
+  task: TaskRow,
+  fields: TaskFields,
+  { userId, createdAt }: ApplyContext,
+): TaskRow {
+  if (!fields.status || fields.status === task.status) return { ...task, ...fields };
+  const isDone = fields.status === 'done';
+  return {
+    ...task,
+    ...fields,
+    completedAt: isDone ? createdAt : null,
+    completedBy: isDone ? userId : null,
+  };
+}
+
+function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {
+  return {
+    id: rowId,
+    projectId,
+    number: 0,
+    title: '',
+    notes: null,
+    type: 'task',
+    status: 'open',
+    assigneeId: null,
+    dueDate: null,
+    dueTime: null,
+    dueAt: null,
+    tags: [],
+    roomId: null,
+    mediaIds: [],
+    options: [],
+    decisions: [],
+    visibility: 'everyone',
+    commentCount: 0,
+    createdBy: userId,
+    createdAt,
+    completedAt: null,
+    completedBy: null,
+    reminderSentAt: null,
+  };
+}
+
+function getMediaIds({ mediaIds = [], options = [] }: TaskFields): string[] {
+  return [...mediaIds, ...options.flatMap(option => option.mediaId ?? [])];
+}
+
+export const taskChangeHandlers: {
+  [Type in keyof TaskChangeBodies]: ChangeHandler<'tasks', TaskChangeBodies[Type]>;
+} = {
+  'task.create': {
+    collection: 'tasks',
+    effect: 'create',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(context.api.POST('/projects/{id}/tasks', createProjectRequest(context, body))),
+    apply: (row, body, context) => row ?? applyFields(createEmptyTask(context), body, context),
+    getReferencedIds: getMediaIds,
+  },
+  'task.update': {
+    collection: 'tasks',
+    effect: 'update',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(context.api.PATCH('/tasks/{id}', { ...createRowRequest(context), body })),
+    apply: (row, body, context) => row && applyFields(row, body, context),
+    getReferencedIds: getMediaIds,
+  },
+  'task.decide': {
+    collection: 'tasks',
+    effect: 'update',
+    relatedCollections: ['media'],
+    send: (body, context) =>
+      unwrapReply(
+        context.api.POST('/tasks/{id}/decisions', { ...createRowRequest(context), body }),
+      ),
+    apply(row, { optionId }, context) {
+      const option = row?.options.find(candidate => candidate.id === optionId);
+      if (!row || !option || row.status === 'done') return row;
+      // The server records the approver's name; until then it is empty.
+      const decision = {
+        ...option,
+        optionId,
+        decidedBy: context.userId,
+        decidedByName: '',
+        decidedAt: context.createdAt,
+      };
+      return {
+        ...applyFields(row, { status: 'done' }, context),
+        decisions: [...row.decisions, decision],
+      };
+    },
+  },
+  'task.delete': {
+    collection: 'tasks',
+    effect: 'delete',
+    relatedCollections: ['comments', 'media'],
+    send: (_body, context) =>
+      unwrapReply(context.api.DELETE('/tasks/{id}', createRowRequest(context))),
+    apply: () => undefined,
+  },
+};

@@ -1,0 +1,43 @@
+import type { Comment, Media, Post, Task } from '../api/types';
+import type { LocalFile } from '../ports/fileStore';
+
+export const collections = ['posts', 'tasks', 'comments', 'media'] as const;
+export type Collection = (typeof collections)[number];
+
+/** The unsent operation that a row shows. */
+export interface PendingState {
+  state: 'waiting' | 'failed';
+  operationId: string;
+}
+
+interface Pending {
+  pending?: PendingState;
+}
+
+/** Rows as screens see them: the cached row with the outbox's operations applied. */
+export interface Rows {
+  posts: Post & Pending;
+  /** `number` is 0 until the server has the task. */
+  tasks: Task & Pending;
+  comments: Comment & Pending;
+  media: Media & Pending & { localFile?: LocalFile };
+}
+
+export type PostRow = Rows['posts'];
+export type TaskRow = Rows['tasks'];
+export type CommentRow = Rows['comments'];
+export type MediaRow = Rows['media'];
+
+export function compareNewestFirst(first: Rows[Collection], second: Rows[Collection]): number {
+  if (first.createdAt === second.createdAt) return first.id < second.id ? 1 : -1;
+  return first.createdAt < second.createdAt ? 1 : -1;
+}
+
+const rowIndexes = new WeakMap<object, Map<string, unknown>>();
+
+/** Returns the rows by id. The map is built once per array. */
+export function indexRows<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  const index = rowIndexes.get(rows) ?? new Map(rows.map(row => [row.id, row]));
+  rowIndexes.set(rows, index);
+  return index as Map<string, Row>;
+}

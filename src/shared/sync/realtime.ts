@@ -1,0 +1,82 @@
+import { io, type Socket } from 'socket.io-client';
+import type { AccessTokens } from '../api/accessTokens';
+import type { Collection } from './collections';
+import { RetryTimer } from './retryTimer';
+
+/** What an event asks the phone to pull: a collection, or the project with its members. */
+export type Resource = Collection | 'project';
+
+export interface ProjectEvent {
+  projectId: string;
+  /** Absent when the whole project must be pulled. */
+  resources?: Resource[];
+}
+
+const PROJECT_EVENT_NAMES = ['post:new', 'comment:new', 'task:updated', 'project:changed'];
+
+interface RealtimeHandlers {
+  onConnect: () => void;
+  onConnectionLost: () => void;
+  onProjectEvent: (event: ProjectEvent) => void;
+}
+
+/** The Socket.IO connection. It reconnects with backoff and refreshes a rejected token. */
+export class RealtimeConnection {
+  private readonly socket: Socket;
+  private readonly retryTimer = new RetryTimer(() => void this.connect());
+  private token: string | undefined;
+  private rejectedToken: string | undefined;
+  private isStopped = false;
+
+  constructor(
+    serverUrl: string,
+    private readonly tokens: AccessTokens,
+    private readonly handlers: RealtimeHandlers,
+  ) {
+    this.socket = io(serverUrl, {
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+      // Socket.IO does not retry after a rejected token, so one timer handles every case.
+      reconnection: false,
+      auth: send => send({ token: this.token }),
+    });
+    this.socket.on('connect', () => {
+      this.retryTimer.reset();
+      handlers.onConnect();
+    });
+    this.socket.on('connect_error', () => {
+      if (!this.socket.active) this.rejectedToken = this.token;
+      this.handleConnectionLoss();
+    });
+    this.socket.on('disconnect', () => this.handleConnectionLoss());
+    for (const name of PROJECT_EVENT_NAMES) this.socket.on(name, handlers.onProjectEvent);
+  }
+
+  async connect(): Promise<void> {
+    try {
+      this.token = await this.tokens.getToken(this.rejectedToken);
+      if (!this.isStopped && !this.socket.connected) this.socket.connect();
+    } catch {
+      this.handleConnectionLoss();
+    }
+  }
+
+  /** Listens to an event of the socket; `connect` fires after every reconnection. */
+  subscribe<Payload>(eventName: string, listener: (payload: Payload) => void): () => void {
+    this.socket.on(eventName, listener);
+    return () => this.socket.off(eventName, listener);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.retryTimer.reset();
+    this.socket.disconnect();
+  }
+
+  private handleConnectionLoss(): void {
+    if (this.isStopped) return;
+    this.retryTimer.schedule();
+    this.handlers.onConnectionLost();
+  }
+}

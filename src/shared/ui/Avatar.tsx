@@ -1,0 +1,53 @@
+import { Image, StyleSheet, View } from 'react-native';
+import type { Person } from '../api/types';
+import { useCachedFile } from '../files/useCachedFile';
+import { useSync } from '../session/hooks';
+import { storagePaths } from '../sync/keys';
+import { Text } from './Text';
+import { avatarColors } from './theme';
+
+function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const initialWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return initialWords
+    .map(word => [...(word ?? '')][0])
+    .join('')
+    .toUpperCase();
+}
+
+function pickColor(name: string): string | undefined {
+  const hash = [...name].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
+  return avatarColors[hash % avatarColors.length];
+}
+
+function AvatarPhoto({ avatarUrl }: { avatarUrl: string }) {
+  const { userId } = useSync();
+  const { uri } = useCachedFile({ path: storagePaths.cache(userId) + avatarUrl, route: avatarUrl });
+  return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
+}
+
+export function Avatar({
+  person,
+  size = 36,
+}: {
+  person: Pick<Person, 'name' | 'avatarUrl'>;
+  size?: number;
+}) {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor: pickColor(person.name) }}
+    >
+      <Text
+        weight="semibold"
+        color="onPrimary"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+      >
+        {getInitials(person.name)}
+      </Text>
+      {person.avatarUrl ? <AvatarPhoto avatarUrl={person.avatarUrl} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { getUserMessage, NetworkError } from '../api/errors';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  return (
+    <ScrollView contentContainerClassName="grow items-center justify-center px-8 pb-24 pt-6">
+      <Illustration name={illustration} />
+      <Text role="heading" variant="title" className="mt-5 text-center">
+        {title}
+      </Text>
+      <Text color="mutedText" className="mt-2 max-w-xs text-center">
+        {message}
+      </Text>
+      {children && <View className="mt-6 w-full max-w-xs gap-1">{children}</View>}
+    </ScrollView>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const isOffline = error instanceof NetworkError;
+  return (
+    <EmptyState
+      illustration={isOffline ? 'offline' : 'error'}
+      title={isOffline ? 'Not on this phone yet' : "Couldn't load this"}
+      message={
+        isOffline
+          ? 'Open it once with a signal, and it will be here without one.'
+          : getUserMessage(error)
+      }
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+interface LoadingStateProps {
+  shape: 'cards' | 'rows';
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** What a screen shows while it has no data: a skeleton, or the error of the failed attempt. */
+export function LoadingState({ shape, error, onRetry }: LoadingStateProps) {
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton shape={shape} />;
+}
+
+export function DeletedState({ onBack }: { onBack: () => void }) {
+  return (
+    <EmptyState
+      illustration="deleted"
+      title="This item was deleted"
+      message="Someone removed it, or it is no longer shared with you."
+    >
+      <Button label="Go back" variant="secondary" onPress={onBack} />
+    </EmptyState>
+  );
+}

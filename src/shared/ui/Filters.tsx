@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ListFilter } from '../filters/useListFilter';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { SectionLabel } from './Card';
+import { Chip, ChipGroup } from './Chip';
+
+interface FilterBarProps {
+  filter: ListFilter<unknown>;
+  /** The sheet's title, such as "Filter posts". */
+  title: string;
+  /** The sheet's button, such as "Show 29 posts". */
+  submitLabel: string;
+  /** Further chips, shown after the active filters. */
+  children?: ReactNode;
+}
+
+function FilterSections({ filter }: Pick<FilterBarProps, 'filter'>) {
+  return filter.fields
+    .filter(field => field.options.length > 0)
+    .map(field => {
+      const counts = filter.countMatches(field.name);
+      return (
+        <View key={field.name}>
+          <SectionLabel label={field.label} />
+          <ChipGroup label={field.label}>
+            {field.options.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="checkbox"
+                label={name}
+                count={counts.get(id) ?? 0}
+                icon={filter.isSelected(field.name, id) ? Check : undefined}
+                isSelected={filter.isSelected(field.name, id)}
+                onPress={() => filter.toggleOption(field.name, id)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      );
+    });
+}
+
+/** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
+export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = () => setIsSheetVisible(false);
+  const clearButton = filter.isActive && (
+    <Button label="Clear" variant="link" size="compact" onPress={filter.clear} />
+  );
+  return (
+    <View className="flex-row items-center py-1.5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="items-center gap-2 px-4"
+      >
+        <Chip label="Filter" icon={SlidersHorizontal} onPress={() => setIsSheetVisible(true)} />
+        {filter.activeOptions.map(({ fieldName, id, name }) => (
+          <Chip
+            key={`${fieldName}/${id}`}
+            label={name}
+            accessibilityLabel={`Remove filter ${name}`}
+            trailingIcon={X}
+            isSelected
+            onPress={() => filter.toggleOption(fieldName, id)}
+          />
+        ))}
+        {children}
+      </ScrollView>
+      <View className="pr-2">{clearButton}</View>
+      <BottomSheet
+        title={title}
+        titleAccessory={clearButton}
+        isVisible={isSheetVisible}
+        onClose={closeSheet}
+        footer={<Button label={submitLabel} onPress={closeSheet} />}
+      >
+        <FilterSections filter={filter} />
+      </BottomSheet>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useColorScheme } from 'react-native';
+import palette from './palette.json';
+
+/** Each name is also a Tailwind colour in kebab case: `mutedText` is `text-muted-text`. */
+export type ColorName = keyof typeof palette.light;
+
+export function useColors(): Record<ColorName, string> {
+  return useColorScheme() === 'dark' ? palette.dark : palette.light;
+}
+
+export const fontFamilies = {
+  normal: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
+
+/** A tinted background with the colour of the content on it. */
+export const tones = {
+  neutral: { background: 'bg-muted', color: 'mutedText' },
+  info: { background: 'bg-info-tint', color: 'info' },
+  danger: { background: 'bg-danger-tint', color: 'danger' },
+  warning: { background: 'bg-warning-tint', color: 'warning' },
+  success: { background: 'bg-success-tint', color: 'success' },
+  selection: { background: 'bg-selection-tint', color: 'selection' },
+  primary: { background: 'bg-primary', color: 'onPrimary' },
+} as const satisfies Record<string, { background: string; color: ColorName }>;
+
+export type Tone = keyof typeof tones;
+
+/** Each has a contrast of at least 4.5 with white. */
+export const avatarColors = [
+  '#1D4ED8',
+  '#B45309',
+  '#7E22CE',
+  '#047857',
+  '#BE185D',
+  '#0E7490',
+  '#4338CA',
+  '#4D7C0F',
+];
+
+export const floatingShadow = { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.22)' };
