@@ -2,10 +2,13 @@ import type { Connectivity } from '../../src/shared/ports/connectivity';
 import type { Links } from '../../src/shared/ports/links';
 import type { SecretStore } from '../../src/shared/ports/secretStore';
 import type { Services } from '../../src/shared/ports/services';
+import { accountServices } from './accountServices';
 import { documentServices } from './documentServices';
 import { browserFileStore } from './fileStore';
 import { browserKeyValueStore as storage } from './keyValueStore';
+import { notificationServices } from './notificationServices';
 import { photoServices } from './photoServices';
+import { taskServices } from './taskServices';
 
 const SECRET_KEY = 'keychain/secret';
 
@@ -50,7 +53,10 @@ export function createBrowserServices(): Services {
     files: browserFileStore,
     connectivity,
     links,
+    ...accountServices,
     ...documentServices,
+    ...notificationServices,
     ...photoServices,
+    ...taskServices,
   };
 }

@@ -1,17 +1,22 @@
 import type { Route } from './http/route.js';
+import { accountRoutes } from './modules/account/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
+import { trashRoutes } from './modules/trash/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
+  ...accountRoutes,
   ...projectRoutes,
   ...memberRoutes,
   ...inviteRoutes,
@@ -19,4 +24,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...commentRoutes,
   ...mediaRoutes,
+  ...trashRoutes,
+  ...notificationRoutes,
+  ...reportRoutes,
 ];

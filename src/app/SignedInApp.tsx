@@ -1,9 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { accountScreens } from '../features/account';
 import { documentScreens } from '../features/documents';
+import { NotificationHandler } from '../features/inbox';
+import { OutboxNotices, outboxScreens } from '../features/outbox';
+import { photoScreens } from '../features/photos';
 import { postScreens } from '../features/posts';
 import { projectScreens } from '../features/projects';
+import { reportScreens } from '../features/reports';
+import { searchScreens } from '../features/search';
 import { taskScreens } from '../features/tasks';
 import type { User } from '../shared/api/types';
 import { defineScreen } from '../shared/navigation/routes';
@@ -20,6 +26,11 @@ const screens = [
   ...postScreens,
   ...taskScreens,
   ...documentScreens,
+  ...photoScreens,
+  ...accountScreens,
+  ...outboxScreens,
+  ...searchScreens,
+  ...reportScreens,
 ];
 
 export function SignedInApp({ session }: { session: { user: User; sync: SyncClient } }) {
@@ -33,7 +44,10 @@ export function SignedInApp({ session }: { session: { user: User; sync: SyncClie
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={sync.queryClient}>
-        <StackNavigation screens={screens} />
+        <StackNavigation screens={screens}>
+          <NotificationHandler />
+          <OutboxNotices />
+        </StackNavigation>
       </QueryClientProvider>
     </SessionContext>
   );

@@ -2,9 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Layers from 'lucide-react-native/icons/layers';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountScreen } from '../features/account';
+import { InboxScreen, useInboxUnreadCount } from '../features/inbox';
 import { ProjectsScreen } from '../features/projects';
+import { MyTasksScreen } from '../features/tasks';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { Icon, useColors, type IconComponent } from '../shared/ui';
 
@@ -21,6 +27,7 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
 
 export function TabsScreen() {
   const colors = useColors();
+  const unreadCount = useInboxUnreadCount();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -36,6 +43,24 @@ export function TabsScreen() {
         name="Projects"
         component={ProjectsScreen}
         options={createTabOptions('Projects', Layers)}
+      />
+      <Tabs.Screen
+        name="MyTasks"
+        component={MyTasksScreen}
+        options={createTabOptions('My tasks', SquareCheckBig)}
+      />
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{
+          ...createTabOptions('Inbox', Inbox),
+          tabBarBadge: unreadCount > 99 ? '99+' : unreadCount || undefined,
+        }}
+      />
+      <Tabs.Screen
+        name="Account"
+        component={AccountScreen}
+        options={createTabOptions('Account', CircleUser)}
       />
     </Tabs.Navigator>
   );

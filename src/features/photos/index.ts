@@ -1,1 +1,3 @@
 export { usePhotoSource } from './hooks/usePhotoSource';
+
+export const photoScreens: import('../../shared/navigation/routes').ScreenDefinition[] = [];

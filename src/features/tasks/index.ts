@@ -4,3 +4,5 @@ import { TaskEditorScreen } from './screens/TaskEditorScreen';
 export { TasksScreen } from './screens/TasksScreen';
 
 export const taskScreens = [defineScreen('TaskEditor', TaskEditorScreen, editorOptions)];
+
+export const MyTasksScreen = () => null;

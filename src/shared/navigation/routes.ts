@@ -6,8 +6,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import type { AccountRoutes } from './accountRoutes';
 import type { DocumentRoutes } from './documentRoutes';
+import type { OutboxRoutes } from './outboxRoutes';
+import type { PhotoRoutes } from './photoRoutes';
 import type { PostRoutes } from './postRoutes';
 import type { ProjectRoutes } from './projectRoutes';
+import type { ReportRoutes } from './reportRoutes';
 import type { TaskRoutes } from './taskRoutes';
 
 export type TabRoutes = {
@@ -21,7 +24,10 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   ProjectRoutes &
   PostRoutes &
   TaskRoutes &
-  DocumentRoutes;
+  DocumentRoutes &
+  PhotoRoutes &
+  OutboxRoutes &
+  ReportRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -1,0 +1,3 @@
+import type { AccountServices } from '../../src/shared/ports/accountServices';
+
+export const accountServices: AccountServices = {};

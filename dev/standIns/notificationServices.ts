@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../src/shared/ports/notificationServices';
+
+export const notificationServices: NotificationServices = {};

@@ -1,0 +1,3 @@
+import type { TaskServices } from '../../src/shared/ports/taskServices';
+
+export const taskServices: TaskServices = {};

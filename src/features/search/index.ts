@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../shared/navigation/routes';
+
+export const searchScreens: ScreenDefinition[] = [];

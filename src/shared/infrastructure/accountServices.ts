@@ -1,0 +1,3 @@
+import type { AccountServices } from '../ports/accountServices';
+
+export const accountServices: AccountServices = {};

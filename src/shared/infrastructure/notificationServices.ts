@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../ports/notificationServices';
+
+export const notificationServices: NotificationServices = {};

@@ -1,0 +1,3 @@
+import type { TaskServices } from '../ports/taskServices';
+
+export const taskServices: TaskServices = {};

@@ -1,0 +1,3 @@
+export type OutboxRoutes = {
+  UnsentChanges: undefined;
+};

@@ -1,0 +1,3 @@
+export type PhotoRoutes = {
+  Camera: undefined;
+};
