@@ -3,7 +3,7 @@ import { unwrapReply, type Api } from '../api/client';
 import type { Project, ProjectSummary, Schemas } from '../api/types';
 import { listKeys, removeByPrefix } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
-import { CachedCollection, type Page } from './cachedCollection';
+import { CachedCollection, type Page, type PageQuery } from './cachedCollection';
 import { CachedResource } from './cachedSource';
 import type { Collection, Rows } from './collections';
 import { queryKeys, storagePaths } from './keys';
@@ -102,6 +102,8 @@ export class Cache {
       storage: services.storage,
       storageKey: `${storagePaths.projectCache(userId, projectId)}/${name}`,
     });
+    const fetchPage = (name: Collection, query: PageQuery): Promise<unknown> =>
+      unwrapReply(api.GET(`/projects/{id}/${name}`, { params: { path, query } }));
     const createCollection = <Name extends Collection>(
       name: Name,
       onRowsRemoved?: (ids: string[]) => Promise<unknown>,
@@ -109,10 +111,7 @@ export class Cache {
       new CachedCollection<Rows[Name]>({
         ...getOptions(name),
         onRowsRemoved,
-        fetchPage: query =>
-          unwrapReply(api.GET(`/projects/{id}/${name}`, { params: { path, query } })) as Promise<
-            Page<Rows[Name]>
-          >,
+        fetchPage: query => fetchPage(name, query) as Promise<Page<Rows[Name]>>,
       });
     const removeMediaFiles = (mediaIds: string[]) =>
       Promise.all(

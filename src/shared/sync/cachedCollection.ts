@@ -7,6 +7,12 @@ import { compareNewestFirst, type Collection, type Rows } from './collections';
 const FIRST_PAGE_SIZE = 200;
 const LATER_PAGE_SIZE = 1000;
 
+export interface PageQuery {
+  since?: string;
+  cursor?: string;
+  limit: number;
+}
+
 export interface Page<Row> {
   items: Row[];
   deletedIds: string[];
@@ -16,7 +22,7 @@ export interface Page<Row> {
 }
 
 interface CollectionOptions<Row> extends SourceOptions {
-  fetchPage: (query: { since?: string; cursor?: string; limit: number }) => Promise<Page<Row>>;
+  fetchPage: (query: PageQuery) => Promise<Page<Row>>;
   /** Called after a pull that removed rows is stored. */
   onRowsRemoved?: (ids: string[]) => Promise<unknown>;
 }
