@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0F172A</color>
+</resources>
