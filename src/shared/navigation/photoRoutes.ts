@@ -1,3 +1,7 @@
+import type { LocalFile } from '../ports/fileStore';
+
+/** Open these through `usePhotoSource`, which awaits the result that `requestId` identifies. */
 export type PhotoRoutes = {
-  Camera: undefined;
+  Camera: { requestId: string; limit: number };
+  PhotoEdit: { requestId: string; file: LocalFile; lockedRatio?: '1:1' };
 };
