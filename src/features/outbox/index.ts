@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ScreenDefinition } from '../../shared/navigation/routes';
 
-export const SyncBanner: ComponentType = () => null;
+export { SyncBanner } from './components/SyncBanner';
+
 export const OutboxNotices: ComponentType = () => null;
 export const outboxScreens: ScreenDefinition[] = [];
