@@ -1,30 +1,75 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type UIEvent } from 'react';
 import type { PdfViewProps } from '../../src/shared/ports/documentServices';
 
-async function renderPages(uri: string, container: HTMLElement): Promise<number> {
+const PAGE_WIDTH_PIXELS = 1400;
+const DOUBLE_CLICK_SCALE = 2.5;
+
+/** Yields each page as a canvas, with the page count. */
+async function* renderPages(url: string, password: string | undefined) {
   const pdfjs = await import('pdfjs-dist');
   pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
-  const pdf = await pdfjs.getDocument(uri).promise;
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-    const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: 2 });
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width: viewport.width,
-      height: viewport.height,
-    });
-    canvas.style.cssText = 'width:100%;margin-bottom:8px';
-    container.append(canvas);
-    await page.render({ canvasContext: canvas.getContext('2d')!, viewport }).promise;
+  const loadingTask = pdfjs.getDocument({ url, password });
+  try {
+    const pdf = await loadingTask.promise;
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+      const page = await pdf.getPage(pageNumber);
+      const scale = PAGE_WIDTH_PIXELS / page.getViewport({ scale: 1 }).width;
+      const viewport = page.getViewport({ scale });
+      const { width, height } = viewport;
+      const canvas = Object.assign(document.createElement('canvas'), { width, height });
+      canvas.style.cssText = 'display:block;width:100%;margin-bottom:10px';
+      await page.render({ canvasContext: canvas.getContext('2d')!, viewport }).promise;
+      yield { canvas, pageCount: pdf.numPages };
+    }
+  } finally {
+    await loadingTask.destroy();
   }
-  return pdf.numPages;
 }
 
-export function BrowserPdfView({ uri, onLoad, onError }: PdfViewProps) {
-  const container = useRef<HTMLDivElement>(null);
-  const showPages = useEffectEvent((sourceUri: string) =>
-    renderPages(sourceUri, container.current!).then(onLoad, onError),
+/** Shows a PDF with pdf.js. A double click zooms, in place of the phone's pinch. */
+export function BrowserPdfView(props: PdfViewProps) {
+  const { uri, password, onLoad, onPageChange, onPasswordRequired, onError } = props;
+  const pageList = useRef<HTMLDivElement>(null);
+  const [scale, setScale] = useState(1);
+
+  const showPages = useEffectEvent(async (signal: AbortSignal) => {
+    try {
+      pageList.current?.replaceChildren();
+      for await (const { canvas, pageCount } of renderPages(uri, password)) {
+        if (signal.aborted) return;
+        if (!pageList.current?.hasChildNodes()) onLoad(pageCount);
+        pageList.current?.append(canvas);
+      }
+    } catch (error) {
+      if (signal.aborted) return;
+      const isLocked = error instanceof Error && error.name === 'PasswordException';
+      if (isLocked && onPasswordRequired) onPasswordRequired();
+      else onError(error);
+    }
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void showPages(controller.signal);
+    return () => controller.abort();
+  }, [uri, password]);
+
+  function reportPage({ currentTarget: { scrollTop, scrollHeight, clientHeight } }: UIEvent) {
+    const fraction = scrollTop / Math.max(1, scrollHeight - clientHeight);
+    onPageChange?.(1 + Math.round(fraction * ((pageList.current?.childElementCount ?? 1) - 1)));
+  }
+
+  return (
+    <div
+      role="document"
+      aria-label="PDF pages"
+      tabIndex={0}
+      style={{ flex: '1 1 0', overflow: 'auto', display: 'flex' }}
+      onScroll={reportPage}
+      onDoubleClick={() => setScale(scale === 1 ? DOUBLE_CLICK_SCALE : 1)}
+    >
+      <div ref={pageList} style={{ flex: 'none', width: `${scale * 100}%`, margin: 'auto' }} />
+    </div>
   );
-  useEffect(() => void showPages(uri), [uri]);
-  return <div key={uri} ref={container} style={{ flex: 1, overflow: 'auto' }} />;
 }

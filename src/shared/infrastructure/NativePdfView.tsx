@@ -1,13 +1,32 @@
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../ports/documentServices';
 
-export function NativePdfView({ uri, onLoad, onError }: PdfViewProps) {
+/** Enough to read the dimensions on a 36-inch sheet. */
+const MAX_SCALE = 12;
+const FIT_WIDTH = 0;
+
+export function NativePdfView({
+  uri,
+  password,
+  onLoad,
+  onPageChange,
+  onPasswordRequired,
+  onError,
+}: PdfViewProps) {
   return (
     <Pdf
       source={{ uri }}
+      password={password}
       trustAllCerts={false}
-      onLoadComplete={onLoad}
-      onError={onError}
+      fitPolicy={FIT_WIDTH}
+      maxScale={MAX_SCALE}
+      onLoadComplete={pageCount => onLoad(pageCount)}
+      onPageChanged={pageNumber => onPageChange?.(pageNumber)}
+      onError={error =>
+        onPasswordRequired && error.message.includes('Password required')
+          ? onPasswordRequired()
+          : onError(error)
+      }
       style={{ flex: 1, backgroundColor: 'transparent' }}
     />
   );

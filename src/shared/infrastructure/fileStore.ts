@@ -23,7 +23,7 @@ export function toAbsolutePath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
 
-async function removeIfPresent(absolutePath: string): Promise<void> {
+export async function removeIfPresent(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) await unlink(absolutePath);
 }
 

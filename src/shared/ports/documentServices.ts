@@ -3,11 +3,42 @@ import type { DocumentPicker } from './pickers';
 
 export interface PdfViewProps {
   uri: string;
+  password?: string;
   onLoad: (pageCount: number) => void;
+  /** `pageNumber` starts at 1. */
+  onPageChange?: (pageNumber: number) => void;
+  /** Called when the file is encrypted and `password` is absent or wrong. */
+  onPasswordRequired?: () => void;
   onError: (error: unknown) => void;
+}
+
+/** A file of the FileStore, with the name and type under which other apps receive it. */
+export interface OutgoingFile {
+  path: string;
+  name: string;
+  mime: string;
+}
+
+/** Opens the share sheet. Both methods also resolve when the user dismisses it. */
+export interface FileSharer {
+  shareFile(file: OutgoingFile): Promise<void>;
+  shareLink(url: string): Promise<void>;
+}
+
+export interface FileSaver {
+  /** Saves a copy where the user chooses. `denied` means that the system refused the write. */
+  saveFile(file: OutgoingFile): Promise<'saved' | 'cancelled' | 'denied'>;
+}
+
+export interface SystemViewer {
+  /** `unsupported` means that no installed app opens the file's type. */
+  openFile(file: OutgoingFile): Promise<'opened' | 'unsupported'>;
 }
 
 export interface DocumentServices {
   documentPicker: DocumentPicker;
+  fileSharer: FileSharer;
+  fileSaver: FileSaver;
+  systemViewer: SystemViewer;
   PdfView: ComponentType<PdfViewProps>;
 }

@@ -1,0 +1,79 @@
+import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
+import { errorCodes as viewerErrorCodes, viewDocument } from '@react-native-documents/viewer';
+import { Share as TextShare } from 'react-native';
+import Share from 'react-native-share';
+import type { FileSaver, FileSharer, OutgoingFile, SystemViewer } from '../ports/documentServices';
+import { removeIfPresent, resolvePath, toFileUri } from './fileStore';
+
+const MAX_FILE_NAME_BYTES = 255;
+
+function countUtf8Bytes(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, '.').length;
+}
+
+/** Replaces path separators, and shortens the part before the extension to the file system's limit. */
+function toFileSystemName(name: string): string {
+  const characters = [...name.replace(/[/\\]/g, '-')];
+  const extension = characters.splice(Math.max(0, characters.lastIndexOf('.'))).join('');
+  const isTooLong = () => countUtf8Bytes(characters.join('') + extension) > MAX_FILE_NAME_BYTES;
+  while (characters.length > 0 && isTooLong()) characters.pop();
+  return characters.join('') + extension;
+}
+
+/**
+ * Copies a file under its display name, replacing the previous copy, and returns the copy's URI.
+ * Other apps take the name from the path, and Android exposes only the cache directory to them.
+ */
+async function createNamedCopy({ path, name }: OutgoingFile): Promise<string> {
+  const directory = `${CachesDirectoryPath}/outgoing`;
+  const copyPath = `${directory}/${toFileSystemName(name)}`;
+  await removeIfPresent(directory);
+  await mkdir(directory);
+  await copyFile(resolvePath(path), copyPath);
+  return toFileUri(copyPath);
+}
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return isErrorWithCode(error) && error.code === code;
+}
+
+export const nativeFileSharer: FileSharer = {
+  async shareFile(file) {
+    await Share.open({ url: await createNamedCopy(file), type: file.mime, failOnCancel: false });
+  },
+
+  async shareLink(url) {
+    await TextShare.share({ message: url });
+  },
+};
+
+export const nativeFileSaver: FileSaver = {
+  async saveFile(file) {
+    const sourceUri = await createNamedCopy(file);
+    try {
+      const [result] = await saveDocuments({
+        sourceUris: [sourceUri],
+        fileName: file.name,
+        mimeType: file.mime,
+        copy: true,
+      });
+      return result.error ? 'denied' : 'saved';
+    } catch (error) {
+      return hasErrorCode(error, errorCodes.OPERATION_CANCELED) ? 'cancelled' : 'denied';
+    }
+  },
+};
+
+export const nativeSystemViewer: SystemViewer = {
+  async openFile(file) {
+    const uri = await createNamedCopy(file);
+    try {
+      await viewDocument({ uri, mimeType: file.mime, headerTitle: file.name });
+      return 'opened';
+    } catch (error) {
+      if (hasErrorCode(error, viewerErrorCodes.UNABLE_TO_OPEN_FILE_TYPE)) return 'unsupported';
+      throw error;
+    }
+  },
+};
