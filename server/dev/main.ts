@@ -1,9 +1,11 @@
+import path from 'node:path';
 import { pino } from 'pino';
 import { parseConfig } from '../src/config.js';
 import { createContext } from '../src/createContext.js';
 import { scheduleJobs } from '../src/jobs/scheduler.js';
 import { startServer, stopOnSignals } from '../src/server.js';
 import { acceptAnyAuthenticator } from './acceptAnyAuthenticator.js';
+import { FakePushGateway } from './fakePushGateway.js';
 import { startMailCatcher } from './mailCatcher.js';
 import { seedDemoData } from './seed/index.js';
 
@@ -27,6 +29,10 @@ const config = parseConfig({
 if (config.publicUrl === previewUrl) config.appLinkPrefix = `${previewUrl}/app/#`;
 
 const context = createContext(config, { logger: pino({ level: LOG_LEVEL }) });
+context.pushGateway = new FakePushGateway(
+  context.pushGateway,
+  path.join(config.dataDirectory, 'pushes.jsonl'),
+);
 if (process.env.AUTHENTICATOR === 'accept-any') context.authenticator = acceptAnyAuthenticator;
 if (SEED === 'true') await seedDemoData(context);
 const server = await startServer(context);

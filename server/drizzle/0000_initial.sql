@@ -162,6 +162,13 @@ CREATE TABLE `memberships` (
 );
 --> statement-breakpoint
 CREATE INDEX `memberships_by_user` ON `memberships` (`user_id`);--> statement-breakpoint
+CREATE TABLE `muted_notification_kinds` (
+	`user_id` text NOT NULL,
+	`kind` text NOT NULL,
+	PRIMARY KEY(`user_id`, `kind`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -172,7 +179,9 @@ CREATE TABLE `notifications` (
 	`ref_id` text NOT NULL,
 	`source_id` text NOT NULL,
 	`actor_id` text,
+	`due_text` text,
 	`read` integer DEFAULT false NOT NULL,
+	`email_check_at` text,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE no action,
@@ -181,7 +190,16 @@ CREATE TABLE `notifications` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `notifications_id_unique` ON `notifications` (`id`);--> statement-breakpoint
 CREATE INDEX `notifications_by_user` ON `notifications` (`user_id`);--> statement-breakpoint
+CREATE INDEX `notifications_by_read_state` ON `notifications` (`user_id`,`read`);--> statement-breakpoint
 CREATE INDEX `notifications_by_source` ON `notifications` (`source_id`);--> statement-breakpoint
+CREATE INDEX `notifications_by_email_check` ON `notifications` (`email_check_at`) WHERE "notifications"."email_check_at" is not null;--> statement-breakpoint
+CREATE TABLE `push_devices` (
+	`token` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `push_devices_sessionId_unique` ON `push_devices` (`session_id`);--> statement-breakpoint
 CREATE TABLE `posts` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

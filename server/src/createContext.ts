@@ -24,7 +24,7 @@ export function createContext(config: Config, overrides: Partial<Context> = {}):
     blobStore: new DiskBlobStore(config.dataDirectory),
     mailTransport: createSmtpTransport(config),
     realtime,
-    pushGateway: createSocketPushGateway(realtime),
+    pushGateway: createSocketPushGateway(database, realtime),
     authenticator: passwordAuthenticator,
     ...overrides,
   };

@@ -1,14 +1,42 @@
+import { eq, or, sql } from 'drizzle-orm';
+import type { Database } from '../../database/database.js';
 import type { Realtime } from '../../realtime/realtime.js';
+import { sessions } from '../auth/tables.js';
+import { pushDevices } from './tables.js';
 
-export interface PushGateway {
-  send(userId: string, payload: { notificationId: string }): Promise<void>;
+/** A push holds no content. The phone reads the notification with its own access token. */
+export interface PushPayload {
+  notificationId: string;
 }
 
-/** Delivers over the Socket.IO connections of the user's apps. */
-export function createSocketPushGateway(realtime: Realtime): PushGateway {
+export interface PushGateway {
+  /** Registers a phone until its session ends. A token belongs to its latest session only. */
+  register(token: string, sessionId: string): Promise<void>;
+  send(userId: string, payload: PushPayload): Promise<void>;
+}
+
+/** Delivers over the Socket.IO connections of the user's registered phones. */
+export function createSocketPushGateway(database: Database, realtime: Realtime): PushGateway {
+  const selectRegisteredSessions = database
+    .select({ sessionId: pushDevices.sessionId })
+    .from(pushDevices)
+    .innerJoin(sessions, eq(sessions.id, pushDevices.sessionId))
+    .where(eq(sessions.userId, sql.placeholder('userId')))
+    .prepare();
   return {
+    register(token, sessionId) {
+      database.transaction(() => {
+        database
+          .delete(pushDevices)
+          .where(or(eq(pushDevices.token, token), eq(pushDevices.sessionId, sessionId)))
+          .run();
+        database.insert(pushDevices).values({ token, sessionId }).run();
+      });
+      return Promise.resolve();
+    },
     send(userId, payload) {
-      realtime.emitToUser(userId, 'push', payload);
+      for (const { sessionId } of selectRegisteredSessions.all({ userId }))
+        realtime.io.to(`session:${sessionId}`).emit('push', payload);
       return Promise.resolve();
     },
   };

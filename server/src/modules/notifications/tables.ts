@@ -1,5 +1,6 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { users } from '../auth/tables.js';
+import { isNotNull } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sessions, users } from '../auth/tables.js';
 import { projects } from '../projects/tables.js';
 
 export const notificationKinds = [
@@ -32,13 +33,42 @@ export const notifications = sqliteTable(
     /** The comment that caused the notification, or else `refId`. */
     sourceId: text().notNull(),
     actorId: text().references(() => users.id),
+    /** For `due_soon`, when the task was due as of `createdAt`, such as "tomorrow at 9:00 AM". */
+    dueText: text(),
     read: integer({ mode: 'boolean' }).notNull().default(false),
+    /** When the digest job next examines the notification. Null once no e-mail can follow. */
+    emailCheckAt: text(),
     createdAt: text().notNull(),
   },
   table => [
     index('notifications_by_user').on(table.userId),
+    index('notifications_by_read_state').on(table.userId, table.read),
     index('notifications_by_source').on(table.sourceId),
+    index('notifications_by_email_check')
+      .on(table.emailCheckAt)
+      .where(isNotNull(table.emailCheckAt)),
   ],
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;
+
+/** The kinds for which a user has turned off push and e-mail. */
+export const mutedKinds = sqliteTable(
+  'muted_notification_kinds',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    kind: text({ enum: notificationKinds }).notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.kind] })],
+);
+
+/** The phones that receive pushes. Ending a session unregisters its phone. */
+export const pushDevices = sqliteTable('push_devices', {
+  token: text().primaryKey(),
+  sessionId: text()
+    .notNull()
+    .unique()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+});

@@ -1,6 +1,9 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { tasks } from '../tasks/tables.js';
 
+export const reminderKinds = ['due_soon', 'overdue'] as const;
+export type ReminderKind = (typeof reminderKinds)[number];
+
 /** The notices already sent for a task's current due date. */
 export const reminderMarkers = sqliteTable(
   'reminder_markers',
@@ -9,7 +12,7 @@ export const reminderMarkers = sqliteTable(
       .notNull()
       .references(() => tasks.id, { onDelete: 'cascade' }),
     userId: text().notNull(),
-    kind: text({ enum: ['due_soon', 'overdue'] }).notNull(),
+    kind: text({ enum: reminderKinds }).notNull(),
   },
   table => [primaryKey({ columns: [table.taskId, table.userId, table.kind] })],
 );

@@ -1,0 +1,92 @@
+import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
+import type { MailMessage } from '../../mail/transport.js';
+import { renderHtml, renderText } from '../../pages/layout.js';
+import { getUser } from '../auth/users.js';
+import { requireMember } from '../members/access.js';
+import { getItemUrl } from './links.js';
+import { EMAIL_DELAY_MS } from './notify.js';
+import { selectNotifications, serializeNotifications } from './reading.js';
+import type { Notification } from './schemas.js';
+import { notifications } from './tables.js';
+
+const MAX_LISTED_COUNT = 20;
+/** Bounds the number of SQL parameters. Further notifications go out in the next e-mail. */
+const MAX_BATCH_SIZE = 5000;
+
+function describeLink(context: Context, notification: Notification) {
+  const { projectId, projectName, userId, text, createdAt } = notification;
+  const { timeZone } = requireMember(context, projectId, userId);
+  const sentAt = DateTime.fromISO(createdAt, { zone: timeZone, locale: 'en-US' });
+  return {
+    label: text,
+    detail: `${projectName} · ${sentAt.toFormat("MMM d 'at' h:mm a")}`,
+    url: getItemUrl(context.config, notification),
+  };
+}
+
+function composeDigest(context: Context, to: string, items: Notification[]): MailMessage {
+  const heading = items.length === 1 ? 'You have an update' : `You have ${items.length} updates`;
+  const content = {
+    heading,
+    paragraphs:
+      items.length > MAX_LISTED_COUNT
+        ? [`These are the latest ${MAX_LISTED_COUNT}. The rest are in your Inbox.`]
+        : [],
+    links: items.slice(0, MAX_LISTED_COUNT).map(item => describeLink(context, item)),
+    footnote: 'Choose which e-mails you get in Kingpost, under Account.',
+  };
+  const subject = items.length === 1 ? items[0]!.text : `${heading} in Kingpost`;
+  return { to, subject, text: renderText(content), html: renderHtml(content) };
+}
+
+function setEmailCheck({ database }: Context, ids: string[], emailCheckAt: string | null): void {
+  database.update(notifications).set({ emailCheckAt }).where(inArray(notifications.id, ids)).run();
+}
+
+/** Delays the user's remaining notifications, so that they go out together in the next e-mail. */
+function postponeNextDigest(context: Context, userId: string): void {
+  context.database
+    .update(notifications)
+    .set({ emailCheckAt: getTimestamp(context, EMAIL_DELAY_MS) })
+    .where(and(eq(notifications.userId, userId), isNotNull(notifications.emailCheckAt)))
+    .run();
+}
+
+/**
+ * The message is composed anew for each attempt instead of entering the mail queue, so that it
+ * never holds an item that the recipient read or lost access to during an SMTP outage.
+ */
+async function sendDigest(context: Context, userId: string): Promise<void> {
+  const isDue = lte(notifications.emailCheckAt, getTimestamp(context));
+  const rows = selectNotifications(context, and(eq(notifications.userId, userId), isDue))
+    .limit(MAX_BATCH_SIZE)
+    .all();
+  const ids = rows.map(({ row }) => row.id);
+  const items = serializeNotifications(context, userId, rows).filter(item => item.shouldAlert);
+  const { email } = getUser(context, userId);
+  if (!email || items.length === 0) return setEmailCheck(context, ids, null);
+
+  // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
+  const oldestAgeMs = context.clock.now() - Date.parse(items.at(-1)!.createdAt);
+  setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));
+  try {
+    await context.mailTransport.send(composeDigest(context, email, items));
+  } catch (error) {
+    context.logger.warn({ err: error, userId }, 'SMTP delivery of a digest failed');
+    return;
+  }
+  setEmailCheck(context, ids, null);
+  postponeNextDigest(context, userId);
+}
+
+/** Sends each user one e-mail with their notifications that stayed unread for `EMAIL_DELAY_MS`. */
+export async function sendDueDigests(context: Context): Promise<void> {
+  const dueRows = context.database
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(lte(notifications.emailCheckAt, getTimestamp(context)))
+    .all();
+  for (const userId of new Set(dueRows.map(row => row.userId))) await sendDigest(context, userId);
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../../http/fields.js';
+import { notificationKinds } from './tables.js';
+
+const MAX_PAGE_SIZE = 500;
+
+const notificationKindSchema = z.enum(notificationKinds).meta({ id: 'NotificationKind' });
+
+const notificationSchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema,
+    kind: notificationKindSchema,
+    projectId: idSchema,
+    projectName: z.string(),
+    refType: z.enum(['post', 'task', 'media']),
+    refId: idSchema,
+    text: z.string().describe('The wording of the Inbox, the system notification and the e-mail'),
+    segments: z
+      .array(z.object({ text: z.string(), isEmphasized: z.boolean() }))
+      .describe('`text` split into plain and emphasized parts'),
+    read: z.boolean(),
+    shouldAlert: z
+      .boolean()
+      .describe('False when it is read, its kind is turned off, or it no longer applies'),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Notification' });
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .optional()
+    .describe('The nextCursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+export type NotificationQuery = z.infer<typeof notificationQuerySchema>;
+
+export const notificationPageSchema = z
+  .object({
+    items: z.array(notificationSchema),
+    unreadCount: z.number().int(),
+    nextCursor: z.string().nullable(),
+  })
+  .meta({ id: 'NotificationPage' });
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+export const markReadSchema = z
+  .object({
+    ids: z.array(idSchema).max(5000).optional(),
+    createdUntil: timestampSchema
+      .optional()
+      .describe('Also marks every notification created at or before this time'),
+  })
+  .refine(({ ids, createdUntil }) => ids !== undefined || createdUntil !== undefined, {
+    error: 'Choose the notifications to mark as read.',
+    path: ['ids'],
+  });
+export type MarkReadInput = z.infer<typeof markReadSchema>;
+
+export const preferencesSchema = z
+  .record(z.enum(notificationKinds), z.boolean())
+  .meta({ id: 'NotificationPreferences' });
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const updatePreferencesSchema = z.partialRecord(z.enum(notificationKinds), z.boolean());
+
+export const deviceSchema = z.object({
+  token: z.string().min(16).max(200).describe('A random identifier of the installation'),
+});

@@ -1,0 +1,57 @@
+import { and, count, eq, inArray, lt, lte, or } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import type { Caller } from '../../http/route.js';
+import { selectNotifications, serializeNotifications } from './reading.js';
+import type { MarkReadInput, NotificationPage, NotificationQuery } from './schemas.js';
+import { notifications } from './tables.js';
+
+function matchUnread(userId: string) {
+  return and(eq(notifications.userId, userId), eq(notifications.read, false));
+}
+
+function countUnread({ database }: Context, userId: string): number {
+  return database.select({ count: count() }).from(notifications).where(matchUnread(userId)).get()!
+    .count;
+}
+
+export function listNotifications(
+  context: Context,
+  userId: string,
+  { cursor, limit }: NotificationQuery,
+): NotificationPage {
+  const condition = and(
+    eq(notifications.userId, userId),
+    cursor ? lt(notifications.sequence, Number(cursor)) : undefined,
+  );
+  const rows = selectNotifications(context, condition)
+    .limit(limit + 1)
+    .all();
+  const pageRows = rows.slice(0, limit);
+  return {
+    items: serializeNotifications(context, userId, pageRows),
+    unreadCount: countUnread(context, userId),
+    nextCursor: rows.length > limit ? String(pageRows.at(-1)!.row.sequence) : null,
+  };
+}
+
+/** Ids that are unknown or belong to another user are ignored, so a queued request never fails. */
+export function markNotificationsRead(
+  context: Context,
+  caller: Caller,
+  { ids = [], createdUntil }: MarkReadInput,
+): void {
+  const isMarked = or(
+    inArray(notifications.id, ids),
+    createdUntil ? lte(notifications.createdAt, new Date(createdUntil).toISOString()) : undefined,
+  );
+  runWrite(context, caller, write => {
+    const { changes } = write.database
+      .update(notifications)
+      .set({ read: true, emailCheckAt: null })
+      .where(and(matchUnread(caller.userId), isMarked))
+      .run();
+    if (changes > 0)
+      write.afterCommit(() => write.realtime.emitToUser(caller.userId, 'notification:changed', {}));
+  });
+}

@@ -1,0 +1,28 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
+import { reminderMarkers, type ReminderKind } from './tables.js';
+
+const selectMarkers = cacheStatement(database =>
+  database
+    .select({ kind: reminderMarkers.kind })
+    .from(reminderMarkers)
+    .where(
+      and(
+        eq(reminderMarkers.taskId, sql.placeholder('taskId')),
+        eq(reminderMarkers.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare(),
+);
+
+/** Lists the kinds that a user has received for the task's current due date. */
+export function listSentKinds(
+  { database }: Context,
+  taskId: string,
+  userId: string,
+): ReminderKind[] {
+  return selectMarkers(database)
+    .all({ taskId, userId })
+    .map(marker => marker.kind);
+}

@@ -1,0 +1,58 @@
+import { DateTime } from 'luxon';
+import { DAY_MS } from '../../context.js';
+import type { TaskRow } from '../tasks/tables.js';
+import type { ReminderKind } from './tables.js';
+
+const OVERDUE_HOUR = 9;
+/** Stored timestamps compare as text, which is chronological only for four-digit years. */
+const MAX_YEAR = 9999;
+
+export interface Reminder {
+  kind: ReminderKind;
+  userId: string;
+  /** The earliest time to send it. A past time means that the job's next run sends it. */
+  sendAt: string;
+}
+
+export interface ScheduleState {
+  timeZone: string;
+  isArchived: boolean;
+  /** The kinds that the recipient has received for the current due date. */
+  sentKinds: ReminderKind[];
+  now: string;
+}
+
+export function getRecipientId(task: Pick<TaskRow, 'assigneeId' | 'createdBy'>): string {
+  return task.assigneeId ?? task.createdBy;
+}
+
+/** The reminder rule. Returns the task's next reminder, or null when none can follow. */
+export function computeNextReminder(
+  task: TaskRow,
+  { timeZone, isArchived, sentKinds, now }: ScheduleState,
+): Reminder | null {
+  const { dueDate, dueAt } = task;
+  if (!dueDate || !dueAt || task.status === 'done' || !task.isListed || isArchived) return null;
+  const userId = getRecipientId(task);
+  const followingDay = DateTime.fromISO(dueDate, { zone: timeZone })
+    .plus({ days: 1 })
+    .startOf('day');
+  if (!sentKinds.includes('due_soon') && Date.parse(now) < followingDay.toMillis()) {
+    return { kind: 'due_soon', userId, sendAt: new Date(Date.parse(dueAt) - DAY_MS).toISOString() };
+  }
+  if (sentKinds.includes('overdue') || followingDay.year > MAX_YEAR) return null;
+  const sendAt = followingDay.set({ hour: OVERDUE_HOUR }).toJSDate().toISOString();
+  return { kind: 'overdue', userId, sendAt };
+}
+
+/** Formats "today", "tomorrow" or "on Mar 15", with the due time if the task has one. */
+export function formatDueText(task: TaskRow, timeZone: string, now: string): string {
+  const options = { zone: timeZone, locale: 'en-US' };
+  const today = DateTime.fromISO(now, options);
+  const due = DateTime.fromISO(task.dueAt!, options);
+  const time = task.dueTime ? ` at ${due.toFormat('h:mm a')}` : '';
+  if (due.hasSame(today, 'day')) return `today${time}`;
+  if (due.hasSame(today.plus({ days: 1 }), 'day')) return `tomorrow${time}`;
+  // Across a clock change, 24 hours can span two calendar days.
+  return `on ${due.toFormat('MMM d')}${time}`;
+}

@@ -1,0 +1,87 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { eq, lte } from 'drizzle-orm';
+import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { canRead } from '../../policy.js';
+import { findMember, type Member } from '../members/access.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { loadReadableRow } from '../sync/access.js';
+import { updateRow } from '../sync/rows.js';
+import { tasks, type TaskRow } from '../tasks/tables.js';
+import { listSentKinds } from './markers.js';
+import { computeNextReminder, formatDueText, getRecipientId, type Reminder } from './schedule.js';
+import { reminderMarkers } from './tables.js';
+
+/** Tasks per transaction. Requests are served between batches. */
+const BATCH_SIZE = 100;
+/** A creator can regain access without a write to the task, so such a task is polled. */
+const NO_RECIPIENT_RECHECK_MS = HOUR_MS;
+
+/** Returns the member to remind, or undefined when that user cannot read the task. */
+function findRecipient(context: Context, task: TaskRow): Member | undefined {
+  const member = findMember(context, task.projectId, getRecipientId(task));
+  return member && canRead(member.role, task.visibility) ? member : undefined;
+}
+
+function findNextReminder(context: Context, task: TaskRow, recipient: Member, now: string) {
+  const { timeZone, isArchived, userId } = recipient;
+  const sentKinds = listSentKinds(context, task.id, userId);
+  return computeNextReminder(task, { timeZone, isArchived, sentKinds, now });
+}
+
+function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder, timeZone: string) {
+  write.database.insert(reminderMarkers).values({ taskId: task.id, userId, kind }).run();
+  updateRow(write, 'tasks', task, { reminderSentAt: write.now });
+  // Each reminder is its own action, although a batch shares one transaction.
+  notifyUsers({ ...write, notifiedUserIds: new Set() }, [userId], {
+    kind,
+    refType: 'task',
+    item: task,
+    dueText: kind === 'due_soon' ? formatDueText(task, timeZone, write.now) : undefined,
+  });
+}
+
+/** Sends the task's reminder if it is due, and returns when to examine the task again. */
+function processTask(write: Write, task: TaskRow): string | null {
+  const recipient = findRecipient(write, task);
+  if (!recipient) {
+    const isPending = task.isListed && task.status !== 'done';
+    return isPending ? getTimestamp(write, NO_RECIPIENT_RECHECK_MS) : null;
+  }
+  const reminder = findNextReminder(write, task, recipient, write.now);
+  if (!reminder) return null;
+  if (Date.parse(reminder.sendAt) > Date.parse(write.now)) return reminder.sendAt;
+  sendReminder(write, task, reminder, recipient.timeZone);
+  return findNextReminder(write, task, recipient, write.now)?.sendAt ?? null;
+}
+
+/** Selects through the partial index on `reminderCheckAt`. */
+export function selectDueTasks({ database }: Context, now: string) {
+  return database
+    .select()
+    .from(tasks)
+    .where(lte(tasks.reminderCheckAt, now))
+    .orderBy(tasks.reminderCheckAt)
+    .limit(BATCH_SIZE);
+}
+
+function processBatch(write: Write): number {
+  const dueTasks = selectDueTasks(write, write.now).all();
+  for (const task of dueTasks) {
+    const reminderCheckAt = processTask(write, task);
+    // Phones do not read this column, so the update bypasses `updateRow` and its revision.
+    write.database.update(tasks).set({ reminderCheckAt }).where(eq(tasks.id, task.id)).run();
+  }
+  return dueTasks.length;
+}
+
+/** The reminder job. An Inbox item and its marker commit together; pushes follow the commit. */
+export async function sendDueReminders(context: Context): Promise<void> {
+  while (runWrite(context, null, processBatch) === BATCH_SIZE) await yieldToEventLoop();
+}
+
+export function getNextReminder(context: Context, userId: string, taskId: string): Reminder | null {
+  const { row: task } = loadReadableRow(context, userId, 'tasks', taskId);
+  const recipient = findRecipient(context, task);
+  return recipient ? findNextReminder(context, task, recipient, getTimestamp(context)) : null;
+}
