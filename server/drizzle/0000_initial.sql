@@ -117,12 +117,15 @@ CREATE TABLE `media` (
 	`room_id` text,
 	`category_id` text,
 	`version_number` integer DEFAULT 1 NOT NULL,
+	`revised_by` text,
+	`revised_at` text,
 	`is_unclaimed` integer DEFAULT false NOT NULL,
 	`is_locked` integer DEFAULT false NOT NULL,
 	`parent_type` text,
 	`parent_id` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`uploader_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+	FOREIGN KEY (`uploader_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`revised_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `media_id_unique` ON `media` (`id`);--> statement-breakpoint
@@ -130,6 +133,24 @@ CREATE INDEX `media_by_project` ON `media` (`project_id`);--> statement-breakpoi
 CREATE INDEX `media_by_version` ON `media` (`project_id`,`version`);--> statement-breakpoint
 CREATE INDEX `media_by_kind` ON `media` (`project_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `media_by_parent` ON `media` (`parent_id`);--> statement-breakpoint
+CREATE TABLE `media_versions` (
+	`mime` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`width` integer,
+	`height` integer,
+	`storage_key` text NOT NULL,
+	`feed_thumbnail_key` text,
+	`grid_thumbnail_key` text,
+	`media_id` text NOT NULL,
+	`version_number` integer NOT NULL,
+	`file_name` text NOT NULL,
+	`uploader_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`media_id`, `version_number`),
+	FOREIGN KEY (`media_id`) REFERENCES `media`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`uploader_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `share_links` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`media_id` text NOT NULL,

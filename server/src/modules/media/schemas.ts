@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema, visibilitySchema } from '../../http/fields.js';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  timestampSchema,
+  visibilitySchema,
+} from '../../http/fields.js';
+import { limits } from '../../limits.js';
+import { FORBIDDEN_NAME_CHARACTERS } from './fileNames.js';
 import { mediaKinds, type MediaRow } from './tables.js';
 
 export const mediaSchema = z
@@ -34,9 +41,14 @@ export const uploadFieldsSchema = z.object({
   isAttachment: z.stringbool().optional(),
 });
 
+export const versionFieldsSchema = uploadFieldsSchema.pick({ fileName: true });
+
 export const updateMediaSchema = z
   .object({
-    fileName: z.string(),
+    fileName: createRequiredTextSchema('The name', limits.fileNameLength).refine(
+      name => !name.match(FORBIDDEN_NAME_CHARACTERS),
+      "The name can't contain slashes or line breaks.",
+    ),
     roomId: idSchema.nullable(),
     categoryId: idSchema.nullable(),
     visibility: visibilitySchema,
@@ -44,9 +56,32 @@ export const updateMediaSchema = z
   .partial()
   .meta({ id: 'UpdateMedia' });
 
+export const transferMediaSchema = z
+  .object({ targetProjectId: idSchema, visibility: visibilitySchema.optional() })
+  .meta({ id: 'TransferMedia' });
+
+export const shareLinkSchema = z
+  .object({ url: z.url(), expiresAt: timestampSchema })
+  .meta({ id: 'ShareLink' });
+
+export const mediaVersionSchema = mediaSchema
+  .pick({
+    versionNumber: true,
+    fileName: true,
+    mime: true,
+    sizeBytes: true,
+    uploaderId: true,
+    createdAt: true,
+  })
+  .meta({ id: 'MediaVersion' });
+
 export type Media = z.infer<typeof mediaSchema>;
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 export type UpdateMediaInput = z.infer<typeof updateMediaSchema>;
+export type VersionFields = z.infer<typeof versionFieldsSchema>;
+export type TransferMediaInput = z.infer<typeof transferMediaSchema>;
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+export type MediaVersion = z.infer<typeof mediaVersionSchema>;
 
 export function serializeMedia(row: MediaRow): Media {
   return {

@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from '../auth/tables.js';
 import { createSyncedColumns } from '../sync/tables.js';
 
@@ -33,6 +33,9 @@ export const media = sqliteTable(
     roomId: text(),
     categoryId: text(),
     versionNumber: integer().notNull().default(1),
+    /** Who uploaded the current version, and when. Null for the first version. */
+    revisedBy: text().references(() => users.id),
+    revisedAt: text(),
     /** True for an attachment that no post, task or comment has claimed. */
     isUnclaimed: integer({ mode: 'boolean' }).notNull().default(false),
     /** True for the photo of a decision, which is never deleted, moved or replaced. */
@@ -50,6 +53,29 @@ export const media = sqliteTable(
 );
 
 export type MediaRow = typeof media.$inferSelect;
+
+export type BlobKeys = Pick<MediaRow, 'storageKey' | 'feedThumbnailKey' | 'gridThumbnailKey'>;
+export type Content = Pick<MediaRow, keyof ReturnType<typeof createContentColumns>>;
+
+/** The versions of a document that a later one has replaced. */
+export const mediaVersions = sqliteTable(
+  'media_versions',
+  {
+    ...createContentColumns(),
+    mediaId: text()
+      .notNull()
+      .references(() => media.id, { onDelete: 'cascade' }),
+    versionNumber: integer().notNull(),
+    fileName: text().notNull(),
+    uploaderId: text()
+      .notNull()
+      .references(() => users.id),
+    createdAt: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.mediaId, table.versionNumber] })],
+);
+
+export type MediaVersionRow = typeof mediaVersions.$inferSelect;
 
 export const shareLinks = sqliteTable(
   'share_links',

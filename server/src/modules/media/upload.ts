@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { stat } from 'node:fs/promises';
 import type { Context } from '../../context.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
@@ -8,9 +7,16 @@ import { processFile } from '../images/processing.js';
 import { requireActiveMember } from '../members/access.js';
 import { assertLabelsExist } from '../projects/labels.js';
 import { insertRow } from '../sync/rows.js';
+import { BlobBatch } from './blobs.js';
+import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
 import type { ReceivedFile } from './multipart.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
+import type { MediaRow } from './tables.js';
+
+export function getMediaKind(mime: string): MediaRow['kind'] {
+  return mime.startsWith('image/') ? 'photo' : 'document';
+}
 
 function authorizeUpload(context: Context, caller: Caller, fields: UploadFields): void {
   authorizeNewItem(
@@ -26,44 +32,30 @@ export async function uploadMedia(
   fields: UploadFields,
   file: ReceivedFile,
 ): Promise<Media> {
-  const { blobStore } = context;
   const {
     id = randomUUID(),
     projectId,
+    fileName = file.originalName,
     roomId,
     categoryId,
     visibility = 'everyone',
     isAttachment = false,
   } = fields;
   authorizeUpload(context, caller, fields);
-  const fileName = fields.fileName ?? file.originalName;
   const type = await detectFileType(file.temporaryPath, fileName);
-  const { mime, width, height, contentPath, thumbnailPaths } = await processFile(
-    context,
-    file.temporaryPath,
-    type,
-  );
-  const { size: sizeBytes } = await stat(contentPath);
-  const keys = {
-    storageKey: await blobStore.store(contentPath),
-    feedThumbnailKey: thumbnailPaths && (await blobStore.store(thumbnailPaths.feed)),
-    gridThumbnailKey: thumbnailPaths && (await blobStore.store(thumbnailPaths.grid)),
-  };
-  try {
+  const processedFile = await processFile(context, file.temporaryPath, type);
+  return BlobBatch.run(context, async batch => {
+    const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
       // The membership can change while the file is processed.
       authorizeUpload(write, caller, fields);
       const row = insertRow(write, 'media', {
-        ...keys,
+        ...content,
         id,
         projectId,
         uploaderId: caller.userId,
-        fileName,
-        mime,
-        sizeBytes,
-        width,
-        height,
-        kind: mime.startsWith('image/') ? 'photo' : 'document',
+        fileName: createStoredName(fileName, processedFile.extension),
+        kind: getMediaKind(content.mime),
         roomId,
         categoryId,
         visibility,
@@ -72,8 +64,5 @@ export async function uploadMedia(
       });
       return serializeMedia(row);
     });
-  } catch (error) {
-    for (const key of Object.values(keys)) if (key) await blobStore.remove(key);
-    throw error;
-  }
+  });
 }

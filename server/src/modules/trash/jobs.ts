@@ -1,3 +1,4 @@
 import type { Job } from '../../jobs/job.js';
+import { purgeExpiredItems } from './purge.js';
 
-export const trashJobs: Job[] = [];
+export const trashJobs: Job[] = [{ name: 'purge', schedule: '0 3 * * *', run: purgeExpiredItems }];

@@ -1,3 +1,45 @@
-import type { Route } from '../../http/route.js';
+import { createListSchema, idParams } from '../../http/fields.js';
+import { defineRoute } from '../../http/route.js';
+import { mediaSchema } from '../media/schemas.js';
+import { postSchema } from '../posts/schemas.js';
+import { taskSchema } from '../tasks/schemas.js';
+import { listDeletedItems } from './listing.js';
+import { restoreMedia, restorePost, restoreTask } from './restore.js';
+import { deletedItemSchema } from './schemas.js';
 
-export const trashRoutes: Route[] = [];
+export const trashRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/projects/:id/trash',
+    summary: 'List the deleted posts, tasks and files that the caller can restore',
+    params: idParams,
+    reply: createListSchema(deletedItemSchema),
+    handle: ({ context, caller, params }) => ({
+      items: listDeletedItems(context, caller, params.id),
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/posts/:id/restore',
+    summary: 'Restore a deleted post with its comments and attachments',
+    params: idParams,
+    reply: postSchema,
+    handle: ({ context, caller, params }) => restorePost(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/restore',
+    summary: 'Restore a deleted task with its comments and attachments',
+    params: idParams,
+    reply: taskSchema,
+    handle: ({ context, caller, params }) => restoreTask(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/media/:id/restore',
+    summary: 'Restore a deleted file with its versions',
+    params: idParams,
+    reply: mediaSchema,
+    handle: ({ context, caller, params }) => restoreMedia(context, caller, params.id),
+  }),
+];

@@ -1,6 +1,8 @@
-import type { Visibility } from '../../api/types';
+import { unwrapReply } from '../../api/client';
+import type { Schemas, Visibility } from '../../api/types';
+import { keepExtension } from '../../files/fileNames';
 import type { LocalFile } from '../../ports/fileStore';
-import type { ChangeHandler } from './handler';
+import { createRowRequest, type ChangeHandler } from './handler';
 
 export interface MediaChangeBodies {
   'media.upload': {
@@ -10,6 +12,11 @@ export interface MediaChangeBodies {
     visibility?: Visibility;
     isAttachment?: boolean;
   };
+  'media.update': Schemas['UpdateMedia'];
+  'media.delete': null;
+  'media.addVersion': { file: LocalFile };
+  'media.copy': Schemas['TransferMedia'];
+  'media.move': Schemas['TransferMedia'];
 }
 
 export const mediaChangeHandlers: {
@@ -56,5 +63,60 @@ export const mediaChangeHandlers: {
         ...options,
       },
     getLocalFile: body => body.file,
+  },
+  'media.update': {
+    collection: 'media',
+    effect: 'update',
+    relatedCollections: [],
+    send: (body, context) =>
+      unwrapReply(context.api.PATCH('/media/{id}', { ...createRowRequest(context), body })),
+    apply: (row, { fileName, ...fields }) =>
+      row && {
+        ...row,
+        ...fields,
+        fileName: fileName ? keepExtension(row.fileName, fileName) : row.fileName,
+      },
+  },
+  'media.delete': {
+    collection: 'media',
+    effect: 'delete',
+    relatedCollections: [],
+    send: (_body, context) =>
+      unwrapReply(context.api.DELETE('/media/{id}', createRowRequest(context))),
+    apply: () => undefined,
+  },
+  'media.addVersion': {
+    collection: 'media',
+    effect: 'update',
+    relatedCollections: [],
+    send: ({ file }, { transport, rowId, headers, signal, onProgress }) =>
+      transport.upload({
+        route: `/media/${rowId}/versions`,
+        path: file.path,
+        fields: { fileName: file.name },
+        headers,
+        signal,
+        onProgress,
+      }),
+    // The server numbers the versions, so the row shows the current one until it has the new one.
+    apply: row => row,
+    getLocalFile: body => body.file,
+  },
+  'media.copy': {
+    collection: 'media',
+    effect: 'update',
+    relatedCollections: [],
+    send: (body, context) =>
+      unwrapReply(context.api.POST('/media/{id}/copy', { ...createRowRequest(context), body })),
+    apply: row => row,
+  },
+  'media.move': {
+    collection: 'media',
+    effect: 'update',
+    relatedCollections: [],
+    send: (body, context) =>
+      unwrapReply(context.api.POST('/media/{id}/move', { ...createRowRequest(context), body })),
+    // The file stays, marked as waiting, so that it is in one of the two projects at every moment.
+    apply: row => row,
   },
 };

@@ -1,0 +1,62 @@
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize } from '../../policy.js';
+import { assertLabelsExist } from '../projects/labels.js';
+import { loadWritableRow } from '../sync/access.js';
+import { keepExtension } from './fileNames.js';
+import { updateMediaRow } from './rows.js';
+import { serializeMedia, type Media, type UpdateMediaInput } from './schemas.js';
+import type { MediaRow } from './tables.js';
+
+export function assertNotLocked({ id, isLocked }: MediaRow): void {
+  if (isLocked) {
+    throw createConflictError(
+      'file_locked',
+      `File "${id}" belongs to a decision`,
+      'This photo is part of an approved selection, so it stays as it is.',
+    );
+  }
+}
+
+function assertNotAttachment({ id, parentType }: MediaRow): void {
+  if (parentType) {
+    throw createConflictError(
+      'follows_parent',
+      `File "${id}" takes roomId, categoryId and visibility from its ${parentType}`,
+      `This file follows the ${parentType} that it is attached to. Change it there.`,
+    );
+  }
+}
+
+export function updateMedia(
+  context: Context,
+  caller: Caller,
+  mediaId: string,
+  input: UpdateMediaInput,
+): Media {
+  return runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
+    const { roomId = row.roomId, categoryId = row.categoryId, visibility = row.visibility } = input;
+    authorize(member, 'manageItem', { ownerId: row.uploaderId });
+    if (input.visibility) authorize(member, 'setVisibility', { ownerId: row.uploaderId });
+    assertLabelsExist(write, row.projectId, input);
+    if (roomId !== row.roomId || categoryId !== row.categoryId || visibility !== row.visibility) {
+      assertNotAttachment(row);
+    }
+    // Hiding a decision's photo would take it from the client who approved it.
+    if (visibility === 'team' && row.visibility === 'everyone') assertNotLocked(row);
+    const fileName = input.fileName && keepExtension(row.fileName, input.fileName);
+    return serializeMedia(updateMediaRow(write, row, { fileName, roomId, categoryId, visibility }));
+  });
+}
+
+export function deleteMedia(context: Context, caller: Caller, mediaId: string): void {
+  runWrite(context, caller, write => {
+    const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
+    authorize(member, 'manageItem', { ownerId: row.uploaderId });
+    assertNotLocked(row);
+    updateMediaRow(write, row, { isListed: false, deletedAt: write.now });
+  });
+}

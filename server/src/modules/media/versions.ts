@@ -1,0 +1,130 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import {
+  createConflictError,
+  createNotFoundError,
+  createValidationError,
+} from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { authorize } from '../../policy.js';
+import { processFile } from '../images/processing.js';
+import { listMembers } from '../members/directory.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { loadReadableRow, loadWritableRow } from '../sync/access.js';
+import { BlobBatch } from './blobs.js';
+import { createStoredName } from './fileNames.js';
+import { detectFileType } from './fileTypes.js';
+import type { ReceivedFile } from './multipart.js';
+import { updateMediaRow } from './rows.js';
+import {
+  mediaVersionSchema,
+  serializeMedia,
+  type Media,
+  type MediaVersion,
+  type VersionFields,
+} from './schemas.js';
+import { assertNotLocked } from './service.js';
+import { mediaVersions, type MediaRow, type MediaVersionRow } from './tables.js';
+import { getMediaKind } from './upload.js';
+
+function getCurrentVersion(row: MediaRow): MediaVersionRow {
+  return {
+    ...row,
+    mediaId: row.id,
+    uploaderId: row.revisedBy ?? row.uploaderId,
+    createdAt: row.revisedAt ?? row.createdAt,
+  };
+}
+
+function authorizeNewVersion(context: Context, caller: Caller, mediaId: string): MediaRow {
+  const { row, member } = loadWritableRow(context, caller.userId, 'media', mediaId);
+  authorize(member, 'manageItem', { ownerId: row.uploaderId });
+  assertNotLocked(row);
+  if (row.kind !== 'document') {
+    throw createConflictError(
+      'not_a_document',
+      `File "${mediaId}" has kind "${row.kind}", which has no versions`,
+      'Only documents have versions. Add this as a new photo instead.',
+    );
+  }
+  return row;
+}
+
+/** Makes `file` the current version. The document keeps its name, with the new type's extension. */
+export async function addVersion(
+  context: Context,
+  caller: Caller,
+  mediaId: string,
+  fields: VersionFields,
+  file: ReceivedFile,
+): Promise<Media> {
+  authorizeNewVersion(context, caller, mediaId);
+  const type = await detectFileType(file.temporaryPath, fields.fileName ?? file.originalName);
+  if (getMediaKind(type.mime) !== 'document') {
+    throw createValidationError(
+      'file',
+      `file has the type "${type.mime}", which is not a document`,
+      'A new version must be a PDF, an Office file or text.',
+    );
+  }
+  const processedFile = await processFile(context, file.temporaryPath, type);
+  return BlobBatch.run(context, async batch => {
+    const content = await batch.storeContent(processedFile);
+    return runWrite(context, caller, write => {
+      // The document and the membership can change while the file is processed.
+      const row = authorizeNewVersion(write, caller, mediaId);
+      write.database.insert(mediaVersions).values(getCurrentVersion(row)).run();
+      const document = updateMediaRow(write, row, {
+        ...content,
+        fileName: createStoredName(row.fileName, processedFile.extension),
+        versionNumber: row.versionNumber + 1,
+        revisedBy: caller.userId,
+        revisedAt: write.now,
+      });
+      const readers = document.isListed ? listMembers(write, document.projectId) : [];
+      notifyUsers(
+        write,
+        readers.map(reader => reader.userId),
+        { kind: 'document_version', refType: 'media', item: document },
+      );
+      return serializeMedia(document);
+    });
+  });
+}
+
+/** Lists a file's versions, the current one first. */
+export function listVersions(context: Context, caller: Caller, mediaId: string): MediaVersion[] {
+  const { row, member } = loadReadableRow(context, caller.userId, 'media', mediaId);
+  authorize(member, 'readVersionHistory');
+  const earlierVersions = context.database
+    .select()
+    .from(mediaVersions)
+    .where(eq(mediaVersions.mediaId, mediaId))
+    .orderBy(desc(mediaVersions.versionNumber))
+    .all();
+  return [getCurrentVersion(row), ...earlierVersions].map(version =>
+    mediaVersionSchema.parse(version),
+  );
+}
+
+/** Loads the version with `versionNumber`, or the current one when it is undefined. */
+export function loadVersion(
+  context: Context,
+  caller: Caller,
+  mediaId: string,
+  versionNumber: number | undefined,
+): MediaVersionRow {
+  const { row, member } = loadReadableRow(context, caller.userId, 'media', mediaId);
+  if (versionNumber === undefined || versionNumber === row.versionNumber) {
+    return getCurrentVersion(row);
+  }
+  authorize(member, 'readVersionHistory');
+  const version = context.database
+    .select()
+    .from(mediaVersions)
+    .where(and(eq(mediaVersions.mediaId, mediaId), eq(mediaVersions.versionNumber, versionNumber)))
+    .get();
+  if (!version) throw createNotFoundError('version', `${mediaId}/${versionNumber}`);
+  return version;
+}

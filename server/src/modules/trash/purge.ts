@@ -1,0 +1,72 @@
+import { and, eq, lte, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { parentCollections } from '../attachments/parents.js';
+import { mediaReferences } from '../attachments/tables.js';
+import { comments } from '../comments/tables.js';
+import { listBlobKeys, removeBlobs } from '../media/blobs.js';
+import { updateMediaRow } from '../media/rows.js';
+import { media, mediaVersions, shareLinks, type ParentType } from '../media/tables.js';
+import { collectionTables } from '../sync/rows.js';
+import { getRetentionCutoff } from './retention.js';
+
+/** Deletes the matching files with their versions, and returns the keys of their blobs. */
+function purgeFiles({ database }: Write, condition: SQL | undefined): string[] {
+  const files = database.select().from(media).where(condition).all();
+  return files.flatMap(file => {
+    const versions = database
+      .delete(mediaVersions)
+      .where(eq(mediaVersions.mediaId, file.id))
+      .returning()
+      .all();
+    database.delete(media).where(eq(media.id, file.id)).run();
+    return [file, ...versions].flatMap(listBlobKeys);
+  });
+}
+
+function purgeAttachments(write: Write, parentType: ParentType, parentId: string): string[] {
+  const isAttachment = and(eq(media.parentType, parentType), eq(media.parentId, parentId));
+  const lockedFiles = write.database
+    .select()
+    .from(media)
+    .where(and(isAttachment, eq(media.isLocked, true)))
+    .all();
+  // A decision keeps its photo, which from now on stands alone in Docs.
+  for (const file of lockedFiles) updateMediaRow(write, file, { parentType: null, parentId: null });
+  return purgeFiles(write, isAttachment);
+}
+
+/** Deletes the matching items with their comments and attachments, and returns the blob keys. */
+function purgeItems(write: Write, type: ParentType, condition: SQL | undefined): string[] {
+  const table = collectionTables[parentCollections[type]];
+  const items = write.database.delete(table).where(condition).returning({ id: table.id }).all();
+  return items.flatMap(({ id }) => {
+    write.database
+      .delete(mediaReferences)
+      .where(and(eq(mediaReferences.parentType, type), eq(mediaReferences.parentId, id)))
+      .run();
+    const attachmentKeys = purgeAttachments(write, type, id);
+    if (type === 'comment') return attachmentKeys;
+    const isInThread = and(eq(comments.parentType, type), eq(comments.parentId, id));
+    return [...attachmentKeys, ...purgeItems(write, 'comment', isInThread)];
+  });
+}
+
+/**
+ * Removes what was deleted, or left unclaimed, 30 days ago, and expired share links. Tombstones stay,
+ * so that a phone that was offline for longer still learns of the deletions.
+ */
+export async function purgeExpiredItems(context: Context): Promise<void> {
+  const cutoff = getRetentionCutoff(context);
+  const blobKeys = runWrite(context, null, write => {
+    write.database.delete(shareLinks).where(lte(shareLinks.expiresAt, write.now)).run();
+    const isAbandoned = and(eq(media.isUnclaimed, true), lte(media.createdAt, cutoff));
+    return [
+      ...purgeItems(write, 'post', lte(collectionTables.posts.deletedAt, cutoff)),
+      ...purgeItems(write, 'task', lte(collectionTables.tasks.deletedAt, cutoff)),
+      ...purgeItems(write, 'comment', lte(comments.deletedAt, cutoff)),
+      ...purgeFiles(write, or(lte(media.deletedAt, cutoff), isAbandoned)),
+    ];
+  });
+  await removeBlobs(context, blobKeys);
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema, visibilitySchema } from '../../http/fields.js';
+import { mediaKinds } from '../media/tables.js';
+
+export const deletedItemSchema = z
+  .object({
+    type: z.enum(['post', 'task', ...mediaKinds]),
+    id: idSchema,
+    title: z.string().describe("The start of a post's text, a task's title or a file's name"),
+    ownerId: idSchema,
+    visibility: visibilitySchema,
+    deletedAt: timestampSchema,
+    expiresAt: timestampSchema.describe('When the item can no longer be restored'),
+  })
+  .meta({ id: 'DeletedItem' });
+
+export type DeletedItem = z.infer<typeof deletedItemSchema>;

@@ -1,0 +1,13 @@
+/** Splits "A1.2 plan.pdf" into "A1.2 plan" and ".pdf". `suffix` is empty without an extension. */
+export function splitFileName(fileName: string): { baseName: string; suffix: string } {
+  const suffix = /\.\w{1,5}$/.exec(fileName)?.[0] ?? '';
+  return { baseName: fileName.slice(0, fileName.length - suffix.length), suffix };
+}
+
+/** Returns `newName` with the extension of `currentName`, as the server stores a rename. */
+export function keepExtension(currentName: string, newName: string): string {
+  const { suffix } = splitFileName(currentName);
+  const typed = splitFileName(newName);
+  const hasSuffix = typed.suffix.toLowerCase() === suffix.toLowerCase();
+  return (hasSuffix ? typed.baseName.trimEnd() : newName) + suffix;
+}
