@@ -1,3 +1,4 @@
 import type { AccountServices } from '../../src/shared/ports/accountServices';
+import { browserPasskeys } from './passkeys';
 
-export const accountServices: AccountServices = {};
+export const accountServices: AccountServices = { passkeys: browserPasskeys };

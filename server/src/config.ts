@@ -1,5 +1,19 @@
 import { z } from 'zod';
 
+const fingerprintListSchema = z
+  .string()
+  .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+          'Expected a SHA-256 fingerprint of 32 colon-separated hexadecimal bytes',
+        ),
+    ),
+  );
+
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().min(1).default('127.0.0.1'),
@@ -9,6 +23,11 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'Expected 10 upper-case letters or digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.default([]),
 });
 
 export type Config = ReturnType<typeof parseConfig>;
@@ -28,6 +47,8 @@ export function parseConfig(environment: Record<string, string | undefined>) {
     mailFrom: variables.MAIL_FROM,
     trustedProxyCount: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     /** Prefix of the links that open the app. */
     appLinkPrefix: 'kingpost://',
   };

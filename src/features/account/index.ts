@@ -1,5 +1,16 @@
-import type { ComponentType } from 'react';
-import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { passwordResetScreens } from '../auth';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { EditNameScreen } from './screens/EditNameScreen';
+import { PasskeysScreen } from './screens/PasskeysScreen';
 
-export const AccountScreen: ComponentType = () => null;
-export const accountScreens: ScreenDefinition[] = [];
+export { AccountScreen } from './screens/AccountScreen';
+
+export const accountScreens = [
+  defineScreen('EditName', EditNameScreen, editorOptions),
+  defineScreen('ChangePassword', ChangePasswordScreen, editorOptions),
+  defineScreen('Passkeys', PasskeysScreen),
+  defineScreen('DeleteAccount', DeleteAccountScreen),
+  ...passwordResetScreens,
+];

@@ -1,3 +1,4 @@
 import type { AccountServices } from '../ports/accountServices';
+import { nativePasskeys } from './passkeys';
 
-export const accountServices: AccountServices = {};
+export const accountServices: AccountServices = { passkeys: nativePasskeys };

@@ -1,1 +1,5 @@
-export type AccountServices = object;
+import type { Passkeys } from './passkeys';
+
+export interface AccountServices {
+  passkeys: Passkeys;
+}

@@ -2,83 +2,150 @@ import { createStore } from 'zustand/vanilla';
 import { AccessTokens } from '../api/accessTokens';
 import { createApi, type Api } from '../api/client';
 import type { Schemas, User } from '../api/types';
-import { readJson, writeJson } from '../ports/keyValueStore';
+import { readJson, removeByPrefix, writeJson } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
+import { storagePaths } from '../sync/keys';
 import { SyncClient } from '../sync/syncClient';
+import { Mutex } from './mutex';
+import { RefreshTokens } from './refreshTokens';
 
 const USER_KEY = 'session/user';
+const EXPIRED_EMAIL_KEY = 'session/expiredEmail';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'signedOut' }
+  /** `expiredEmail` is the address of the user whose session the server ended. */
+  | { status: 'signedOut'; expiredEmail?: string }
   | { status: 'signedIn'; user: User; sync: SyncClient };
 
-/** Starts and ends the session of the phone's one signed-in user. */
+/** Starts and ends the session of the phone's one signed-in user. Transitions run one at a time. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
   /** For the routes that need no access token. */
   readonly publicApi: Api;
+  private readonly refreshTokens: RefreshTokens;
+  private readonly mutex = new Mutex();
+  private activeSync: SyncClient | undefined;
   private restoration: Promise<void> | undefined;
 
   constructor(private readonly services: CoreServices) {
     this.publicApi = createApi(services.serverUrl);
+    this.refreshTokens = new RefreshTokens(services, this.publicApi);
   }
 
   /** Resumes the stored session without the network. Later calls share the first one's result. */
   restore(): Promise<void> {
-    this.restoration ??= this.readStoredSession();
+    this.restoration ??= this.runTransition(async () => {
+      if (this.activeSync) return;
+      const user = await readJson<User>(this.services.storage, USER_KEY);
+      // The iOS keychain survives an uninstall, so a token can exist without a stored user.
+      await (user ? this.startSession(user) : this.clearStoredSession());
+    });
     return this.restoration;
   }
 
-  async signIn({ user, accessToken, refreshToken }: Schemas['Session']): Promise<void> {
-    await this.services.secrets.write(refreshToken);
-    await writeJson(this.services.storage, USER_KEY, user);
-    await this.startSession(user, accessToken);
+  /** Starts a session, replacing the current one if there is one. */
+  signIn({ user, accessToken, refreshToken }: Schemas['Session']): Promise<void> {
+    return this.runTransition(async () => {
+      await this.endSession();
+      await this.refreshTokens.activateToken(refreshToken);
+      await writeJson(this.services.storage, USER_KEY, user);
+      await this.services.storage.removeMany([EXPIRED_EMAIL_KEY]);
+      await this.startSession(user, accessToken);
+    });
   }
 
-  async updateUser(user: User): Promise<void> {
-    const state = this.store.getState();
-    if (state.status !== 'signedIn' || state.user.id !== user.id) return;
-    this.store.setState({ ...state, user }, true);
-    await writeJson(this.services.storage, USER_KEY, user);
+  updateUser(user: User): Promise<void> {
+    return this.mutex.runExclusively(async () => {
+      const state = this.store.getState();
+      if (state.status !== 'signedIn' || state.user.id !== user.id) return;
+      this.store.setState({ ...state, user }, true);
+      await writeJson(this.services.storage, USER_KEY, user);
+    });
   }
 
-  async signOut(): Promise<void> {
-    const refreshToken = await this.services.secrets.read();
-    await this.endSession();
-    if (refreshToken)
-      void this.publicApi.POST('/auth/logout', { body: { refreshToken } }).catch(() => undefined);
+  /** Works offline. The server revokes the session as soon as it is reachable. */
+  signOut(): Promise<void> {
+    return this.runTransition(() => this.endSession());
   }
 
-  private async readStoredSession(): Promise<void> {
-    const user = await readJson<User>(this.services.storage, USER_KEY);
-    if (user) return this.startSession(user);
-    // The iOS keychain survives an uninstall, so a token without a stored user is stale.
-    await this.services.secrets.clear();
-    this.store.setState({ status: 'signedOut' }, true);
+  /** Signs out after an account deletion, and also erases the user's unsent work. */
+  eraseAccount(userId: string): Promise<void> {
+    const { storage, files } = this.services;
+    return this.runTransition(async () => {
+      await this.endSession();
+      // The deletion disconnects the socket, which can expire the session before the reply arrives.
+      await storage.removeMany([EXPIRED_EMAIL_KEY]);
+      for (const getPath of [storagePaths.outbox, storagePaths.drafts, storagePaths.uploads]) {
+        await removeByPrefix(storage, `${getPath(userId)}/`);
+        await files.remove(getPath(userId));
+      }
+    });
+  }
+
+  /** Runs `transition`, and shows the signed-out state unless it leaves a session running. */
+  private runTransition(transition: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusively(async () => {
+      try {
+        await transition();
+      } finally {
+        if (!this.activeSync) {
+          const expiredEmail = await readJson<string>(this.services.storage, EXPIRED_EMAIL_KEY);
+          this.store.setState({ status: 'signedOut', expiredEmail }, true);
+        }
+        void this.refreshTokens.revokeRetiredTokens();
+      }
+    });
   }
 
   private async startSession(user: User, initialToken?: string): Promise<void> {
     const tokens = new AccessTokens({
       publicApi: this.publicApi,
       initialToken,
-      readRefreshToken: async () => (await this.services.secrets.read()) ?? '',
-      onSessionExpired: () => void this.endSession(),
+      readRefreshToken: () => this.readRefreshToken(sync),
+      onSessionExpired: () => void this.expireSession(sync, user),
     });
-    const sync = new SyncClient(this.services, user.id, tokens);
-    await sync.start();
+    const sync: SyncClient = new SyncClient(this.services, user.id, tokens);
+    this.activeSync = sync;
+    try {
+      await sync.start();
+    } catch (error) {
+      this.activeSync = undefined;
+      throw error;
+    }
     this.store.setState({ status: 'signedIn', user, sync }, true);
+  }
+
+  /** A request that outlives its session must not receive the next user's token. */
+  private async readRefreshToken(sync: SyncClient): Promise<string> {
+    const refreshToken = await this.refreshTokens.readActiveToken();
+    if (sync !== this.activeSync) throw new Error(`The session of user "${sync.userId}" has ended`);
+    return refreshToken ?? '';
+  }
+
+  private expireSession(sync: SyncClient, { email }: User): Promise<void> {
+    return this.runTransition(async () => {
+      if (sync !== this.activeSync) return;
+      await writeJson(this.services.storage, EXPIRED_EMAIL_KEY, email);
+      await this.endSession();
+    });
   }
 
   /** Erases the cache. The outbox and the drafts wait for the user's next sign-in. */
   private async endSession(): Promise<void> {
-    const state = this.store.getState();
-    if (state.status !== 'signedIn') return;
-    state.sync.stop();
+    const sync = this.activeSync;
+    if (!sync) return;
+    this.activeSync = undefined;
+    this.store.setState({ status: 'loading' }, true);
+    sync.stop();
+    await this.clearStoredSession();
+    await sync.cache.eraseAll();
+  }
+
+  private async clearStoredSession(): Promise<void> {
     await this.services.storage.removeMany([USER_KEY]);
-    await this.services.secrets.clear();
-    await state.sync.cache.eraseAll();
-    this.store.setState({ status: 'signedOut' }, true);
+    // A token that stays in a failing keychain is retired at the next start or sign-in.
+    await this.refreshTokens.retireActiveToken().catch(() => undefined);
   }
 }
 

@@ -1,5 +1,9 @@
-import { createUnauthorizedError } from '../../http/errors.js';
 import { definePublicRoute } from '../../http/route.js';
+import { associationRoutes } from './associationRoutes.js';
+import { createWrongCredentialsError } from './errors.js';
+import { passkeyRoutes } from './passkeys/routes.js';
+import { passwordResetRoutes } from './passwordReset/routes.js';
+import { createAddressLimiter, createFailedSignInLimiter } from './rateLimits.js';
 import {
   loginSchema,
   refreshTokenSchema,
@@ -18,6 +22,7 @@ export const authRoutes = [
     body: signUpSchema,
     reply: sessionSchema,
     status: 201,
+    createMiddleware: context => [createAddressLimiter(context)],
     handle: async ({ context, body }) => startSession(context, await createUser(context, body)),
   }),
   definePublicRoute({
@@ -26,14 +31,10 @@ export const authRoutes = [
     summary: 'Start a session with an e-mail address and a password',
     body: loginSchema,
     reply: sessionSchema,
+    createMiddleware: context => [createAddressLimiter(context), createFailedSignInLimiter()],
     async handle({ context, body }) {
       const user = await context.authenticator.verifyCredentials(context, body);
-      if (!user) {
-        throw createUnauthorizedError(
-          'email and password match no account',
-          "That e-mail and password don't match.",
-        );
-      }
+      if (!user) throw createWrongCredentialsError();
       return startSession(context, user);
     },
   }),
@@ -52,4 +53,7 @@ export const authRoutes = [
     body: refreshTokenSchema,
     handle: ({ context, body }) => endSession(context, body.refreshToken),
   }),
+  ...passwordResetRoutes,
+  ...passkeyRoutes,
+  ...associationRoutes,
 ];

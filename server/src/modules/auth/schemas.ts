@@ -40,6 +40,10 @@ export const signUpSchema = z.object({
 });
 export const loginSchema = z.object({ email: emailSchema, password: passwordSchema });
 export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+export const emailAddressSchema = z.object({ email: emailSchema });
+export const resetTokenSchema = z.object({ token: z.string().max(200) });
+export const resetPasswordSchema = resetTokenSchema.extend({ password: newPasswordSchema });
 
+export type ResetPasswordInput = z.infer<typeof resetPasswordSchema>;
 export type SignUpInput = z.infer<typeof signUpSchema>;
 export type LoginInput = z.infer<typeof loginSchema>;

@@ -4,9 +4,11 @@ import { DAY_MS, getTimestamp, MINUTE_MS, type Context } from '../../context.js'
 import { cacheStatement } from '../../database/database.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createUnauthorizedError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
 import { generateToken, hashToken } from '../../tokens.js';
+import { createWrongCredentialsError } from './errors.js';
 import { accessTokens, sessions, type UserRow } from './tables.js';
-import { serializeUser } from './users.js';
+import { getUser, serializeUser } from './users.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -44,20 +46,37 @@ function issueAccessToken(write: Write, sessionId: string): string {
   return accessToken;
 }
 
-export function startSession(context: Context, user: UserRow) {
+/** Throws 401 when the caller's session ended after the request was authenticated. */
+export function assertSessionActive({ database }: Context, { sessionId = '' }: Caller): void {
+  if (!database.select().from(sessions).where(eq(sessions.id, sessionId)).get()) {
+    throw createUnauthorizedError('The session ended during the request');
+  }
+}
+
+export function insertSession(write: Write, user: UserRow) {
+  const id = randomUUID();
+  const refreshToken = generateToken();
+  write.database
+    .insert(sessions)
+    .values({
+      id,
+      userId: user.id,
+      refreshTokenHash: hashToken(refreshToken),
+      lastUsedAt: write.now,
+    })
+    .run();
+  return { accessToken: issueAccessToken(write, id), refreshToken, user: serializeUser(user) };
+}
+
+/**
+ * Starts a session for the row that the credentials were verified against. Verification is
+ * asynchronous, so a password reset or an account deletion can commit in the meantime.
+ */
+export function startSession(context: Context, verifiedUser: UserRow) {
   return runWrite(context, null, write => {
-    const id = randomUUID();
-    const refreshToken = generateToken();
-    write.database
-      .insert(sessions)
-      .values({
-        id,
-        userId: user.id,
-        refreshTokenHash: hashToken(refreshToken),
-        lastUsedAt: write.now,
-      })
-      .run();
-    return { accessToken: issueAccessToken(write, id), refreshToken, user: serializeUser(user) };
+    const user = getUser(write, verifiedUser.id);
+    if (user.passwordHash !== verifiedUser.passwordHash) throw createWrongCredentialsError();
+    return insertSession(write, user);
   });
 }
 
@@ -95,4 +114,9 @@ export function endSession(context: Context, refreshToken: string): void {
   runWrite(context, null, write =>
     endSessions(write, eq(sessions.refreshTokenHash, hashToken(refreshToken))),
   );
+}
+
+export function deleteExpiredSessions(write: Write): void {
+  endSessions(write, lte(sessions.lastUsedAt, getTimestamp(write, -SESSION_IDLE_TIMEOUT_MS)));
+  write.database.delete(accessTokens).where(lte(accessTokens.expiresAt, write.now)).run();
 }

@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { blob, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const users = sqliteTable('users', {
   id: text().primaryKey(),
@@ -36,3 +36,42 @@ export const accessTokens = sqliteTable(
   },
   table => [index('access_tokens_by_session').on(table.sessionId)],
 );
+
+export const passwordResets = sqliteTable(
+  'password_resets',
+  {
+    tokenHash: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: text().notNull(),
+  },
+  table => [index('password_resets_by_user').on(table.userId)],
+);
+
+export const passkeys = sqliteTable(
+  'passkeys',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    credentialId: text().notNull().unique(),
+    publicKey: blob({ mode: 'buffer' }).notNull(),
+    signatureCount: integer().notNull(),
+    /** Identifies the credential provider, such as a password manager. */
+    aaguid: text().notNull(),
+    createdAt: text().notNull(),
+    lastUsedAt: text(),
+  },
+  table => [index('passkeys_by_user').on(table.userId)],
+);
+
+export type PasskeyRow = typeof passkeys.$inferSelect;
+
+export const passkeyChallenges = sqliteTable('passkey_challenges', {
+  challengeHash: text().primaryKey(),
+  /** The user who is adding a passkey, or null for a sign-in challenge. */
+  userId: text().references(() => users.id),
+  expiresAt: text().notNull(),
+});

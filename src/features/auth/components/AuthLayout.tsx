@@ -1,30 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Image, useWindowDimensions, View } from 'react-native';
+import { Image, StatusBar, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo, Text } from '../../../shared/ui';
 import housePhoto from './house.jpg';
 
-const PHOTO_HEIGHT_RATIO = 0.3;
+const PHOTO_ASPECT_RATIO = 4 / 3;
+/** The share of the screen's height above the sheet. */
+const SHEET_OFFSET_RATIO = 0.295;
+const COMPACT_SHEET_OFFSET_RATIO = 0.16;
+const COMPACT_SCREEN_HEIGHT = 700;
+const SHEET_RADIUS = 24;
 
+/**
+ * A sheet that scrolls over a fixed photo. The sheet stops below the status bar, so the status bar
+ * always has the photo's sky behind it and dark text is readable in both themes.
+ */
 export function AuthLayout({ children }: { children: ReactNode }) {
-  const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const sheetOffset =
+    height * (height < COMPACT_SCREEN_HEIGHT ? COMPACT_SHEET_OFFSET_RATIO : SHEET_OFFSET_RATIO);
+  const photoHeight = Math.max(width / PHOTO_ASPECT_RATIO, sheetOffset + SHEET_RADIUS);
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
+      {isFocused && <StatusBar barStyle="dark-content" />}
+      <Image
+        source={housePhoto}
+        resizeMode="cover"
+        style={{ position: 'absolute', top: 0, width, height: photoHeight }}
+      />
       <KeyboardAwareScrollView
         bottomOffset={96}
         keyboardShouldPersistTaps="handled"
         bounces={false}
+        showsVerticalScrollIndicator={false}
         style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: sheetOffset - top }}
       >
-        <Image
-          source={housePhoto}
-          resizeMode="cover"
-          style={{ width: '100%', height: height * PHOTO_HEIGHT_RATIO }}
-        />
         <View
-          className="-mt-6 gap-4 rounded-t-sheet bg-background px-6 pt-7"
+          className="grow gap-4 rounded-t-sheet bg-background px-6 pt-7"
           style={{ paddingBottom: bottom + 16 }}
         >
           <View className="flex-row items-center gap-3">

@@ -1,38 +1,58 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Button, FieldError, FormField, Text } from '../../../shared/ui';
 import { AuthLayout } from '../components/AuthLayout';
-import { emailFieldProps } from '../components/emailFieldProps';
+import { currentPasswordFieldProps, emailFieldProps } from '../components/fieldProps';
+import { ForgotPasswordLink } from '../components/ForgotPasswordLink';
+import { SessionExpiredNotice } from '../components/SessionExpiredNotice';
 import { useSignInScreen } from '../hooks/useSignInScreen';
 
-export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
-  const { form, submit } = useSignInScreen(route.params?.email);
+export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
+  const { form, submit, ...screen } = useSignInScreen(route.params?.email);
   return (
     <AuthLayout>
+      {screen.isSessionExpired && <SessionExpiredNotice />}
       <FormField
         control={form.control}
         name="email"
         {...emailFieldProps}
+        returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label="Password"
-        isPassword
-        autoComplete="current-password"
-        onSubmitEditing={submit}
-      />
-      <FieldError message={form.formState.errors.root?.message} />
-      <Button label="Sign in" isBusy={form.formState.isSubmitting} onPress={submit} />
-      <View className="flex-row flex-wrap items-center justify-center">
-        <Text color="mutedText">New here?</Text>
-        <Button
-          label="Create an account"
-          variant="link"
-          size="compact"
-          onPress={() => navigation.navigate('SignUp')}
+      <View>
+        <FormField
+          control={form.control}
+          name="password"
+          label="Password"
+          {...currentPasswordFieldProps}
+          labelAccessory={<ForgotPasswordLink onPress={screen.openForgotPassword} />}
+          returnKeyType="go"
+          onSubmitEditing={submit}
         />
+        <FieldError message={form.formState.errors.root?.message} />
+      </View>
+      <View className="mt-1 gap-2.5">
+        <Button label="Sign in" isBusy={form.formState.isSubmitting} onPress={submit} />
+        {screen.isPasskeySupported && (
+          <Button
+            label="Sign in with a passkey"
+            variant="secondary"
+            icon={KeyRound}
+            isBusy={screen.isPasskeyPending}
+            onPress={screen.signInWithPasskey}
+          />
+        )}
+        <View className="flex-row flex-wrap items-center justify-center">
+          <Text color="mutedText">New here?</Text>
+          <Button
+            label="Create an account"
+            variant="link"
+            size="compact"
+            onPress={screen.openSignUp}
+          />
+        </View>
       </View>
     </AuthLayout>
   );

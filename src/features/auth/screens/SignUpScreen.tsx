@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Button, FieldError, FormField, Text } from '../../../shared/ui';
 import { AuthLayout } from '../components/AuthLayout';
-import { emailFieldProps } from '../components/emailFieldProps';
+import { emailFieldProps, newPasswordFieldProps } from '../components/fieldProps';
 import { useSignUpScreen } from '../hooks/useSignUpScreen';
 
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
@@ -15,33 +15,40 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
         label="Your name"
         autoComplete="name"
         autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormField
         control={form.control}
         name="email"
         {...emailFieldProps}
+        returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label="Password"
-        hint="At least 8 characters."
-        isPassword
-        autoComplete="new-password"
-        onSubmitEditing={submit}
-      />
-      <FieldError message={form.formState.errors.root?.message} />
-      <Button label="Create account" isBusy={form.formState.isSubmitting} onPress={submit} />
-      <View className="flex-row flex-wrap items-center justify-center">
-        <Text color="mutedText">Already have an account?</Text>
-        <Button
-          label="Sign in"
-          variant="link"
-          size="compact"
-          onPress={() => navigation.popTo('SignIn')}
+      <View>
+        <FormField
+          control={form.control}
+          name="password"
+          label="Password"
+          {...newPasswordFieldProps}
+          returnKeyType="go"
+          onSubmitEditing={submit}
         />
+        <FieldError message={form.formState.errors.root?.message} />
+      </View>
+      <View className="mt-1 gap-2.5">
+        <Button label="Create account" isBusy={form.formState.isSubmitting} onPress={submit} />
+        <View className="flex-row flex-wrap items-center justify-center">
+          <Text color="mutedText">Already have an account?</Text>
+          <Button
+            label="Sign in"
+            variant="link"
+            size="compact"
+            onPress={() => navigation.popTo('SignIn', { email: form.getValues('email') })}
+          />
+        </View>
       </View>
     </AuthLayout>
   );

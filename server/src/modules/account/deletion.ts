@@ -1,0 +1,65 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { queuedMail } from '../../mail/tables.js';
+import { revokeCredentials } from '../auth/revocation.js';
+import { assertSessionActive } from '../auth/sessions.js';
+import { getUser } from '../auth/users.js';
+import { invites } from '../invites/tables.js';
+import { listMembershipsOfUser } from '../members/access.js';
+import { listMembers } from '../members/directory.js';
+import { isOnlyPro, setMemberRole } from '../members/service.js';
+import { getProject } from '../projects/summary.js';
+import { verifyCallerPassword } from './password.js';
+import { updateUser } from './profile.js';
+
+const DELETED_USER_NAME = 'Former member';
+
+/** Lists the active projects that the user's deletion would leave without a Pro. */
+export function listSoleProProjects(context: Context, userId: string) {
+  return listMembershipsOfUser(context, userId)
+    .filter(member => !member.isArchived && isOnlyPro(context, member))
+    .map(({ projectId }) => ({
+      id: projectId,
+      name: getProject(context, projectId, userId).name,
+      otherMembers: listMembers(context, projectId).filter(member => member.userId !== userId),
+    }));
+}
+
+function assertNotSolePro(context: Context, userId: string): void {
+  const [project] = listSoleProProjects(context, userId);
+  if (project) {
+    throw createConflictError(
+      'last_pro',
+      `User "${userId}" is the only Pro of project "${project.id}"`,
+      `You're the only Pro of ${project.name}. Make someone else a Pro, or archive it, first.`,
+    );
+  }
+}
+
+function deleteRowsAddressedTo({ database }: Write, email: string): void {
+  database.delete(queuedMail).where(eq(queuedMail.to, email)).run();
+  database.delete(invites).where(eq(invites.email, email)).run();
+}
+
+/** Erases the caller's personal data. The user row stays, as the author of what they wrote. */
+export async function deleteAccount(context: Context, caller: Caller, password: string) {
+  const { userId } = caller;
+  await verifyCallerPassword(context, caller, 'password', password);
+  runWrite(context, caller, write => {
+    assertSessionActive(write, caller);
+    assertNotSolePro(write, userId);
+    for (const member of listMembershipsOfUser(write, userId)) setMemberRole(write, member, null);
+    revokeCredentials(write, userId);
+    const { email } = getUser(write, userId);
+    if (email) deleteRowsAddressedTo(write, email);
+    updateUser(write, userId, {
+      name: DELETED_USER_NAME,
+      email: null,
+      passwordHash: null,
+      avatarKey: null,
+    });
+  });
+}

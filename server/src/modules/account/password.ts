@@ -1,0 +1,40 @@
+import { hash } from '@node-rs/argon2';
+import { eq, ne, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import type { Caller } from '../../http/route.js';
+import { createWrongPasswordError } from '../auth/errors.js';
+import { assertSessionActive, endSessions } from '../auth/sessions.js';
+import { passwordResets, sessions, users } from '../auth/tables.js';
+import { getUser } from '../auth/users.js';
+import type { ChangePasswordInput } from './schemas.js';
+
+/** Throws 401 unless `password` is the caller's. `field` names the input. */
+export async function verifyCallerPassword(
+  context: Context,
+  { userId }: Caller,
+  field: string,
+  password: string,
+): Promise<void> {
+  const { email } = getUser(context, userId);
+  const user =
+    email && (await context.authenticator.verifyCredentials(context, { email, password }));
+  if (!user) throw createWrongPasswordError(field);
+}
+
+/** Sets a new password, and revokes the reset links and every session except the caller's. */
+export async function changePassword(
+  context: Context,
+  caller: Caller,
+  { currentPassword, newPassword }: ChangePasswordInput,
+): Promise<void> {
+  const { userId, sessionId = '' } = caller;
+  await verifyCallerPassword(context, caller, 'currentPassword', currentPassword);
+  const passwordHash = await hash(newPassword);
+  runWrite(context, caller, write => {
+    assertSessionActive(write, caller);
+    write.database.update(users).set({ passwordHash }).where(eq(users.id, userId)).run();
+    write.database.delete(passwordResets).where(eq(passwordResets.userId, userId)).run();
+    endSessions(write, sql`${eq(sessions.userId, userId)} and ${ne(sessions.id, sessionId)}`);
+  });
+}

@@ -1,0 +1,83 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createNotFoundError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { assertSessionActive } from '../auth/sessions.js';
+import { users, type UserRow } from '../auth/tables.js';
+import { getUser, serializeUser } from '../auth/users.js';
+import { renderAvatar } from '../images/avatar.js';
+import { findMember } from '../members/access.js';
+import { formerMembers, memberships } from '../members/tables.js';
+import { recordProjectChange } from '../sync/revisions.js';
+
+/** Lists the projects that show the user's name and avatar, including those that they left. */
+function listProjectIdsShowingUser({ database }: Context, userId: string): string[] {
+  return [memberships, formerMembers].flatMap(table =>
+    database
+      .select({ projectId: table.projectId })
+      .from(table)
+      .where(eq(table.userId, userId))
+      .all()
+      .map(row => row.projectId),
+  );
+}
+
+function removeAvatarBlob({ blobStore, logger }: Context, avatarKey: string): void {
+  blobStore
+    .remove(avatarKey)
+    .catch((error: unknown) => logger.error({ err: error, avatarKey }, 'Avatar removal failed'));
+}
+
+/** Updates the user's row, tells the projects that show it and removes a replaced avatar. */
+export function updateUser(write: Write, userId: string, changes: Partial<UserRow>): UserRow {
+  const previousUser = getUser(write, userId);
+  const user = { ...previousUser, ...changes };
+  write.database.update(users).set(user).where(eq(users.id, userId)).run();
+  for (const projectId of listProjectIdsShowingUser(write, userId)) {
+    recordProjectChange(write, projectId);
+  }
+  const { avatarKey: previousKey } = previousUser;
+  if (previousKey && previousKey !== user.avatarKey) {
+    write.afterCommit(() => removeAvatarBlob(write, previousKey));
+  }
+  return user;
+}
+
+export function updateProfile(
+  context: Context,
+  caller: Caller,
+  changes: Partial<Pick<UserRow, 'name' | 'avatarKey'>>,
+) {
+  return runWrite(context, caller, write => {
+    assertSessionActive(write, caller);
+    return serializeUser(updateUser(write, caller.userId, changes));
+  });
+}
+
+export async function setAvatar(context: Context, caller: Caller, sourcePath: string) {
+  const avatarKey = await context.blobStore.store(await renderAvatar(context, sourcePath));
+  try {
+    return updateProfile(context, caller, { avatarKey });
+  } catch (error) {
+    removeAvatarBlob(context, avatarKey);
+    throw error;
+  }
+}
+
+/** Throws 404 unless `avatarKey` is the user's avatar and one of the caller's projects shows it. */
+export function assertAvatarReadable(
+  context: Context,
+  caller: Caller,
+  userId: string,
+  avatarKey: string,
+): void {
+  const isVisible =
+    userId === caller.userId ||
+    listProjectIdsShowingUser(context, userId).some(projectId =>
+      findMember(context, projectId, caller.userId),
+    );
+  if (!isVisible || getUser(context, userId).avatarKey !== avatarKey) {
+    throw createNotFoundError('avatar', avatarKey);
+  }
+}

@@ -1,0 +1,45 @@
+import type { Config } from '../../../config.js';
+import type { MailMessage } from '../../../mail/transport.js';
+import { renderHtml, renderText, type PageContent } from '../../../pages/layout.js';
+
+export function createResetMail(
+  { publicUrl }: Config,
+  { email, name }: { email: string; name: string },
+  token: string,
+): MailMessage {
+  const content: PageContent = {
+    heading: 'Reset your password',
+    paragraphs: [
+      // A line break in the name would start a new paragraph in the plain-text part.
+      `Hi ${name.replace(/[\s\p{Cc}]+/gu, ' ')},`,
+      'Open this link on your phone to choose a new Kingpost password. It works once, for one hour.',
+    ],
+    button: { label: 'Choose a new password', url: `${publicUrl}/reset-password/${token}` },
+    footnote: "Didn't ask for this? Ignore this e-mail and your password stays the same.",
+  };
+  return {
+    to: email,
+    subject: 'Reset your Kingpost password',
+    text: renderText(content),
+    html: renderHtml(content),
+  };
+}
+
+export function renderResetPage({ appLinkPrefix }: Config, token: string): string {
+  return renderHtml({
+    heading: 'Reset your password',
+    paragraphs: ["You'll choose your new password in the Kingpost app."],
+    button: { label: 'Open Kingpost', url: `${appLinkPrefix}reset-password/${token}` },
+    footnote: 'On a computer? Open the e-mail on the phone that has Kingpost.',
+  });
+}
+
+export function renderExpiredResetPage(): string {
+  return renderHtml({
+    heading: 'This link has expired',
+    paragraphs: [
+      'A reset link works once, for one hour.',
+      'To get a new one, open Kingpost and tap “Forgot password?”.',
+    ],
+  });
+}

@@ -1,0 +1,63 @@
+import { hash } from '@node-rs/argon2';
+import { and, eq, gt } from 'drizzle-orm';
+import { getTimestamp, HOUR_MS, type Context } from '../../../context.js';
+import { runWrite } from '../../../database/write.js';
+import { HttpError } from '../../../http/errors.js';
+import { queueMail } from '../../../mail/queue.js';
+import { generateToken, hashToken } from '../../../tokens.js';
+import { revokeCredentials } from '../revocation.js';
+import type { ResetPasswordInput } from '../schemas.js';
+import { insertSession } from '../sessions.js';
+import { passwordResets, users, type UserRow } from '../tables.js';
+import { findUserByEmail, getUser } from '../users.js';
+import { createResetMail } from './content.js';
+
+const RESET_TOKEN_LIFETIME_MS = HOUR_MS;
+
+/** Queues the reset e-mail. An unknown address is ignored. */
+export function requestPasswordReset(context: Context, email: string): void {
+  runWrite(context, null, write => {
+    const user = findUserByEmail(write, email);
+    if (!user) return;
+    const token = generateToken();
+    const tokenHash = hashToken(token);
+    const expiresAt = getTimestamp(write, RESET_TOKEN_LIFETIME_MS);
+    write.database.insert(passwordResets).values({ tokenHash, userId: user.id, expiresAt }).run();
+    queueMail(write, tokenHash, createResetMail(write.config, { email, name: user.name }, token));
+  });
+}
+
+export function findUserByResetToken(context: Context, token: string): UserRow | undefined {
+  const reset = context.database
+    .select()
+    .from(passwordResets)
+    .where(
+      and(
+        eq(passwordResets.tokenHash, hashToken(token)),
+        gt(passwordResets.expiresAt, getTimestamp(context)),
+      ),
+    )
+    .get();
+  return reset && getUser(context, reset.userId);
+}
+
+export function requireUserByResetToken(context: Context, token: string): UserRow {
+  const user = findUserByResetToken(context, token);
+  if (user) return user;
+  throw new HttpError(410, {
+    code: 'reset_token_invalid',
+    message: 'token is unknown, used or expired',
+    userMessage: 'This link has expired. Ask for a new one.',
+  });
+}
+
+/** Sets the password, revokes every other credential and starts a new session. */
+export async function resetPassword(context: Context, { token, password }: ResetPasswordInput) {
+  const passwordHash = await hash(password);
+  return runWrite(context, null, write => {
+    const user = requireUserByResetToken(write, token);
+    write.database.update(users).set({ passwordHash }).where(eq(users.id, user.id)).run();
+    revokeCredentials(write, user.id);
+    return insertSession(write, user);
+  });
+}

@@ -1,0 +1,70 @@
+import type { Request, RequestHandler, Response } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+import { HOUR_MS, MINUTE_MS, type Context } from '../../context.js';
+import { createRateLimiter } from '../../http/rateLimiter.js';
+import { getCaller } from '../../http/router.js';
+import { emailAddressSchema } from './schemas.js';
+
+/** A crew shares one IP address, so its limit is generous: a fifth of a user's request limit. */
+const ADDRESS_LIMIT_DIVISOR = 5;
+const MIN_ADDRESS_LIMIT = 20;
+const RESET_REQUESTS_PER_HOUR = 5;
+
+/** A request counts while it runs, so that concurrent attempts cannot exceed the limit. */
+const failedPasswordOptions = {
+  windowMs: 15 * MINUTE_MS,
+  limit: 10,
+  skipSuccessfulRequests: true,
+  requestWasSuccessful: (_request: Request, response: Response) => response.statusCode !== 401,
+};
+
+function getRequestEmail(request: Request): string | undefined {
+  return emailAddressSchema.safeParse(request.body).data?.email;
+}
+
+/** Limits the requests of one IP address to one public route. */
+export function createAddressLimiter({ config }: Context): RequestHandler {
+  return createRateLimiter({
+    windowMs: MINUTE_MS,
+    limit: Math.max(
+      Math.ceil(config.rateLimitPerMinute / ADDRESS_LIMIT_DIVISOR),
+      MIN_ADDRESS_LIMIT,
+    ),
+    userMessage: 'Too many attempts from this network. Wait a minute and try again.',
+  });
+}
+
+/** The key includes the IP address, so that a stranger cannot lock the owner out. */
+export function createFailedSignInLimiter(): RequestHandler {
+  return createRateLimiter({
+    ...failedPasswordOptions,
+    keyGenerator: request => `${getRequestEmail(request)} ${ipKeyGenerator(request.ip ?? '')}`,
+    userMessage: 'Too many wrong passwords. Try again in 15 minutes, or reset your password.',
+  });
+}
+
+/** Counts unknown addresses too, so that the reply does not reveal which have an account. */
+export function createResetRequestLimiter(): RequestHandler {
+  return createRateLimiter({
+    windowMs: HOUR_MS,
+    limit: RESET_REQUESTS_PER_HOUR,
+    skip: request => getRequestEmail(request) === undefined,
+    keyGenerator: request => getRequestEmail(request) ?? '',
+    userMessage: `You can ask for ${RESET_REQUESTS_PER_HOUR} links an hour. Use one that we sent, or try again later.`,
+  });
+}
+
+const passwordCheckLimiters = new WeakMap<Context, RequestHandler>();
+
+/** Returns the limiter that all routes share that check a signed-in user's password. */
+export function getPasswordCheckLimiter(context: Context): RequestHandler {
+  const limiter =
+    passwordCheckLimiters.get(context) ??
+    createRateLimiter({
+      ...failedPasswordOptions,
+      keyGenerator: (_request, response) => getCaller(response).userId,
+      userMessage: 'Too many wrong passwords. Try again in 15 minutes.',
+    });
+  passwordCheckLimiters.set(context, limiter);
+  return limiter;
+}
