@@ -1,5 +1,6 @@
 export { AttachmentButtons } from './components/AttachmentButtons';
 export { AttachmentList } from './components/AttachmentList';
+export { AttachmentMenu } from './components/AttachmentMenu';
 export { AttachmentTray } from './components/AttachmentTray';
 export {
   createDraftAttachment,

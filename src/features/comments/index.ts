@@ -1,21 +1,15 @@
-import type { ComponentType, ReactNode } from 'react';
-import type { Visibility } from '../../shared/api/types';
-import type { ProjectView } from '../projects';
-
-interface ThreadLayoutProps {
-  project: ProjectView;
-  parentType: 'post' | 'task';
-  parent: { id: string; visibility: Visibility };
-  /** The bar at the top of the screen. */
-  header: ReactNode;
-  /** A main action, shown in the footer above the comment field. */
-  action?: ReactNode;
-  /** The item, shown above its comments with 16 points of horizontal padding. */
-  children: ReactNode;
-}
-
-export const ThreadLayout: ComponentType<ThreadLayoutProps> = ({ header, children, action }) => [
-  header,
-  children,
-  action,
-];
+export { MentionPicker } from './components/MentionPicker';
+export { MessageInput } from './components/MessageInput';
+export { MessageText } from './components/MessageText';
+export { ThreadLayout } from './components/ThreadLayout';
+export {
+  createMessageContent,
+  createMessageDraft,
+  diffMessageContent,
+  EMPTY_MESSAGE,
+  hasContent,
+  type MessageDraft,
+} from './domain/message';
+export { useFailedSendActions } from './hooks/useFailedSendActions';
+export { useMentionInput } from './hooks/useMentionInput';
+export { useRelativeTime } from './hooks/useRelativeTime';

@@ -1,29 +1,41 @@
-import ImageIcon from 'lucide-react-native/icons/image';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import { View } from 'react-native';
-import { Button } from '../../../shared/ui';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Icon, Text } from '../../../shared/ui';
 import type { AttachmentEditor } from '../hooks/useAttachmentEditor';
+import { useAttachmentSources } from '../hooks/useAttachmentSources';
+import { ProjectFileSheet } from './ProjectFileSheet';
+
+/** Below this width, in points at the default text size, each label moves under its icon. */
+const MIN_INLINE_WIDTH = 375;
 
 /** The row of buttons that add files to an editor. */
 export function AttachmentButtons({ editor }: { editor: AttachmentEditor }) {
+  const { sources, fileSheetProps } = useAttachmentSources(editor);
+  const { width, fontScale } = useWindowDimensions();
+  const layoutClassName =
+    width / fontScale < MIN_INLINE_WIDTH ? 'gap-0.5 py-1' : 'flex-row gap-1.5';
   return (
-    <View className="flex-row gap-2">
-      <Button
-        label="Library"
-        icon={ImageIcon}
-        variant="secondary"
-        size="compact"
-        className="flex-1"
-        onPress={editor.addLibraryPhotos}
-      />
-      <Button
-        label="File"
-        icon={Paperclip}
-        variant="secondary"
-        size="compact"
-        className="flex-1"
-        onPress={editor.addDocuments}
-      />
+    <View>
+      <View className="flex-row gap-1.5">
+        {sources.map(({ label, icon, onPress }) => (
+          <Pressable
+            key={label}
+            role="button"
+            onPress={onPress}
+            className={`min-h-11 min-w-11 shrink grow items-center justify-center rounded-button bg-muted px-1 active:opacity-70 ${layoutClassName}`}
+          >
+            <Icon icon={icon} size={17} />
+            <Text
+              variant="secondary"
+              weight="semibold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+      <ProjectFileSheet {...fileSheetProps} />
     </View>
   );
 }

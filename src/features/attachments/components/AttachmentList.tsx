@@ -1,40 +1,73 @@
 import { View } from 'react-native';
-import { MediaImage } from '../../../shared/files/MediaImage';
+import { formatCount } from '../../../shared/format/text';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useRowsById } from '../../../shared/sync/hooks';
-import { Card, ListRow } from '../../../shared/ui';
-import { FileThumbnail } from '../../documents';
+import { Text } from '../../../shared/ui';
+import { useAttachedFiles } from '../hooks/useAttachedFiles';
+import { FileRow, UnavailableFileRow } from './FileRow';
+import { PhotoGrid } from './PhotoGrid';
+import { UploadStatus } from './UploadStatus';
 
-/** The photos and documents of a saved post, task or comment. */
-export function AttachmentList({ projectId, mediaIds }: { projectId: string; mediaIds: string[] }) {
+const PREVIEW_PHOTO_COUNT = 5;
+const PREVIEW_DOCUMENT_COUNT = 3;
+
+interface AttachmentListProps {
+  projectId: string;
+  mediaIds: string[];
+  /** Shows only the first files and counts the rest, as a feed row does. */
+  isPreview?: boolean;
+}
+
+function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentListProps) {
   const navigation = useAppNavigation();
-  const filesById = useRowsById(projectId, 'media', mediaIds);
-  if (mediaIds.length === 0) return null;
+  const { photos, documents, unavailableIds, isLoading } = useAttachedFiles(
+    projectId,
+    mediaIds.map(mediaId => ({ mediaId })),
+  );
+  const listedDocuments = isPreview ? documents.slice(0, PREVIEW_DOCUMENT_COUNT) : documents;
+  const unlistedCount = documents.length - listedDocuments.length;
+  const openGallery = (initialIndex: number) =>
+    navigation.navigate('Gallery', {
+      projectId,
+      mediaIds: photos.map(photo => photo.id),
+      initialIndex,
+    });
   return (
     <View className="gap-2">
-      {mediaIds
-        .flatMap(mediaId => filesById.get(mediaId) ?? [])
-        .map(file =>
-          file.kind === 'photo' ? (
-            <MediaImage
-              key={file.id}
-              media={file}
-              variant="feed"
-              label={file.fileName}
-              className="h-48 rounded-input"
-            />
-          ) : (
-            <Card key={file.id}>
-              <ListRow
-                leading={<FileThumbnail file={file} />}
-                title={file.fileName}
-                onPress={() =>
-                  navigation.navigate('DocumentViewer', { projectId, mediaId: file.id })
-                }
-              />
-            </Card>
-          ),
-        )}
+      {photos.length > 0 && (
+        <PhotoGrid
+          photos={photos}
+          maxTileCount={isPreview ? PREVIEW_PHOTO_COUNT : photos.length}
+          onOpen={openGallery}
+        />
+      )}
+      {listedDocuments.map((file, index) => (
+        <FileRow
+          key={index}
+          file={file}
+          onPress={() => navigation.navigate('DocumentViewer', { projectId, mediaId: file.id })}
+        />
+      ))}
+      {unlistedCount > 0 && (
+        <Text variant="secondary" weight="medium" color="mutedText">
+          {`+ ${formatCount(unlistedCount, 'more document')}`}
+        </Text>
+      )}
+      {unavailableIds.map(mediaId => (
+        <UnavailableFileRow key={mediaId} />
+      ))}
+      {isLoading && (
+        <View
+          role="progressbar"
+          aria-label="Loading attachments"
+          className="h-16 rounded-input bg-muted"
+        />
+      )}
+      <UploadStatus files={[...photos, ...documents]} />
     </View>
   );
+}
+
+/** The photos and documents of a saved post, task or comment. */
+export function AttachmentList(props: AttachmentListProps) {
+  return props.mediaIds.length > 0 ? <AttachedFiles {...props} /> : null;
 }

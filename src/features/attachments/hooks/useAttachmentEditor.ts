@@ -1,11 +1,19 @@
-import { limits } from '../../../shared/api/generated/rules';
+import { useLayoutEffect, useRef } from 'react';
 import { useFileImport } from '../../../shared/files/useFileImport';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
-import { withErrorToast } from '../../../shared/ui';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { showToast, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
 import type { ProjectView } from '../../projects';
+import {
+  describeLimit,
+  findLimitError,
+  maxCounts,
+  partitionByLimit,
+} from '../domain/attachmentLimits';
 import { createDraftAttachment, type DraftAttachment } from '../domain/draftAttachments';
+import { useAttachedFiles } from './useAttachedFiles';
 
 interface AttachmentEditorOptions {
   project: ProjectView;
@@ -15,23 +23,84 @@ interface AttachmentEditorOptions {
 
 export type AttachmentEditor = ReturnType<typeof useAttachmentEditor>;
 
-/** The actions behind `AttachmentTray` and `AttachmentButtons`. */
+/** The actions behind `AttachmentTray`, `AttachmentButtons` and `AttachmentMenu`. */
 export function useAttachmentEditor({ project, attachments, onChange }: AttachmentEditorOptions) {
-  const { documentPicker } = useServices();
-  const { pickPhotos } = usePhotoSource();
+  const { documentPicker, files } = useServices();
+  const { pickPhotos, takePhotos, editPhoto } = usePhotoSource();
   const importFiles = useFileImport();
-  const addFiles = (files: LocalFile[]) =>
-    onChange([...attachments, ...files.map(createDraftAttachment)]);
+  const { photos, documents, unavailableIds } = useAttachedFiles(project.id, attachments);
+  const counts = { photo: photos.length, document: documents.length };
+
+  // A picker resolves many renders after its tap, and the list can change in between.
+  const latest = useRef({ attachments, counts, onChange });
+  useLayoutEffect(() => {
+    latest.current = { attachments, counts, onChange };
+  });
+
+  const findLocalFile = (mediaId: string) =>
+    attachments.find(attachment => attachment.mediaId === mediaId)?.file;
+  const deleteFiles = (localFiles: LocalFile[]) =>
+    Promise.all(localFiles.map(file => files.remove(file.path)));
+
+  async function addFiles(newFiles: LocalFile[]) {
+    const { current } = latest;
+    const { acceptedFiles, refusedFiles, limitError } = partitionByLimit(newFiles, current.counts);
+    if (acceptedFiles.length > 0)
+      current.onChange([...current.attachments, ...acceptedFiles.map(createDraftAttachment)]);
+    if (limitError) showToast(limitError);
+    await deleteFiles(refusedFiles);
+  }
+
+  async function addPhotos(getPhotos: (limit: number) => Promise<LocalFile[]>) {
+    const remainingCount = maxCounts.photo - counts.photo;
+    if (remainingCount > 0) await addFiles(await getPhotos(remainingCount));
+    else showToast(describeLimit('photo'));
+  }
+
+  async function addDocuments() {
+    await addFiles(await importFiles(await documentPicker.pickDocuments({ isMultiple: true })));
+  }
+
+  function addProjectFile({ id, kind }: MediaRow) {
+    if (counts[kind] < maxCounts[kind]) onChange([...attachments, { mediaId: id }]);
+    else showToast(describeLimit(kind));
+  }
+
+  async function cropPhoto(mediaId: string) {
+    const original = findLocalFile(mediaId);
+    const editedFile = original && (await editPhoto(original));
+    if (!original || !editedFile) return;
+    const { current } = latest;
+    current.onChange(
+      current.attachments.map(attachment =>
+        attachment.mediaId === mediaId ? createDraftAttachment(editedFile) : attachment,
+      ),
+    );
+    await files.remove(original.path);
+  }
+
+  async function removeAttachment(mediaId: string) {
+    const file = findLocalFile(mediaId);
+    onChange(attachments.filter(attachment => attachment.mediaId !== mediaId));
+    if (file) await files.remove(file.path);
+  }
+
   return {
     project,
     attachments,
-    addLibraryPhotos: withErrorToast(async () =>
-      addFiles(await pickPhotos(limits.attachedPhotoCount)),
-    ),
-    addDocuments: withErrorToast(async () =>
-      addFiles(await importFiles(await documentPicker.pickDocuments({ isMultiple: true }))),
-    ),
-    removeAttachment: (mediaId: string) =>
-      onChange(attachments.filter(attachment => attachment.mediaId !== mediaId)),
+    photos,
+    documents,
+    unavailableIds,
+    /** Set when restored drafts together exceed a limit. The editor must not submit then. */
+    limitError: findLimitError(counts),
+    isEditable: (mediaId: string) => findLocalFile(mediaId) !== undefined,
+    addCameraPhotos: () => withErrorToast(addPhotos)(takePhotos),
+    addLibraryPhotos: () => withErrorToast(addPhotos)(pickPhotos),
+    addDocuments: () => withErrorToast(addDocuments)(),
+    addProjectFile,
+    cropPhoto: (mediaId: string) => withErrorToast(cropPhoto)(mediaId),
+    removeAttachment: (mediaId: string) => withErrorToast(removeAttachment)(mediaId),
+    /** Deletes the files that are not queued. Call it when the user discards the editor. */
+    deleteLocalFiles: () => deleteFiles(attachments.flatMap(attachment => attachment.file ?? [])),
   };
 }

@@ -1,0 +1,64 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { CommentRow } from '../../../shared/sync/collections';
+import { Avatar, IconButton, PendingBadge, Text } from '../../../shared/ui';
+import { AttachmentList } from '../../attachments';
+import type { ProjectView } from '../../projects';
+import { useRelativeTime } from '../hooks/useRelativeTime';
+import { MessageText } from './MessageText';
+
+interface CommentItemProps {
+  project: ProjectView;
+  comment: CommentRow;
+  onOpenMenu: (comment: CommentRow) => void;
+}
+
+export const CommentItem = memo(function CommentItem({
+  project,
+  comment,
+  onOpenMenu,
+}: CommentItemProps) {
+  const author = project.getPerson(comment.authorId);
+  const time = useRelativeTime(comment.createdAt);
+  const hasMenu = project.can('manageItem', { ownerId: comment.authorId });
+  return (
+    <View role="article" className="flex-row gap-2.5 px-4 py-2.5">
+      <Avatar person={author} size={32} />
+      <View className="flex-1 gap-2">
+        <View className="pr-6">
+          <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+            <Text weight="semibold" numberOfLines={1} className="shrink">
+              {author.name}
+            </Text>
+            <Text variant="secondary" color="mutedText">
+              {comment.editedAt ? `${time} · Edited` : time}
+            </Text>
+          </View>
+          <MessageText
+            project={project}
+            text={comment.text}
+            mentionedUserIds={comment.mentionedUserIds}
+            isSelectable
+          />
+        </View>
+        <AttachmentList projectId={project.id} mediaIds={comment.mediaIds} />
+        {comment.pending && (
+          <View className="flex-row">
+            <PendingBadge pending={comment.pending} />
+          </View>
+        )}
+      </View>
+      {hasMenu && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Actions for the comment by ${author.name}`}
+          color="mutedText"
+          size={18}
+          className="absolute right-1 top-0"
+          onPress={() => onOpenMenu(comment)}
+        />
+      )}
+    </View>
+  );
+});

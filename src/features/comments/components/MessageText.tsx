@@ -1,0 +1,62 @@
+import { Linking } from 'react-native';
+import { showToast, Text, type ColorName } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import { parseRichText } from '../domain/richText';
+
+function openLink(url: string): void {
+  // Android matches intent filters by a lower-case scheme.
+  Linking.openURL(url.replace(/^https?/i, scheme => scheme.toLowerCase())).catch(() =>
+    showToast("Couldn't open this link."),
+  );
+}
+
+interface MessageTextProps {
+  project: ProjectView;
+  text: string;
+  mentionedUserIds?: string[];
+  color?: ColorName;
+  numberOfLines?: number;
+  /** Leave it off inside a pressable row, where Android gives taps to the selection. */
+  isSelectable?: boolean;
+}
+
+/** Text with highlighted mentions and tappable links. */
+export function MessageText({
+  project,
+  text,
+  mentionedUserIds = [],
+  color,
+  numberOfLines,
+  isSelectable = false,
+}: MessageTextProps) {
+  if (text === '') return null;
+  const names = mentionedUserIds.map(userId => project.getPerson(userId).name);
+  return (
+    <Text color={color} numberOfLines={numberOfLines} selectable={isSelectable}>
+      {parseRichText(text, names).map((segment, index) => {
+        switch (segment.kind) {
+          case 'plain':
+            return segment.text;
+          case 'mention':
+            return (
+              <Text key={index} weight="semibold" color="link">
+                {segment.text}
+              </Text>
+            );
+          case 'link':
+            return (
+              <Text
+                key={index}
+                role="link"
+                color="link"
+                className="underline"
+                onPress={() => openLink(segment.text)}
+              >
+                {segment.text}
+              </Text>
+            );
+        }
+      })}
+    </Text>
+  );
+}

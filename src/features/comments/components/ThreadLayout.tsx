@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CommentRow } from '../../../shared/sync/collections';
+import { usePullToRefresh } from '../../../shared/sync/hooks';
+import { ActionSheet, Button, Footer, Screen, SectionLabel, Text } from '../../../shared/ui';
+import { useThread, type Thread } from '../hooks/useThread';
+import { CommentComposer } from './CommentComposer';
+import { CommentItem } from './CommentItem';
+
+interface EmptyThreadProps {
+  isLoading: boolean;
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
+function EmptyThread({ isLoading, hasFailed, onRetry }: EmptyThreadProps) {
+  const loadingMessage = hasFailed ? "Couldn't load the comments." : 'Loading comments…';
+  return (
+    <View className="items-start gap-2 px-4 py-1">
+      <Text color="mutedText">{isLoading ? loadingMessage : 'No comments yet.'}</Text>
+      {isLoading && hasFailed && (
+        <Button label="Try again" variant="secondary" size="compact" onPress={onRetry} />
+      )}
+    </View>
+  );
+}
+
+interface ThreadLayoutProps extends Thread {
+  /** The bar at the top of the screen. */
+  header: ReactNode;
+  /** A main action, shown in the footer above the comment field. */
+  action?: ReactNode;
+  /** The item, shown above its comments with 16 points of horizontal padding. */
+  children: ReactNode;
+}
+
+/** The screen of a post or task: the item, its comments oldest first, and the comment field. */
+export function ThreadLayout({ header, action, children, ...thread }: ThreadLayoutProps) {
+  const { project } = thread;
+  const { comments, isLoading, error, editedComment, finishEdit, openMenu, menuProps } =
+    useThread(thread);
+  const refreshProps = usePullToRefresh();
+  const insets = useSafeAreaInsets();
+  const list = useRef<FlashListRef<CommentRow>>(null);
+
+  return (
+    <Screen>
+      {header}
+      {/* The offset lets the keyboard cover the footer's padding for the home bar. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <FlashList
+          {...refreshProps}
+          ref={list}
+          data={comments}
+          keyExtractor={comment => comment.id}
+          getItemType={comment => (comment.mediaIds.length > 0 ? 'attachments' : 'text')}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: 16 }}
+          ListHeaderComponent={
+            <View className="px-4">
+              {children}
+              <SectionLabel label="Comments" count={comments.length || undefined} />
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyThread
+              isLoading={isLoading}
+              hasFailed={Boolean(error)}
+              onRetry={refreshProps.onRefresh}
+            />
+          }
+          renderItem={({ item }) => (
+            <CommentItem project={project} comment={item} onOpenMenu={openMenu} />
+          )}
+        />
+        <Footer>
+          {action}
+          {project.archived ? (
+            <Text variant="secondary" color="mutedText" className="text-center">
+              This project is archived, so comments are closed.
+            </Text>
+          ) : (
+            <CommentComposer
+              key={editedComment?.id}
+              thread={thread}
+              editedComment={editedComment}
+              onFinish={editedComment ? finishEdit : () => list.current?.scrollToEnd()}
+            />
+          )}
+        </Footer>
+      </KeyboardAvoidingView>
+      <ActionSheet title="Comment" {...menuProps} />
+    </Screen>
+  );
+}

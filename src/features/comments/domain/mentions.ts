@@ -1,0 +1,79 @@
+import type { Member, Visibility } from '../../../shared/api/types';
+import { isWordCharacter, parseRichText } from './richText';
+
+type Candidate = Pick<Member, 'userId' | 'name' | 'role'>;
+
+/** An unfinished mention: the range from its "@" to the caret, and the text after the "@". */
+export interface MentionQuery {
+  start: number;
+  end: number;
+  prefix: string;
+}
+
+export function listMentionableMembers<Person extends Candidate>(
+  members: Person[],
+  visibility: Visibility,
+): Person[] {
+  return members.filter(member => visibility === 'everyone' || member.role !== 'client');
+}
+
+/**
+ * Returns the caret's index after an edit. Selection events arrive before the text on iOS and
+ * after it on Android, so the caret is derived from the two texts instead.
+ */
+export function inferCaretIndex(previousText: string, text: string): number {
+  const sharedLength = Math.min(previousText.length, text.length);
+  let prefixLength = 0;
+  while (prefixLength < sharedLength && previousText[prefixLength] === text[prefixLength])
+    prefixLength += 1;
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < sharedLength &&
+    previousText.at(-1 - suffixLength) === text.at(-1 - suffixLength)
+  )
+    suffixLength += 1;
+  return text.length - suffixLength;
+}
+
+export function findMentionQuery(text: string, caretIndex: number): MentionQuery | undefined {
+  const start = text.slice(0, caretIndex).lastIndexOf('@');
+  const prefix = text.slice(start + 1, caretIndex);
+  if (start < 0 || isWordCharacter(text[start - 1]) || /^\s|\n/.test(prefix)) return undefined;
+  return { start, end: caretIndex, prefix };
+}
+
+function normalizeName(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns the members with a word that starts with `prefix`, ignoring case and accents. */
+export function matchMembers<Person extends Candidate>(members: Person[], prefix: string) {
+  return members.filter(({ name }) =>
+    ` ${normalizeName(name)}`.includes(` ${normalizeName(prefix)}`),
+  );
+}
+
+export function insertMention(text: string, { start, end }: MentionQuery, name: string): string {
+  return `${text.slice(0, start)}@${name} ${text.slice(end).replace(/^ /, '')}`;
+}
+
+/**
+ * Returns the ids of the members whose "@name" is in `text`. Of members who share a name, only
+ * those in `pickedUserIds` count.
+ */
+export function resolveMentions(
+  text: string,
+  members: Candidate[],
+  pickedUserIds: string[],
+): string[] {
+  const names = members.map(member => member.name);
+  const mentions = parseRichText(text, names).filter(segment => segment.kind === 'mention');
+  const isUnique = (name: string) => names.indexOf(name) === names.lastIndexOf(name);
+  return members
+    .filter(({ name }) => mentions.some(mention => mention.text === `@${name}`))
+    .filter(({ name, userId }) => isUnique(name) || pickedUserIds.includes(userId))
+    .map(member => member.userId);
+}

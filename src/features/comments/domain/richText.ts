@@ -1,0 +1,71 @@
+export interface TextSegment {
+  kind: 'plain' | 'mention' | 'link';
+  text: string;
+}
+
+const LINK_PATTERN = /https?:\/\/[^\s<>"]+/gi;
+const TRAILING_PUNCTUATION = ".,;:!?'’”";
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+
+function countOccurrences(text: string, character: string): number {
+  return text.split(character).length - 1;
+}
+
+/** Drops the punctuation that ends the sentence, and a closing bracket that the URL did not open. */
+function trimLink(candidate: string): string {
+  let url = candidate;
+  let unopenedCount = countOccurrences(url, ')') - countOccurrences(url, '(');
+  while (TRAILING_PUNCTUATION.includes(url.slice(-1)) || (url.endsWith(')') && unopenedCount > 0)) {
+    if (url.endsWith(')')) unopenedCount -= 1;
+    url = url.slice(0, -1);
+  }
+  return url;
+}
+
+function splitLinks(text: string): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let position = 0;
+  for (const match of text.matchAll(LINK_PATTERN)) {
+    const url = trimLink(match[0]);
+    if (url.endsWith('://')) continue;
+    segments.push(
+      { kind: 'plain', text: text.slice(position, match.index) },
+      { kind: 'link', text: url },
+    );
+    position = match.index + url.length;
+  }
+  return [...segments, { kind: 'plain', text: text.slice(position) }];
+}
+
+export function isWordCharacter(character: string | undefined): boolean {
+  return character !== undefined && WORD_CHARACTER.test(character);
+}
+
+/** `names` must be sorted longest first, so that "@Ann Lee" is not read as "@Ann". */
+function splitMentions(text: string, names: string[]): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let position = 0;
+  for (let index = text.indexOf('@'); index >= 0; index = text.indexOf('@', index + 1)) {
+    if (index < position || isWordCharacter(text[index - 1])) continue;
+    const name = names.find(
+      candidate =>
+        text.startsWith(candidate, index + 1) &&
+        !isWordCharacter(text[index + 1 + candidate.length]),
+    );
+    if (!name) continue;
+    segments.push(
+      { kind: 'plain', text: text.slice(position, index) },
+      { kind: 'mention', text: `@${name}` },
+    );
+    position = index + 1 + name.length;
+  }
+  return [...segments, { kind: 'plain', text: text.slice(position) }];
+}
+
+/** Splits `text` into plain runs, http(s) links and "@name" for each of `mentionedNames`. */
+export function parseRichText(text: string, mentionedNames: string[]): TextSegment[] {
+  const names = [...mentionedNames].sort((first, second) => second.length - first.length);
+  return splitLinks(text)
+    .flatMap(segment => (segment.kind === 'plain' ? splitMentions(segment.text, names) : segment))
+    .filter(segment => segment.text !== '');
+}
