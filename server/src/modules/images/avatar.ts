@@ -1,20 +1,32 @@
-import sharp from 'sharp';
+import { fileTypeFromFile } from 'file-type';
 import type { Context } from '../../context.js';
 import { createValidationError } from '../../http/errors.js';
+import { runDecodingJob } from './decodingQueue.js';
+import { throwDecodingError } from './errors.js';
+import { normalizeImage, openImage, readImageHeader } from './normalization.js';
+import { writeTemporaryFile } from './temporaryFiles.js';
+
+const AVATAR_SIDE = 512;
+const IMAGE_EXTENSIONS = new Set(['jpg', 'png', 'webp', 'gif', 'heic']);
 
 /** Renders a square 512-pixel JPEG and returns its temporary path. The caller stores or removes it. */
 export async function renderAvatar(context: Context, sourcePath: string): Promise<string> {
-  const outputPath = context.blobStore.createTemporaryPath();
-  await sharp(sourcePath, { autoOrient: true })
-    .resize(512, 512)
-    .jpeg()
-    .toFile(outputPath)
-    .catch((error: unknown) => {
-      throw createValidationError(
-        'file',
-        `file cannot be decoded: ${String(error)}`,
-        "This photo is damaged and can't be opened.",
-      );
-    });
-  return outputPath;
+  const type = await fileTypeFromFile(sourcePath);
+  if (!type || !IMAGE_EXTENSIONS.has(type.ext)) {
+    throw createValidationError(
+      'file',
+      `file has the type "${type?.mime ?? 'unknown'}", which is not an accepted image type`,
+      'Choose a photo (JPEG, PNG, WebP, GIF or HEIC).',
+    );
+  }
+  const header = await readImageHeader(sourcePath, type.mime);
+  const avatar = await runDecodingJob(async () =>
+    openImage(await normalizeImage(sourcePath, header))
+      .resize(AVATAR_SIDE, AVATAR_SIDE)
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 })
+      .toBuffer()
+      .catch(throwDecodingError),
+  );
+  return writeTemporaryFile(context, avatar);
 }

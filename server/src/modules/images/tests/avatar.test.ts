@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { renderAvatar } from '../avatar.js';
+import {
+  createOrientedJpeg,
+  createPdf,
+  getCornerColors,
+  HEIC_BYTES,
+  setUpProcessing,
+  UPRIGHT_CORNERS,
+} from './fixtures.js';
+
+test.each([
+  ['a rotated JPEG', () => createOrientedJpeg(6)],
+  ['HEIC', () => HEIC_BYTES],
+])('%s becomes an upright JPEG of 512 × 512 pixels', async (_, createBytes) => {
+  const { context, writeSource } = await setUpProcessing();
+
+  const avatarPath = await renderAvatar(context, writeSource(await createBytes()));
+
+  const metadata = await sharp(avatarPath).metadata();
+  expect(metadata).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
+  expect(await getCornerColors(avatarPath)).toEqual(UPRIGHT_CORNERS);
+});
+
+test('a file that is not an image is refused', async () => {
+  const { context, writeSource } = await setUpProcessing();
+
+  await expect(renderAvatar(context, writeSource(await createPdf()))).rejects.toMatchObject({
+    status: 400,
+    details: { userMessage: 'Choose a photo (JPEG, PNG, WebP, GIF or HEIC).' },
+  });
+});
