@@ -3,7 +3,9 @@ import './global.css';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
+import { runBackgroundSync } from './src/features/inbox';
 import { createNativeServices } from './src/shared/infrastructure/nativeServices';
+import { registerBackgroundHandlers } from './src/shared/infrastructure/notificationServices';
 
 // Babel inlines the variable when the bundle is built.
 const services = createNativeServices(process.env.KINGPOST_SERVER_URL);
@@ -12,4 +14,5 @@ function Root() {
   return <App services={services} />;
 }
 
+registerBackgroundHandlers(() => runBackgroundSync(services));
 AppRegistry.registerComponent(appName, () => Root);

@@ -1,3 +1,18 @@
+import type { BackgroundTask } from '../ports/backgroundFetch';
 import type { NotificationServices } from '../ports/notificationServices';
+import { nativeBackgroundFetch, registerHeadlessTask } from './backgroundFetch';
+import { NativeSystemNotifications } from './systemNotifications';
 
-export const notificationServices: NotificationServices = {};
+const systemNotifications = new NativeSystemNotifications();
+
+export const notificationServices: NotificationServices = {
+  systemNotifications,
+  backgroundFetch: nativeBackgroundFetch,
+};
+
+/** The entry point calls this, because the system can launch the app without any screen. */
+export function registerBackgroundHandlers(task: BackgroundTask): void {
+  systemNotifications.registerEventHandlers();
+  registerHeadlessTask(task);
+  void nativeBackgroundFetch.schedule(task);
+}

@@ -1,1 +1,7 @@
-export type NotificationServices = object;
+import type { BackgroundFetch } from './backgroundFetch';
+import type { SystemNotifications } from './systemNotifications';
+
+export interface NotificationServices {
+  systemNotifications: SystemNotifications;
+  backgroundFetch: BackgroundFetch;
+}

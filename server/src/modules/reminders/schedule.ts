@@ -4,8 +4,6 @@ import type { TaskRow } from '../tasks/tables.js';
 import type { ReminderKind } from './tables.js';
 
 const OVERDUE_HOUR = 9;
-/** Stored timestamps compare as text, which is chronological only for four-digit years. */
-const MAX_YEAR = 9999;
 
 export interface Reminder {
   kind: ReminderKind;
@@ -40,7 +38,7 @@ export function computeNextReminder(
   if (!sentKinds.includes('due_soon') && Date.parse(now) < followingDay.toMillis()) {
     return { kind: 'due_soon', userId, sendAt: new Date(Date.parse(dueAt) - DAY_MS).toISOString() };
   }
-  if (sentKinds.includes('overdue') || followingDay.year > MAX_YEAR) return null;
+  if (sentKinds.includes('overdue')) return null;
   const sendAt = followingDay.set({ hour: OVERDUE_HOUR }).toJSDate().toISOString();
   return { kind: 'overdue', userId, sendAt };
 }

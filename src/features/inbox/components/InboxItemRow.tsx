@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatTime } from '../../../shared/format/dates';
+import { CardSegment, IconTile, Text } from '../../../shared/ui';
+import type { InboxItem } from '../domain/types';
+import { kindStyles } from './kindStyles';
+
+interface InboxItemRowProps {
+  item: InboxItem;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (item: InboxItem) => void;
+}
+
+export const InboxItemRow = memo(function InboxItemRow({
+  item,
+  isFirst,
+  isLast,
+  onPress,
+}: InboxItemRowProps) {
+  const { icon, tone } = kindStyles[item.kind];
+  const time = formatTime(new Date(item.createdAt));
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Pressable
+        role="button"
+        aria-label={`${item.read ? '' : 'Unread. '}${item.text}. ${item.projectName}, ${time}`}
+        onPress={() => onPress(item)}
+        className="flex-row items-start gap-3 py-3 pl-3.5 pr-3 active:bg-muted"
+      >
+        <IconTile icon={icon} tone={tone} />
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={4}>
+            {item.segments.map(({ text, isEmphasized }, index) => (
+              <Text key={index} weight={isEmphasized ? 'semibold' : 'normal'}>
+                {text}
+              </Text>
+            ))}
+          </Text>
+          <View className="flex-row">
+            <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
+              {item.projectName}
+            </Text>
+            <Text variant="secondary" color="mutedText" className="shrink-0">
+              {`\u00A0· ${time}`}
+            </Text>
+          </View>
+        </View>
+        <View className={`mt-1.5 h-2.5 w-2.5 rounded-full ${item.read ? '' : 'bg-link'}`} />
+      </Pressable>
+    </CardSegment>
+  );
+});

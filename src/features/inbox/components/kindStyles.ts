@@ -1,0 +1,29 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import FileStack from 'lucide-react-native/icons/file-stack';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import type { IconComponent, Tone } from '../../../shared/ui';
+import type { NotificationKind } from '../domain/types';
+
+interface KindStyle {
+  icon: IconComponent;
+  tone: Tone;
+  /** The name of the kind's toggle. */
+  label: string;
+}
+
+/** In the order of the toggles. */
+export const kindStyles: Record<NotificationKind, KindStyle> = {
+  mention: { icon: AtSign, tone: 'info', label: 'Mentions' },
+  comment: { icon: MessageCircle, tone: 'info', label: 'Comments' },
+  assigned: { icon: UserRoundCheck, tone: 'success', label: 'Assigned to you' },
+  due_soon: { icon: Clock, tone: 'warning', label: 'Due soon' },
+  overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
+  decision: { icon: SwatchBook, tone: 'selection', label: 'Approved selections' },
+  completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
+  document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
+};

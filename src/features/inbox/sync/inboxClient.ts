@@ -1,0 +1,167 @@
+import { unwrapReply } from '../../../shared/api/client';
+import type { NotificationServices } from '../../../shared/ports/notificationServices';
+import type { CoreServices } from '../../../shared/ports/services';
+import { getSessionManager } from '../../../shared/session/sessionManager';
+import type { CachedResource } from '../../../shared/sync/cachedSource';
+import { storagePaths } from '../../../shared/sync/keys';
+import { RetryTimer } from '../../../shared/sync/retryTimer';
+import { createSingleFlight } from '../../../shared/sync/singleFlight';
+import type { SyncClient } from '../../../shared/sync/syncClient';
+import {
+  addAllUntilNewest,
+  addItem,
+  applyReadSet,
+  isEmptySet,
+  subtractSet,
+} from '../domain/itemSet';
+import type { InboxItem, InboxPage } from '../domain/types';
+import { Alerts } from './alerts';
+import { LocalState } from './localState';
+import { fetchInbox, registerDevice } from './requests';
+
+const PAGE_SIZE = 50;
+
+export type InboxServices = CoreServices & NotificationServices;
+
+/** The Inbox of one session. The screens and the background fetch share it. */
+export class InboxClient {
+  readonly resource: CachedResource<InboxPage>;
+  readonly localState: LocalState;
+  readonly alerts: Alerts;
+  /** While true, a push shows no system notification, because its item appears on screen. */
+  private isScreenVisible = false;
+  private itemLimit = PAGE_SIZE;
+  private isDeviceRegistered = false;
+  private status: 'idle' | 'started' | 'stopped' = 'idle';
+  private readonly retryTimer = new RetryTimer(() => void this.refresh());
+
+  /** Sends the read marks and pulls the Inbox. It never rejects: a failure schedules a retry. */
+  readonly refresh = createSingleFlight(async () => {
+    if (this.status === 'stopped') return;
+    try {
+      await this.synchronize();
+      this.retryTimer.reset();
+    } catch {
+      if (this.status === 'started') this.retryTimer.schedule();
+    }
+  });
+
+  constructor(
+    private readonly services: InboxServices,
+    private readonly sync: SyncClient,
+  ) {
+    this.resource = sync.cache.getUserResource('inbox', () => fetchInbox(sync.api, this.itemLimit));
+    const storageKey = `${storagePaths.cache(sync.userId)}/notificationState`;
+    this.localState = new LocalState(services.storage, storageKey);
+    this.alerts = new Alerts(services.systemNotifications, this.localState);
+  }
+
+  /** Follows the socket until the session ends. Later calls have no effect. */
+  start(): void {
+    if (this.status !== 'idle') return;
+    this.status = 'started';
+    const { realtime } = this.sync;
+    for (const eventName of ['connect', 'notification:new', 'notification:changed'])
+      realtime.subscribe(eventName, () => void this.refresh());
+    realtime.subscribe<{ notificationId: string }>(
+      'push',
+      ({ notificationId }) => void this.handlePush(notificationId),
+    );
+    const unsubscribe = getSessionManager(this.services).store.subscribe(session => {
+      if (session.status === 'signedIn' && session.sync === this.sync) return;
+      unsubscribe();
+      void this.stop();
+    });
+    void this.refresh();
+  }
+
+  setScreenVisible(isVisible: boolean): void {
+    this.isScreenVisible = isVisible;
+    if (isVisible) void this.refresh();
+  }
+
+  async loadOlderItems(): Promise<void> {
+    const page = await this.readPage();
+    if (!page?.nextCursor) return;
+    this.itemLimit = page.items.length + PAGE_SIZE;
+    await this.refresh();
+  }
+
+  /** Resolves once the mark is stored on the phone. It is sent in the background. */
+  async markRead(id: string): Promise<void> {
+    await this.localState.update(({ readSet }) => ({ readSet: addItem(readSet, id) }));
+    await this.publishReadMarks();
+  }
+
+  /** Marks what this phone has received, so that an item that arrives meanwhile stays unread. */
+  async markAllRead(): Promise<void> {
+    const items = await this.readItems();
+    await this.localState.update(({ readSet }) => ({ readSet: addAllUntilNewest(readSet, items) }));
+    await this.publishReadMarks();
+  }
+
+  /** Pulls the Inbox and shows its new items as system notifications. */
+  async alertNewItems(): Promise<void> {
+    await this.refresh();
+    const page = await this.readPage();
+    if (page) await this.alerts.showNewItems(page.items);
+  }
+
+  private async handlePush(notificationId: string): Promise<void> {
+    await this.refresh();
+    const item = (await this.readItems()).find(({ id }) => id === notificationId);
+    if (item && !this.isScreenVisible) await this.alerts.showItem(item);
+  }
+
+  private async synchronize(): Promise<void> {
+    const { api } = this.sync;
+    const { readSet } = await this.localState.read();
+    const hasReadMarks = !isEmptySet(readSet);
+    if (hasReadMarks) await unwrapReply(api.POST('/notifications/read', { body: readSet }));
+    await this.resource.pull();
+    // The marks stay until the cache reflects them, so that no item turns unread in between.
+    if (hasReadMarks)
+      await this.localState.update(values => ({ readSet: subtractSet(values.readSet, readSet) }));
+    await this.reconcileAlerts();
+    if (!this.isDeviceRegistered && this.status !== 'stopped') {
+      await registerDevice(api, this.services.storage);
+      this.isDeviceRegistered = true;
+    }
+  }
+
+  private async publishReadMarks(): Promise<void> {
+    void this.refresh();
+    await this.reconcileAlerts();
+  }
+
+  private async reconcileAlerts(): Promise<void> {
+    const page = await this.readPage();
+    if (!page) return;
+    if (this.isScreenVisible) await this.alerts.suppress(page.items);
+    await this.alerts.reconcile(page);
+  }
+
+  private async readPage(): Promise<InboxPage | undefined> {
+    const { value } = await this.resource.load();
+    return value && applyReadSet(value, (await this.localState.read()).readSet);
+  }
+
+  private async readItems(): Promise<InboxItem[]> {
+    return (await this.readPage())?.items ?? [];
+  }
+
+  private async stop(): Promise<void> {
+    this.status = 'stopped';
+    this.retryTimer.reset();
+    this.localState.dispose();
+    await this.alerts.stop();
+  }
+}
+
+const clients = new WeakMap<SyncClient, InboxClient>();
+
+export function getInboxClient(services: InboxServices, sync: SyncClient): InboxClient {
+  const client = clients.get(sync) ?? new InboxClient(services, sync);
+  clients.set(sync, client);
+  return client;
+}

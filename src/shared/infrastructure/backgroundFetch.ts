@@ -1,0 +1,46 @@
+import NativeBackgroundFetch from 'react-native-background-fetch';
+import type { BackgroundFetch, BackgroundTask } from '../ports/backgroundFetch';
+
+/** The shortest interval that either system allows. */
+const FETCH_INTERVAL_MINUTES = 15;
+
+/** The system penalizes an app that does not report the end of a task, also of a failed one. */
+async function runAndFinish(task: BackgroundTask, taskId: string): Promise<void> {
+  try {
+    await task();
+  } catch (error) {
+    console.warn(`Background task "${taskId}" failed`, error);
+  } finally {
+    NativeBackgroundFetch.finish(taskId);
+  }
+}
+
+export const nativeBackgroundFetch: BackgroundFetch = {
+  async schedule(task) {
+    try {
+      const status = await NativeBackgroundFetch.configure(
+        {
+          minimumFetchInterval: FETCH_INTERVAL_MINUTES,
+          requiredNetworkType: NativeBackgroundFetch.NETWORK_TYPE_ANY,
+          stopOnTerminate: false,
+          startOnBoot: true,
+          enableHeadless: true,
+        },
+        taskId => void runAndFinish(task, taskId),
+        taskId => NativeBackgroundFetch.finish(taskId),
+      );
+      return status === NativeBackgroundFetch.STATUS_AVAILABLE;
+    } catch {
+      // iOS rejects while Background App Refresh is off or restricted.
+      return false;
+    }
+  },
+};
+
+/** Android runs this task after the user has closed the app. */
+export function registerHeadlessTask(task: BackgroundTask): void {
+  NativeBackgroundFetch.registerHeadlessTask(async ({ taskId, timeout: isTimeout }) => {
+    if (isTimeout) NativeBackgroundFetch.finish(taskId);
+    else await runAndFinish(task, taskId);
+  });
+}
