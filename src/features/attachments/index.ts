@@ -1,3 +1,6 @@
+import { defineScreen } from '../../shared/navigation/routes';
+import { GalleryScreen } from './screens/GalleryScreen';
+
 export { AttachmentButtons } from './components/AttachmentButtons';
 export { AttachmentList } from './components/AttachmentList';
 export { AttachmentMenu } from './components/AttachmentMenu';
@@ -8,3 +11,11 @@ export {
   type DraftAttachment,
 } from './domain/draftAttachments';
 export { useAttachmentEditor, type AttachmentEditor } from './hooks/useAttachmentEditor';
+
+export const attachmentScreens = [
+  defineScreen('Gallery', GalleryScreen, {
+    animation: 'fade',
+    orientation: 'default',
+    gestureEnabled: false,
+  }),
+];

@@ -1,6 +1,13 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { attachmentScreens } from '../attachments';
 import { ComposeScreen } from './screens/ComposeScreen';
+import { PostDetailScreen } from './screens/PostDetailScreen';
 
+export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 
-export const postScreens = [defineScreen('Compose', ComposeScreen, editorOptions)];
+export const postScreens = [
+  defineScreen('Compose', ComposeScreen, editorOptions),
+  defineScreen('PostDetail', PostDetailScreen),
+  ...attachmentScreens,
+];

@@ -1,44 +1,67 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Tag from 'lucide-react-native/icons/tag';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { formatRelativeTime } from '../../../shared/format/dates';
+import { Pressable, View } from 'react-native';
+import { formatCount } from '../../../shared/format/text';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
-import { Avatar, Card, PendingBadge, Pill, Text } from '../../../shared/ui';
+import { Icon, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
-import { roleLabels, TeamOnlyBadge, type ProjectView } from '../../projects';
+import { MessageText } from '../../comments';
+import type { ProjectView } from '../../projects';
+import { CLAMPED_LINE_COUNT, isLongText } from '../domain/feed';
+import { PostByline } from './PostByline';
+import { PostLabels } from './PostLabels';
 
-export const PostCard = memo(function PostCard({
-  project,
-  post,
-}: {
+interface PostCardProps {
   project: ProjectView;
   post: PostRow;
-}) {
-  const author = project.getPerson(post.authorId);
+  commentCount: number;
+}
+
+export const PostCard = memo(function PostCard({ project, post, commentCount }: PostCardProps) {
+  const navigation = useAppNavigation();
+  const openPost = () =>
+    navigation.navigate('PostDetail', { projectId: project.id, postId: post.id });
+  const isClamped = isLongText(post.text);
   return (
-    <Card role="article" className="mb-3 gap-3 p-3.5">
-      <View className="flex-row items-center gap-2.5">
-        <Avatar person={author} />
-        <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
-            {author.name}
-          </Text>
-          <Text variant="secondary" color="mutedText">
-            {[author.role && roleLabels[author.role], formatRelativeTime(post.createdAt)]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </View>
-        <TeamOnlyBadge visibility={post.visibility} />
-        <PendingBadge pending={post.pending} />
+    // The card is not an accessibility element, so a screen reader reaches the controls inside it
+    // and opens the post with the comment button.
+    <Pressable
+      role="article"
+      accessible={false}
+      tabIndex={-1}
+      onPress={openPost}
+      className="mb-3 gap-3 rounded-card border border-border bg-card p-3.5 active:border-outline"
+    >
+      <PostByline project={project} post={post} />
+      <MessageText
+        project={project}
+        text={post.text}
+        mentionedUserIds={post.mentionedUserIds}
+        numberOfLines={isClamped ? CLAMPED_LINE_COUNT : undefined}
+      />
+      {isClamped && (
+        <Text weight="semibold" color="link" className="-mt-2">
+          Read more
+        </Text>
+      )}
+      <AttachmentList projectId={project.id} mediaIds={post.mediaIds} isPreview />
+      <View className="flex-row items-center justify-between gap-2">
+        <PostLabels project={project} post={post} />
+        <Pressable
+          role="button"
+          aria-label={`Open post, ${formatCount(commentCount, 'comment')}`}
+          onPress={openPost}
+          className="-my-2.5 -mr-2 min-h-11 min-w-11 flex-row items-center justify-end gap-1 px-2 active:opacity-60"
+        >
+          <Icon icon={MessageCircle} color="mutedText" size={17} />
+          {commentCount > 0 && (
+            <Text variant="secondary" color="mutedText">
+              {commentCount}
+            </Text>
+          )}
+        </Pressable>
       </View>
-      {post.text ? <Text>{post.text}</Text> : null}
-      <AttachmentList projectId={project.id} mediaIds={post.mediaIds} />
-      <View className="flex-row flex-wrap gap-2">
-        <Pill label={project.getLabelName(post.roomId) ?? ''} icon={DoorOpen} tone="info" />
-        <Pill label={project.getLabelName(post.categoryId) ?? ''} icon={Tag} />
-      </View>
-    </Card>
+    </Pressable>
   );
 });

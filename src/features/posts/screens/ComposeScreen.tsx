@@ -1,60 +1,107 @@
-import { Controller } from 'react-hook-form';
+import { useState } from 'react';
+import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { EditorHeader, FormField, ScrollScreen } from '../../../shared/ui';
-import { AttachmentButtons, AttachmentTray } from '../../attachments';
-import { LabelPicker, ProjectGate, type ProjectView } from '../../projects';
-import { useComposeScreen } from '../hooks/useComposeScreen';
+import type { PostRow } from '../../../shared/sync/collections';
+import { useRow } from '../../../shared/sync/hooks';
+import { useDraft, type Draft } from '../../../shared/sync/useDraft';
+import { Button, EditorHeader, Screen, Text } from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { MissingPost } from '../components/MissingPost';
+import { PostEditor } from '../components/PostEditor';
+import { POST_DRAFT_NAME, type PostForm } from '../domain/postForm';
+import { useEditPost } from '../hooks/useEditPost';
+import { useNewPost } from '../hooks/useNewPost';
 
-function ComposeForm({ project }: { project: ProjectView }) {
-  const { form, attachmentEditor, submit } = useComposeScreen(project);
+function NewPostEditor({ project, draft }: { project: ProjectView; draft: Draft<PostForm> }) {
+  const { state, isDraftRestored, submit, cancel, discardDraft } = useNewPost(project, draft);
   return (
-    <ScrollScreen
+    <PostEditor
+      project={project}
+      state={state}
       header={
         <EditorHeader
           title="New post"
           submitLabel="Post"
-          isBusy={form.formState.isSubmitting}
+          isBusy={state.isSubmitting}
           onSubmit={submit}
+          onCancel={cancel}
         />
       }
-      footer={<AttachmentButtons editor={attachmentEditor} />}
-    >
-      <FormField control={form.control} name="text" label="Post text" multiline />
-      <AttachmentTray editor={attachmentEditor} />
-      <Controller
-        control={form.control}
-        name="roomId"
-        render={({ field, fieldState }) => (
-          <LabelPicker
-            title="Room"
-            labels={project.rooms}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="categoryId"
-        render={({ field, fieldState }) => (
-          <LabelPicker
-            title="Category"
-            labels={project.categories}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-    </ScrollScreen>
+      notice={
+        isDraftRestored && (
+          <View className="mb-2 flex-row items-center rounded-input bg-muted pl-3.5 pr-1.5">
+            <Text variant="secondary" color="mutedText" className="flex-1">
+              Your saved draft
+            </Text>
+            <Button label="Discard draft" variant="link" size="compact" onPress={discardDraft} />
+          </View>
+        )
+      }
+    />
   );
 }
 
-export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
+interface SavedPostEditorProps {
+  project: ProjectView;
+  post: PostRow;
+  isDeleted: boolean;
+}
+
+function SavedPostEditor({ project, post, isDeleted }: SavedPostEditorProps) {
+  const { state, submit } = useEditPost(project, post, isDeleted);
   return (
-    <ProjectGate projectId={route.params.projectId}>
-      {project => <ComposeForm project={project} />}
+    <PostEditor
+      project={project}
+      state={state}
+      header={
+        <EditorHeader
+          title="Edit post"
+          submitLabel={isDeleted ? 'Keep as draft' : 'Save'}
+          isBusy={state.isSubmitting}
+          onSubmit={submit}
+        />
+      }
+      notice={
+        isDeleted && (
+          <View role="alert" className="mb-2 rounded-input bg-warning-tint px-3.5 py-3">
+            <Text weight="semibold" color="warning">
+              This item was deleted
+            </Text>
+            <Text variant="secondary" color="warning">
+              You can keep what you wrote as the draft of a new post.
+            </Text>
+          </View>
+        )
+      }
+    />
+  );
+}
+
+function NewPost({ project }: { project: ProjectView }) {
+  const draft = useDraft<PostForm>(project.id, POST_DRAFT_NAME);
+  return draft.isLoaded ? (
+    <NewPostEditor project={project} draft={draft} />
+  ) : (
+    <Screen>{null}</Screen>
+  );
+}
+
+/** Keeps the post as it was when the editor opened, so that a deletion loses no typed text. */
+function SavedPost({ project, postId }: { project: ProjectView; postId: string }) {
+  const post = useRow(project.id, 'posts', postId);
+  const [originalPost, setOriginalPost] = useState(post);
+  if (post && !originalPost) setOriginalPost(post);
+  if (!originalPost) return <MissingPost projectId={project.id} postId={postId} />;
+  return <SavedPostEditor project={project} post={originalPost} isDeleted={!post} />;
+}
+
+export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
+  const { projectId, postId } = route.params;
+  return (
+    <ProjectGate key={`${projectId}/${postId}`} projectId={projectId}>
+      {project =>
+        postId ? <SavedPost project={project} postId={postId} /> : <NewPost project={project} />
+      }
     </ProjectGate>
   );
 }

@@ -36,10 +36,13 @@ export const postChangeHandlers: {
   'post.update': {
     collection: 'posts',
     effect: 'update',
-    relatedCollections: ['media'],
+    relatedCollections: ['comments', 'media'],
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/posts/{id}', { ...createRowRequest(context), body })),
-    apply: (row, body) => row && { ...row, ...body },
+    apply(row, body, { createdAt }) {
+      const hasContent = Object.keys(body).some(field => field !== 'visibility');
+      return row && { ...row, ...body, editedAt: hasContent ? createdAt : row.editedAt };
+    },
     getReferencedIds: body => body.mediaIds ?? [],
   },
   'post.delete': {

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatDateTime } from '../../../shared/format/dates';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { DeletedState, Header, IconButton, Screen, Skeleton, Text } from '../../../shared/ui';
+import { useProject } from '../../projects';
+import { PhotoPager } from '../components/PhotoPager';
+import { PhotoStrip } from '../components/PhotoStrip';
+import { useGalleryScreen } from '../hooks/useGalleryScreen';
+
+export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
+  const { projectId } = route.params;
+  const { project } = useProject(projectId);
+  const { photos, isLoading, index, setIndex, currentPhoto } = useGalleryScreen(route.params);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const close = () => navigation.goBack();
+
+  if (!currentPhoto) {
+    return (
+      <Screen>
+        <Header title="" />
+        {isLoading ? <Skeleton shape="cards" /> : <DeletedState onBack={close} />}
+      </Screen>
+    );
+  }
+  const caption = [
+    project?.getPerson(currentPhoto.uploaderId).name,
+    formatDateTime(currentPhoto.createdAt),
+  ];
+  return (
+    <View className="flex-1 bg-night" style={{ paddingTop: insets.top }}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View
+        className="min-h-14 flex-row items-center gap-2"
+        style={{ paddingLeft: insets.left + 8, paddingRight: insets.right + 8 }}
+      >
+        <IconButton icon={X} label="Close gallery" color="onPrimary" onPress={close} />
+        <View className="flex-1 items-center">
+          <Text role="heading" variant="heading" color="onPrimary" maxFontSizeMultiplier={1.4}>
+            {photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
+          </Text>
+          <Text variant="secondary" color="nightMuted" numberOfLines={1}>
+            {caption.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <IconButton
+          icon={FileText}
+          label="Open in Docs"
+          color="onPrimary"
+          onPress={() =>
+            navigation.navigate('DocumentViewer', { projectId, mediaId: currentPhoto.id })
+          }
+        />
+      </View>
+      <PhotoPager photos={photos} index={index} onIndexChange={setIndex} />
+      <View className="pt-3" style={{ paddingBottom: insets.bottom + 8 }}>
+        {photos.length > 1 && height > width && (
+          <PhotoStrip photos={photos} index={index} onIndexChange={setIndex} />
+        )}
+      </View>
+    </View>
+  );
+}

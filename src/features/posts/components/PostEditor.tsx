@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCurrentUser } from '../../../shared/session/hooks';
+import { Avatar, FieldError, ScrollScreen } from '../../../shared/ui';
+import { AttachmentButtons, AttachmentTray } from '../../attachments';
+import { MentionPicker, MessageInput } from '../../comments';
+import { AudienceRow, LabelPicker, type ProjectView } from '../../projects';
+import type { PostFormState } from '../hooks/usePostForm';
+
+/** Without attachments the field is taller, which makes it an easier target. */
+const INPUT_HEIGHTS = { alone: 116, withAttachments: 45 };
+
+interface PostEditorProps {
+  project: ProjectView;
+  state: PostFormState;
+  header: ReactNode;
+  /** Shown above the text. */
+  notice?: ReactNode;
+}
+
+export function PostEditor({ project, state, header, notice }: PostEditorProps) {
+  const { values, errors, updateValues, attachmentEditor, mentionInput } = state;
+  const user = useCurrentUser();
+  const isClient = project.role === 'client';
+  const hasAttachments = values.attachments.length > 0;
+  const isMentioning = mentionInput.pickerProps.members.length > 0;
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <>
+          <FieldError message={errors.root?.message} />
+          {isMentioning ? (
+            <MentionPicker {...mentionInput.pickerProps} />
+          ) : (
+            <AttachmentButtons editor={attachmentEditor} />
+          )}
+        </>
+      }
+    >
+      {notice}
+      <View className="flex-row gap-3">
+        <View className="pt-1">
+          <Avatar person={user} />
+        </View>
+        <View className="flex-1">
+          <MessageInput
+            {...mentionInput.inputProps}
+            label="Post text"
+            placeholder={
+              hasAttachments ? 'Add a note…' : 'Share an update. Type @ to mention someone.'
+            }
+            variant="heading"
+            minHeight={hasAttachments ? INPUT_HEIGHTS.withAttachments : INPUT_HEIGHTS.alone}
+          />
+          <FieldError message={errors.text?.message} />
+        </View>
+      </View>
+      <AttachmentTray editor={attachmentEditor} />
+      <LabelPicker
+        title="Room"
+        labels={project.rooms}
+        value={values.roomId}
+        onChange={roomId => updateValues({ roomId: roomId ?? '' })}
+        error={errors.roomId?.message}
+      />
+      <LabelPicker
+        title="Category"
+        labels={project.categories}
+        value={values.categoryId}
+        onChange={categoryId => updateValues({ categoryId: categoryId ?? '' })}
+        error={errors.categoryId?.message}
+      />
+      <AudienceRow
+        value={values.visibility}
+        clients={project.clients}
+        isClient={isClient}
+        onChange={
+          project.can('setVisibility', { ownerId: user.id })
+            ? visibility => updateValues({ visibility })
+            : undefined
+        }
+      />
+    </ScrollScreen>
+  );
+}

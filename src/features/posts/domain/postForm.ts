@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../../shared/api/fields';
+import { limits } from '../../../shared/api/generated/rules';
+import type { Label, Member, Post, Schemas, Visibility } from '../../../shared/api/types';
+import type { DraftAttachment } from '../../attachments';
+import {
+  createMessageContent,
+  createMessageDraft,
+  diffMessageContent,
+  EMPTY_MESSAGE,
+  hasContent,
+} from '../../comments';
+
+export const POST_DRAFT_NAME = 'post';
+
+export const postFormSchema = z
+  .object({
+    text: createTextSchema(limits.postTextLength),
+    attachments: z.array(z.custom<DraftAttachment>()),
+    pickedUserIds: z.array(z.string()),
+    roomId: z.string().min(1, 'Choose a room.'),
+    categoryId: z.string().min(1, 'Choose a category.'),
+    visibility: z.custom<Visibility>(),
+  })
+  .refine(hasContent, { path: ['text'], error: 'Write something or add a photo.' });
+
+/** The values of Compose, and the stored draft. An empty id means that nothing is chosen. */
+export type PostForm = z.infer<typeof postFormSchema>;
+
+export const EMPTY_POST_FORM: PostForm = {
+  ...EMPTY_MESSAGE,
+  roomId: '',
+  categoryId: '',
+  visibility: 'everyone',
+};
+
+interface LabelSources {
+  draftId: string | undefined;
+  filteredIds: string[];
+  lastUsedId: string | undefined;
+}
+
+/** Prefers the draft's label, then the filter's, then the last used one. Deleted ones are skipped. */
+export function preselectLabel(
+  labels: Label[],
+  { draftId, filteredIds, lastUsedId }: LabelSources,
+): string {
+  const filteredId = filteredIds.find(id => id === lastUsedId) ?? filteredIds[0];
+  return [draftId, filteredId, lastUsedId].find(id => labels.some(label => label.id === id)) ?? '';
+}
+
+export function createPostForm(post: Post): PostForm {
+  const { roomId, categoryId, visibility } = post;
+  return { ...createMessageDraft(post), roomId, categoryId, visibility };
+}
+
+export function createPostBody(form: PostForm, members: Member[]) {
+  const { roomId, categoryId, visibility } = form;
+  return { ...createMessageContent(form, members, visibility), roomId, categoryId, visibility };
+}
+
+/** Returns only the fields that differ from `post`, so that the last write wins per field. */
+export function diffPost(post: Post, form: PostForm, members: Member[]): Schemas['UpdatePost'] {
+  const { roomId, categoryId, visibility } = form;
+  return {
+    ...diffMessageContent(post, createMessageContent(form, members, visibility)),
+    ...(roomId !== post.roomId && { roomId }),
+    ...(categoryId !== post.categoryId && { categoryId }),
+    ...(visibility !== post.visibility && { visibility }),
+  };
+}
+
+export interface DraftAddition {
+  text: string;
+  attachments: DraftAttachment[];
+  /** `team` keeps content from a team-only item away from clients. */
+  visibility?: Visibility;
+}
+
+export function appendToForm(form: PostForm, addition: DraftAddition): PostForm {
+  const attachedIds = form.attachments.map(attachment => attachment.mediaId);
+  return {
+    ...form,
+    text: [form.text.trim(), addition.text.trim()].filter(Boolean).join('\n\n'),
+    attachments: [
+      ...form.attachments,
+      ...addition.attachments.filter(({ mediaId }) => !attachedIds.includes(mediaId)),
+    ],
+    visibility: addition.visibility === 'team' ? 'team' : form.visibility,
+  };
+}

@@ -1,0 +1,67 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import type { PostRow } from '../../../shared/sync/collections';
+import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { confirmSharingWithClients, type ProjectView } from '../../projects';
+import { createPostForm, diffPost } from '../domain/postForm';
+import { usePostDraftWriter } from './usePostDraftWriter';
+import { usePostForm } from './usePostForm';
+
+/** `post` is the post as it was when the editor opened. */
+export function useEditPost(project: ProjectView, post: PostRow, isDeleted: boolean) {
+  const navigation = useAppNavigation();
+  const appendToDraft = usePostDraftWriter();
+  const state = usePostForm(project, createPostForm(post));
+  const body = diffPost(post, state.values, project.members);
+  const hasChanges = Object.keys(body).length > 0;
+  const isSaved = useRef(false);
+
+  async function confirmDiscard(action: NavigationAction) {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'The post will stay as it was.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.dispatch(action);
+    await state.attachmentEditor.deleteLocalFiles();
+  }
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else withErrorToast(confirmDiscard)(action);
+  });
+
+  function closeAfterSave() {
+    isSaved.current = true;
+    navigation.goBack();
+  }
+
+  async function savePost() {
+    if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients)))
+      return;
+    if (hasChanges)
+      await state.enqueuePost({ type: 'post.update', projectId: project.id, rowId: post.id, body });
+    closeAfterSave();
+  }
+
+  async function keepAsDraft() {
+    const { text, attachments, visibility } = state.values;
+    const { unavailableIds } = state.attachmentEditor;
+    await appendToDraft(project.id, {
+      text,
+      visibility,
+      attachments: attachments.filter(({ mediaId }) => !unavailableIds.includes(mediaId)),
+    });
+    closeAfterSave();
+    showToast('Draft saved');
+  }
+
+  return {
+    state,
+    submit: () => (isDeleted ? withErrorToast(keepAsDraft)() : state.submitForm(savePost)),
+  };
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
+import { filterRows } from '../../../shared/filters/matching';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useCurrentUser } from '../../../shared/session/hooks';
+import { useCollection } from '../../../shared/sync/hooks';
+import type { Draft } from '../../../shared/sync/useDraft';
+import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { EMPTY_MESSAGE, hasContent } from '../../comments';
+import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
+import {
+  appendToForm,
+  createPostBody,
+  EMPTY_POST_FORM,
+  preselectLabel,
+  type PostForm,
+} from '../domain/postForm';
+import { useDraftAdditionListener } from './usePostDraftWriter';
+import { usePostFilter } from './usePostFilter';
+import { usePostForm } from './usePostForm';
+
+export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
+  const navigation = useAppNavigation();
+  const userId = useCurrentUser().id;
+  const { rows: posts } = useCollection(project.id, 'posts');
+  const filter = usePostFilter(project, posts);
+  const [isDraftRestored, setIsDraftRestored] = useState(draft.initialValue !== undefined);
+
+  function createInitialValues(): PostForm {
+    const values = draft.initialValue ?? EMPTY_POST_FORM;
+    const lastPost = posts.find(post => post.authorId === userId);
+    return {
+      ...values,
+      roomId: preselectLabel(project.rooms, {
+        draftId: values.roomId,
+        filteredIds: filter.selection.room ?? [],
+        lastUsedId: lastPost?.roomId,
+      }),
+      categoryId: preselectLabel(project.categories, {
+        draftId: values.categoryId,
+        filteredIds: filter.selection.category ?? [],
+        lastUsedId: lastPost?.categoryId,
+      }),
+      visibility: project.role === 'client' ? 'everyone' : values.visibility,
+    };
+  }
+
+  const [initialValues] = useState(createInitialValues);
+  const state = usePostForm(
+    project,
+    initialValues,
+    withErrorToast(values => (hasContent(values) ? draft.saveDraft(values) : draft.clearDraft())),
+  );
+  useDraftAdditionListener(project.id, addition =>
+    state.updateValues(appendToForm(state.values, addition)),
+  );
+
+  async function savePost(values: PostForm) {
+    const body = createPostBody(values, project.members);
+    await state.enqueuePost({
+      type: 'post.create',
+      projectId: project.id,
+      rowId: generateUuid(),
+      body,
+    });
+    await draft.clearDraft();
+    navigation.goBack();
+    const fields = [createRoomFilter(project), createCategoryFilter(project)];
+    if (filterRows<typeof body>([body], fields, filter.selection).length === 0)
+      showToast('Your filter hides the new post.', { label: 'Show all', onPress: filter.clear });
+  }
+
+  function cancel() {
+    if (hasContent(state.values)) showToast('Draft saved');
+    navigation.goBack();
+  }
+
+  async function discardDraft() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this draft?',
+      message: 'Its text and attachments will be removed.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setIsDraftRestored(false);
+    state.updateValues(EMPTY_MESSAGE);
+    await state.attachmentEditor.deleteLocalFiles();
+  }
+
+  return {
+    state,
+    isDraftRestored,
+    submit: () => state.submitForm(savePost),
+    cancel,
+    discardDraft: withErrorToast(discardDraft),
+  };
+}

@@ -1,0 +1,69 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useSync } from '../../../shared/session/hooks';
+import type { PostRow } from '../../../shared/sync/collections';
+import {
+  requestConfirmation,
+  showToast,
+  withErrorToast,
+  type SheetAction,
+} from '../../../shared/ui';
+import { useFailedSendActions } from '../../comments';
+import { confirmSharingWithClients, describeAudience, type ProjectView } from '../../projects';
+
+/** Returns the actions that the user may take on a post. */
+export function usePostActions(project: ProjectView, post: PostRow): SheetAction[] {
+  const navigation = useAppNavigation();
+  const sync = useSync();
+  const failedSendActions = useFailedSendActions(post.pending);
+  const hasFailed = failedSendActions.length > 0;
+  const target = { projectId: project.id, rowId: post.id };
+  const ownership = { ownerId: post.authorId };
+  const isTeamOnly = post.visibility === 'team';
+  const otherVisibility = isTeamOnly ? 'everyone' : 'team';
+
+  async function toggleVisibility() {
+    if (isTeamOnly && !(await confirmSharingWithClients(project.clients))) return;
+    await sync.enqueue({ ...target, type: 'post.update', body: { visibility: otherVisibility } });
+  }
+
+  async function deletePost() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this post?',
+      message: 'It will be removed for everyone, along with its comments and attachments.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await sync.enqueue({ ...target, type: 'post.delete', body: null });
+    navigation.goBack();
+    showToast('Post deleted');
+  }
+
+  const actions: (SheetAction | false)[] = [
+    ...failedSendActions,
+    project.can('editText', ownership) && {
+      label: 'Edit post',
+      icon: Pencil,
+      onPress: () => navigation.navigate('Compose', { projectId: project.id, postId: post.id }),
+    },
+    !hasFailed &&
+      project.can('setVisibility', ownership) && {
+        label: isTeamOnly ? 'Show to everyone' : 'Make team only',
+        detail: describeAudience(otherVisibility, project.clients),
+        icon: isTeamOnly ? Users : Lock,
+        onPress: withErrorToast(toggleVisibility),
+      },
+    !hasFailed &&
+      project.can('manageItem', ownership) && {
+        label: 'Delete post',
+        icon: Trash2,
+        isDestructive: true,
+        onPress: withErrorToast(deletePost),
+      },
+  ];
+  return actions.filter(action => action !== false);
+}
