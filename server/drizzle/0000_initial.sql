@@ -12,11 +12,16 @@ CREATE TABLE `queued_mail` (
 	`text` text NOT NULL,
 	`html` text NOT NULL,
 	`attempt_count` integer DEFAULT 0 NOT NULL,
-	`next_attempt_at` text NOT NULL
+	`next_attempt_at` text NOT NULL,
+	`queued_at` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `queued_mail_by_next_attempt` ON `queued_mail` (`next_attempt_at`);--> statement-breakpoint
 CREATE INDEX `queued_mail_by_reference` ON `queued_mail` (`reference_id`);--> statement-breakpoint
+CREATE TABLE `undelivered_mail` (
+	`reference_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `media_references` (
 	`media_id` text NOT NULL,
 	`parent_type` text NOT NULL,
@@ -109,12 +114,24 @@ CREATE INDEX `comments_by_project` ON `comments` (`project_id`);--> statement-br
 CREATE INDEX `comments_by_version` ON `comments` (`project_id`,`version`);--> statement-breakpoint
 CREATE INDEX `comments_by_creation` ON `comments` (`project_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `comments_by_parent` ON `comments` (`parent_id`);--> statement-breakpoint
+CREATE TABLE `invite_tokens` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`invite_id` text NOT NULL,
+	`channel` text NOT NULL,
+	`is_replaced` integer DEFAULT false NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`invite_id`) REFERENCES `invites`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`created_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `invite_tokens_by_invite` ON `invite_tokens` (`invite_id`);--> statement-breakpoint
+CREATE INDEX `invite_tokens_by_creator` ON `invite_tokens` (`created_by`,`created_at`);--> statement-breakpoint
 CREATE TABLE `invites` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
 	`email` text NOT NULL,
 	`role` text NOT NULL,
-	`token_hash` text NOT NULL,
 	`status` text NOT NULL,
 	`expires_at` text NOT NULL,
 	`invited_by` text NOT NULL,
@@ -122,7 +139,6 @@ CREATE TABLE `invites` (
 	FOREIGN KEY (`invited_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `invites_tokenHash_unique` ON `invites` (`token_hash`);--> statement-breakpoint
 CREATE INDEX `invites_by_project` ON `invites` (`project_id`,`email`);--> statement-breakpoint
 CREATE TABLE `media` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

@@ -1,41 +1,52 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DocumentsScreen } from '../features/documents';
+import { PeopleScreen } from '../features/members';
+import { SyncBanner } from '../features/outbox';
 import { PostsScreen } from '../features/posts';
-import { ProjectGate } from '../features/projects';
+import {
+  ArchivedNotice,
+  ProjectGate,
+  ProjectHeader,
+  ReadMarkRecorder,
+  type ProjectView,
+} from '../features/projects';
 import { TasksScreen } from '../features/tasks';
 import type { ProjectTab } from '../shared/navigation/projectRoutes';
 import type { ScreenProps } from '../shared/navigation/routes';
-import { BackButton, Screen, SegmentedRow, Text } from '../shared/ui';
+import { Screen, SegmentedRow } from '../shared/ui';
 
 const tabs = [
   { value: 'posts', label: 'Posts', Content: PostsScreen },
   { value: 'tasks', label: 'Tasks', Content: TasksScreen },
   { value: 'documents', label: 'Docs', Content: DocumentsScreen },
+  { value: 'people', label: 'People', Content: PeopleScreen },
 ] as const;
+
+/** A visited tab stays mounted, which keeps its scroll position. */
+function TabContents({ project, activeTab }: { project: ProjectView; activeTab: ProjectTab }) {
+  const [visitedTabs, setVisitedTabs] = useState<ProjectTab[]>([]);
+  if (!visitedTabs.includes(activeTab)) setVisitedTabs([...visitedTabs, activeTab]);
+  return tabs
+    .filter(({ value }) => visitedTabs.includes(value))
+    .map(({ value, Content }) => (
+      <View
+        key={value}
+        className="flex-1"
+        style={{ display: value === activeTab ? 'flex' : 'none' }}
+      >
+        <Content project={project} />
+      </View>
+    ));
+}
 
 export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   const { projectId, tab: activeTab = 'posts' } = route.params;
-  // A visited tab stays mounted, which keeps its scroll position.
-  const [visitedTabs, setVisitedTabs] = useState<ProjectTab[]>([]);
-  if (!visitedTabs.includes(activeTab)) setVisitedTabs([...visitedTabs, activeTab]);
   return (
-    <ProjectGate projectId={projectId}>
+    <ProjectGate key={projectId} projectId={projectId}>
       {project => (
         <Screen>
-          <View className="min-h-14 flex-row items-center px-1">
-            <BackButton />
-            <View className="flex-1">
-              <Text role="heading" variant="heading" numberOfLines={1}>
-                {project.name}
-              </Text>
-              {project.siteLabel ? (
-                <Text variant="secondary" color="mutedText" numberOfLines={1}>
-                  {project.siteLabel}
-                </Text>
-              ) : null}
-            </View>
-          </View>
+          <ProjectHeader project={project} />
           <View className="px-4 pt-1">
             <SegmentedRow<ProjectTab>
               segments={tabs}
@@ -43,17 +54,10 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
               onChange={tab => navigation.setParams({ tab })}
             />
           </View>
-          {tabs
-            .filter(({ value }) => visitedTabs.includes(value))
-            .map(({ value, Content }) => (
-              <View
-                key={value}
-                className="flex-1"
-                style={{ display: value === activeTab ? 'flex' : 'none' }}
-              >
-                <Content project={project} />
-              </View>
-            ))}
+          <SyncBanner />
+          {project.archived && <ArchivedNotice className="mx-4 mt-2" />}
+          <TabContents project={project} activeTab={activeTab} />
+          <ReadMarkRecorder projectId={projectId} />
         </Screen>
       )}
     </ProjectGate>

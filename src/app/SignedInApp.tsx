@@ -4,10 +4,11 @@ import { AppState } from 'react-native';
 import { accountScreens } from '../features/account';
 import { documentScreens } from '../features/documents';
 import { NotificationHandler } from '../features/inbox';
+import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
 import { photoScreens } from '../features/photos';
 import { postScreens } from '../features/posts';
-import { projectScreens } from '../features/projects';
+import { projectScreens, ReadMarkSender } from '../features/projects';
 import { reportScreens } from '../features/reports';
 import { searchScreens } from '../features/search';
 import { taskScreens } from '../features/tasks';
@@ -15,6 +16,7 @@ import type { User } from '../shared/api/types';
 import { defineScreen } from '../shared/navigation/routes';
 import { SessionContext } from '../shared/session/hooks';
 import type { SyncClient } from '../shared/sync/syncClient';
+import { LinkHandler } from './LinkHandler';
 import { ProjectScreen } from './ProjectScreen';
 import { StackNavigation } from './StackNavigation';
 import { TabsScreen } from './TabsScreen';
@@ -23,6 +25,7 @@ const screens = [
   defineScreen('Tabs', TabsScreen),
   defineScreen('Project', ProjectScreen),
   ...projectScreens,
+  ...memberScreens,
   ...postScreens,
   ...taskScreens,
   ...documentScreens,
@@ -45,6 +48,8 @@ export function SignedInApp({ session }: { session: { user: User; sync: SyncClie
     <SessionContext value={session}>
       <QueryClientProvider client={sync.queryClient}>
         <StackNavigation screens={screens}>
+          <LinkHandler isSignedIn />
+          <ReadMarkSender />
           <NotificationHandler />
           <OutboxNotices />
         </StackNavigation>

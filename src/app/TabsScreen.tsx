@@ -9,6 +9,7 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountScreen } from '../features/account';
 import { InboxScreen, useInboxUnreadCount } from '../features/inbox';
+import { SyncBanner } from '../features/outbox';
 import { ProjectsScreen } from '../features/projects';
 import { MyTasksScreen } from '../features/tasks';
 import type { TabRoutes } from '../shared/navigation/routes';
@@ -23,6 +24,10 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
       <Icon icon={icon} size={24} color={focused ? 'link' : 'mutedText'} />
     ),
   };
+}
+
+function ProjectsTab() {
+  return <ProjectsScreen banner={<SyncBanner />} />;
 }
 
 export function TabsScreen() {
@@ -41,7 +46,7 @@ export function TabsScreen() {
     >
       <Tabs.Screen
         name="Projects"
-        component={ProjectsScreen}
+        component={ProjectsTab}
         options={createTabOptions('Projects', Layers)}
       />
       <Tabs.Screen

@@ -13,9 +13,15 @@ export const queuedMail = sqliteTable(
     html: text().notNull(),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: text().notNull(),
+    queuedAt: text().notNull(),
   },
   table => [
     index('queued_mail_by_next_attempt').on(table.nextAttemptAt),
     index('queued_mail_by_reference').on(table.referenceId),
   ],
 );
+
+/** Records whose latest message was abandoned. The message is not kept, because it can hold a token. */
+export const undeliveredMail = sqliteTable('undelivered_mail', {
+  referenceId: text().primaryKey(),
+});

@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import { z } from 'zod';
 import type { Config } from '../config.js';
 
 export interface MailMessage {
@@ -19,4 +20,14 @@ export function createSmtpTransport({ smtpUrl, mailFrom }: Config): MailTranspor
       await transporter.sendMail(message);
     },
   };
+}
+
+const permanentFailureSchema = z.object({
+  command: z.enum(['RCPT TO', 'DATA']),
+  responseCode: z.number().min(500),
+});
+
+/** Whether the SMTP server refused the recipient or the message with a 5xx reply. */
+export function isPermanentFailure(error: unknown): boolean {
+  return permanentFailureSchema.safeParse(error).success;
 }

@@ -16,6 +16,15 @@ export interface PageContent {
 
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
+/** Mail clients that drop SVG still show the name beside it. */
+const LOGO =
+  '<svg aria-hidden="true" width="32" height="24" viewBox="6 10 36 26" style="margin-right:10px;vertical-align:-5px"><path d="M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23" fill="none" stroke="#FFFFFF" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round"/></svg>';
+
+/** Replaces line breaks and control characters with a space, so that a name cannot add a line. */
+export function collapseLines(text: string): string {
+  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
+}
+
 function renderLink({ label, url, detail = '' }: Link & { detail?: string }): string {
   return `<p style="margin:0;padding:12px 0;border-top:1px solid #E2E8F0">
 <a href="${escapeHtml(url)}" style="color:#2563EB;font-weight:600;text-decoration:none">${escapeHtml(label)}</a><br>
@@ -39,7 +48,7 @@ export function renderHtml({
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title></head>
 <body style="margin:0;padding:32px 16px;background:#F1F5F9;color:#0F172A;font-size:15px;line-height:1.5;${FONT}">
 <main style="display:block;max-width:480px;margin:0 auto;overflow-wrap:anywhere">
-<div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">Kingpost</div>
+<div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">${LOGO}Kingpost</div>
 <div style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
 ${paragraphs.map(paragraph => `<p style="margin:0 0 12px">${escapeHtml(paragraph)}</p>`).join('\n')}
@@ -59,16 +68,15 @@ export function renderText({
   button,
   footnote,
 }: PageContent): string {
-  const linkBlocks = links.map(({ label, detail, url }) =>
-    [label, detail, url].filter(Boolean).join('\n'),
-  );
-  return [
-    heading,
-    ...paragraphs,
-    ...linkBlocks,
-    button && `${button.label}: ${button.url}`,
-    footnote,
-  ]
+  const blocks = [
+    [heading],
+    ...paragraphs.map(paragraph => [paragraph]),
+    ...links.map(({ label, detail, url }) => [label, detail, url]),
+    [button && `${button.label}: ${button.url}`],
+    [footnote],
+  ];
+  return blocks
+    .map(lines => lines.flatMap(line => (line ? collapseLines(line) : [])).join('\n'))
     .filter(Boolean)
     .join('\n\n');
 }

@@ -1,6 +1,10 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { EditProjectScreen } from './screens/EditProjectScreen';
+import { LabelsScreen } from './screens/LabelsScreen';
 import { NewProjectScreen } from './screens/NewProjectScreen';
+import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 
+export { ArchivedNotice } from './components/ArchivedNotice';
 export {
   AudienceRow,
   confirmSharingWithClients,
@@ -8,11 +12,22 @@ export {
   TeamOnlyBadge,
 } from './components/Audience';
 export { LabelPicker } from './components/LabelPicker';
+export { ManagerGate } from './components/ManagerGate';
 export { ProjectGate } from './components/ProjectGate';
+export { ProjectHeader } from './components/ProjectHeader';
+export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';
+export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
+export { useIsManager } from './hooks/useIsManager';
+export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 
-export const projectScreens = [defineScreen('NewProject', NewProjectScreen, editorOptions)];
+export const projectScreens = [
+  defineScreen('NewProject', NewProjectScreen, editorOptions),
+  defineScreen('ProjectSettings', ProjectSettingsScreen),
+  defineScreen('EditProject', EditProjectScreen, editorOptions),
+  defineScreen('Labels', LabelsScreen),
+];

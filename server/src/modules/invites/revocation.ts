@@ -1,21 +1,8 @@
-import { and, eq } from 'drizzle-orm';
 import type { Write } from '../../database/write.js';
-import { invites } from './tables.js';
+import { closeInvite, listOpenInvites } from './rows.js';
 
-export function revokeInvitesOfInviter(
-  { database }: Write,
-  projectId: string,
-  inviterId: string,
-): void {
-  database
-    .update(invites)
-    .set({ status: 'revoked' })
-    .where(
-      and(
-        eq(invites.projectId, projectId),
-        eq(invites.invitedBy, inviterId),
-        eq(invites.status, 'pending'),
-      ),
-    )
-    .run();
+export function revokeInvitesOfInviter(write: Write, projectId: string, inviterId: string): void {
+  for (const invite of listOpenInvites(write, projectId)) {
+    if (invite.invitedBy === inviterId) closeInvite(write, invite, 'revoked');
+  }
 }

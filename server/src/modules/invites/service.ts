@@ -1,70 +1,147 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, type Context } from '../../context.js';
-import { runWrite } from '../../database/write.js';
-import { HttpError } from '../../http/errors.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createConflictError, createNotFoundError, HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { authorize, type Role } from '../../policy.js';
-import { generateToken, hashToken } from '../../tokens.js';
-import { getUser } from '../auth/users.js';
-import { findMember, requireActiveMember } from '../members/access.js';
-import { addMember } from '../members/service.js';
-import { getProject } from '../projects/summary.js';
-import { invites } from './tables.js';
+import { limits } from '../../limits.js';
+import { cancelMail, queueMail } from '../../mail/queue.js';
+import { authorize } from '../../policy.js';
+import {
+  assertNotArchived,
+  findMember,
+  requireActiveManager,
+  requireMember,
+} from '../members/access.js';
+import { listMembers } from '../members/directory.js';
+import { createInviteMail, INVITE_LIFETIME_DAYS } from './content.js';
+import { describeInvite } from './preview.js';
+import {
+  closeInvite,
+  getInviteStatus,
+  listOpenInvites,
+  publishInviteChange,
+  serializeInvite,
+} from './rows.js';
+import type { CreateInviteInput, Invite, InviteWithUrl } from './schemas.js';
+import { invites, type InviteRow } from './tables.js';
+import { assertBelowDailyLimit, invalidateTokens, issueInviteUrl } from './tokens.js';
 
-const INVITE_LIFETIME_MS = 7 * DAY_MS;
+type Invitation = Pick<InviteRow, 'id' | 'projectId' | 'email' | 'role'>;
 
+/** Pending invites count towards the member limit, so that no invitee is refused on accepting. */
+function assertCanJoin(context: Context, { projectId, email }: Invitation): void {
+  const members = listMembers(context, projectId);
+  if (members.some(member => member.email === email)) {
+    throw new HttpError(409, {
+      code: 'already_member',
+      message: `email "${email}" belongs to a member of project "${projectId}"`,
+      userMessage: `${email} is already in this project.`,
+      field: 'email',
+    });
+  }
+  const otherInviteCount = listOpenInvites(context, projectId).filter(
+    invite => invite.email !== email && getInviteStatus(context, invite) === 'pending',
+  ).length;
+  if (members.length + otherInviteCount >= limits.memberCount) {
+    throw createConflictError(
+      'member_limit',
+      `Project "${projectId}" has ${members.length} members and ${otherInviteCount} pending invites`,
+      `A project can have up to ${limits.memberCount} members, counting pending invites.`,
+    );
+  }
+}
+
+/** Creates or renews the invite, replacing its earlier links and its unsent e-mail. */
+function sendInvite(write: Write, inviterId: string, invitation: Invitation): InviteWithUrl {
+  assertCanJoin(write, invitation);
+  assertBelowDailyLimit(write, inviterId);
+  const invite: InviteRow = {
+    ...invitation,
+    status: 'pending',
+    invitedBy: inviterId,
+    expiresAt: getTimestamp(write, INVITE_LIFETIME_DAYS * DAY_MS),
+  };
+  write.database
+    .insert(invites)
+    .values(invite)
+    .onConflictDoUpdate({ target: invites.id, set: invite })
+    .run();
+  invalidateTokens(write, invite.id);
+  cancelMail(write, invite.id);
+  const url = issueInviteUrl(write, {
+    inviteId: invite.id,
+    channel: 'email',
+    createdBy: inviterId,
+  });
+  queueMail(write, invite.id, createInviteMail(describeInvite(write, invite), invite.email, url));
+  publishInviteChange(write, invite.projectId);
+  return { ...serializeInvite(write, invite), url };
+}
+
+/** Returns an open invite and the membership of a caller who may manage it. */
+function requireOpenInvite(context: Context, caller: Caller, inviteId: string) {
+  const invite = context.database.select().from(invites).where(eq(invites.id, inviteId)).get();
+  const member = invite && findMember(context, invite.projectId, caller.userId);
+  if (!invite || !member) throw createNotFoundError('invite', inviteId);
+  authorize(member, 'manageProject');
+  if (invite.status !== 'pending') {
+    throw createConflictError(
+      'invite_closed',
+      `Invite "${inviteId}" has status "${invite.status}"`,
+      `This invite was already ${invite.status}.`,
+    );
+  }
+  return { invite, member };
+}
+
+export function listInvites(context: Context, caller: Caller, projectId: string): Invite[] {
+  authorize(requireMember(context, projectId, caller.userId), 'manageProject');
+  return listOpenInvites(context, projectId).map(invite => serializeInvite(context, invite));
+}
+
+/** An address that has an open invite gets that invite again, with the new role. */
 export function createInvite(
   context: Context,
   caller: Caller,
   projectId: string,
-  input: { email: string; role: Role },
-) {
+  { email, role }: CreateInviteInput,
+): InviteWithUrl {
   return runWrite(context, caller, write => {
-    authorize(requireActiveMember(write, projectId, caller.userId), 'manageProject');
-    const token = generateToken();
-    const invite = {
-      ...input,
-      id: randomUUID(),
-      expiresAt: getTimestamp(write, INVITE_LIFETIME_MS),
-    };
-    write.database
-      .insert(invites)
-      .values({
-        ...invite,
-        projectId,
-        tokenHash: hashToken(token),
-        status: 'pending',
-        invitedBy: caller.userId,
-      })
-      .run();
-    return { ...invite, url: `${write.config.publicUrl}/invite/${token}` };
+    requireActiveManager(write, projectId, caller.userId);
+    const openInvite = listOpenInvites(write, projectId).find(invite => invite.email === email);
+    const id = openInvite?.id ?? randomUUID();
+    return sendInvite(write, caller.userId, { id, projectId, email, role });
   });
 }
 
-export function acceptInvite(context: Context, caller: Caller, token: string) {
+export function resendInvite(context: Context, caller: Caller, inviteId: string): InviteWithUrl {
   return runWrite(context, caller, write => {
-    const invite = write.database
-      .select()
-      .from(invites)
-      .where(eq(invites.tokenHash, hashToken(token)))
-      .get();
-    const { email } = getUser(write, caller.userId);
-    if (invite?.status !== 'pending' || invite.expiresAt <= write.now || invite.email !== email) {
-      throw new HttpError(410, {
-        code: 'invite_unavailable',
-        message: "token matches no pending invite for the caller's address",
-        userMessage: 'Ask the project owner for a new invite',
-      });
-    }
-    write.database
-      .update(invites)
-      .set({ status: 'accepted' })
-      .where(eq(invites.id, invite.id))
-      .run();
-    if (!findMember(write, invite.projectId, caller.userId)) {
-      addMember(write, invite.projectId, caller.userId, invite.role);
-    }
-    return getProject(write, invite.projectId, caller.userId);
+    const { invite, member } = requireOpenInvite(write, caller, inviteId);
+    assertNotArchived(member);
+    return sendInvite(write, caller.userId, invite);
   });
+}
+
+/** Issues another link to a pending invite. The e-mailed link stays valid. */
+export function shareInvite(context: Context, caller: Caller, inviteId: string): InviteWithUrl {
+  return runWrite(context, caller, write => {
+    const { invite, member } = requireOpenInvite(write, caller, inviteId);
+    assertNotArchived(member);
+    if (getInviteStatus(write, invite) === 'expired') {
+      throw createConflictError(
+        'invite_expired',
+        `Invite "${inviteId}" expired at ${invite.expiresAt}`,
+        'This invite has expired. Resend it first.',
+      );
+    }
+    const url = issueInviteUrl(write, { inviteId, channel: 'share', createdBy: caller.userId });
+    return { ...serializeInvite(write, invite), url };
+  });
+}
+
+export function revokeInvite(context: Context, caller: Caller, inviteId: string): void {
+  runWrite(context, caller, write =>
+    closeInvite(write, requireOpenInvite(write, caller, inviteId).invite, 'revoked'),
+  );
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { cacheStatement, type Database } from '../../database/database.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
-import type { Role } from '../../policy.js';
+import { authorize, type Role } from '../../policy.js';
 import { projects } from '../projects/tables.js';
 import { memberships } from './tables.js';
 
@@ -77,6 +77,14 @@ export function assertNotArchived({ isArchived, projectId }: Member): void {
 /** Returns the user's membership in a project that accepts writes. */
 export function requireActiveMember(context: Context, projectId: string, userId: string): Member {
   const member = requireMember(context, projectId, userId);
+  assertNotArchived(member);
+  return member;
+}
+
+/** Returns the membership of a user who may manage a project that accepts writes. */
+export function requireActiveManager(context: Context, projectId: string, userId: string): Member {
+  const member = requireMember(context, projectId, userId);
+  authorize(member, 'manageProject');
   assertNotArchived(member);
   return member;
 }

@@ -45,9 +45,11 @@ export function createDuplicateLabelError(kind: LabelKind, name: string) {
   });
 }
 
-export function insertLabel(write: Write, projectId: string, kind: LabelKind, name: string): void {
+export function insertLabel(write: Write, projectId: string, kind: LabelKind, name: string) {
   if (findLabelByName(write, projectId, kind, name)) throw createDuplicateLabelError(kind, name);
-  write.database.insert(labels).values({ id: randomUUID(), projectId, kind, name }).run();
+  const id = randomUUID();
+  write.database.insert(labels).values({ id, projectId, kind, name }).run();
+  return { id, name };
 }
 
 /** Throws 400 unless each given id is a room or category of the project. */

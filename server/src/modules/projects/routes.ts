@@ -1,13 +1,18 @@
-import { createListSchema, idParams } from '../../http/fields.js';
+import { z } from 'zod';
+import { createListSchema, idParams, timestampSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
+import { labelRoutes } from './labelRoutes.js';
 import {
   createProjectSchema,
+  projectDefaultsSchema,
   projectSchema,
   projectSummarySchema,
+  timeZoneSchema,
   updateProjectSchema,
 } from './schemas.js';
-import { createProject, markProjectRead, updateProject } from './service.js';
+import { createProject, defaultLabelNames, markProjectRead, updateProject } from './service.js';
 import { getProject, listProjects } from './summary.js';
+import { listTimeZones } from './timeZones.js';
 
 export const projectRoutes = [
   defineRoute({
@@ -46,8 +51,25 @@ export const projectRoutes = [
   defineRoute({
     method: 'post',
     path: '/projects/:id/read',
-    summary: "Set the caller's lastReadAt to the current time",
+    summary: "Advance the caller's lastReadAt",
     params: idParams,
-    handle: ({ context, caller, params }) => markProjectRead(context, caller, params.id),
+    body: z.object({ readAt: timestampSchema.optional().describe('Defaults to the current time') }),
+    handle: ({ context, caller, params, body }) =>
+      markProjectRead(context, caller, params.id, body.readAt),
   }),
+  defineRoute({
+    method: 'get',
+    path: '/project-defaults',
+    summary: 'Get the rooms and categories that a new project starts with',
+    reply: projectDefaultsSchema,
+    handle: () => defaultLabelNames,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/time-zones',
+    summary: 'List the time zones that a project can use',
+    reply: createListSchema(timeZoneSchema),
+    handle: () => ({ items: listTimeZones() }),
+  }),
+  ...labelRoutes,
 ];

@@ -9,8 +9,9 @@ import {
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { personSchema } from '../members/schemas.js';
+import { labelKinds } from './tables.js';
 
-const labelSchema = z.object({ id: idSchema, name: z.string() }).meta({ id: 'Label' });
+export const labelSchema = z.object({ id: idSchema, name: z.string() }).meta({ id: 'Label' });
 
 export const projectSummarySchema = z
   .object({
@@ -24,6 +25,10 @@ export const projectSummarySchema = z
     updatedAt: timestampSchema,
     role: roleSchema,
     unreadCount: z.int(),
+    lastReadAt: timestampSchema,
+    newestUnreadAt: timestampSchema
+      .nullable()
+      .describe('The createdAt of the newest post or comment in unreadCount'),
     openTaskCount: z.int(),
     overdueTaskCount: z.int(),
     cover: z
@@ -64,6 +69,30 @@ export const createProjectSchema = settingsSchema.extend({
 });
 
 export const updateProjectSchema = settingsSchema.extend({ archived: z.boolean() }).partial();
+
+export const projectDefaultsSchema = z.object({
+  rooms: z.array(z.string()),
+  categories: z.array(z.string()),
+});
+
+export const timeZoneSchema = z
+  .object({
+    id: z.string().describe('The IANA identifier, such as America/Los_Angeles'),
+    name: z.string().describe('The everyday name, such as Pacific Time'),
+  })
+  .meta({ id: 'TimeZone' });
+
+export const labelKindSchema = z.enum(labelKinds).meta({ id: 'LabelKind' });
+export const labelParams = z.object({ id: z.string(), labelId: z.string() });
+
+export const labelUsageSchema = z
+  .object({
+    postCount: z.int(),
+    taskCount: z.int(),
+    fileCount: z.int(),
+    unlistedCount: z.int().describe('Deleted items and unclaimed attachments'),
+  })
+  .meta({ id: 'LabelUsage' });
 
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 export type Project = z.infer<typeof projectSchema>;

@@ -15,19 +15,21 @@ import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.
 import { getProject } from './summary.js';
 import { projects } from './tables.js';
 
-const DEFAULT_ROOMS = ['Kitchen', 'Living', 'Bath', 'Exterior', 'General'];
-const DEFAULT_CATEGORIES = [
-  'Daily log',
-  'Plans',
-  'Framing',
-  'Plumbing',
-  'Electrical',
-  'Cabinets',
-  'Tile',
-  'Flooring',
-  'Paint',
-  'General',
-];
+export const defaultLabelNames = {
+  rooms: ['Kitchen', 'Living', 'Bath', 'Exterior', 'General'],
+  categories: [
+    'Daily log',
+    'Plans',
+    'Framing',
+    'Plumbing',
+    'Electrical',
+    'Cabinets',
+    'Tile',
+    'Flooring',
+    'Paint',
+    'General',
+  ],
+};
 
 export function createProject(
   context: Context,
@@ -56,8 +58,8 @@ export function createProject(
         'This project was already created.',
       );
     }
-    for (const room of input.rooms ?? DEFAULT_ROOMS) insertLabel(write, id, 'room', room);
-    for (const category of input.categories ?? DEFAULT_CATEGORIES)
+    for (const room of input.rooms ?? defaultLabelNames.rooms) insertLabel(write, id, 'room', room);
+    for (const category of input.categories ?? defaultLabelNames.categories)
       insertLabel(write, id, 'category', category);
     addMember(write, id, caller.userId, 'pro');
     return getProject(write, id, caller.userId);
@@ -92,13 +94,24 @@ export function updateProject(
   });
 }
 
-export function markProjectRead(context: Context, caller: Caller, projectId: string): void {
+/** Advances `lastReadAt` to `readAt`, or to the current time. It never passes the current time. */
+export function markProjectRead(
+  context: Context,
+  caller: Caller,
+  projectId: string,
+  readAt?: string,
+): void {
   runWrite(context, caller, write => {
-    requireMember(write, projectId, caller.userId);
+    const member = requireMember(write, projectId, caller.userId);
+    const readAtMs = Math.min(Date.parse(readAt ?? write.now), Date.parse(write.now));
+    if (readAtMs <= Date.parse(member.lastReadAt)) return;
     write.database
       .update(memberships)
-      .set({ lastReadAt: write.now })
+      .set({ lastReadAt: new Date(readAtMs).toISOString() })
       .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, caller.userId)))
       .run();
+    // Empty `resources` makes each of the caller's phones pull the project list only.
+    const event = { projectId, id: projectId, resources: [] };
+    write.afterCommit(() => write.realtime.emitToUser(caller.userId, 'project:changed', event));
   });
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, ne, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, max, ne, or, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
@@ -26,7 +26,7 @@ function isReadable(table: typeof posts | typeof comments | typeof tasks | typeo
 const getStatements = cacheStatement(database => {
   const prepareUnreadCount = (table: typeof posts | typeof comments) =>
     database
-      .select({ count: count() })
+      .select({ count: count(), newestAt: max(table.createdAt) })
       .from(table)
       .where(
         and(
@@ -73,6 +73,8 @@ function summarizeProject(context: Context, member: Member): ProjectSummary {
   const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
     statements.project.get(parameters)!;
   const members = listMembers(context, id);
+  const unreadPosts = statements.unreadPosts.get(parameters)!;
+  const unreadComments = statements.unreadComments.get(parameters)!;
   return {
     id,
     ownerId,
@@ -83,9 +85,10 @@ function summarizeProject(context: Context, member: Member): ProjectSummary {
     createdAt,
     updatedAt,
     role: member.role,
-    unreadCount:
-      statements.unreadPosts.get(parameters)!.count +
-      statements.unreadComments.get(parameters)!.count,
+    unreadCount: unreadPosts.count + unreadComments.count,
+    lastReadAt: member.lastReadAt,
+    newestUnreadAt:
+      [unreadPosts.newestAt, unreadComments.newestAt].filter(Boolean).sort().at(-1) ?? null,
     ...statements.openTasks.get(parameters)!,
     cover: statements.cover.get(parameters) ?? null,
     memberCount: members.length,

@@ -1,12 +1,12 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ProjectSummary } from '../../../shared/api/types';
 import { MediaImage } from '../../../shared/files/MediaImage';
-import { formatCount } from '../../../shared/format/text';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { Avatar, Card, Icon, Illustration, Pill, Text } from '../../../shared/ui';
+import { useUnreadCount } from '../hooks/useReadMarks';
+import { TaskCounts } from './TaskCounts';
 
 function MemberAvatars({ project }: { project: ProjectSummary }) {
   const hiddenCount = project.memberCount - project.firstMembers.length;
@@ -28,7 +28,8 @@ function MemberAvatars({ project }: { project: ProjectSummary }) {
 
 export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }) {
   const navigation = useAppNavigation();
-  const { id, cover, name, siteLabel, unreadCount, openTaskCount, overdueTaskCount } = project;
+  const { id, cover, name, siteLabel } = project;
+  const unreadCount = useUnreadCount(project);
   return (
     <Pressable
       role="button"
@@ -63,12 +64,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
             )}
           </View>
           <View className="flex-row items-center gap-3">
-            <View className="flex-1 flex-row flex-wrap gap-2">
-              <Pill label={formatCount(openTaskCount, 'open task')} icon={ListChecks} />
-              {overdueTaskCount > 0 && !project.archived && (
-                <Pill label={`${overdueTaskCount} overdue`} tone="danger" />
-              )}
-            </View>
+            <TaskCounts project={project} />
             <MemberAvatars project={project} />
           </View>
         </View>

@@ -1,30 +1,51 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { v4 as generateUuid } from 'uuid';
 import { unwrapReply } from '../../../shared/api/client';
-import { createTextSchema } from '../../../shared/api/fields';
-import { limits } from '../../../shared/api/generated/rules';
+import { ApiError } from '../../../shared/api/errors';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { createSubmitHandler } from '../../../shared/ui';
-
-const projectSchema = z.object({
-  name: createTextSchema(limits.projectNameLength).min(1, 'Give the project a name.'),
-  siteLabel: createTextSchema(limits.siteLabelLength),
-});
+import { labelKinds, type LabelKind } from '../domain/labels';
+import { projectDetailsSchema } from '../domain/projectDetails';
+import { getPhoneTimeZone } from '../domain/timeZones';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useProjectDefaults } from './useReferenceData';
 
 export function useNewProjectScreen() {
   const navigation = useAppNavigation();
   const { api, puller } = useSync();
+  const defaults = useProjectDefaults();
+  // One id per editor, so that a retry after a lost reply cannot create a second project.
+  const [id] = useState(() => generateUuid());
+  // The server applies its defaults to a list that was not edited.
+  const [editedLabels, setEditedLabels] = useState<{ rooms?: string[]; categories?: string[] }>({});
   const form = useForm({
-    resolver: zodResolver(projectSchema),
-    defaultValues: { name: '', siteLabel: '' },
+    resolver: zodResolver(projectDetailsSchema),
+    defaultValues: { name: '', siteLabel: '', timeZone: getPhoneTimeZone() },
   });
-  const submit = createSubmitHandler(form, async values => {
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-    const project = await unwrapReply(api.POST('/projects', { body: { ...values, timeZone } }));
+  const { allowLeaving } = useDiscardConfirmation(
+    form.formState.isDirty || Object.keys(editedLabels).length > 0,
+  );
+
+  const submit = createSubmitHandler(form, async details => {
+    try {
+      await unwrapReply(api.POST('/projects', { body: { id, ...details, ...editedLabels } }));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'duplicate_id')) throw error;
+    }
     void puller.pullProjectList();
-    navigation.replace('Project', { projectId: project.id });
+    allowLeaving();
+    navigation.replace('Project', { projectId: id });
   });
-  return { form, submit };
+
+  return {
+    form,
+    submit,
+    labelNames: defaults.data && { ...defaults.data, ...editedLabels },
+    hasDefaultsError: defaults.isError,
+    setLabelNames: (kind: LabelKind, names: string[]) =>
+      setEditedLabels({ ...editedLabels, [labelKinds[kind].field]: names }),
+  };
 }

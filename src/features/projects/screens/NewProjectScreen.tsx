@@ -1,9 +1,10 @@
-import { View } from 'react-native';
-import { EditorHeader, FieldError, FormField, ScrollScreen } from '../../../shared/ui';
+import { EditorHeader, ScrollScreen, Text } from '../../../shared/ui';
+import { LabelNamesEditor } from '../components/LabelNamesEditor';
+import { ProjectDetailsFields } from '../components/ProjectDetailsFields';
 import { useNewProjectScreen } from '../hooks/useNewProjectScreen';
 
 export function NewProjectScreen() {
-  const { form, submit } = useNewProjectScreen();
+  const { form, submit, labelNames, hasDefaultsError, setLabelNames } = useNewProjectScreen();
   return (
     <ScrollScreen
       header={
@@ -15,23 +16,22 @@ export function NewProjectScreen() {
         />
       }
     >
-      <View className="gap-4">
-        <FormField
-          control={form.control}
-          name="name"
-          label="Project name"
-          autoCapitalize="words"
-          autoFocus
-        />
-        <FormField
-          control={form.control}
-          name="siteLabel"
-          label="Site address"
-          hint="Optional."
-          autoCapitalize="words"
-        />
-        <FieldError message={form.formState.errors.root?.message} />
-      </View>
+      <ProjectDetailsFields form={form} isNew />
+      {labelNames && (
+        <>
+          <LabelNamesEditor kind="room" names={labelNames.rooms} onChange={setLabelNames} />
+          <LabelNamesEditor
+            kind="category"
+            names={labelNames.categories}
+            onChange={setLabelNames}
+          />
+        </>
+      )}
+      <Text variant="secondary" color="mutedText" className="mt-4">
+        {hasDefaultsError
+          ? 'The project starts with the usual rooms and categories. You can change them in Settings.'
+          : 'Rooms and categories keep posts, tasks and documents in order. You can change them later in Settings.'}
+      </Text>
     </ScrollScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import {
   Button,
   EmptyState,
@@ -12,9 +13,11 @@ import {
 import { ProjectCard } from '../components/ProjectCard';
 import { useProjectsScreen } from '../hooks/useProjectsScreen';
 
-export function ProjectsScreen() {
-  const { projects, error, firstArchivedId, refreshProps, openNewProject } = useProjectsScreen();
+export function ProjectsScreen({ banner }: { banner: ReactNode }) {
+  const { projects, error, firstArchivedId, refreshProps, openNewProject, openInviteEntry } =
+    useProjectsScreen();
   const hasProjects = projects !== undefined && projects.length > 0;
+  const inviteButton = <Button label="I have an invite" variant="link" onPress={openInviteEntry} />;
   return (
     <Screen>
       <TabHeader
@@ -31,6 +34,7 @@ export function ProjectsScreen() {
           )
         }
       />
+      {banner}
       {!projects && <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />}
       {projects?.length === 0 && (
         <EmptyState
@@ -39,6 +43,7 @@ export function ProjectsScreen() {
           message="Keep photos, decisions, tasks and plans together, and share them with your crew and clients."
         >
           <Button label="Create your first project" onPress={openNewProject} />
+          {inviteButton}
         </EmptyState>
       )}
       {hasProjects && (
@@ -48,6 +53,7 @@ export function ProjectsScreen() {
           keyExtractor={project => project.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+          ListFooterComponent={inviteButton}
           renderItem={({ item }) => (
             <>
               {item.id === firstArchivedId && <SectionLabel label="Archived" />}

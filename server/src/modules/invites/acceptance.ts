@@ -1,0 +1,38 @@
+import type { Context } from '../../context.js';
+import { runWrite } from '../../database/write.js';
+import { HttpError } from '../../http/errors.js';
+import type { Caller } from '../../http/route.js';
+import { getUser } from '../auth/users.js';
+import { findMember } from '../members/access.js';
+import { addMember } from '../members/service.js';
+import type { Project } from '../projects/schemas.js';
+import { getProject } from '../projects/summary.js';
+import { NEW_INVITE_ADVICE } from './content.js';
+import { previewInvite } from './preview.js';
+import { closeInvite } from './rows.js';
+import { findInviteByToken } from './tokens.js';
+
+export function acceptInvite(context: Context, caller: Caller, token: string): Project {
+  return runWrite(context, caller, write => {
+    const preview = previewInvite(write, token);
+    if (preview.status !== 'pending') {
+      throw new HttpError(preview.status === 'unknown' ? 404 : 410, {
+        code: `invite_${preview.status}`,
+        message: `The invite of token has status "${preview.status}", expected "pending"`,
+        userMessage: NEW_INVITE_ADVICE,
+      });
+    }
+    const { invite } = findInviteByToken(write, token)!;
+    if (invite.email !== getUser(write, caller.userId).email) {
+      throw new HttpError(403, {
+        code: 'invite_wrong_address',
+        message: `The invite of token is for "${preview.maskedEmail}", not the caller's email`,
+        userMessage: `This invite is for ${preview.maskedEmail}. Sign in with that address to join.`,
+      });
+    }
+    closeInvite(write, invite, 'accepted');
+    if (!findMember(write, invite.projectId, caller.userId))
+      addMember(write, invite.projectId, caller.userId, invite.role);
+    return getProject(write, invite.projectId, caller.userId);
+  });
+}

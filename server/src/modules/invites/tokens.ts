@@ -1,0 +1,60 @@
+import { and, count, eq, gt } from 'drizzle-orm';
+import { DAY_MS, getTimestamp, type Context } from '../../context.js';
+import type { Write } from '../../database/write.js';
+import { HttpError } from '../../http/errors.js';
+import { generateToken, hashToken } from '../../tokens.js';
+import { invites, inviteTokens, type InviteTokenRow } from './tables.js';
+
+const DAILY_INVITE_LIMIT = 200;
+
+/** Stores a new token of the invite and returns its link. */
+export function issueInviteUrl(
+  write: Write,
+  values: Pick<InviteTokenRow, 'inviteId' | 'channel' | 'createdBy'>,
+): string {
+  const token = generateToken();
+  write.database
+    .insert(inviteTokens)
+    .values({ ...values, tokenHash: hashToken(token), createdAt: write.now })
+    .run();
+  return `${write.config.publicUrl}/invite/${token}`;
+}
+
+export function invalidateTokens({ database }: Write, inviteId: string): void {
+  database
+    .update(inviteTokens)
+    .set({ isReplaced: true })
+    .where(eq(inviteTokens.inviteId, inviteId))
+    .run();
+}
+
+export function findInviteByToken({ database }: Context, token: string) {
+  return database
+    .select({ invite: invites, channel: inviteTokens.channel, isReplaced: inviteTokens.isReplaced })
+    .from(inviteTokens)
+    .innerJoin(invites, eq(invites.id, inviteTokens.inviteId))
+    .where(eq(inviteTokens.tokenHash, hashToken(token)))
+    .get();
+}
+
+/** Counts e-mailed tokens in the database, so that a restart does not reset the limit. */
+export function assertBelowDailyLimit(context: Context, userId: string): void {
+  const { sentCount } = context.database
+    .select({ sentCount: count() })
+    .from(inviteTokens)
+    .where(
+      and(
+        eq(inviteTokens.createdBy, userId),
+        eq(inviteTokens.channel, 'email'),
+        gt(inviteTokens.createdAt, getTimestamp(context, -DAY_MS)),
+      ),
+    )
+    .get()!;
+  if (sentCount >= DAILY_INVITE_LIMIT) {
+    throw new HttpError(429, {
+      code: 'rate_limited',
+      message: `User "${userId}" sent ${sentCount} invites in the last 24 hours`,
+      userMessage: `You can send up to ${DAILY_INVITE_LIMIT} invites a day. Try again tomorrow.`,
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { Member } from '../../../shared/api/types';
+import { useSync } from '../../../shared/session/hooks';
+import { ActionSheet } from '../../../shared/ui';
+import { useIsManager, type ProjectView } from '../../projects';
+import { rolesByRank, roleTexts } from '../domain/roles';
+import { useMemberActions } from '../hooks/useMemberActions';
+import { roleIcons } from './roleIcons';
+
+interface MemberSheetProps {
+  project: ProjectView;
+  member: Member;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function MemberSheet({ project, member, ...sheetProps }: MemberSheetProps) {
+  const { changeRole, remove, leave } = useMemberActions(project);
+  const isSelf = useSync().userId === member.userId;
+  const hasAnotherPro = project.members.some(
+    ({ userId, role }) => role === 'pro' && userId !== member.userId,
+  );
+  const isRoleEditable = useIsManager(project) && hasAnotherPro;
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title={member.name}
+      actions={[
+        ...rolesByRank.map(
+          role =>
+            isRoleEditable &&
+            role !== member.role && {
+              label: `${isSelf ? 'Become' : 'Make'} ${roleTexts[role].phrase}`,
+              detail: roleTexts[role].description,
+              icon: roleIcons[role],
+              onPress: () => changeRole(member, role),
+            },
+        ),
+        isSelf
+          ? { label: 'Leave project', icon: LogOut, isDestructive: true, onPress: leave }
+          : {
+              label: 'Remove from project',
+              icon: UserMinus,
+              isDestructive: true,
+              onPress: () => remove(member),
+            },
+      ]}
+    />
+  );
+}

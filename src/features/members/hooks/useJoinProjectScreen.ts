@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { unwrapReply } from '../../../shared/api/client';
+import { ApiError } from '../../../shared/api/errors';
+import { useIncomingLinks } from '../../../shared/navigation/incomingLinks';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useSessionManager, useSync } from '../../../shared/session/hooks';
+import type { SyncClient } from '../../../shared/sync/syncClient';
+import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import type { UnavailableStatus } from '../domain/invites';
+import { roleTexts } from '../domain/roles';
+
+type JoinResult =
+  | { status: 'member'; projectId: string }
+  | { status: 'wrongAddress'; maskedEmail: string }
+  | { status: UnavailableStatus };
+
+async function joinProject({ api }: SyncClient, token: string): Promise<JoinResult> {
+  const preview = await unwrapReply(api.POST('/invites/preview', { body: { token } }));
+  if (preview.status === 'accepted') {
+    // The user opened their own link again, or the reply to their acceptance was lost.
+    const { items } = await unwrapReply(api.GET('/projects'));
+    const isMember = items.some(({ id }) => id === preview.projectId);
+    return isMember ? { status: 'member', projectId: preview.projectId } : preview;
+  }
+  if (preview.status !== 'pending') return preview;
+  try {
+    const project = await unwrapReply(api.POST('/invites/accept', { body: { token } }));
+    showToast(`You joined as ${roleTexts[project.role].phrase}`);
+    return { status: 'member', projectId: project.id };
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'invite_wrong_address')) throw error;
+    return { status: 'wrongAddress', maskedEmail: preview.maskedEmail };
+  }
+}
+
+export function useJoinProjectScreen(token: string) {
+  const navigation = useAppNavigation();
+  const incomingLinks = useIncomingLinks();
+  const sessionManager = useSessionManager();
+  const sync = useSync();
+  const {
+    mutate: join,
+    data: result,
+    error,
+  } = useMutation({
+    mutationFn: (inviteToken: string) => joinProject(sync, inviteToken),
+  });
+
+  useEffect(() => join(token), [join, token]);
+
+  // Signing out unmounts the navigator without this event, so the link stays for the next account.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => incomingLinks.clearInvite(token)),
+    [navigation, incomingLinks, token],
+  );
+
+  useEffect(() => {
+    if (!result || result.status === 'wrongAddress') return;
+    incomingLinks.clearInvite(token);
+    if (result.status !== 'member') return;
+    void sync.puller.pullProjectList();
+    void sync.puller.pullProject(result.projectId);
+    navigation.replace('Project', { projectId: result.projectId });
+  }, [result, token, incomingLinks, navigation, sync]);
+
+  async function switchAccount() {
+    const hasUnsentChanges = sync.outbox.operations.some(({ state }) => state !== 'acknowledged');
+    const isConfirmed =
+      !hasUnsentChanges ||
+      (await requestConfirmation({
+        title: 'Sign out with unsent changes?',
+        message: 'They stay on this phone, and send when you sign in to this account again.',
+        confirmLabel: 'Sign out',
+      }));
+    if (isConfirmed) await sessionManager.signOut();
+  }
+
+  return {
+    result,
+    error,
+    retry: () => join(token),
+    switchAccount: withErrorToast(switchAccount),
+    dismiss: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../../shared/api/fields';
+import { limits } from '../../../shared/api/generated/rules';
+import type { Schemas } from '../../../shared/api/types';
+import { formatCount, formatList } from '../../../shared/format/text';
+
+export type LabelKind = Schemas['LabelKind'];
+
+export const labelKinds = {
+  room: { title: 'Rooms', field: 'rooms', example: 'Mudroom' },
+  category: { title: 'Categories', field: 'categories', example: 'Roofing' },
+} as const;
+
+function foldName(name: string): string {
+  return name.normalize().toLowerCase();
+}
+
+/** Validates the name of a label that is added to, or renamed among, labels with `otherNames`. */
+export function createLabelSchema(kind: LabelKind, otherNames: string[]) {
+  const foldedNames = otherNames.map(foldName);
+  return z.object({
+    name: createTextSchema(limits.labelNameLength)
+      .min(1, `Give the ${kind} a name.`)
+      .refine(name => !foldedNames.includes(foldName(name)), `You already have this ${kind}.`)
+      .refine(
+        () => otherNames.length < limits.labelCount,
+        `A project can have up to ${limits.labelCount} ${labelKinds[kind].field}.`,
+      ),
+  });
+}
+
+/** Formats "2 posts and 1 task". Returns an empty string for an unused label. */
+export function describeLabelUsage(usage: Schemas['LabelUsage']): string {
+  const counts = [
+    [usage.postCount, 'post'],
+    [usage.taskCount, 'task'],
+    [usage.fileCount, 'file'],
+    [usage.unlistedCount, 'recently deleted item'],
+  ] as const;
+  return formatList(
+    counts.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun)),
+  );
+}
