@@ -1,0 +1,90 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { openTab, signIn } from './actions';
+
+const HOUR_MS = 3_600_000;
+
+/** Lists the payloads that the fake PushGateway has recorded for a user, across restarts. */
+export function listPushes(stack, user) {
+  const logPath = path.join(stack.server.dataDirectory, 'pushes.jsonl');
+  const lines = existsSync(logPath) ? readFileSync(logPath, 'utf8').trim().split('\n') : [];
+  return lines
+    .map(line => JSON.parse(line))
+    .filter(send => send.userId === user.id)
+    .map(send => send.payload);
+}
+
+export async function fetchInbox(user) {
+  return user.request('GET', '/notifications');
+}
+
+/** The reminder job runs at start-up, so a restart runs it without waiting for the next minute. */
+export function runReminderJob(stack) {
+  return stack.server.restart();
+}
+
+/** Returns the `dueDate` and `dueTime` of a task in a UTC project. */
+export function createDueFields(hoursFromNow) {
+  const timestamp = new Date(Date.now() + hoursFromNow * HOUR_MS).toISOString();
+  return { dueDate: timestamp.slice(0, 10), dueTime: timestamp.slice(11, 16) };
+}
+
+export function findInboxTab(page) {
+  return page.getByRole('tab', { name: 'Inbox' });
+}
+
+export function findInboxItem(page, text) {
+  return page.getByRole('button', { name: text });
+}
+
+export function findUnreadItems(page) {
+  return page.getByRole('button', { name: /^Unread\. / });
+}
+
+export function openInbox(page) {
+  return openTab(page, 'Inbox');
+}
+
+/** Runs in the page. Headless Chromium has no notification list that a test could read or press. */
+function installNotificationRecorder(initialPermission) {
+  window.systemNotifications = [];
+  window.Notification = class extends EventTarget {
+    static permission = initialPermission;
+
+    static async requestPermission() {
+      this.permission = 'granted';
+      return this.permission;
+    }
+
+    constructor(title, { body }) {
+      super();
+      Object.assign(this, { title, body, isOpen: true });
+      window.systemNotifications.push(this);
+    }
+
+    close() {
+      this.isOpen = false;
+    }
+  };
+}
+
+/** Signs in and waits until the phone is registered for pushes. */
+export async function signInWithPush(page, user) {
+  await Promise.all([page.waitForResponse('**/me/device'), signIn(page, user)]);
+}
+
+/** Reloads the app with a recorded Notification API. `permission` is a value of that API. */
+export async function recordSystemNotifications(page, permission = 'granted') {
+  await page.addInitScript(installNotificationRecorder, permission);
+  await page.reload();
+}
+
+export function listSystemNotifications(page) {
+  return page.evaluate(() =>
+    window.systemNotifications.map(({ title, body, isOpen }) => ({ title, body, isOpen })),
+  );
+}
+
+export function pressSystemNotification(page) {
+  return page.evaluate(() => window.systemNotifications.at(-1).dispatchEvent(new Event('click')));
+}
