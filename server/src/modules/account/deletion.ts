@@ -11,6 +11,7 @@ import { invites } from '../invites/tables.js';
 import { listMembershipsOfUser } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { isOnlyPro, setMemberRole } from '../members/service.js';
+import { mutedKinds } from '../notifications/tables.js';
 import { getProject } from '../projects/summary.js';
 import { verifyCallerPassword } from './password.js';
 import { updateUser } from './profile.js';
@@ -53,6 +54,7 @@ export async function deleteAccount(context: Context, caller: Caller, password: 
     assertNotSolePro(write, userId);
     for (const member of listMembershipsOfUser(write, userId)) setMemberRole(write, member, null);
     revokeCredentials(write, userId);
+    write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
     const { email } = getUser(write, userId);
     if (email) deleteRowsAddressedTo(write, email);
     updateUser(write, userId, {

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { credentials, setUpAccount } from '../../auth/tests/testAccount.js';
+
+const change = { currentPassword: credentials.password, newPassword: 'battery staple' };
+
+test('a change replaces the password', async () => {
+  const { user, logIn } = await setUpAccount();
+  await user.post('/me/password', change).expect(204);
+  expect([(await logIn()).status, (await logIn(change.newPassword)).status]).toEqual([401, 200]);
+});
+
+test('a wrong current password is refused beside its field', async () => {
+  const { user } = await setUpAccount();
+  const response = await user.post('/me/password', { ...change, currentPassword: 'wrong horse' });
+  expect(response.body.error).toMatchObject({ code: 'wrong_password', field: 'currentPassword' });
+});
+
+test("a change ends the user's other sessions", async () => {
+  const { user, post, logIn } = await setUpAccount();
+  const { refreshToken } = (await logIn()).body;
+  await user.post('/me/password', change);
+  expect((await post('/auth/refresh', { refreshToken })).status).toBe(401);
+});
+
+test("a change keeps the caller's session", async () => {
+  const { user, post, refreshToken } = await setUpAccount();
+  await user.post('/me/password', change).expect(204);
+  expect((await post('/auth/refresh', { refreshToken })).status).toBe(200);
+});
+
+test('a change revokes the reset links', async () => {
+  const { user, post, requestResetToken } = await setUpAccount();
+  const token = await requestResetToken();
+  await user.post('/me/password', change);
+  expect((await post('/auth/reset-password/check', { token })).status).toBe(410);
+});
