@@ -10,6 +10,7 @@ import { notificationRoutes } from './modules/notifications/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
+import { syncRoutes } from './modules/sync/revocation.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { trashRoutes } from './modules/trash/routes.js';
 
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...commentRoutes,
   ...mediaRoutes,
+  ...syncRoutes,
   ...trashRoutes,
   ...notificationRoutes,
   ...reportRoutes,

@@ -1,27 +1,39 @@
 import createClient, { type Client } from 'openapi-fetch';
-import { ApiError, NetworkError } from './errors';
+import { ApiError } from './errors';
 import type { paths } from './generated/schema';
+import { Timeout } from './timeout';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Api = Client<paths>;
 
+interface RequestOptions {
+  timeoutMs?: number;
+  /** Each of these cancels the request. */
+  signals?: AbortSignal[];
+}
+
 /** Sends a request and reads its body. Throws NetworkError on a failure or after the timeout. */
-export async function sendRequest(request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+export async function sendRequest(
+  request: Request,
+  { timeoutMs = REQUEST_TIMEOUT_MS, signals = [request.signal] }: RequestOptions = {},
+): Promise<Response> {
+  const timeout = new Timeout(timeoutMs, signals);
   try {
-    const response = await fetch(request, { signal: controller.signal });
+    const response = await fetch(request, { signal: timeout.signal });
     const body = await response.text();
     return new Response(body || null, { status: response.status });
   } catch (error) {
-    throw new NetworkError(`${request.method} ${request.url} failed: ${String(error)}`);
+    throw timeout.describeFailure(`${request.method} ${request.url}`, error);
   } finally {
-    clearTimeout(timer);
+    timeout.dispose();
   }
 }
 
-export function createApi(serverUrl: string, send = sendRequest): Api {
+export function createApi(
+  serverUrl: string,
+  send = (request: Request) => sendRequest(request),
+): Api {
   return createClient<paths>({ baseUrl: serverUrl, fetch: send });
 }
 

@@ -19,6 +19,9 @@ export class NetworkError extends UserFacingError {
   }
 }
 
+/** The caller aborted the request. */
+export class CancellationError extends Error {}
+
 /** The server answered with an error status. */
 export class ApiError extends UserFacingError {
   /** Undefined when a proxy answered instead of the server. */

@@ -1,5 +1,6 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient } from '@tanstack/react-query';
 import { unwrapReply, type Api } from '../api/client';
+import { ApiError } from '../api/errors';
 import type { Project, ProjectSummary, Schemas } from '../api/types';
 import { listKeys, removeByPrefix } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
@@ -16,17 +17,24 @@ export interface ProjectSources {
   collections: CollectionSources;
 }
 
+function listSources({ project, members, collections }: ProjectSources) {
+  const { posts, tasks, comments, media } = collections;
+  return [project, members, posts, tasks, comments, media];
+}
+
 /** One user's copy of server data. Projects load on demand. */
 export class Cache {
   readonly projects: CachedResource<ProjectSummary[]>;
   private readonly userResources = new Map<string, CachedResource<unknown>>();
   private readonly projectSources = new Map<string, ProjectSources>();
+  private initialProjectIds: Set<string> | undefined;
 
   constructor(
     private readonly services: CoreServices,
     private readonly userId: string,
     private readonly api: Api,
     private readonly queryClient: QueryClient,
+    private readonly onUnreadable: (projectId: string, collection: Collection) => void,
   ) {
     this.projects = this.getUserResource(
       'projectList',
@@ -60,37 +68,79 @@ export class Cache {
   }
 
   /** Lists the projects that have data on this phone. */
-  async listStoredProjectIds(): Promise<string[]> {
-    const prefix = `${storagePaths.projectsCache(this.userId)}/`;
-    const keys = await listKeys(this.services.storage, prefix);
-    return [...new Set(keys.map(key => key.slice(prefix.length).split('/')[0]!))];
+  listStoredProjectIds(): Promise<string[]> {
+    return this.listProjectIdsUnder(storagePaths.projectsCache(this.userId));
   }
 
-  /** Cancels the project's pulls and erases its rows, files and sync tokens. */
+  /** Lists the projects that may have anything to erase: stored data, drafts or loaded rows. */
+  async listKnownProjectIds(): Promise<string[]> {
+    this.initialProjectIds ??= new Set([
+      ...(await this.listStoredProjectIds()),
+      ...(await this.listProjectIdsUnder(storagePaths.drafts(this.userId))),
+    ]);
+    return [...new Set([...this.initialProjectIds, ...this.projectSources.keys()])];
+  }
+
+  /**
+   * Cancels the project's pulls and erases its rows, files, drafts and sync tokens. Its sources
+   * stay, so that mounted hooks show a 404 now and the data again after a new invite.
+   */
   async eraseProject(projectId: string): Promise<void> {
-    this.disposeProject(projectId);
-    await this.eraseStorage(storagePaths.projectCache(this.userId, projectId));
-    this.projectSources.delete(projectId);
-    this.queryClient.removeQueries({ queryKey: queryKeys.project(projectId) });
+    const path = storagePaths.projectCache(this.userId, projectId);
+    const erasure = this.eraseDrafts(projectId).then(() => this.eraseStorage(path));
+    const sources = listSources(this.getProjectSources(projectId));
+    for (const source of sources) source.clear(new ApiError(404, undefined), erasure);
+    await erasure;
+    const sourceKeys = sources.map(source => hashKey(source.query.queryKey));
+    this.queryClient.removeQueries({
+      queryKey: queryKeys.project(projectId),
+      predicate: query => !sourceKeys.includes(query.queryHash),
+    });
+    this.forgetFileUris([path]);
   }
 
   dispose(): void {
-    for (const resource of this.userResources.values()) resource.dispose();
-    for (const projectId of this.projectSources.keys()) this.disposeProject(projectId);
+    const projectSources = [...this.projectSources.values()].flatMap(listSources);
+    for (const source of [...this.userResources.values(), ...projectSources]) source.dispose();
   }
 
   async eraseAll(): Promise<void> {
     await this.eraseStorage(storagePaths.cache(this.userId));
   }
 
-  private disposeProject(projectId: string): void {
-    const { project, members, collections } = this.getProjectSources(projectId);
-    for (const source of [project, members, ...Object.values(collections)]) source.dispose();
+  private async listProjectIdsUnder(path: string): Promise<string[]> {
+    const keys = await listKeys(this.services.storage, `${path}/`);
+    return [...new Set(keys.map(key => key.slice(path.length + 1).split('/')[0]!))];
   }
 
+  /** The keys go last, because they make an interrupted erasure repeat. */
   private async eraseStorage(path: string): Promise<void> {
-    await removeByPrefix(this.services.storage, `${path}/`);
     await this.services.files.remove(path);
+    await removeByPrefix(this.services.storage, `${path}/`);
+  }
+
+  private async eraseDrafts(projectId: string): Promise<void> {
+    const { storage, files } = this.services;
+    const keys = await listKeys(storage, `${storagePaths.drafts(this.userId)}/${projectId}/`);
+    // Each editor defines the shape of its draft, so the files are found by their directory.
+    const filePathPattern = new RegExp(`${storagePaths.uploads(this.userId)}/[\\w.-]+`, 'g');
+    const drafts = Object.values(await storage.getMany(keys)).join();
+    for (const path of drafts.match(filePathPattern) ?? []) await files.remove(path);
+    await storage.removeMany(keys);
+  }
+
+  private async eraseMediaFiles(projectId: string, mediaIds: string[]): Promise<void> {
+    const paths = mediaIds.map(id => storagePaths.mediaCache(this.userId, projectId, id));
+    await Promise.all(paths.map(path => this.services.files.remove(path)));
+    this.forgetFileUris(paths);
+  }
+
+  /** Drops the URIs of erased files, so that a restored file is downloaded again. */
+  private forgetFileUris(directories: string[]): void {
+    this.queryClient.removeQueries({
+      predicate: ({ queryKey: [kind, path] }) =>
+        kind === 'file' && directories.some(directory => String(path).startsWith(`${directory}/`)),
+    });
   }
 
   private createProjectSources(projectId: string): ProjectSources {
@@ -111,14 +161,9 @@ export class Cache {
       new CachedCollection<Rows[Name]>({
         ...getOptions(name),
         onRowsRemoved,
+        onUnreadable: () => this.onUnreadable(projectId, name),
         fetchPage: query => fetchPage(name, query) as Promise<Page<Rows[Name]>>,
       });
-    const removeMediaFiles = (mediaIds: string[]) =>
-      Promise.all(
-        mediaIds.map(mediaId =>
-          services.files.remove(storagePaths.mediaCache(userId, projectId, mediaId)),
-        ),
-      );
     return {
       project: new CachedResource(getOptions('project'), () =>
         unwrapReply(api.GET('/projects/{id}', { params: { path } })),
@@ -130,7 +175,7 @@ export class Cache {
         posts: createCollection('posts'),
         tasks: createCollection('tasks'),
         comments: createCollection('comments'),
-        media: createCollection('media', removeMediaFiles),
+        media: createCollection('media', mediaIds => this.eraseMediaFiles(projectId, mediaIds)),
       },
     };
   }

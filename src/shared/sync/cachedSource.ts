@@ -4,7 +4,8 @@ import {
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
-import { readJson, removeByPrefix, writeJson, type KeyValueStore } from '../ports/keyValueStore';
+import { CancellationError } from '../api/errors';
+import { readJson, writeJson, type KeyValueStore } from '../ports/keyValueStore';
 import { createSingleFlight } from './singleFlight';
 
 export interface CacheEntry<Value> {
@@ -23,18 +24,30 @@ export interface SourceOptions {
   storageKey: string;
 }
 
+/** Awaits a step of a pull, and throws if the source was erased or disposed in the meantime. */
+export type Guard = <Result>(step: Promise<Result>) => Promise<Result>;
+
 /** Server data that one TanStack query reads from storage, and that only `pull` writes. */
 export abstract class CachedSource<Value> {
   readonly query;
-  protected isDisposed = false;
+  private error: unknown = null;
+  private erasure: Promise<unknown> = Promise.resolve();
+  private isDisposed = false;
 
   /** Settles with a pull that started after the call. */
   readonly pull = createSingleFlight(async () => {
-    await this.load();
+    const { erasure } = this;
+    const guard: Guard = step =>
+      step.finally(() => {
+        if (this.isDisposed || this.erasure !== erasure)
+          throw new CancellationError(`The pull of "${this.options.storageKey}" was cancelled`);
+      });
     try {
-      await this.fetchAndStore();
+      await guard(erasure);
+      await this.fetchAndStore(guard);
+      await this.setError(null);
     } catch (error) {
-      this.publish({ error });
+      if (!(error instanceof CancellationError)) await this.setError(error);
       throw error;
     }
   });
@@ -50,8 +63,16 @@ export abstract class CachedSource<Value> {
     });
   }
 
+  /** Returns the entry, reading it from storage into memory on first use. */
   load(): Promise<CacheEntry<Value>> {
     return this.options.queryClient.ensureQueryData(this.query);
+  }
+
+  /** Cancels the running pull and shows `error` instead of the value. Pulls wait for `erasure`. */
+  clear(error: unknown, erasure: Promise<unknown>): void {
+    this.erasure = erasure.catch(() => undefined);
+    this.error = error;
+    this.publish({ value: undefined, isComplete: false, error });
   }
 
   /** Stops running and future pulls from writing. */
@@ -61,23 +82,30 @@ export abstract class CachedSource<Value> {
 
   protected abstract readStoredValue(): Promise<Value | undefined>;
 
-  protected abstract fetchAndStore(): Promise<void>;
+  protected abstract fetchAndStore(guard: Guard): Promise<void>;
 
+  /** Updates the entry if it is in memory. */
   protected publish(changes: Partial<CacheEntry<Value>>): void {
-    if (this.isDisposed) return;
     this.options.queryClient.setQueryData<CacheEntry<Value>>(
       this.options.queryKey,
       entry => entry && { ...entry, ...changes },
     );
   }
 
+  private async setError(error: unknown): Promise<void> {
+    if (this.error === error) return;
+    this.error = error;
+    // An entry that is being read may have copied the previous error.
+    if (this.options.queryClient.getQueryState(this.options.queryKey)) await this.load();
+    this.publish({ error: this.error });
+  }
+
   private async readEntry(): Promise<CacheEntry<Value>> {
-    const value = await this.readStoredValue().catch(async () => {
-      // An unreadable cache is discarded, and the next pull fetches everything.
-      await removeByPrefix(this.options.storage, this.options.storageKey);
-      return undefined;
-    });
-    return { value, isComplete: value !== undefined, error: null };
+    const { erasure } = this;
+    await erasure;
+    const value = await this.readStoredValue();
+    if (this.erasure !== erasure) return this.readEntry();
+    return { value, isComplete: value !== undefined, error: this.error };
   }
 }
 
@@ -91,17 +119,17 @@ export class CachedResource<Value> extends CachedSource<Value> {
   }
 
   protected readStoredValue(): Promise<Value | undefined> {
-    return readJson<Value>(this.options.storage, this.options.storageKey);
+    // The next pull overwrites an unreadable value.
+    return readJson<Value>(this.options.storage, this.options.storageKey).catch(() => undefined);
   }
 
-  protected async fetchAndStore(): Promise<void> {
-    const fetchedValue = await this.fetchValue();
-    if (this.isDisposed) return;
-    const previousValue = (await this.load()).value;
+  protected async fetchAndStore(guard: Guard): Promise<void> {
+    const fetchedValue = await guard(this.fetchValue());
+    const previousValue = (await guard(this.load())).value;
     // Unchanged parts keep their identity, so the components that show them do not render again.
     const value = replaceEqualDeep(previousValue, fetchedValue);
-    if (value !== previousValue)
-      await writeJson(this.options.storage, this.options.storageKey, value);
-    this.publish({ value, isComplete: true, error: null });
+    if (value === previousValue) return;
+    await guard(writeJson(this.options.storage, this.options.storageKey, value));
+    this.publish({ value, isComplete: true });
   }
 }

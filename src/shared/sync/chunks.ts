@@ -33,8 +33,10 @@ export function repackChunks<Row extends { id: string }>(
     chunkLength += rowLength;
   }
 
-  for (let index = chunks.length; changedIndexes.length < packedChunks.length; index++)
-    changedIndexes.push(index);
+  // Further rows fill the chunks that deletions emptied, and then new ones.
+  for (let index = 0; changedIndexes.length < packedChunks.length; index++) {
+    if (!chunks[index]?.length && !changedIndexes.includes(index)) changedIndexes.push(index);
+  }
   changedIndexes.forEach((chunkIndex, packedIndex) => {
     chunks[chunkIndex] = packedChunks[packedIndex] ?? [];
   });

@@ -33,6 +33,25 @@ export function compareNewestFirst(first: Rows[Collection], second: Rows[Collect
   return first.createdAt < second.createdAt ? 1 : -1;
 }
 
+/** Applies a delta to rows that are newest first, in linear time. */
+export function mergeRows<Row extends Rows[Collection]>(
+  rows: Row[],
+  changedRows: Row[],
+  removedIds: string[],
+): Row[] {
+  const replacedIds = new Set([...removedIds, ...changedRows.map(row => row.id)]);
+  const insertedRows = [...changedRows].sort(compareNewestFirst);
+  const mergedRows: Row[] = [];
+  let index = 0;
+  for (const row of rows) {
+    if (replacedIds.has(row.id)) continue;
+    while (index < insertedRows.length && compareNewestFirst(insertedRows[index]!, row) < 0)
+      mergedRows.push(insertedRows[index++]!);
+    mergedRows.push(row);
+  }
+  return mergedRows.concat(insertedRows.slice(index));
+}
+
 const rowIndexes = new WeakMap<object, Map<string, unknown>>();
 
 /** Returns the rows by id. The map is built once per array. */

@@ -2,27 +2,35 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { NetworkError } from '../api/errors';
 import { useSync } from '../session/hooks';
 import type { CachedSource, CacheEntry } from './cachedSource';
 import { indexRows, type Collection, type Rows } from './collections';
 import { applyOperations, isShownIn } from './operations';
 
 const EMPTY_ENTRY: CacheEntry<never> = { value: undefined, isComplete: false, error: null };
+const OFFLINE_ENTRY: CacheEntry<never> = {
+  ...EMPTY_ENTRY,
+  error: new NetworkError('The value is not cached and the phone is offline'),
+};
 const NO_ROWS: never[] = [];
 
 export function useCachedSource<Value>(source: CachedSource<Value>): CacheEntry<Value> {
-  return useQuery(source.query).data ?? EMPTY_ENTRY;
+  const entry = useQuery(source.query).data;
+  const isMissing = entry !== undefined && entry.value === undefined && !entry.error;
+  // Offline, no pull is about to deliver the value, so a skeleton would stay forever.
+  const isUnobtainable = useStore(
+    useSync().transport.connection,
+    ({ isOffline }) => isOffline && isMissing,
+  );
+  return isUnobtainable ? OFFLINE_ENTRY : (entry ?? EMPTY_ENTRY);
 }
 
 function useOperations(projectId: string, collection: Collection, rowIds?: string[]) {
   return useStore(
     useSync().outbox.store,
     useShallow(({ operations }) =>
-      operations.filter(
-        operation =>
-          isShownIn(operation, projectId, collection) &&
-          (rowIds?.includes(operation.change.rowId) ?? true),
-      ),
+      operations.filter(operation => isShownIn(operation, projectId, collection, rowIds)),
     ),
   );
 }
@@ -30,7 +38,7 @@ function useOperations(projectId: string, collection: Collection, rowIds?: strin
 export interface CollectionView<Row> {
   /** Newest first, with the outbox's operations applied. */
   rows: Row[];
-  /** True until the first page has arrived. */
+  /** True until the first page has arrived or the user has added a row. */
   isLoading: boolean;
   /** True once every page of a pull has arrived, so that an absent row does not exist. */
   isComplete: boolean;
@@ -45,8 +53,11 @@ export function useCollection<Name extends Collection>(
   const source = useSync().cache.getProjectSources(projectId).collections[collection];
   const { value, isComplete, error } = useCachedSource<Rows[Name][]>(source);
   const operations = useOperations(projectId, collection);
-  const rows = useMemo(() => applyOperations(value ?? NO_ROWS, operations), [value, operations]);
-  return { rows, isLoading: value === undefined, isComplete, error };
+  const rows = useMemo(
+    () => applyOperations(collection, value ?? NO_ROWS, operations),
+    [collection, value, operations],
+  );
+  return { rows, isLoading: value === undefined && rows.length === 0, isComplete, error };
 }
 
 /** Returns the rows with the given ids, by id. The component renders only when one of them changes. */
@@ -63,7 +74,10 @@ export function useRowsById<Name extends Collection>(
   });
   const { data: rows = NO_ROWS } = useQuery({ ...source.query, select: selectRows });
   const operations = useOperations(projectId, collection, rowIds);
-  return useMemo(() => indexRows(applyOperations(rows, operations)), [rows, operations]);
+  return useMemo(
+    () => indexRows(applyOperations(collection, rows, operations)),
+    [collection, rows, operations],
+  );
 }
 
 export function useRow<Name extends Collection>(
@@ -99,7 +113,7 @@ export function usePullToRefresh() {
   const [isRefreshing, setIsRefreshing] = useState(false);
   function refresh() {
     setIsRefreshing(true);
-    void sync.sender.flush();
+    void sync.resume();
     void sync.puller.pullAll().finally(() => setIsRefreshing(false));
   }
   return { refreshing: isRefreshing, onRefresh: refresh };

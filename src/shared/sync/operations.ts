@@ -16,76 +16,107 @@ export interface Operation {
    * - `acknowledged`: accepted, and shown until a later pull is stored.
    * - `failed`: refused, or dependent on a failed operation.
    * - `obsolete`: its item was deleted on the server.
+   * - `discarded`: given up while in doubt, and waiting to be revoked on the server.
    */
-  state: 'waiting' | 'acknowledged' | 'failed' | 'obsolete';
+  state: 'waiting' | 'acknowledged' | 'failed' | 'obsolete' | 'discarded';
+  /** A request was sent and not refused, so the server may have committed it. */
+  isInDoubt?: boolean;
   /** Upload attempts that failed while the server was reachable. */
   failureCount: number;
   userMessage?: string;
+  /** For a deletion, the comments and attachments that the server deletes with the row. */
+  cascadedIds?: string[];
 }
 
-/** Whether `operation` needs the row that the earlier operation `creation` creates. */
-export function dependsOn(operation: Operation, creation: Operation): boolean {
-  if (creation.sequence >= operation.sequence || getHandler(creation.change).effect !== 'create')
-    return false;
-  const { change } = operation;
-  const requiredIds = [change.rowId, ...(getHandler(change).getReferencedIds?.(change.body) ?? [])];
-  return requiredIds.includes(creation.change.rowId);
+export function isCreation({ change }: Operation): boolean {
+  return getHandler(change).effect === 'create';
 }
 
-/** Returns `operation` and everything that depends on it, directly or not. */
-export function collectDependents(operations: Operation[], operation: Operation): Operation[] {
+export function isAttachmentUpload({ change }: Operation): boolean {
+  return change.type === 'media.upload' && change.body.isAttachment === true;
+}
+
+/** Whether the operation waits for a decision of the user. */
+export function isRejected({ state }: Operation): boolean {
+  return state === 'failed' || state === 'obsolete';
+}
+
+export function listReferencedIds({ change }: Operation): string[] {
+  return getHandler(change).getReferencedIds?.(change.body) ?? [];
+}
+
+/** Lists the rows that must exist on the server before the operation is sent. */
+export function listRequiredIds(operation: Operation): string[] {
+  return [operation.change.rowId, ...listReferencedIds(operation)];
+}
+
+/** Returns `operation` and the unsent operations that need the row it creates, directly or not. */
+export function collectDependents(
+  operations: Operation[],
+  operation: Operation,
+  listNeededIds = listRequiredIds,
+): Operation[] {
   const group = [operation];
+  const createdIds = new Set(isCreation(operation) ? [operation.change.rowId] : []);
   for (const candidate of operations) {
-    if (group.some(member => dependsOn(candidate, member))) group.push(candidate);
+    if (candidate.sequence <= operation.sequence) continue;
+    if (candidate.state === 'acknowledged' || candidate.state === 'discarded') continue;
+    if (!listNeededIds(candidate).some(id => createdIds.has(id))) continue;
+    group.push(candidate);
+    if (isCreation(candidate)) createdIds.add(candidate.change.rowId);
   }
   return group;
 }
 
+/** Whether the operation changes what screens show of a collection, or of the given rows of it. */
 export function isShownIn(
-  operation: Operation,
+  { change, state, cascadedIds }: Operation,
   projectId: string,
   collection: Collection,
+  rowIds?: string[],
 ): boolean {
-  const { change, state } = operation;
-  return (
-    state !== 'obsolete' &&
-    change.projectId === projectId &&
-    getHandler(change).collection === collection
-  );
+  if (state === 'obsolete' || change.projectId !== projectId) return false;
+  const handler = getHandler(change);
+  if (handler.collection === collection) return rowIds?.includes(change.rowId) ?? true;
+  return cascadedIds !== undefined && handler.relatedCollections.includes(collection);
 }
 
 function applyOperation(
   row: Rows[Collection] | undefined,
   operation: Operation,
+  isOnServer: boolean,
 ): Rows[Collection] | undefined {
   const { change, state, id: operationId, userId, createdAt } = operation;
-  const handler = getHandler(change);
-  // A refused change to an existing row leaves the server's values visible.
-  const isApplied = state !== 'failed' || handler.effect === 'create';
+  if (state === 'discarded') return isCreation(operation) ? undefined : row;
+  // A refused change to a row of the server leaves the server's values visible.
+  const isApplied = state !== 'failed' || !isOnServer;
   const nextRow = isApplied
-    ? handler.apply(row, change.body, { ...change, userId, createdAt })
+    ? getHandler(change).apply(row, change.body, { ...change, userId, createdAt })
     : row;
-  if (
-    !nextRow ||
-    nextRow.pending?.state === 'failed' ||
-    (state !== 'waiting' && state !== 'failed')
-  )
-    return nextRow;
+  if (!nextRow || nextRow.pending?.state === 'failed') return nextRow;
+  if (state !== 'waiting' && state !== 'failed') return nextRow;
   return { ...nextRow, pending: { state, operationId } };
 }
 
-/** Returns `rows`, newest first, with their collection's operations applied in order. */
-export function applyOperations<Row extends Rows[Collection]>(
-  rows: Row[],
+/** Returns `rows`, newest first, with the operations shown in their collection applied in order. */
+export function applyOperations<Name extends Collection>(
+  collection: Name,
+  rows: Rows[Name][],
   operations: Operation[],
-): Row[] {
+): Rows[Name][] {
   if (operations.length === 0) return rows;
   const cachedRows = indexRows(rows);
-  const changedRows = new Map<string, Row | undefined>();
+  const changedRows = new Map<string, Rows[Name] | undefined>();
   for (const operation of operations) {
-    const { rowId } = operation.change;
-    const row = changedRows.has(rowId) ? changedRows.get(rowId) : cachedRows.get(rowId);
-    changedRows.set(rowId, applyOperation(row, operation) as Row | undefined);
+    const { change, state, cascadedIds = [] } = operation;
+    if (getHandler(change).collection === collection) {
+      const cachedRow = cachedRows.get(change.rowId);
+      const row = changedRows.has(change.rowId) ? changedRows.get(change.rowId) : cachedRow;
+      const nextRow = applyOperation(row, operation, cachedRow !== undefined);
+      changedRows.set(change.rowId, nextRow as Rows[Name] | undefined);
+    } else if (state === 'waiting' || state === 'acknowledged') {
+      for (const id of cascadedIds) changedRows.set(id, undefined);
+    }
   }
   const newRows = [...changedRows.values()].filter(row => row && !cachedRows.has(row.id)).reverse();
   const existingRows = rows.map(row => (changedRows.has(row.id) ? changedRows.get(row.id) : row));

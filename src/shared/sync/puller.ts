@@ -2,18 +2,44 @@ import { hasStatus } from '../api/errors';
 import type { Cache } from './cache';
 import { getHandler } from './changes';
 import { collections } from './collections';
-import { dependsOn, type Operation } from './operations';
+import { isAttachmentUpload, listReferencedIds, type Operation } from './operations';
 import type { Outbox } from './outbox';
 import type { Resource } from './realtime';
 import { RetryTimer } from './retryTimer';
+import { createSingleFlight } from './singleFlight';
+import { Throttle } from './throttle';
 
 const ALL_RESOURCES: Resource[] = ['project', ...collections];
+
+/** Most events change only the counts of the project list, which may lag by this long. */
+const LIST_PULL_INTERVAL_MS = 2000;
 
 /** Brings the cache up to date. Its methods never reject: a failure schedules a retry. */
 export class Puller {
   private readonly retryTimer = new RetryTimer(() => void this.pullAll());
+  private readonly listThrottle = new Throttle(
+    () => void this.pullProjectList(),
+    LIST_PULL_INTERVAL_MS,
+  );
   private readonly openedProjectIds = new Set<string>();
+  /** The projects that the user lost, until a pull of them starts again. */
+  private readonly erasedProjectIds = new Set<string>();
+  private readonly keptProjectIds = new Set<string>();
+  private hasListedStoredProjects = false;
   private isStopped = false;
+
+  /** Pulls the project list and every project that is kept on this phone. */
+  readonly pullAll = createSingleFlight(async () => {
+    const isSuccessful = await this.runPull(async () => {
+      await this.refreshProjectList();
+      const projectIds = new Set([
+        ...(await this.listKeptProjectIds()),
+        ...this.selectFinished(this.listAcknowledged()).map(({ change }) => change.projectId),
+      ]);
+      await Promise.all([...projectIds].map(id => this.refreshProject(id, ALL_RESOURCES)));
+    });
+    if (isSuccessful) this.retryTimer.resetDelay();
+  });
 
   constructor(
     private readonly cache: Cache,
@@ -23,6 +49,7 @@ export class Puller {
   stop(): void {
     this.isStopped = true;
     this.retryTimer.reset();
+    this.listThrottle.cancel();
   }
 
   /** Starts keeping a project on this phone. */
@@ -32,41 +59,20 @@ export class Puller {
     void this.pullProject(projectId);
   }
 
-  async pullAll(): Promise<void> {
-    if (!(await this.pullProjectList())) return;
-    const projectIds = new Set([
-      ...this.openedProjectIds,
-      ...(await this.cache.listStoredProjectIds()),
-      ...this.outbox.operations.flatMap(({ state, change }) =>
-        state === 'acknowledged' ? [change.projectId] : [],
-      ),
-    ]);
-    const results = await Promise.all(
-      [...projectIds].map(projectId => this.pullProject(projectId)),
-    );
-    if (results.every(Boolean)) this.retryTimer.reset();
-  }
-
   /** Pulls the list, and erases the projects that left it. Resolves whether it succeeded. */
   pullProjectList(): Promise<boolean> {
-    return this.runPull(async () => {
-      // Only projects stored before the request can be missing from its reply because access ended.
-      const storedIds = await this.cache.listStoredProjectIds();
-      await this.cache.projects.pull();
-      const { value: projects = [] } = await this.cache.projects.load();
-      for (const projectId of storedIds) {
-        if (!projects.some(project => project.id === projectId))
-          await this.forgetProject(projectId);
-      }
-    });
+    return this.runPull(() => this.refreshProjectList());
   }
 
   /** Pulls the list, and the changed resources of a project that is kept on this phone. */
   async handleProjectEvent(projectId: string, resources?: Resource[]): Promise<void> {
-    const isKept =
-      this.openedProjectIds.has(projectId) ||
-      (await this.cache.listStoredProjectIds()).includes(projectId);
-    await Promise.all([this.pullProjectList(), isKept && this.pullProject(projectId, resources)]);
+    // An event without resources reports a change of the user's own membership.
+    if (resources) this.listThrottle.request();
+    else void this.pullProjectList();
+    await this.runPull(async () => {
+      const isKept = (await this.listKeptProjectIds()).includes(projectId);
+      if (isKept) await this.refreshProject(projectId, resources ?? ALL_RESOURCES);
+    });
   }
 
   /**
@@ -74,50 +80,86 @@ export class Puller {
    * those operations. Resolves whether it succeeded.
    */
   pullProject(projectId: string, resources = ALL_RESOURCES): Promise<boolean> {
-    return this.runPull(async () => {
-      const acknowledged = this.listAcknowledged(projectId);
-      const changedCollections = acknowledged.flatMap(({ change }) => [
+    return this.runPull(() => this.refreshProject(projectId, resources));
+  }
+
+  private async refreshProjectList(): Promise<void> {
+    // Only projects known before the request can be missing from its reply because access ended.
+    const knownIds = await this.cache.listKnownProjectIds();
+    await this.cache.projects.pull();
+    const { value: projects = [] } = await this.cache.projects.load();
+    const listedIds = new Set(projects.map(project => project.id));
+    for (const projectId of listedIds) {
+      // A new invite brings back a project that the user may still have on screen.
+      if (this.erasedProjectIds.has(projectId)) void this.pullProject(projectId);
+    }
+    for (const projectId of knownIds) {
+      if (!listedIds.has(projectId)) await this.forgetProject(projectId);
+    }
+  }
+
+  private async refreshProject(projectId: string, resources: Resource[]): Promise<void> {
+    const acknowledged = this.listAcknowledged().filter(
+      ({ change }) => change.projectId === projectId,
+    );
+    const changedCollections = acknowledged
+      .filter(operation => !isAttachmentUpload(operation))
+      .flatMap(({ change }) => [
         getHandler(change).collection,
         ...getHandler(change).relatedCollections,
       ]);
-      const sources = this.cache.getProjectSources(projectId);
-      const pulls = [...new Set([...resources, ...changedCollections])].flatMap(resource =>
-        resource === 'project'
-          ? [sources.project.pull(), sources.members.pull()]
-          : [sources.collections[resource].pull()],
-      );
-      try {
-        await Promise.all(pulls);
-      } catch (error) {
-        if (!hasStatus(error, 404)) throw error;
-        await this.outbox.remove(acknowledged);
-        await this.pullProjectList();
-        return;
-      }
-      await this.outbox.remove(
-        acknowledged.filter(operation => !this.isStillNeeded(operation, acknowledged)),
-      );
-    });
+    const isErased = this.erasedProjectIds.delete(projectId);
+    const names = new Set(isErased ? ALL_RESOURCES : [...resources, ...changedCollections]);
+    const sources = this.cache.getProjectSources(projectId);
+    this.keptProjectIds.add(projectId);
+    const pulls = [...names].flatMap(resource =>
+      resource === 'project'
+        ? [sources.project.pull(), sources.members.pull()]
+        : [sources.collections[resource].pull()],
+    );
+    try {
+      await Promise.all(pulls);
+    } catch (error) {
+      if (!hasStatus(error, 404)) throw error;
+      await this.refreshProjectList();
+      if (!this.erasedProjectIds.has(projectId)) throw error;
+    }
+    await this.outbox.remove(this.selectFinished(acknowledged));
   }
 
-  private listAcknowledged(projectId: string): Operation[] {
-    return this.outbox.operations.filter(
-      ({ state, change }) => state === 'acknowledged' && change.projectId === projectId,
-    );
+  private listAcknowledged(): Operation[] {
+    return this.outbox.operations.filter(({ state }) => state === 'acknowledged');
   }
 
   /** The server lists an attachment only after its item claims it, so the upload stays until then. */
-  private isStillNeeded(operation: Operation, acknowledged: Operation[]): boolean {
-    const { change } = operation;
-    if (change.type !== 'media.upload' || !change.body.isAttachment) return false;
-    return this.outbox.operations.some(
-      other => !acknowledged.includes(other) && dependsOn(other, operation),
+  private selectFinished(acknowledged: Operation[]): Operation[] {
+    if (!acknowledged.some(isAttachmentUpload)) return acknowledged;
+    const acknowledgedIds = new Set(acknowledged.map(operation => operation.id));
+    const neededIds = new Set(
+      this.outbox.operations
+        .filter(({ id }) => !acknowledgedIds.has(id))
+        .flatMap(listReferencedIds),
+    );
+    return acknowledged.filter(
+      operation => !isAttachmentUpload(operation) || !neededIds.has(operation.change.rowId),
     );
   }
 
+  private async listKeptProjectIds(): Promise<string[]> {
+    if (!this.hasListedStoredProjects) {
+      for (const id of await this.cache.listStoredProjectIds()) this.keptProjectIds.add(id);
+      this.hasListedStoredProjects = true;
+    }
+    return [...this.keptProjectIds].filter(projectId => !this.erasedProjectIds.has(projectId));
+  }
+
   private async forgetProject(projectId: string): Promise<void> {
-    this.openedProjectIds.delete(projectId);
-    await this.cache.eraseProject(projectId);
+    if (this.erasedProjectIds.has(projectId)) return;
+    this.erasedProjectIds.add(projectId);
+    await this.cache.eraseProject(projectId).catch((error: unknown) => {
+      this.erasedProjectIds.delete(projectId);
+      throw error;
+    });
   }
 
   private async runPull(pull: () => Promise<void>): Promise<boolean> {

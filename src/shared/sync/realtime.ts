@@ -14,6 +14,8 @@ export interface ProjectEvent {
 
 const PROJECT_EVENT_NAMES = ['post:new', 'comment:new', 'task:updated', 'project:changed'];
 
+export type SocketFactory = typeof io;
+
 interface RealtimeHandlers {
   onConnect: () => void;
   onConnectionLost: () => void;
@@ -26,14 +28,17 @@ export class RealtimeConnection {
   private readonly retryTimer = new RetryTimer(() => void this.connect());
   private token: string | undefined;
   private rejectedToken: string | undefined;
+  /** True from the start of a connection attempt until the connection ends. */
+  private isActive = false;
   private isStopped = false;
 
   constructor(
     serverUrl: string,
     private readonly tokens: AccessTokens,
     private readonly handlers: RealtimeHandlers,
+    createSocket: SocketFactory = io,
   ) {
-    this.socket = io(serverUrl, {
+    this.socket = createSocket(serverUrl, {
       transports: ['websocket'],
       autoConnect: false,
       forceNew: true,
@@ -54,12 +59,20 @@ export class RealtimeConnection {
   }
 
   async connect(): Promise<void> {
+    // The server closes a connection that sends a second handshake.
+    if (this.isActive || this.isStopped) return;
+    this.isActive = true;
     try {
       this.token = await this.tokens.getToken(this.rejectedToken);
-      if (!this.isStopped && !this.socket.connected) this.socket.connect();
+      if (!this.isStopped) this.socket.connect();
     } catch {
       this.handleConnectionLoss();
     }
+  }
+
+  /** Closes a connection that may be half-open. The next attempt follows with backoff. */
+  dropConnection(): void {
+    if (this.socket.connected) this.socket.disconnect();
   }
 
   /** Listens to an event of the socket; `connect` fires after every reconnection. */
@@ -75,6 +88,7 @@ export class RealtimeConnection {
   }
 
   private handleConnectionLoss(): void {
+    this.isActive = false;
     if (this.isStopped) return;
     this.retryTimer.schedule();
     this.handlers.onConnectionLost();

@@ -20,6 +20,11 @@ export class RetryTimer {
     );
   }
 
+  /** Makes the next delay the shortest one, and keeps a retry that is already scheduled. */
+  resetDelay(): void {
+    this.attemptCount = 0;
+  }
+
   reset(): void {
     clearTimeout(this.timer);
     this.timer = undefined;

@@ -1,9 +1,13 @@
-import { createStore } from 'zustand/vanilla';
 import type { AccessTokens } from '../api/accessTokens';
 import { createApi, REQUEST_TIMEOUT_MS, sendRequest, type Api } from '../api/client';
-import { ApiError, NetworkError } from '../api/errors';
+import { ApiError, CancellationError } from '../api/errors';
+import { Timeout } from '../api/timeout';
 import type { TransferReply, TransferRequest } from '../ports/fileStore';
 import type { CoreServices } from '../ports/services';
+import { Reachability } from './reachability';
+
+/** A request without a reply after this time may be on a stalled connection. */
+const SLOW_REQUEST_MS = 4000;
 
 /** The server processes an upload before it replies, which takes longer than a stall. */
 const UPLOAD_REPLY_TIMEOUT_MS = 90_000;
@@ -26,26 +30,25 @@ function parseErrorBody(body: string): unknown {
   }
 }
 
-/** Authorized requests and file transfers. Their results decide whether the app is offline. */
+/** Authorized requests and file transfers. It reports their results to `reachability`. */
 export class Transport {
   readonly api: Api;
-  readonly connection = createStore(() => ({ isOffline: false }));
+  readonly reachability: Reachability;
+  readonly connection: Reachability['store'];
+  private readonly lifetime = new AbortController();
 
   constructor(
     private readonly services: CoreServices,
     private readonly tokens: AccessTokens,
   ) {
-    this.api = createApi(services.serverUrl, request =>
-      this.send(authorization => {
-        const attempt = request.clone();
-        attempt.headers.set('Authorization', authorization);
-        return sendRequest(attempt);
-      }),
-    );
+    this.reachability = new Reachability(services.serverUrl, this.lifetime.signal);
+    this.connection = this.reachability.store;
+    this.api = createApi(services.serverUrl, request => this.sendJsonRequest(request));
   }
 
-  setOffline(isOffline: boolean): void {
-    if (this.connection.getState().isOffline !== isOffline) this.connection.setState({ isOffline });
+  /** Cancels running and future requests, so that none of them outlives the session. */
+  stop(): void {
+    this.lifetime.abort();
   }
 
   download(options: TransferOptions): Promise<void> {
@@ -58,16 +61,31 @@ export class Transport {
     );
   }
 
+  private async sendJsonRequest(request: Request): Promise<Response> {
+    const timer = setTimeout(() => void this.reachability.probe(), SLOW_REQUEST_MS);
+    try {
+      return await this.send(authorization => {
+        const attempt = request.clone();
+        attempt.headers.set('Authorization', authorization);
+        return sendRequest(attempt, { signals: [request.signal, this.lifetime.signal] });
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
   private async send<Reply extends { status: number }>(
     sendAttempt: (authorization: string) => Promise<Reply>,
-  ) {
+  ): Promise<Reply> {
+    if (this.lifetime.signal.aborted) throw new CancellationError('The transport is stopped');
     try {
       const reply = await this.tokens.sendAuthorized(sendAttempt);
-      // A proxy answers 502 to 504 for a server that it cannot reach.
-      this.setOffline(reply.status >= 502 && reply.status <= 504);
+      // A proxy answers with a 5xx status for a server that it cannot reach.
+      if (reply.status < 500) this.reachability.recordReply();
+      else void this.reachability.probe();
       return reply;
     } catch (error) {
-      if (error instanceof NetworkError) this.setOffline(true);
+      if (!(error instanceof CancellationError)) void this.reachability.probe();
       throw error;
     }
   }
@@ -87,30 +105,26 @@ export class Transport {
     authorization: string,
     run: (request: TransferRequest) => Promise<TransferReply>,
   ): Promise<TransferReply> {
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-    signal?.addEventListener('abort', abort);
+    const timeout = new Timeout(REQUEST_TIMEOUT_MS, [
+      this.lifetime.signal,
+      ...(signal ? [signal] : []),
+    ]);
     try {
-      if (signal?.aborted) throw new Error(`The transfer of "${path}" was cancelled`);
+      if (timeout.signal.aborted) throw new Error('The signal was aborted before the transfer');
       return await run({
         url: this.services.serverUrl + route,
         path,
         headers: { ...headers, Authorization: authorization },
-        signal: controller.signal,
+        signal: timeout.signal,
         onProgress(fraction) {
-          clearTimeout(timer);
-          timer = setTimeout(abort, fraction < 1 ? REQUEST_TIMEOUT_MS : UPLOAD_REPLY_TIMEOUT_MS);
+          timeout.restart(fraction < 1 ? REQUEST_TIMEOUT_MS : UPLOAD_REPLY_TIMEOUT_MS);
           onProgress?.(fraction);
         },
       });
     } catch (error) {
-      throw signal?.aborted
-        ? error
-        : new NetworkError(`The transfer of "${path}" failed: ${String(error)}`);
+      throw timeout.describeFailure(`The transfer of "${path}"`, error);
     } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
+      timeout.dispose();
     }
   }
 }

@@ -1,5 +1,4 @@
-import { getHandler } from './changes';
-import type { Operation } from './operations';
+import { isAttachmentUpload, listReferencedIds, type Operation } from './operations';
 
 /** One action of the user: an operation, with the uploads of its attachments. */
 export interface UnsentChange {
@@ -12,12 +11,13 @@ export function listUnsentChanges(operations: Operation[]): UnsentChange[] {
   const uploadsByMediaId = new Map<string, Operation>();
   const changes: UnsentChange[] = [];
   for (const operation of operations) {
-    const { change } = operation;
-    if (change.type === 'media.upload' && change.body.isAttachment) {
-      uploadsByMediaId.set(change.rowId, operation);
-    } else if (operation.state !== 'acknowledged') {
-      const referencedIds = getHandler(change).getReferencedIds?.(change.body) ?? [];
+    if (isAttachmentUpload(operation)) {
+      uploadsByMediaId.set(operation.change.rowId, operation);
+    } else if (operation.state !== 'acknowledged' && operation.state !== 'discarded') {
+      const referencedIds = listReferencedIds(operation);
       const uploads = referencedIds.flatMap(id => uploadsByMediaId.get(id) ?? []);
+      // An upload belongs to the first change that lists it.
+      for (const id of referencedIds) uploadsByMediaId.delete(id);
       changes.push({ operation, uploads });
     }
   }

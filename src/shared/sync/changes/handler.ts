@@ -38,10 +38,11 @@ export interface ChangeHandler<Name extends Collection, Body> {
   getLocalFile?(body: Body): LocalFile;
 }
 
-export function createRowRequest({ rowId, headers }: SendContext) {
-  return { params: { path: { id: rowId } }, headers };
+export function createRowRequest({ rowId, headers, signal }: SendContext) {
+  return { params: { path: { id: rowId } }, headers, signal };
 }
 
-export function createProjectRequest<Body>({ projectId, rowId, headers }: SendContext, body: Body) {
-  return { params: { path: { id: projectId } }, headers, body: { ...body, id: rowId } };
+export function createProjectRequest<Body>(context: SendContext, body: Body) {
+  const { projectId, rowId, headers, signal } = context;
+  return { params: { path: { id: projectId } }, headers, signal, body: { ...body, id: rowId } };
 }

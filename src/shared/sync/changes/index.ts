@@ -25,3 +25,16 @@ const handlers = {
 export function getHandler(change: Change): ChangeHandler<Collection, Change['body']> {
   return handlers[change.type];
 }
+
+const deletionTypes = {
+  posts: 'post.delete',
+  tasks: 'task.delete',
+  comments: 'comment.delete',
+  media: 'media.delete',
+} as const;
+
+/** Returns the change that deletes the row of `change`. */
+export function createDeletion(change: Change): Change {
+  const { projectId, rowId } = change;
+  return { type: deletionTypes[getHandler(change).collection], projectId, rowId, body: null };
+}

@@ -1,0 +1,161 @@
+import { getHandler, type Change } from './changes';
+import {
+  collectDependents,
+  isAttachmentUpload,
+  isCreation,
+  listReferencedIds,
+  listRequiredIds,
+  type Operation,
+} from './operations';
+
+// Pure functions from one state of the queue to the next. Unchanged operations keep their identity.
+
+const REQUEUED = { state: 'waiting', failureCount: 0, userMessage: undefined } as const;
+
+const MERGEABLE_TYPES: Change['type'][] = ['post.update', 'task.update', 'comment.update'];
+
+export function updateOperations(
+  operations: Operation[],
+  targets: Operation[],
+  changes: Partial<Operation>,
+): Operation[] {
+  const targetIds = new Set(targets.map(target => target.id));
+  return operations.map(operation =>
+    targetIds.has(operation.id) ? { ...operation, ...changes } : operation,
+  );
+}
+
+export function mergeBody(operation: Operation, fields: object | null): Operation {
+  const body = { ...operation.change.body, ...fields };
+  return { ...operation, change: { ...operation.change, body } as Change };
+}
+
+/** Removes the attachments that an operation of `previous` listed and none of `operations` does. */
+function removeOrphanedUploads(previous: Operation[], operations: Operation[]): Operation[] {
+  const previousIds = new Set(previous.flatMap(listReferencedIds));
+  const currentIds = new Set(
+    operations.filter(({ state }) => state !== 'discarded').flatMap(listReferencedIds),
+  );
+  return operations.filter(operation => {
+    const { rowId } = operation.change;
+    return !isAttachmentUpload(operation) || currentIds.has(rowId) || !previousIds.has(rowId);
+  });
+}
+
+/** Queues the failed operations that need a row which `creations` create. */
+function requeueDependents(operations: Operation[], creations: Operation[]): Operation[] {
+  const dependents = creations.flatMap(creation => collectDependents(operations, creation));
+  const failedDependents = dependents.filter(({ state }) => state === 'failed');
+  return updateOperations(operations, failedDependents, REQUEUED);
+}
+
+/** Queues a failed operation again, with the failed operations that it needs or blocks. */
+export function requeueOperation(operations: Operation[], operationId: string): Operation[] {
+  const target = operations.find(({ id, state }) => id === operationId && state === 'failed');
+  if (!target) return operations;
+  const roots = [target];
+  const requiredIds = new Set(listRequiredIds(target));
+  for (const candidate of operations.slice(0, operations.indexOf(target)).reverse()) {
+    if (!isCreation(candidate) || !requiredIds.has(candidate.change.rowId)) continue;
+    if (candidate.state !== 'failed') continue;
+    roots.push(candidate);
+    for (const id of listRequiredIds(candidate)) requiredIds.add(id);
+  }
+  return requeueDependents(operations, roots);
+}
+
+/** Takes a file out of the attachments and the options of an unsent post, task or comment. */
+function detachFile(operation: Operation, mediaId: string): Operation {
+  const { body } = operation.change;
+  if (operation.state === 'acknowledged' || operation.state === 'discarded') return operation;
+  if (!body || !listReferencedIds(operation).includes(mediaId)) return operation;
+  return mergeBody(operation, {
+    ...('mediaIds' in body && { mediaIds: body.mediaIds?.filter(id => id !== mediaId) }),
+    ...('options' in body && {
+      options: body.options?.map(option =>
+        option.mediaId === mediaId ? { ...option, mediaId: null } : option,
+      ),
+    }),
+  });
+}
+
+function listOwnerIds({ change }: Operation): string[] {
+  return change.type === 'comment.create' ? [change.rowId, change.body.parentId] : [change.rowId];
+}
+
+/** Lists what a discard removes: the operation, and the edits of and comments on its new row. */
+export function listDiscardedOperations(operations: Operation[], target: Operation): Operation[] {
+  return collectDependents(operations, target, listOwnerIds);
+}
+
+/**
+ * Gives up an operation that the server has not accepted, with its attachments. An item that lists
+ * a discarded file is sent without it.
+ */
+export function discardOperation(operations: Operation[], operationId: string): Operation[] {
+  const target = operations.find(({ id }) => id === operationId);
+  if (!target || target.state === 'acknowledged' || target.state === 'discarded') return operations;
+  const group = new Set(listDiscardedOperations(operations, target));
+  const unblocked =
+    target.state === 'failed' ? requeueDependents(operations, [target]) : operations;
+  const remaining = unblocked.flatMap((operation, index): Operation[] => {
+    if (!group.has(operations[index]!))
+      return [isCreation(target) ? detachFile(operation, target.change.rowId) : operation];
+    // No one sees an attachment that nothing claims, so it needs no revocation.
+    const isRevoked = operation.isInDoubt && !isAttachmentUpload(operation);
+    return isRevoked ? [{ ...operation, state: 'discarded' }] : [];
+  });
+  return removeOrphanedUploads(operations, remaining);
+}
+
+/** Finds the creation of a row that the server certainly does not have. */
+function findUnsentCreation(operations: Operation[], rowId: string): Operation | undefined {
+  return operations.find(
+    operation =>
+      operation.change.rowId === rowId &&
+      isCreation(operation) &&
+      (operation.state === 'failed' || (operation.state === 'waiting' && !operation.isInDoubt)),
+  );
+}
+
+/** Replaces `creation` and its updates with one creation, after the uploads that it now lists. */
+function mergeUpdates(operations: Operation[], creation: Operation, updates: Operation[]) {
+  const merged = updates.reduce((result, { change }) => mergeBody(result, change.body), creation);
+  const referencedIds = listReferencedIds(merged);
+  const index = operations.indexOf(creation);
+  const later = operations.slice(index + 1).filter(operation => !updates.includes(operation));
+  const uploads = later.filter(
+    operation => isCreation(operation) && referencedIds.includes(operation.change.rowId),
+  );
+  return removeOrphanedUploads(operations, [
+    ...operations.slice(0, index),
+    ...uploads,
+    merged,
+    ...later.filter(operation => !uploads.includes(operation)),
+  ]);
+}
+
+/**
+ * Adds an operation to the queue. While the server does not have the row, a deletion cancels its
+ * creation, and an edit is merged into it and sends it again.
+ */
+export function appendOperation(operations: Operation[], operation: Operation): Operation[] {
+  const { change } = operation;
+  const appended = [...operations, operation];
+  const creation = isCreation(operation) ? undefined : findUnsentCreation(operations, change.rowId);
+  if (!creation) return appended;
+  const updates = appended.filter(
+    other => other.change.rowId === change.rowId && other.sequence > creation.sequence,
+  );
+  if (getHandler(change).effect === 'delete') {
+    // A copy in another project outlives the original, so it still needs the upload.
+    const isCopied = updates.some(
+      ({ change: { type }, state }) => type === 'media.copy' && state === 'waiting',
+    );
+    return isCopied ? appended : discardOperation(operations, creation.id);
+  }
+  if (!updates.every(update => MERGEABLE_TYPES.includes(update.change.type))) return appended;
+  const requeued = requeueOperation(appended, creation.id);
+  const getCurrent = (previous: Operation) => requeued[appended.indexOf(previous)]!;
+  return mergeUpdates(requeued, getCurrent(creation), updates.map(getCurrent));
+}
