@@ -88,3 +88,12 @@ export function listSystemNotifications(page) {
 export function pressSystemNotification(page) {
   return page.evaluate(() => window.systemNotifications.at(-1).dispatchEvent(new Event('click')));
 }
+
+/** Creates a project with a Pro and a team member, and the function that mentions the latter. */
+export async function setUpMentions(createUser) {
+  const [pro, crew] = [await createUser('Dana Reyes'), await createUser('Marco Ortiz')];
+  const project = await pro.createProject();
+  await pro.addMember(project, crew, 'team');
+  const mentionCrew = text => pro.createPost(project, { text, mentionedUserIds: [crew.id] });
+  return { pro, crew, project, mentionCrew };
+}

@@ -1,0 +1,65 @@
+import { findText, openTab, pressButton, signIn } from '../support/actions';
+import { goOffline } from '../support/network';
+import {
+  findInboxItem,
+  openInbox,
+  recordSystemNotifications,
+  setUpMentions,
+} from '../support/notifications';
+import { captureScreen, demoUsers, expect, test } from './capture';
+
+async function openPhoneWithPermission(openPhone, user, permission) {
+  const page = await openPhone();
+  await recordSystemNotifications(page, permission);
+  await signIn(page, user);
+  return page;
+}
+
+test('inbox', async ({ openPhone }) => {
+  const page = await openPhoneWithPermission(openPhone, demoUsers.dana, 'granted');
+  await openInbox(page);
+  await expect(findInboxItem(page, 'mentioned you').first()).toBeVisible();
+  await captureScreen(page, 'inbox');
+  await goOffline(page);
+  await captureScreen(page, 'inbox-offline');
+});
+
+test('permission prompt and next reminder', async ({ openPhone }) => {
+  const page = await openPhoneWithPermission(openPhone, demoUsers.marco, 'default');
+  await openInbox(page);
+  await expect(findText(page, "Don't miss a due date")).toBeVisible();
+  await captureScreen(page, 'inbox-permission');
+  await pressButton(page, 'Not now');
+  await findInboxItem(page, 'assigned you Caulk the shower niche').click();
+  await findText(page, /^Reminder goes to you/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'next-reminder');
+});
+
+test('notification settings', async ({ createUser, openPhone }) => {
+  const page = await openPhoneWithPermission(openPhone, await createUser('Sam Lee'), 'denied');
+  await openTab(page, 'Account');
+  await page.getByRole('switch', { name: 'Comments' }).click();
+  await findText(page, /^These control phone alerts/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'notification-settings');
+});
+
+test('empty inbox and the longest names', async ({ createUser, openPhone }) => {
+  const { pro, crew, project } = await setUpMentions(createUser);
+  const page = await openPhoneWithPermission(openPhone, crew, 'granted');
+  await openInbox(page);
+  await expect(findText(page, "You're all caught up")).toBeVisible();
+  await captureScreen(page, 'inbox-empty');
+  await pro.request('PATCH', `/projects/${project.id}`, { name: 'Whole-house remodel '.repeat(4) });
+  await pro.createTask(project, { title: 'Replace the flashing'.repeat(6), assigneeId: crew.id });
+  await expect(findInboxItem(page, 'assigned you')).toBeVisible();
+  await captureScreen(page, 'inbox-long-names');
+});
+
+test('inbox that fails to load', async ({ createUser, openPhone }) => {
+  const page = await openPhone();
+  await page.route('**/notifications?*', route => route.fulfill({ status: 500 }));
+  await signIn(page, await createUser('Sam Lee'));
+  await openInbox(page);
+  await expect(findText(page, "Couldn't load this")).toBeVisible();
+  await captureScreen(page, 'inbox-error');
+});
