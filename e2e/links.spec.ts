@@ -1,0 +1,109 @@
+import { fillField, findButton, findText, pressButton } from './support/actions';
+import { expect, test as base } from './support/fixtures';
+import {
+  createAddress,
+  createInvite,
+  findProjectHeading,
+  openAppLink,
+  openInviteLink,
+  signUpFromWelcome,
+} from './support/invites';
+import { goOffline, goOnline } from './support/network';
+
+const test = base.extend({
+  pro: async ({ createUser }, use) => use(await createUser('Dana Reyes')),
+  project: async ({ pro }, use) => use(await pro.createProject()),
+  invitee: async ({ createUser }, use) => use(await createUser('Pat Lee', createAddress())),
+  invite: async ({ pro, project, invitee }, use) =>
+    use(await createInvite(pro, project, invitee.email)),
+});
+
+async function signInFromWelcome(page, { password }) {
+  await pressButton(page, 'I have an account');
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
+test('an invite survives a restart before sign-up', async ({ pro, project, openPhone }) => {
+  const page = await openPhone();
+  await openInviteLink(page, await createInvite(pro, project, createAddress()));
+  await expect(findText(page, 'Dana Reyes invited you to')).toBeVisible();
+  await page.reload();
+  await signUpFromWelcome(page, 'Pat Lee');
+  await expect(findText(page, 'No posts yet')).toBeVisible();
+});
+
+test('a pasted link joins the project', async ({ project, invitee, invite, openPhone }) => {
+  const page = await openPhone(invitee);
+  await pressButton(page, 'I have an invite');
+  await fillField(page, 'Invite link', `Join us: ${invite.url}`);
+  await pressButton(page, 'Continue');
+  await expect(findProjectHeading(page, project)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(findButton(page, 'New project')).toBeVisible();
+});
+
+test('text without a link gets a message beside the field', async ({ invitee, openPhone }) => {
+  const page = await openPhone(invitee);
+  await pressButton(page, 'I have an invite');
+  await fillField(page, 'Invite link', 'Oak St');
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('alert')).toContainText("That isn't an invite link.");
+});
+
+test('a used link opens the project for its member', async ({
+  project,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  await invitee.request('POST', '/invites/accept', { token: invite.url.split('/').at(-1) });
+  const page = await openPhone(invitee);
+  await openInviteLink(page, invite);
+  await expect(findProjectHeading(page, project)).toBeVisible();
+});
+
+test('a revoked link says to ask for a new invite', async ({ pro, invitee, invite, openPhone }) => {
+  await pro.request('DELETE', `/invites/${invite.id}`);
+  const page = await openPhone(invitee);
+  await openInviteLink(page, invite);
+  await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
+});
+
+test('another account sees the masked address and can switch', async ({
+  createUser,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  const page = await openPhone(await createUser('Sam Ray'));
+  await openInviteLink(page, invite);
+  await expect(findText(page, /It was sent to pa•••@example\.com/)).toBeVisible();
+  await pressButton(page, 'Switch account');
+  await signInFromWelcome(page, invitee);
+  await expect(findText(page, 'No posts yet')).toBeVisible();
+});
+
+test('an invite opened offline joins on retry', async ({ project, invitee, invite, openPhone }) => {
+  const page = await openPhone(invitee);
+  await goOffline(page);
+  await openInviteLink(page, invite);
+  await expect(findText(page, "Couldn't open your invite")).toBeVisible();
+  await goOnline(page);
+  await pressButton(page, 'Try again');
+  await expect(findProjectHeading(page, project)).toBeVisible();
+});
+
+test('a post link opens after sign-in, above its project', async ({ pro, project, openPhone }) => {
+  const post = await pro.createPost(project, { text: 'Drywall arrives at 8.' });
+  const comment = { parentType: 'post', parentId: post.id, text: 'The gate is open.' };
+  await pro.request('POST', `/projects/${project.id}/comments`, comment);
+  const page = await openPhone();
+  await openAppLink(page, `projects/${project.id}/posts/${post.id}`);
+  await fillField(page, 'E-mail', pro.email);
+  await fillField(page, 'Password', pro.password);
+  await pressButton(page, 'Sign in');
+  await expect(findText(page, 'The gate is open.')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(findProjectHeading(page, project)).toBeVisible();
+});
