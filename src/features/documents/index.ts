@@ -1,7 +1,14 @@
 import { defineScreen } from '../../shared/navigation/routes';
 import { DocumentViewerScreen } from './screens/DocumentViewerScreen';
+import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
+import { VersionHistoryScreen } from './screens/VersionHistoryScreen';
 
 export { FileThumbnail } from './components/FileThumbnail';
+export { KeptFileDownloads } from './components/KeptFileDownloads';
 export { DocumentsScreen } from './screens/DocumentsScreen';
 
-export const documentScreens = [defineScreen('DocumentViewer', DocumentViewerScreen)];
+export const documentScreens = [
+  defineScreen('DocumentViewer', DocumentViewerScreen, { orientation: 'default' }),
+  defineScreen('VersionHistory', VersionHistoryScreen),
+  defineScreen('RecentlyDeleted', RecentlyDeletedScreen),
+];

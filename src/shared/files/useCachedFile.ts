@@ -1,21 +1,31 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Media } from '../api/types';
-import type { LocalFile } from '../ports/fileStore';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../ports/services';
 import { useSync } from '../session/hooks';
 import { useIsOffline } from '../sync/hooks';
-import { queryKeys, storagePaths } from '../sync/keys';
+import { queryKeys } from '../sync/keys';
+import {
+  locateMedia,
+  type FileLocation,
+  type MediaReference,
+  type MediaVariant,
+} from './mediaLocations';
+import { useDocumentCache } from './useDocumentCache';
 
-const RETRY_INTERVAL_MS = 3000;
+export { locateMedia, type FileLocation, type MediaReference, type MediaVariant };
 
-/** A path in the file store, and the server route that supplies the file when it is absent. */
-export interface FileLocation {
-  path: string;
-  route?: string;
+const RETRY_STEP_MS = 2000;
+const MAX_RETRY_INTERVAL_MS = 30_000;
+
+/** Holds the latest failure of `path`, which the query clears for the duration of each retry. */
+function useLastError(path: string, error: Error | null): Error | null {
+  const [failure, setFailure] = useState({ path, error });
+  if (error && error !== failure.error) setFailure({ path, error });
+  return error ?? (failure.path === path ? failure.error : null);
 }
 
-/** Returns the local URI of a file, downloading it once. It then stays readable offline. */
-export function useCachedFile(location: FileLocation | undefined) {
+/** Returns the local URI of a file. A failed download repeats for as long as the file is shown. */
+function useFileQuery(location: FileLocation | undefined, fetchContent?: () => Promise<unknown>) {
   const { files } = useServices();
   const { transport } = useSync();
   const isOffline = useIsOffline();
@@ -24,40 +34,40 @@ export function useCachedFile(location: FileLocation | undefined) {
     queryKey: queryKeys.file(path),
     enabled: location !== undefined,
     staleTime: Infinity,
-    refetchInterval: query =>
-      query.state.status === 'error' &&
-      !isOffline &&
-      RETRY_INTERVAL_MS * query.state.errorUpdateCount,
+    // Content can be evicted once nothing shows it, so its URI must not outlive its last observer.
+    ...(fetchContent && { gcTime: 0 }),
+    refetchInterval: ({ state }) =>
+      state.status === 'error' &&
+      Math.min(RETRY_STEP_MS * state.errorUpdateCount, MAX_RETRY_INTERVAL_MS),
     async queryFn() {
-      if (route && !(await files.getUri(path))) await transport.download({ route, path });
+      if (fetchContent) await fetchContent();
+      else if (route && !(await files.getUri(path))) await transport.download({ route, path });
       return files.getUri(path);
     },
   });
-  return { uri: data ?? undefined, error, retry: refetch };
+  const lastError = useLastError(path, error);
+
+  const retryAfterFailure = useEffectEvent(() => {
+    if (error) void refetch({ cancelRefetch: false });
+  });
+  useEffect(() => {
+    if (!isOffline) retryAfterFailure();
+  }, [isOffline]);
+
+  return { uri: data ?? undefined, error: data ? null : lastError, retry: refetch };
 }
 
-export type MediaVariant = 'grid' | 'feed' | 'content';
-
-export type MediaReference = Pick<Media, 'id' | 'projectId' | 'versionNumber'> & {
-  localFile?: LocalFile;
-};
-
-export function locateMedia(
-  userId: string,
-  media: MediaReference,
-  variant: MediaVariant,
-): FileLocation {
-  if (media.localFile) return { path: media.localFile.path };
-  return {
-    path: `${storagePaths.mediaCache(userId, media.projectId, media.id)}/${media.versionNumber}-${variant}`,
-    route:
-      variant === 'content'
-        ? `/media/${media.id}/content`
-        : `/media/${media.id}/thumbnail?size=${variant}`,
-  };
+/** Returns the local URI of a file, downloading it once. It then stays readable offline. */
+export function useCachedFile(location: FileLocation | undefined) {
+  return useFileQuery(location);
 }
 
+/** Like `useCachedFile`, for a thumbnail or for content, which the bounded cache holds. */
 export function useMediaFile(media: MediaReference | undefined, variant: MediaVariant) {
   const { userId } = useSync();
-  return useCachedFile(media && locateMedia(userId, media, variant));
+  const documentCache = useDocumentCache();
+  return useFileQuery(
+    media && locateMedia(userId, media, variant),
+    media && variant === 'content' ? () => documentCache.fetchContent(media) : undefined,
+  );
 }

@@ -6,6 +6,7 @@ import { useServices } from '../ports/services';
 import { useSync } from '../session/hooks';
 import { storagePaths } from '../sync/keys';
 import { showToast } from '../ui/toast';
+import { splitFileName } from './fileNames';
 
 /** Returns a function that moves picked files to durable storage and refuses those over the limit. */
 export function useFileImport() {
@@ -15,7 +16,7 @@ export function useFileImport() {
     const localFiles: LocalFile[] = [];
     for (const { uri, name, mime } of pickedFiles) {
       // iOS decides how to load a local file from its extension.
-      const extension = /\.\w{1,5}$/.exec(name)?.[0].toLowerCase() ?? '';
+      const extension = splitFileName(name).suffix.toLowerCase();
       const path = `${storagePaths.uploads(userId)}/${generateUuid()}${extension}`;
       const sizeBytes = await files.importFile(uri, path);
       if (sizeBytes > limits.fileBytes) {

@@ -1,9 +1,25 @@
+import File from 'lucide-react-native/icons/file';
 import FileText from 'lucide-react-native/icons/file-text';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Table from 'lucide-react-native/icons/table';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { IconTile } from '../../../shared/ui';
+import { IconTile, type IconComponent, type Tone } from '../../../shared/ui';
+import { getFileFormat, type FileFormat } from '../domain/fileFormats';
 
-const SIZE_CLASS_NAME = 'h-[52px] w-11 rounded-lg';
+export const THUMBNAIL_CLASS_NAME = 'h-12 w-10 rounded-lg';
+
+const formatTiles: Record<FileFormat, { icon: IconComponent; tone: Tone }> = {
+  pdf: { icon: FileText, tone: 'neutral' },
+  spreadsheet: { icon: Table, tone: 'success' },
+  wordDocument: { icon: FileText, tone: 'info' },
+  presentation: { icon: Presentation, tone: 'warning' },
+  other: { icon: File, tone: 'neutral' },
+};
+
+export function getFormatTile(fileName: string) {
+  return formatTiles[getFileFormat(fileName)];
+}
 
 /** A file's thumbnail, or the icon of its type. */
 export function FileThumbnail({ file }: { file: MediaRow }) {
@@ -12,9 +28,9 @@ export function FileThumbnail({ file }: { file: MediaRow }) {
       <MediaImage
         media={file}
         variant="grid"
-        className={`border border-border ${SIZE_CLASS_NAME}`}
+        className={`border border-border ${THUMBNAIL_CLASS_NAME}`}
       />
     );
   }
-  return <IconTile icon={FileText} tone="info" className={SIZE_CLASS_NAME} />;
+  return <IconTile {...getFormatTile(file.fileName)} className={THUMBNAIL_CLASS_NAME} />;
 }

@@ -1,43 +1,84 @@
-import { useState } from 'react';
-import { MediaImage } from '../../../shared/files/MediaImage';
-import { useMediaFile } from '../../../shared/files/useCachedFile';
-import { formatCount } from '../../../shared/format/text';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useServices } from '../../../shared/ports/services';
-import { useRow } from '../../../shared/sync/hooks';
-import { DeletedState, Header, LoadingState, Screen, Text } from '../../../shared/ui';
+import { DeletedState, Header, IconButton, LoadingState, Screen } from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { DocumentContent } from '../components/DocumentContent';
+import { EarlierVersionBanner } from '../components/EarlierVersionBanner';
+import { FileSheets } from '../components/FileSheets';
+import { PhotoPager } from '../components/PhotoPager';
+import { ViewerToolbar } from '../components/ViewerToolbar';
+import { useDocumentViewer } from '../hooks/useDocumentViewer';
 
-export function DocumentViewerScreen({ navigation, route }: ScreenProps<'DocumentViewer'>) {
-  const { PdfView } = useServices();
-  const file = useRow(route.params.projectId, 'media', route.params.mediaId);
-  const { uri, error, retry } = useMediaFile(file, 'content');
-  const [pageCount, setPageCount] = useState<number>();
-  const [renderError, setRenderError] = useState<unknown>();
+type ViewerProps = ScreenProps<'DocumentViewer'>;
 
-  function renderContent() {
-    if (!file) return <DeletedState onBack={() => navigation.goBack()} />;
-    if (!uri || renderError)
-      return (
-        <LoadingState shape="cards" error={error ?? renderError} onRetry={() => void retry()} />
-      );
-    if (file.kind === 'photo')
-      return <MediaImage media={file} variant="content" resizeMode="contain" className="flex-1" />;
-    return <PdfView uri={uri} onLoad={setPageCount} onError={setRenderError} />;
+function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: ProjectView }) {
+  const viewer = useDocumentViewer(project, screenProps);
+  const { file, actions, isEarlierVersion } = viewer;
+  const { width, height } = useWindowDimensions();
+  if (!file) {
+    return (
+      <Screen>
+        <Header title="" />
+        {viewer.isDeleted ? (
+          <DeletedState onBack={() => screenProps.navigation.goBack()} />
+        ) : (
+          <LoadingState shape="cards" error={viewer.error} onRetry={viewer.retry} />
+        )}
+      </Screen>
+    );
   }
-
   return (
     <Screen>
       <Header
-        title={file?.fileName ?? ''}
+        title={file.fileName}
         trailing={
-          pageCount && (
-            <Text variant="secondary" color="mutedText">
-              {formatCount(pageCount, 'page')}
-            </Text>
+          !isEarlierVersion && (
+            <IconButton
+              icon={Ellipsis}
+              label="File actions"
+              onPress={() => actions.selectFile(file)}
+            />
           )
         }
       />
-      {renderContent()}
+      {isEarlierVersion && (
+        <EarlierVersionBanner
+          versionNumber={file.versionNumber}
+          onShowCurrent={() => viewer.showVersion()}
+        />
+      )}
+      <View className="flex-1">
+        {file.kind === 'photo' ? (
+          <PhotoPager
+            projectId={project.id}
+            photoIds={viewer.photoIds}
+            activeId={file.id}
+            onChange={viewer.showPhoto}
+          />
+        ) : (
+          <DocumentContent
+            key={`${file.id}/${file.versionNumber}`}
+            file={file}
+            fallbackVersion={viewer.fallbackVersion}
+            onShowVersion={viewer.showVersion}
+            onOpenInApp={actions.openInApp}
+          />
+        )}
+      </View>
+      {/* In landscape the sheet needs the height, and the menu has the same actions. */}
+      {height > width && (
+        <ViewerToolbar file={file} actions={actions} isEarlierVersion={isEarlierVersion} />
+      )}
+      <FileSheets actions={actions} />
     </Screen>
+  );
+}
+
+export function DocumentViewerScreen(props: ViewerProps) {
+  return (
+    <ProjectGate projectId={props.route.params.projectId}>
+      {project => <DocumentViewer project={project} {...props} />}
+    </ProjectGate>
   );
 }

@@ -1,53 +1,123 @@
-import { FlashList } from '@shopify/flash-list';
-import { formatFileSize } from '../../../shared/format/text';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { View } from 'react-native';
+import { formatCount } from '../../../shared/format/text';
 import {
-  CardSegment,
+  Button,
+  Chip,
   EmptyState,
-  ListRow,
+  FilterBar,
+  FloatingButton,
   LoadingState,
-  PendingBadge,
-  useListPadding,
 } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { FileThumbnail } from '../components/FileThumbnail';
+import { FileList } from '../components/FileList';
+import { FileSheets } from '../components/FileSheets';
+import { PhotoGrid } from '../components/PhotoGrid';
+import { UploadSheets } from '../components/UploadSheets';
+import { useDocumentsScreen } from '../hooks/useDocumentsScreen';
+
+const views = {
+  document: {
+    label: 'Files',
+    noun: 'file',
+    illustration: 'documents',
+    emptyTitle: 'No documents yet',
+    emptyMessage: "Plans, permits and quotes kept here open on everyone's phone.",
+    noMatchTitle: 'No documents match',
+    addLabel: 'Add a document',
+  },
+  photo: {
+    label: 'Photos',
+    noun: 'photo',
+    illustration: 'camera',
+    emptyTitle: 'No photos yet',
+    emptyMessage: 'Photos from posts and tasks gather here, day by day.',
+    noMatchTitle: 'No photos match',
+    addLabel: 'Add a photo',
+  },
+} as const;
 
 export function DocumentsScreen({ project }: { project: ProjectView }) {
-  const navigation = useAppNavigation();
-  const { rows, isLoading, error } = useCollection(project.id, 'media');
-  const refreshProps = usePullToRefresh();
-  const padding = useListPadding();
-  if (isLoading)
-    return <LoadingState shape="rows" error={error} onRetry={refreshProps.onRefresh} />;
-  if (rows.length === 0) {
+  const screen = useDocumentsScreen(project);
+  const { kind, filter, refreshProps, uploadFlow, fileActions } = screen;
+  const view = views[kind];
+  const openSelectedFile = kind === 'photo' ? screen.openPhoto : screen.openFile;
+  if (screen.isLoading) {
+    return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
+  }
+
+  const recentlyDeletedButton = (
+    <Button
+      label="Recently deleted"
+      icon={Trash2}
+      variant="quiet"
+      size="compact"
+      className="mt-2 self-center"
+      onPress={screen.openRecentlyDeleted}
+    />
+  );
+
+  function renderContent() {
+    if (filter.rows.length > 0) {
+      const listProps = {
+        files: filter.rows,
+        refreshProps,
+        footer: recentlyDeletedButton,
+        onOpen: openSelectedFile,
+        onShowActions: fileActions.selectFile,
+      };
+      return kind === 'photo' ? (
+        <PhotoGrid {...listProps} />
+      ) : (
+        <FileList {...listProps} project={project} />
+      );
+    }
+    if (filter.isActive) {
+      return (
+        <EmptyState
+          illustration="search"
+          title={view.noMatchTitle}
+          message="Try another room or category."
+        >
+          <Button label="Clear filters" variant="secondary" onPress={filter.clear} />
+        </EmptyState>
+      );
+    }
     return (
       <EmptyState
-        illustration="documents"
-        title="No documents yet"
-        message="Plans, permits and quotes kept here open on everyone's phone."
-      />
+        illustration={view.illustration}
+        title={view.emptyTitle}
+        message={view.emptyMessage}
+      >
+        {!project.archived && <Button label={view.addLabel} onPress={uploadFlow.showSources} />}
+        {recentlyDeletedButton}
+      </EmptyState>
     );
   }
+
   return (
-    <FlashList
-      {...refreshProps}
-      data={rows}
-      keyExtractor={file => file.id}
-      contentContainerStyle={{ ...padding, paddingTop: 12 }}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-          <ListRow
-            leading={<FileThumbnail file={item} />}
-            title={item.fileName}
-            subtitle={formatFileSize(item.sizeBytes)}
-            trailing={<PendingBadge pending={item.pending} />}
-            onPress={() =>
-              navigation.navigate('DocumentViewer', { projectId: project.id, mediaId: item.id })
-            }
-          />
-        </CardSegment>
-      )}
-    />
+    <>
+      <FilterBar
+        filter={filter}
+        title={`Filter ${view.noun}s`}
+        submitLabel={`Show ${formatCount(filter.rows.length, view.noun)}`}
+      >
+        <View role="radiogroup" aria-label="View" className="flex-row gap-2">
+          {(['document', 'photo'] as const).map(option => (
+            <Chip
+              key={option}
+              role="radio"
+              label={views[option].label}
+              isSelected={option === kind}
+              onPress={() => screen.setKind(option)}
+            />
+          ))}
+        </View>
+      </FilterBar>
+      {renderContent()}
+      {!project.archived && <FloatingButton label="Add files" onPress={uploadFlow.showSources} />}
+      <UploadSheets project={project} flow={uploadFlow} />
+      <FileSheets actions={fileActions} onOpen={openSelectedFile} />
+    </>
   );
 }

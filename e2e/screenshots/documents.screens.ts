@@ -1,0 +1,109 @@
+import { findButton, findText, openProject, pressButton } from '../support/actions';
+import {
+  chooseFileAction,
+  expectPageCount,
+  pickFiles,
+  uploadFiles,
+  uploadVersion,
+} from '../support/documents';
+import { createPdf } from '../support/files';
+import { goOffline } from '../support/network';
+import { captureScreen, demoUsers, expect, test } from './capture';
+
+const LONG_NAME = `${'Structural engineer’s letter on the kitchen beam, '.repeat(2)}signed.pdf`;
+
+test('documents of the demo project', async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel', 'Docs');
+  await chooseFileAction(page, 'Floor plan.pdf', 'Keep on this phone');
+  await expect(findButton(page, /Kept on this phone/)).toBeVisible();
+  await captureScreen(page, 'docs-files');
+  await pressButton(page, 'Actions for Floor plan.pdf');
+  await captureScreen(page, 'docs-menu');
+  await pressButton(page, 'Rename');
+  await captureScreen(page, 'docs-rename');
+  await pressButton(page, 'Cancel');
+  await chooseFileAction(page, 'Floor plan.pdf', 'Move to project');
+  await page.getByRole('radio', { name: /Harbor Lane/ }).click();
+  await captureScreen(page, 'docs-move');
+  await pressButton(page, 'Cancel');
+  await chooseFileAction(page, 'Floor plan.pdf', 'Edit details');
+  await captureScreen(page, 'docs-details');
+  await pressButton(page, 'Cancel');
+  await chooseFileAction(page, 'Floor plan.pdf', 'Open');
+  await expectPageCount(page, 3);
+  await captureScreen(page, 'docs-pdf-landscape', { isLandscape: true });
+  await captureScreen(page, 'docs-pdf');
+  await pressButton(page, 'Share');
+  await captureScreen(page, 'docs-share');
+});
+
+test('photos of the demo project', async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel', 'Docs');
+  await page.getByRole('radio', { name: 'Photos' }).click();
+  await captureScreen(page, 'docs-photos');
+  await findButton(page, /\.jpg/).nth(1).click();
+  await captureScreen(page, 'docs-photo');
+});
+
+test('adding documents', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  await pro.addMember(project, await createUser('Priya Shah'), 'client');
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await captureScreen(page, 'docs-empty');
+  await pressButton(page, 'Add files');
+  await captureScreen(page, 'docs-sources');
+  await page.keyboard.press('Escape');
+  const archive = { name: 'Site survey.zip', mimeType: 'application/zip', buffer: Buffer.alloc(9) };
+  await pickFiles(page, [await createPdf(LONG_NAME), archive]);
+  await captureScreen(page, 'docs-upload');
+  await pressButton(page, 'Upload');
+  await expect(findText(page, 'Upload failed – retry')).toBeVisible();
+  await goOffline(page);
+  await uploadFiles(page, [await createPdf('Building permit.pdf')]);
+  await captureScreen(page, 'docs-pending');
+  await findText(page, LONG_NAME).click();
+  await expect(findText(page, 'Not on this phone yet')).toBeVisible();
+  await captureScreen(page, 'docs-offline');
+});
+
+test('versions, locked files and deleted items', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  const plan = await pro.uploadFile(project, await createPdf('Floor plan.pdf'));
+  for (const pageCount of [2, 3])
+    await uploadVersion(pro, plan, await createPdf('a.pdf', { pageCount }));
+  await pro.uploadFile(project, await createPdf('Bid.pdf', { userPassword: 'joist' }));
+  await pro.uploadFile(project, { name: 'Takeoff.csv', buffer: Buffer.from('Studs,120') });
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await chooseFileAction(page, 'Floor plan.pdf', 'Version history');
+  await captureScreen(page, 'docs-history');
+  await pressButton(page, /^Version 2/);
+  await expectPageCount(page, 2);
+  await captureScreen(page, 'docs-earlier-version');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await findText(page, 'Bid.pdf').click();
+  await expect(findButton(page, 'Unlock')).toBeVisible();
+  await captureScreen(page, 'docs-password');
+  await pressButton(page, 'Back');
+  const [viewer] = await Promise.all([
+    page.waitForEvent('popup'),
+    findText(page, 'Takeoff.csv').click(),
+  ]);
+  await viewer.close();
+  await captureScreen(page, 'docs-system-viewer');
+  await pressButton(page, 'Back');
+
+  const post = await pro.createPost(project, { text: 'Drywall arrives Thursday at 8.' });
+  const task = await pro.createTask(project, { title: 'Order the valve', visibility: 'team' });
+  for (const path of [`/posts/${post.id}`, `/tasks/${task.id}`, `/media/${plan.id}`]) {
+    await pro.request('DELETE', path);
+  }
+  await pressButton(page, 'Recently deleted');
+  await captureScreen(page, 'docs-recently-deleted');
+});

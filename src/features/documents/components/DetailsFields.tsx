@@ -1,0 +1,42 @@
+import { AudienceRow, LabelPicker, type ProjectView } from '../../projects';
+import type { FileDetails } from '../hooks/useUploadFlow';
+
+interface DetailsFieldsProps {
+  project: ProjectView;
+  value: FileDetails;
+  isAudienceEditable: boolean;
+  onChange: (details: FileDetails) => void;
+}
+
+/** The audience comes first, so that it is read before an upload on a small phone too. */
+export function DetailsFields({
+  project,
+  value,
+  isAudienceEditable,
+  onChange,
+}: DetailsFieldsProps) {
+  return (
+    <>
+      <AudienceRow
+        value={value.visibility}
+        clients={project.clients}
+        isClient={project.role === 'client'}
+        onChange={isAudienceEditable ? visibility => onChange({ ...value, visibility }) : undefined}
+      />
+      <LabelPicker
+        title="Room"
+        labels={project.rooms}
+        value={value.roomId}
+        isOptional
+        onChange={roomId => onChange({ ...value, roomId })}
+      />
+      <LabelPicker
+        title="Category"
+        labels={project.categories}
+        value={value.categoryId}
+        isOptional
+        onChange={categoryId => onChange({ ...value, categoryId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import File from 'lucide-react-native/icons/file';
+import Link from 'lucide-react-native/icons/link';
+import { Fragment } from 'react';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { ActionSheet } from '../../../shared/ui';
+import type { FileActions } from '../hooks/useFileActions';
+import { DetailsSheet } from './DetailsSheet';
+import { FileMenu } from './FileMenu';
+import { RenameSheet } from './RenameSheet';
+import { TransferSheet } from './TransferSheet';
+
+interface FileSheetsProps {
+  actions: FileActions;
+  /** Adds "Open" to the menu. */
+  onOpen?: (file: MediaRow) => void;
+}
+
+/** The menu of the selected file, and the sheets that it leads to. */
+export function FileSheets({ actions, onOpen }: FileSheetsProps) {
+  if (!actions.selection) return null;
+  const { file, key } = actions.selection;
+  return (
+    <Fragment key={key}>
+      <FileMenu file={file} actions={actions} onOpen={onOpen} />
+      <RenameSheet file={file} actions={actions} />
+      <DetailsSheet file={file} actions={actions} />
+      <TransferSheet file={file} actions={actions} mode="copy" />
+      <TransferSheet file={file} actions={actions} mode="move" />
+      <ActionSheet
+        title="Share"
+        isVisible={actions.visibleSheet === 'share'}
+        onClose={actions.closeSheet}
+        actions={[
+          !file.localFile && {
+            label: 'Share a link',
+            detail: 'Anyone with the link can open it for 1 hour',
+            icon: Link,
+            onPress: () => actions.shareLink(file),
+          },
+          {
+            label: 'Share the file',
+            detail: 'Sends a copy by message or e-mail',
+            icon: File,
+            onPress: () => actions.shareFile(file),
+          },
+        ]}
+      />
+    </Fragment>
+  );
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { keepExtension, splitFileName } from '../../../shared/files/fileNames';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { BottomSheet, Button, FormField } from '../../../shared/ui';
+import { renameSchema } from '../domain/fileNameSchema';
+import type { FileActions } from '../hooks/useFileActions';
+
+export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileActions }) {
+  const { baseName, suffix } = splitFileName(file.fileName);
+  const form = useForm({
+    resolver: zodResolver(renameSchema),
+    defaultValues: { fileName: baseName },
+  });
+  const handleSubmit = form.handleSubmit(({ fileName }) => {
+    actions.closeSheet();
+    if (keepExtension(file.fileName, fileName) !== file.fileName)
+      actions.update(file, { fileName });
+  });
+  const save = () => void handleSubmit();
+  return (
+    <BottomSheet
+      title="Rename"
+      titleAccessory={
+        <Button label="Cancel" variant="quiet" size="compact" onPress={actions.closeSheet} />
+      }
+      isVisible={actions.visibleSheet === 'rename'}
+      onClose={actions.closeSheet}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <View className="pt-2">
+        <FormField
+          control={form.control}
+          name="fileName"
+          label="File name"
+          hint={`The name keeps its ${suffix} ending.`}
+          autoFocus
+          selectTextOnFocus
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={save}
+        />
+      </View>
+    </BottomSheet>
+  );
+}

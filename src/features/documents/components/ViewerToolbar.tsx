@@ -1,0 +1,84 @@
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { Pressable, View, type PressableProps } from 'react-native';
+import { useIsKept } from '../../../shared/files/useDocumentCache';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { Footer, Icon, Pill, Text, type ColorName, type IconComponent } from '../../../shared/ui';
+import { TeamOnlyBadge } from '../../projects';
+import { describeFile } from '../domain/fileStatus';
+import type { FileActions } from '../hooks/useFileActions';
+import { useFileStatus } from '../hooks/useFileStatus';
+import { FileStatusText } from './FileStatusText';
+
+interface ToolProps extends PressableProps {
+  icon: IconComponent;
+  label: string;
+  color?: ColorName;
+}
+
+function Tool({ icon, label, color = 'foreground', ...props }: ToolProps) {
+  return (
+    <Pressable
+      role="button"
+      className="min-h-12 flex-1 items-center justify-center gap-1 active:opacity-60"
+      {...props}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="label" weight="medium" color={color} className="text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface ViewerToolbarProps {
+  file: MediaRow;
+  actions: FileActions;
+  isEarlierVersion: boolean;
+}
+
+export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbarProps) {
+  const isKept = useIsKept(file);
+  const status = useFileStatus(file.id);
+  return (
+    <Footer>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {status ? (
+            <FileStatusText status={status} />
+          ) : (
+            <Text variant="secondary" color="mutedText" numberOfLines={2}>
+              {describeFile(actions.project, file)}
+            </Text>
+          )}
+        </View>
+        {file.versionNumber > 1 && <Pill label={`v${file.versionNumber}`} tone="info" />}
+        <TeamOnlyBadge visibility={file.visibility} />
+      </View>
+      <View className="-mb-1 flex-row">
+        <Tool
+          icon={Share}
+          label="Share"
+          // A link always leads to the current version.
+          onPress={() =>
+            isEarlierVersion ? actions.shareFile(file) : actions.selectFile(file, 'share')
+          }
+        />
+        <Tool icon={Download} label="Download" onPress={() => actions.download(file)} />
+        {!isEarlierVersion && !file.localFile && (
+          <Tool
+            role="checkbox"
+            aria-label="Keep on this phone"
+            aria-checked={isKept}
+            icon={isKept ? CircleCheck : CircleArrowDown}
+            label={isKept ? 'Kept on phone' : 'Keep on phone'}
+            color={isKept ? 'success' : 'foreground'}
+            onPress={() => actions.setKept(file, !isKept)}
+          />
+        )}
+      </View>
+    </Footer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Media } from '../../../shared/api/types';
+import { formatFileSize } from '../../../shared/format/text';
+import type { Operation } from '../../../shared/sync/operations';
+import type { ProjectView } from '../../projects';
+
+/** The unsent change that a file's row reports. */
+export interface FileStatus {
+  operationId: string;
+  isUpload: boolean;
+  isFailed: boolean;
+  label: string;
+  /** The reason of a failure, in the user's words. */
+  reason?: string;
+  /** From 0 to 1, while an upload runs. */
+  fraction?: number;
+}
+
+/** Returns a file's first failed operation, or else its first waiting one. */
+export function findUnsentOperation(operations: Operation[], mediaId: string) {
+  const findWithState = (state: Operation['state']) =>
+    operations.find(operation => operation.state === state && operation.change.rowId === mediaId);
+  return findWithState('failed') ?? findWithState('waiting');
+}
+
+export function describeOperation(operation: Operation, fraction: number | undefined): FileStatus {
+  const { id: operationId, change, state, userMessage } = operation;
+  const isUpload = change.type === 'media.upload' || change.type === 'media.addVersion';
+  const status = { operationId, isUpload, isFailed: state === 'failed' };
+  if (status.isFailed) {
+    const label = isUpload ? 'Upload failed – retry' : 'Change failed – retry';
+    return { ...status, label, reason: userMessage };
+  }
+  if (fraction === undefined) return { ...status, label: 'Waiting to send' };
+  return { ...status, label: `Uploading · ${Math.round(fraction * 100)}%`, fraction };
+}
+
+/** Formats "Kitchen · Cabinets · 1.8 MB". */
+export function describeFile(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
+  return [
+    project.getLabelName(file.roomId),
+    project.getLabelName(file.categoryId),
+    formatFileSize(file.sizeBytes),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

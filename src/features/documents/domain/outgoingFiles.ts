@@ -1,0 +1,19 @@
+import type { DocumentServices, OutgoingFile } from '../../../shared/ports/documentServices';
+
+/** Saves a file on the device, or shares it when the system denies that. Resolves if it was saved. */
+export async function saveOrShare(
+  { fileSaver, fileSharer }: Pick<DocumentServices, 'fileSaver' | 'fileSharer'>,
+  file: OutgoingFile,
+): Promise<boolean> {
+  const result = await fileSaver.saveFile(file);
+  if (result === 'denied') await fileSharer.shareFile(file);
+  return result === 'saved';
+}
+
+/** Opens a file in the system's viewer, or shares it when no app opens its type. */
+export async function openOrShare(
+  { systemViewer, fileSharer }: Pick<DocumentServices, 'systemViewer' | 'fileSharer'>,
+  file: OutgoingFile,
+): Promise<void> {
+  if ((await systemViewer.openFile(file)) === 'unsupported') await fileSharer.shareFile(file);
+}

@@ -1,0 +1,67 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { Media } from '../../../shared/api/types';
+import { filterRows } from '../../../shared/filters/matching';
+import { useListFilter } from '../../../shared/filters/useListFilter';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
+import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
+import { useFileActions } from './useFileActions';
+import { useUploadFlow, type FileDetails } from './useUploadFlow';
+
+function getOnlyId(ids: string[] = []): string | null {
+  return ids.length === 1 ? ids[0]! : null;
+}
+
+export function useDocumentsScreen(project: ProjectView) {
+  const projectId = project.id;
+  const navigation = useAppNavigation();
+  const { rows, isLoading, error } = useCollection(projectId, 'media');
+  const [kind, setKind] = useState<Media['kind']>('document');
+  const rowsOfKind = useMemo(() => rows.filter(row => row.kind === kind), [rows, kind]);
+  const fields = useMemo(
+    () => [createRoomFilter(project), createCategoryFilter(project)],
+    [project],
+  );
+  const filter = useListFilter<MediaRow>(`${projectId}/documents`, rowsOfKind, fields);
+
+  const uploadFlow = useUploadFlow({
+    projectId,
+    initialDetails: {
+      roomId: getOnlyId(filter.selection.room),
+      categoryId: getOnlyId(filter.selection.category),
+      visibility: 'everyone',
+    },
+    // The view and the filter change so that the new files are in sight.
+    onUpload(files, details) {
+      setKind(files.every(file => file.mime.startsWith('image/')) ? 'photo' : 'document');
+      if (filterRows<FileDetails>([details], fields, filter.selection).length === 0) filter.clear();
+    },
+  });
+
+  const openFile = useCallback(
+    ({ id: mediaId }: MediaRow) => navigation.navigate('DocumentViewer', { projectId, mediaId }),
+    [navigation, projectId],
+  );
+  const openPhoto = useCallback(
+    ({ id: mediaId }: MediaRow) => {
+      const photoIds = filter.rows.map(photo => photo.id);
+      navigation.navigate('DocumentViewer', { projectId, mediaId, photoIds });
+    },
+    [navigation, projectId, filter.rows],
+  );
+
+  return {
+    kind,
+    setKind,
+    filter,
+    isLoading,
+    error,
+    refreshProps: usePullToRefresh(),
+    uploadFlow,
+    fileActions: useFileActions(project),
+    openFile,
+    openPhoto,
+    openRecentlyDeleted: () => navigation.navigate('RecentlyDeleted', { projectId }),
+  };
+}

@@ -1,0 +1,113 @@
+import { useCallback, useState } from 'react';
+import type { Schemas } from '../../../shared/api/types';
+import { useDocumentCache } from '../../../shared/files/useDocumentCache';
+import { useFileImport } from '../../../shared/files/useFileImport';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useServices } from '../../../shared/ports/services';
+import { useSync } from '../../../shared/session/hooks';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { confirmSharingWithClients, type ProjectView } from '../../projects';
+import { useFileExport } from './useFileExport';
+
+export type TransferMode = 'copy' | 'move';
+export type FileSheet = 'menu' | 'share' | 'rename' | 'details' | TransferMode;
+
+export type FileActions = ReturnType<typeof useFileActions>;
+
+interface Selection {
+  file: MediaRow;
+  /** Changes with every selection, which resets the forms of the sheets. */
+  key: number;
+}
+
+/** The state and actions behind `FileSheets`. `onRemove` follows a deletion or a move. */
+export function useFileActions(project: ProjectView, onRemove?: () => void) {
+  const navigation = useAppNavigation();
+  const sync = useSync();
+  const { documentPicker } = useServices();
+  const documentCache = useDocumentCache();
+  const importFiles = useFileImport();
+  const [selection, setSelection] = useState<Selection>();
+  const [visibleSheet, setVisibleSheet] = useState<FileSheet>();
+  const getTarget = (file: MediaRow) => ({ projectId: project.id, rowId: file.id });
+
+  const selectFile = useCallback((file: MediaRow, sheet: FileSheet = 'menu') => {
+    setSelection(previous => ({ file, key: (previous?.key ?? 0) + 1 }));
+    setVisibleSheet(sheet);
+  }, []);
+
+  async function update(file: MediaRow, body: Schemas['UpdateMedia']) {
+    if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients))) {
+      return;
+    }
+    await sync.enqueue({ type: 'media.update', ...getTarget(file), body });
+  }
+
+  async function addVersion(file: MediaRow) {
+    const [newFile] = await importFiles(await documentPicker.pickDocuments({ isMultiple: false }));
+    if (!newFile) return;
+    await sync.enqueue({ type: 'media.addVersion', ...getTarget(file), body: { file: newFile } });
+  }
+
+  async function transfer(
+    file: MediaRow,
+    mode: TransferMode,
+    targetName: string,
+    body: Schemas['TransferMedia'],
+  ) {
+    await sync.enqueue({ type: `media.${mode}`, ...getTarget(file), body });
+    showToast(`${mode === 'copy' ? 'Copying' : 'Moving'} to ${targetName}`);
+    if (mode === 'move') onRemove?.();
+  }
+
+  async function deleteFile(file: MediaRow) {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${file.fileName}”?`,
+      message: 'It disappears for everyone. You can restore it from Recently deleted for 30 days.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await sync.enqueue({ type: 'media.delete', ...getTarget(file), body: null });
+    onRemove?.();
+  }
+
+  async function cancelUpload(file: MediaRow, operationId: string) {
+    // A camera photo exists nowhere else on the phone.
+    const isConfirmed =
+      file.kind !== 'photo' ||
+      (await requestConfirmation({
+        title: 'Discard this photo?',
+        message: "It hasn't been uploaded yet.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep',
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await sync.discardOperation(operationId);
+    if (file.localFile) onRemove?.();
+  }
+
+  return {
+    ...useFileExport(),
+    project,
+    selection,
+    visibleSheet,
+    selectFile,
+    showSheet: setVisibleSheet,
+    closeSheet: () => setVisibleSheet(undefined),
+    openHistory: (file: MediaRow) =>
+      navigation.navigate('VersionHistory', { projectId: project.id, mediaId: file.id }),
+    update: withErrorToast(update),
+    addVersion: withErrorToast(addVersion),
+    transfer: withErrorToast(transfer),
+    deleteFile: withErrorToast(deleteFile),
+    cancelUpload: withErrorToast(cancelUpload),
+    setKept: withErrorToast((file: MediaRow, isKept: boolean) =>
+      documentCache.setKept(file, isKept),
+    ),
+    retry: withErrorToast((operationId: string) => sync.retryOperation(operationId)),
+    discard: withErrorToast((operationId: string) => sync.discardOperation(operationId)),
+  };
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useSync } from '../../../shared/session/hooks';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { useCachedSource } from '../../../shared/sync/hooks';
+import { useProjectList } from '../../projects';
+import { listTransferTargets } from '../domain/filePermissions';
+
+/** The target and audience of a copy or a move. `clients` is undefined until the phone knows them. */
+export function useTransferForm(file: MediaRow) {
+  const { cache, puller, userId } = useSync();
+  const { value: projects = [] } = useProjectList();
+  const [targetId, setTargetId] = useState<string>();
+  const [chosenVisibility, setVisibility] = useState(file.visibility);
+  const targets = listTransferTargets(projects, file, userId);
+  const target = targets.find(project => project.id === targetId);
+  // A hook cannot be conditional, so the file's own project stands in until a target is chosen.
+  const members = useCachedSource(cache.getProjectSources(target?.id ?? file.projectId).members);
+  return {
+    targets,
+    target,
+    clients: target && members.value?.items.filter(member => member.role === 'client'),
+    error: members.error,
+    visibility: target?.role === 'client' ? 'everyone' : chosenVisibility,
+    setVisibility,
+    selectTarget(projectId: string) {
+      setTargetId(projectId);
+      void puller.pullProject(projectId);
+    },
+  };
+}

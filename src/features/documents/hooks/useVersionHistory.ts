@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { unwrapReply } from '../../../shared/api/client';
+import type { FileVersion } from '../../../shared/navigation/documentRoutes';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useSync } from '../../../shared/session/hooks';
+import { useRow } from '../../../shared/sync/hooks';
+import { queryKeys } from '../../../shared/sync/keys';
+import { useIsAbsenceConfirmed } from '../../../shared/sync/useIsAbsenceConfirmed';
+import type { ProjectView } from '../../projects';
+import { getFilePermissions } from '../domain/filePermissions';
+import { useFileActions } from './useFileActions';
+import { useFileStatus } from './useFileStatus';
+
+export function useVersionHistory(project: ProjectView, mediaId: string) {
+  const navigation = useAppNavigation();
+  const { api, userId } = useSync();
+  const file = useRow(project.id, 'media', mediaId);
+  const { addVersion } = useFileActions(project);
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.projectResource(project.id, `versions/${mediaId}/${file?.versionNumber}`),
+    placeholderData: previousData => previousData,
+    queryFn: () =>
+      unwrapReply(api.GET('/media/{id}/versions', { params: { path: { id: mediaId } } })),
+  });
+  const isReplaceable = file && getFilePermissions(project, file, userId).isReplaceable;
+  return {
+    file,
+    versions: data?.items,
+    status: useFileStatus(mediaId),
+    isDeleted: useIsAbsenceConfirmed(project.id, 'media', file ? [] : [mediaId]),
+    error,
+    retry: () => void refetch(),
+    goBack: () => navigation.goBack(),
+    addVersion: isReplaceable ? () => addVersion(file) : undefined,
+    openVersion: (version: FileVersion) =>
+      navigation.push('DocumentViewer', { projectId: project.id, mediaId, version }),
+  };
+}

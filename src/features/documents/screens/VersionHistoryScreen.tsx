@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { View } from 'react-native';
+import { formatDateTime } from '../../../shared/format/dates';
+import { formatCount, formatFileSize } from '../../../shared/format/text';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import type { MediaRow } from '../../../shared/sync/collections';
+import {
+  Button,
+  CardSegment,
+  DeletedState,
+  Footer,
+  Header,
+  ListRow,
+  LoadingState,
+  Pill,
+  Screen,
+  Text,
+  useListPadding,
+} from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { FileStatusText } from '../components/FileStatusText';
+import { FileThumbnail } from '../components/FileThumbnail';
+import { useVersionHistory } from '../hooks/useVersionHistory';
+
+function FileHeading({ file }: { file: MediaRow }) {
+  return (
+    <View className="flex-row items-center gap-3 pb-4 pt-2">
+      <FileThumbnail file={file} />
+      <View className="flex-1">
+        <Text variant="heading">{file.fileName}</Text>
+        <Text variant="secondary" color="mutedText">
+          {formatCount(file.versionNumber, 'version')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: string }) {
+  const history = useVersionHistory(project, mediaId);
+  const { file, versions, status, addVersion } = history;
+  const padding = useListPadding();
+  if (history.isDeleted) return <DeletedState onBack={history.goBack} />;
+  if (!file || !versions) {
+    return <LoadingState shape="rows" error={history.error} onRetry={history.retry} />;
+  }
+  return (
+    <>
+      <FlashList
+        data={versions}
+        keyExtractor={version => String(version.versionNumber)}
+        contentContainerStyle={padding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<FileHeading file={file} />}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === versions.length - 1}>
+            <ListRow
+              title={`Version ${item.versionNumber}`}
+              subtitle={`${project.getPerson(item.uploaderId).name} · ${formatFileSize(item.sizeBytes)}\n${formatDateTime(item.createdAt)}`}
+              trailing={index === 0 ? <Pill label="Current" tone="success" /> : undefined}
+              onPress={() => history.openVersion(item)}
+            />
+          </CardSegment>
+        )}
+      />
+      {addVersion && (
+        <Footer>
+          {status && (
+            <View>
+              <FileStatusText status={status} />
+            </View>
+          )}
+          <Button label="Upload new version" icon={FileUp} onPress={addVersion} />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function VersionHistoryScreen({ route: { params } }: ScreenProps<'VersionHistory'>) {
+  return (
+    <ProjectGate projectId={params.projectId}>
+      {project => (
+        <Screen>
+          <Header title="Version history" />
+          <VersionHistory project={project} mediaId={params.mediaId} />
+        </Screen>
+      )}
+    </ProjectGate>
+  );
+}
