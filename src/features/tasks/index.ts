@@ -1,8 +1,11 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
 
+export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';
 
-export const taskScreens = [defineScreen('TaskEditor', TaskEditorScreen, editorOptions)];
-
-export const MyTasksScreen = () => null;
+export const taskScreens = [
+  defineScreen('TaskDetail', TaskDetailScreen),
+  defineScreen('TaskEditor', TaskEditorScreen, editorOptions),
+];

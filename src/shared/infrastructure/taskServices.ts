@@ -1,3 +1,4 @@
 import type { TaskServices } from '../ports/taskServices';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 
-export const taskServices: TaskServices = {};
+export const taskServices: TaskServices = { DateTimePicker: NativeDateTimePicker };

@@ -48,6 +48,6 @@ export const taskRoutes = [
     reply: taskSchema,
     status: 201,
     handle: ({ context, caller, params, body }) =>
-      approveOption(context, caller, params.id, body.optionId),
+      approveOption(context, caller, params.id, body.optionId, body.id),
   }),
 ];

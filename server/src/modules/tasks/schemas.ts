@@ -101,7 +101,7 @@ export const createTaskSchema = taskFieldsSchema
   .partial()
   .extend({ id: idSchema.optional(), title: taskFieldsSchema.shape.title })
   .meta({ id: 'CreateTask' });
-export const createDecisionSchema = z.object({ optionId: idSchema });
+export const createDecisionSchema = z.object({ id: idSchema.optional(), optionId: idSchema });
 
 export type Task = z.infer<typeof taskSchema>;
 export type OptionInput = z.infer<typeof optionInputSchema>;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
 import { runWrite } from '../../database/write.js';
-import { createConflictError } from '../../http/errors.js';
+import { createConflictError, createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { getUser } from '../auth/users.js';
@@ -45,11 +45,25 @@ export function resolveOptions(
   return options;
 }
 
+/** Throws 400 when the file of an option is not a photo. */
+export function assertOptionFilesArePhotos(context: Context, { options }: TaskRow): void {
+  for (const { mediaId } of options) {
+    if (mediaId && findRow(context, 'media', mediaId)?.kind === 'document') {
+      throw createValidationError(
+        'options',
+        `options contains mediaId "${mediaId}", whose kind is "document"`,
+        'An option can only have a photo.',
+      );
+    }
+  }
+}
+
 export function approveOption(
   context: Context,
   caller: Caller,
   taskId: string,
   optionId: string,
+  decisionId: string = randomUUID(),
 ): Task {
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
@@ -69,9 +83,16 @@ export function approveOption(
         'This selection was already approved.',
       );
     }
+    if (row.decisions.some(({ id }) => id === decisionId)) {
+      throw createConflictError(
+        'duplicate_id',
+        `id "${decisionId}" is already a decision of task "${taskId}"`,
+        'This was already saved.',
+      );
+    }
     const decision = {
       ...option,
-      id: randomUUID(),
+      id: decisionId,
       optionId,
       decidedBy: caller.userId,
       decidedByName: getUser(write, caller.userId).name,

@@ -18,7 +18,7 @@ import { insertRow } from '../sync/rows.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
 import { assertValidTask, authorizeTaskUpdate } from './rules.js';
 import { serializeTask, type CreateTaskInput, type Task, type UpdateTaskInput } from './schemas.js';
-import { resolveOptions } from './selections.js';
+import { assertOptionFilesArePhotos, resolveOptions } from './selections.js';
 import type { TaskRow } from './tables.js';
 
 const incrementTaskNumber = cacheStatement(database =>
@@ -43,10 +43,11 @@ function completeTaskWrite(write: Write, member: Member, task: TaskRow, previous
     notifyUsers(write, [task.createdBy], { kind: 'completed', refType: 'task', item: task });
   }
   if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
-    assertUsersCanRead(write, task, 'assigneeId', [task.assigneeId]);
     notifyUsers(write, [task.assigneeId], { kind: 'assigned', refType: 'task', item: task });
   }
-  return serializeTask(linkMedia(write, member, 'task', task, previous), member.role);
+  const linkedTask = linkMedia(write, member, 'task', task, previous);
+  assertOptionFilesArePhotos(write, linkedTask);
+  return serializeTask(linkedTask, member.role);
 }
 
 export function createTask(
@@ -59,7 +60,10 @@ export function createTask(
   return runWrite(context, caller, write => {
     const member = requireActiveMember(write, projectId, caller.userId);
     authorizeNewItem(member, visibility);
-    if (input.assigneeId) authorize(member, 'assignTask');
+    if (input.assigneeId) {
+      authorize(member, 'assignTask');
+      assertUsersCanRead(write, { projectId, visibility }, 'assigneeId', [input.assigneeId]);
+    }
     if (status !== 'open') authorize(member, 'changeTaskStatus', input);
     assertLabelsExist(write, projectId, input);
     const task = insertRow(write, 'tasks', {
@@ -86,15 +90,21 @@ export function createTask(
   });
 }
 
-/** Returns the assignee after an update. One who cannot read the changed task is unassigned. */
+/**
+ * Returns the assignee after an update. A new assignee who cannot read the changed task is refused
+ * with 400, and the current one is unassigned.
+ */
 function resolveAssigneeId(write: Write, row: TaskRow, input: UpdateTaskInput): string | null {
-  if (input.assigneeId !== undefined && input.assigneeId !== row.assigneeId)
-    return input.assigneeId;
-  if (!row.assigneeId) return null;
-  const assignee = findMember(write, row.projectId, row.assigneeId);
+  const { assigneeId = row.assigneeId, visibility = row.visibility, status = row.status } = input;
+  if (!assigneeId) return null;
+  if (assigneeId !== row.assigneeId) {
+    assertUsersCanRead(write, { ...row, visibility }, 'assigneeId', [assigneeId]);
+    return assigneeId;
+  }
+  const assignee = findMember(write, row.projectId, assigneeId);
   // A done task keeps the name of an assignee who has left.
-  if (!assignee) return (input.status ?? row.status) === 'done' ? row.assigneeId : null;
-  return canRead(assignee.role, input.visibility ?? row.visibility) ? row.assigneeId : null;
+  if (!assignee) return status === 'done' ? assigneeId : null;
+  return canRead(assignee.role, visibility) ? assigneeId : null;
 }
 
 export function updateTask(

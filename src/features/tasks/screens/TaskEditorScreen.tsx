@@ -1,41 +1,89 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
-import { createTextSchema } from '../../../shared/api/fields';
-import { limits } from '../../../shared/api/generated/rules';
+import { useState } from 'react';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useSync } from '../../../shared/session/hooks';
-import { createSubmitHandler, EditorHeader, FormField, ScrollScreen } from '../../../shared/ui';
+import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useDraft } from '../../../shared/sync/useDraft';
+import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { NewTaskEditor } from '../components/editor/NewTaskEditor';
+import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
+import { MissingTask } from '../components/MissingTask';
+import { getTaskPermissions } from '../domain/status';
+import { EMPTY_TASK_VALUES, removeStaleReferences, type TaskValues } from '../domain/taskForm';
+import type { NewTaskSetup } from '../hooks/useNewTaskEditor';
+import { useTask } from '../hooks/useTask';
 
-const taskSchema = z.object({
-  title: createTextSchema(limits.taskTitleLength).min(1, 'Give the task a title.'),
-});
-
-export function TaskEditorScreen({ navigation, route }: ScreenProps<'TaskEditor'>) {
-  const sync = useSync();
-  const form = useForm({ resolver: zodResolver(taskSchema), defaultValues: { title: '' } });
-  const submit = createSubmitHandler(form, async body => {
-    await sync.enqueue({
-      type: 'task.create',
-      projectId: route.params.projectId,
-      rowId: generateUuid(),
-      body,
-    });
-    navigation.goBack();
-  });
+function ReadOnlyState({ project }: { project: ProjectView }) {
+  const navigation = useAppNavigation();
   return (
-    <ScrollScreen
-      header={
-        <EditorHeader
-          title="New task"
-          submitLabel="Save"
-          isBusy={form.formState.isSubmitting}
-          onSubmit={submit}
-        />
+    <Screen>
+      <Header title="Task" />
+      <EmptyState
+        illustration="locked"
+        title={project.archived ? 'This project is archived' : "You can't edit this task"}
+        message={
+          project.archived
+            ? 'Its tasks can be changed again once a Pro unarchives it.'
+            : 'Leave a comment to ask the team for a change.'
+        }
+      >
+        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function NewTaskLoader({
+  project,
+  params,
+}: {
+  project: ProjectView;
+  params: TaskRoutes['TaskEditor'];
+}) {
+  const { isLoaded, initialValue, saveDraft, clearDraft } = useDraft<TaskValues>(
+    project.id,
+    'task',
+  );
+  const [restart, setRestart] = useState<{ count: number; setup?: NewTaskSetup }>({ count: 0 });
+  if (project.archived) return <ReadOnlyState project={project} />;
+  if (!isLoaded) return <Screen>{null}</Screen>;
+
+  const firstSetup: NewTaskSetup = initialValue
+    ? { values: removeStaleReferences(initialValue, project), isRestoredDraft: true }
+    : {
+        values: { ...EMPTY_TASK_VALUES, type: params.type ?? 'task' },
+        isCameraFirst: params.isCameraFirst,
+      };
+  return (
+    <NewTaskEditor
+      key={restart.count}
+      project={project}
+      setup={restart.setup ?? firstSetup}
+      saveDraft={saveDraft}
+      clearDraft={clearDraft}
+      onRestart={setup => setRestart({ count: restart.count + 1, setup })}
+    />
+  );
+}
+
+function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
+  const { firstSeenTask, ...lookup } = useTask(project.id, taskId);
+  if (!firstSeenTask) return <MissingTask {...lookup} />;
+  if (!getTaskPermissions(project, firstSeenTask).canEdit)
+    return <ReadOnlyState project={project} />;
+  return <SavedTaskEditor project={project} task={firstSeenTask} isDeleted={lookup.isDeleted} />;
+}
+
+export function TaskEditorScreen({ route: { params } }: ScreenProps<'TaskEditor'>) {
+  return (
+    <ProjectGate projectId={params.projectId}>
+      {project =>
+        params.taskId ? (
+          <SavedTaskLoader project={project} taskId={params.taskId} />
+        ) : (
+          <NewTaskLoader project={project} params={params} />
+        )
       }
-    >
-      <FormField control={form.control} name="title" label="Title" autoFocus />
-    </ScrollScreen>
+    </ProjectGate>
   );
 }

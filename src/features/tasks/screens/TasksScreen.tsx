@@ -1,86 +1,72 @@
-import { FlashList } from '@shopify/flash-list';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Pressable } from 'react-native';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useSync } from '../../../shared/session/hooks';
-import type { TaskRow } from '../../../shared/sync/collections';
-import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
 import {
-  CardSegment,
+  Button,
   EmptyState,
   FloatingButton,
-  Icon,
-  ListRow,
   LoadingState,
-  PendingBadge,
   useListPadding,
-  withErrorToast,
 } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-
-function TaskCheckbox({ task }: { task: TaskRow }) {
-  const sync = useSync();
-  const isDone = task.status === 'done';
-  const toggleStatus = withErrorToast(() =>
-    sync.enqueue({
-      type: 'task.update',
-      projectId: task.projectId,
-      rowId: task.id,
-      body: { status: isDone ? 'open' : 'done' },
-    }),
-  );
-  return (
-    <Pressable
-      role="checkbox"
-      aria-label={task.title}
-      aria-checked={isDone}
-      onPress={toggleStatus}
-      className="-m-2.5 h-11 w-11 items-center justify-center"
-    >
-      <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'outline'} size={24} />
-    </Pressable>
-  );
-}
+import { ProgressSummary } from '../components/ProgressSummary';
+import { TaskFilterBar } from '../components/TaskFilterBar';
+import { TaskList } from '../components/TaskList';
+import { useTasksScreen } from '../hooks/useTasksScreen';
 
 export function TasksScreen({ project }: { project: ProjectView }) {
-  const navigation = useAppNavigation();
-  const { rows, isLoading, error } = useCollection(project.id, 'tasks');
-  const refreshProps = usePullToRefresh();
+  const screen = useTasksScreen(project);
+  const { items, filter, listedType, hasTasks, refreshProps } = screen;
   const padding = useListPadding();
-  if (isLoading)
-    return <LoadingState shape="rows" error={error} onRetry={refreshProps.onRefresh} />;
+  const isWritable = !project.archived;
+  const isCameraOffered = isWritable && listedType === 'punch';
+  if (screen.isLoading)
+    return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
   return (
     <>
-      {rows.length === 0 ? (
+      {hasTasks && <TaskFilterBar filter={filter} onOpenReport={screen.openReport} />}
+      {!hasTasks && (
         <EmptyState
           illustration="tasks"
           title="No tasks yet"
           message="Keep daily work, client selections and the punch list in one place."
-        />
-      ) : (
-        <FlashList
-          {...refreshProps}
-          data={rows}
-          keyExtractor={task => task.id}
-          contentContainerStyle={{ ...padding, paddingTop: 12 }}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-              <ListRow
-                leading={<TaskCheckbox task={item} />}
-                title={item.title}
-                trailing={<PendingBadge pending={item.pending} />}
-              />
-            </CardSegment>
+        >
+          {isWritable && <Button label="Add the first task" onPress={screen.openEditor} />}
+        </EmptyState>
+      )}
+      {hasTasks && items.length === 0 && (
+        <EmptyState
+          illustration="search"
+          title="No tasks match"
+          message="Remove a filter to see more of this project's tasks."
+        >
+          {isCameraOffered && (
+            <Button label="Photograph a punch item" onPress={screen.openPunchCamera} />
           )}
+          <Button
+            label="Clear filters"
+            variant={isCameraOffered ? 'link' : 'secondary'}
+            onPress={filter.clear}
+          />
+        </EmptyState>
+      )}
+      {items.length > 0 && (
+        <TaskList
+          // A new filter starts at the top of its list.
+          key={JSON.stringify(filter.selection)}
+          items={items}
+          refreshProps={refreshProps}
+          padding={padding}
+          header={
+            listedType && (
+              <ProgressSummary
+                type={listedType}
+                tasks={filter.rows}
+                onOpenReport={screen.openReport}
+                onOpenCamera={isCameraOffered ? screen.openPunchCamera : undefined}
+              />
+            )
+          }
         />
       )}
-      {!project.archived && (
-        <FloatingButton
-          label="New task"
-          onPress={() => navigation.navigate('TaskEditor', { projectId: project.id })}
-        />
-      )}
+      {isWritable && <FloatingButton label="New task" onPress={screen.openEditor} />}
     </>
   );
 }

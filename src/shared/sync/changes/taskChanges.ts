@@ -16,7 +16,8 @@ export type TaskFields = Omit<Schemas['UpdateTask'], 'options'> & {
 export interface TaskChangeBodies {
   'task.create': TaskFields & { title: string };
   'task.update': TaskFields;
-  'task.decide': { optionId: string };
+  /** `id` is the id of the new decision. */
+  'task.decide': { id?: string; optionId: string };
   'task.delete': null;
 }
 
@@ -25,14 +26,16 @@ function applyFields(
   fields: TaskFields,
   { userId, createdAt }: ApplyContext,
 ): TaskRow {
-  if (!fields.status || fields.status === task.status) return { ...task, ...fields };
-  const isDone = fields.status === 'done';
-  return {
-    ...task,
-    ...fields,
-    completedAt: isDone ? createdAt : null,
-    completedBy: isDone ? userId : null,
-  };
+  const row = { ...task, ...fields };
+  if (row.dueDate === null) row.dueTime = null;
+  // Only the server computes the due instant.
+  if (row.dueDate !== task.dueDate || row.dueTime !== task.dueTime) row.dueAt = null;
+  if (row.dueDate !== task.dueDate) row.reminderSentAt = null;
+  if (row.status !== task.status) {
+    row.completedAt = row.status === 'done' ? createdAt : null;
+    row.completedBy = row.status === 'done' ? userId : null;
+  }
+  return row;
 }
 
 function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {
@@ -96,12 +99,15 @@ export const taskChangeHandlers: {
       unwrapReply(
         context.api.POST('/tasks/{id}/decisions', { ...createRowRequest(context), body }),
       ),
-    apply(row, { optionId }, context) {
+    apply(row, { optionId, id = optionId }, context) {
       const option = row?.options.find(candidate => candidate.id === optionId);
       if (!row || !option || row.status === 'done') return row;
+      // A pull can deliver the decision while its operation is still in the outbox.
+      if (row.decisions.some(decision => decision.id === id)) return row;
       // The server records the approver's name; until then it is empty.
       const decision = {
         ...option,
+        id,
         optionId,
         decidedBy: context.userId,
         decidedByName: '',

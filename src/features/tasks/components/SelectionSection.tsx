@@ -1,0 +1,57 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { Task } from '../../../shared/api/types';
+import { Button, SectionLabel } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import { getCurrentDecision, type TaskPermissions } from '../domain/status';
+import { CurrentDecision } from './DecisionRecord';
+import { Notice } from './Notice';
+import { OptionList } from './OptionList';
+
+interface SelectionSectionProps {
+  project: ProjectView;
+  task: Task;
+  permissions: TaskPermissions;
+  chosenOptionId: string | undefined;
+  onChoose: (optionId: string) => void;
+  onReopen: () => void;
+}
+
+/** The options of a selection, led by its decision once it is approved. */
+export function SelectionSection(props: SelectionSectionProps) {
+  const { project, task, permissions, chosenOptionId, onChoose, onReopen } = props;
+  const decision = getCurrentDecision(task);
+  const options = task.options.filter(option => option.id !== decision?.optionId);
+  const waitingMessage = task.assigneeId
+    ? `Waiting for ${project.getPerson(task.assigneeId).name} to choose.`
+    : 'No one has been asked to choose yet.';
+  return (
+    <>
+      {decision && <CurrentDecision project={project} decision={decision} />}
+      {permissions.canReopen && (
+        <Button
+          label="Reopen"
+          icon={RotateCcw}
+          variant="secondary"
+          size="compact"
+          className="mt-2"
+          onPress={onReopen}
+        />
+      )}
+      {!decision && !permissions.canApprove && (
+        <Notice icon={Hourglass} message={waitingMessage} className="mt-4" />
+      )}
+      {options.length > 0 && (
+        <>
+          <SectionLabel label={decision ? 'Other options' : 'Options'} count={options.length} />
+          <OptionList
+            task={task}
+            options={options}
+            chosenOptionId={chosenOptionId}
+            onChoose={permissions.canApprove ? onChoose : undefined}
+          />
+        </>
+      )}
+    </>
+  );
+}

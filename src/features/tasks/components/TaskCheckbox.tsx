@@ -1,0 +1,54 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { Pressable } from 'react-native';
+import type { Task } from '../../../shared/api/types';
+import { Icon } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import { getTaskPermissions, isApprovalRequired } from '../domain/status';
+import { useTaskStatus } from '../hooks/useTaskStatus';
+
+const statusIcons = {
+  open: { icon: Circle, color: 'outline' },
+  in_progress: { icon: CircleDot, color: 'link' },
+  done: { icon: CircleCheck, color: 'success' },
+} as const;
+
+interface TaskCheckboxProps {
+  project: ProjectView;
+  task: Task;
+  onOpenTask: () => void;
+}
+
+/** Completes or reopens a task. For a selection with options it opens the task instead. */
+export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
+  const { setStatus, completeTask } = useTaskStatus(task);
+  const isDone = task.status === 'done';
+  const isDisabled =
+    !isApprovalRequired(task) && !getTaskPermissions(project, task).canChangeStatus;
+  const { icon, color } = statusIcons[task.status];
+
+  function handlePress() {
+    if (isApprovalRequired(task)) onOpenTask();
+    else if (isDone) setStatus('open');
+    else completeTask();
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={task.title}
+      aria-checked={isDone}
+      disabled={isDisabled}
+      onPress={handlePress}
+      className="absolute inset-y-0 left-0 w-12 items-center pt-3 active:opacity-50"
+    >
+      <Icon
+        icon={isDisabled && task.status === 'open' ? CircleDashed : icon}
+        color={color}
+        size={24}
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,39 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ListFilter } from '../../../shared/filters/useListFilter';
+import { formatCount } from '../../../shared/format/text';
+import { useCurrentUser } from '../../../shared/session/hooks';
+import type { TaskRow } from '../../../shared/sync/collections';
+import { Chip, FilterBar } from '../../../shared/ui';
+import { listQuickFilters } from '../domain/filters';
+
+interface TaskFilterBarProps {
+  filter: ListFilter<TaskRow>;
+  onOpenReport: () => void;
+}
+
+export function TaskFilterBar({ filter, onOpenReport }: TaskFilterBarProps) {
+  const quickFilters = listQuickFilters(useCurrentUser().id);
+  // A quick chip shows its own state, so its option needs no second chip.
+  const activeOptions = filter.activeOptions.filter(
+    option =>
+      !quickFilters.some(({ fieldName, id }) => fieldName === option.fieldName && id === option.id),
+  );
+  return (
+    <FilterBar
+      filter={{ ...filter, activeOptions }}
+      title="Filter tasks"
+      submitLabel={`Show ${formatCount(filter.rows.length, 'task')}`}
+    >
+      {quickFilters.map(({ label, fieldName, id }) => (
+        <Chip
+          key={label}
+          role="checkbox"
+          label={label}
+          isSelected={filter.isSelected(fieldName, id)}
+          onPress={() => filter.toggleOption(fieldName, id)}
+        />
+      ))}
+      <Chip label="Report" icon={FileText} onPress={onOpenReport} />
+    </FilterBar>
+  );
+}

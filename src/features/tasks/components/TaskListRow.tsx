@@ -1,0 +1,114 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hammer from 'lucide-react-native/icons/hammer';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatDay } from '../../../shared/format/dates';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useCurrentUser } from '../../../shared/session/hooks';
+import type { TaskRow } from '../../../shared/sync/collections';
+import { Avatar, CardSegment, PendingBadge, Pill, Text, type ColorName } from '../../../shared/ui';
+import { TeamOnlyBadge, type ProjectView } from '../../projects';
+import { describeTask } from '../domain/descriptions';
+import { addCalendarDays, formatDueLabel } from '../domain/dueDates';
+import { appendTaskNumber, statusLabels } from '../domain/labels';
+import { getCurrentDecision } from '../domain/status';
+import { TaskCheckbox } from './TaskCheckbox';
+
+const VISIBLE_TAG_COUNT = 2;
+
+function getDateColor({ status, dueDate }: TaskRow, today: string): ColorName {
+  if (status === 'done' || !dueDate) return 'mutedText';
+  if (dueDate < today) return 'danger';
+  return dueDate <= addCalendarDays(today, 1) ? 'warning' : 'mutedText';
+}
+
+function TypePill({ task }: { task: TaskRow }) {
+  const decision = getCurrentDecision(task);
+  if (decision) return <Pill label={decision.name} icon={BadgeCheck} tone="success" />;
+  if (task.type === 'selection')
+    return <Pill label="Selection" icon={SwatchBook} tone="selection" />;
+  if (task.type === 'punch')
+    return <Pill label={appendTaskNumber('Punch', task)} icon={Hammer} tone="warning" />;
+  return null;
+}
+
+function TaskBadges({ task, today }: { task: TaskRow; today: string }) {
+  const dateLabel = task.completedAt
+    ? `Done ${formatDay(new Date(task.completedAt))}`
+    : formatDueLabel(task, today);
+  const hiddenTagCount = task.tags.length - VISIBLE_TAG_COUNT;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+      {dateLabel ? (
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={getDateColor(task, today)}
+          className="mr-0.5"
+        >
+          {dateLabel}
+        </Text>
+      ) : null}
+      {task.status === 'in_progress' && <Pill label={statusLabels.in_progress} tone="info" />}
+      <TypePill task={task} />
+      <TeamOnlyBadge visibility={task.visibility} />
+      {task.tags.slice(0, VISIBLE_TAG_COUNT).map(tag => (
+        <Pill key={tag} label={tag} />
+      ))}
+      {hiddenTagCount > 0 && <Pill label={`+${hiddenTagCount}`} />}
+      <PendingBadge pending={task.pending} />
+    </View>
+  );
+}
+
+interface TaskListRowProps {
+  project: ProjectView;
+  task: TaskRow;
+  today: string;
+  isFirst: boolean;
+  isLast: boolean;
+  /** True in a list across projects, which names the project and omits the user's own avatar. */
+  isProjectNamed: boolean;
+}
+
+export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
+  const { project, task, today, isFirst, isLast, isProjectNamed } = props;
+  const navigation = useAppNavigation();
+  const isAvatarHidden = useCurrentUser().id === task.assigneeId && isProjectNamed;
+  const isDone = task.status === 'done';
+  const description = describeTask(task, project, today);
+  const openTask = () =>
+    navigation.navigate('TaskDetail', { projectId: project.id, taskId: task.id });
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Pressable
+        role="button"
+        aria-label={isProjectNamed ? `${description}, in ${project.name}` : description}
+        onPress={openTask}
+        className="min-h-12 flex-row gap-2.5 pb-2.5 pl-12 pr-3.5 pt-3 active:bg-muted"
+      >
+        <View className="flex-1 gap-1 pt-px">
+          <Text
+            weight={isDone ? 'medium' : 'semibold'}
+            color={isDone ? 'mutedText' : 'foreground'}
+            numberOfLines={3}
+            className={isDone ? 'line-through' : 'no-underline'}
+          >
+            {task.title}
+          </Text>
+          {isProjectNamed && (
+            <Text variant="secondary" color="mutedText" numberOfLines={1} className="-mt-1">
+              {project.name}
+            </Text>
+          )}
+          <TaskBadges task={task} today={today} />
+        </View>
+        {task.assigneeId && !isAvatarHidden ? (
+          <Avatar person={project.getPerson(task.assigneeId)} size={28} />
+        ) : null}
+      </Pressable>
+      <TaskCheckbox project={project} task={task} onOpenTask={openTask} />
+    </CardSegment>
+  );
+});

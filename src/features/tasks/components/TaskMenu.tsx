@@ -1,0 +1,38 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import type { Task } from '../../../shared/api/types';
+import { ActionSheet, IconButton } from '../../../shared/ui';
+import { typeLabels } from '../domain/labels';
+import type { TaskPermissions } from '../domain/status';
+
+interface TaskMenuProps {
+  task: Task;
+  permissions: TaskPermissions;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+/** The actions in the header of a task. */
+export function TaskMenu({ task, permissions, onEdit, onDelete }: TaskMenuProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const noun = typeLabels[task.type].toLowerCase();
+  return (
+    <>
+      {permissions.canEdit && <IconButton icon={Pencil} label="Edit" size={20} onPress={onEdit} />}
+      {permissions.canDelete && (
+        <IconButton icon={Ellipsis} label="More actions" onPress={() => setIsSheetVisible(true)} />
+      )}
+      <ActionSheet
+        title={task.title}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        actions={[
+          { label: `Edit ${noun}`, icon: Pencil, onPress: onEdit },
+          { label: `Delete ${noun}`, icon: Trash, isDestructive: true, onPress: onDelete },
+        ]}
+      />
+    </>
+  );
+}

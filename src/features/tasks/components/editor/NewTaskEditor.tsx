@@ -1,0 +1,72 @@
+import Camera from 'lucide-react-native/icons/camera';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button, EditorHeader, IconButton, ScrollScreen } from '../../../../shared/ui';
+import { AttachmentButtons } from '../../../attachments';
+import { typeLabels } from '../../domain/labels';
+import { useNewTaskEditor, type NewTaskEditorProps } from '../../hooks/useNewTaskEditor';
+import { Notice } from '../Notice';
+import { TaskFormFields } from './TaskFormFields';
+
+export function NewTaskEditor(props: NewTaskEditorProps) {
+  const { project, setup } = props;
+  const editor = useNewTaskEditor(props);
+  const { form, attachmentEditor } = editor;
+  const type = useWatch({ control: form.control, name: 'type' });
+  const { isSubmitting } = form.formState;
+  return (
+    <ScrollScreen
+      header={
+        <EditorHeader
+          title={`New ${typeLabels[type].toLowerCase()}`}
+          submitLabel="Save"
+          isBusy={isSubmitting}
+          onSubmit={editor.save}
+          onCancel={editor.cancel}
+        />
+      }
+      footer={
+        <>
+          <AttachmentButtons editor={attachmentEditor} />
+          {type === 'punch' && (
+            <View className="flex-row items-center gap-2">
+              <Button
+                label="Save and add next"
+                size="compact"
+                isDisabled={isSubmitting}
+                className="flex-1"
+                onPress={editor.saveAndAddNext}
+              />
+              <IconButton
+                icon={Camera}
+                label="Save and photograph next"
+                color="onPrimary"
+                size={20}
+                isDisabled={isSubmitting}
+                className="bg-primary"
+                onPress={editor.saveAndPhotographNext}
+              />
+            </View>
+          )}
+        </>
+      }
+    >
+      {setup.isRestoredDraft && (
+        <Notice
+          icon={PencilLine}
+          tone="info"
+          message="Picked up from your draft."
+          action={{ label: 'Discard draft', onPress: editor.discardDraft }}
+          className="mb-3"
+        />
+      )}
+      <TaskFormFields
+        project={project}
+        form={form}
+        attachmentEditor={attachmentEditor}
+        isTitleFocused={!setup.isCameraFirst}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { EditorHeader, ScrollScreen } from '../../../../shared/ui';
+import { AttachmentButtons } from '../../../attachments';
+import { typeLabels } from '../../domain/labels';
+import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';
+import { Notice } from '../Notice';
+import { TaskFormFields } from './TaskFormFields';
+
+export function SavedTaskEditor(props: SavedTaskEditorProps) {
+  const { project, task, isDeleted } = props;
+  const { form, attachmentEditor, save } = useSavedTaskEditor(props);
+  return (
+    <ScrollScreen
+      header={
+        <EditorHeader
+          title={`Edit ${typeLabels[task.type].toLowerCase()}`}
+          submitLabel="Save"
+          isBusy={form.formState.isSubmitting}
+          onSubmit={save}
+        />
+      }
+      footer={<AttachmentButtons editor={attachmentEditor} />}
+    >
+      {isDeleted && (
+        <Notice
+          icon={TriangleAlert}
+          tone="warning"
+          message="This item was deleted. Save to keep your work as a new task."
+          className="mb-3"
+        />
+      )}
+      <TaskFormFields
+        project={project}
+        form={form}
+        attachmentEditor={attachmentEditor}
+        savedTask={task}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,118 @@
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { Task } from '../../../../shared/api/types';
+import { CardGroup, FieldError, FormField, SegmentedRow } from '../../../../shared/ui';
+import { AttachmentTray, type AttachmentEditor } from '../../../attachments';
+import { LabelPicker, type ProjectView } from '../../../projects';
+import { typeLabels } from '../../domain/labels';
+import { getCurrentDecision } from '../../domain/status';
+import type { TaskForm } from '../../hooks/useTaskForm';
+import { Notice } from '../Notice';
+import { AssigneeField } from './AssigneeField';
+import { AudienceField } from './AudienceField';
+import { DueFields } from './DueFields';
+import { OptionsField } from './OptionsField';
+import { StatusField } from './StatusField';
+import { TagsField } from './TagsField';
+
+const typeSegments = (['task', 'selection', 'punch'] as const).map(value => ({
+  value,
+  label: typeLabels[value],
+}));
+
+const titlePlaceholders: Record<Task['type'], string> = {
+  task: 'What needs doing?',
+  selection: 'What needs choosing?',
+  punch: 'What needs fixing?',
+};
+
+interface TaskFormFieldsProps {
+  project: ProjectView;
+  form: TaskForm;
+  attachmentEditor: AttachmentEditor;
+  /** Undefined for a new task. */
+  savedTask?: Task;
+  isTitleFocused?: boolean;
+}
+
+/** Every field of the task editor that the user's role can change. */
+export function TaskFormFields(props: TaskFormFieldsProps) {
+  const { project, form, attachmentEditor, savedTask, isTitleFocused = false } = props;
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const [type, status, roomId] = useWatch({ control, name: ['type', 'status', 'roomId'] });
+  const isTypeLocked = savedTask !== undefined && savedTask.decisions.length > 0;
+  const areOptionsLocked = savedTask?.status === 'done' && status === 'done';
+  const areOptionsDropped = type !== 'selection' && Boolean(savedTask?.options.length);
+  const isStatusEditable =
+    project.can('changeTaskStatus', { assigneeId: savedTask?.assigneeId }) &&
+    !(savedTask && getCurrentDecision(savedTask));
+  return (
+    <>
+      <FormField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={titlePlaceholders[type]}
+        autoFocus={isTitleFocused}
+        returnKeyType="done"
+      />
+      <FieldError message={errors.root?.message} />
+      {!isTypeLocked && (
+        <View className="mt-3">
+          <SegmentedRow
+            segments={typeSegments}
+            value={type}
+            onChange={value => form.setValue('type', value)}
+          />
+        </View>
+      )}
+      {areOptionsDropped && (
+        <Notice
+          icon={TriangleAlert}
+          tone="warning"
+          message="Only a selection has options, so saving removes them."
+          className="mt-3"
+        />
+      )}
+      <AttachmentTray editor={attachmentEditor} />
+      <View className="mt-3">
+        <CardGroup>
+          {project.can('assignTask') && <AssigneeField project={project} form={form} />}
+          <DueFields timeZone={project.timeZone} form={form} />
+        </CardGroup>
+      </View>
+      {type === 'selection' && areOptionsLocked && (
+        <Notice
+          icon={Lock}
+          message="Reopen this selection to change its options."
+          className="mt-3"
+        />
+      )}
+      {type === 'selection' && !areOptionsLocked && (
+        <OptionsField projectId={project.id} form={form} />
+      )}
+      <LabelPicker
+        title="Room"
+        labels={project.rooms}
+        value={roomId}
+        isOptional
+        onChange={value => form.setValue('roomId', value)}
+      />
+      <View className="mt-4">
+        <FormField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="Measurements, links, anything useful"
+          multiline
+        />
+      </View>
+      <TagsField projectId={project.id} form={form} />
+      {isStatusEditable && <StatusField form={form} savedStatus={savedTask?.status ?? 'open'} />}
+      <AudienceField project={project} form={form} savedTask={savedTask} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { TaskRow } from '../../../shared/sync/collections';
+import type { ProjectView } from '../../projects';
+import { formatDueSentence } from './dueDates';
+import { appendTaskNumber, statusLabels, typeLabels } from './labels';
+
+const pendingLabels = { waiting: 'Waiting to send', failed: 'Not sent' };
+
+/** Returns the accessible name of a list row. */
+export function describeTask(task: TaskRow, project: ProjectView, today: string): string {
+  return [
+    task.title,
+    appendTaskNumber(typeLabels[task.type], task),
+    statusLabels[task.status],
+    task.status !== 'done' && formatDueSentence(task, today),
+    task.assigneeId && `Assigned to ${project.getPerson(task.assigneeId).name}`,
+    task.visibility === 'team' && 'Team only',
+    ...task.tags,
+    task.pending && pendingLabels[task.pending.state],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

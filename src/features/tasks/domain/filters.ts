@@ -1,0 +1,54 @@
+import type { FilterField } from '../../../shared/filters/matching';
+import type { TaskRow } from '../../../shared/sync/collections';
+import { createRoomFilter, type ProjectView } from '../../projects';
+import { statusLabels, typeLabels } from './labels';
+import { listTags, normalizeTag } from './tags';
+
+const UNASSIGNED_ID = 'unassigned';
+
+function createOptions(labels: Record<string, string>) {
+  return Object.entries(labels).map(([id, name]) => ({ id, name }));
+}
+
+/** Returns the filter fields of a project's task list. `tasks` supplies the tags. */
+export function createTaskFilters(project: ProjectView, tasks: TaskRow[]): FilterField<TaskRow>[] {
+  return [
+    {
+      name: 'assignee',
+      label: 'Assignee',
+      options: [
+        ...project.members.map(({ userId, name }) => ({ id: userId, name })),
+        { id: UNASSIGNED_ID, name: 'Unassigned' },
+      ],
+      getOptionIds: task => [task.assigneeId ?? UNASSIGNED_ID],
+    },
+    {
+      name: 'status',
+      label: 'Status',
+      options: createOptions(statusLabels),
+      getOptionIds: task => [task.status],
+    },
+    {
+      name: 'tag',
+      label: 'Tag',
+      options: listTags(tasks).map(name => ({ id: normalizeTag(name), name })),
+      getOptionIds: task => task.tags.map(normalizeTag),
+    },
+    {
+      name: 'type',
+      label: 'Type',
+      options: createOptions(typeLabels),
+      getOptionIds: task => [task.type],
+    },
+    createRoomFilter(project),
+  ];
+}
+
+/** Returns the filter options that have a permanent chip above the list. */
+export function listQuickFilters(userId: string) {
+  return [
+    { label: 'Mine', fieldName: 'assignee', id: userId },
+    { label: 'Selections', fieldName: 'type', id: 'selection' },
+    { label: 'Punch', fieldName: 'type', id: 'punch' },
+  ];
+}

@@ -1,0 +1,18 @@
+import type { Task } from '../../../shared/api/types';
+
+export const typeLabels: Record<Task['type'], string> = {
+  task: 'Task',
+  selection: 'Selection',
+  punch: 'Punch item',
+};
+
+export const statusLabels: Record<Task['status'], string> = {
+  open: 'Open',
+  in_progress: 'In progress',
+  done: 'Done',
+};
+
+/** Formats "Punch item #12". A task has no number until the server has it. */
+export function appendTaskNumber(label: string, { number }: Pick<Task, 'number'>): string {
+  return number > 0 ? `${label} #${number}` : label;
+}

@@ -1,0 +1,41 @@
+import type { Schemas, Task } from '../../../shared/api/types';
+import type { ProjectView } from '../../projects';
+
+type Status = Task['status'];
+
+/** A selection with options completes only by approval. */
+export function isApprovalRequired(task: Task): boolean {
+  return task.options.length > 0;
+}
+
+/** Returns the decision that completed the task, or undefined while it is not approved. */
+export function getCurrentDecision(task: Task): Schemas['Decision'] | undefined {
+  return task.status === 'done' && isApprovalRequired(task) ? task.decisions.at(-1) : undefined;
+}
+
+/** Lists the statuses that one write can set. A done task goes back only to `open`. */
+export function listReachableStatuses(currentStatus: Status): Status[] {
+  return currentStatus === 'done' ? ['open', 'done'] : ['open', 'in_progress', 'done'];
+}
+
+/** Returns the statuses to send in order, passing through `open` where that is required. */
+export function listStatusSteps(currentStatus: Status, targetStatus: Status): Status[] {
+  const isReachable = listReachableStatuses(currentStatus).includes(targetStatus);
+  return isReachable ? [targetStatus] : ['open', targetStatus];
+}
+
+export type TaskPermissions = ReturnType<typeof getTaskPermissions>;
+
+export function getTaskPermissions(project: Pick<ProjectView, 'can'>, task: Task) {
+  const ownership = { ownerId: task.createdBy, assigneeId: task.assigneeId };
+  const isDone = task.status === 'done';
+  const canChangeStatus = project.can('changeTaskStatus', ownership);
+  return {
+    canEdit: project.can('editTask', ownership),
+    canDelete: task.decisions.length === 0 && project.can('manageItem', ownership),
+    canChangeStatus,
+    canReopen:
+      isDone && canChangeStatus && (!isApprovalRequired(task) || project.can('reopenSelection')),
+    canApprove: !isDone && isApprovalRequired(task) && project.can('approveSelection', ownership),
+  };
+}

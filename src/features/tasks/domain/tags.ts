@@ -1,0 +1,42 @@
+import type { Task } from '../../../shared/api/types';
+
+const SUGGESTION_COUNT = 6;
+
+/** Returns the form in which tags are compared. */
+export function normalizeTag(tag: string): string {
+  return tag.trim().normalize().toLowerCase();
+}
+
+/** Appends the comma-separated tags of `text` that `tags` does not contain yet. */
+export function appendTags(tags: string[], text: string): string[] {
+  const result = [...tags];
+  for (const tag of text.split(',').map(part => part.trim())) {
+    const isKnown = result.some(other => normalizeTag(other) === normalizeTag(tag));
+    if (tag !== '' && !isKnown) result.push(tag);
+  }
+  return result;
+}
+
+/** Lists the distinct tags of `tasks`, most used first. */
+export function listTags(tasks: Pick<Task, 'tags'>[]): string[] {
+  const usages = new Map<string, { name: string; count: number }>();
+  for (const name of tasks.flatMap(task => task.tags)) {
+    // Rows are newest first, so the oldest spelling is the one that remains.
+    usages.set(normalizeTag(name), {
+      name,
+      count: (usages.get(normalizeTag(name))?.count ?? 0) + 1,
+    });
+  }
+  return [...usages.values()]
+    .sort((first, second) => second.count - first.count || first.name.localeCompare(second.name))
+    .map(usage => usage.name);
+}
+
+/** Returns the known tags that contain `text` and are not chosen yet. */
+export function suggestTags(knownTags: string[], chosenTags: string[], text: string): string[] {
+  const chosenKeys = chosenTags.map(normalizeTag);
+  return knownTags
+    .filter(tag => !chosenKeys.includes(normalizeTag(tag)))
+    .filter(tag => normalizeTag(tag).includes(normalizeTag(text)))
+    .slice(0, SUGGESTION_COUNT);
+}

@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { createSubmitHandler, showToast, withErrorToast } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import {
+  createNextPunchValues,
+  EMPTY_TASK_VALUES,
+  hasContent,
+  type TaskValues,
+} from '../domain/taskForm';
+import { useTaskForm } from './useTaskForm';
+
+/** How a form for a new task begins. */
+export interface NewTaskSetup {
+  values: TaskValues;
+  isCameraFirst?: boolean;
+  isRestoredDraft?: boolean;
+}
+
+export interface NewTaskEditorProps {
+  project: ProjectView;
+  setup: NewTaskSetup;
+  saveDraft: (values: TaskValues) => Promise<void>;
+  clearDraft: () => Promise<void>;
+  /** Replaces the form with a new one. */
+  onRestart: (setup: NewTaskSetup) => void;
+}
+
+export function useNewTaskEditor(props: NewTaskEditorProps) {
+  const { project, setup, saveDraft, clearDraft, onRestart } = props;
+  const navigation = useAppNavigation();
+  const { form, attachmentEditor, createTask, discardFiles } = useTaskForm(project, setup.values);
+
+  const storeDraft = useEffectEvent(
+    withErrorToast((values: TaskValues) => (hasContent(values) ? saveDraft(values) : clearDraft())),
+  );
+  useEffect(() => {
+    // Blur and submission also notify subscribers, and must not store a saved task again.
+    let latestJson = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (json !== latestJson) storeDraft(values);
+        latestJson = json;
+      },
+    });
+  }, [form]);
+
+  const openCamera = useEffectEvent(() => attachmentEditor.addCameraPhotos());
+  useEffect(() => {
+    if (setup.isCameraFirst) openCamera();
+  }, [setup.isCameraFirst]);
+
+  function createSaveHandler(onSaved: (values: TaskValues) => void) {
+    return createSubmitHandler(form, async values => {
+      await createTask(values);
+      await clearDraft();
+      onSaved(values);
+    });
+  }
+
+  function createAddNextHandler(isCameraFirst: boolean) {
+    return createSaveHandler(values => {
+      showToast(`Saved “${values.title}”`);
+      onRestart({ values: createNextPunchValues(values), isCameraFirst });
+    });
+  }
+
+  return {
+    form,
+    attachmentEditor,
+    save: createSaveHandler(() => navigation.goBack()),
+    saveAndAddNext: createAddNextHandler(false),
+    saveAndPhotographNext: createAddNextHandler(true),
+    cancel: () => {
+      if (hasContent(form.getValues())) showToast('Draft saved');
+      navigation.goBack();
+    },
+    discardDraft: withErrorToast(async () => {
+      await clearDraft();
+      await discardFiles();
+      onRestart({ values: { ...EMPTY_TASK_VALUES, type: form.getValues('type') } });
+    }),
+  };
+}

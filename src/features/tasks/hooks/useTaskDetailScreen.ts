@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
+import { useStore } from 'zustand';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useSync } from '../../../shared/session/hooks';
+import type { TaskRow } from '../../../shared/sync/collections';
+import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import { typeLabels } from '../domain/labels';
+import { getCurrentDecision, getTaskPermissions } from '../domain/status';
+import { useTaskStatus } from './useTaskStatus';
+
+export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
+  const navigation = useAppNavigation();
+  const sync = useSync();
+  const { setStatus, completeTask } = useTaskStatus(task);
+  const [chosenOptionId, chooseOption] = useState<string>();
+  const failedOperation = useStore(sync.outbox.store, ({ operations }) =>
+    operations.find(({ state, change }) => state === 'failed' && change.rowId === task.id),
+  );
+  // An option that someone edits gets a new id, which clears the choice.
+  const chosenOption = task.options.find(option => option.id === chosenOptionId);
+  const target = { projectId: project.id, rowId: task.id };
+
+  async function approveOption() {
+    if (!chosenOption) return;
+    const { id: optionId, name, detail } = chosenOption;
+    const isConfirmed = await requestConfirmation({
+      title: `Approve ${name}?`,
+      message: `${detail ? `${detail}\n\n` : ''}Your approval is saved with your name and today's date, and stays in the project's record.`,
+      confirmLabel: 'Approve',
+    });
+    if (!isConfirmed) return;
+    // The new approval replaces a refused one.
+    if (failedOperation?.change.type === 'task.decide')
+      await sync.discardOperation(failedOperation.id);
+    await sync.enqueue({ ...target, type: 'task.decide', body: { id: generateUuid(), optionId } });
+    chooseOption(undefined);
+  }
+
+  async function reopenTask() {
+    const decision = getCurrentDecision(task);
+    const isConfirmed =
+      !decision ||
+      (await requestConfirmation({
+        title: 'Reopen this selection?',
+        message: `The approval of ${decision.name} stays in the record, and the selection will need a new one.`,
+        confirmLabel: 'Reopen selection',
+      }));
+    if (isConfirmed) setStatus('open');
+  }
+
+  async function deleteTask() {
+    const typeLabel = typeLabels[task.type];
+    const isConfirmed = await requestConfirmation({
+      title: `Delete this ${typeLabel.toLowerCase()}?`,
+      message: 'It is removed for everyone, along with its comments and attachments.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await sync.enqueue({ ...target, type: 'task.delete', body: null });
+    navigation.goBack();
+    showToast(`${typeLabel} deleted`);
+  }
+
+  return {
+    permissions: getTaskPermissions(project, task),
+    chosenOption,
+    chooseOption,
+    failedOperation,
+    setStatus,
+    completeTask,
+    approveOption: withErrorToast(approveOption),
+    reopenTask: withErrorToast(reopenTask),
+    deleteTask: withErrorToast(deleteTask),
+    openEditor: () => navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id }),
+    openUnsentChanges: () => navigation.navigate('UnsentChanges'),
+  };
+}

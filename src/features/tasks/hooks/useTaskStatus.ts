@@ -1,0 +1,32 @@
+import type { Task } from '../../../shared/api/types';
+import { useSync } from '../../../shared/session/hooks';
+import { showToast, withErrorToast } from '../../../shared/ui';
+import { listStatusSteps } from '../domain/status';
+
+/** The actions that change a task's status through the outbox. */
+export function useTaskStatus(task: Task) {
+  const sync = useSync();
+
+  function enqueueStatus(currentStatus: Task['status'], targetStatus: Task['status']) {
+    const changes = listStatusSteps(currentStatus, targetStatus).map(status => ({
+      type: 'task.update' as const,
+      projectId: task.projectId,
+      rowId: task.id,
+      body: { status },
+    }));
+    return sync.enqueue(...changes);
+  }
+
+  return {
+    setStatus: withErrorToast(async (status: Task['status']) => {
+      if (status !== task.status) await enqueueStatus(task.status, status);
+    }),
+    completeTask: withErrorToast(async () => {
+      await enqueueStatus(task.status, 'done');
+      showToast('Marked as done', {
+        label: 'Undo',
+        onPress: withErrorToast(() => enqueueStatus('done', task.status)),
+      });
+    }),
+  };
+}

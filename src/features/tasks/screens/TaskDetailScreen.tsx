@@ -1,0 +1,114 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatDateTime } from '../../../shared/format/dates';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import type { TaskRow } from '../../../shared/sync/collections';
+import { Button, Header, SectionLabel, Text } from '../../../shared/ui';
+import { AttachmentList } from '../../attachments';
+import { ThreadLayout } from '../../comments';
+import { NextReminder } from '../../inbox';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { EarlierDecisions } from '../components/DecisionRecord';
+import { MissingTask } from '../components/MissingTask';
+import { Notice } from '../components/Notice';
+import { SelectionSection } from '../components/SelectionSection';
+import { StatusSection } from '../components/StatusSection';
+import { TaskMenu } from '../components/TaskMenu';
+import { TaskSummary } from '../components/TaskSummary';
+import { appendTaskNumber, typeLabels } from '../domain/labels';
+import { getCurrentDecision, isApprovalRequired } from '../domain/status';
+import { useTask } from '../hooks/useTask';
+import { useTaskDetailScreen } from '../hooks/useTaskDetailScreen';
+
+function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) {
+  const screen = useTaskDetailScreen(project, task);
+  const { permissions, chosenOption, failedOperation } = screen;
+
+  function renderMainAction() {
+    if (permissions.canApprove) {
+      const label = chosenOption ? `Approve ${chosenOption.name}` : 'Choose an option';
+      return <Button label={label} isDisabled={!chosenOption} onPress={screen.approveOption} />;
+    }
+    if (permissions.canChangeStatus && task.status !== 'done' && !isApprovalRequired(task))
+      return <Button label="Mark as done" icon={Check} onPress={screen.completeTask} />;
+    return undefined;
+  }
+
+  return (
+    <ThreadLayout
+      project={project}
+      parentType="task"
+      parent={task}
+      action={renderMainAction()}
+      header={
+        <Header
+          title={appendTaskNumber(typeLabels[task.type], task)}
+          trailing={
+            <TaskMenu
+              task={task}
+              permissions={permissions}
+              onEdit={screen.openEditor}
+              onDelete={screen.deleteTask}
+            />
+          }
+        />
+      }
+    >
+      {failedOperation && (
+        <Notice
+          icon={TriangleAlert}
+          tone="danger"
+          message={failedOperation.userMessage ?? "A change to this task wasn't sent."}
+          action={{ label: 'Review', onPress: screen.openUnsentChanges }}
+          className="mb-3"
+        />
+      )}
+      <TaskSummary project={project} task={task} />
+      {isApprovalRequired(task) ? (
+        <SelectionSection
+          project={project}
+          task={task}
+          permissions={permissions}
+          chosenOptionId={chosenOption?.id}
+          onChoose={screen.chooseOption}
+          onReopen={screen.reopenTask}
+        />
+      ) : (
+        <StatusSection
+          project={project}
+          task={task}
+          permissions={permissions}
+          onChange={screen.setStatus}
+        />
+      )}
+      <EarlierDecisions
+        project={project}
+        decisions={task.decisions.filter(decision => decision !== getCurrentDecision(task))}
+      />
+      {task.mediaIds.length > 0 && (
+        <>
+          <SectionLabel label="Attachments" count={task.mediaIds.length} />
+          <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />
+        </>
+      )}
+      <NextReminder project={project} task={task} />
+      <Text variant="secondary" color="mutedText" className="mt-3">
+        {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
+      </Text>
+    </ThreadLayout>
+  );
+}
+
+function TaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
+  const { task, ...lookup } = useTask(project.id, taskId);
+  return task ? <TaskDetail project={project} task={task} /> : <MissingTask {...lookup} />;
+}
+
+export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
+  const { projectId, taskId } = route.params;
+  return (
+    <ProjectGate projectId={projectId}>
+      {project => <TaskLoader key={taskId} project={project} taskId={taskId} />}
+    </ProjectGate>
+  );
+}
