@@ -1,0 +1,27 @@
+import { addCalendarDays, formatDueLabel, formatDueSentence } from '../domain/dueDates';
+
+const TODAY = '2027-03-12';
+
+test.each([
+  ['2027-03-10', null, 'Mar 10'],
+  ['2027-03-11', null, 'Yesterday'],
+  ['2027-03-12', '23:30', 'Today, 11:30 PM'],
+  ['2027-03-13', null, 'Tomorrow'],
+  ['2027-03-14', '02:30', 'Sun, 2:30 AM'],
+  ['2027-03-18', null, 'Thu'],
+  ['2027-03-19', null, 'Mar 19'],
+  ['2028-01-05', null, 'Jan 5, 2028'],
+])('on March 12 a row shows %s %s as "%s"', (dueDate, dueTime, expectedLabel) => {
+  expect(formatDueLabel({ dueDate, dueTime }, TODAY)).toBe(expectedLabel);
+});
+
+test.each([
+  ['2027-03-13', null, 'Due tomorrow'],
+  ['2027-03-18', '08:00', 'Due Thu, Mar 18 at 8:00 AM'],
+])('on March 12 the detail shows %s %s as "%s"', (dueDate, dueTime, expectedSentence) => {
+  expect(formatDueSentence({ dueDate, dueTime }, TODAY)).toBe(expectedSentence);
+});
+
+test('adding days crosses the end of a year', () => {
+  expect(addCalendarDays('2027-12-28', 7)).toBe('2028-01-04');
+});

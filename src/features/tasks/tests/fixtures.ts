@@ -1,0 +1,49 @@
+import { createProjectView } from '../../projects/domain/projectView';
+
+const members = [
+  { userId: 'pro', name: 'Dana Reyes', role: 'pro' },
+  { userId: 'team', name: 'Marco Ortiz', role: 'team' },
+  { userId: 'client', name: 'Priya Shah', role: 'client' },
+];
+
+/** Returns a project as the member with `role` sees it. A member's id is their role. */
+export function createProject(role = 'pro', settings = {}) {
+  const rooms = [{ id: 'kitchen', name: 'Kitchen' }];
+  return createProjectView(
+    { id: 'oak', name: 'Oak St', archived: false, role, rooms, categories: [], ...settings },
+    { items: members, formerMembers: [] },
+    role,
+  );
+}
+
+export function createTask(fields = {}) {
+  return {
+    id: 'task',
+    number: 1,
+    title: 'Order the valve',
+    notes: null,
+    type: 'task',
+    status: 'open',
+    assigneeId: null,
+    dueDate: null,
+    dueTime: null,
+    tags: [],
+    roomId: null,
+    mediaIds: [],
+    options: [],
+    decisions: [],
+    visibility: 'everyone',
+    createdBy: 'pro',
+    createdAt: '2027-03-01T18:00:00.000Z',
+    completedAt: null,
+    ...fields,
+  };
+}
+
+export function createSelection(fields = {}) {
+  const options = [
+    { id: 'quartz', name: 'Quartz', detail: '+$400', mediaId: null },
+    { id: 'soapstone', name: 'Soapstone', detail: null, mediaId: null },
+  ];
+  return createTask({ type: 'selection', assigneeId: 'client', options, ...fields });
+}
