@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { Avatar, PendingBadge, Pill, Text, type Tone } from '../../../shared/ui';
+import { MessageText } from '../../comments';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { describeForeignZone, formatDueSentence } from '../domain/dueDates';
 import { createGroupResolver, groupLabels, type TaskGroup } from '../domain/groups';
@@ -65,9 +66,7 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
         <Assignee project={project} task={task} />
       </View>
       {task.notes ? (
-        <Text color="mutedText" selectable>
-          {task.notes}
-        </Text>
+        <MessageText project={project} text={task.notes} color="mutedText" isSelectable />
       ) : null}
     </View>
   );

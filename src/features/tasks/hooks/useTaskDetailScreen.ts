@@ -54,7 +54,8 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
     const typeLabel = typeLabels[task.type];
     const isConfirmed = await requestConfirmation({
       title: `Delete this ${typeLabel.toLowerCase()}?`,
-      message: 'It is removed for everyone, along with its comments and attachments.',
+      message:
+        'It is removed for everyone, with its comments and attachments, and stays in Recently deleted for 30 days.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -51,7 +51,7 @@ export function useTasksOfProjects(projectIds: string[]) {
           isShownIn(operation, project.id, 'tasks'),
         );
         const today = getDateInZone(new Date(timeMs), project.timeZone);
-        return [{ project, today, tasks: applyOperations(rows, taskOperations) }];
+        return [{ project, today, tasks: applyOperations('tasks', rows, taskOperations) }];
       }),
     [projects, taskEntries, operations, timeMs],
   );

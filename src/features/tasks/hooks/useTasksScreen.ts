@@ -27,7 +27,7 @@ export function useTasksScreen(project: ProjectView) {
     filter,
     listedType,
     hasTasks: rows.length > 0,
-    isLoading: isLoading && rows.length === 0,
+    isLoading,
     error,
     refreshProps: usePullToRefresh(),
     openEditor: () => navigation.navigate('TaskEditor', { projectId, type: listedType }),

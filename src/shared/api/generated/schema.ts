@@ -2707,6 +2707,8 @@ export interface paths {
                 content: {
                     "application/json": {
                         /** Format: uuid */
+                        id?: string;
+                        /** Format: uuid */
                         optionId: string;
                     };
                 };
