@@ -1,0 +1,30 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../../context.js';
+import type { Project } from '../../projects/schemas.js';
+import type { Collection } from '../../sync/collections.js';
+import { collectionTables, type Row } from '../../sync/rows.js';
+import { createProjectFormatter } from '../formatting.js';
+
+export type ProjectRecords = ReturnType<typeof loadProjectRecords>;
+
+/** Reads everything that a project lists, oldest first. */
+export function loadProjectRecords(context: Context, project: Project) {
+  function listRows<Name extends Collection>(collection: Name) {
+    const table = collectionTables[collection as Collection];
+    const isListed = and(eq(table.projectId, project.id), eq(table.isListed, true));
+    return context.database
+      .select()
+      .from(table)
+      .where(isListed)
+      .orderBy(table.sequence)
+      .all() as Row<Name>[];
+  }
+  return {
+    project,
+    formatter: createProjectFormatter(context, project),
+    posts: listRows('posts'),
+    tasks: listRows('tasks'),
+    comments: listRows('comments'),
+    files: listRows('media'),
+  };
+}

@@ -1,0 +1,33 @@
+import { DateTime } from 'luxon';
+import type { Context } from '../../context.js';
+import { listFormerMembers, listMembers } from '../members/directory.js';
+import type { Project } from '../projects/schemas.js';
+import type { TaskRow } from '../tasks/tables.js';
+
+export const statusLabels = { open: 'Open', in_progress: 'In progress', done: 'Done' };
+export const typeLabels = { task: 'Task', selection: 'Selection', punch: 'Punch item' };
+
+export type ProjectFormatter = ReturnType<typeof createProjectFormatter>;
+
+/** Turns a project's ids and timestamps into the text that reports and exports print. */
+export function createProjectFormatter(context: Context, project: Project) {
+  const people = [...listMembers(context, project.id), ...listFormerMembers(context, project.id)];
+  const namesById = new Map<string | null, string>([
+    ...people.map(person => [person.userId, person.name] as const),
+    ...[...project.rooms, ...project.categories].map(label => [label.id, label.name] as const),
+  ]);
+  const parseTime = (text: string) =>
+    DateTime.fromISO(text, { zone: project.timeZone, locale: 'en-US' });
+  return {
+    /** Returns the name of a person, room or category. */
+    getName: (id: string | null) => namesById.get(id),
+    formatDate: (text: string) => parseTime(text).toFormat('MMM d, yyyy'),
+    formatDateTime: (timestamp: string) =>
+      parseTime(timestamp).toFormat("MMM d, yyyy 'at' h:mm a ZZZZ"),
+    formatSortableTime: (timestamp: string) => parseTime(timestamp).toFormat('yyyy-MM-dd HH:mm'),
+    isOverdue: ({ status, dueDate }: TaskRow) =>
+      status !== 'done' &&
+      dueDate !== null &&
+      parseTime(dueDate).endOf('day').toMillis() < context.clock.now(),
+  };
+}

@@ -1,0 +1,70 @@
+import { isApproved } from '../tasks/selections.js';
+import type { Decision, TaskRow } from '../tasks/tables.js';
+import type { ReportData } from './reportData.js';
+import { colors, type ReportDocument, type ReportRow } from './reportDocument.js';
+
+function describeTitle(task: TaskRow): string {
+  return `#${task.number} ${task.title}${task.visibility === 'team' ? ' (team only)' : ''}`;
+}
+
+function describeDecision(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
+  const { formatter } = data;
+  const isLatest = decision === task.decisions.at(-1);
+  const approval = `Approved by ${decision.decidedByName} on ${formatter.formatDateTime(decision.decidedAt)}`;
+  return {
+    title: describeTitle(task),
+    lines: [
+      { text: [decision.name, decision.detail].filter(Boolean).join(' · '), style: 'body' },
+      {
+        text: [formatter.getName(task.roomId), approval].filter(Boolean).join(' · '),
+        style: 'detail',
+      },
+    ],
+    status:
+      isLatest && isApproved(task)
+        ? { label: 'Approved', color: colors.success }
+        : { label: isLatest ? 'Reopened' : 'Replaced', color: colors.muted },
+    photoPath: data.findPhotoPath([decision.mediaId]),
+  };
+}
+
+function describeOpenSelection({ formatter }: ReportData, task: TaskRow): ReportRow {
+  const facts = [
+    formatter.getName(task.roomId),
+    formatter.getName(task.assigneeId) ?? 'Unassigned',
+    task.dueDate && `Due ${formatter.formatDate(task.dueDate)}`,
+  ];
+  return {
+    title: describeTitle(task),
+    lines: [
+      {
+        text: task.options.map(option => option.name).join(' / ') || 'No options offered',
+        style: 'body',
+      },
+      { text: facts.filter(Boolean).join(' · '), style: 'detail' },
+    ],
+    status: formatter.isOverdue(task)
+      ? { label: 'Overdue', color: colors.danger }
+      : { label: 'Waiting', color: colors.warning },
+    photoPath: undefined,
+  };
+}
+
+export async function drawSelections(document: ReportDocument, data: ReportData): Promise<void> {
+  const { tasks } = data;
+  const openTasks = tasks.filter(task => task.status !== 'done');
+  const decisionRows = tasks.flatMap(task =>
+    task.decisions.map(decision => describeDecision(data, task, decision)),
+  );
+  document.drawHeader([
+    ['Selections', tasks.length],
+    ['Approved', tasks.filter(isApproved).length],
+    ['Waiting', openTasks.length],
+  ]);
+  await document.drawGroup('Decisions', decisionRows);
+  await document.drawGroup(
+    'Waiting for a decision',
+    openTasks.map(task => describeOpenSelection(data, task)),
+  );
+  if (decisionRows.length + openTasks.length === 0) document.drawNotice('No decisions match.');
+}

@@ -1,0 +1,105 @@
+import { expect, test } from 'vitest';
+import { downloadBytes, readPdfPages } from '../../../testing/documents.js';
+import { setUpProject } from '../../../testing/testProject.js';
+import { createTestUser } from '../../../testing/testUser.js';
+
+async function setUpReports() {
+  const fixture = await setUpProject();
+  const readPages = async (user, report, query = '') =>
+    readPdfPages(
+      await downloadBytes(user.get(`${fixture.projectPath}/reports/${report}?${query}`)),
+    );
+  return {
+    ...fixture,
+    readPages,
+    readText: async (...parameters) => (await readPages(...parameters)).join(' '),
+    createPunchItem: (title, fields) =>
+      fixture.createTask(fixture.pro, { title, type: 'punch', ...fields }),
+  };
+}
+
+test('a punch item shows its number, room, assignee, due date and status', async () => {
+  const { pro, team, labelIds, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Caulk the niche', {
+    assigneeId: team.id,
+    roomId: labelIds.roomId,
+    dueDate: '2027-03-12',
+  });
+  expect(await readText(pro, 'punch-list')).toContain(
+    '#1 Caulk the niche Kitchen · Marco Ortiz · Due Mar 12, 2027 Open',
+  );
+});
+
+test('accented names survive', async () => {
+  const { server, pro, addMember, createPunchItem, readText } = await setUpReports();
+  const painter = createTestUser(server, 'Łukasz Nguyễn');
+  addMember(painter, 'team');
+  await createPunchItem('Paint the baño', { assigneeId: painter.id });
+  expect(await readText(pro, 'punch-list')).toMatch(/Paint the baño.*Łukasz Nguyễn/);
+});
+
+test('grouping by assignee puts unassigned items last', async () => {
+  const { pro, team, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Sweep');
+  await createPunchItem('Caulk', { assigneeId: team.id });
+  expect(await readText(pro, 'punch-list', 'groupBy=assignee')).toMatch(
+    /MARCO ORTIZ · 1.*Caulk.*UNASSIGNED · 1.*Sweep/,
+  );
+});
+
+test('filters combine with OR within a field and AND across fields', async () => {
+  const { pro, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Item A', { tags: ['Paint'] });
+  await createPunchItem('Item B', { tags: ['tile'] });
+  await createPunchItem('Item C', { tags: ['tile'], status: 'done' });
+  await createPunchItem('Item D');
+  const text = await readText(pro, 'punch-list', 'tag=paint&tag=tile&status=open');
+  expect(text.match(/Item \w/g)).toEqual(['Item A', 'Item B']);
+});
+
+test('team-only items are omitted by default', async () => {
+  const { pro, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Back-charge the tiler', { visibility: 'team' });
+  expect(await readText(pro, 'punch-list')).not.toMatch(/Back-charge|team-only/);
+});
+
+test('a report with team-only items says so', async () => {
+  const { team, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Back-charge the tiler', { visibility: 'team' });
+  expect(await readText(team, 'punch-list', 'includeTeamOnly=true')).toMatch(
+    /Includes team-only items.*Back-charge/,
+  );
+});
+
+test('a client cannot include team-only items', async () => {
+  const { client, createPunchItem, readText } = await setUpReports();
+  await createPunchItem('Back-charge the tiler', { visibility: 'team' });
+  expect(await readText(client, 'punch-list', 'includeTeamOnly=true')).not.toMatch(
+    /Back-charge|team-only/,
+  );
+});
+
+test('no item is split across pages', async () => {
+  const { pro, createPunchItem, readPages } = await setUpReports();
+  for (let index = 0; index < 25; index++)
+    await createPunchItem('START', { notes: `${'word '.repeat(index * 4)}END` });
+  const pages = await readPages(pro, 'punch-list');
+  const countsOf = pattern => pages.map(page => page.match(pattern)?.length);
+  expect(pages.length).toBeGreaterThan(2);
+  expect(countsOf(/START/g)).toEqual(countsOf(/END/g));
+});
+
+test('the selections report keeps a replaced decision, with who and when', async () => {
+  const { pro, client, createTask, readText } = await setUpReports();
+  const task = await createTask(pro, {
+    title: 'Countertop',
+    assigneeId: client.id,
+    options: [{ name: 'Quartz' }, { name: 'Soapstone' }],
+  });
+  await client.post(`/tasks/${task.id}/decisions`, { optionId: task.options[0].id }).expect(201);
+  await pro.patch(`/tasks/${task.id}`, { status: 'open' }).expect(200);
+  await client.post(`/tasks/${task.id}/decisions`, { optionId: task.options[1].id }).expect(201);
+  expect(await readText(pro, 'selections')).toMatch(
+    /Quartz Approved by Priya Shah on Mar 1, 2027 at 10:00 AM PST Replaced.*Soapstone.*Approved/,
+  );
+});
