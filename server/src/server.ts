@@ -2,8 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
-import type { Context } from './context.js';
+import { HOUR_MS, type Context } from './context.js';
 import { acceptConnections } from './realtime/connections.js';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** Allows a 50 MB upload on a weak signal; Node's default is 5 minutes. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
+/** Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface Stoppable {
   stop(): Promise<void>;
@@ -14,7 +20,10 @@ export interface RunningServer extends Stoppable {
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
-  const httpServer = createServer(createApp(context));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context),
+  );
   acceptConnections(context, httpServer);
   httpServer.listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');
@@ -23,8 +32,13 @@ export async function startServer(context: Context): Promise<RunningServer> {
   return {
     port,
     async stop() {
+      const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      // A keep-alive connection becomes idle only when its running request ends.
+      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
       // Closing Socket.IO also closes the HTTP server and waits for running requests.
       await context.realtime.io.close();
+      clearTimeout(timer);
+      clearInterval(idleTimer);
       context.database.$client.close();
     },
   };

@@ -41,8 +41,11 @@ function toHttpError(error: unknown): HttpError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, next) => {
-    if (response.headersSent) return next(error);
+  return (error: unknown, request, response, _next) => {
+    if (response.headersSent || response.destroyed) {
+      logger.warn({ err: error, requestId: request.id }, 'Reply was interrupted');
+      return void response.destroy();
+    }
     if (error instanceof RepeatedRequestError) return void response.status(204).end();
     const { status, details } = toHttpError(error);
     if (status >= 500) logger.error({ err: error, requestId: request.id }, 'Request failed');

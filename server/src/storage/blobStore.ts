@@ -3,6 +3,8 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { link, mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+export const BLOB_DIRECTORY_NAME = 'blobs';
+
 /** Immutable files, addressed by a random key. */
 export interface BlobStore {
   /** Returns an unused path for a file that is later stored or removed. */
@@ -29,7 +31,7 @@ export class DiskBlobStore implements BlobStore {
   private readonly temporaryDirectory: string;
 
   constructor(dataDirectory: string) {
-    this.blobDirectory = path.resolve(dataDirectory, 'blobs');
+    this.blobDirectory = path.resolve(dataDirectory, BLOB_DIRECTORY_NAME);
     this.temporaryDirectory = path.resolve(dataDirectory, 'temporary');
     rmSync(this.temporaryDirectory, { recursive: true, force: true });
     mkdirSync(this.temporaryDirectory, { recursive: true });
