@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -7,6 +8,7 @@ import { useStore } from 'zustand';
 import { ServicesContext, type Services } from '../shared/ports/services';
 import { useSessionManager } from '../shared/session/hooks';
 import { DialogHost, Logo, ToastHost } from '../shared/ui';
+import { RecoveryScreen } from './RecoveryScreen';
 import { SignedInApp } from './SignedInApp';
 import { SignedOutApp } from './SignedOutApp';
 
@@ -36,7 +38,9 @@ export function App({ services }: { services: Services }) {
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <SessionSwitch />
+            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <SessionSwitch />
+            </ErrorBoundary>
             <ToastHost />
             <DialogHost />
           </KeyboardProvider>

@@ -1,3 +1,4 @@
-import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { defineScreen } from '../../shared/navigation/routes';
+import { SearchScreen } from './screens/SearchScreen';
 
-export const searchScreens: ScreenDefinition[] = [];
+export const searchScreens = [defineScreen('Search', SearchScreen, { animation: 'fade' })];

@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { BackButton, Icon, IconButton, TextInput } from '../../../shared/ui';
+
+const MAX_QUERY_LENGTH = 200;
+
+export function SearchBar({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}) {
+  return (
+    <View className="min-h-14 flex-row items-center pl-1 pr-4">
+      <BackButton />
+      <View className="flex-1 flex-row items-center gap-2 rounded-input bg-muted pl-3">
+        <Icon icon={Search} color="mutedText" size={18} />
+        <TextInput
+          label="Search"
+          placeholder="Search this project"
+          value={query}
+          onChangeText={onChange}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          className="min-h-11 min-w-0 flex-1 text-[15px]"
+        />
+        {query !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear search"
+            color="mutedText"
+            size={18}
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,134 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatRelativeTime } from '../../../shared/format/dates';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { IconTile, Text } from '../../../shared/ui';
+import type { TextProps } from '../../../shared/ui/Text';
+import { FileThumbnail } from '../../documents';
+import type { ProjectView } from '../../projects';
+import { highlightMatches } from '../domain/matching';
+import { describeOptions, type SearchMatch } from '../domain/search';
+
+const kindIcons = {
+  tasks: { icon: SquareCheckBig, tone: 'success' },
+  options: { icon: SwatchBook, tone: 'selection' },
+  posts: { icon: Newspaper, tone: 'info' },
+  comments: { icon: MessageCircle, tone: 'neutral' },
+} as const;
+
+function HighlightedText({ text, terms, ...props }: TextProps & { text: string; terms: string[] }) {
+  return (
+    <Text numberOfLines={2} {...props}>
+      {highlightMatches(text, terms).map((segment, index) =>
+        segment.isMatch ? (
+          <Text
+            key={index}
+            testID="search-match"
+            variant={props.variant}
+            weight="semibold"
+            color="warning"
+            className="bg-warning-tint"
+          >
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+function describeMatch(
+  { kind, row }: SearchMatch,
+  project: ProjectView,
+): { title: string; details: (string | null | undefined | false)[] } {
+  const audience = 'visibility' in row && row.visibility === 'team' && 'Team only';
+  const time = formatRelativeTime(row.createdAt);
+  switch (kind) {
+    case 'tasks':
+      return {
+        title: row.number ? `#${row.number} ${row.title}` : row.title,
+        details: [
+          row.status === 'done' && 'Done',
+          audience,
+          project.getLabelName(row.roomId),
+          ...row.tags,
+          row.notes,
+        ],
+      };
+    case 'options':
+      return { title: describeOptions(row), details: [row.title, audience] };
+    case 'posts':
+      return {
+        title: row.text,
+        details: [
+          project.getPerson(row.authorId).name,
+          project.getLabelName(row.roomId),
+          time,
+          audience,
+        ],
+      };
+    case 'comments':
+      return {
+        title: row.text,
+        details: [project.getPerson(row.authorId).name, `on a ${row.parentType}`, time],
+      };
+    case 'files':
+      return { title: row.fileName, details: [project.getLabelName(row.roomId), time, audience] };
+  }
+}
+
+interface SearchResultProps {
+  project: ProjectView;
+  match: SearchMatch;
+  terms: string[];
+}
+
+export const SearchResult = memo(function SearchResult({
+  project,
+  match,
+  terms,
+}: SearchResultProps) {
+  const navigation = useAppNavigation();
+  const { title, details } = describeMatch(match, project);
+
+  function openItem() {
+    const { kind, row } = match;
+    const projectId = project.id;
+    const itemId = kind === 'comments' ? row.parentId : row.id;
+    const isPost = kind === 'posts' || (kind === 'comments' && row.parentType === 'post');
+    if (kind === 'files') navigation.navigate('DocumentViewer', { projectId, mediaId: itemId });
+    else if (isPost) navigation.navigate('PostDetail', { projectId, postId: itemId });
+    else navigation.navigate('TaskDetail', { projectId, taskId: itemId });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={openItem}
+      className="flex-row items-center gap-3 p-3 active:bg-muted"
+    >
+      {match.kind === 'files' ? (
+        <FileThumbnail file={match.row} />
+      ) : (
+        <IconTile {...kindIcons[match.kind]} />
+      )}
+      <View className="flex-1">
+        <HighlightedText text={title} terms={terms} />
+        {details.some(Boolean) && (
+          <HighlightedText
+            text={details.filter(Boolean).join(' · ')}
+            terms={match.kind === 'tasks' ? terms : []}
+            variant="secondary"
+            color="mutedText"
+          />
+        )}
+      </View>
+    </Pressable>
+  );
+});

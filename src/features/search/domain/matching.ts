@@ -1,0 +1,78 @@
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+/** Characters without a Unicode decomposition, and the quotes that phone keyboards substitute. */
+const REPLACEMENTS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ß: 'ss',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+const EXCERPT_LEAD_LENGTH = 30;
+const EXCERPT_LENGTH = 160;
+
+/** Removes the differences that a search ignores: case, accents and quote styles. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(COMBINING_MARK_PATTERN, '')
+    .replace(REPLACED_PATTERN, character => REPLACEMENTS[character] ?? character);
+}
+
+export function parseTerms(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean);
+}
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Returns the indexes of the characters that belong to a match of any term. */
+function findMatchedIndexes(characters: string[], terms: string[]): Set<number> {
+  const foldedCharacters = characters.map(foldText);
+  const foldedText = foldedCharacters.join('');
+  const sourceIndexes = foldedCharacters.flatMap((folded, index) =>
+    Array<number>(folded.length).fill(index),
+  );
+  const matchedIndexes = new Set<number>();
+  for (const term of terms) {
+    for (
+      let offset = foldedText.indexOf(term);
+      offset >= 0;
+      offset = foldedText.indexOf(term, offset + term.length)
+    ) {
+      const endIndex = sourceIndexes[offset + term.length] ?? characters.length;
+      for (let index = sourceIndexes[offset]!; index < endIndex; index++) matchedIndexes.add(index);
+    }
+  }
+  return matchedIndexes;
+}
+
+/** Splits an excerpt around the first match into matching and other segments. */
+export function highlightMatches(text: string, terms: string[]): TextSegment[] {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const matchedIndexes = findMatchedIndexes(characters, terms);
+  const firstMatchIndex = characters.findIndex((_character, index) => matchedIndexes.has(index));
+  const leadIndex = Math.max(0, firstMatchIndex - EXCERPT_LEAD_LENGTH);
+  const wordOffset =
+    leadIndex > 0 ? characters.slice(leadIndex, firstMatchIndex).indexOf(' ') + 1 : 0;
+  const startIndex = leadIndex + wordOffset;
+
+  const segments: TextSegment[] = startIndex > 0 ? [{ text: '…', isMatch: false }] : [];
+  characters.slice(startIndex, startIndex + EXCERPT_LENGTH).forEach((character, offset) => {
+    const isMatch = matchedIndexes.has(startIndex + offset);
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
+    else segments.push({ text: character, isMatch });
+  });
+  return segments;
+}
