@@ -1,3 +1,8 @@
-import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { defineScreen } from '../../shared/navigation/routes';
+import { ExportScreen } from './screens/ExportScreen';
+import { ReportScreen } from './screens/ReportScreen';
 
-export const reportScreens: ScreenDefinition[] = [];
+export const reportScreens = [
+  defineScreen('Report', ReportScreen),
+  defineScreen('Export', ExportScreen),
+];

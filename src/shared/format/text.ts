@@ -10,5 +10,9 @@ export function formatList(names: string[]): string {
 
 export function formatFileSize(sizeBytes: number): string {
   const sizeKilobytes = Math.ceil(sizeBytes / 1024);
-  return sizeKilobytes < 1000 ? `${sizeKilobytes} KB` : `${(sizeKilobytes / 1024).toFixed(1)} MB`;
+  const sizeMegabytes = sizeKilobytes / 1024;
+  if (sizeKilobytes < 1000) return `${sizeKilobytes} KB`;
+  return sizeMegabytes < 1000
+    ? `${sizeMegabytes.toFixed(1)} MB`
+    : `${(sizeMegabytes / 1024).toFixed(1)} GB`;
 }

@@ -1,0 +1,99 @@
+import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Table from 'lucide-react-native/icons/table';
+import { View } from 'react-native';
+import { formatCount, formatFileSize } from '../../../shared/format/text';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useCollection } from '../../../shared/sync/hooks';
+import {
+  Button,
+  CardGroup,
+  FieldError,
+  Header,
+  IconTile,
+  Illustration,
+  ListRow,
+  ProgressBar,
+  ScrollScreen,
+  SectionLabel,
+  Text,
+} from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { createFileName } from '../domain/reportRequest';
+import { useSharedDownload, type SharedDownload } from '../hooks/useSharedDownload';
+
+function ExportProgress({ download }: { download: SharedDownload }) {
+  return (
+    <View>
+      <View className="flex-row items-center justify-between">
+        <Text weight="medium">Exporting · {Math.round(download.progress * 100)}%</Text>
+        <Button label="Cancel" variant="link" size="compact" onPress={download.cancel} />
+      </View>
+      <ProgressBar label="Export progress" fraction={download.progress} />
+    </View>
+  );
+}
+
+function ProjectExport({ project }: { project: ProjectView }) {
+  const download = useSharedDownload(project.id);
+  const files = useCollection(project.id, 'media').rows;
+  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const startExport = () =>
+    download.start({
+      route: `/projects/${project.id}/export`,
+      name: createFileName(project.name, 'Export.zip'),
+      mime: 'application/zip',
+    });
+  return (
+    <ScrollScreen
+      header={<Header title="Export project" />}
+      footer={
+        <>
+          <FieldError message={download.errorMessage} />
+          {download.isRunning ? (
+            <ExportProgress download={download} />
+          ) : (
+            <Button label="Export as ZIP" icon={Download} onPress={startExport} />
+          )}
+        </>
+      }
+    >
+      <View className="items-center gap-2">
+        <Illustration name="documents" />
+        <Text role="heading" variant="title" className="mt-2 text-center">
+          Your records are yours
+        </Text>
+        <Text color="mutedText" className="text-center">
+          One ZIP that opens on any computer. It includes team-only items.
+        </Text>
+      </View>
+      <SectionLabel label="What's inside" />
+      <CardGroup>
+        <ListRow
+          leading={<IconTile icon={FolderOpen} tone="info" />}
+          title="Photos and documents"
+          subtitle={`${formatCount(files.length, 'file')} by room · ${formatFileSize(totalBytes)}`}
+        />
+        <ListRow
+          leading={<IconTile icon={Newspaper} tone="selection" />}
+          title="Project record"
+          subtitle="Posts, comments and decisions, as a web page"
+        />
+        <ListRow
+          leading={<IconTile icon={Table} tone="success" />}
+          title="Tasks"
+          subtitle="A spreadsheet of every task"
+        />
+      </CardGroup>
+    </ScrollScreen>
+  );
+}
+
+export function ExportScreen({ route }: ScreenProps<'Export'>) {
+  return (
+    <ProjectGate projectId={route.params.projectId}>
+      {project => <ProjectExport project={project} />}
+    </ProjectGate>
+  );
+}

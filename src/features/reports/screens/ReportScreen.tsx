@@ -1,0 +1,150 @@
+import Hammer from 'lucide-react-native/icons/hammer';
+import Share from 'lucide-react-native/icons/share';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import { View } from 'react-native';
+import type { FilterSelection } from '../../../shared/filters/matching';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  FieldError,
+  Header,
+  IconTile,
+  ListRow,
+  Pill,
+  ScrollScreen,
+  SectionLabel,
+  SegmentedRow,
+  Text,
+} from '../../../shared/ui';
+import { ProjectGate, type ProjectView } from '../../projects';
+import { useReportScreen } from '../hooks/useReportScreen';
+
+const reports = [
+  {
+    value: 'punch-list',
+    label: 'Punch list',
+    icon: Hammer,
+    tone: 'warning',
+    title: 'Ready to hand to a trade',
+    description: 'Each item with its photo, assignee, due date and status, and a line to sign off.',
+  },
+  {
+    value: 'selections',
+    label: 'Selections',
+    icon: SwatchBook,
+    tone: 'selection',
+    title: 'Who approved what',
+    description: 'Each decision with its photo, who approved it and when.',
+  },
+] as const;
+
+function ReportForm({ project, filter }: { project: ProjectView; filter: FilterSelection }) {
+  const { options, filterNames, download, changeOptions, shareReport } = useReportScreen(
+    project,
+    filter,
+  );
+  const { icon, tone, title, description } = reports.find(
+    report => report.value === options.report,
+  )!;
+  return (
+    <ScrollScreen
+      header={<Header title="Report" />}
+      footer={
+        <>
+          <FieldError message={download.errorMessage} />
+          <Button
+            label="Share PDF"
+            icon={Share}
+            isBusy={download.isRunning}
+            onPress={shareReport}
+          />
+        </>
+      }
+    >
+      <SegmentedRow
+        segments={reports}
+        value={options.report}
+        onChange={report => changeOptions({ report })}
+      />
+      <Card className="mt-3 py-1">
+        <ListRow
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={title}
+          subtitle={description}
+        />
+      </Card>
+
+      <SectionLabel label="Items" />
+      {filterNames.length === 0 ? (
+        <Text color="mutedText">All of them. Filter the task list first for a shorter report.</Text>
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          {filterNames.map((name, index) => (
+            <Pill key={index} label={name} tone="info" />
+          ))}
+        </View>
+      )}
+
+      {options.report === 'punch-list' && (
+        <>
+          <SectionLabel label="Group by" />
+          <ChipGroup label="Group by">
+            <Chip
+              role="radio"
+              label="Room"
+              isSelected={options.groupBy === 'room'}
+              onPress={() => changeOptions({ groupBy: 'room' })}
+            />
+            <Chip
+              role="radio"
+              label="Assignee"
+              isSelected={options.groupBy === 'assignee'}
+              onPress={() => changeOptions({ groupBy: 'assignee' })}
+            />
+          </ChipGroup>
+        </>
+      )}
+
+      {project.role !== 'client' && (
+        <>
+          <SectionLabel label="Team-only items" />
+          <ChipGroup label="Team-only items">
+            <Chip
+              role="radio"
+              label="Leave out"
+              isSelected={!options.includeTeamOnly}
+              onPress={() => changeOptions({ includeTeamOnly: false })}
+            />
+            <Chip
+              role="radio"
+              label="Include"
+              isSelected={options.includeTeamOnly}
+              onPress={() => changeOptions({ includeTeamOnly: true })}
+            />
+          </ChipGroup>
+          <Text
+            variant="secondary"
+            color={options.includeTeamOnly ? 'warning' : 'mutedText'}
+            className="mt-1"
+          >
+            {options.includeTeamOnly
+              ? 'Every page will say so. Keep this copy from clients.'
+              : 'This copy is safe to give to a client.'}
+          </Text>
+        </>
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  const { projectId, filter } = route.params;
+  return (
+    <ProjectGate projectId={projectId}>
+      {project => <ReportForm project={project} filter={filter} />}
+    </ProjectGate>
+  );
+}
