@@ -1,4 +1,5 @@
-import express, { type Express } from 'express';
+import compression from 'compression';
+import express, { type Express, type Response } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context.js';
 import { createErrorHandler } from './http/errorHandler.js';
@@ -7,12 +8,18 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
 
+function isJsonReply(response: Response): boolean {
+ return response.get('Content-Type')?.startsWith('application/json') ?? false;
+}
+
 export function createApp(context: Context): Express {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
+  // Files are excluded: their Content-Length drives the app's progress bars and Range requests.
+  app.use(compression({ filter: (_request, response) => isJsonReply(response) }));
   app.use(createRouter(context, routes));
   app.use(request => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);

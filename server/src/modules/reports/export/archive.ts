@@ -46,6 +46,9 @@ export async function streamProjectArchive(
     archivePaths.set(file.id, archivePath);
     addStoredFile(archivePath, file);
   }
+  for (const version of records.earlierVersions) {
+ addStoredFile(allocatePath(['Earlier versions', `Version ${version.versionNumber}`], version.fileName), version);
+ }
   const recordPage = renderRecordPage(records, archivePaths, getTimestamp(context));
   zip.addBuffer(Buffer.from(recordPage), 'Project record.html', { compress: false });
   zip.addBuffer(Buffer.from(renderTaskTable(records)), 'Tasks.csv', { compress: false });

@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
+import { media, mediaVersions } from '../../media/tables.js';
 import type { Project } from '../../projects/schemas.js';
 import type { Collection } from '../../sync/collections.js';
 import { collectionTables, type Row } from '../../sync/rows.js';
@@ -26,5 +27,6 @@ export function loadProjectRecords(context: Context, project: Project) {
     tasks: listRows('tasks'),
     comments: listRows('comments'),
     files: listRows('media'),
+    earlierVersions: context.database.select(getTableColumns(mediaVersions)).from(mediaVersions).innerJoin(media, eq(media.id, mediaVersions.mediaId)).where(and(eq(media.projectId, project.id), eq(media.isListed, true))).all(),
   };
 }
