@@ -9,7 +9,7 @@ import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
 
 function isJsonReply(response: Response): boolean {
- return response.get('Content-Type')?.startsWith('application/json') ?? false;
+  return response.get('Content-Type')?.startsWith('application/json') ?? false;
 }
 
 export function createApp(context: Context): Express {

@@ -47,8 +47,11 @@ export async function streamProjectArchive(
     addStoredFile(archivePath, file);
   }
   for (const version of records.earlierVersions) {
- addStoredFile(allocatePath(['Earlier versions', `Version ${version.versionNumber}`], version.fileName), version);
- }
+    addStoredFile(
+      allocatePath(['Earlier versions', `Version ${version.versionNumber}`], version.fileName),
+      version,
+    );
+  }
   const recordPage = renderRecordPage(records, archivePaths, getTimestamp(context));
   zip.addBuffer(Buffer.from(recordPage), 'Project record.html', { compress: false });
   zip.addBuffer(Buffer.from(renderTaskTable(records)), 'Tasks.csv', { compress: false });

@@ -27,6 +27,11 @@ export function loadProjectRecords(context: Context, project: Project) {
     tasks: listRows('tasks'),
     comments: listRows('comments'),
     files: listRows('media'),
-    earlierVersions: context.database.select(getTableColumns(mediaVersions)).from(mediaVersions).innerJoin(media, eq(media.id, mediaVersions.mediaId)).where(and(eq(media.projectId, project.id), eq(media.isListed, true))).all(),
+    earlierVersions: context.database
+      .select(getTableColumns(mediaVersions))
+      .from(mediaVersions)
+      .innerJoin(media, eq(media.id, mediaVersions.mediaId))
+      .where(and(eq(media.projectId, project.id), eq(media.isListed, true)))
+      .all(),
   };
 }
