@@ -108,10 +108,12 @@ export class Puller {
         getHandler(change).collection,
         ...getHandler(change).relatedCollections,
       ]);
-    const isErased = this.erasedProjectIds.delete(projectId);
-    const names = new Set(isErased ? ALL_RESOURCES : [...resources, ...changedCollections]);
+    // A project is on the phone whole or not at all.
+    const isKept = this.keptProjectIds.has(projectId);
+    const names = new Set(isKept ? [...resources, ...changedCollections] : ALL_RESOURCES);
     const sources = this.cache.getProjectSources(projectId);
     this.keptProjectIds.add(projectId);
+    this.erasedProjectIds.delete(projectId);
     const pulls = [...names].flatMap(resource =>
       resource === 'project'
         ? [sources.project.pull(), sources.members.pull()]
@@ -156,6 +158,7 @@ export class Puller {
   private async forgetProject(projectId: string): Promise<void> {
     if (this.erasedProjectIds.has(projectId)) return;
     this.erasedProjectIds.add(projectId);
+    this.keptProjectIds.delete(projectId);
     await this.cache.eraseProject(projectId).catch((error: unknown) => {
       this.erasedProjectIds.delete(projectId);
       throw error;
