@@ -75,7 +75,10 @@ export class InProcessServer {
 
   /** `headers` has lower-case names. Resolves `{ status, body }` with the body as text. */
   handleRequest({ method, url, headers, body = '' }): Promise<{ status: number; body: string }> {
-    const socket = Object.assign(new EventEmitter(), { readable: true, remoteAddress: '127.0.0.1' });
+    const socket = Object.assign(new EventEmitter(), {
+      readable: true,
+      remoteAddress: '127.0.0.1',
+    });
     const request = Object.assign(new IncomingMessage(socket), { method, url, complete: true });
     request.headers = { ...headers, ...(body && { 'content-length': Buffer.byteLength(body) }) };
     if (body) request.push(body);

@@ -25,13 +25,17 @@ function parsePositiveInteger(name: string): number {
 }
 
 async function runSimulation(firstSeed: number, scheduleCount: number): Promise<void> {
-  const options = { stepCount: parsePositiveInteger('steps'), log: values.verbose ? console.log : undefined };
+  const options = {
+    stepCount: parsePositiveInteger('steps'),
+    log: values.verbose ? console.log : undefined,
+  };
   const baseline = await createBaseline();
   const totals = { scheduleCount: 0, failureCount: 0 };
   for (let seed = firstSeed; seed < firstSeed + scheduleCount; seed++) {
     try {
       const counts = await runSchedule(baseline, seed, options);
-      for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
+      for (const [name, count] of Object.entries(counts))
+        totals[name] = (totals[name] ?? 0) + count;
     } catch (error) {
       totals.failureCount++;
       process.exitCode = 1;

@@ -36,7 +36,8 @@ export class Scheduler {
     await drainMicrotasks();
     while (!isDone()) {
       if (this.timers.length === 0) throw new Error(`No timer is left, and ${isDone} is false`);
-      if (this.nowMs > deadlineMs) throw new Error(`${isDone} is false after ${SETTLE_TIMEOUT_MS} ms`);
+      if (this.nowMs > deadlineMs)
+        throw new Error(`${isDone} is false after ${SETTLE_TIMEOUT_MS} ms`);
       await this.runNextTimer();
     }
   }

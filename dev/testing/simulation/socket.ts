@@ -33,7 +33,9 @@ export class SimulatedSocket extends EventEmitter {
       if (!network.isServerUp || this.phone.linkState !== 'up')
         return this.sever(this.phone.linkState === 'stalled' ? HANDSHAKE_TIMEOUT_MS : 0);
       this.phone.world.server.acceptSocket(connection);
-      this.options.auth(auth => connection.emit('data', packetTypes.connect + JSON.stringify(auth)));
+      this.options.auth(auth =>
+        connection.emit('data', packetTypes.connect + JSON.stringify(auth)),
+      );
     }, network.drawLatency());
   }
 

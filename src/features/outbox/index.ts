@@ -1,7 +1,7 @@
-import type { ComponentType } from 'react';
-import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { defineScreen } from '../../shared/navigation/routes';
+import { UnsentChangesScreen } from './screens/UnsentChangesScreen';
 
+export { OutboxNotices } from './components/OutboxNotices';
 export { SyncBanner } from './components/SyncBanner';
 
-export const OutboxNotices: ComponentType = () => null;
-export const outboxScreens: ScreenDefinition[] = [];
+export const outboxScreens = [defineScreen('UnsentChanges', UnsentChangesScreen)];

@@ -37,7 +37,7 @@ export class SessionManager {
   restore(): Promise<void> {
     this.restoration ??= this.runTransition(async () => {
       if (this.activeSync) return;
-      const user = await readJson<User>(this.services.storage, USER_KEY);
+      const user = await this.readStoredValue<User>(USER_KEY);
       // The iOS keychain survives an uninstall, so a token can exist without a stored user.
       await (user ? this.startSession(user) : this.clearStoredSession());
     });
@@ -90,12 +90,17 @@ export class SessionManager {
         await transition();
       } finally {
         if (!this.activeSync) {
-          const expiredEmail = await readJson<string>(this.services.storage, EXPIRED_EMAIL_KEY);
+          const expiredEmail = await this.readStoredValue<string>(EXPIRED_EMAIL_KEY);
           this.store.setState({ status: 'signedOut', expiredEmail }, true);
         }
         void this.refreshTokens.revokeRetiredTokens();
       }
     });
+  }
+
+  /** An unreadable value counts as absent, so that it leads to Sign in and not to a stuck start. */
+  private readStoredValue<Value>(key: string): Promise<Value | undefined> {
+    return readJson<Value>(this.services.storage, key).catch(() => undefined);
   }
 
   private async startSession(user: User, initialToken?: string): Promise<void> {

@@ -1,0 +1,66 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+import { MediaImage } from '../../../shared/files/MediaImage';
+import { formatFileSize } from '../../../shared/format/text';
+import type { LocalFile } from '../../../shared/ports/fileStore';
+import { useUploadProgress } from '../../../shared/sync/hooks';
+import type { Operation } from '../../../shared/sync/operations';
+import { Button, Icon, IconTile, ProgressBar, Text } from '../../../shared/ui';
+
+const THUMBNAIL_CLASS_NAME = 'h-12 w-12 rounded-lg';
+
+interface UploadRowProps {
+  operation: Operation;
+  file: LocalFile;
+  /** Offered once the upload has failed. */
+  onRemove?: () => void;
+}
+
+/** A queued file with its size, and the progress or result of its upload. */
+export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
+  const fraction = useUploadProgress(operation.id);
+  const { projectId, rowId } = operation.change;
+  const isFailed = operation.state === 'failed';
+  const size = formatFileSize(file.sizeBytes);
+  return (
+    <View className="flex-row items-center gap-3">
+      {file.mime.startsWith('image/') ? (
+        <MediaImage
+          media={{ id: rowId, projectId, versionNumber: 1, localFile: file }}
+          variant="grid"
+          className={THUMBNAIL_CLASS_NAME}
+        />
+      ) : (
+        <IconTile icon={FileText} tone="info" className={THUMBNAIL_CLASS_NAME} />
+      )}
+      <View className="flex-1 gap-0.5">
+        <Text variant="secondary" weight="medium" numberOfLines={1} ellipsizeMode="middle">
+          {file.name}
+        </Text>
+        <Text variant="secondary" color={isFailed ? 'danger' : 'mutedText'}>
+          {isFailed && 'Upload failed – retry'}
+          {!isFailed &&
+            (fraction === undefined ? size : `${Math.round(fraction * 100)}% of ${size}`)}
+        </Text>
+        {fraction !== undefined && (
+          <ProgressBar fraction={fraction} label={`Uploading ${file.name}`} />
+        )}
+      </View>
+      {operation.state === 'acknowledged' && (
+        <View accessible role="img" aria-label="Uploaded">
+          <Icon icon={CircleCheck} color="success" />
+        </View>
+      )}
+      {isFailed && onRemove && (
+        <Button
+          label="Remove"
+          accessibilityLabel={`Remove ${file.name}`}
+          variant="dangerLink"
+          size="compact"
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
