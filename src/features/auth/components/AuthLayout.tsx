@@ -21,8 +21,8 @@ export function AuthLayout({ children }: { children: ReactNode }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const sheetOffset =
-    height * (height < COMPACT_SCREEN_HEIGHT ? COMPACT_SHEET_OFFSET_RATIO : SHEET_OFFSET_RATIO);
+  const isCompact = height < COMPACT_SCREEN_HEIGHT;
+  const sheetOffset = height * (isCompact ? COMPACT_SHEET_OFFSET_RATIO : SHEET_OFFSET_RATIO);
   const photoHeight = Math.max(width / PHOTO_ASPECT_RATIO, sheetOffset + SHEET_RADIUS);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
@@ -41,7 +41,7 @@ export function AuthLayout({ children }: { children: ReactNode }) {
         contentContainerStyle={{ flexGrow: 1, paddingTop: sheetOffset - top }}
       >
         <View
-          className="grow gap-4 rounded-t-sheet bg-background px-6 pt-7"
+          className={`grow gap-4 rounded-t-sheet bg-background ${isCompact ? 'px-4 pt-5' : 'px-6 pt-7'}`}
           style={{ paddingBottom: bottom + 16 }}
         >
           <View className="flex-row items-center gap-3">

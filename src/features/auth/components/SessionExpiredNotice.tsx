@@ -10,7 +10,7 @@ export function SessionExpiredNotice() {
     >
       <Icon icon={Clock} color="warning" size={18} />
       <Text variant="secondary" weight="medium" color="warning" className="flex-1">
-        You were signed out. Sign in again to continue; anything unsent is still on this phone.
+        You were signed out. Anything unsent will send once you sign in again.
       </Text>
     </View>
   );

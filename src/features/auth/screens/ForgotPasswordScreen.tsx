@@ -39,7 +39,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
     >
       <FormIntroduction
         title="Forgot your password?"
-        message="We'll e-mail you a link to choose a new one."
+        message="We'll e-mail you a link to reset it."
       />
       <FormField
         control={form.control}
