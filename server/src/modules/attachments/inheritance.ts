@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { Write } from '../../database/write.js';
 import { comments } from '../comments/tables.js';
@@ -6,7 +7,9 @@ import { media, type MediaRow, type ParentType } from '../media/tables.js';
 import { findRow, updateRow } from '../sync/rows.js';
 import { parentCollections, type ParentRow } from './parents.js';
 
-function getLabelIds(write: Write, parent: ParentRow): Pick<MediaRow, 'roomId' | 'categoryId'> {
+type LabelIds = Pick<MediaRow, 'roomId' | 'categoryId'>;
+
+function getLabelIds(write: Write, parent: ParentRow): LabelIds {
   if ('parentType' in parent) {
     return getLabelIds(
       write,
@@ -27,6 +30,22 @@ export function getInheritedFields(write: Write, parent: ParentRow, file: MediaR
   return { ...getInheritedAccess(parent, file), ...getLabelIds(write, parent) };
 }
 
+function updateAttachments(
+  write: Write,
+  parentType: ParentType,
+  parent: ParentRow,
+  changedLabelIds: LabelIds | undefined,
+): void {
+  const files = write.database
+    .select()
+    .from(media)
+    .where(and(eq(media.parentId, parent.id), eq(media.parentType, parentType)))
+    .all();
+  for (const file of files) {
+    updateMediaRow(write, file, { ...getInheritedAccess(parent, file), ...changedLabelIds });
+  }
+}
+
 /** Carries a change of an item's visibility, deletion or labels to its comments and attachments. */
 export function propagateToChildren(
   write: Write,
@@ -36,34 +55,24 @@ export function propagateToChildren(
 ): void {
   const hasAccessChanged =
     previous.visibility !== parent.visibility || previous.isListed !== parent.isListed;
-  const [previousLabels, labels] = [getLabelIds(write, previous), getLabelIds(write, parent)];
-  const haveLabelsChanged =
-    previousLabels.roomId !== labels.roomId || previousLabels.categoryId !== labels.categoryId;
-  if (!hasAccessChanged && !haveLabelsChanged) return;
+  const labelIds = getLabelIds(write, parent);
+  const changedLabelIds = isDeepStrictEqual(labelIds, getLabelIds(write, previous))
+    ? undefined
+    : labelIds;
+  if (!hasAccessChanged && !changedLabelIds) return;
 
-  const files = write.database
-    .select()
-    .from(media)
-    .where(and(eq(media.parentId, parent.id), eq(media.parentType, parentType)))
-    .all();
-  for (const file of files) {
-    updateMediaRow(write, file, {
-      ...getInheritedAccess(parent, file),
-      ...(haveLabelsChanged && labels),
-    });
-  }
-
-  if (parentType === 'comment' || !hasAccessChanged) return;
+  updateAttachments(write, parentType, parent, changedLabelIds);
+  if (parentType === 'comment') return;
   const thread = write.database
     .select()
     .from(comments)
     .where(and(eq(comments.parentId, parent.id), eq(comments.parentType, parentType)))
     .all();
   for (const comment of thread) {
-    const updatedComment = updateRow(write, 'comments', comment, {
-      visibility: parent.visibility,
-      isListed: parent.isListed && comment.deletedAt === null,
-    });
-    propagateToChildren(write, 'comment', comment, updatedComment);
+    const isListed = parent.isListed && comment.deletedAt === null;
+    const currentComment = hasAccessChanged
+      ? updateRow(write, 'comments', comment, { visibility: parent.visibility, isListed })
+      : comment;
+    updateAttachments(write, 'comment', currentComment, changedLabelIds);
   }
 }

@@ -6,6 +6,7 @@ import { canRead } from '../../policy.js';
 import { updateMediaRow } from '../media/rows.js';
 import type { MediaRow, ParentType } from '../media/tables.js';
 import type { Member } from '../members/access.js';
+import { isRowDeleted } from '../sync/access.js';
 import { findRow, updateRow } from '../sync/rows.js';
 import { getInheritedFields } from './inheritance.js';
 import { getLinkedMediaIds, parentCollections, type ParentRow } from './parents.js';
@@ -30,8 +31,12 @@ function loadLinkableFile(write: Write, member: Member, mediaId: string): MediaR
   return file;
 }
 
-function assertWithinLimits(write: Write, mediaIds: string[]): void {
-  const kinds = mediaIds.map(mediaId => findRow(write, 'media', mediaId)?.kind);
+/** A file that was deleted or moved stays in `mediaIds`, and does not count. */
+function assertWithinLimits(write: Write, { projectId, mediaIds }: ParentRow): void {
+  const kinds = mediaIds
+    .flatMap(mediaId => findRow(write, 'media', mediaId) ?? [])
+    .filter(file => file.projectId === projectId && !isRowDeleted(file))
+    .map(file => file.kind);
   const photoCount = kinds.filter(kind => kind === 'photo').length;
   const documentCount = kinds.filter(kind => kind === 'document').length;
   if (photoCount > limits.attachedPhotoCount || documentCount > limits.attachedDocumentCount) {
@@ -74,7 +79,7 @@ export function linkMedia<Type extends ParentType>(
   const addedFiles = linkedIds
     .filter(mediaId => !previousIds.includes(mediaId))
     .map(mediaId => loadLinkableFile(write, member, mediaId));
-  if (addedFiles.length > 0) assertWithinLimits(write, parent.mediaIds);
+  if (addedFiles.length > 0) assertWithinLimits(write, parent);
 
   for (const mediaId of previousIds.filter(id => !linkedIds.includes(id))) {
     unlinkFile(write, parentType, parent.id, mediaId);

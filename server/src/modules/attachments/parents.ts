@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Role } from '../../policy.js';
 import type { ParentType } from '../media/tables.js';
 import type { Row } from '../sync/rows.js';
@@ -27,4 +28,12 @@ export function mergeMediaIds(parent: MediaLists, editedIds: string[] | undefine
 export function getLinkedMediaIds(parent: ParentRow): string[] {
   const choices = 'options' in parent ? [...parent.options, ...parent.decisions] : [];
   return [...new Set([...parent.mediaIds, ...choices.flatMap(choice => choice.mediaId ?? [])])];
+}
+
+/** Whether `changes` differs from `parent` in a field that it defines. */
+export function hasEdits<Parent extends ParentRow>(parent: Parent, changes: Partial<Parent>) {
+  return Object.entries(changes).some(
+    ([field, value]) =>
+      value !== undefined && !isDeepStrictEqual(value, parent[field as keyof Parent]),
+  );
 }

@@ -7,7 +7,12 @@ import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
-import { mergeMediaIds, parentCollections, type ParentRow } from '../attachments/parents.js';
+import {
+  hasEdits,
+  mergeMediaIds,
+  parentCollections,
+  type ParentRow,
+} from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { assertUsersCanRead } from '../members/mentions.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
@@ -125,8 +130,9 @@ export function updateComment(
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'comments', commentId);
     authorize(member, 'editText', { ownerId: row.authorId });
-    const mediaIds = mergeMediaIds(row, input.mediaIds, member.role);
-    const comment = updateRow(write, 'comments', row, { ...input, mediaIds, editedAt: write.now });
+    const edits = { ...input, mediaIds: mergeMediaIds(row, input.mediaIds, member.role) };
+    const editedAt = hasEdits(row, edits) ? write.now : undefined;
+    const comment = updateRow(write, 'comments', row, { ...edits, editedAt });
     return completeCommentWrite(write, member, comment, row);
   });
 }

@@ -6,7 +6,7 @@ import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
-import { mergeMediaIds } from '../attachments/parents.js';
+import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { assertUsersCanRead } from '../members/mentions.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -87,11 +87,9 @@ export function updatePost(
     if (hasContent || !visibility) authorize(member, 'editText', { ownerId: row.authorId });
     if (visibility) authorize(member, 'setVisibility', { ownerId: row.authorId });
     assertLabelsExist(write, row.projectId, content);
-    const post = updatePostRow(write, row, {
-      ...input,
-      mediaIds: mergeMediaIds(row, content.mediaIds, member.role),
-      editedAt: hasContent ? write.now : undefined,
-    });
+    const edits = { ...content, mediaIds: mergeMediaIds(row, content.mediaIds, member.role) };
+    const editedAt = hasEdits(row, edits) ? write.now : undefined;
+    const post = updatePostRow(write, row, { ...edits, visibility, editedAt });
     return completePostWrite(write, member, post, row);
   });
 }

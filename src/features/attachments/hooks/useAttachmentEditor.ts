@@ -26,7 +26,7 @@ export type AttachmentEditor = ReturnType<typeof useAttachmentEditor>;
 /** The actions behind `AttachmentTray`, `AttachmentButtons` and `AttachmentMenu`. */
 export function useAttachmentEditor({ project, attachments, onChange }: AttachmentEditorOptions) {
   const { documentPicker, files } = useServices();
-  const { pickPhotos, takePhotos, editPhoto } = usePhotoSource();
+  const photoSource = usePhotoSource();
   const importFiles = useFileImport();
   const { photos, documents, unavailableIds } = useAttachedFiles(project.id, attachments);
   const counts = { photo: photos.length, document: documents.length };
@@ -68,7 +68,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
 
   async function cropPhoto(mediaId: string) {
     const original = findLocalFile(mediaId);
-    const editedFile = original && (await editPhoto(original));
+    const editedFile = original && (await photoSource.editPhoto(original));
     if (!original || !editedFile) return;
     const { current } = latest;
     current.onChange(
@@ -94,8 +94,8 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
     /** Set when restored drafts together exceed a limit. The editor must not submit then. */
     limitError: findLimitError(counts),
     isEditable: (mediaId: string) => findLocalFile(mediaId) !== undefined,
-    addCameraPhotos: () => withErrorToast(addPhotos)(takePhotos),
-    addLibraryPhotos: () => withErrorToast(addPhotos)(pickPhotos),
+    addCameraPhotos: () => withErrorToast(addPhotos)(photoSource.takePhotos),
+    addLibraryPhotos: () => withErrorToast(addPhotos)(photoSource.pickPhotos),
     addDocuments: () => withErrorToast(addDocuments)(),
     addProjectFile,
     cropPhoto: (mediaId: string) => withErrorToast(cropPhoto)(mediaId),

@@ -1,8 +1,14 @@
 import { useState } from 'react';
+import { locateMedia, useMediaFile } from '../../../shared/files/useCachedFile';
 import type { RootRoutes } from '../../../shared/navigation/routes';
+import { useServices } from '../../../shared/ports/services';
+import { useSync } from '../../../shared/session/hooks';
+import { withErrorToast } from '../../../shared/ui';
 import { useAttachedFiles } from './useAttachedFiles';
 
 export function useGalleryScreen({ projectId, mediaIds, initialIndex }: RootRoutes['Gallery']) {
+  const { fileSharer } = useServices();
+  const { userId } = useSync();
   const { photos, isLoading } = useAttachedFiles(
     projectId,
     mediaIds.map(mediaId => ({ mediaId })),
@@ -10,5 +16,22 @@ export function useGalleryScreen({ projectId, mediaIds, initialIndex }: RootRout
   const [requestedIndex, setIndex] = useState(initialIndex);
   // A photo can be deleted while the gallery is open.
   const index = Math.min(requestedIndex, photos.length - 1);
-  return { photos, isLoading, index, setIndex, currentPhoto: photos[index] };
+  const currentPhoto = photos[index];
+  const content = useMediaFile(currentPhoto, 'content');
+
+  async function sharePhoto() {
+    if (!currentPhoto) return;
+    if (!content.uri) await content.retry({ throwOnError: true, cancelRefetch: false });
+    const { path } = locateMedia(userId, currentPhoto, 'content');
+    await fileSharer.shareFile({ path, name: currentPhoto.fileName, mime: currentPhoto.mime });
+  }
+
+  return {
+    photos,
+    isLoading,
+    index,
+    setIndex,
+    currentPhoto,
+    sharePhoto: withErrorToast(sharePhoto),
+  };
 }

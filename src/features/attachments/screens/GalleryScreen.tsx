@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +12,10 @@ import { PhotoStrip } from '../components/PhotoStrip';
 import { useGalleryScreen } from '../hooks/useGalleryScreen';
 
 export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
-  const { projectId } = route.params;
-  const { project } = useProject(projectId);
-  const { photos, isLoading, index, setIndex, currentPhoto } = useGalleryScreen(route.params);
+  const { project } = useProject(route.params.projectId);
+  const { photos, isLoading, index, setIndex, currentPhoto, sharePhoto } = useGalleryScreen(
+    route.params,
+  );
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -48,14 +49,7 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
             {caption.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <IconButton
-          icon={FileText}
-          label="Open in Docs"
-          color="onPrimary"
-          onPress={() =>
-            navigation.navigate('DocumentViewer', { projectId, mediaId: currentPhoto.id })
-          }
-        />
+        <IconButton icon={Share} label="Share photo" color="onPrimary" onPress={sharePhoto} />
       </View>
       <PhotoPager photos={photos} index={index} onIndexChange={setIndex} />
       <View className="pt-3" style={{ paddingBottom: insets.bottom + 8 }}>

@@ -2,12 +2,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useDraft, type Draft } from '../../../shared/sync/useDraft';
+import type { Draft } from '../../../shared/sync/useDraft';
 import { Button, FieldError, Icon, IconButton, Text } from '../../../shared/ui';
 import { AttachmentMenu, AttachmentTray } from '../../attachments';
 import { describeAudience } from '../../projects';
 import type { MessageDraft } from '../domain/message';
 import { useCommentComposer, type CommentComposerOptions } from '../hooks/useCommentComposer';
+import { useCommentDraft } from '../hooks/useCommentDraft';
 import { MentionPicker } from './MentionPicker';
 import { MessageInput } from './MessageInput';
 
@@ -81,8 +82,7 @@ function ComposerFields({
 /** The field of a new or an edited comment. Each of them has a draft of its own. */
 export function CommentComposer(options: CommentComposerOptions) {
   const { thread, editedComment } = options;
-  const draftId = editedComment?.id ?? thread.parent.id;
-  const draft = useDraft<MessageDraft>(thread.project.id, `comment/${draftId}`);
+  const draft = useCommentDraft(thread.project.id, editedComment?.id ?? thread.parent.id);
   if (!draft.isLoaded) return <View style={{ height: MIN_INPUT_HEIGHT }} />;
   return <ComposerFields draft={draft} {...options} />;
 }

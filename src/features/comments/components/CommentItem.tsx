@@ -26,8 +26,8 @@ export const CommentItem = memo(function CommentItem({
     <View role="article" className="flex-row gap-2.5 px-4 py-2.5">
       <Avatar person={author} size={32} />
       <View className="flex-1 gap-2">
-        <View className="pr-6">
-          <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <View>
+          <View className="flex-row flex-wrap items-baseline gap-x-1.5 pr-8">
             <Text weight="semibold" numberOfLines={1} className="shrink">
               {author.name}
             </Text>

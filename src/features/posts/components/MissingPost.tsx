@@ -1,21 +1,22 @@
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
-import { useIsAbsenceConfirmed } from '../../../shared/sync/useIsAbsenceConfirmed';
-import { DeletedState, Header, LoadingState, Screen } from '../../../shared/ui';
+import { Button, DeletedState, Footer, Header, LoadingState, Screen } from '../../../shared/ui';
+import { useMissingPost } from '../hooks/useMissingPost';
 
 /** The screen of a post that is not on the phone: still loading, unreachable or deleted. */
 export function MissingPost({ projectId, postId }: { projectId: string; postId: string }) {
-  const navigation = useAppNavigation();
-  const { error } = useCollection(projectId, 'posts');
-  const isAbsenceConfirmed = useIsAbsenceConfirmed(projectId, 'posts', [postId]);
-  const { onRefresh } = usePullToRefresh();
+  const { isDeleted, error, hasUnsentComment, retry, goBack, convertCommentToPost } =
+    useMissingPost(projectId, postId);
   return (
     <Screen>
       <Header title="Post" />
-      {isAbsenceConfirmed && !error ? (
-        <DeletedState onBack={() => navigation.goBack()} />
+      {isDeleted ? (
+        <DeletedState onBack={goBack} />
       ) : (
-        <LoadingState shape="cards" error={error} onRetry={onRefresh} />
+        <LoadingState shape="cards" error={error} onRetry={retry} />
+      )}
+      {isDeleted && hasUnsentComment && (
+        <Footer>
+          <Button label="Turn my comment into a post" onPress={convertCommentToPost} />
+        </Footer>
       )}
     </Screen>
   );

@@ -33,7 +33,8 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
   async function deletePost() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this post?',
-      message: 'It will be removed for everyone, along with its comments and attachments.',
+      message:
+        'Its comments and attachments go with it. You can restore it from Recently deleted for 30 days.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

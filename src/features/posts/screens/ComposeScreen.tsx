@@ -29,7 +29,7 @@ function NewPostEditor({ project, draft }: { project: ProjectView; draft: Draft<
       }
       notice={
         isDraftRestored && (
-          <View className="mb-2 flex-row items-center rounded-input bg-muted pl-3.5 pr-1.5">
+          <View className="mb-2 flex-row items-center rounded-input border border-border bg-card pl-3.5 pr-1.5">
             <Text variant="secondary" color="mutedText" className="flex-1">
               Your saved draft
             </Text>
@@ -56,7 +56,7 @@ function SavedPostEditor({ project, post, isDeleted }: SavedPostEditorProps) {
       header={
         <EditorHeader
           title="Edit post"
-          submitLabel={isDeleted ? 'Keep as draft' : 'Save'}
+          submitLabel="Save"
           isBusy={state.isSubmitting}
           onSubmit={submit}
         />
@@ -68,7 +68,7 @@ function SavedPostEditor({ project, post, isDeleted }: SavedPostEditorProps) {
               This item was deleted
             </Text>
             <Text variant="secondary" color="warning">
-              You can keep what you wrote as the draft of a new post.
+              Save keeps what you wrote as the draft of a new post.
             </Text>
           </View>
         )

@@ -1,0 +1,39 @@
+import {
+  arrangePhotoRows,
+  getPageAfterSwipe,
+  getSinglePhotoAspectRatio,
+} from '../domain/photoLayout';
+
+test.each([
+  [1, [[0]]],
+  [2, [[0, 1]]],
+  [4, [[0], [1, 2, 3]]],
+  [
+    5,
+    [
+      [0, 1],
+      [2, 3, 4],
+    ],
+  ],
+  [10, [[0], [1, 2, 3], [4, 5, 6], [7, 8, 9]]],
+])('%i photos fill their rows in order', (photoCount, expectedRows) => {
+  expect(arrangePhotoRows(photoCount)).toEqual(expectedRows);
+});
+
+test.each([
+  ['a landscape photo keeps its shape', 1500, 1000, 1.5],
+  ['a tall photo is cropped to a square', 1000, 4000, 1],
+  ['a panorama is cropped to 2:1', 6000, 1000, 2],
+  ['a photo without dimensions is 4:3', null, null, 4 / 3],
+])('%s', (_name, width, height, expectedRatio) => {
+  expect(getSinglePhotoAspectRatio({ width, height })).toBe(expectedRatio);
+});
+
+test.each([
+  ['a short, slow drag stays on the page', 1, -0.1, 0, 1],
+  ['a short, fast swipe advances', 1, -0.1, -3, 2],
+  ['a long drag to the right goes back', 1, 0.6, 0, 0],
+  ['a swipe on the last page stays', 2, -0.6, -3, 2],
+])('%s', (_name, index, distance, velocity, expectedIndex) => {
+  expect(getPageAfterSwipe(index, 3, distance, velocity)).toBe(expectedIndex);
+});
