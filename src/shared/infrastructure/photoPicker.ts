@@ -3,6 +3,8 @@ import type { PhotoPicker } from '../ports/pickers';
 
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos(limit) {
+    // A selectionLimit of 0 would mean no limit.
+    if (limit < 1) return [];
     const {
       assets = [],
       errorCode,

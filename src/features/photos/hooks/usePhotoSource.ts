@@ -1,27 +1,58 @@
-import { useFileImport } from '../../../shared/files/useFileImport';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
+import { importProgressStore } from '../domain/importProgress';
 import { requestPhotos } from '../domain/photoRequests';
+import { usePhotoOriginals, usePhotoWriter } from './usePhotoWriter';
+
+interface EditOptions {
+  lockedRatio?: '1:1';
+}
 
 /** Ways to get photos as files in durable storage. Each resolves nothing when the user cancels. */
 export function usePhotoSource() {
   const navigation = useAppNavigation();
   const { photoPicker } = useServices();
-  const importFiles = useFileImport();
+  const originals = usePhotoOriginals();
+  const writer = usePhotoWriter();
+
+  useEffect(() => void originals.removeUnused().catch(console.warn), [originals]);
+
+  function prepareRequest(): void {
+    Keyboard.dismiss();
+    originals.removeUnused().catch(console.warn);
+  }
+
   return {
-    pickPhotos: async (limit: number): Promise<LocalFile[]> =>
-      importFiles(await photoPicker.pickPhotos(limit)),
+    pickPhotos: async (limit: number): Promise<LocalFile[]> => {
+      prepareRequest();
+      const pickedFiles = await photoPicker.pickPhotos(limit);
+      importProgressStore.setState({ completedCount: 0, totalCount: pickedFiles.length });
+      try {
+        return await writer.writePhotos(
+          pickedFiles.map(file => ({ original: { ...file, isTemporary: true } })),
+          () =>
+            importProgressStore.setState(state => ({ completedCount: state.completedCount + 1 })),
+        );
+      } finally {
+        importProgressStore.setState({ totalCount: 0 });
+      }
+    },
 
     /** Opens the camera, and then the editor. */
-    takePhotos: (limit: number): Promise<LocalFile[]> =>
-      requestPhotos(requestId => navigation.navigate('Camera', { requestId, limit })),
+    takePhotos: (limit: number, options?: EditOptions): Promise<LocalFile[]> => {
+      if (limit < 1) return Promise.resolve([]);
+      prepareRequest();
+      return requestPhotos(requestId =>
+        navigation.navigate('Camera', { requestId, limit, ...options }),
+      );
+    },
 
     /** Resolves a new file. The caller removes `file`. */
-    async editPhoto(
-      file: LocalFile,
-      options: { lockedRatio?: '1:1' } = {},
-    ): Promise<LocalFile | undefined> {
+    editPhoto: async (file: LocalFile, options?: EditOptions): Promise<LocalFile | undefined> => {
+      prepareRequest();
       const [editedFile] = await requestPhotos(requestId =>
         navigation.navigate('PhotoEdit', { requestId, file, ...options }),
       );

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { Size } from '../../../shared/imaging/geometry';
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height;
+}
+
+/** Measures the view that receives `onLayout`. `size` is undefined until it has an area. */
+export function useViewSize() {
+  const [size, setSize] = useState<Size>();
+  function onLayout(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+  return { size, onLayout };
+}
