@@ -1,4 +1,4 @@
-import { exists, read, unlink } from '@dr.pogodin/react-native-fs';
+import { read } from '@dr.pogodin/react-native-fs';
 import { Image as ImageComponent, Platform } from 'react-native';
 import { Images, type Image } from 'react-native-nitro-image';
 import { normalizeRotation, resolveTransform, rotateSize } from '../imaging/geometry';
@@ -8,7 +8,7 @@ import {
   readOrientationCorrection,
 } from '../imaging/imageHeader';
 import { JPEG_QUALITY, type ImageRenderer } from '../ports/imageRenderer';
-import { toAbsolutePath, toFileUri } from './fileStore';
+import { removeIfPresent, toAbsolutePath, toFileUri } from './fileStore';
 
 // Hermes provides it, and React Native's types omit it.
 declare function atob(base64: string): string;
@@ -89,8 +89,5 @@ export const nativeImageRenderer: ImageRenderer = {
     }
   },
 
-  async removeTemporaryFile(uri) {
-    const path = toAbsolutePath(uri);
-    if (await exists(path)) await unlink(path);
-  },
+  removeTemporaryFile: uri => removeIfPresent(toAbsolutePath(uri)),
 };
