@@ -111,7 +111,9 @@ describe('formats', () => {
     expect((await sharp(contentPath).metadata()).space).toBe('srgb');
     const { channels } = await sharp(contentPath).stats();
     for (const [index, expectedValue] of Object.values(background).entries())
-      expect(Math.abs(channels[index].mean - expectedValue)).toBeLessThan(CMYK_ROUND_TRIP_TOLERANCE);
+      expect(Math.abs(channels[index].mean - expectedValue)).toBeLessThan(
+        CMYK_ROUND_TRIP_TOLERANCE,
+      );
   });
 
   test.each(['gif', 'webp'])('an animated %s keeps its frames', async format => {

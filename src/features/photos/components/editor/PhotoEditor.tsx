@@ -66,7 +66,7 @@ export function PhotoEditor({
   return (
     <NightScreen>
       {/* Redrawing at full resolution on every move would make the drag stutter. */}
-{!tools.isDraggingFrame && <OverlaySources editor={editor} />}
+      {!tools.isDraggingFrame && <OverlaySources editor={editor} />}
       {tools.typedText === undefined ? (
         <TitleHeader editor={editor} backLabel={backLabel} onBack={onBack} onSave={savePhotos} />
       ) : (
