@@ -30,7 +30,7 @@ export const InboxItemRow = memo(function InboxItemRow({
       >
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 gap-0.5">
-          <Text numberOfLines={4}>
+          <Text>
             {item.segments.map(({ text, isEmphasized }, index) => (
               <Text key={index} weight={isEmphasized ? 'semibold' : 'normal'}>
                 {text}

@@ -20,7 +20,7 @@ function PermissionCard() {
         {permission === 'denied' ? (
           <ListRow
             title="Notifications are off"
-            subtitle="Open Settings to allow them on this phone."
+            subtitle="Open Settings to allow them."
             leading={<IconTile icon={BellOff} tone="warning" />}
             onPress={openSettings}
           />
