@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
+import { isPhotoFile } from '../../../shared/files/fileKinds';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import { formatCount, formatFileSize, formatList } from '../../../shared/format/text';
 import type { LocalFile } from '../../../shared/ports/fileStore';
@@ -14,8 +15,6 @@ import { getFormatTile, THUMBNAIL_CLASS_NAME } from './FileThumbnail';
 
 const PREVIEW_COUNT = 3;
 
-const isPhoto = (file: LocalFile) => file.mime.startsWith('image/');
-
 function BatchSummary({ projectId, files }: { projectId: string; files: LocalFile[] }) {
   const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
   return (
@@ -24,7 +23,7 @@ function BatchSummary({ projectId, files }: { projectId: string; files: LocalFil
         {files
           .slice(0, PREVIEW_COUNT)
           .map(file =>
-            isPhoto(file) ? (
+            isPhotoFile(file) ? (
               <MediaImage
                 key={file.path}
                 media={{ id: file.path, projectId, versionNumber: 1, localFile: file }}
@@ -54,7 +53,10 @@ function BatchSummary({ projectId, files }: { projectId: string; files: LocalFil
 
 export function UploadSheets({ project, flow }: { project: ProjectView; flow: UploadFlow }) {
   const ownerId = useCurrentUser().id;
-  const countLabel = formatCount(flow.files.length, flow.files.every(isPhoto) ? 'photo' : 'file');
+  const countLabel = formatCount(
+    flow.files.length,
+    flow.files.every(isPhotoFile) ? 'photo' : 'file',
+  );
   return (
     <>
       <ActionSheet

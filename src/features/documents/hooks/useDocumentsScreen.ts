@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Media } from '../../../shared/api/types';
+import { isPhotoFile } from '../../../shared/files/fileKinds';
 import { filterRows } from '../../../shared/filters/matching';
 import { useListFilter } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -34,7 +35,7 @@ export function useDocumentsScreen(project: ProjectView) {
     },
     // The view and the filter change so that the new files are in sight.
     onUpload(files, details) {
-      setKind(files.every(file => file.mime.startsWith('image/')) ? 'photo' : 'document');
+      setKind(files.every(isPhotoFile) ? 'photo' : 'document');
       if (filterRows<FileDetails>([details], fields, filter.selection).length === 0) filter.clear();
     },
   });

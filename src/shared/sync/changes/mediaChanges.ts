@@ -1,5 +1,6 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas, Visibility } from '../../api/types';
+import { isPhotoFile } from '../../files/fileKinds';
 import { keepExtension } from '../../files/fileNames';
 import type { LocalFile } from '../../ports/fileStore';
 import { createRowRequest, type ChangeHandler } from './handler';
@@ -49,7 +50,7 @@ export const mediaChangeHandlers: {
         fileName: file.name,
         mime: file.mime,
         sizeBytes: file.sizeBytes,
-        kind: file.mime.startsWith('image/') ? 'photo' : 'document',
+        kind: isPhotoFile(file) ? 'photo' : 'document',
         width: file.width ?? null,
         height: file.height ?? null,
         roomId: null,
