@@ -50,5 +50,5 @@ export async function startTestServer({ environment = {}, ...overrides } = {}) {
     await server.stop();
     rmSync(dataDirectory, { recursive: true, force: true });
   });
-  return { url: `http://127.0.0.1:${server.port}`, context, clock, sentMail };
+  return { url: `http://127.0.0.1:${server.port}`, context, clock, sentMail, stop: server.stop };
 }

@@ -1,0 +1,268 @@
+import { randomUUID } from 'node:crypto';
+
+const EVERYONE = ['pro', 'team', 'client'];
+const STAFF = ['pro', 'team'];
+const PRO = ['pro'];
+const NOBODY = [];
+
+const emptyCases = (routes, permitted, fields = {}) =>
+  routes.map(route => ({ route, permitted, ...fields }));
+
+/** A Pro may act on any item, and the other roles on their own. */
+const ownershipCases = (route, item, fields = {}) => [
+  { route, item, relation: 'own', permitted: EVERYONE, ...fields },
+  { route, item, permitted: PRO, ...fields },
+];
+
+const visibilityCases = (route, item) => [
+  { route, item, relation: 'own', body: { visibility: 'team' }, permitted: STAFF },
+  { route, item, body: { visibility: 'team' }, permitted: PRO },
+];
+
+const editTextCases = (route, item) => [
+  { route, item, relation: 'own', body: { text: 'Edited' }, permitted: EVERYONE },
+  { route, item, body: { text: 'Edited' }, permitted: NOBODY },
+];
+
+const toTarget = ({ target }) => ({ targetProjectId: target.id });
+const chooseFirstOption = ({ item }) => ({ optionId: item.options[0].id });
+
+/**
+ * The permissions table, as requests. `item` is what the path's id names (the project by default),
+ * and `relation` is how the caller relates to it (another member's by default). A role that is not
+ * `permitted` gets 403. `body` and `fields` (multipart) can be functions of the fixture.
+ */
+export const projectCases = [
+  ...emptyCases(
+    [
+      '',
+      '/members',
+      '/posts',
+      '/tasks',
+      '/comments',
+      '/media',
+      '/trash',
+      '/reports/punch-list',
+      '/reports/selections',
+    ].map(path => `GET /projects/{id}${path}`),
+    EVERYONE,
+  ),
+  { route: 'POST /projects/{id}/read', permitted: EVERYONE },
+  ...emptyCases(['GET /media/{id}/content', 'POST /media/{id}/share'], EVERYONE, { item: 'file' }),
+  { route: 'GET /media/{id}/thumbnail', item: 'photo', permitted: EVERYONE },
+  { route: 'GET /media/{id}/versions', item: 'file', permitted: STAFF },
+  { route: 'GET /tasks/{id}/next-reminder', item: 'task', permitted: EVERYONE },
+
+  // Post, comment, upload, create a task
+  {
+    route: 'POST /projects/{id}/posts',
+    body: ({ labelIds }) => ({ text: 'Hi', ...labelIds }),
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /projects/{id}/posts',
+    body: ({ labelIds }) => ({ text: 'Hi', visibility: 'team', ...labelIds }),
+    permitted: STAFF,
+  },
+  { route: 'POST /projects/{id}/tasks', body: { title: 'Sweep' }, permitted: EVERYONE },
+  {
+    route: 'POST /projects/{id}/tasks',
+    body: { title: 'Sweep', visibility: 'team' },
+    permitted: STAFF,
+  },
+  {
+    route: 'POST /projects/{id}/comments',
+    item: 'post',
+    body: ({ item }) => ({ parentType: 'post', parentId: item.id, text: 'Hi' }),
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /media',
+    fields: ({ project }) => ({ projectId: project.id }),
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /media',
+    fields: ({ project }) => ({ projectId: project.id, visibility: 'team' }),
+    permitted: STAFF,
+  },
+
+  // Edit
+  ...editTextCases('PATCH /posts/{id}', 'post'),
+  ...editTextCases('PATCH /comments/{id}', 'comment'),
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'task',
+    relation: 'own',
+    body: { title: 'Edited' },
+    permitted: EVERYONE,
+  },
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'task',
+    relation: 'assigned',
+    body: { title: 'Edited' },
+    permitted: STAFF,
+  },
+
+  // Assign a task
+  {
+    route: 'POST /projects/{id}/tasks',
+    body: ({ other }) => ({ title: 'Sweep', assigneeId: other.id }),
+    permitted: STAFF,
+  },
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'task',
+    relation: 'own',
+    body: ({ other }) => ({ assigneeId: other.id }),
+    permitted: STAFF,
+  },
+
+  // Set visibility
+  ...visibilityCases('PATCH /posts/{id}', 'post'),
+  ...visibilityCases('PATCH /tasks/{id}', 'task'),
+  ...visibilityCases('PATCH /media/{id}', 'file'),
+
+  // Change a task's status; approve and reopen a selection
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'task',
+    relation: 'assigned',
+    body: { status: 'done' },
+    permitted: EVERYONE,
+  },
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'task',
+    relation: 'own',
+    body: { status: 'done' },
+    permitted: STAFF,
+  },
+  { route: 'PATCH /tasks/{id}', item: 'task', body: { status: 'done' }, permitted: STAFF },
+  {
+    route: 'POST /tasks/{id}/decisions',
+    item: 'selection',
+    relation: 'assigned',
+    body: chooseFirstOption,
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /tasks/{id}/decisions',
+    item: 'selection',
+    body: chooseFirstOption,
+    permitted: PRO,
+  },
+  {
+    route: 'PATCH /tasks/{id}',
+    item: 'approvedSelection',
+    relation: 'assigned',
+    body: { status: 'open' },
+    permitted: STAFF,
+  },
+
+  // Delete, restore, rename, add a version, copy, move
+  ...ownershipCases('DELETE /posts/{id}', 'post'),
+  ...ownershipCases('DELETE /tasks/{id}', 'task'),
+  ...ownershipCases('DELETE /comments/{id}', 'comment'),
+  ...ownershipCases('DELETE /media/{id}', 'file'),
+  ...ownershipCases('POST /posts/{id}/restore', 'post', { isDeleted: true }),
+  ...ownershipCases('POST /tasks/{id}/restore', 'task', { isDeleted: true }),
+  ...ownershipCases('POST /media/{id}/restore', 'file', { isDeleted: true }),
+  ...ownershipCases('PATCH /media/{id}', 'file', { body: { fileName: 'plan-v2' } }),
+  ...ownershipCases('POST /media/{id}/versions', 'file', { fields: {} }),
+  ...['copy', 'move'].flatMap(action => [
+    ...ownershipCases(`POST /media/{id}/${action}`, 'file', { body: toTarget, targetRole: 'pro' }),
+    {
+      route: `POST /media/{id}/${action}`,
+      item: 'file',
+      relation: 'own',
+      body: toTarget,
+      targetRole: 'client',
+      permitted: EVERYONE,
+    },
+    {
+      route: `POST /media/{id}/${action}`,
+      item: 'file',
+      body: toTarget,
+      targetRole: 'team',
+      permitted: NOBODY,
+    },
+  ]),
+
+  // Settings, rooms, categories, archive, invites, roles, members, export
+  { route: 'PATCH /projects/{id}', body: { name: 'Renamed' }, permitted: PRO },
+  { route: 'PATCH /projects/{id}', body: { archived: true }, permitted: PRO },
+  { route: 'POST /projects/{id}/labels', body: { kind: 'room', name: 'Attic' }, permitted: PRO },
+  { route: 'PATCH /projects/{id}/labels/{labelId}', body: { name: 'Galley' }, permitted: PRO },
+  {
+    route: 'POST /projects/{id}/invites',
+    body: () => ({ email: `${randomUUID()}@example.com`, role: 'team' }),
+    permitted: PRO,
+  },
+  { route: 'PATCH /projects/{id}/members/{userId}', body: { role: 'client' }, permitted: PRO },
+  ...emptyCases(
+    [
+      'DELETE /projects/{id}/labels/{labelId}',
+      'GET /projects/{id}/labels/{labelId}/usage',
+      'DELETE /projects/{id}/members/{userId}',
+      'GET /projects/{id}/invites',
+      'GET /projects/{id}/invite-suggestions',
+      'GET /projects/{id}/export',
+    ],
+    PRO,
+  ),
+  ...emptyCases(
+    ['POST /invites/{id}/resend', 'POST /invites/{id}/share', 'DELETE /invites/{id}'],
+    PRO,
+    { item: 'invite' },
+  ),
+];
+
+/** Routes that need an access token and concern the caller alone, not a project's content. */
+export const personalRoutes = [
+  'GET /me',
+  'PATCH /me',
+  'DELETE /me',
+  'POST /me/password',
+  'POST /me/avatar',
+  'DELETE /me/avatar',
+  'GET /me/passkeys',
+  'POST /me/passkeys',
+  'POST /me/passkeys/options',
+  'DELETE /me/passkeys/{id}',
+  'GET /me/sole-pro-projects',
+  'GET /me/notification-preferences',
+  'PATCH /me/notification-preferences',
+  'PUT /me/device',
+  'GET /users/{id}/avatar/{key}',
+  'GET /notifications',
+  'POST /notifications/read',
+  'GET /projects',
+  'POST /projects',
+  'GET /project-defaults',
+  'GET /time-zones',
+  'POST /invites/accept',
+  'PUT /idempotency-keys/{key}',
+];
+
+/** Routes that need no access token. Those that return user data require a token of their own. */
+export const publicRoutes = [
+  'GET /health',
+  'POST /auth/signup',
+  'POST /auth/login',
+  'POST /auth/refresh',
+  'POST /auth/logout',
+  'POST /auth/forgot-password',
+  'POST /auth/reset-password',
+  'POST /auth/reset-password/check',
+  'POST /auth/passkey',
+  'POST /auth/passkey/options',
+  'POST /invites/preview',
+  'GET /invite/{token}',
+  'GET /reset-password/{token}',
+  'GET /share/{token}',
+  'GET /open/projects/{projectId}/{collection}/{id}',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
+];

@@ -1,0 +1,122 @@
+import sharp from 'sharp';
+import { expect, test, vi } from 'vitest';
+import { downloadBytes, readPdfPages } from '../testing/documents.js';
+import { setUpProject } from '../testing/testProject.js';
+
+const SECRET = 'SECRET';
+const LIST_PATHS = ['', '/members', '/posts', '/tasks', '/comments', '/media', '/trash'];
+
+/** Creates, edits, references, deletes and restores team-only items. Returns all of their ids. */
+async function workInPrivate(
+  { pro, team, createPost, createTask, createComment, uploadFile },
+  afterEachStep,
+) {
+  const photoBytes = await sharp({
+    create: { width: 8, height: 8, channels: 3, background: 'red' },
+  })
+    .jpeg()
+    .toBuffer();
+  const uploadPhoto = () => uploadFile(pro, { isAttachment: 'true' }, photoBytes, `${SECRET}.jpg`);
+  const [postPhoto, optionPhoto, commentPhoto] = [
+    await uploadPhoto(),
+    await uploadPhoto(),
+    await uploadPhoto(),
+  ];
+  const quote = await uploadFile(pro, { visibility: 'team' }, Buffer.from(SECRET), `${SECRET}.txt`);
+  const post = await createPost(pro, {
+    text: SECRET,
+    visibility: 'team',
+    mediaIds: [postPhoto.id],
+    mentionedUserIds: [team.id],
+  });
+  const comment = await createComment(pro, 'post', post.id, {
+    text: SECRET,
+    mediaIds: [commentPhoto.id],
+  });
+  const punchItem = await createTask(pro, {
+    title: SECRET,
+    type: 'punch',
+    tags: [SECRET],
+    visibility: 'team',
+    dueDate: '2027-01-01',
+  });
+  const selection = await createTask(pro, {
+    title: SECRET,
+    visibility: 'team',
+    options: [{ name: SECRET, mediaId: optionPhoto.id }],
+  });
+  const sharedPost = await createPost(pro, { text: 'Quote attached', mediaIds: [quote.id] });
+  const steps = [
+    () => createTask(pro, { title: 'Review the quote', mediaIds: [quote.id] }),
+    () => createComment(pro, 'post', sharedPost.id, { mediaIds: [quote.id, postPhoto.id] }),
+    () =>
+      pro
+        .post(`/tasks/${selection.id}/decisions`, { optionId: selection.options[0].id })
+        .expect(201),
+    () => pro.patch(`/media/${quote.id}`, { fileName: `${SECRET} 2` }).expect(200),
+    () =>
+      pro
+        .request('post', `/media/${quote.id}/versions`)
+        .attach('file', Buffer.from(SECRET), `${SECRET}.txt`)
+        .expect(201),
+    () => pro.delete(`/posts/${post.id}`).expect(204),
+    () => pro.post(`/posts/${post.id}/restore`).expect(200),
+    () => pro.delete(`/media/${quote.id}`).expect(204),
+  ];
+  for (const runStep of steps) {
+    await runStep();
+    await afterEachStep();
+  }
+  return [postPhoto, optionPhoto, commentPhoto, quote, post, comment, punchItem, selection].map(
+    item => item.id,
+  );
+}
+
+test('no reply or event to a client holds the id or text of an item that was always team-only', async () => {
+  const fixture = await setUpProject();
+  const { server, pro, client, projectPath } = fixture;
+  const { events } = await client.connectSocket();
+  const { syncToken } = (await client.get(`${projectPath}/posts`)).body;
+  const replies = [];
+  async function readEverything() {
+    const listPaths = LIST_PATHS.flatMap(path => [
+      projectPath + path,
+      `${projectPath}${path}?since=${syncToken}`,
+    ]);
+    for (const path of ['/projects', '/notifications', ...listPaths])
+      replies.push((await client.get(path).expect(200)).text);
+  }
+
+  const secretIds = await workInPrivate(fixture, readEverything);
+  for (const report of ['punch-list', 'selections']) {
+    replies.push(
+      ...(await readPdfPages(
+        await downloadBytes(client.get(`${projectPath}/reports/${report}?includeTeamOnly=true`)),
+      )),
+    );
+  }
+  // Events arrive in order, so every earlier one is recorded once this post's has arrived.
+  const lastPost = await fixture.createPost(pro);
+  await vi.waitFor(() => expect(JSON.stringify(events)).toContain(lastPost.id), 10_000);
+
+  const received = JSON.stringify([
+    replies,
+    events,
+    server.sentMail.filter(({ to }) => to === client.email),
+  ]);
+  expect(received).toContain('Quote attached');
+  expect([SECRET, ...secretIds].filter(secret => received.includes(secret))).toEqual([]);
+});
+
+test("team-only items do not affect a client's counts or cover", async () => {
+  const fixture = await setUpProject();
+  await workInPrivate(fixture, () => {});
+  const { body } = await fixture.client.get(fixture.projectPath);
+  // The shared post, its comment and the shared task are all that the client can read.
+  expect(body).toMatchObject({
+    unreadCount: 2,
+    openTaskCount: 1,
+    overdueTaskCount: 0,
+    cover: null,
+  });
+});
