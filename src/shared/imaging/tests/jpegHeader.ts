@@ -1,0 +1,18 @@
+/** Returns the start of a JPEG: a JFIF segment, then EXIF data with a camera make and `orientation`. */
+export function createJpegHeader(orientation, { isLittleEndian = false } = {}) {
+  const tiff = new DataView(new ArrayBuffer(38));
+  tiff.setUint16(0, isLittleEndian ? 0x4949 : 0x4d4d);
+  tiff.setUint16(2, 42, isLittleEndian);
+  tiff.setUint32(4, 8, isLittleEndian);
+  tiff.setUint16(8, 2, isLittleEndian);
+  tiff.setUint16(10, 0x010f, isLittleEndian);
+  tiff.setUint16(22, 0x0112, isLittleEndian);
+  tiff.setUint16(24, 3, isLittleEndian);
+  tiff.setUint32(26, 1, isLittleEndian);
+  tiff.setUint16(30, orientation, isLittleEndian);
+  return Buffer.concat([
+    Buffer.from('\xff\xd8\xff\xe0\x00\x07JFIF\0\xff\xe1\x00\x2eExif\0\0', 'latin1'),
+    Buffer.from(tiff.buffer),
+    Buffer.from([0xff, 0xda]),
+  ]);
+}

@@ -1,0 +1,32 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import { nativePhotoPicker } from '../photoPicker';
+
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+
+beforeEach(() => launchImageLibrary.mockReset());
+
+test('cancelling resolves no photos', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+
+  await expect(nativePhotoPicker.pickPhotos(3)).resolves.toEqual([]);
+});
+
+test('photos beyond the limit are dropped, and missing fields get defaults', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a' }, { uri: 'file:///b' }] });
+
+  await expect(nativePhotoPicker.pickPhotos(1)).resolves.toEqual([
+    { uri: 'file:///a', name: 'Photo.jpg', mime: 'image/jpeg' },
+  ]);
+});
+
+test('a limit of 0 does not open the picker', async () => {
+  await expect(nativePhotoPicker.pickPhotos(0)).resolves.toEqual([]);
+
+  expect(launchImageLibrary).not.toHaveBeenCalled();
+});
+
+test('an error code rejects', async () => {
+  launchImageLibrary.mockResolvedValue({ errorCode: 'others', errorMessage: 'No activity' });
+
+  await expect(nativePhotoPicker.pickPhotos(1)).rejects.toThrow('"others": No activity');
+});
