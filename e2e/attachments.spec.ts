@@ -19,6 +19,20 @@ test.describe('the attachment editor', () => {
     await expect.poll(() => listUploadPaths(page)).toHaveLength(1);
   });
 
+  test('cropping a photo replaces its file', async ({ workspace, openPhone }) => {
+    const page = await openCompose(openPhone, workspace.team, workspace.project);
+    await chooseFiles(page, () => pressButton(page, 'Library'), createPhotos(1));
+    await expect(findText(page, '1 of 10')).toBeVisible();
+    const [originalPath] = await listUploadPaths(page);
+    await pressButton(page, 'Crop photo 1');
+    await findText(page, '1:1').click();
+    await pressButton(page, 'Use photo');
+    await expect(findText(page, '1 of 10')).toBeVisible();
+    await expect
+      .poll(() => listUploadPaths(page))
+      .toEqual([expect.not.stringMatching(originalPath)]);
+  });
+
   test('an eleventh photo is refused with the limit', async ({ workspace, openPhone }) => {
     const page = await openCompose(openPhone, workspace.team, workspace.project);
     await chooseFiles(page, () => pressButton(page, 'Library'), createPhotos(10));

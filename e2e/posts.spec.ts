@@ -1,4 +1,5 @@
 import { fillField, findButton, findText, pressButton } from './support/actions';
+import { goOffline, goOnline } from './support/network';
 import {
   choosePostAction,
   createComment,
@@ -41,6 +42,29 @@ test('picking a member after "@" mentions them', async ({ workspace, openPhone }
       { text: 'Ready for @Priya Shah today', mentionedUserIds: [workspace.client.id] },
     ]);
   await expect(findText(page, '@Priya Shah')).toHaveCSS('color', 'rgb(37, 99, 235)');
+});
+
+test('a post that is refused for mentioning a former member is sent after an edit', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { pro, team, client, project } = workspace;
+  const page = await openCompose(openPhone, team, project);
+  await goOffline(page);
+  await fillField(page, 'Post text', 'Ready for @Priya Shah');
+  await pressButton(page, 'Post');
+  await pro.request('DELETE', `/projects/${project.id}/members/${client.id}`);
+  await goOnline(page);
+  await expect(findArticle(page, 'Ready for')).toContainText('Not sent');
+
+  await openPost(page, 'Ready for');
+  await choosePostAction(page, 'Edit post');
+  await expect(findText(page, 'Including any client you invite')).toBeVisible();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => pro.listItems(project, 'posts'))
+    .toMatchObject([{ text: 'Ready for @Priya Shah', mentionedUserIds: [] }]);
 });
 
 test('a link in a post opens its address', async ({ workspace, openPhone, stack }) => {

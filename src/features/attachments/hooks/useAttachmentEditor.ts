@@ -91,6 +91,8 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
     photos,
     documents,
     unavailableIds,
+    /** The attachments that a new item may list. The server refuses a deleted or moved file. */
+    availableAttachments: attachments.filter(({ mediaId }) => !unavailableIds.includes(mediaId)),
     /** Set when restored drafts together exceed a limit. The editor must not submit then. */
     limitError: findLimitError(counts),
     isEditable: (mediaId: string) => findLocalFile(mediaId) !== undefined,

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { confirmSharingWithClients, type ProjectView } from '../../projects';
-import { createPostForm, diffPost } from '../domain/postForm';
+import { createPostBody, createPostForm, diffPost } from '../domain/postForm';
 import { usePostDraftWriter } from './usePostDraftWriter';
 import { usePostForm } from './usePostForm';
 
@@ -43,18 +43,23 @@ export function useEditPost(project: ProjectView, post: PostRow, isDeleted: bool
   async function savePost() {
     if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients)))
       return;
-    if (hasChanges)
-      await state.enqueuePost({ type: 'post.update', projectId: project.id, rowId: post.id, body });
+    const change = { type: 'post.update', projectId: project.id, rowId: post.id } as const;
+    if (post.pending?.state === 'failed') {
+      // A mention of someone who has left can be the cause, so the mentions are resolved again.
+      const { mentionedUserIds } = createPostBody(state.values, project.members);
+      await state.enqueuePost({ ...change, body: { ...body, mentionedUserIds } });
+    } else if (hasChanges) {
+      await state.enqueuePost({ ...change, body });
+    }
     closeAfterSave();
   }
 
   async function keepAsDraft() {
-    const { text, attachments, visibility } = state.values;
-    const { unavailableIds } = state.attachmentEditor;
+    const { text, visibility } = state.values;
     await appendToDraft(project.id, {
       text,
       visibility,
-      attachments: attachments.filter(({ mediaId }) => !unavailableIds.includes(mediaId)),
+      attachments: state.attachmentEditor.availableAttachments,
     });
     closeAfterSave();
     showToast('Draft saved');

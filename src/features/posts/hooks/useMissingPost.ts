@@ -14,7 +14,8 @@ export function useMissingPost(projectId: string, postId: string) {
 
   async function convertCommentToPost() {
     if (!unsentComment) return;
-    await appendToPostDraft(projectId, unsentComment);
+    // The audience of the deleted post is unknown, so the draft starts with the narrowest one.
+    await appendToPostDraft(projectId, { ...unsentComment, visibility: 'team' });
     await clearDraft();
     navigation.replace('Compose', { projectId });
   }

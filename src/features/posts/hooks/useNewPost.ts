@@ -56,7 +56,10 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
   );
 
   async function savePost(values: PostForm) {
-    const body = createPostBody(values, project.members);
+    const body = createPostBody(
+      { ...values, attachments: state.attachmentEditor.availableAttachments },
+      project.members,
+    );
     await state.enqueuePost({
       type: 'post.create',
       projectId: project.id,
