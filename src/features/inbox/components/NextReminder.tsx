@@ -15,7 +15,7 @@ function ReminderLine({ project, task }: NextReminderProps) {
   const { text, isRecipient } = useNextReminder(project, task);
   const { permission, requestPermission } = useNotificationPermission();
   return (
-    <View className="mt-4 min-h-11 flex-row items-center gap-2.5 rounded-input border border-border bg-card pl-3 pr-1.5">
+    <View className="min-h-11 flex-row items-center gap-2.5 rounded-input border border-border bg-card pl-3 pr-1.5">
       <Icon icon={Bell} color="mutedText" size={16} />
       <Text variant="secondary" className="flex-1 py-2.5">
         {text}
