@@ -1,0 +1,45 @@
+import { fillField, findText, openProject, openTab, pressButton } from '../support/actions';
+import { stallRequests } from '../support/network';
+import { captureScreen, demoUsers, expect, test } from './capture';
+
+async function saveReport(page, name) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Share PDF'),
+  ]);
+  await download.saveAs(`build/screenshots/${name}.pdf`);
+}
+
+test('search', async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel');
+  await pressButton(page, 'Search');
+  await captureScreen(page, 'search-start');
+  await fillField(page, 'Search', 'kitchen');
+  await expect(page.getByTestId('search-match').first()).toBeVisible();
+  await captureScreen(page, 'search-results');
+  await fillField(page, 'Search', 'chimney');
+  await expect(findText(page, 'No matches')).toBeVisible();
+  await captureScreen(page, 'search-no-matches');
+});
+
+test('reports', async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel', 'Tasks');
+  await pressButton(page, /report/i);
+  await captureScreen(page, 'report');
+  await saveReport(page, 'punch-list');
+  await openTab(page, 'Selections');
+  await saveReport(page, 'selections');
+});
+
+test('export', async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Export project/);
+  await captureScreen(page, 'export');
+  await stallRequests(page);
+  await pressButton(page, 'Export as ZIP');
+  await captureScreen(page, 'export-running');
+});
