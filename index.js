@@ -4,13 +4,15 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
 import { runBackgroundSync } from './src/features/inbox';
+import { setSceneLaunchUrl } from './src/shared/infrastructure/links';
 import { createNativeServices } from './src/shared/infrastructure/nativeServices';
 import { registerBackgroundHandlers } from './src/shared/infrastructure/notificationServices';
 
 // Babel inlines the variable when the bundle is built.
 const services = createNativeServices(process.env.KINGPOST_SERVER_URL);
 
-function Root() {
+function Root({ launchUrl }) {
+  setSceneLaunchUrl(launchUrl);
   return <App services={services} />;
 }
 
