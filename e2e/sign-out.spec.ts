@@ -21,7 +21,7 @@ async function requestSignOutWithUnsentPost({ createUser, openPhone }) {
   await pressButton(page, 'New post');
   await goOffline(page);
   await fillField(page, 'Post text', 'Tile is up');
-  await chooseLabels(page, 'Bath', 'Tile');
+  await chooseLabels(page, 'Bath', 'Daily log');
   await pressButton(page, 'Post');
   await expect(findText(page, 'Waiting to send')).toBeVisible();
   await pressButton(page, 'Back');

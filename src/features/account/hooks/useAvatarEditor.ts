@@ -7,6 +7,8 @@ import { useSessionManager, useSync } from '../../../shared/session/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
 
+const EDITOR_OPTIONS = { lockedRatio: '1:1' } as const;
+
 export function useAvatarEditor() {
   const { files } = useServices();
   const { api, transport } = useSync();
@@ -38,19 +40,29 @@ export function useAvatarEditor() {
     }
   }
 
-  async function cropAndUpload([photo]: LocalFile[]): Promise<void> {
-    if (!photo) return;
-    const squarePhoto = await photoSource.editPhoto(photo, { lockedRatio: '1:1' });
-    await files.remove(photo.path);
+  async function saveAvatar(squarePhoto: LocalFile | undefined): Promise<void> {
     if (!squarePhoto) return;
     await uploadWithRetry(squarePhoto);
     await files.remove(squarePhoto.path);
   }
 
+  const takePhoto = withErrorToast(async () => {
+    const [squarePhoto] = await photoSource.takePhotos(1, EDITOR_OPTIONS);
+    await saveAvatar(squarePhoto);
+  });
+
+  const pickPhoto = withErrorToast(async () => {
+    const [photo] = await photoSource.pickPhotos(1);
+    if (!photo) return;
+    const squarePhoto = await photoSource.editPhoto(photo, EDITOR_OPTIONS);
+    await files.remove(photo.path);
+    await saveAvatar(squarePhoto);
+  });
+
   return {
     isSaving: upload.isPending || removal.isPending,
-    takePhoto: withErrorToast(async () => cropAndUpload(await photoSource.takePhotos(1))),
-    pickPhoto: withErrorToast(async () => cropAndUpload(await photoSource.pickPhotos(1))),
+    takePhoto,
+    pickPhoto,
     removePhoto: () => removal.mutate(),
   };
 }
