@@ -1,9 +1,14 @@
 import { Blob } from 'node:buffer';
 
+/** Android's AsyncStorage cannot read a larger value. */
+const MAX_READABLE_LENGTH = 2 * 1024 * 1024;
+
 export class MemoryKeyValueStore {
   entries = new Map();
 
   async getMany(keys) {
+    const oversizedKey = keys.find(key => this.entries.get(key)?.length > MAX_READABLE_LENGTH);
+    if (oversizedKey) throw new Error(`The value of "${oversizedKey}" is too large to read`);
     return Object.fromEntries(keys.map(key => [key, this.entries.get(key) ?? null]));
   }
 

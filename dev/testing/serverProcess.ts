@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const SERVER_DIRECTORY = path.resolve('server');
 const POLL_INTERVAL_MS = 100;
 
 export async function findFreePort() {

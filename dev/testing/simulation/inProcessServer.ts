@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
@@ -7,6 +8,8 @@ import { createApp } from '../../../server/src/app';
 import { parseConfig } from '../../../server/src/config';
 import { createContext } from '../../../server/src/createContext';
 import { openDatabase } from '../../../server/src/database/database';
+import { runWrite } from '../../../server/src/database/write';
+import { insertRow } from '../../../server/src/modules/sync/rows';
 import { acceptConnections } from '../../../server/src/realtime/connections';
 import { DiskBlobStore } from '../../../server/src/storage/blobStore';
 
@@ -100,6 +103,26 @@ export class InProcessServer {
     if (!this.statements.has(sql))
       this.statements.set(sql, this.context.database.$client.prepare(sql).pluck());
     return this.statements.get(sql).all(...parameters);
+  }
+
+  /** Adds many posts in one transaction. */
+  insertPosts(project, author, postCount: number, text: string): void {
+    const fields = {
+      projectId: project.id,
+      authorId: author.id,
+      text,
+      roomId: project.rooms[0].id,
+      categoryId: project.categories[0].id,
+      mediaIds: [],
+      teamMediaIds: [],
+      mentionedUserIds: [],
+      visibility: 'everyone',
+      isListed: true,
+    };
+    runWrite(this.context, null, write => {
+      for (let index = 0; index < postCount; index++)
+        insertRow(write, 'posts', { ...fields, id: randomUUID() });
+    });
   }
 
   /** Makes the current data the state that `resetToBaseline` returns to. */

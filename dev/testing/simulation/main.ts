@@ -6,7 +6,7 @@ import { runSchedule } from './schedule';
 // The transport's stop signal has one listener per running request.
 setMaxListeners(100);
 
-const PROGRESS_INTERVAL = 250;
+const PROGRESS_INTERVAL = 100;
 
 const { values } = parseArgs({
   options: {

@@ -90,6 +90,8 @@ export class SyncClient {
   /** Sends what is waiting and pulls what changed. */
   async synchronize(): Promise<void> {
     await Promise.all([this.sender.flush(), this.puller.pullAll()]);
+    // The sender pauses while offline, and the pull may have found the server again.
+    await this.sender.flush();
   }
 
   /** Resolves once the changes are stored on the phone. They are sent in the background. */

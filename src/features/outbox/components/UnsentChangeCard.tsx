@@ -45,9 +45,14 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
         <IconTile icon={icons[getHandler(change).collection]} tone={hasError ? 'danger' : 'info'} />
         <View className="flex-1">
           <Text weight="semibold">{title}</Text>
-          <Text variant="secondary" color="mutedText" numberOfLines={2}>
-            {`${projectName} · ${formatRelativeTime(createdAt)}`}
-          </Text>
+          <View className="flex-row gap-1">
+            <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
+              {projectName}
+            </Text>
+            <Text variant="secondary" color="mutedText">
+              {`· ${formatRelativeTime(createdAt)}`}
+            </Text>
+          </View>
         </View>
         <IconButton
           icon={Trash2}

@@ -1,0 +1,58 @@
+import {
+  createEditedFields,
+  getFieldError,
+  getRecoverableContent,
+  listEditableFields,
+} from '../domain/recovery';
+
+const file = { path: 'uploads/user/1.jpg', name: 'tile.jpg', mime: 'image/jpeg', sizeBytes: 1 };
+
+function createOperations(...changes) {
+  return changes.map(([type, rowId, body], index) => ({
+    id: `operation-${index}`,
+    sequence: index + 1,
+    state: 'failed',
+    change: { type, projectId: 'project', rowId, body },
+  }));
+}
+
+test('the content of a post includes its files and the comments on it', () => {
+  const operations = createOperations(
+    ['media.upload', 'photo', { file, isAttachment: true }],
+    ['post.create', 'post', { text: 'Tile is up', mediaIds: ['photo'] }],
+    ['comment.create', 'comment', { parentType: 'post', parentId: 'post', text: 'Grout next' }],
+  );
+  expect(getRecoverableContent(operations, operations[1])).toEqual({
+    text: 'Tile is up\n\nGrout next',
+    files: [file],
+  });
+});
+
+test('a status change has no content to recover', () => {
+  const operations = createOperations(['task.update', 'task', { status: 'done' }]);
+  expect(getRecoverableContent(operations, operations[0])).toBeUndefined();
+});
+
+test('only the text fields that a change sets are editable', () => {
+  const fields = listEditableFields({ type: 'task.update', body: { notes: 'Brass', tags: [] } });
+  expect(fields.map(({ name, value }) => [name, value])).toEqual([['notes', 'Brass']]);
+});
+
+test('a comment over the limit names the limit', () => {
+  const [field] = listEditableFields({ type: 'comment.update', body: { text: 'x'.repeat(2001) } });
+  expect(getFieldError(field)).toBe('Use 2,000 characters or fewer.');
+});
+
+test('removing a name from the text removes its mention', () => {
+  const change = { type: 'comment.create', body: { mentionedUserIds: ['dana', 'priya'] } };
+  const members = [
+    { userId: 'dana', name: 'Dana Reyes' },
+    { userId: 'priya', name: 'Priya Shah' },
+  ];
+  expect(
+    createEditedFields(change, [{ name: 'text', value: '@Dana Reyes look ' }], members),
+  ).toEqual({
+    text: '@Dana Reyes look',
+    mentionedUserIds: ['dana'],
+  });
+});
