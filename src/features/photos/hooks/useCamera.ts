@@ -90,7 +90,7 @@ export function useCamera(onCaptured: (uri: string) => void) {
       cycleFlashMode: () => cameraSettingsStore.setState({ flashMode: NEXT_FLASH_MODE[flashMode] }),
       toggleGrid: () => cameraSettingsStore.setState({ isGridVisible: !isGridVisible }),
       switchDevice: () => setDeviceIndex(deviceIndex + 1),
-      capturePhoto: withErrorToast(capturePhoto),
+      capturePhoto: () => void capturePhoto(),
       retry: () => setAccess(undefined),
       openSettings: withErrorToast(() => camera.openSettings()),
     },
