@@ -5,7 +5,7 @@ import type { PdfViewProps } from '../../src/shared/ports/documentServices';
 const PAGE_WIDTH_PIXELS = 1400;
 const DOUBLE_CLICK_SCALE = 2.5;
 
-/** Yields each page as a canvas, with the page count. */
+/** Yields each page with the page count. Browsers scale an image more smoothly than a canvas. */
 async function* renderPages(url: string, password: string | undefined) {
   const pdfjs = await import('pdfjs-dist');
   pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
@@ -18,9 +18,13 @@ async function* renderPages(url: string, password: string | undefined) {
       const viewport = page.getViewport({ scale });
       const { width, height } = viewport;
       const canvas = Object.assign(document.createElement('canvas'), { width, height });
-      canvas.style.cssText = 'display:block;width:100%;margin-bottom:10px';
       await page.render({ canvasContext: canvas.getContext('2d')!, viewport }).promise;
-      yield { canvas, pageCount: pdf.numPages };
+      const image = Object.assign(new Image(), {
+        src: canvas.toDataURL(),
+        alt: `Page ${pageNumber}`,
+      });
+      image.style.cssText = 'display:block;width:100%;margin-bottom:10px';
+      yield { image, pageCount: pdf.numPages };
     }
   } finally {
     await loadingTask.destroy();
@@ -36,10 +40,10 @@ export function BrowserPdfView(props: PdfViewProps) {
   const showPages = useEffectEvent(async (signal: AbortSignal) => {
     try {
       pageList.current?.replaceChildren();
-      for await (const { canvas, pageCount } of renderPages(uri, password)) {
+      for await (const { image, pageCount } of renderPages(uri, password)) {
         if (signal.aborted) return;
         if (!pageList.current?.hasChildNodes()) onLoad(pageCount);
-        pageList.current?.append(canvas);
+        pageList.current?.append(image);
       }
     } catch (error) {
       if (signal.aborted) return;

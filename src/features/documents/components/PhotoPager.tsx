@@ -32,7 +32,11 @@ const PhotoPage = memo(function PhotoPage({ photo, isActive, onZoomChange }: Pho
     );
   }
   if (content.error) {
-    return <ErrorState error={content.error} onRetry={() => void content.retry()} />;
+    return (
+      <View className="flex-1 bg-background">
+        <ErrorState error={content.error} onRetry={() => void content.retry()} />
+      </View>
+    );
   }
   return <ActivityIndicator aria-label="Loading" className="flex-1" />;
 });
@@ -66,12 +70,13 @@ export function PhotoPager({ projectId, photoIds, activeId, onChange }: PhotoPag
   }
 
   return (
-    <View className="flex-1 bg-muted" onLayout={event => setLayout(event.nativeEvent.layout)}>
+    <View className="flex-1 bg-night" onLayout={event => setLayout(event.nativeEvent.layout)}>
       {layout && layout.width > 0 && (
         <FlashList
           key={listKey}
           horizontal
           pagingEnabled
+          tabIndex={0}
           scrollEnabled={zoomedListKey !== listKey}
           showsHorizontalScrollIndicator={false}
           data={photos}

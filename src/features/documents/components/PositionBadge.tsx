@@ -5,7 +5,7 @@ import { Text } from '../../../shared/ui';
 export function PositionBadge({ position, count }: { position: number; count: number }) {
   return (
     <View
-      className="absolute right-3 top-3 rounded-full bg-night px-3 py-1.5"
+      className="absolute right-3 top-3 rounded-full bg-night-raised px-3 py-1.5"
       style={{ pointerEvents: 'none' }}
     >
       <Text variant="label" color="onPrimary">{`${position} of ${count}`}</Text>

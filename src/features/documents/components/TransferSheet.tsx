@@ -63,7 +63,7 @@ export function TransferSheet({ file, actions, mode }: TransferSheetProps) {
   const footer = (
     <>
       {target && clients && (
-        <View className="-mt-5">
+        <View className="-mt-5 mb-1">
           <AudienceRow
             value={visibility}
             clients={clients}
