@@ -1,4 +1,4 @@
-import { fillField, findButton, findText, pressButton } from './support/actions';
+import { fillField, findButton, findText, openProject, pressButton } from './support/actions';
 import { expect, test as base } from './support/fixtures';
 import {
   createAddress,
@@ -61,6 +61,17 @@ test('a used link opens the project for its member', async ({
   const page = await openPhone(invitee);
   await openInviteLink(page, invite);
   await expect(findProjectHeading(page, project)).toBeVisible();
+});
+
+test('a removed member returns with a new invite', async ({ pro, project, invitee, openPhone }) => {
+  await pro.addMember(project, invitee, 'team');
+  await pro.createPost(project, { text: 'Drywall arrives at 8.' });
+  const page = await openPhone(invitee);
+  await openProject(page, project.name);
+  await pro.request('DELETE', `/projects/${project.id}/members/${invitee.id}`);
+  await pressButton(page, 'Back to projects');
+  await openInviteLink(page, await createInvite(pro, project, invitee.email));
+  await expect(findText(page, 'Drywall arrives at 8.')).toBeVisible();
 });
 
 test('a revoked link says to ask for a new invite', async ({ pro, invitee, invite, openPhone }) => {

@@ -6,6 +6,7 @@ import { useIncomingLinks } from '../../../shared/navigation/incomingLinks';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSessionManager, useSync } from '../../../shared/session/hooks';
 import type { SyncClient } from '../../../shared/sync/syncClient';
+import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import type { UnavailableStatus } from '../domain/invites';
 import { roleTexts } from '../domain/roles';
@@ -15,7 +16,7 @@ type JoinResult =
   | { status: 'wrongAddress'; maskedEmail: string }
   | { status: UnavailableStatus };
 
-async function joinProject({ api }: SyncClient, token: string): Promise<JoinResult> {
+async function joinProject({ api, puller }: SyncClient, token: string): Promise<JoinResult> {
   const preview = await unwrapReply(api.POST('/invites/preview', { body: { token } }));
   if (preview.status === 'accepted') {
     // The user opened their own link again, or the reply to their acceptance was lost.
@@ -26,6 +27,8 @@ async function joinProject({ api }: SyncClient, token: string): Promise<JoinResu
   if (preview.status !== 'pending') return preview;
   try {
     const project = await unwrapReply(api.POST('/invites/accept', { body: { token } }));
+    // A former member's phone treats the project as lost until it is in the list again.
+    await puller.pullProjectList();
     showToast(`You joined as ${roleTexts[project.role].phrase}`);
     return { status: 'member', projectId: project.id };
   } catch (error) {
@@ -58,14 +61,11 @@ export function useJoinProjectScreen(token: string) {
   useEffect(() => {
     if (!result || result.status === 'wrongAddress') return;
     incomingLinks.clearInvite(token);
-    if (result.status !== 'member') return;
-    void sync.puller.pullProjectList();
-    void sync.puller.pullProject(result.projectId);
-    navigation.replace('Project', { projectId: result.projectId });
-  }, [result, token, incomingLinks, navigation, sync]);
+    if (result.status === 'member') navigation.replace('Project', { projectId: result.projectId });
+  }, [result, token, incomingLinks, navigation]);
 
   async function switchAccount() {
-    const hasUnsentChanges = sync.outbox.operations.some(({ state }) => state !== 'acknowledged');
+    const hasUnsentChanges = listUnsentChanges(sync.outbox.operations).length > 0;
     const isConfirmed =
       !hasUnsentChanges ||
       (await requestConfirmation({

@@ -1,6 +1,7 @@
 import { unwrapReply } from '../../../shared/api/client';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
+import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import type { ProjectView } from '../domain/projectView';
 
@@ -20,8 +21,8 @@ export function useLeaveProject(project: ProjectView): () => void {
       });
       return;
     }
-    const hasUnsentChanges = outbox.operations.some(
-      ({ change, state }) => change.projectId === project.id && state !== 'acknowledged',
+    const hasUnsentChanges = listUnsentChanges(outbox.operations).some(
+      ({ operation }) => operation.change.projectId === project.id,
     );
     const isConfirmed = await requestConfirmation({
       title: `Leave ${project.name}?`,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { hasStatus } from '../../../shared/api/errors';
 import type { Project } from '../../../shared/api/types';
@@ -31,19 +31,12 @@ export function useProject(projectId: string) {
   });
   const { value: memberList, error: membersError } = useCachedSource(sources.members);
 
-  // Erasing a project also erases its 404 error, so a removal is recognized from the list.
-  const [lastListedId, setLastListedId] = useState<string>();
-  if (isListed && lastListedId !== projectId) setLastListedId(projectId);
-  const isRemoved = isListed === false && lastListedId === projectId;
-
-  useEffect(() => {
-    if (!isRemoved) puller.openProject(projectId);
-  }, [puller, projectId, isListed, isRemoved]);
+  useEffect(() => puller.openProject(projectId), [puller, projectId, isListed]);
 
   const project = useMemo(
     () => settings && memberList && createProjectView(settings, memberList, userId),
     [settings, memberList, userId],
   );
   const error = projectError ?? membersError;
-  return { project, error, isUnavailable: isRemoved || (hasStatus(error, 404) && !isListed) };
+  return { project, error, isUnavailable: hasStatus(error, 404) && !isListed };
 }
