@@ -18,10 +18,13 @@ async function captureSheet(page, name) {
 
 test('projects and settings', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
+  await expect(page.locator('img').first()).toHaveJSProperty('complete', true);
   await captureScreen(page, 'projects');
   await pressButton(page, 'New project');
+  await expect(findText(page, 'Add room')).toBeVisible();
   await captureScreen(page, 'project-new');
   await pressRow(page, 'Time zone');
+  await expect(findText(page, 'Chicago')).toBeVisible();
   await captureSheet(page, 'project-time-zone');
   await pressButton(page, 'Cancel');
   await openProject(page, 'Oak St Remodel');

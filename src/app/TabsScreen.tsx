@@ -13,7 +13,7 @@ import { SyncBanner } from '../features/outbox';
 import { ProjectsScreen } from '../features/projects';
 import { MyTasksScreen } from '../features/tasks';
 import type { TabRoutes } from '../shared/navigation/routes';
-import { Icon, useColors, type IconComponent } from '../shared/ui';
+import { fontFamilies, Icon, useColors, type IconComponent } from '../shared/ui';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -42,6 +42,7 @@ export function TabsScreen() {
         tabBarStyle: { height: bottom + 58, paddingTop: 2 },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, overflow: 'visible' },
+        tabBarBadgeStyle: { end: -9, fontSize: 11, fontFamily: fontFamilies.semibold },
       }}
     >
       <Tabs.Screen

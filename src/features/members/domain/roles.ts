@@ -12,18 +12,17 @@ export const roleTexts: Record<Role, RoleTexts> = {
   pro: {
     plural: 'Pros',
     phrase: 'a Pro',
-    description: 'Runs the project. Sees everything, and manages settings and people.',
+    description: 'Sees everything, and manages settings and people.',
   },
   team: {
     plural: 'Team',
     phrase: 'a team member',
-    description: 'Crew, trades and partners. Sees everything, posts and completes tasks.',
+    description: 'Crew and trades. Sees everything and works on any task.',
   },
   client: {
     plural: 'Clients',
     phrase: 'a client',
-    description:
-      'The homeowner. Follows progress and makes selections. Never sees team-only items.',
+    description: "The homeowner. Makes selections. Can't see team-only items.",
   },
 };
 

@@ -57,7 +57,7 @@ export function LabelNameSheet({
         control={form.control}
         name="name"
         label="Name"
-        placeholder={labelKinds[kind].example}
+        placeholder={labelKinds[kind].placeholder}
         hint={currentName ? `Everything in this ${kind} gets the new name.` : undefined}
         autoFocus
         returnKeyType="done"

@@ -15,7 +15,7 @@ interface TimeZoneSheetProps {
 
 export function TimeZoneSheet({ value, isVisible, onChange, onClose }: TimeZoneSheetProps) {
   const [query, setQuery] = useState('');
-  const { data: zones, error, isFetching, refetch } = useTimeZones();
+  const { data: zones, error, isFetching, refetch } = useTimeZones(isVisible);
   const results = zones && searchTimeZones(zones, query, [value, getPhoneTimeZone()]);
   return (
     <BottomSheet
@@ -26,7 +26,7 @@ export function TimeZoneSheet({ value, isVisible, onChange, onClose }: TimeZoneS
     >
       <TextField
         label="Search by city or zone"
-        placeholder="Toronto, Pacific…"
+        placeholder="e.g. Toronto or Pacific"
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}

@@ -7,8 +7,8 @@ import { formatCount, formatList } from '../../../shared/format/text';
 export type LabelKind = Schemas['LabelKind'];
 
 export const labelKinds = {
-  room: { title: 'Rooms', field: 'rooms', example: 'Mudroom' },
-  category: { title: 'Categories', field: 'categories', example: 'Roofing' },
+  room: { title: 'Rooms', field: 'rooms', placeholder: 'e.g. Mudroom' },
+  category: { title: 'Categories', field: 'categories', placeholder: 'e.g. Roofing' },
 } as const;
 
 function foldName(name: string): string {

@@ -3,11 +3,12 @@ import { unwrapReply } from '../../../shared/api/client';
 import { useSync } from '../../../shared/session/hooks';
 import { queryKeys } from '../../../shared/sync/keys';
 
-export function useTimeZones() {
+export function useTimeZones(isEnabled: boolean) {
   const { api } = useSync();
   return useQuery({
     queryKey: queryKeys.userResource('timeZones'),
     queryFn: async () => (await unwrapReply(api.GET('/time-zones'))).items,
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }
