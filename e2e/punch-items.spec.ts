@@ -1,0 +1,47 @@
+import { fillField, findButton, openTab, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { createStaffedProject, findField } from './support/posts';
+import { chooseAssignee, findCheckbox, findRadio, findTaskRow, loadTask, openTaskList } from './support/tasks';
+
+test('"Save and add next" keeps the room and assignee, and each item gets a number', async ({ createUser, openPhone }) => {
+  const { project, pro, team } = await createStaffedProject(createUser);
+  const page = await openTaskList(openPhone, pro, project);
+  await pressButton(page, 'New task');
+  await openTab(page, 'Punch item');
+  await fillField(page, 'Title', 'Touch up the paint');
+  await fillField(page, 'Notes', 'Left of the pantry');
+  await chooseAssignee(page, 'Marco Ortiz');
+  await findRadio(page, 'Kitchen').click();
+
+  await pressButton(page, 'Save and add next');
+  await expect(findField(page, 'Title')).toHaveValue('');
+  await fillField(page, 'Title', 'Adjust the drawer');
+  await pressButton(page, 'Save');
+
+  await expect(findTaskRow(page, 'Touch up the paint')).toContainText('Punch #1');
+  await expect(findTaskRow(page, 'Adjust the drawer')).toContainText('Punch #2');
+  expect(await loadTask(pro, project, 'Adjust the drawer')).toMatchObject({
+    assigneeId: team.id,
+    roomId: project.rooms[0].id,
+    notes: null,
+  });
+});
+
+test('a walk-through starts each punch item from the camera', async ({ createUser, openPhone }) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  await pro.createTask(project, { title: 'Caulk the niche', type: 'punch' });
+  const page = await openTaskList(openPhone, pro, project, { permissions: ['camera'] });
+  await findCheckbox(page, 'Punch').click();
+
+  await pressButton(page, 'Add item with the camera');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Use photo');
+  await expect(findButton(page, /^Remove photo/)).toBeVisible();
+  await fillField(page, 'Title', 'Chipped tile');
+  await pressButton(page, 'Save and photograph next');
+
+  await expect(findButton(page, 'Take photo')).toBeVisible();
+  await expect
+    .poll(() => loadTask(pro, project, 'Chipped tile'))
+    .toMatchObject({ type: 'punch', mediaIds: [expect.any(String)] });
+});

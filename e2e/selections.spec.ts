@@ -1,0 +1,123 @@
+import { chooseFiles, fillField, findButton, findText, openTab, pressButton } from './support/actions';
+import { createPhoto } from './support/files';
+import { expect, test } from './support/fixtures';
+import { goOffline, goOnline } from './support/network';
+import { createStaffedProject } from './support/posts';
+import {
+  approveOption,
+  chooseAssignee,
+  createSelection,
+  findCheckbox,
+  findRadio,
+  findTaskRow,
+  loadTask,
+  openTaskEditor,
+  openTaskList,
+} from './support/tasks';
+
+const title = 'Countertop';
+
+async function addOption(page, optionNumber, name, detail, photoName) {
+  await pressButton(page, 'Add option');
+  await fillField(page, `Option ${optionNumber} name`, name);
+  await fillField(page, `Option ${optionNumber} detail`, detail);
+  await pressButton(page, `Add photo of option ${optionNumber}`);
+  await chooseFiles(page, () => pressButton(page, 'Choose from library'), [createPhoto(photoName)]);
+  await expect(findButton(page, `Change photo of option ${optionNumber}`)).toBeVisible();
+}
+
+test('a Pro offers three options, the client approves one, and the record survives reopening', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, client } = await createStaffedProject(createUser);
+  const proPage = await openTaskList(openPhone, pro, project);
+  await pressButton(proPage, 'New task');
+  await fillField(proPage, 'Title', title);
+  await openTab(proPage, 'Selection');
+  await chooseAssignee(proPage, 'Priya Shah');
+  await addOption(proPage, 1, 'White quartz', 'Included', 'countertop-quartz');
+  await addOption(proPage, 2, 'Soapstone', '+$1,850', 'countertop-soapstone');
+  await addOption(proPage, 3, 'Butcher block', '-$600', 'countertop-butcher-block');
+  await pressButton(proPage, 'Save');
+
+  const clientPage = await openTaskList(openPhone, client, project);
+  await findCheckbox(clientPage, title).click();
+  await expect(clientPage.getByRole('radio')).toHaveCount(3);
+  await approveOption(clientPage, 'Soapstone');
+  await expect(clientPage.getByRole('group', { name: 'Decision', exact: true })).toContainText('Approved by Priya Shah');
+  await expect(findButton(clientPage, 'Reopen')).toHaveCount(0);
+  await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ status: 'done' });
+  const { decisions } = await loadTask(pro, project, title);
+
+  await findTaskRow(proPage, title).click();
+  await pressButton(proPage, 'Reopen');
+  await pressButton(proPage, 'Reopen selection');
+  await pressButton(proPage, 'Edit');
+  await fillField(proPage, 'Option 2 detail', '+$2,400');
+  await pressButton(proPage, 'Save');
+
+  await expect(findRadio(clientPage, 'Soapstone')).toContainText('+$2,400');
+  const record = clientPage.getByRole('group', { name: 'Earlier decisions' });
+  await expect(record).toContainText('Soapstone+$1,850Approved by Priya Shah');
+  await expect(record.locator('img')).toHaveJSProperty('complete', true);
+  expect(await loadTask(pro, project, title)).toMatchObject({ status: 'open', decisions });
+});
+
+test('an offline approval of an option that was edited since is refused, and can be made again', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, client } = await createStaffedProject(createUser);
+  const { id, options } = await createSelection(pro, project, client);
+  const page = await openTaskList(openPhone, client, project);
+  await findTaskRow(page, title).click();
+  await goOffline(page);
+  await approveOption(page, 'Soapstone');
+  await expect(findText(page, 'Approved by Priya Shah')).toBeVisible();
+
+  await pro.request('PATCH', `/tasks/${id}`, { options: [options[0], { ...options[1], detail: '+$2,400' }] });
+  await goOnline(page);
+
+  await expect(findText(page, 'The options changed. Please choose again.').first()).toBeVisible();
+  await expect(findRadio(page, 'Soapstone')).toContainText('+$2,400');
+  await approveOption(page, 'Soapstone');
+  await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ decisions: [{ detail: '+$2,400' }] });
+  await expect(findText(page, 'Not sent')).toHaveCount(0);
+});
+
+test('the options of an approved selection are locked in the editor', async ({ createUser, openPhone }) => {
+  const { project, pro, client } = await createStaffedProject(createUser);
+  const { id, options } = await createSelection(pro, project, client);
+  await client.request('POST', `/tasks/${id}/decisions`, { optionId: options[0].id });
+  const page = await openTaskList(openPhone, pro, project);
+
+  await openTaskEditor(page, title);
+
+  await expect(findText(page, 'Reopen this selection to change its options.')).toBeVisible();
+  await expect(findButton(page, 'Add option')).toHaveCount(0);
+});
+
+test("a team member sees a client's options and cannot approve them", async ({ createUser, openPhone }) => {
+  const { project, pro, team, client } = await createStaffedProject(createUser);
+  await createSelection(pro, project, client);
+  const page = await openTaskList(openPhone, team, project);
+
+  await findTaskRow(page, title).click();
+
+  await expect(findText(page, 'Waiting for Priya Shah to choose.')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('a selection takes no more than 12 options', async ({ createUser, openPhone }) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  const options = Array.from({ length: 11 }, (_, index) => ({ name: `Stone ${index + 1}` }));
+  await pro.createTask(project, { title, options });
+  const page = await openTaskList(openPhone, pro, project);
+  await openTaskEditor(page, title);
+
+  await pressButton(page, 'Add option');
+
+  await expect(findText(page, 'A selection can have up to 12 options.')).toBeVisible();
+  await expect(findButton(page, 'Add option')).toHaveCount(0);
+});
