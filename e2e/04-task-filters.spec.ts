@@ -8,14 +8,20 @@ const TITLES = ['Order the valve', 'Hang the door', 'Book the inspection'];
 async function openFilterableList({ createUser, openPhone }) {
   const { project, pro, team } = await createStaffedProject(createUser);
   await pro.createTask(project, { title: TITLES[0], assigneeId: team.id, tags: ['Plumbing'] });
-  await pro.createTask(project, { title: TITLES[1], assigneeId: team.id, status: 'done', type: 'punch' });
+  await pro.createTask(project, {
+    title: TITLES[1],
+    assigneeId: team.id,
+    status: 'done',
+    type: 'punch',
+  });
   await pro.createTask(project, { title: TITLES[2], assigneeId: pro.id, tags: ['plumbing'] });
   return openTaskList(openPhone, pro, project);
 }
 
 async function applyFilters(page, optionNames, submitLabel) {
   await pressButton(page, 'Filter');
-  for (const name of optionNames) await findCheckbox(page.getByRole('dialog'), new RegExp(`^${name},`, 'i')).click();
+  for (const name of optionNames)
+    await findCheckbox(page.getByRole('dialog'), new RegExp(`^${name},`, 'i')).click();
   await pressButton(page, submitLabel);
 }
 
@@ -25,7 +31,10 @@ async function expectListedTitles(page, expectedTitles) {
     await expect(findCheckbox(page, title)).toHaveCount(0);
 }
 
-test('check 4: filtering by assignee and status lists only the matching tasks', async ({ createUser, openPhone }) => {
+test('check 4: filtering by assignee and status lists only the matching tasks', async ({
+  createUser,
+  openPhone,
+}) => {
   const page = await openFilterableList({ createUser, openPhone });
   await expectListedTitles(page, TITLES);
 

@@ -1,4 +1,4 @@
-import { findText, openProject, openTab, pressButton } from './support/actions';
+import { findButton, findText, openProject, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 import { createStaffedProject } from './support/posts';
@@ -21,7 +21,10 @@ async function openMyTasks(openPhone, user) {
   return page;
 }
 
-test("My tasks names each task's project and omits other people's tasks", async ({ createUser, openPhone }) => {
+test("My tasks names each task's project and omits other people's tasks", async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team } = await createTwoProjects(createUser);
   await pro.createTask(project, { title: 'Hang the door', assigneeId: team.id });
 
@@ -55,7 +58,10 @@ test('the tasks of a project leave when it is archived', async ({ createUser, op
   await expect(findTaskRow(page, 'Order the valve')).toBeVisible();
 });
 
-test('a task is completed offline after a restart, and sent on reconnecting', async ({ createUser, openPhone }) => {
+test('a task is completed offline after a restart, and sent on reconnecting', async ({
+  createUser,
+  openPhone,
+}) => {
   const { pro, otherProject } = await createTwoProjects(createUser);
   const page = await openMyTasks(openPhone, pro);
   await expect(findTaskRow(page, 'Book the crane')).toBeVisible();
@@ -67,9 +73,11 @@ test('a task is completed offline after a restart, and sent on reconnecting', as
 
   await expect(findCheckbox(page, 'Book the crane')).toBeChecked();
   await expect(findTaskRow(page, 'Book the crane')).toContainText('Waiting to send');
-  await expect(findText(page, /You.re offline/)).toBeVisible();
+  await expect(findButton(page, /You.re offline/)).toBeVisible();
   await goOnline(page);
-  await expect.poll(() => loadTask(pro, otherProject, 'Book the crane')).toMatchObject({ status: 'done' });
+  await expect
+    .poll(() => loadTask(pro, otherProject, 'Book the crane'))
+    .toMatchObject({ status: 'done' });
 });
 
 test('offline, a project that is not on the phone is named', async ({ createUser, openPhone }) => {
@@ -86,7 +94,10 @@ test('offline, a project that is not on the phone is named', async ({ createUser
   await expect(findTaskRow(page, 'Order the valve')).toBeVisible();
 });
 
-test('"Waiting on client" lists a selection until the client approves it', async ({ createUser, openPhone }) => {
+test('"Waiting on client" lists a selection until the client approves it', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team, client } = await createStaffedProject(createUser);
   const { id, options } = await createSelection(pro, project, client);
   const page = await openMyTasks(openPhone, team);

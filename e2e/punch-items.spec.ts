@@ -1,9 +1,19 @@
 import { fillField, findButton, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createStaffedProject, findField } from './support/posts';
-import { chooseAssignee, findCheckbox, findRadio, findTaskRow, loadTask, openTaskList } from './support/tasks';
+import {
+  chooseAssignee,
+  findCheckbox,
+  findRadio,
+  findTaskRow,
+  loadTask,
+  openTaskList,
+} from './support/tasks';
 
-test('"Save and add next" keeps the room and assignee, and each item gets a number', async ({ createUser, openPhone }) => {
+test('"Save and add next" keeps the room and assignee, and each item gets a number', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team } = await createStaffedProject(createUser);
   const page = await openTaskList(openPhone, pro, project);
   await pressButton(page, 'New task');

@@ -1,4 +1,11 @@
-import { chooseFiles, fillField, findButton, findText, openTab, pressButton } from './support/actions';
+import {
+  chooseFiles,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  pressButton,
+} from './support/actions';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
@@ -45,7 +52,9 @@ test('a Pro offers three options, the client approves one, and the record surviv
   await findCheckbox(clientPage, title).click();
   await expect(clientPage.getByRole('radio')).toHaveCount(3);
   await approveOption(clientPage, 'Soapstone');
-  await expect(clientPage.getByRole('group', { name: 'Decision', exact: true })).toContainText('Approved by Priya Shah');
+  await expect(clientPage.getByRole('group', { name: 'Decision', exact: true })).toContainText(
+    'Approved by Priya Shah',
+  );
   await expect(findButton(clientPage, 'Reopen')).toHaveCount(0);
   await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ status: 'done' });
   const { decisions } = await loadTask(pro, project, title);
@@ -76,17 +85,24 @@ test('an offline approval of an option that was edited since is refused, and can
   await approveOption(page, 'Soapstone');
   await expect(findText(page, 'Approved by Priya Shah')).toBeVisible();
 
-  await pro.request('PATCH', `/tasks/${id}`, { options: [options[0], { ...options[1], detail: '+$2,400' }] });
+  await pro.request('PATCH', `/tasks/${id}`, {
+    options: [options[0], { ...options[1], detail: '+$2,400' }],
+  });
   await goOnline(page);
 
   await expect(findText(page, 'The options changed. Please choose again.').first()).toBeVisible();
   await expect(findRadio(page, 'Soapstone')).toContainText('+$2,400');
   await approveOption(page, 'Soapstone');
-  await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ decisions: [{ detail: '+$2,400' }] });
+  await expect
+    .poll(() => loadTask(pro, project, title))
+    .toMatchObject({ decisions: [{ detail: '+$2,400' }] });
   await expect(findText(page, 'Not sent')).toHaveCount(0);
 });
 
-test('the options of an approved selection are locked in the editor', async ({ createUser, openPhone }) => {
+test('the options of an approved selection are locked in the editor', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, client } = await createStaffedProject(createUser);
   const { id, options } = await createSelection(pro, project, client);
   await client.request('POST', `/tasks/${id}/decisions`, { optionId: options[0].id });
@@ -98,7 +114,10 @@ test('the options of an approved selection are locked in the editor', async ({ c
   await expect(findButton(page, 'Add option')).toHaveCount(0);
 });
 
-test("a team member sees a client's options and cannot approve them", async ({ createUser, openPhone }) => {
+test("a team member sees a client's options and cannot approve them", async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team, client } = await createStaffedProject(createUser);
   await createSelection(pro, project, client);
   const page = await openTaskList(openPhone, team, project);

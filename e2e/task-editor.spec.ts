@@ -1,4 +1,11 @@
-import { chooseFiles, fillField, findButton, findText, openProject, pressButton } from './support/actions';
+import {
+  chooseFiles,
+  fillField,
+  findButton,
+  findText,
+  openProject,
+  pressButton,
+} from './support/actions';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createStaffedProject, findField } from './support/posts';
@@ -53,7 +60,10 @@ test('a new task is saved with every field', async ({ createUser, openPhone }) =
     });
 });
 
-test('a title that is too long is refused beside the field and kept', async ({ createUser, openPhone }) => {
+test('a title that is too long is refused beside the field and kept', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro } = await createStaffedProject(createUser);
   const page = await openTaskList(openPhone, pro, project);
   await pressButton(page, 'New task');
@@ -96,18 +106,23 @@ test('a draft survives a restart, and saving clears it', async ({ createUser, op
   await expect(findField(page, 'Title')).toHaveValue('');
 });
 
-test("an edit sends only its changed fields and keeps another member's change", async ({ createUser, openPhone }) => {
+test("an edit sends only its changed fields and keeps another member's change", async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team } = await createStaffedProject(createUser);
   const task = await pro.createTask(project, { title, tags: ['plumbing'] });
   const page = await openTaskList(openPhone, pro, project);
-  const updates = recordTaskUpdates(page);
+  const updates = await recordTaskUpdates(page);
   await openTaskEditor(page, title);
 
   await fillField(page, 'Notes', 'Brushed brass');
   await team.request('PATCH', `/tasks/${task.id}`, { status: 'in_progress' });
   await pressButton(page, 'Save');
 
-  await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ notes: 'Brushed brass', status: 'in_progress' });
+  await expect
+    .poll(() => loadTask(pro, project, title))
+    .toMatchObject({ notes: 'Brushed brass', status: 'in_progress' });
   expect(updates).toEqual([{ notes: 'Brushed brass' }]);
   await expect(findButton(page, 'Mark as done')).toBeVisible();
 });
@@ -128,7 +143,10 @@ test('leaving an edit asks before it discards the changes', async ({ createUser,
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 });
 
-test('an edit of a task that someone deletes is saved as a new task', async ({ createUser, openPhone }) => {
+test('an edit of a task that someone deletes is saved as a new task', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team } = await createStaffedProject(createUser);
   const task = await pro.createTask(project, { title });
   const page = await openTaskList(openPhone, team, project);
@@ -139,7 +157,9 @@ test('an edit of a task that someone deletes is saved as a new task', async ({ c
   await expect(findText(page, /Save to keep your work/)).toBeVisible();
   await pressButton(page, 'Save');
 
-  await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ number: 2, notes: 'Brushed brass' });
+  await expect
+    .poll(() => loadTask(pro, project, title))
+    .toMatchObject({ number: 2, notes: 'Brushed brass' });
 });
 
 test('showing a team-only task to everyone asks first', async ({ createUser, openPhone }) => {

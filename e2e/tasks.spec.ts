@@ -1,25 +1,40 @@
 import { findButton, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createStaffedProject, sendComment } from './support/posts';
-import { findCheckbox, findHeading, findTaskRow, loadTask, openTaskList, recordTaskUpdates } from './support/tasks';
+import {
+  findCheckbox,
+  findHeading,
+  findTaskRow,
+  loadTask,
+  openTaskList,
+  recordTaskUpdates,
+} from './support/tasks';
 
 const title = 'Order the valve';
 
-test('Undo returns an in-progress task to in progress through open', async ({ createUser, openPhone }) => {
+test('Undo returns an in-progress task to in progress through open', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro } = await createStaffedProject(createUser);
   await pro.createTask(project, { title, status: 'in_progress' });
   const page = await openTaskList(openPhone, pro, project);
-  const updates = recordTaskUpdates(page);
+  const updates = await recordTaskUpdates(page);
 
   await findCheckbox(page, title).click();
   await pressButton(page, 'Undo');
 
-  await expect.poll(() => updates.map(update => update.status)).toEqual(['done', 'open', 'in_progress']);
+  await expect
+    .poll(() => updates.map(update => update.status))
+    .toEqual(['done', 'open', 'in_progress']);
   await expect.poll(() => loadTask(pro, project, title)).toMatchObject({ status: 'in_progress' });
   await expect(findCheckbox(page, title)).not.toBeChecked();
 });
 
-test('the detail shows the number, and who completed the task', async ({ createUser, openPhone }) => {
+test('the detail shows the number, and who completed the task', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro, team } = await createStaffedProject(createUser);
   await pro.createTask(project, { title });
   const page = await openTaskList(openPhone, team, project);
@@ -55,7 +70,10 @@ test('a client can complete only a task assigned to them', async ({ createUser, 
   await expect(findCheckbox(page, title)).toBeDisabled();
 });
 
-test('deleting a task removes it from the list and the server', async ({ createUser, openPhone }) => {
+test('deleting a task removes it from the list and the server', async ({
+  createUser,
+  openPhone,
+}) => {
   const { project, pro } = await createStaffedProject(createUser);
   await pro.createTask(project, { title });
   const page = await openTaskList(openPhone, pro, project);

@@ -90,7 +90,8 @@ test('empty, longest, done and deleted task', async ({ createUser, openPhone }) 
   await expect(findText(page, 'No tasks yet')).toBeVisible();
   await captureScreen(page, 'tasks-empty');
   const task = await pro.createTask(project, {
-    title: 'Replace the cracked threshold between the primary bathroom and the walk-in closet before the final client walk-through',
+    title:
+      'Replace the cracked threshold between the primary bathroom and the walk-in closet before the final client walk-through',
     type: 'punch',
     status: 'in_progress',
     assigneeId: team.id,

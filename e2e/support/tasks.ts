@@ -56,7 +56,9 @@ export async function approveOption(page, name) {
 
 /** Creates the selection "Countertop" with two options. The first has a photo. */
 export async function createSelection(user, project, assignee) {
-  const photo = await user.uploadFile(project, createPhoto('countertop-quartz'), { isAttachment: 'true' });
+  const photo = await user.uploadFile(project, createPhoto('countertop-quartz'), {
+    isAttachment: 'true',
+  });
   return user.createTask(project, {
     title: 'Countertop',
     assigneeId: assignee.id,
@@ -72,11 +74,20 @@ export async function loadTask(user, project, title) {
   return (await user.listItems(project, 'tasks')).find(task => task.title === title);
 }
 
-/** Returns the array that collects the bodies of the phone's task updates. */
-export function recordTaskUpdates(page) {
+/**
+ * Returns the array that collects the bodies of the phone's task updates. It wraps `fetch`,
+ * because Chromium does not report the body of a cloned request.
+ */
+export async function recordTaskUpdates(page) {
   const bodies = [];
-  page.on('request', request => {
-    if (request.method() === 'PATCH' && request.url().includes('/tasks/')) bodies.push(request.postDataJSON());
+  await page.exposeFunction('recordTaskUpdate', body => void bodies.push(body));
+  await page.evaluate(() => {
+    const originalFetch = globalThis.fetch;
+    globalThis.fetch = async (request, options) => {
+      if (request.method === 'PATCH' && request.url.includes('/tasks/'))
+        await globalThis.recordTaskUpdate(await request.clone().json());
+      return originalFetch(request, options);
+    };
   });
   return bodies;
 }

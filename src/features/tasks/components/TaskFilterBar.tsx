@@ -12,7 +12,10 @@ interface TaskFilterBarProps {
 }
 
 export function TaskFilterBar({ filter, onOpenReport }: TaskFilterBarProps) {
-  const quickFilters = listQuickFilters(useCurrentUser().id);
+  // Selected chips come first, because the end of the row can be out of view.
+  const quickFilters = listQuickFilters(useCurrentUser().id)
+    .map(option => ({ ...option, isSelected: filter.isSelected(option.fieldName, option.id) }))
+    .sort((first, second) => Number(second.isSelected) - Number(first.isSelected));
   // A quick chip shows its own state, so its option needs no second chip.
   const activeOptions = filter.activeOptions.filter(
     option =>
@@ -24,12 +27,12 @@ export function TaskFilterBar({ filter, onOpenReport }: TaskFilterBarProps) {
       title="Filter tasks"
       submitLabel={`Show ${formatCount(filter.rows.length, 'task')}`}
     >
-      {quickFilters.map(({ label, fieldName, id }) => (
+      {quickFilters.map(({ label, fieldName, id, isSelected }) => (
         <Chip
           key={label}
           role="checkbox"
           label={label}
-          isSelected={filter.isSelected(fieldName, id)}
+          isSelected={isSelected}
           onPress={() => filter.toggleOption(fieldName, id)}
         />
       ))}

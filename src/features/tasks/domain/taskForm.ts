@@ -8,9 +8,15 @@ import { appendTags } from './tags';
 
 const optionSchema = z.object({
   optionId: z.string(),
-  name: createTextSchema(limits.optionNameLength),
-  detail: createTextSchema(limits.optionDetailLength),
+  name: z.string().trim(),
+  detail: z.string().trim(),
   photo: z.custom<DraftAttachment>().nullable(),
+});
+
+/** Applies only to the options that saving keeps, so that no hidden field blocks the form. */
+const savedOptionSchema = z.object({
+  name: createTextSchema(limits.optionNameLength).min(1, 'Give this option a name.'),
+  detail: createTextSchema(limits.optionDetailLength),
 });
 
 export type OptionValues = z.infer<typeof optionSchema>;
@@ -51,18 +57,21 @@ export function listSavedOptions({ type, options }: TaskValues): OptionValues[] 
   return type === 'selection' ? options.filter(option => !isOptionBlank(option)) : [];
 }
 
-/** `savedStatus` is the status that the task had when the editor opened. */
-export function createTaskSchema(savedStatus: Task['status']) {
+/** `savedValues` are those that the task had when the editor opened. */
+export function createTaskSchema(savedValues: TaskValues) {
+  const isApproved = savedValues.status === 'done' && savedValues.options.length > 0;
   return fieldsSchema.superRefine((values, context) => {
-    const addIssue = (path: (string | number)[], message: string) =>
+    const addIssue = (path: PropertyKey[], message: string) =>
       context.addIssue({ code: 'custom', path, message });
     const tagError = findTagError(appendTags(values.tags, values.tagText));
     if (tagError) addIssue(['tagText'], tagError);
 
     const savedOptions = listSavedOptions(values);
-    for (const option of savedOptions.filter(({ name }) => name === ''))
-      addIssue(['options', values.options.indexOf(option), 'name'], 'Give this option a name.');
-    if (savedOptions.length > 0 && values.status === 'done' && savedStatus !== 'done')
+    for (const option of savedOptions) {
+      for (const { path, message } of savedOptionSchema.safeParse(option).error?.issues ?? [])
+        addIssue(['options', values.options.indexOf(option), ...path], message);
+    }
+    if (savedOptions.length > 0 && values.status === 'done' && !isApproved)
       addIssue(['status'], 'Approve an option to complete this selection.');
   });
 }

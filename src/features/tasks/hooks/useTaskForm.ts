@@ -27,7 +27,7 @@ export function useTaskForm(
   const sync = useSync();
   const { files } = useServices();
   const form: TaskForm = useForm({
-    resolver: zodResolver(createTaskSchema(savedValues.status)),
+    resolver: zodResolver(createTaskSchema(savedValues)),
     defaultValues: initialValues,
   });
   const attachmentEditor = useAttachmentEditor({

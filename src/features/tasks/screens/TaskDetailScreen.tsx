@@ -1,11 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { View } from 'react-native';
 import { formatDateTime } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRow } from '../../../shared/sync/collections';
-import { Button, Header, Icon, SectionLabel, Text } from '../../../shared/ui';
+import { Button, Header, SectionLabel, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { ThreadLayout } from '../../comments';
 import { NextReminder } from '../../inbox';
@@ -93,15 +91,10 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
           <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />
         </>
       )}
-      <View className="mt-4 gap-2">
-        <NextReminder project={project} task={task} />
-        <View className="flex-row items-center gap-2">
-          <Icon icon={UserRoundPlus} color="mutedText" size={16} />
-          <Text variant="secondary" color="mutedText" className="flex-1">
-            {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
-          </Text>
-        </View>
-      </View>
+      <NextReminder project={project} task={task} />
+      <Text variant="secondary" color="mutedText" className="mt-3 px-0.5">
+        {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
+      </Text>
     </ThreadLayout>
   );
 }

@@ -31,16 +31,24 @@ describe('validation', () => {
     ],
     [{ status: 'done' }, 'status', 'Approve an option to complete this selection.'],
   ])('case %# is refused beside its field', (fields, path, message) => {
-    const { error } = createTaskSchema('open').safeParse({ ...selectionValues, ...fields });
+    const { error } = createTaskSchema(selectionValues).safeParse({
+      ...selectionValues,
+      ...fields,
+    });
     expect(error.issues.map(issue => [issue.path.join('.'), issue.message])).toEqual([
       [path, message],
     ]);
   });
 
   test('an approved selection can be saved', () => {
-    expect(createTaskSchema('done').safeParse({ ...selectionValues, status: 'done' }).success).toBe(
-      true,
-    );
+    const approvedValues = { ...selectionValues, status: 'done' };
+    expect(createTaskSchema(approvedValues).safeParse(approvedValues).success).toBe(true);
+  });
+
+  test('an invalid option does not block a task that is no longer a selection', () => {
+    const options = [{ ...BLANK_OPTION, name: 'x'.repeat(81) }];
+    const values = { ...selectionValues, type: 'task', options };
+    expect(createTaskSchema(selectionValues).safeParse(values).success).toBe(true);
   });
 });
 

@@ -56,7 +56,7 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
         <Notice
           icon={PencilLine}
           tone="info"
-          message="Picked up from your draft."
+          message="Draft restored"
           action={{ label: 'Discard draft', onPress: editor.discardDraft }}
           className="mb-3"
         />
