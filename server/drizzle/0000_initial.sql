@@ -112,7 +112,7 @@ CREATE TABLE `comments` (
 CREATE UNIQUE INDEX `comments_id_unique` ON `comments` (`id`);--> statement-breakpoint
 CREATE INDEX `comments_by_project` ON `comments` (`project_id`);--> statement-breakpoint
 CREATE INDEX `comments_by_version` ON `comments` (`project_id`,`version`);--> statement-breakpoint
-CREATE INDEX `comments_by_creation` ON `comments` (`project_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `comments_by_creation` ON `comments` (`project_id`,`created_at`,`is_listed`,`visibility`,`author_id`);--> statement-breakpoint
 CREATE INDEX `comments_by_parent` ON `comments` (`parent_id`);--> statement-breakpoint
 CREATE TABLE `invite_tokens` (
 	`token_hash` text PRIMARY KEY NOT NULL,
@@ -291,7 +291,7 @@ CREATE TABLE `posts` (
 CREATE UNIQUE INDEX `posts_id_unique` ON `posts` (`id`);--> statement-breakpoint
 CREATE INDEX `posts_by_project` ON `posts` (`project_id`);--> statement-breakpoint
 CREATE INDEX `posts_by_version` ON `posts` (`project_id`,`version`);--> statement-breakpoint
-CREATE INDEX `posts_by_creation` ON `posts` (`project_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `posts_by_creation` ON `posts` (`project_id`,`created_at`,`is_listed`,`visibility`,`author_id`);--> statement-breakpoint
 CREATE TABLE `labels` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -382,5 +382,5 @@ CREATE TABLE `tasks` (
 CREATE UNIQUE INDEX `tasks_id_unique` ON `tasks` (`id`);--> statement-breakpoint
 CREATE INDEX `tasks_by_project` ON `tasks` (`project_id`);--> statement-breakpoint
 CREATE INDEX `tasks_by_version` ON `tasks` (`project_id`,`version`);--> statement-breakpoint
-CREATE INDEX `tasks_by_status` ON `tasks` (`project_id`,`status`);--> statement-breakpoint
+CREATE INDEX `tasks_by_status` ON `tasks` (`project_id`,`status`,`is_listed`,`visibility`,`due_date`);--> statement-breakpoint
 CREATE INDEX `tasks_by_reminder_check` ON `tasks` (`reminder_check_at`) WHERE "tasks"."reminder_check_at" is not null;

@@ -36,6 +36,9 @@ interface RouteArguments<CallerType> {
   response: Response;
 }
 
+/** A reply that is already serialized as JSON. */
+export type JsonBytes = Buffer;
+
 type Awaitable<Value> = Value | Promise<Value>;
 
 interface RouteDefinition<CallerType, Params, Query, Body, Reply> extends RouteSchemas<
@@ -50,7 +53,7 @@ interface RouteDefinition<CallerType, Params, Query, Body, Reply> extends RouteS
       query: z.output<Query>;
       body: z.output<Body>;
     },
-  ): Awaitable<Reply extends z.ZodType ? z.output<Reply> : void>;
+  ): Awaitable<Reply extends z.ZodType ? z.output<Reply> | JsonBytes : void>;
 }
 
 export interface Route extends RouteSchemas<z.ZodObject, z.ZodObject, z.ZodType, z.ZodType> {

@@ -25,6 +25,7 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <meta-data android:name="asset_statements" android:resource="@string/asset_statements" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"

@@ -23,7 +23,14 @@ export const comments = sqliteTable(
   table => [
     index('comments_by_project').on(table.projectId),
     index('comments_by_version').on(table.projectId, table.version),
-    index('comments_by_creation').on(table.projectId, table.createdAt),
+    // Covers the unread count.
+    index('comments_by_creation').on(
+      table.projectId,
+      table.createdAt,
+      table.isListed,
+      table.visibility,
+      table.authorId,
+    ),
     index('comments_by_parent').on(table.parentId),
   ],
 );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp, MINUTE_MS, type Context } from '../../context.js';
+import { insertPrepared } from '../../database/rowStatements.js';
 import type { Write } from '../../database/write.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { findMember } from '../members/access.js';
@@ -48,22 +49,19 @@ export function notifyUsers(write: Write, recipientIds: (string | null)[], notic
     const isKindEnabled = getPreferences(write, userId)[kind];
     const isEmailed = isKindEnabled && EMAILED_KINDS.includes(kind);
     write.notifiedUserIds.add(userId);
-    write.database
-      .insert(notifications)
-      .values({
-        id,
-        userId,
-        projectId: item.projectId,
-        kind,
-        refType,
-        refId: item.id,
-        sourceId: commentId ?? item.id,
-        actorId: write.actorId,
-        dueText,
-        emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
-        createdAt: write.now,
-      })
-      .run();
+    insertPrepared(write.database, notifications, {
+      id,
+      userId,
+      projectId: item.projectId,
+      kind,
+      refType,
+      refId: item.id,
+      sourceId: commentId ?? item.id,
+      actorId: write.actorId,
+      dueText,
+      emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
+      createdAt: write.now,
+    });
     write.afterCommit(() => {
       write.realtime.emitToUser(userId, 'notification:new', { id });
       if (isKindEnabled) void sendPush(write, userId, id);

@@ -24,7 +24,14 @@ export const posts = sqliteTable(
   table => [
     index('posts_by_project').on(table.projectId),
     index('posts_by_version').on(table.projectId, table.version),
-    index('posts_by_creation').on(table.projectId, table.createdAt),
+    // Covers the unread count.
+    index('posts_by_creation').on(
+      table.projectId,
+      table.createdAt,
+      table.isListed,
+      table.visibility,
+      table.authorId,
+    ),
   ],
 );
 

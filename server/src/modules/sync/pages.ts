@@ -73,13 +73,17 @@ function isStale(context: Context, member: Member, position: Position): boolean 
   );
 }
 
-interface PageQuery {
-  since?: string;
-  cursor?: string;
-  limit: number;
+interface PageStart {
+  position: Position;
+  isReset: boolean;
 }
 
-function resolvePosition(context: Context, member: Member, { since, cursor }: PageQuery) {
+/** Decides where a page starts, from the request's sync token or cursor. */
+export function resolvePosition(
+  context: Context,
+  member: Member,
+  { since, cursor }: { since?: string; cursor?: string },
+): PageStart {
   const revision = getLatestRevision(context, member.projectId);
   if (cursor) {
     const position = decodePosition('cursor', cursor);
@@ -108,9 +112,9 @@ export function readPage<Name extends Collection>(
   context: Context,
   member: Member,
   collection: Name,
-  query: PageQuery,
+  { position, isReset }: PageStart,
+  limit: number,
 ) {
-  const { position, isReset } = resolvePosition(context, member, query);
   const isDelta = position.sinceVersion > 0;
   const parameters = {
     projectId: member.projectId,
@@ -118,14 +122,16 @@ export function readPage<Name extends Collection>(
     audience: getAudience(member.role),
     sinceVersion: position.sinceVersion,
     beforeSequence: position.beforeSequence,
-    limit: query.limit + 1,
+    limit: limit + 1,
   };
   const selects = pageSelects[collection](context.database);
   const selectedRows = (isDelta ? selects.delta : selects.complete).all(parameters) as Row<Name>[];
-  const rows = selectedRows.slice(0, query.limit);
-  const lastRow = selectedRows.length > query.limit ? rows.at(-1) : undefined;
+  const rows = selectedRows.slice(0, limit);
+  const lastRow = selectedRows.length > limit ? rows.at(-1) : undefined;
   const lostRows =
-    isDelta && !query.cursor ? selectTombstones(context.database).all(parameters) : [];
+    isDelta && position.beforeSequence === FIRST_PAGE_SEQUENCE
+      ? selectTombstones(context.database).all(parameters)
+      : [];
   return {
     rows,
     deletedIds: lostRows.map(tombstone => tombstone.rowId),

@@ -1,16 +1,28 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { idParams } from '../../http/fields.js';
-import { defineRoute, type Route } from '../../http/route.js';
+import { defineRoute, type JsonBytes, type Route } from '../../http/route.js';
 import type { Role } from '../../policy.js';
 import { requireMember } from '../members/access.js';
-import type { Collection } from './collections.js';
-import { readPage } from './pages.js';
+import { getAudience, type Collection } from './collections.js';
+import { readPage, resolvePosition } from './pages.js';
+import { encodePosition } from './positions.js';
 import type { Row } from './rows.js';
 
 const pageQuerySchema = z.object({
   since: z.string().max(200).optional().describe('The syncToken of the previous pull'),
   cursor: z.string().max(200).optional().describe('The nextCursor of the previous page'),
   limit: z.coerce.number().int().min(1).max(1000).default(200),
+});
+
+/**
+ * After a write, the members of a project all ask for the same page. A key holds the project's
+ * newest revision id, so every write makes the earlier entries unreachable.
+ */
+const serializedPages = new LRUCache<string, JsonBytes>({
+  max: 2000,
+  maxSize: 16 * 1024 * 1024,
+  sizeCalculation: bytes => bytes.length,
 });
 
 /** Defines the list route of a collection, which is also its sync route. */
@@ -34,8 +46,24 @@ export function defineCollectionRoute<Name extends Collection, Item>(
     }),
     handle({ context, caller, params, query }) {
       const member = requireMember(context, params.id, caller.userId);
-      const { rows, ...page } = readPage(context, member, collection, query);
-      return { items: rows.map(row => serializeRow(row, member.role)), ...page };
+      const start = resolvePosition(context, member, query);
+      const key = [
+        member.projectId,
+        collection,
+        getAudience(member.role),
+        query.limit,
+        start.isReset,
+        encodePosition(start.position),
+      ].join();
+      let bytes = serializedPages.get(key);
+      if (!bytes) {
+        const { rows, ...page } = readPage(context, member, collection, start, query.limit);
+        bytes = Buffer.from(
+          JSON.stringify({ items: rows.map(row => serializeRow(row, member.role)), ...page }),
+        );
+        serializedPages.set(key, bytes);
+      }
+      return bytes;
     },
   });
 }

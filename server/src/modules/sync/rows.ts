@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
+import { insertPrepared, updatePrepared } from '../../database/rowStatements.js';
 import type { Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import { comments } from '../comments/tables.js';
@@ -57,10 +58,13 @@ function recordAudienceChange(
 ): void {
   const version = getWriteVersion(write, projectId);
   for (const audience of before.filter(candidate => !after.includes(candidate))) {
-    write.database
-      .insert(tombstones)
-      .values({ projectId, collection, audience, rowId: id, version })
-      .run();
+    insertPrepared(write.database, tombstones, {
+      projectId,
+      collection,
+      audience,
+      rowId: id,
+      version,
+    });
     removeNotificationsOfItem(write, projectId, id, audience);
   }
   for (const audience of after.filter(candidate => !before.includes(candidate))) {
@@ -105,11 +109,11 @@ export function insertRow<Name extends Collection>(
   }
   const table: SQLiteTable = collectionTables[collection];
   const version = getWriteVersion(write, values.projectId);
-  const row = write.database
-    .insert(table)
-    .values({ ...values, version, createdAt: write.now })
-    .returning()
-    .get() as Row<Name>;
+  const row = insertPrepared(write.database, table, {
+    ...values,
+    version,
+    createdAt: write.now,
+  }) as Row<Name>;
   recordAudienceChange(write, collection, row, [], getRowAudiences(row));
   return row;
 }
@@ -124,14 +128,11 @@ export function updateRow<Name extends Collection>(
   row: Row<Name>,
   changes: Partial<Row<Name>>,
 ): Row<Name> {
-  const table: SQLiteTable = collectionTables[collection];
   const version = getWriteVersion(write, changes.projectId ?? row.projectId);
-  const updatedRow = write.database
-    .update(table)
-    .set({ ...changes, version })
-    .where(eq(collectionTables[collection].sequence, row.sequence))
-    .returning()
-    .get() as Row<Name>;
+  const updatedRow = updatePrepared(write.database, collectionTables[collection], row.sequence, {
+    ...changes,
+    version,
+  }) as Row<Name>;
   const [before, after] = [getRowAudiences(row), getRowAudiences(updatedRow)];
   if (updatedRow.projectId === row.projectId) {
     recordAudienceChange(write, collection, row, before, after);

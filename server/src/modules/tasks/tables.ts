@@ -56,7 +56,14 @@ export const tasks = sqliteTable(
   table => [
     index('tasks_by_project').on(table.projectId),
     index('tasks_by_version').on(table.projectId, table.version),
-    index('tasks_by_status').on(table.projectId, table.status),
+    // Covers the open and overdue counts.
+    index('tasks_by_status').on(
+      table.projectId,
+      table.status,
+      table.isListed,
+      table.visibility,
+      table.dueDate,
+    ),
     index('tasks_by_reminder_check')
       .on(table.reminderCheckAt)
       .where(isNotNull(table.reminderCheckAt)),
