@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
 import { formatDateTime } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRow } from '../../../shared/sync/collections';
@@ -91,10 +92,12 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
           <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />
         </>
       )}
-      <NextReminder project={project} task={task} />
-      <Text variant="secondary" color="mutedText" className="mt-3 px-0.5">
-        {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
-      </Text>
+      <View className="mt-4 gap-3">
+        <NextReminder project={project} task={task} />
+        <Text variant="secondary" color="mutedText" className="px-0.5">
+          {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
+        </Text>
+      </View>
     </ThreadLayout>
   );
 }
