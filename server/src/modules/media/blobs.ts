@@ -43,8 +43,8 @@ export class BlobBatch {
         gridThumbnailKey: thumbnailPaths && (await store(thumbnailPaths.grid)),
       };
     } finally {
-      for (const filePath of [contentPath, ...Object.values(thumbnailPaths ?? {})]) {
-        await rm(filePath, { force: true });
+      for (const filePath of [contentPath, thumbnailPaths?.feed, thumbnailPaths?.grid]) {
+        if (filePath) await rm(filePath, { force: true });
       }
     }
   }

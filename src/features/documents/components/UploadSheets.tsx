@@ -82,7 +82,7 @@ export function UploadSheets({ project, flow }: { project: ProjectView; flow: Up
         isVisible={flow.visibleSheet === 'details'}
         onClose={flow.closeSheet}
         onHidden={flow.discardUnlessSubmitted}
-        footer={<Button label="Upload" onPress={flow.submit} />}
+        footer={<Button label="Upload" isBusy={flow.isSubmitted} onPress={flow.submit} />}
       >
         <BatchSummary projectId={project.id} files={flow.files} />
         <DetailsFields

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import type { Media } from '../../../shared/api/types';
 import { useFileImport } from '../../../shared/files/useFileImport';
@@ -30,11 +30,11 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
   const [visibleSheet, setVisibleSheet] = useState<'source' | 'details'>();
   const [batch, setBatch] = useState({ files: [] as LocalFile[], isFromCamera: false });
   const [details, setDetails] = useState(initialDetails);
-  const isSubmitted = useRef(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
   function startBatch(files: LocalFile[], isFromCamera = false) {
     if (files.length === 0) return;
-    isSubmitted.current = false;
+    setIsSubmitted(false);
     setBatch({ files, isFromCamera });
     setDetails(initialDetails);
     setVisibleSheet('details');
@@ -51,12 +51,11 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
   }
 
   async function submit() {
-    if (isSubmitted.current) return;
-    isSubmitted.current = true;
+    setIsSubmitted(true);
     try {
       await sync.enqueue(...batch.files.map(createChange));
     } catch (error) {
-      isSubmitted.current = false;
+      setIsSubmitted(false);
       throw error;
     }
     setVisibleSheet(undefined);
@@ -65,7 +64,7 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
 
   /** Removes the files of a dismissed sheet. Camera photos have no other copy, so it asks first. */
   async function discardUnlessSubmitted() {
-    if (isSubmitted.current) return;
+    if (isSubmitted) return;
     const isConfirmed =
       !batch.isFromCamera ||
       (await requestConfirmation({
@@ -82,6 +81,7 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
   return {
     visibleSheet,
     files: batch.files,
+    isSubmitted,
     details,
     setDetails,
     showSources: () => setVisibleSheet('source'),

@@ -24,7 +24,6 @@ const views = {
     emptyTitle: 'No documents yet',
     emptyMessage: "Plans, permits and quotes kept here open on everyone's phone.",
     noMatchTitle: 'No documents match',
-    addLabel: 'Add a document',
   },
   photo: {
     label: 'Photos',
@@ -33,7 +32,6 @@ const views = {
     emptyTitle: 'No photos yet',
     emptyMessage: 'Photos from posts and tasks gather here, day by day.',
     noMatchTitle: 'No photos match',
-    addLabel: 'Add a photo',
   },
 } as const;
 
@@ -41,6 +39,7 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
   const screen = useDocumentsScreen(project);
   const { kind, filter, refreshProps, uploadFlow, fileActions } = screen;
   const view = views[kind];
+  const isEmpty = filter.rows.length === 0 && !filter.isActive;
   const openSelectedFile = kind === 'photo' ? screen.openPhoto : screen.openFile;
   if (screen.isLoading) {
     return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
@@ -72,7 +71,7 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
         <FileList {...listProps} project={project} />
       );
     }
-    if (filter.isActive) {
+    if (!isEmpty) {
       return (
         <EmptyState
           illustration="search"
@@ -89,7 +88,7 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
         title={view.emptyTitle}
         message={view.emptyMessage}
       >
-        {!project.archived && <Button label={view.addLabel} onPress={uploadFlow.showSources} />}
+        {!project.archived && <Button label="Add files" onPress={uploadFlow.showSources} />}
         {recentlyDeletedButton}
       </EmptyState>
     );
@@ -115,7 +114,9 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
         </View>
       </FilterBar>
       {renderContent()}
-      {!project.archived && <FloatingButton label="Add files" onPress={uploadFlow.showSources} />}
+      {!project.archived && !isEmpty && (
+        <FloatingButton label="Add files" onPress={uploadFlow.showSources} />
+      )}
       <UploadSheets project={project} flow={uploadFlow} />
       <FileSheets actions={fileActions} onOpen={openSelectedFile} />
     </>
