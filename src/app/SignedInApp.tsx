@@ -6,7 +6,7 @@ import { documentScreens } from '../features/documents';
 import { NotificationHandler } from '../features/inbox';
 import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
-import { photoScreens } from '../features/photos';
+import { PhotoImportProgress, photoScreens } from '../features/photos';
 import { postScreens } from '../features/posts';
 import { projectScreens, ReadMarkSender } from '../features/projects';
 import { reportScreens } from '../features/reports';
@@ -53,6 +53,7 @@ export function SignedInApp({ session }: { session: { user: User; sync: SyncClie
           <NotificationHandler />
           <OutboxNotices />
         </StackNavigation>
+        <PhotoImportProgress />
       </QueryClientProvider>
     </SessionContext>
   );

@@ -4,8 +4,10 @@ import { HOUR_MS, type Context } from '../../src/context.js';
 import { runWrite } from '../../src/database/write.js';
 import type { Caller } from '../../src/http/route.js';
 import { createComment } from '../../src/modules/comments/service.js';
-import type { UploadFields } from '../../src/modules/media/schemas.js';
+import type { ReceivedFile } from '../../src/modules/media/multipart.js';
+import type { Media, UploadFields } from '../../src/modules/media/schemas.js';
 import { uploadMedia } from '../../src/modules/media/upload.js';
+import { addVersion } from '../../src/modules/media/versions.js';
 import { addMember } from '../../src/modules/members/service.js';
 import type { CreatePostInput } from '../../src/modules/posts/schemas.js';
 import { createPost } from '../../src/modules/posts/service.js';
@@ -57,20 +59,25 @@ export class DemoProject {
 
   async uploadFile(
     uploader: Caller,
-    originalName: string,
+    fileName: string,
     bytes: Buffer,
     fields: Partial<UploadFields>,
   ): Promise<string> {
-    const temporaryPath = this.context.blobStore.createTemporaryPath();
-    await writeFile(temporaryPath, bytes);
-    const file = await uploadMedia(
-      this.context,
-      uploader,
-      { projectId: this.project.id, ...fields },
-      { temporaryPath, originalName },
+    const file = await this.withTemporaryFile(fileName, bytes, receivedFile =>
+      uploadMedia(this.context, uploader, { projectId: this.project.id, ...fields }, receivedFile),
     );
-    await rm(temporaryPath, { force: true });
     return file.id;
+  }
+
+  async addVersion(
+    uploader: Caller,
+    mediaId: string,
+    fileName: string,
+    bytes: Buffer,
+  ): Promise<void> {
+    await this.withTemporaryFile(fileName, bytes, receivedFile =>
+      addVersion(this.context, uploader, mediaId, {}, receivedFile),
+    );
   }
 
   /** Uploads images of dev/photos/ as attachments. */
@@ -125,5 +132,15 @@ export class DemoProject {
       dueDate,
       ...fields,
     });
+  }
+
+  private async withTemporaryFile(
+    originalName: string,
+    bytes: Buffer,
+    use: (file: ReceivedFile) => Promise<Media>,
+  ): Promise<Media> {
+    const temporaryPath = this.context.blobStore.createTemporaryPath();
+    await writeFile(temporaryPath, bytes);
+    return use({ temporaryPath, originalName }).finally(() => rm(temporaryPath, { force: true }));
   }
 }

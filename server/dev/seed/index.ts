@@ -1,5 +1,6 @@
-import type { Context } from '../../src/context.js';
+import { DAY_MS, getTimestamp, type Context } from '../../src/context.js';
 import { users } from '../../src/modules/auth/tables.js';
+import { markNotificationsRead } from '../../src/modules/notifications/service.js';
 import { seedOakStreet } from './oakStreet.js';
 import { seedBirchCourt, seedHarborLane } from './otherProjects.js';
 import { createPeople } from './people.js';
@@ -10,4 +11,7 @@ export async function seedDemoData(context: Context): Promise<void> {
   const people = await createPeople(context);
   for (const seedProject of [seedBirchCourt, seedHarborLane, seedOakStreet])
     await seedProject(context, people);
+  const createdUntil = getTimestamp(context, -DAY_MS);
+  for (const person of Object.values(people))
+    markNotificationsRead(context, person, { createdUntil });
 }

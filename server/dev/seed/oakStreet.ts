@@ -1,4 +1,5 @@
 import type { Context } from '../../src/context.js';
+import { createInvite } from '../../src/modules/invites/service.js';
 import { markProjectRead } from '../../src/modules/projects/service.js';
 import { approveOption } from '../../src/modules/tasks/selections.js';
 import { updateTask } from '../../src/modules/tasks/service.js';
@@ -148,6 +149,13 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
     'The wall between the kitchen and living room is out, and the new beam is in.',
     { photos: ['wall-framing'] },
   );
+  const revisedSheets = ['Floor plan, revision B', 'Demolition plan', 'Electrical plan'];
+  await demo.addVersion(
+    dana,
+    floorPlanId,
+    'Floor plan.pdf',
+    await drawPlan(demo.project.name, revisedSheets, FLOOR_PLAN),
+  );
   demo.setTime(20);
   await demo.addPost(
     priya,
@@ -166,6 +174,7 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
     markProjectRead(demo.context, member, demo.project.id);
 
   demo.setTime(1);
+  createInvite(demo.context, dana, demo.project.id, { email: 'arjun@example.com', role: 'client' });
   const roughIn = await demo.addPost(
     marco,
     ['Kitchen', 'Plumbing'],

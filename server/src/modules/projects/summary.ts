@@ -1,4 +1,5 @@
 import { and, count, desc, eq, gt, max, ne, or, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
@@ -8,6 +9,7 @@ import { listMembershipsOfUser, requireMember, type Member } from '../members/ac
 import { listMembers } from '../members/directory.js';
 import { posts } from '../posts/tables.js';
 import { getAudience } from '../sync/collections.js';
+import { getLatestRevision } from '../sync/revisions.js';
 import { tasks } from '../tasks/tables.js';
 import { listLabels } from './labels.js';
 import type { Project, ProjectSummary } from './schemas.js';
@@ -63,12 +65,12 @@ const getStatements = cacheStatement(database => {
   };
 });
 
-function summarizeProject(context: Context, member: Member): ProjectSummary {
+function querySummary(context: Context, member: Member, today: string): ProjectSummary {
   const statements = getStatements(context.database);
   const parameters = {
     ...member,
     audience: getAudience(member.role),
-    today: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }).toISODate(),
+    today,
   };
   const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
     statements.project.get(parameters)!;
@@ -96,6 +98,26 @@ function summarizeProject(context: Context, member: Member): ProjectSummary {
       .slice(0, FIRST_MEMBER_COUNT)
       .map(({ userId, name, avatarUrl }) => ({ userId, name, avatarUrl })),
   };
+}
+
+/** An event in one project has phones pull their whole list, in which the other summaries are unchanged. */
+const summaries = new LRUCache<string, ProjectSummary>({ max: 5000 });
+
+function summarizeProject(context: Context, member: Member): ProjectSummary {
+  const { projectId, userId, lastReadAt, timeZone } = member;
+  const today = DateTime.fromMillis(context.clock.now(), { zone: timeZone }).toFormat('yyyy-MM-dd');
+  // An open transaction can still change rows under its revision.
+  if (context.database.$client.inTransaction) return querySummary(context, member, today);
+  const key = [
+    projectId,
+    getLatestRevision(context, projectId).id,
+    userId,
+    lastReadAt,
+    today,
+  ].join();
+  const summary = summaries.get(key) ?? querySummary(context, member, today);
+  summaries.set(key, summary);
+  return summary;
 }
 
 export function listProjects(context: Context, userId: string): ProjectSummary[] {
