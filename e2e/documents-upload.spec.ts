@@ -12,6 +12,7 @@ import {
 import { createPdf, createPhoto } from './support/files';
 import { expect } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { CAMERA_GRANTED } from './support/photos';
 
 test('a batch takes the room, category and audience of the sheet', async ({ site }) => {
   const { pro, project } = site;
@@ -122,4 +123,21 @@ test('a thumbnail appears after its first download fails', async ({ site }) => {
   await page.getByRole('radio', { name: 'Photos' }).click();
 
   await expect(findButton(page, 'kitchen-cabinets.jpg').locator('img')).toHaveCount(1);
+});
+
+test('a camera photo survives a dismissed sheet and arrives in Photos', async ({ site }) => {
+  const page = await site.openDocs(site.crew, CAMERA_GRANTED);
+  await pressButton(page, 'Add files');
+  await pressButton(page, 'Take a photo');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Use photo');
+  await pressButton(page.getByRole('dialog'), 'Cancel');
+  await pressButton(page, 'Keep');
+
+  await pressButton(page, 'Upload');
+
+  await expect(page.getByRole('heading', { name: 'Today · 1' })).toBeVisible();
+  await expect
+    .poll(() => site.pro.listItems(site.project, 'media'))
+    .toMatchObject([{ kind: 'photo' }]);
 });
