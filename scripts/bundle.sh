@@ -20,6 +20,7 @@ for platform in ios android; do
     echo "$bundle contains development code or a test login" >&2
     exit 1
   fi
-  "$hermesc" -O -w -emit-binary -out "$output_directory/$platform.hbc" "$bundle"
+  # As in the release builds, debug information goes to a source map instead of the bytecode.
+  "$hermesc" -O -w -emit-binary -output-source-map -out "$output_directory/$platform.hbc" "$bundle"
   echo "$platform: $(wc -c <"$output_directory/$platform.hbc") bytes of bytecode"
 done

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { accountScreens } from '../features/account';
-import { documentScreens } from '../features/documents';
+import { documentScreens, KeptFileDownloads } from '../features/documents';
 import { NotificationHandler } from '../features/inbox';
 import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
@@ -52,6 +52,7 @@ export function SignedInApp({ session }: { session: { user: User; sync: SyncClie
           <ReadMarkSender />
           <NotificationHandler />
           <OutboxNotices />
+          <KeptFileDownloads />
         </StackNavigation>
         <PhotoImportProgress />
       </QueryClientProvider>
