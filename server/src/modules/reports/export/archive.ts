@@ -57,7 +57,8 @@ export async function streamProjectArchive(
   zip.addBuffer(Buffer.from(renderTaskTable(records)), 'Tasks.csv', { compress: false });
 
   zip.on('error', (error: Error) => response.destroy(error));
-  zip.end(undefined, (totalBytes?: number) =>
+  // Without ZIP64, yazl predicts 76 bytes too many once the central directory exceeds 64 KB.
+  zip.end({ forceZip64Format: true, comment: '' }, (totalBytes?: number) =>
     response.setHeader('Content-Length', String(totalBytes)),
   );
   try {

@@ -27,6 +27,14 @@ test('the reply states its length, for progress', async () => {
   expect(Number(response.get('Content-Length'))).toBe(response.body.length);
 });
 
+test('the stated length holds for a central directory over 64 KB', async () => {
+  const { pro, uploadFile, exportEntries } = await setUpExport();
+  const fileCount = 230;
+  for (let index = 0; index < fileCount; index++)
+    await uploadFile(pro, { fileName: `${'図'.repeat(100)}.txt` }, Buffer.from('x'), 'notes.txt');
+  expect(Object.keys(await exportEntries())).toHaveLength(fileCount + 2);
+});
+
 test('the record holds a post with its thread, as text', async () => {
   const { pro, client, createPost, createComment, exportEntries } = await setUpExport();
   const post = await createPost(pro, { text: '<script>alert(1)</script>' });
