@@ -1,10 +1,11 @@
 import 'react-native-get-random-values';
 import './global.css';
+import { useLayoutEffect } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
 import { runBackgroundSync } from './src/features/inbox';
-import { setSceneLaunchUrl } from './src/shared/infrastructure/links';
+import { reportLaunch } from './src/shared/infrastructure/links';
 import { createNativeServices } from './src/shared/infrastructure/nativeServices';
 import { registerBackgroundHandlers } from './src/shared/infrastructure/notificationServices';
 
@@ -12,7 +13,7 @@ import { registerBackgroundHandlers } from './src/shared/infrastructure/notifica
 const services = createNativeServices(process.env.KINGPOST_SERVER_URL);
 
 function Root({ launchUrl }) {
-  setSceneLaunchUrl(launchUrl);
+  useLayoutEffect(() => void reportLaunch(launchUrl), [launchUrl]);
   return <App services={services} />;
 }
 

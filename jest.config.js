@@ -1,13 +1,25 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   // lucide-react-native publishes .mjs files under the react-native export condition.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|lucide-react-native|uuid)/)',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios', roots: ['<rootDir>/src', '<rootDir>/dev'] },
+    // Runs the tests of the whole app again with the .android.js modules of every library.
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      roots: ['<rootDir>/src/app'],
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+    },
   ],
 };

@@ -1,17 +1,32 @@
 import { Linking } from 'react-native';
 import type { Links } from '../ports/links';
 
+const listeners = new Set<(url: string) => void>();
 let sceneLaunchUrl: string | undefined;
 
-/** Records the link that launched the iOS scene, which arrives as a prop of the root component. */
-export function setSceneLaunchUrl(url: string | undefined): void {
-  sceneLaunchUrl = url;
+async function getLaunchUrl(): Promise<string | null> {
+  return sceneLaunchUrl ?? (await Linking.getInitialURL()) ?? null;
+}
+
+/**
+ * Call it whenever the root component mounts, with the `launchUrl` prop of an iOS scene. A process
+ * can outlive its scene or activity, and the link that opens the next one raises no `url` event.
+ */
+export async function reportLaunch(sceneUrl: string | undefined): Promise<void> {
+  sceneLaunchUrl = sceneUrl;
+  const existingListeners = [...listeners];
+  const url = await getLaunchUrl();
+  if (url) for (const listener of existingListeners) listener(url);
 }
 
 export const systemLinks: Links = {
-  getInitialUrl: async () => sceneLaunchUrl ?? (await Linking.getInitialURL()) ?? null,
+  getInitialUrl: getLaunchUrl,
   subscribe(listener) {
+    listeners.add(listener);
     const subscription = Linking.addEventListener('url', event => listener(event.url));
-    return () => subscription.remove();
+    return () => {
+      listeners.delete(listener);
+      subscription.remove();
+    };
   },
 };

@@ -22,7 +22,9 @@ function pickColor(name: string): string | undefined {
 
 function AvatarPhoto({ avatarUrl }: { avatarUrl: string }) {
   const { userId } = useSync();
-  const { uri } = useCachedFile({ path: storagePaths.cache(userId) + avatarUrl, route: avatarUrl });
+  // iOS appends ".png" to an image path without an extension. Decoders go by the bytes.
+  const path = `${storagePaths.cache(userId)}${avatarUrl}.bin`;
+  const { uri } = useCachedFile({ path, route: avatarUrl });
   return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
 }
 

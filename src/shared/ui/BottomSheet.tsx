@@ -29,7 +29,12 @@ export function BottomSheet({
     <Overlay position="bottom" label={title} {...overlayProps}>
       <View
         className="rounded-t-sheet bg-card"
-        style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12 }}
+        style={{
+          maxHeight,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12,
+        }}
       >
         <View className="mt-2 h-1 w-10 self-center rounded-full bg-border" />
         <View className="mt-1 min-h-12 flex-row items-center justify-between gap-2 pl-5 pr-3">

@@ -27,7 +27,7 @@ export function DialogHost() {
       onHidden={resolveDialog}
     >
       <View className="max-h-full w-full max-w-sm self-center rounded-sheet bg-card">
-        <ScrollView contentContainerClassName="gap-2 p-5">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
           <Text role="heading" variant="title">
             {title}
           </Text>

@@ -12,6 +12,20 @@ export function BackButton() {
   );
 }
 
+interface HeaderSideProps {
+  alignment: 'justify-start' | 'justify-end';
+  children: ReactNode;
+}
+
+/** Both sides have the same minimum width, which centres the title. Wider content shortens it. */
+function HeaderSide({ alignment, children }: HeaderSideProps) {
+  return (
+    <View className={`grow flex-row ${alignment}`}>
+      <View className={`min-w-20 flex-row ${alignment}`}>{children}</View>
+    </View>
+  );
+}
+
 interface HeaderProps {
   title: string;
   /** Replaces the back button. */
@@ -22,7 +36,7 @@ interface HeaderProps {
 export function Header({ title, leading = <BackButton />, trailing }: HeaderProps) {
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-2">
-      <View className="shrink-0 grow basis-20 flex-row">{leading}</View>
+      <HeaderSide alignment="justify-start">{leading}</HeaderSide>
       <Text
         role="heading"
         variant="heading"
@@ -32,7 +46,7 @@ export function Header({ title, leading = <BackButton />, trailing }: HeaderProp
       >
         {title}
       </Text>
-      <View className="shrink-0 grow basis-20 flex-row justify-end">{trailing}</View>
+      <HeaderSide alignment="justify-end">{trailing}</HeaderSide>
     </View>
   );
 }

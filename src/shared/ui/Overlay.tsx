@@ -1,14 +1,55 @@
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { createContext, useContext, useEffect, useId, type ReactNode } from 'react';
+import { Platform, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { overlayStack, pushOverlay, removeOverlay } from './overlayStack';
+import { OverlayToast } from './ToastHost';
+
+const DIALOG_MARGIN = 24;
+
+const ParentOverlayContext = createContext<string | undefined>(undefined);
 
 export interface OverlayProps {
   isVisible: boolean;
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present a picker or another overlay earlier. */
+  /** Called after the dismissal. iOS cannot present a picker or another overlay earlier. */
   onHidden?: () => void;
   children: ReactNode;
+}
+
+/**
+ * Returns the Modal's visibility and lifecycle props. iOS refuses to present a second modal unless
+ * it is nested in the first, so any other overlay waits for the presented one to be dismissed.
+ */
+function usePresentation(id: string, isRequested: boolean, onHidden: (() => void) | undefined) {
+  const parentId = useContext(ParentOverlayContext);
+  const isVisible = useStore(
+    overlayStack,
+    ({ ids }) => isRequested && (ids.includes(id) || ids.at(-1) === parentId),
+  );
+  useEffect(() => () => removeOverlay(id), [id]);
+
+  function finishDismissal() {
+    removeOverlay(id);
+    if (!isRequested) onHidden?.();
+  }
+
+  // On iOS the animation ends while the modal is still presented, and `onDismiss` follows later.
+  const isDismissalPending = () =>
+    Platform.OS === 'ios' && overlayStack.getState().ids.includes(id);
+
+  return {
+    isVisible,
+    onShow: () => pushOverlay(id),
+    onModalHide() {
+      if (!isDismissalPending()) finishDismissal();
+    },
+    onDismiss() {
+      if (isDismissalPending()) finishDismissal();
+    },
+  };
 }
 
 /** The only use of react-native-modal: a dimmed layer with content at the bottom or the centre. */
@@ -22,12 +63,14 @@ export function Overlay({
 }: OverlayProps & { position: 'bottom' | 'center'; label: string }) {
   const durationMs = useReducedMotion() ? 1 : 200;
   const isSheet = position === 'bottom';
+  const id = useId();
+  const presentationProps = usePresentation(id, isVisible, onHidden);
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       aria-label={label}
-      isVisible={isVisible}
+      {...presentationProps}
       onBackButtonPress={onClose}
-      onModalHide={onHidden ?? (() => undefined)}
       customBackdrop={
         <Pressable role="button" aria-label="Close" onPress={onClose} className="flex-1 bg-black" />
       }
@@ -40,9 +83,14 @@ export function Overlay({
       backdropTransitionOutTiming={1}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      style={isSheet ? { margin: 0, justifyContent: 'flex-end' } : { margin: 24 }}
+      style={
+        isSheet
+          ? { margin: 0, justifyContent: 'flex-end' }
+          : { margin: DIALOG_MARGIN, marginVertical: Math.max(top, bottom, DIALOG_MARGIN) }
+      }
     >
-      {children}
+      <ParentOverlayContext value={id}>{children}</ParentOverlayContext>
+      {isVisible && <OverlayToast overlayId={id} />}
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

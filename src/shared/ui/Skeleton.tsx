@@ -19,7 +19,7 @@ export function Skeleton({ shape }: { shape: 'cards' | 'rows' }) {
     [opacity],
   );
   return (
-    <View role="progressbar" aria-label="Loading" className="flex-1 overflow-hidden">
+    <View accessible role="progressbar" aria-label="Loading" className="flex-1 overflow-hidden">
       <Animated.View style={pulseStyle}>
         <View className="gap-3 px-4 pt-2">
           {Array.from({ length: shape === 'cards' ? 3 : 6 }, (_, index) => (

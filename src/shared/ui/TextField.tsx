@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
@@ -8,6 +8,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {
+  AccessibilityInfo,
   TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
@@ -38,6 +39,10 @@ export function TextInput({ label, className = 'text-[15px]', style, ...props }:
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // The alert role alone makes neither VoiceOver nor TalkBack speak.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
     <Text role="alert" variant="secondary" color="danger" className="mt-1.5">

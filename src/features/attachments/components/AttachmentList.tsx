@@ -57,6 +57,7 @@ function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentLis
       ))}
       {isLoading && (
         <View
+          accessible
           role="progressbar"
           aria-label="Loading attachments"
           className="h-16 rounded-input bg-muted"

@@ -15,7 +15,7 @@ export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderPr
   const photoCount = editor.photos.length;
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-4">
-      <View className="shrink-0 grow basis-auto flex-row min-[360px]:basis-[116px]">
+      <View className="shrink-0 grow flex-row min-[360px]:basis-[116px]">
         <Pressable
           role="button"
           disabled={editor.isSaving}
@@ -37,7 +37,7 @@ export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderPr
       >
         Edit photo
       </Text>
-      <View className="shrink-0 grow basis-auto flex-row justify-end">
+      <View className="shrink-0 grow flex-row justify-end">
         <Button
           label={photoCount > 1 ? `Use ${photoCount} photos` : 'Use photo'}
           size="compact"
