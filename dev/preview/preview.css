@@ -40,3 +40,9 @@ body,
 #root:has(.phone-frame) {
   background: #dfe4ee;
 }
+
+/* As on a phone, a covered screen keeps its layout. FlashList would otherwise mount every row. */
+#root [style*='display: none;'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Activity, useState } from 'react';
 import { View } from 'react-native';
 import { DocumentsScreen } from '../features/documents';
 import { PeopleScreen } from '../features/members';
@@ -23,20 +23,21 @@ const tabs = [
   { value: 'people', label: 'People', Content: PeopleScreen },
 ] as const;
 
-/** A visited tab stays mounted, which keeps its scroll position. */
+/**
+ * A visited tab keeps its state and scroll position. `Activity` also stops its effects: a FlashList
+ * that measured its hidden rows as 0 points high would mount all of them.
+ */
 function TabContents({ project, activeTab }: { project: ProjectView; activeTab: ProjectTab }) {
   const [visitedTabs, setVisitedTabs] = useState<ProjectTab[]>([]);
   if (!visitedTabs.includes(activeTab)) setVisitedTabs([...visitedTabs, activeTab]);
   return tabs
     .filter(({ value }) => visitedTabs.includes(value))
     .map(({ value, Content }) => (
-      <View
-        key={value}
-        className="flex-1"
-        style={{ display: value === activeTab ? 'flex' : 'none' }}
-      >
-        <Content project={project} />
-      </View>
+      <Activity key={value} mode={value === activeTab ? 'visible' : 'hidden'}>
+        <View className="flex-1">
+          <Content project={project} />
+        </View>
+      </Activity>
     ));
 }
 
