@@ -48,7 +48,7 @@ export function createRouter(context: Context, routes: Route[]): Router {
       windowMs: 60_000,
       limit: context.config.rateLimitPerMinute,
       keyGenerator: (_request, response) => getCaller(response).userId,
-      userMessage: 'Too many requests. Please wait a minute and try again.',
+      userMessage: `Too many requests. The limit is ${context.config.rateLimitPerMinute.toLocaleString('en-US')} a minute. Please wait and try again.`,
     }),
   ];
   for (const route of routes) {

@@ -4,6 +4,7 @@ import type { Context } from '../../context.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { createWrongPasswordError } from '../auth/errors.js';
+import { revokeResetLinks } from '../auth/revocation.js';
 import { assertSessionActive, endSessions } from '../auth/sessions.js';
 import { passwordResets, sessions, users } from '../auth/tables.js';
 import { getUser } from '../auth/users.js';
@@ -34,7 +35,7 @@ export async function changePassword(
   runWrite(context, caller, write => {
     assertSessionActive(write, caller);
     write.database.update(users).set({ passwordHash }).where(eq(users.id, userId)).run();
-    write.database.delete(passwordResets).where(eq(passwordResets.userId, userId)).run();
+    revokeResetLinks(write, eq(passwordResets.userId, userId));
     endSessions(write, sql`${eq(sessions.userId, userId)} and ${ne(sessions.id, sessionId)}`);
   });
 }

@@ -7,6 +7,8 @@ import { assertSessionActive } from '../auth/sessions.js';
 import { users, type UserRow } from '../auth/tables.js';
 import { getUser, serializeUser } from '../auth/users.js';
 import { renderAvatar } from '../images/avatar.js';
+import { removeTemporaryFile } from '../images/temporaryFiles.js';
+import { removeBlobs } from '../media/blobs.js';
 import { findMember } from '../members/access.js';
 import { formerMembers, memberships } from '../members/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
@@ -23,12 +25,6 @@ function listProjectIdsShowingUser({ database }: Context, userId: string): strin
   );
 }
 
-function removeAvatarBlob({ blobStore, logger }: Context, avatarKey: string): void {
-  blobStore
-    .remove(avatarKey)
-    .catch((error: unknown) => logger.error({ err: error, avatarKey }, 'Avatar removal failed'));
-}
-
 /** Updates the user's row, tells the projects that show it and removes a replaced avatar. */
 export function updateUser(write: Write, userId: string, changes: Partial<UserRow>): UserRow {
   const previousUser = getUser(write, userId);
@@ -39,7 +35,7 @@ export function updateUser(write: Write, userId: string, changes: Partial<UserRo
   }
   const { avatarKey: previousKey } = previousUser;
   if (previousKey && previousKey !== user.avatarKey) {
-    write.afterCommit(() => removeAvatarBlob(write, previousKey));
+    write.afterCommit(() => void removeBlobs(write, [previousKey]));
   }
   return user;
 }
@@ -56,11 +52,14 @@ export function updateProfile(
 }
 
 export async function setAvatar(context: Context, caller: Caller, sourcePath: string) {
-  const avatarKey = await context.blobStore.store(await renderAvatar(context, sourcePath));
+  const avatarPath = await renderAvatar(context, sourcePath);
+  const avatarKey = await context.blobStore
+    .store(avatarPath)
+    .finally(() => removeTemporaryFile(avatarPath));
   try {
     return updateProfile(context, caller, { avatarKey });
   } catch (error) {
-    removeAvatarBlob(context, avatarKey);
+    await removeBlobs(context, [avatarKey]);
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import { comments } from '../comments/tables.js';
 import { updateMediaRow } from '../media/rows.js';
 import { media, type MediaRow, type ParentType } from '../media/tables.js';
 import { findRow, updateRow } from '../sync/rows.js';
-import { parentCollections, type ParentRow } from './parents.js';
+import { getLinkedMediaIds, parentCollections, type ParentRow } from './parents.js';
 
 type LabelIds = Pick<MediaRow, 'roomId' | 'categoryId'>;
 
@@ -41,7 +41,10 @@ function updateAttachments(
     .from(media)
     .where(and(eq(media.parentId, parent.id), eq(media.parentType, parentType)))
     .all();
+  const linkedIds = getLinkedMediaIds(parent);
   for (const file of files) {
+    // A team-only file that the same write removes from `parent` must not become readable to clients.
+    if (file.visibility === 'team' && !linkedIds.includes(file.id)) continue;
     updateMediaRow(write, file, { ...getInheritedAccess(parent, file), ...changedLabelIds });
   }
 }

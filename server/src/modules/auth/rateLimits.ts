@@ -9,11 +9,12 @@ import { emailAddressSchema } from './schemas.js';
 const ADDRESS_LIMIT_DIVISOR = 5;
 const MIN_ADDRESS_LIMIT = 20;
 const RESET_REQUESTS_PER_HOUR = 5;
+const FAILED_PASSWORD_LIMIT = 10;
 
 /** A request counts while it runs, so that concurrent attempts cannot exceed the limit. */
 const failedPasswordOptions = {
   windowMs: 15 * MINUTE_MS,
-  limit: 10,
+  limit: FAILED_PASSWORD_LIMIT,
   skipSuccessfulRequests: true,
   requestWasSuccessful: (_request: Request, response: Response) => response.statusCode !== 401,
 };
@@ -39,7 +40,7 @@ export function createFailedSignInLimiter(): RequestHandler {
   return createRateLimiter({
     ...failedPasswordOptions,
     keyGenerator: request => `${getRequestEmail(request)} ${ipKeyGenerator(request.ip ?? '')}`,
-    userMessage: 'Too many wrong passwords. Try again in 15 minutes, or reset your password.',
+    userMessage: `Too many wrong passwords (the limit is ${FAILED_PASSWORD_LIMIT}). Try again in 15 minutes, or reset your password.`,
   });
 }
 
@@ -63,7 +64,7 @@ export function getPasswordCheckLimiter(context: Context): RequestHandler {
     createRateLimiter({
       ...failedPasswordOptions,
       keyGenerator: (_request, response) => getCaller(response).userId,
-      userMessage: 'Too many wrong passwords. Try again in 15 minutes.',
+      userMessage: `Too many wrong passwords (the limit is ${FAILED_PASSWORD_LIMIT}). Try again in 15 minutes.`,
     });
   passwordCheckLimiters.set(context, limiter);
   return limiter;

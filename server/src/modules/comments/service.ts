@@ -14,7 +14,7 @@ import {
   type ParentRow,
 } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
-import { assertUsersCanRead } from '../members/mentions.js';
+import { applyMentionChanges } from '../notifications/mentions.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
 import { loadWritableRow } from '../sync/access.js';
 import { findRow, insertRow, updateRow } from '../sync/rows.js';
@@ -26,17 +26,12 @@ import {
 } from './schemas.js';
 import { comments, type CommentRow } from './tables.js';
 
-function describeNotice(kind: 'mention' | 'comment', comment: CommentRow): Notice {
+function describeNotice(comment: CommentRow): Omit<Notice, 'kind'> {
   const { id, parentType, parentId, projectId, visibility } = comment;
-  return {
-    kind,
-    refType: parentType,
-    item: { id: parentId, projectId, visibility },
-    commentId: id,
-  };
+  return { refType: parentType, item: { id: parentId, projectId, visibility }, commentId: id };
 }
 
-/** Validates a saved comment, links its files and notifies the people it newly mentions. */
+/** Validates a saved comment, links its files and applies its mentions. */
 function completeCommentWrite(
   write: Write,
   member: Member,
@@ -50,11 +45,12 @@ function completeCommentWrite(
       'Write a comment first.',
     );
   }
-  const newMentionIds = comment.mentionedUserIds.filter(
-    id => !previous?.mentionedUserIds.includes(id),
+  applyMentionChanges(
+    write,
+    describeNotice(comment),
+    comment.mentionedUserIds,
+    previous?.mentionedUserIds,
   );
-  assertUsersCanRead(write, comment, 'mentionedUserIds', newMentionIds);
-  notifyUsers(write, newMentionIds, describeNotice('mention', comment));
   return serializeComment(linkMedia(write, member, 'comment', comment, previous), member.role);
 }
 
@@ -116,7 +112,10 @@ export function createComment(
     });
     const reply = completeCommentWrite(write, member, comment);
     addToCommentCount(write, comment, 1);
-    notifyUsers(write, listParticipantIds(write, parent), describeNotice('comment', comment));
+    notifyUsers(write, listParticipantIds(write, parent), {
+      ...describeNotice(comment),
+      kind: 'comment',
+    });
     return reply;
   });
 }

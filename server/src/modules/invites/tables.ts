@@ -34,7 +34,7 @@ export const inviteTokens = sqliteTable(
       .notNull()
       .references(() => invites.id, { onDelete: 'cascade' }),
     channel: text({ enum: ['email', 'share'] }).notNull(),
-    /** True once the invite was resent. */
+    /** True once the invite was resent, or `createdBy` stopped being a Pro. */
     isReplaced: integer({ mode: 'boolean' }).notNull().default(false),
     createdBy: text()
       .notNull()

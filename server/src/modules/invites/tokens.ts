@@ -20,11 +20,17 @@ export function issueInviteUrl(
   return `${write.config.publicUrl}/invite/${token}`;
 }
 
-export function invalidateTokens({ database }: Write, inviteId: string): void {
+/** Invalidates the invite's tokens, or only those that the user `createdBy` issued. */
+export function invalidateTokens({ database }: Write, inviteId: string, createdBy?: string): void {
   database
     .update(inviteTokens)
     .set({ isReplaced: true })
-    .where(eq(inviteTokens.inviteId, inviteId))
+    .where(
+      and(
+        eq(inviteTokens.inviteId, inviteId),
+        createdBy ? eq(inviteTokens.createdBy, createdBy) : undefined,
+      ),
+    )
     .run();
 }
 

@@ -1,14 +1,20 @@
-import { rm, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import type { Context } from '../../context.js';
 import type { ProcessedFile } from '../images/processing.js';
+import { removeTemporaryFile } from '../images/temporaryFiles.js';
 import type { BlobKeys, Content } from './tables.js';
 
 export function listBlobKeys({ storageKey, feedThumbnailKey, gridThumbnailKey }: BlobKeys) {
   return [storageKey, feedThumbnailKey, gridThumbnailKey].filter(key => key !== null);
 }
 
-export async function removeBlobs({ blobStore }: Context, keys: string[]): Promise<void> {
-  for (const key of keys) await blobStore.remove(key);
+/** Removes blobs that no row refers to. A failure is logged, because it does not affect the write. */
+export async function removeBlobs({ blobStore, logger }: Context, keys: string[]): Promise<void> {
+  for (const key of keys) {
+    await blobStore
+      .remove(key)
+      .catch((error: unknown) => logger.error({ err: error, key }, 'Blob removal failed'));
+  }
 }
 
 /** Creates the blobs of rows that are not committed yet. */
@@ -44,7 +50,7 @@ export class BlobBatch {
       };
     } finally {
       for (const filePath of [contentPath, thumbnailPaths?.feed, thumbnailPaths?.grid]) {
-        if (filePath) await rm(filePath, { force: true });
+        if (filePath) await removeTemporaryFile(filePath);
       }
     }
   }

@@ -19,6 +19,23 @@ function deleteNotifications(write: Write, condition: SQL | undefined): void {
   }
 }
 
+/** Removes the `mention` notifications that the post or comment `sourceId` gave `userIds`. */
+export function removeMentionNotifications(
+  write: Write,
+  sourceId: string,
+  userIds: string[],
+): void {
+  if (userIds.length === 0) return;
+  deleteNotifications(
+    write,
+    and(
+      eq(notifications.sourceId, sourceId),
+      eq(notifications.kind, 'mention'),
+      inArray(notifications.userId, userIds),
+    ),
+  );
+}
+
 /** Removes an item's notifications from the members of an audience that can no longer read it. */
 export function removeNotificationsOfItem(
   write: Write,

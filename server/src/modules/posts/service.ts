@@ -8,15 +8,14 @@ import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
-import { assertUsersCanRead } from '../members/mentions.js';
-import { notifyUsers } from '../notifications/notify.js';
+import { applyMentionChanges } from '../notifications/mentions.js';
 import { assertLabelsExist } from '../projects/labels.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow, updateRow } from '../sync/rows.js';
 import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
 import type { PostRow } from './tables.js';
 
-/** Validates a saved post, links its files and notifies the people it newly mentions. */
+/** Validates a saved post, links its files and applies its mentions. */
 function completePostWrite(write: Write, member: Member, post: PostRow, previous?: PostRow): Post {
   if (post.text === '' && post.mediaIds.length === 0) {
     throw createValidationError(
@@ -25,11 +24,12 @@ function completePostWrite(write: Write, member: Member, post: PostRow, previous
       'Write something or add a photo.',
     );
   }
-  const newMentionIds = post.mentionedUserIds.filter(
-    id => !previous?.mentionedUserIds.includes(id),
+  applyMentionChanges(
+    write,
+    { refType: 'post', item: post },
+    post.mentionedUserIds,
+    previous?.mentionedUserIds,
   );
-  assertUsersCanRead(write, post, 'mentionedUserIds', newMentionIds);
-  notifyUsers(write, newMentionIds, { kind: 'mention', refType: 'post', item: post });
   return serializePost(linkMedia(write, member, 'post', post, previous), member.role);
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
-import { runWrite } from '../../database/write.js';
-import { createConflictError, createValidationError } from '../../http/errors.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { getUser } from '../auth/users.js';
@@ -11,51 +11,22 @@ import { notifyUsers } from '../notifications/notify.js';
 import { loadWritableRow } from '../sync/access.js';
 import { findRow } from '../sync/rows.js';
 import { updateTaskRow } from './rows.js';
-import { serializeTask, type OptionInput, type Task } from './schemas.js';
+import { serializeTask, type Task } from './schemas.js';
 import type { SelectionOption, TaskRow } from './tables.js';
 
 export function isApproved(task: TaskRow): boolean {
   return task.status === 'done' && task.options.length > 0;
 }
 
-/** Builds a task's options. An edited option gets a new id, which voids approvals queued for it. */
-export function resolveOptions(
-  inputs: OptionInput[],
-  previousOptions: SelectionOption[],
-): SelectionOption[] {
-  const options: SelectionOption[] = [];
-  for (const input of inputs) {
-    const content = {
-      name: input.name,
-      detail: input.detail || null,
-      mediaId: input.mediaId ?? null,
-    };
-    const previous = previousOptions.find(option => option.id === input.id);
-    const isEdited =
-      previous &&
-      (previous.name !== content.name ||
-        previous.detail !== content.detail ||
-        previous.mediaId !== content.mediaId);
-    const isRepeatedId = options.some(option => option.id === input.id);
-    options.push({
-      id: !input.id || isEdited || isRepeatedId ? randomUUID() : input.id,
-      ...content,
-    });
-  }
-  return options;
-}
-
-/** Throws 400 when the file of an option is not a photo. */
-export function assertOptionFilesArePhotos(context: Context, { options }: TaskRow): void {
-  for (const { mediaId } of options) {
-    if (mediaId && findRow(context, 'media', mediaId)?.kind === 'document') {
-      throw createValidationError(
-        'options',
-        `options contains mediaId "${mediaId}", whose kind is "document"`,
-        'An option can only have a photo.',
-      );
-    }
-  }
+/** Locks the option's photo and returns its id, or null when it is deleted, moved or absent. */
+function lockPhoto(
+  write: Write,
+  { projectId }: TaskRow,
+  { mediaId }: SelectionOption,
+): string | null {
+  const photo = mediaId ? findRow(write, 'media', mediaId) : undefined;
+  if (!photo?.isListed || photo.projectId !== projectId) return null;
+  return updateMediaRow(write, photo, { isLocked: true }).id;
 }
 
 export function approveOption(
@@ -94,6 +65,7 @@ export function approveOption(
       ...option,
       id: decisionId,
       optionId,
+      mediaId: lockPhoto(write, row, option),
       decidedBy: caller.userId,
       decidedByName: getUser(write, caller.userId).name,
       decidedAt: write.now,
@@ -104,9 +76,6 @@ export function approveOption(
       completedAt: write.now,
       completedBy: caller.userId,
     });
-    const photo = option.mediaId && findRow(write, 'media', option.mediaId);
-    if (photo && photo.isListed && photo.projectId === task.projectId)
-      updateMediaRow(write, photo, { isLocked: true });
     const proIds = listMembers(write, task.projectId)
       .filter(({ role }) => role === 'pro')
       .map(pro => pro.userId);

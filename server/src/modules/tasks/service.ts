@@ -15,10 +15,10 @@ import { assertLabelsExist } from '../projects/labels.js';
 import { projects } from '../projects/tables.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
+import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
 import { assertValidTask, authorizeTaskUpdate } from './rules.js';
 import { serializeTask, type CreateTaskInput, type Task, type UpdateTaskInput } from './schemas.js';
-import { assertOptionFilesArePhotos, resolveOptions } from './selections.js';
 import type { TaskRow } from './tables.js';
 
 const incrementTaskNumber = cacheStatement(database =>
@@ -126,7 +126,9 @@ export function updateTask(
       dueTime,
       dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
       mediaIds: mergeMediaIds(row, input.mediaIds, member.role),
-      options: input.options && resolveOptions(input.options, row.options),
+      options:
+        input.options &&
+        resolveOptions(mergeHiddenPhotos(row, input.options, member.role), row.options),
     });
     return completeTaskWrite(write, member, task, row);
   });

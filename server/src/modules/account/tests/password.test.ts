@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { queuedMail } from '../../../mail/tables.js';
 import { credentials, setUpAccount } from '../../auth/tests/testAccount.js';
 
 const change = { currentPassword: credentials.password, newPassword: 'battery staple' };
@@ -33,4 +34,16 @@ test('a change revokes the reset links', async () => {
   const token = await requestResetToken();
   await user.post('/me/password', change);
   expect((await post('/auth/reset-password/check', { token })).status).toBe(410);
+});
+
+test('a change cancels the unsent e-mail of a reset link', async () => {
+  const mailTransport = { send: () => Promise.reject(new Error('SMTP is unavailable')) };
+  const { server, user, post } = await setUpAccount({ mailTransport });
+  const listQueuedMail = () => server.context.database.select().from(queuedMail).all();
+  await post('/auth/forgot-password', { email: credentials.email }).expect(204);
+  expect(listQueuedMail()).toHaveLength(1);
+
+  await user.post('/me/password', change).expect(204);
+
+  expect(listQueuedMail()).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { PDF_BYTES, setUpProject } from '../../../testing/testProject.js';
+import { listStoredFiles } from '../../media/tests/support.js';
 import { createPhotoBytes, getAvatarPath, uploadAvatar } from './testAvatar.js';
 
 test('a new name appears in the member list', async () => {
@@ -72,4 +73,13 @@ test('a file that is not an image is refused and the avatar stays', async () => 
   const response = await uploadAvatar(pro, PDF_BYTES);
   expect(response.clientError).toBe(true);
   expect((await pro.get('/me')).body.avatarUrl).toBe(user.avatarUrl);
+});
+
+test('an avatar that cannot be stored leaves no temporary file', async () => {
+  const { server, pro } = await setUpProject();
+  vi.spyOn(server.context.blobStore, 'store').mockRejectedValue(
+    Object.assign(new Error('No space left on device'), { code: 'ENOSPC' }),
+  );
+  await uploadAvatar(pro, await createPhotoBytes()).expect(507);
+  expect(listStoredFiles(server)).toEqual([]);
 });

@@ -87,6 +87,17 @@ describe('attachments', () => {
     expect(await listMediaIds(pro)).toEqual([mediaIds[1]]);
   });
 
+  test('an attachment stays team-only when one edit removes it and shows its post to everyone', async () => {
+    const { pro, client, uploadFile, createPost } = await setUpAttachments();
+    const file = await uploadFile(pro, { isAttachment: true });
+    const post = await createPost(pro, { visibility: 'team', mediaIds: [file.id] });
+
+    await pro.patch(`/posts/${post.id}`, { visibility: 'everyone', mediaIds: [] }).expect(200);
+    await pro.post(`/media/${file.id}/restore`).expect(200);
+
+    expect((await client.get(`/media/${file.id}/content`)).status).toBe(404);
+  });
+
   test('deleting a post removes its attachments and keeps the documents it references', async () => {
     const { pro, uploadAttachments, uploadDocument, createPost, listMediaIds } =
       await setUpAttachments();

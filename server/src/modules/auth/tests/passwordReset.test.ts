@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { HOUR_MS } from '../../../context.js';
 import { flushMailQueue } from '../../../mail/queue.js';
+import { queuedMail } from '../../../mail/tables.js';
 import { passwordAuthenticator } from '../authenticator.js';
 import { resetPassword } from '../passwordReset/service.js';
 import { passkeys, passwordResets } from '../tables.js';
@@ -113,4 +114,18 @@ test('a login that a reset overtakes starts no session', async () => {
     },
   };
   expect((await logIn()).status).toBe(401);
+});
+
+test("a reset cancels the unsent e-mails of the account's other tokens", async () => {
+  const { server, post, reset } = await setUpReset();
+  const listQueuedMail = () => server.context.database.select().from(queuedMail).all();
+  vi.spyOn(server.context.mailTransport, 'send').mockRejectedValue(
+    new Error('SMTP is unavailable'),
+  );
+  await post('/auth/forgot-password', { email: credentials.email }).expect(204);
+  expect(listQueuedMail()).toHaveLength(1);
+
+  await reset().expect(200);
+
+  expect(listQueuedMail()).toEqual([]);
 });

@@ -17,7 +17,7 @@ async function setUpLockedAccount(serverOptions) {
 test('after 10 failed sign-ins the correct password is refused with a message', async () => {
   const { logIn } = await setUpLockedAccount();
   const response = await logIn().expect(429);
-  expect(response.body.error.userMessage).toContain('Try again in 15 minutes');
+  expect(response.body.error.userMessage).toContain('(the limit is 10). Try again in 15 minutes');
 });
 
 test('the sign-in limit ends after 15 minutes', async () => {

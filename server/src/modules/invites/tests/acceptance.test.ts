@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../../context.js';
-import { TestUser } from '../../../testing/testUser.js';
+import { createTestUser, TestUser } from '../../../testing/testUser.js';
 import { maskEmail } from '../preview.js';
 import { setUpInvites } from './setUpInvites.js';
 
@@ -25,6 +25,23 @@ test('an address invited twice in different case gets one invite and one members
   const members = (await pro.get(`${projectPath}/members`)).body.items;
   expect(members.filter(member => member.email === account.email)).toHaveLength(1);
   expect(await listInvites()).toEqual([]);
+});
+
+test('an address invited twice in different case gets one e-mail per send and no Inbox item', async () => {
+  const { server, pro, createInvite, acceptInvite, flushMail } = await setUpInvites();
+  await createInvite('Pat.Lee@Example.com');
+  await flushMail();
+  const invite = await createInvite('PAT.LEE@example.COM');
+  await flushMail();
+  const invitee = createTestUser(server, 'Pat Lee', 'pat.lee@example.com');
+
+  await acceptInvite(invite, invitee).expect(200);
+  await flushMail();
+
+  expect(server.sentMail.map(message => message.to)).toEqual([invitee.email, invitee.email]);
+  for (const user of [invitee, pro]) {
+    expect((await user.get('/notifications').expect(200)).body.items).toEqual([]);
+  }
 });
 
 test('a removed member cannot return with the invite that they used', async () => {

@@ -86,6 +86,19 @@ test('demoting a Pro revokes only the invites that they sent', async () => {
   expect(await listInvites()).toMatchObject([{ email: 'kept@example.com' }]);
 });
 
+test("removing a Pro invalidates only the link that they shared to another Pro's invite", async () => {
+  const { server, pro, projectPath, addMember, createInvite, acceptInvite } = await setUpInvites();
+  const secondPro = createTestUser(server, 'Lena Torres');
+  addMember(secondPro, 'pro');
+  const invite = await createInvite();
+  const sharedInvite = (await secondPro.post(`/invites/${invite.id}/share`).expect(200)).body;
+
+  await pro.delete(`${projectPath}/members/${secondPro.id}`).expect(204);
+
+  expect((await acceptInvite(sharedInvite)).status).toBe(410);
+  expect((await acceptInvite(invite)).status).toBe(200);
+});
+
 test('invite events reach Pros only', async () => {
   const { pro, team, client, createInvite, createPost } = await setUpInvites();
   const connections = await Promise.all([pro, team, client].map(user => user.connectSocket()));

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createTestProject, PDF_BYTES, setUpProject } from '../../../testing/testProject.js';
 import {
   createPdfBytes,
@@ -114,4 +114,11 @@ test("a decision's photo can be copied and not moved", async () => {
   await lockPhoto(fixture, photo);
   await transfer(pro, 'copy', photo).expect(201);
   await transfer(pro, 'move', photo).expect(409);
+});
+
+test('a committed move succeeds when the removal of the source blob fails', async () => {
+  const { server, pro, uploadFile, transfer } = await setUpTwoProjects();
+  const file = await uploadFile(pro);
+  vi.spyOn(server.context.blobStore, 'remove').mockRejectedValue(new Error('Input/output error'));
+  expect((await transfer(pro, 'move', file)).status).toBe(200);
 });

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
 import { expect, test, vi } from 'vitest';
 import { limits } from '../../../limits.js';
 import { PDF_BYTES, setUpProject } from '../../../testing/testProject.js';
@@ -72,6 +74,36 @@ test('one byte more than 50 MB is refused', async () => {
   const { body } = await pro.upload({ projectId: project.id }, bytes, 'log.txt').expect(413);
   expect(body.error.userMessage).toBe('Files must be 50 MB or smaller');
   expect(listStoredFiles(server)).toEqual([]);
+});
+
+test('a Content-Length of 60 MB is refused before the body is sent', async () => {
+  const { server, pro } = await setUpProject();
+  const request = createHttpRequest(`${server.url}/media`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${pro.session.accessToken}`,
+      'Content-Type': 'multipart/form-data; boundary=part',
+      'Content-Length': 60_000_000,
+    },
+  });
+  request.flushHeaders();
+
+  const [response] = await once(request, 'response');
+  const body = await readJson(response);
+  request.destroy();
+
+  expect(response.statusCode).toBe(413);
+  expect(body).toMatchObject({ error: { userMessage: 'Files must be 50 MB or smaller' } });
+});
+
+test('a file of 60 MB on a connection without keep-alive is refused without a temporary file', async () => {
+  const { server, pro, project } = await setUpProject();
+  const createTemporaryPath = vi.spyOn(server.context.blobStore, 'createTemporaryPath');
+  await pro
+    .upload({ projectId: project.id }, Buffer.alloc(60_000_000), 'log.txt')
+    .set('Connection', 'close')
+    .expect(413);
+  expect(createTemporaryPath).not.toHaveBeenCalled();
 });
 
 test('a connection that closes halfway leaves no record and no partial file', async () => {

@@ -61,3 +61,21 @@ test('deleting a post removes its notifications', async () => {
   await pro.delete(`/posts/${post.id}`).expect(204);
   expect(await listNotifications(team)).toEqual([]);
 });
+
+test('an edit of a post removes the notification of the mention that it removes', async () => {
+  const { pro, team, client, createPost } = await setUpProject();
+  const post = await createPost(pro, { mentionedUserIds: [team.id, client.id] });
+  await pro.patch(`/posts/${post.id}`, { mentionedUserIds: [team.id] }).expect(200);
+  expect(await listNotifications(client)).toEqual([]);
+  expect(await listNotifications(team)).toHaveLength(1);
+});
+
+test("an edit that removes a comment's mention keeps the notification of the post's", async () => {
+  const { pro, client, createPost, createComment } = await setUpProject();
+  const post = await createPost(pro, { text: 'Tile is in', mentionedUserIds: [client.id] });
+  const comment = await createComment(pro, 'post', post.id, { mentionedUserIds: [client.id] });
+  await pro.patch(`/comments/${comment.id}`, { mentionedUserIds: [] }).expect(200);
+  expect(await listNotifications(client)).toMatchObject([
+    { text: expect.stringContaining('Tile is in') },
+  ]);
+});

@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 import type { Visibility } from '../../../policy.js';
 import type { CommentRow } from '../../comments/tables.js';
 import type { PostRow } from '../../posts/tables.js';
+import { isApproved } from '../../tasks/selections.js';
 import type { Decision, TaskRow } from '../../tasks/tables.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
@@ -70,7 +71,7 @@ ${renderText(message.text)}${renderFiles(message.mediaIds)}`;
 
   function renderDecision(task: TaskRow, decision: Decision): string {
     const approval = `Approved by ${decision.decidedByName} on ${formatter.formatDateTime(decision.decidedAt)}`;
-    const isCurrent = decision === task.decisions.at(-1) && task.status === 'done';
+    const isCurrent = decision === task.decisions.at(-1) && isApproved(task);
     return `<article><h3>${escapeHtml(`#${task.number} ${task.title}: ${decision.name}`)}</h3>
 ${renderDetails([approval, isCurrent ? null : 'later reopened'], task.visibility)}
 ${renderText(decision.detail)}${renderFiles(decision.mediaId ? [decision.mediaId] : [])}</article>`;

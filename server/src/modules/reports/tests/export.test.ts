@@ -77,3 +77,12 @@ test('a generated path does not collide with an existing name', () => {
   const paths = ['a (2).pdf', 'a.pdf', 'a.pdf', 'a (3).pdf'].map(name => allocatePath([], name));
   expect(paths).toEqual(['a (2).pdf', 'a.pdf', 'a (3).pdf', 'a (3) (2).pdf']);
 });
+
+test('a reopened decision stays marked after its task is completed without options', async () => {
+  const { pro, createTask, exportEntries } = await setUpExport();
+  const task = await createTask(pro, { options: [{ name: 'Quartz' }] });
+  await pro.post(`/tasks/${task.id}/decisions`, { optionId: task.options[0].id }).expect(201);
+  await pro.patch(`/tasks/${task.id}`, { status: 'open', options: [] }).expect(200);
+  await pro.patch(`/tasks/${task.id}`, { status: 'done' }).expect(200);
+  expect(String((await exportEntries())['Project record.html'])).toContain('later reopened');
+});

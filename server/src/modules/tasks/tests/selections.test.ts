@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { setUpProject } from '../../../testing/testProject.js';
+import { createPhotoBytes } from '../../media/tests/support.js';
 
 /** Creates a selection for the client with two options. The first has a photo. */
 async function setUpSelection() {
   const setup = await setUpProject();
   const { pro, client, createTask, uploadFile, listItems } = setup;
-  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
-  const photo = await uploadFile(pro, { isAttachment: 'true' }, bytes, 'quartz.jpg');
+  const photo = await uploadFile(
+    pro,
+    { isAttachment: 'true' },
+    await createPhotoBytes(),
+    'quartz.jpg',
+  );
   const task = await createTask(pro, {
     assigneeId: client.id,
     options: [{ name: 'Quartz', detail: '+$400', mediaId: photo.id }, { name: 'Soapstone' }],
@@ -63,6 +65,21 @@ describe('options', () => {
     });
     expect(body.options[0].id).not.toBe(quartz.id);
     expect(body.options[1]).toEqual(soapstone);
+  });
+
+  test('keep a photo that is hidden from the client who edits them', async () => {
+    const { pro, client, createTask, uploadFile, listItems } = await setUpProject();
+    const photo = await uploadFile(pro, {}, await createPhotoBytes(), 'quartz.jpg');
+    await createTask(client, { options: [{ name: 'Quartz', mediaId: photo.id }] });
+    await pro.patch(`/media/${photo.id}`, { visibility: 'team' }).expect(200);
+    const [task] = await listItems(client, 'tasks');
+
+    await client
+      .patch(`/tasks/${task.id}`, { options: [...task.options, { name: 'Granite' }] })
+      .expect(200);
+
+    const [{ options }] = await listItems(pro, 'tasks');
+    expect(options[0]).toMatchObject({ id: task.options[0].id, mediaId: photo.id });
   });
 
   test('are locked while approved', async () => {
@@ -186,6 +203,13 @@ describe('a decision', () => {
     await approveOption(client).expect(201);
     await pro.patch(taskPath, { status: 'open', options: [{ name: 'Granite' }] }).expect(200);
     expect((await client.get(`/media/${photo.id}/content`)).status).toBe(200);
+  });
+
+  test('omits a photo that was deleted before the approval', async () => {
+    const { pro, client, photo, approveOption } = await setUpSelection();
+    await pro.delete(`/media/${photo.id}`).expect(204);
+    const { body } = await approveOption(client).expect(201);
+    expect(body.decisions).toMatchObject([{ name: 'Quartz', mediaId: null }]);
   });
 
   test('prevents the deletion of its photo', async () => {
