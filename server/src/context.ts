@@ -7,7 +7,7 @@ import type { PushGateway } from './modules/notifications/pushGateway.js';
 import type { Realtime } from './realtime/realtime.js';
 import type { BlobStore } from './storage/blobStore.js';
 
-export interface Clock {
+interface Clock {
   now(): number;
 }
 

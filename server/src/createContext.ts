@@ -3,7 +3,7 @@ import path from 'node:path';
 import { pino } from 'pino';
 import type { Config } from './config.js';
 import type { Context } from './context.js';
-import { openDatabase } from './database/database.js';
+import { DATABASE_FILE_NAME, openDatabase } from './database/database.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { passwordAuthenticator } from './modules/auth/authenticator.js';
 import { createSocketPushGateway } from './modules/notifications/pushGateway.js';
@@ -14,7 +14,7 @@ import { DiskBlobStore } from './storage/blobStore.js';
 export function createContext(config: Config, overrides: Partial<Context> = {}): Context {
   mkdirSync(config.dataDirectory, { recursive: true });
   const database =
-    overrides.database ?? openDatabase(path.join(config.dataDirectory, 'kingpost.db'));
+    overrides.database ?? openDatabase(path.join(config.dataDirectory, DATABASE_FILE_NAME));
   const realtime = new Realtime();
   return {
     config,

@@ -12,7 +12,7 @@ interface Actor {
 }
 
 /** The users that an item belongs to. */
-export interface Ownership {
+interface Ownership {
   ownerId?: string;
   assigneeId?: string | null;
 }
@@ -37,7 +37,7 @@ const permissions = {
 /** Published in openapi.json, so that the app hides exactly what the server refuses. */
 export const permissionTable: Record<Action, Record<Role, Scope>> = permissions;
 
-export type Action = keyof typeof permissions;
+type Action = keyof typeof permissions;
 
 export function canRead(role: Role, visibility: Visibility): boolean {
   return role !== 'client' || visibility === 'everyone';

@@ -15,7 +15,7 @@ export interface Stoppable {
   stop(): Promise<void>;
 }
 
-export interface RunningServer extends Stoppable {
+interface RunningServer extends Stoppable {
   port: number;
 }
 

@@ -9,7 +9,7 @@ import { isPermanentFailure, type MailMessage } from './transport.js';
 const DELIVERY_TIMEOUT_MS = DAY_MS;
 
 export const deliveryStatuses = ['sending', 'delayed', 'failed', 'sent'] as const;
-export type DeliveryStatus = (typeof deliveryStatuses)[number];
+type DeliveryStatus = (typeof deliveryStatuses)[number];
 
 type QueuedMessage = typeof queuedMail.$inferSelect;
 

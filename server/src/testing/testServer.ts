@@ -8,7 +8,7 @@ import { createContext } from '../createContext.js';
 import { openDatabase } from '../database/database.js';
 import { startServer } from '../server.js';
 
-export class TestClock {
+class TestClock {
   constructor(private timeMs) {}
 
   /** Each reading advances by 1 ms, so that consecutive writes have distinct timestamps. */

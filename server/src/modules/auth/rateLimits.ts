@@ -5,7 +5,7 @@ import { createRateLimiter } from '../../http/rateLimiter.js';
 import { getCaller } from '../../http/router.js';
 import { emailAddressSchema } from './schemas.js';
 
-/** A crew shares one IP address, so its limit is generous: a fifth of a user's request limit. */
+/** Many users can share one IP address, so its limit is a fifth of RATE_LIMIT_PER_MINUTE. */
 const ADDRESS_LIMIT_DIVISOR = 5;
 const MIN_ADDRESS_LIMIT = 20;
 const RESET_REQUESTS_PER_HOUR = 5;
@@ -35,7 +35,7 @@ export function createAddressLimiter({ config }: Context): RequestHandler {
   });
 }
 
-/** The key includes the IP address, so that a stranger cannot lock the owner out. */
+/** The key includes the IP address, so that failures from another address do not lock the account. */
 export function createFailedSignInLimiter(): RequestHandler {
   return createRateLimiter({
     ...failedPasswordOptions,

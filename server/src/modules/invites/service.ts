@@ -11,7 +11,7 @@ import {
   assertNotArchived,
   findMember,
   requireActiveManager,
-  requireMember,
+  requireManager,
 } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { createInviteMail, INVITE_LIFETIME_DAYS } from './content.js';
@@ -96,7 +96,7 @@ function requireOpenInvite(context: Context, caller: Caller, inviteId: string) {
 }
 
 export function listInvites(context: Context, caller: Caller, projectId: string): Invite[] {
-  authorize(requireMember(context, projectId, caller.userId), 'manageProject');
+  requireManager(context, projectId, caller.userId);
   return listOpenInvites(context, projectId).map(invite => serializeInvite(context, invite));
 }
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Caller } from '../../http/route.js';
-import { authorize, canPerform } from '../../policy.js';
-import { listMembershipsOfUser, requireMember } from '../members/access.js';
+import { canPerform } from '../../policy.js';
+import { listMembershipsOfUser, requireManager } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { getProjectName } from '../projects/names.js';
 import type { InviteSuggestion } from './schemas.js';
@@ -12,7 +12,7 @@ export function listInviteSuggestions(
   caller: Caller,
   projectId: string,
 ): InviteSuggestion[] {
-  authorize(requireMember(context, projectId, caller.userId), 'manageProject');
+  requireManager(context, projectId, caller.userId);
   const seenUserIds = new Set(listMembers(context, projectId).map(member => member.userId));
   const suggestions: InviteSuggestion[] = [];
   for (const membership of listMembershipsOfUser(context, caller.userId)) {

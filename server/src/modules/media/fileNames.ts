@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createValidationError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
+import { truncateText } from '../../text.js';
 import { findTypeByExtension } from './fileTypes.js';
 
 const FALLBACK_BASE_NAME = 'File';
@@ -17,7 +18,7 @@ export function createStoredName(uploadedName: string, extension: string): strin
   const namedType = findTypeByExtension(namedSuffix.slice(1));
   const baseName = namedType ? path.basename(name, namedSuffix) : name;
   const suffix = namedType?.extension === extension ? namedSuffix : `.${extension}`;
-  const shortenedName = [...baseName].slice(0, limits.fileNameLength - suffix.length).join('');
+  const shortenedName = truncateText(baseName, limits.fileNameLength - suffix.length);
   return (shortenedName || FALLBACK_BASE_NAME) + suffix;
 }
 

@@ -8,7 +8,7 @@ export type ParentType = (typeof parentTypes)[number];
 export const mediaKinds = ['photo', 'document'] as const;
 
 /** The columns that describe one stored version of a file. */
-export function createContentColumns() {
+function createContentColumns() {
   return {
     mime: text().notNull(),
     sizeBytes: integer().notNull(),

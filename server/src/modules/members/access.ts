@@ -81,10 +81,16 @@ export function requireActiveMember(context: Context, projectId: string, userId:
   return member;
 }
 
-/** Returns the membership of a user who may manage a project that accepts writes. */
-export function requireActiveManager(context: Context, projectId: string, userId: string): Member {
+/** Returns the membership of a user who may manage the project. */
+export function requireManager(context: Context, projectId: string, userId: string): Member {
   const member = requireMember(context, projectId, userId);
   authorize(member, 'manageProject');
+  return member;
+}
+
+/** Returns the membership of a user who may manage a project that accepts writes. */
+export function requireActiveManager(context: Context, projectId: string, userId: string): Member {
+  const member = requireManager(context, projectId, userId);
   assertNotArchived(member);
   return member;
 }

@@ -1,3 +1,4 @@
+import { ellipsizeText } from '../../text.js';
 import type { CommentRow } from '../comments/tables.js';
 import type { MediaRow } from '../media/tables.js';
 import type { PostRow } from '../posts/tables.js';
@@ -21,10 +22,7 @@ function emphasize(text: string): Segment {
 }
 
 function createExcerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  return characters.length > EXCERPT_LENGTH
-    ? `${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…`
-    : characters.join('');
+  return ellipsizeText(text.replace(/\s+/g, ' ').trim(), EXCERPT_LENGTH);
 }
 
 function formatQuote(text: string | undefined): string {

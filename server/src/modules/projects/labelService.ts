@@ -8,9 +8,8 @@ import {
 } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { limits } from '../../limits.js';
-import { authorize } from '../../policy.js';
 import { media } from '../media/tables.js';
-import { requireActiveManager, requireMember } from '../members/access.js';
+import { requireActiveManager, requireManager } from '../members/access.js';
 import { posts } from '../posts/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { updateRow } from '../sync/rows.js';
@@ -88,7 +87,7 @@ export function getLabelUsage(
   projectId: string,
   labelId: string,
 ) {
-  authorize(requireMember(context, projectId, caller.userId), 'manageProject');
+  requireManager(context, projectId, caller.userId);
   const rows = listLabelledRows(context, getLabel(context, projectId, labelId));
   const countListed = (items: { isListed: boolean }[]) => items.filter(row => row.isListed).length;
   const allRows = Object.values(rows).flat();

@@ -4,6 +4,7 @@ import type { Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
 import type { Write } from '../../database/write.js';
 import { createValidationError, HttpError } from '../../http/errors.js';
+import { foldCase } from '../../text.js';
 import { labels, type LabelKind } from './tables.js';
 
 const selectLabels = cacheStatement(database =>
@@ -30,9 +31,8 @@ export function findLabelByName(
   kind: LabelKind,
   name: string,
 ) {
-  const foldName = (text: string) => text.normalize().toLowerCase();
   return listLabels(context, projectId, kind).find(
-    label => foldName(label.name) === foldName(name),
+    label => foldCase(label.name) === foldCase(name),
   );
 }
 

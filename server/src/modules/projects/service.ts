@@ -4,8 +4,7 @@ import type { Context } from '../../context.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { authorize } from '../../policy.js';
-import { assertNotArchived, requireMember } from '../members/access.js';
+import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
 import { addMember } from '../members/service.js';
 import { memberships } from '../members/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
@@ -73,8 +72,7 @@ export function updateProject(
   input: UpdateProjectInput,
 ): Project {
   return runWrite(context, caller, write => {
-    const member = requireMember(write, projectId, caller.userId);
-    authorize(member, 'manageProject');
+    const member = requireManager(write, projectId, caller.userId);
     const { archived: isArchived = member.isArchived, ...settings } = input;
     if (isArchived && Object.keys(settings).length > 0) assertNotArchived(member);
     write.database

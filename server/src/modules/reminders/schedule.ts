@@ -12,7 +12,7 @@ export interface Reminder {
   sendAt: string;
 }
 
-export interface ScheduleState {
+interface ScheduleState {
   timeZone: string;
   isArchived: boolean;
   /** The kinds that the recipient has received for the current due date. */

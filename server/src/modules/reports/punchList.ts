@@ -1,3 +1,4 @@
+import { ellipsizeText } from '../../text.js';
 import type { TaskRow } from '../tasks/tables.js';
 import { statusLabels } from './formatting.js';
 import type { ReportData } from './reportData.js';
@@ -9,13 +10,6 @@ const MAX_NOTES_LENGTH = 600;
 
 const statusColors = { open: colors.muted, in_progress: colors.brand, done: colors.success };
 
-function shortenNotes(notes: string): string {
-  const characters = [...notes];
-  return characters.length > MAX_NOTES_LENGTH
-    ? `${characters.slice(0, MAX_NOTES_LENGTH).join('')}…`
-    : notes;
-}
-
 function describePunchItem(data: ReportData, task: TaskRow): ReportRow {
   const { formatter } = data;
   const facts = [
@@ -26,7 +20,7 @@ function describePunchItem(data: ReportData, task: TaskRow): ReportRow {
     task.visibility === 'team' && 'Team only',
   ];
   const lines: ReportRow['lines'] = [{ text: facts.filter(Boolean).join(' · '), style: 'detail' }];
-  if (task.notes) lines.push({ text: shortenNotes(task.notes), style: 'body' });
+  if (task.notes) lines.push({ text: ellipsizeText(task.notes, MAX_NOTES_LENGTH), style: 'body' });
   const isOverdue = formatter.isOverdue(task);
   return {
     title: `#${task.number} ${task.title}`,

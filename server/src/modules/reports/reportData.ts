@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
 import { canRead, type Visibility } from '../../policy.js';
+import { foldCase } from '../../text.js';
 import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { findRow } from '../sync/rows.js';
@@ -27,17 +28,13 @@ function toArray<Value extends string>(value: Value | Value[] = []): Value[] {
   return Array.isArray(value) ? value : [value];
 }
 
-function foldTag(tag: string): string {
-  return tag.trim().normalize().toLowerCase();
-}
-
 function matchesFilter(task: TaskRow, query: ReportQuery): boolean {
   const matchesField = (selectedValues: string[], values: (string | null)[]) =>
     selectedValues.length === 0 || selectedValues.some(value => values.includes(value));
   return (
     matchesField(toArray(query.assigneeId), [task.assigneeId ?? UNASSIGNED_ID]) &&
     matchesField(toArray(query.status), [task.status]) &&
-    matchesField(toArray(query.tag).map(foldTag), task.tags.map(foldTag)) &&
+    matchesField(toArray(query.tag).map(foldCase), task.tags.map(foldCase)) &&
     matchesField(toArray(query.roomId), [task.roomId])
   );
 }

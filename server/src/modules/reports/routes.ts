@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { authorize } from '../../policy.js';
+import { requireManager } from '../members/access.js';
 import { getProject } from '../projects/summary.js';
 import { streamProjectArchive } from './export/archive.js';
 import { drawPunchList } from './punchList.js';
@@ -57,8 +57,8 @@ export const reportRoutes = [
     params: idParams,
     replyType: 'application/zip',
     handle({ context, caller, params, response }) {
+      requireManager(context, params.id, caller.userId);
       const project = getProject(context, params.id, caller.userId);
-      authorize({ userId: caller.userId, role: project.role }, 'manageProject');
       return streamProjectArchive(context, project, response.attachment('Kingpost export.zip'));
     },
   }),

@@ -8,11 +8,12 @@ import {
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import type { Role } from '../../policy.js';
+import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
 import { taskStatuses, taskTypes, type SelectionOption, type TaskRow } from './tables.js';
 
-export const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
+const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
 export const taskStatusSchema = z.enum(taskStatuses).meta({ id: 'TaskStatus' });
 
 const optionSchema = z
@@ -62,7 +63,7 @@ export const taskSchema = z
   .meta({ id: 'Task' });
 
 function removeRepeatedTags(tags: string[]): string[] {
-  const foldedTags = tags.map(tag => tag.normalize().toLowerCase());
+  const foldedTags = tags.map(foldCase);
   return tags.filter((_tag, index) => foldedTags.indexOf(foldedTags[index]!) === index);
 }
 

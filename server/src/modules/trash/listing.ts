@@ -2,6 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Caller } from '../../http/route.js';
 import { canPerform, canRead } from '../../policy.js';
+import { truncateText } from '../../text.js';
 import { parentCollections } from '../attachments/parents.js';
 import { media, type MediaRow } from '../media/tables.js';
 import { requireMember } from '../members/access.js';
@@ -35,7 +36,7 @@ function describeDeletedRows(context: Context, projectId: string) {
     ...postRows.map(row => ({
       row,
       type: 'post' as const,
-      title: [...row.text].slice(0, POST_TITLE_LENGTH).join(''),
+      title: truncateText(row.text, POST_TITLE_LENGTH),
       ownerId: row.authorId,
     })),
     ...taskRows.map(row => ({

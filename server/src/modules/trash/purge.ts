@@ -31,7 +31,7 @@ function purgeAttachments(write: Write, parentType: ParentType, parentId: string
     .from(media)
     .where(and(isAttachment, eq(media.isLocked, true)))
     .all();
-  // A decision keeps its photo, which from now on stands alone in Docs.
+  // A decision keeps its photo, which stays in Docs without a parent.
   for (const file of lockedFiles) updateMediaRow(write, file, { parentType: null, parentId: null });
   return purgeFiles(write, isAttachment);
 }
@@ -54,7 +54,7 @@ function purgeItems(write: Write, type: ParentType, condition: SQL | undefined):
 
 /**
  * Removes what was deleted, or left unclaimed, 30 days ago, and expired share links. Tombstones stay,
- * so that a phone that was offline for longer still learns of the deletions.
+ * so that a phone that was offline for longer still pulls the deletions.
  */
 export async function purgeExpiredItems(context: Context): Promise<void> {
   const cutoff = getRetentionCutoff(context);

@@ -8,15 +8,11 @@ import { serializeMedia, type Media } from '../media/schemas.js';
 import { assertNotArchived, type Member } from '../members/access.js';
 import { serializePost, type Post } from '../posts/schemas.js';
 import { updatePostRow } from '../posts/service.js';
-import { findLabelByName, listLabels } from '../projects/labels.js';
-import type { LabelKind } from '../projects/tables.js';
 import { loadRowIncludingDeleted } from '../sync/access.js';
 import { updateTaskRow } from '../tasks/rows.js';
 import { serializeTask, type Task } from '../tasks/schemas.js';
 import { findParent } from './listing.js';
 import { getRetentionCutoff } from './retention.js';
-
-const FALLBACK_LABEL_NAME = 'General';
 
 function authorizeRestore(
   write: Write,
@@ -31,29 +27,11 @@ function authorizeRestore(
   assertNotArchived(member);
 }
 
-/** Returns `labelId`, or null if that room or category was deleted meanwhile. */
-function keepLabel(write: Write, projectId: string, kind: LabelKind, labelId: string | null) {
-  return listLabels(write, projectId, kind).some(({ id }) => id === labelId) ? labelId : null;
-}
-
-/** A post needs both labels, so a deleted one becomes "General", or else the project's first. */
-function keepRequiredLabel(write: Write, projectId: string, kind: LabelKind, labelId: string) {
-  const fallback =
-    findLabelByName(write, projectId, kind, FALLBACK_LABEL_NAME) ??
-    listLabels(write, projectId, kind)[0]!;
-  return keepLabel(write, projectId, kind, labelId) ?? fallback.id;
-}
-
 export function restorePost(context: Context, caller: Caller, postId: string): Post {
   return runWrite(context, caller, write => {
     const { row, member } = loadRowIncludingDeleted(write, caller.userId, 'posts', postId);
     authorizeRestore(write, member, row, row.authorId);
-    const post = updatePostRow(write, row, {
-      isListed: true,
-      deletedAt: null,
-      roomId: keepRequiredLabel(write, row.projectId, 'room', row.roomId),
-      categoryId: keepRequiredLabel(write, row.projectId, 'category', row.categoryId),
-    });
+    const post = updatePostRow(write, row, { isListed: true, deletedAt: null });
     return serializePost(post, member.role);
   });
 }
@@ -62,11 +40,7 @@ export function restoreTask(context: Context, caller: Caller, taskId: string): T
   return runWrite(context, caller, write => {
     const { row, member } = loadRowIncludingDeleted(write, caller.userId, 'tasks', taskId);
     authorizeRestore(write, member, row, row.createdBy);
-    const task = updateTaskRow(write, row, {
-      isListed: true,
-      deletedAt: null,
-      roomId: keepLabel(write, row.projectId, 'room', row.roomId),
-    });
+    const task = updateTaskRow(write, row, { isListed: true, deletedAt: null });
     return serializeTask(task, member.role);
   });
 }
@@ -82,12 +56,7 @@ export function restoreMedia(context: Context, caller: Caller, mediaId: string):
         `The ${row.parentType} that this file is attached to was deleted.`,
       );
     }
-    const file = updateMediaRow(write, row, {
-      isListed: !row.isUnclaimed,
-      deletedAt: null,
-      roomId: keepLabel(write, row.projectId, 'room', row.roomId),
-      categoryId: keepLabel(write, row.projectId, 'category', row.categoryId),
-    });
+    const file = updateMediaRow(write, row, { isListed: !row.isUnclaimed, deletedAt: null });
     return serializeMedia(file);
   });
 }

@@ -10,8 +10,7 @@ export function createResetMail(
   const content: PageContent = {
     heading: 'Reset your password',
     paragraphs: [
-      // A line break in the name would start a new paragraph in the plain-text part.
-      `Hi ${name.replace(/[\s\p{Cc}]+/gu, ' ')},`,
+      `Hi ${name},`,
       'Open this link on your phone to choose a new Kingpost password. It works once, for one hour.',
     ],
     button: { label: 'Choose a new password', url: `${publicUrl}/reset-password/${token}` },

@@ -104,7 +104,7 @@ test('line breaks in a name stay on one line in the e-mail', async () => {
   expect(server.sentMail[0].text).toContain('Hi Dana Bcc: sam@example.com,');
 });
 
-test('a login that a reset overtakes starts no session', async () => {
+test('a login starts no session when a reset commits during its verification', async () => {
   const { server, token, logIn } = await setUpReset();
   server.context.authenticator = {
     async verifyCredentials(context, input) {

@@ -21,7 +21,7 @@ async function setUpTwoProjects() {
   return { ...fixture, target, transfer };
 }
 
-test('a copy outlives its original', async () => {
+test('a copy stays readable after its original is deleted', async () => {
   const { pro, uploadFile, transfer } = await setUpTwoProjects();
   const file = await uploadFile(pro);
   const { body: copy } = await transfer(pro, 'copy', file).expect(201);

@@ -130,7 +130,7 @@ test('a connection that closes halfway leaves no record and no partial file', as
   expect(await listItems(pro, 'media')).toEqual([]);
 });
 
-test('a disk that fills after the first blob gives a clear error and leaves nothing', async () => {
+test('ENOSPC after the first blob answers 507 and leaves no row or file', async () => {
   const { server, pro, project, listItems } = await setUpProject();
   const { blobStore } = server.context;
   const storeBlob = blobStore.store.bind(blobStore);

@@ -3,7 +3,7 @@ import path from 'node:path';
 /** Windows refuses these characters and device names, and drops trailing dots and spaces. */
 const UNSAFE_CHARACTERS = /[<>:"/\\|?*\p{Cc}]|[. ]$/gu;
 const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
-/** File systems allow 255 bytes; the rest is room for a counter and the extension. */
+/** File systems allow 255 bytes; the remainder is reserved for a counter and the extension. */
 const MAX_STEM_BYTES = 220;
 
 function toSafeName(name: string): string {

@@ -79,7 +79,7 @@ test('a document that a purged post referenced stays', async () => {
   expect(listTablesWithRows()).toEqual(['media']);
 });
 
-test("a decision's photo outlives the post that supplied it", async () => {
+test("a decision's photo is not purged with the post that it was attached to", async () => {
   const fixture = await setUpPurge();
   const { pro, createPost, uploadAttachment, purgeAfterDays } = fixture;
   const photo = await uploadAttachment();
@@ -99,7 +99,7 @@ test('an unclaimed attachment is removed after 30 days and not earlier', async (
   expect(listStoredFiles(server)).toEqual([]);
 });
 
-test('a phone that was offline through the purge still learns of the deletion', async () => {
+test('a phone that was offline through the purge still receives the tombstone', async () => {
   const { pro, projectPath, createPost, purgeAfterDays } = await setUpPurge();
   const post = await createPost(pro);
   const { syncToken } = (await pro.get(`${projectPath}/posts`)).body;
