@@ -26,13 +26,14 @@ export class AccessTokens {
     return this.pendingRefresh;
   }
 
-  /** Calls `send` with an Authorization header, and once more with a new token after a 401. */
+  /** Calls `send` with an Authorization header, and once more with a new token if the server rejects it. */
   async sendAuthorized<Reply extends { status: number }>(
     send: (authorization: string) => Promise<Reply>,
+    isTokenRejected: (reply: Reply) => boolean | Promise<boolean> = reply => reply.status === 401,
   ): Promise<Reply> {
     const token = await this.getToken();
     const reply = await send(`Bearer ${token}`);
-    return reply.status === 401 ? send(`Bearer ${await this.getToken(token)}`) : reply;
+    return (await isTokenRejected(reply)) ? send(`Bearer ${await this.getToken(token)}`) : reply;
   }
 
   private async refreshToken(): Promise<string> {

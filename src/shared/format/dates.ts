@@ -28,9 +28,22 @@ export function formatRelativeTime(timestamp: string, now = new Date()): string 
   return elapsedDays === 1 ? 'Yesterday' : formatDay(date, now);
 }
 
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+function createZoneFormat(timeZone: string): Intl.DateTimeFormat {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // An older phone lacks recently named zones, such as Europe/Kyiv. Its own zone is the closest.
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
 /** Returns the calendar date (`YYYY-MM-DD`) of an instant in an IANA time zone. */
 export function getDateInZone(instant: Date, timeZone: string): string {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  const zoneFormat = zoneFormats.get(timeZone) ?? createZoneFormat(timeZone);
+  zoneFormats.set(timeZone, zoneFormat);
+  const [month, day, year] = zoneFormat.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }

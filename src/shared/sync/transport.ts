@@ -30,6 +30,14 @@ function parseErrorBody(body: string): unknown {
   }
 }
 
+/** A wrong password also answers 401, and a repeat would count against the limit of attempts. */
+async function isTokenRejection(reply: Response): Promise<boolean> {
+  return (
+    reply.status === 401 &&
+    new ApiError(401, parseErrorBody(await reply.clone().text())).code !== 'wrong_password'
+  );
+}
+
 /** Authorized requests and file transfers. It reports their results to `reachability`. */
 export class Transport {
   readonly api: Api;
@@ -76,10 +84,11 @@ export class Transport {
 
   private async send<Reply extends { status: number }>(
     sendAttempt: (authorization: string) => Promise<Reply>,
+    isTokenRejected?: (reply: Reply) => Promise<boolean>,
   ): Promise<Reply> {
     if (this.lifetime.signal.aborted) throw new CancellationError('The transport is stopped');
     try {
-      const reply = await this.tokens.sendAuthorized(sendAttempt);
+      const reply = await this.tokens.sendAuthorized(sendAttempt, isTokenRejected);
       // A proxy answers with a 5xx status for a server that it cannot reach.
       if (reply.status < 500) this.reachability.recordReply();
       else void this.reachability.probe();
