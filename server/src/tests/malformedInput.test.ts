@@ -56,7 +56,7 @@ function createMutationArbitrary(operation) {
     .filter(parameter => parameter.in === 'query')
     .map(({ name }) => name);
   const isMultipart = operation.requestBody?.content['multipart/form-data'];
-  const rarely = arbitrary =>
+  const createRareArbitrary = arbitrary =>
     fc.oneof({ weight: 5, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
   return fc.record({
     query: createOverridesArbitrary(
@@ -70,9 +70,11 @@ function createMutationArbitrary(operation) {
     fileBytes: fc
       .constant(isMultipart)
       .chain(hasFile => (hasFile ? fc.uint8Array() : fc.constant(undefined))),
-    pathValue: rarely(fc.oneof(textArbitrary.map(encodeURIComponent), fc.constantFrom('%', '%ff'))),
-    rawBody: rarely(fc.oneof(fc.string(), fc.json())),
-    token: rarely(fc.string()),
+    pathValue: createRareArbitrary(
+      fc.oneof(textArbitrary.map(encodeURIComponent), fc.constantFrom('%', '%ff')),
+    ),
+    rawBody: createRareArbitrary(fc.oneof(fc.string(), fc.json())),
+    token: createRareArbitrary(fc.string()),
   });
 }
 

@@ -5,21 +5,21 @@ const STAFF = ['pro', 'team'];
 const PRO = ['pro'];
 const NOBODY = [];
 
-const emptyCases = (routes, permitted, fields = {}) =>
+const createEmptyCases = (routes, permitted, fields = {}) =>
   routes.map(route => ({ route, permitted, ...fields }));
 
 /** A Pro may act on any item, and the other roles on their own. */
-const ownershipCases = (route, item, fields = {}) => [
+const createOwnershipCases = (route, item, fields = {}) => [
   { route, item, relation: 'own', permitted: EVERYONE, ...fields },
   { route, item, permitted: PRO, ...fields },
 ];
 
-const visibilityCases = (route, item) => [
+const createVisibilityCases = (route, item) => [
   { route, item, relation: 'own', body: { visibility: 'team' }, permitted: STAFF },
   { route, item, body: { visibility: 'team' }, permitted: PRO },
 ];
 
-const editTextCases = (route, item) => [
+const createEditTextCases = (route, item) => [
   { route, item, relation: 'own', body: { text: 'Edited' }, permitted: EVERYONE },
   { route, item, body: { text: 'Edited' }, permitted: NOBODY },
 ];
@@ -33,7 +33,7 @@ const chooseFirstOption = ({ item }) => ({ optionId: item.options[0].id });
  * `permitted` gets 403. `body` and `fields` (multipart) can be functions of the fixture.
  */
 export const projectCases = [
-  ...emptyCases(
+  ...createEmptyCases(
     [
       '',
       '/members',
@@ -48,7 +48,9 @@ export const projectCases = [
     EVERYONE,
   ),
   { route: 'POST /projects/{id}/read', permitted: EVERYONE },
-  ...emptyCases(['GET /media/{id}/content', 'POST /media/{id}/share'], EVERYONE, { item: 'file' }),
+  ...createEmptyCases(['GET /media/{id}/content', 'POST /media/{id}/share'], EVERYONE, {
+    item: 'file',
+  }),
   { route: 'GET /media/{id}/thumbnail', item: 'photo', permitted: EVERYONE },
   { route: 'GET /media/{id}/versions', item: 'file', permitted: STAFF },
   { route: 'GET /tasks/{id}/next-reminder', item: 'task', permitted: EVERYONE },
@@ -88,8 +90,8 @@ export const projectCases = [
   },
 
   // Edit
-  ...editTextCases('PATCH /posts/{id}', 'post'),
-  ...editTextCases('PATCH /comments/{id}', 'comment'),
+  ...createEditTextCases('PATCH /posts/{id}', 'post'),
+  ...createEditTextCases('PATCH /comments/{id}', 'comment'),
   {
     route: 'PATCH /tasks/{id}',
     item: 'task',
@@ -120,9 +122,9 @@ export const projectCases = [
   },
 
   // Set visibility
-  ...visibilityCases('PATCH /posts/{id}', 'post'),
-  ...visibilityCases('PATCH /tasks/{id}', 'task'),
-  ...visibilityCases('PATCH /media/{id}', 'file'),
+  ...createVisibilityCases('PATCH /posts/{id}', 'post'),
+  ...createVisibilityCases('PATCH /tasks/{id}', 'task'),
+  ...createVisibilityCases('PATCH /media/{id}', 'file'),
 
   // Change a task's status; approve and reopen a selection
   {
@@ -162,17 +164,20 @@ export const projectCases = [
   },
 
   // Delete, restore, rename, add a version, copy, move
-  ...ownershipCases('DELETE /posts/{id}', 'post'),
-  ...ownershipCases('DELETE /tasks/{id}', 'task'),
-  ...ownershipCases('DELETE /comments/{id}', 'comment'),
-  ...ownershipCases('DELETE /media/{id}', 'file'),
-  ...ownershipCases('POST /posts/{id}/restore', 'post', { isDeleted: true }),
-  ...ownershipCases('POST /tasks/{id}/restore', 'task', { isDeleted: true }),
-  ...ownershipCases('POST /media/{id}/restore', 'file', { isDeleted: true }),
-  ...ownershipCases('PATCH /media/{id}', 'file', { body: { fileName: 'plan-v2' } }),
-  ...ownershipCases('POST /media/{id}/versions', 'file', { fields: {} }),
+  ...createOwnershipCases('DELETE /posts/{id}', 'post'),
+  ...createOwnershipCases('DELETE /tasks/{id}', 'task'),
+  ...createOwnershipCases('DELETE /comments/{id}', 'comment'),
+  ...createOwnershipCases('DELETE /media/{id}', 'file'),
+  ...createOwnershipCases('POST /posts/{id}/restore', 'post', { isDeleted: true }),
+  ...createOwnershipCases('POST /tasks/{id}/restore', 'task', { isDeleted: true }),
+  ...createOwnershipCases('POST /media/{id}/restore', 'file', { isDeleted: true }),
+  ...createOwnershipCases('PATCH /media/{id}', 'file', { body: { fileName: 'plan-v2' } }),
+  ...createOwnershipCases('POST /media/{id}/versions', 'file', { fields: {} }),
   ...['copy', 'move'].flatMap(action => [
-    ...ownershipCases(`POST /media/{id}/${action}`, 'file', { body: toTarget, targetRole: 'pro' }),
+    ...createOwnershipCases(`POST /media/{id}/${action}`, 'file', {
+      body: toTarget,
+      targetRole: 'pro',
+    }),
     {
       route: `POST /media/{id}/${action}`,
       item: 'file',
@@ -201,7 +206,7 @@ export const projectCases = [
     permitted: PRO,
   },
   { route: 'PATCH /projects/{id}/members/{userId}', body: { role: 'client' }, permitted: PRO },
-  ...emptyCases(
+  ...createEmptyCases(
     [
       'DELETE /projects/{id}/labels/{labelId}',
       'GET /projects/{id}/labels/{labelId}/usage',
@@ -212,7 +217,7 @@ export const projectCases = [
     ],
     PRO,
   ),
-  ...emptyCases(
+  ...createEmptyCases(
     ['POST /invites/{id}/resend', 'POST /invites/{id}/share', 'DELETE /invites/{id}'],
     PRO,
     { item: 'invite' },

@@ -7,7 +7,7 @@ const SECRET = 'SECRET';
 const LIST_PATHS = ['', '/members', '/posts', '/tasks', '/comments', '/media', '/trash'];
 
 /** Creates, edits, references, deletes and restores team-only items. Returns all of their ids. */
-async function workInPrivate(
+async function createTeamOnlyItems(
   { pro, team, createPost, createTask, createComment, uploadFile },
   afterEachStep,
 ) {
@@ -87,7 +87,7 @@ test('no reply or event to a client holds the id or text of an item that was alw
       replies.push((await client.get(path).expect(200)).text);
   }
 
-  const secretIds = await workInPrivate(fixture, readEverything);
+  const secretIds = await createTeamOnlyItems(fixture, readEverything);
   for (const report of ['punch-list', 'selections']) {
     replies.push(
       ...(await readPdfPages(
@@ -110,7 +110,7 @@ test('no reply or event to a client holds the id or text of an item that was alw
 
 test("team-only items do not affect a client's counts or cover", async () => {
   const fixture = await setUpProject();
-  await workInPrivate(fixture, () => {});
+  await createTeamOnlyItems(fixture, () => {});
   const { body } = await fixture.client.get(fixture.projectPath);
   // The shared post, its comment and the shared task are all that the client can read.
   expect(body).toMatchObject({

@@ -84,9 +84,9 @@ test('no item is split across pages', async () => {
   for (let index = 0; index < 25; index++)
     await createPunchItem('START', { notes: `${'word '.repeat(index * 4)}END` });
   const pages = await readPages(pro, 'punch-list');
-  const countsOf = pattern => pages.map(page => page.match(pattern)?.length);
+  const countMatchesByPage = pattern => pages.map(page => page.match(pattern)?.length);
   expect(pages.length).toBeGreaterThan(2);
-  expect(countsOf(/START/g)).toEqual(countsOf(/END/g));
+  expect(countMatchesByPage(/START/g)).toEqual(countMatchesByPage(/END/g));
 });
 
 test('the selections report keeps a replaced decision, with who and when', async () => {
