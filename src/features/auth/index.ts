@@ -4,7 +4,6 @@ import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
-export { AuthLayout } from './components/AuthLayout';
 export { ForgotPasswordLink } from './components/ForgotPasswordLink';
 export { currentPasswordFieldProps, newPasswordFieldProps } from './components/fieldProps';
 

@@ -8,7 +8,6 @@ export {
   diffMessageContent,
   EMPTY_MESSAGE,
   hasContent,
-  type MessageDraft,
 } from './domain/message';
 export { useCommentDraft } from './hooks/useCommentDraft';
 export { useFailedSendActions } from './hooks/useFailedSendActions';

@@ -1,15 +1,11 @@
 import { formatCount } from '../../../shared/format/text';
-import type { Operation } from '../../../shared/sync/operations';
 import type { DialogRequest } from '../../../shared/ui/dialog';
 
-/** Returns the question to ask before signing out, or undefined when nothing speaks against it. */
+/** Returns the question to ask before signing out, or undefined when no confirmation is needed. */
 export function getSignOutWarning(
-  operations: Pick<Operation, 'state'>[],
+  unsentCount: number,
   isOffline: boolean,
 ): DialogRequest | undefined {
-  const unsentCount = operations.filter(
-    ({ state }) => state === 'waiting' || state === 'failed',
-  ).length;
   if (unsentCount > 0) {
     return {
       title: `${formatCount(unsentCount, 'change')} not sent yet`,

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
 import { useCurrentUser, useSessionManager, useSync } from '../../../shared/session/hooks';
 import { useIsOffline } from '../../../shared/sync/hooks';
+import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, withErrorToast } from '../../../shared/ui';
 import { getSignOutWarning } from '../domain/signOutWarning';
 
@@ -21,7 +22,7 @@ export function useAccountScreen() {
   );
 
   const signOut = withErrorToast(async () => {
-    const warning = getSignOutWarning(outbox.operations, isOffline);
+    const warning = getSignOutWarning(listUnsentChanges(outbox.operations).length, isOffline);
     if (!warning || (await requestConfirmation(warning))) await sessionManager.signOut();
   });
 

@@ -1,5 +1,6 @@
 import { limits } from '../../../shared/api/generated/rules';
 import type { Media } from '../../../shared/api/types';
+import { isPhotoFile } from '../../../shared/files/fileKinds';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 
 export type AttachmentKind = Media['kind'];
@@ -11,7 +12,7 @@ export const maxCounts: AttachmentCounts = {
 };
 
 export function getFileKind(file: LocalFile): AttachmentKind {
-  return file.mime.startsWith('image/') ? 'photo' : 'document';
+  return isPhotoFile(file) ? 'photo' : 'document';
 }
 
 export function describeLimit(kind: AttachmentKind): string {

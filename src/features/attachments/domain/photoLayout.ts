@@ -17,7 +17,7 @@ export function arrangePhotoRows(photoCount: number): number[][] {
   return rows;
 }
 
-/** Returns the shape of a photo shown alone, limited so that it neither towers nor vanishes. */
+/** Returns the aspect ratio of a single photo, clamped to the minimum and maximum above. */
 export function getSinglePhotoAspectRatio({ width, height }: Pick<Media, 'width' | 'height'>) {
   if (!width || !height) return DEFAULT_ASPECT_RATIO;
   return Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);

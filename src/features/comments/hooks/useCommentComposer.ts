@@ -58,10 +58,13 @@ export function useCommentComposer(
     onChange: updateMessage,
   });
   const error = textSchema.safeParse(message.text).error?.issues[0]?.message;
+  const submittedMessage = editedComment
+    ? message
+    : { ...message, attachments: attachmentEditor.availableAttachments };
 
   function createChanges(): Change[] {
     const projectId = project.id;
-    const content = createMessageContent(message, project.members, parent.visibility);
+    const content = createMessageContent(submittedMessage, project.members, parent.visibility);
     if (!editedComment) {
       const body = { ...content, parentType, parentId: parent.id };
       return [{ type: 'comment.create', projectId, rowId: generateUuid(), body }];
@@ -108,7 +111,7 @@ export function useCommentComposer(
     ...mentionInput,
     attachmentEditor,
     error,
-    isSubmittable: hasContent(message) && !error && !attachmentEditor.limitError,
+    isSubmittable: hasContent(submittedMessage) && !error && !attachmentEditor.limitError,
     submit: withErrorToast(submit),
     cancelEdit: withErrorToast(cancelEdit),
   };

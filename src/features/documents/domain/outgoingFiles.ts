@@ -1,6 +1,6 @@
 import type { DocumentServices, OutgoingFile } from '../../../shared/ports/documentServices';
 
-/** Saves a file on the device, or shares it when the system denies that. Resolves if it was saved. */
+/** Saves `file` on the device, or shares it when access is denied. Resolves to true if saved. */
 export async function saveOrShare(
   { fileSaver, fileSharer }: Pick<DocumentServices, 'fileSaver' | 'fileSharer'>,
   file: OutgoingFile,

@@ -33,7 +33,7 @@ export function useDocumentsScreen(project: ProjectView) {
       categoryId: getOnlyId(filter.selection.category),
       visibility: 'everyone',
     },
-    // The view and the filter change so that the new files are in sight.
+    // The view and the filter change so that the new files are listed.
     onUpload(files, details) {
       setKind(files.every(isPhotoFile) ? 'photo' : 'document');
       if (filterRows<FileDetails>([details], fields, filter.selection).length === 0) filter.clear();

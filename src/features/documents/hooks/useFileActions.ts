@@ -37,7 +37,7 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     setVisibleSheet(sheet);
   }, []);
 
-  async function update(file: MediaRow, body: Schemas['UpdateMedia']) {
+  async function updateFile(file: MediaRow, body: Schemas['UpdateMedia']) {
     if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients))) {
       return;
     }
@@ -50,7 +50,7 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     await sync.enqueue({ type: 'media.addVersion', ...getTarget(file), body: { file: newFile } });
   }
 
-  async function transfer(
+  async function transferFile(
     file: MediaRow,
     mode: TransferMode,
     targetName: string,
@@ -99,9 +99,9 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     closeSheet: () => setVisibleSheet(undefined),
     openHistory: (file: MediaRow) =>
       navigation.navigate('VersionHistory', { projectId: project.id, mediaId: file.id }),
-    update: withErrorToast(update),
+    update: withErrorToast(updateFile),
     addVersion: withErrorToast(addVersion),
-    transfer: withErrorToast(transfer),
+    transfer: withErrorToast(transferFile),
     deleteFile: withErrorToast(deleteFile),
     cancelUpload: withErrorToast(cancelUpload),
     setKept: withErrorToast((file: MediaRow, isKept: boolean) =>

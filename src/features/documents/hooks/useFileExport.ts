@@ -15,8 +15,8 @@ export function useFileExport() {
   const documentCache = useDocumentCache();
 
   async function prepareFile(file: MediaRow): Promise<OutgoingFile> {
-    const isOnPhone = await services.files.getUri(locateMedia(userId, file, 'content').path);
-    if (!isOnPhone) showToast(`Getting “${file.fileName}”…`);
+    const isCached = await services.files.getUri(locateMedia(userId, file, 'content').path);
+    if (!isCached) showToast(`Getting “${file.fileName}”…`);
     return { path: await documentCache.fetchContent(file), name: file.fileName, mime: file.mime };
   }
 

@@ -13,7 +13,7 @@ export function useTransferForm(file: MediaRow) {
   const [chosenVisibility, setVisibility] = useState(file.visibility);
   const targets = listTransferTargets(projects, file, userId);
   const target = targets.find(project => project.id === targetId);
-  // A hook cannot be conditional, so the file's own project stands in until a target is chosen.
+  // A hook cannot be conditional, so the file's own project is read until a target is chosen.
   const members = useCachedSource(cache.getProjectSources(target?.id ?? file.projectId).members);
   return {
     targets,

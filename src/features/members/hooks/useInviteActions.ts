@@ -25,18 +25,18 @@ export function useInviteActions(project: ProjectView) {
   const refreshInvites = useInviteRefresh(project.id);
   const getOptions = ({ id }: Invite) => ({ params: { path: { id } } });
 
-  async function share(invite: Invite) {
+  async function shareInvite(invite: Invite) {
     const { url } = await unwrapReply(api.POST('/invites/{id}/share', getOptions(invite)));
     await shareUrl(project.name, url);
   }
 
-  async function resend(invite: Invite) {
+  async function resendInvite(invite: Invite) {
     await unwrapReply(api.POST('/invites/{id}/resend', getOptions(invite)));
     showToast(`Invited ${invite.email} again`);
     await refreshInvites();
   }
 
-  async function revoke(invite: Invite) {
+  async function revokeInvite(invite: Invite) {
     const isConfirmed = await requestConfirmation({
       title: 'Revoke this invite?',
       message: `The link sent to ${invite.email} will stop working.`,
@@ -50,8 +50,8 @@ export function useInviteActions(project: ProjectView) {
   }
 
   return {
-    share: withErrorToast(share),
-    resend: withErrorToast(resend),
-    revoke: withErrorToast(revoke),
+    share: withErrorToast(shareInvite),
+    resend: withErrorToast(resendInvite),
+    revoke: withErrorToast(revokeInvite),
   };
 }

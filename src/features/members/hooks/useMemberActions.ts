@@ -25,7 +25,7 @@ export function useMemberActions(project: ProjectView) {
     await puller.handleProjectEvent(project.id);
   }
 
-  async function remove(member: Member) {
+  async function removeMember(member: Member) {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.name}?`,
       message:
@@ -41,7 +41,7 @@ export function useMemberActions(project: ProjectView) {
 
   return {
     changeRole: withErrorToast(changeRole),
-    remove: withErrorToast(remove),
+    remove: withErrorToast(removeMember),
     leave: useLeaveProject(project),
   };
 }

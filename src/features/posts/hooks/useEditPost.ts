@@ -1,9 +1,11 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
-import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
-import { confirmSharingWithClients, type ProjectView } from '../../projects';
+import { showToast, withErrorToast } from '../../../shared/ui';
+import {
+  confirmSharingWithClients,
+  useDiscardConfirmation,
+  type ProjectView,
+} from '../../projects';
 import { createPostBody, createPostForm, diffPost } from '../domain/postForm';
 import { usePostDraftWriter } from './usePostDraftWriter';
 import { usePostForm } from './usePostForm';
@@ -15,28 +17,13 @@ export function useEditPost(project: ProjectView, post: PostRow, isDeleted: bool
   const state = usePostForm(project, createPostForm(post));
   const body = diffPost(post, state.values, project.members);
   const hasChanges = Object.keys(body).length > 0;
-  const isSaved = useRef(false);
-
-  async function confirmDiscard(action: NavigationAction) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'The post will stay as it was.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.dispatch(action);
-    await state.attachmentEditor.deleteLocalFiles();
-  }
-
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isSaved.current) navigation.dispatch(action);
-    else withErrorToast(confirmDiscard)(action);
+  const { allowLeaving } = useDiscardConfirmation(hasChanges, {
+    message: 'The post will stay as it was.',
+    onDiscard: state.attachmentEditor.deleteLocalFiles,
   });
 
   function closeAfterSave() {
-    isSaved.current = true;
+    allowLeaving();
     navigation.goBack();
   }
 

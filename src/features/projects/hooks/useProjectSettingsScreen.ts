@@ -18,7 +18,7 @@ export function useProjectSettingsScreen(project: ProjectView) {
     showToast(archived ? 'Project archived' : 'Project unarchived');
   }
 
-  async function archive() {
+  async function archiveProject() {
     const isConfirmed = await requestConfirmation({
       title: `Archive ${project.name}?`,
       message:
@@ -29,7 +29,7 @@ export function useProjectSettingsScreen(project: ProjectView) {
   }
 
   return {
-    archive: withErrorToast(archive),
+    archive: withErrorToast(archiveProject),
     unarchive: withErrorToast(() => setArchived(false)),
     leave: useLeaveProject(project),
     openDetails: () => navigation.navigate('EditProject', { projectId }),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Task } from '../../../shared/api/types';
 import type { FilterSelection } from '../../../shared/filters/matching';
 import type { ProjectView } from '../../projects';
+import { statusLabels } from '../../tasks';
 import {
   createFileName,
   createReportRoute,
@@ -9,12 +10,6 @@ import {
   type ReportOptions,
 } from '../domain/reportRequest';
 import { useSharedDownload } from './useSharedDownload';
-
-const statusNames: Record<Task['status'], string> = {
-  open: 'Open',
-  in_progress: 'In progress',
-  done: 'Done',
-};
 
 function listFilterNames(
   project: ProjectView,
@@ -25,7 +20,7 @@ function listFilterNames(
     ...assignee.map(userId =>
       userId === 'unassigned' ? 'Unassigned' : project.getPerson(userId).name,
     ),
-    ...status.map(value => statusNames[value as Task['status']]),
+    ...status.map(value => statusLabels[value as Task['status']]),
     ...tag,
   ];
 }

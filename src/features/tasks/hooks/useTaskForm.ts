@@ -46,19 +46,24 @@ export function useTaskForm(
     await removeLocalFiles(listFormFiles(values).filter(file => !savedFiles.includes(file)));
   }
 
+  function createTask(values: TaskValues) {
+    // The server refuses a reference to a file that was deleted or moved.
+    const attachments = values.attachments.filter(
+      ({ mediaId }) => !attachmentEditor.unavailableIds.includes(mediaId),
+    );
+    const validValues = removeStaleReferences({ ...values, attachments }, project);
+    return enqueueWithUploads(values, {
+      type: 'task.create',
+      projectId: project.id,
+      rowId: generateUuid(),
+      body: { ...getChangedFields(validValues, EMPTY_TASK_VALUES), title: values.title },
+    });
+  }
+
   return {
     form,
     attachmentEditor,
-    createTask: (values: TaskValues) =>
-      enqueueWithUploads(values, {
-        type: 'task.create',
-        projectId: project.id,
-        rowId: generateUuid(),
-        body: {
-          ...getChangedFields(removeStaleReferences(values, project), EMPTY_TASK_VALUES),
-          title: values.title,
-        },
-      }),
+    createTask,
     updateTask: async (taskId: string, values: TaskValues) => {
       if (!hasChangedFields(values, savedValues)) return;
       await enqueueWithUploads(values, {
