@@ -1,7 +1,7 @@
-import { findText, openProject, pressButton } from './support/actions';
+import { findCheckbox, findText, openProject, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createStaffedProject } from './support/posts';
-import { findCheckbox, openTaskList } from './support/tasks';
+import { createStaffedProject } from './support/projects';
+import { openTaskList } from './support/tasks';
 
 const TITLES = ['Order the valve', 'Hang the door', 'Book the inspection'];
 

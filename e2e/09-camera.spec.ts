@@ -1,13 +1,12 @@
-import { findButton, findText, pressButton } from './support/actions';
+import { chooseOption, findButton, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   CAMERA_GRANTED,
-  chooseOption,
   configureFakeCamera,
   createPattern,
   getCornerColors,
   LANDSCAPE_VIEWPORT,
-  openCompose,
+  openComposeInNewProject,
   postPhotos,
   UPRIGHT_CORNERS,
 } from './support/photos';
@@ -17,7 +16,7 @@ configureFakeCamera(test, 'pattern', () => createPattern(1600, 1200));
 const ROTATED_CORNERS = ['blue', 'red', 'yellow', 'lime'];
 
 async function openCamera(fixtures, contextOptions = {}) {
-  const compose = await openCompose(fixtures, { ...CAMERA_GRANTED, ...contextOptions });
+  const compose = await openComposeInNewProject(fixtures, { ...CAMERA_GRANTED, ...contextOptions });
   await pressButton(compose.page, 'Camera');
   return compose;
 }

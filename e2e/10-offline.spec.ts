@@ -2,8 +2,10 @@ import { fillField, findText, openProject, openTab, pressButton } from './suppor
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
-import { findBanner, waitForStoredProject, writePost } from './support/outbox';
-import { createStaffedProject, findArticle, openFeed } from './support/posts';
+import { findBanner, writePost } from './support/outbox';
+import { findArticle, openFeed } from './support/posts';
+import { createStaffedProject } from './support/projects';
+import { waitForStoredProject } from './support/storage';
 
 async function expectWaitingWork(page) {
   await expect(findBanner(page, "You're offline. 2 changes will send later.")).toBeVisible();

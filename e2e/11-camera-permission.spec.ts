@@ -1,7 +1,7 @@
 import { chooseFiles, findButton, findText, pressButton } from './support/actions';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
-import { CAMERA_GRANTED, openCompose } from './support/photos';
+import { CAMERA_GRANTED, openComposeInNewProject } from './support/photos';
 
 const CAMERA_DENIED = { permissions: [] };
 
@@ -9,7 +9,7 @@ test('check 11: with the permission denied, the camera shows an explanation and 
   createUser,
   openPhone,
 }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_DENIED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_DENIED);
 
   await pressButton(page, 'Camera');
 
@@ -24,7 +24,7 @@ test('check 11: with the permission denied, the camera shows an explanation and 
 });
 
 test('with the permission denied, the library stays usable', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_DENIED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_DENIED);
   await pressButton(page, 'Camera');
   await expect(findText(page, 'Camera access is off')).toBeVisible();
 
@@ -37,7 +37,7 @@ test('the camera starts on returning from Settings with the permission', async (
   createUser,
   openPhone,
 }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_DENIED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_DENIED);
   const setVisibility = state =>
     page.evaluate(value => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -54,7 +54,7 @@ test('the camera starts on returning from Settings with the permission', async (
 });
 
 test('a device without a camera says so', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_GRANTED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_GRANTED);
   await page.evaluate(() => void (navigator.mediaDevices.enumerateDevices = async () => []));
 
   await pressButton(page, 'Camera');
@@ -63,7 +63,7 @@ test('a device without a camera says so', async ({ createUser, openPhone }) => {
 });
 
 test('a camera that did not start can be tried again', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_GRANTED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_GRANTED);
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Camera in use'));
   });

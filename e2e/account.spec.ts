@@ -9,13 +9,9 @@ import {
 } from './support/actions';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
-import {
-  createComment,
-  createStaffedProject,
-  findArticle,
-  openFeed,
-  openPost,
-} from './support/posts';
+import { CAMERA_GRANTED, takePhoto } from './support/photos';
+import { createComment, findArticle, openFeed, openPost } from './support/posts';
+import { createStaffedProject } from './support/projects';
 
 test("a new name reaches another member's open feed", async ({ createUser, openPhone }) => {
   const { project, pro, team } = await createStaffedProject(createUser);
@@ -40,6 +36,31 @@ test('a library photo becomes a square avatar', async ({ createUser, openPhone }
   const avatar = findButton(page, 'Change your photo').locator('img');
   await expect(avatar).toHaveJSProperty('naturalWidth', 512);
   await expect(avatar).toHaveJSProperty('naturalHeight', 512);
+});
+
+test('a camera photo becomes the avatar', async ({ createUser, openPhone }) => {
+  const page = await openPhone(await createUser('Dana Reyes'), CAMERA_GRANTED);
+
+  await openAccountRow(page, 'Add your photo');
+  await pressButton(page, 'Take a photo');
+  await takePhoto(page);
+
+  const avatar = findButton(page, 'Change your photo').locator('img');
+  await expect(avatar).toHaveJSProperty('naturalWidth', 512);
+});
+
+test('"Remove photo" deletes the avatar', async ({ createUser, openPhone }) => {
+  const user = await createUser('Dana Reyes');
+  const form = new FormData();
+  form.append('file', new Blob([createPhoto().buffer]), 'avatar.jpg');
+  await user.request('POST', '/me/avatar', form);
+  const page = await openPhone(user);
+
+  await openAccountRow(page, 'Change your photo');
+  await pressButton(page, 'Remove photo');
+
+  await expect(findButton(page, 'Add your photo')).toBeVisible();
+  expect((await user.request('GET', '/me')).avatarUrl).toBeNull();
 });
 
 test('the only Pro transfers one project, archives another and deletes the account', async ({

@@ -1,14 +1,8 @@
 import { chooseFiles, findButton, findText, pressButton } from './support/actions';
+import { readContent, readDownload } from './support/documents';
 import { createPdf } from './support/files';
-import {
-  createPhotos,
-  expect,
-  listUploadPaths,
-  openCompose,
-  openFeed,
-  test,
-  uploadPhotos,
-} from './support/posts';
+import { createPhotos, expect, openCompose, openFeed, test, uploadPhotos } from './support/posts';
+import { listUploadPaths } from './support/storage';
 
 test.describe('the attachment editor', () => {
   test('removing a photo deletes its file from the phone', async ({ workspace, openPhone }) => {
@@ -111,6 +105,15 @@ test.describe('the gallery', () => {
     const { page } = await openGallery({ workspace, openPhone });
     await pressButton(page, 'Show photo 1');
     await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeInViewport();
+  });
+
+  test('Share hands over the current photo', async ({ workspace, openPhone }) => {
+    const { page } = await openGallery({ workspace, openPhone });
+    const [post] = await workspace.pro.listItems(workspace.project, 'posts');
+    const expectedBytes = await readContent(workspace.pro, { id: post.mediaIds[1] });
+    const sharedFile = await readDownload(page, () => pressButton(page, 'Share photo'));
+    expect(sharedFile.name).toBe('bath-tile.jpg');
+    expect(sharedFile.buffer.equals(expectedBytes)).toBe(true);
   });
 
   test('a double tap zooms, after which a drag pans instead of paging', async ({

@@ -1,11 +1,19 @@
-import { chooseFiles, fillField, findButton, findText, pressButton } from './support/actions';
-import { createPhoto } from './support/files';
+import {
+  chooseFiles,
+  fillField,
+  findButton,
+  findField,
+  findText,
+  openProject,
+  pressButton,
+} from './support/actions';
+import { createPdf, createPhoto } from './support/files';
 import { goOffline, goOnline } from './support/network';
+import { CAMERA_GRANTED, takePhoto } from './support/photos';
 import {
   createComment,
   expect,
   findArticle,
-  findField,
   openFeed,
   openPost,
   sendComment,
@@ -99,4 +107,42 @@ test('a team member can delete only their own comment', async ({ workspace, open
   await pressButton(page, 'Delete comment');
   await pressButton(page, 'Delete');
   await expect.poll(listComments).toMatchObject([{ text: 'The brass one.' }]);
+});
+
+test('a camera photo is sent with the typed comment', async ({ workspace, openPhone }) => {
+  const { project, pro, client } = workspace;
+  await pro.createPost(project, { text: 'Tile is up.' });
+  const page = await openPhone(client, CAMERA_GRANTED);
+  await openProject(page, project.name);
+  await openPost(page, 'Tile is up.');
+  await fillField(page, 'Comment', 'This corner is chipped.');
+
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'Camera');
+  await takePhoto(page);
+  await expect(findButton(page, 'Remove photo 1')).toBeVisible();
+  await pressButton(page, 'Send comment');
+
+  await expect
+    .poll(() => pro.listItems(project, 'comments'))
+    .toMatchObject([{ text: 'This corner is chipped.', mediaIds: [expect.any(String)] }]);
+});
+
+test('a new comment omits a document that was deleted meanwhile', async ({
+  workspace,
+  openPhone,
+}) => {
+  const plan = await workspace.pro.uploadFile(workspace.project, await createPdf('plan.pdf'));
+  const { page, listComments } = await openThread({ workspace, openPhone });
+  await fillField(page, 'Comment', 'See the plan.');
+  await pressButton(page, 'Attach');
+  await pressButton(page, 'From Docs');
+  await pressButton(page, /plan\.pdf/);
+  await expect(findButton(page, 'Remove plan.pdf')).toBeVisible();
+  await workspace.pro.request('DELETE', `/media/${plan.id}`);
+  await expect(findText(page, /no longer available/)).toBeVisible();
+
+  await pressButton(page, 'Send comment');
+
+  await expect.poll(listComments).toMatchObject([{ text: 'See the plan.', mediaIds: [] }]);
 });

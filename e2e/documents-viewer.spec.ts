@@ -4,12 +4,14 @@ import {
   findButton,
   findText,
   openProject,
+  openTab,
   pressButton,
 } from './support/actions';
 import { chooseFileAction, expectPageCount, test, uploadVersion } from './support/documents';
 import { createPdf, createPhoto } from './support/files';
 import { expect } from './support/fixtures';
 import { goOffline } from './support/network';
+import { waitForStoredVersion } from './support/storage';
 
 const createPlan = pageCount => createPdf('plan.pdf', { pageCount });
 
@@ -156,6 +158,24 @@ test('a kept document follows its new version and opens offline', async ({ site 
   await uploadVersion(site.pro, plan, await createPlan(3));
   await expect(findButton(page, /v2.*Kept on this phone/)).toBeVisible();
   await restartOffline(page, site.project);
+  await findText(page, 'plan.pdf').click();
+
+  await expectPageCount(page, 3);
+});
+
+test('a kept document follows its new version while another tab is open', async ({ site }) => {
+  const plan = await site.pro.uploadFile(site.project, await createPlan(2));
+  const page = await site.openDocs(site.crew);
+  await chooseFileAction(page, 'plan.pdf', 'Keep on this phone');
+  await expect(findButton(page, /plan.pdf.*Kept on this phone/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Account');
+
+  await uploadVersion(site.pro, plan, await createPlan(3));
+  await waitForStoredVersion(page, plan, 2);
+  await goOffline(page);
+  await openTab(page, 'Projects');
+  await openProject(page, site.project.name, 'Docs');
   await findText(page, 'plan.pdf').click();
 
   await expectPageCount(page, 3);

@@ -1,14 +1,27 @@
-import { fillField, findButton, findText, openProject, pressButton } from './support/actions';
+import { expectSignInScreen } from './support/accounts';
+import {
+  fillField,
+  findButton,
+  findText,
+  openProject,
+  pressButton,
+  submitSignIn,
+} from './support/actions';
+import { expectPageCount } from './support/documents';
+import { createPdf } from './support/files';
 import { expect, test as base } from './support/fixtures';
 import {
+  acceptInvite,
   createAddress,
   createInvite,
+  expireInvite,
   findProjectHeading,
   openAppLink,
   openInviteLink,
   signUpFromWelcome,
 } from './support/invites';
 import { goOffline, goOnline } from './support/network';
+import { findTaskRow } from './support/tasks';
 
 const test = base.extend({
   pro: async ({ createUser }, use) => use(await createUser('Dana Reyes')),
@@ -57,7 +70,7 @@ test('a used link opens the project for its member', async ({
   invite,
   openPhone,
 }) => {
-  await invitee.request('POST', '/invites/accept', { token: invite.url.split('/').at(-1) });
+  await acceptInvite(invitee, invite);
   const page = await openPhone(invitee);
   await openInviteLink(page, invite);
   await expect(findProjectHeading(page, project)).toBeVisible();
@@ -79,6 +92,54 @@ test('a revoked link says to ask for a new invite', async ({ pro, invitee, invit
   const page = await openPhone(invitee);
   await openInviteLink(page, invite);
   await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
+});
+
+test('an expired link says to ask for a new invite', async ({
+  stack,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  expireInvite(stack, invite);
+  const page = await openPhone(invitee);
+  await openInviteLink(page, invite);
+  await expect(findText(page, 'This invite has expired')).toBeVisible();
+  await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
+});
+
+test('signed out, an expired link closes to Sign in', async ({ stack, invite, openPhone }) => {
+  expireInvite(stack, invite);
+  const page = await openPhone();
+  await openInviteLink(page, invite);
+  await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
+  await pressButton(page, 'Close');
+  await expectSignInScreen(page);
+});
+
+test('a used link is refused for another account', async ({
+  createUser,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  await acceptInvite(invitee, invite);
+  const page = await openPhone(await createUser('Sam Ray'));
+  await openInviteLink(page, invite);
+  await expect(findText(page, 'This invite was already used')).toBeVisible();
+});
+
+test('signed out, a used link opens the project after sign-in', async ({
+  project,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  await acceptInvite(invitee, invite);
+  const page = await openPhone();
+  await openInviteLink(page, invite);
+  await pressButton(page, 'Sign in to continue');
+  await submitSignIn(page, invitee);
+  await expect(findProjectHeading(page, project)).toBeVisible();
 });
 
 test('another account sees the masked address and can switch', async ({
@@ -111,10 +172,40 @@ test('a post link opens after sign-in, above its project', async ({ pro, project
   await pro.request('POST', `/projects/${project.id}/comments`, comment);
   const page = await openPhone();
   await openAppLink(page, `projects/${project.id}/posts/${post.id}`);
-  await fillField(page, 'E-mail', pro.email);
-  await fillField(page, 'Password', pro.password);
-  await pressButton(page, 'Sign in');
+  await submitSignIn(page, pro);
   await expect(findText(page, 'The gate is open.')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(findProjectHeading(page, project)).toBeVisible();
+});
+
+test('a task link opens above the task list', async ({ pro, project, openPhone }) => {
+  const task = await pro.createTask(project, { title: 'Order the vanity', notes: 'In walnut' });
+  const page = await openPhone(pro);
+  await openAppLink(page, `projects/${project.id}/tasks/${task.id}`);
+  await expect(findText(page, 'In walnut')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(findTaskRow(page, task.title)).toBeVisible();
+});
+
+test('a file link opens above Docs', async ({ pro, project, openPhone }) => {
+  const file = await pro.uploadFile(project, await createPdf('plan.pdf', { pageCount: 2 }));
+  const page = await openPhone(pro);
+  await openAppLink(page, `projects/${project.id}/files/${file.id}`);
+  await expectPageCount(page, 2);
+  await pressButton(page, 'Back');
+  await expect(findButton(page, 'Actions for plan.pdf')).toBeVisible();
+});
+
+test('for a client, the link of a team-only task reads as deleted', async ({
+  pro,
+  project,
+  invitee,
+  invite,
+  openPhone,
+}) => {
+  await acceptInvite(invitee, invite);
+  const task = await pro.createTask(project, { title: 'Check the margin', visibility: 'team' });
+  const page = await openPhone(invitee);
+  await openAppLink(page, `projects/${project.id}/tasks/${task.id}`);
+  await expect(findText(page, 'This item was deleted')).toBeVisible();
 });

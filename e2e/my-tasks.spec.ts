@@ -1,8 +1,16 @@
-import { findButton, findText, openProject, openTab, pressButton } from './support/actions';
+import {
+  findButton,
+  findCheckbox,
+  findHeading,
+  findText,
+  openProject,
+  openTab,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
-import { createStaffedProject } from './support/posts';
-import { createSelection, findCheckbox, findHeading, findTaskRow, loadTask } from './support/tasks';
+import { createStaffedProject } from './support/projects';
+import { createSelection, findTaskRow, loadTask } from './support/tasks';
 
 /** Creates two projects, each with one task for the Pro that is due on March 12, 2027. */
 async function createTwoProjects(createUser) {

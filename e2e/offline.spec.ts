@@ -2,6 +2,7 @@ import {
   chooseFiles,
   fillField,
   findButton,
+  findField,
   findText,
   openProject,
   openTab,
@@ -10,25 +11,19 @@ import {
 import { createPdf, createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline, stallRequests } from './support/network';
-import {
-  findBanner,
-  openUnsentChanges,
-  UNSUPPORTED_FILE,
-  waitForStoredProject,
-  writePost,
-} from './support/outbox';
+import { findBanner, openUnsentChanges, UNSUPPORTED_FILE, writePost } from './support/outbox';
 import {
   chooseLabels,
   choosePostAction,
   createComment,
-  createStaffedProject,
   findArticle,
-  findField,
   openFeed,
   openPost,
   sendComment,
   uploadPhotos,
 } from './support/posts';
+import { createStaffedProject } from './support/projects';
+import { waitForStoredProject } from './support/storage';
 
 /** Opens the feed on the team member's phone, with one post by the Pro in it. */
 async function setUpPhone(createUser, openPhone) {

@@ -1,6 +1,13 @@
-import { fillField, findButton, findText, openProject, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findText,
+  openProject,
+  pressButton,
+  pressRow,
+} from './support/actions';
 import { expect, test as base } from './support/fixtures';
-import { createAddress, createInvite, pressRow, waitForMail } from './support/invites';
+import { createAddress, createInvite, waitForMail } from './support/invites';
 
 const test = base.extend({
   pro: async ({ createUser }, use) => use(await createUser('Dana Reyes')),

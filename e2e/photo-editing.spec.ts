@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import {
   chooseFiles,
+  chooseOption,
   fillField,
   findButton,
   findText,
@@ -10,13 +11,12 @@ import {
 import { requireServerPackage } from './support/files';
 import { expect, test } from './support/fixtures';
 import {
-  chooseOption,
   createOrientedPhoto,
   createPattern,
   dragAcross,
   getColors,
   getCornerColors,
-  openCompose,
+  openComposeInNewProject,
   postPhotos,
   toJpegFile,
   UPRIGHT_CORNERS,
@@ -26,7 +26,7 @@ const sharp = requireServerPackage('sharp');
 const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 async function attachPhotos(fixtures, files) {
-  const compose = await openCompose(fixtures);
+  const compose = await openComposeInNewProject(fixtures);
   await chooseFiles(compose.page, () => pressButton(compose.page, 'Library'), files);
   return compose;
 }

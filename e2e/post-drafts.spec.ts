@@ -1,16 +1,14 @@
-import { chooseFiles, fillField, findText, openProject, pressButton } from './support/actions';
-import { createPhoto } from './support/files';
 import {
-  expect,
-  findArticle,
+  chooseFiles,
+  fillField,
   findField,
-  listUploadPaths,
-  openCompose,
-  openFeed,
-  openPost,
-  test,
-  waitForStoredDraft,
-} from './support/posts';
+  findText,
+  openProject,
+  pressButton,
+} from './support/actions';
+import { createPhoto } from './support/files';
+import { expect, findArticle, openCompose, openFeed, openPost, test } from './support/posts';
+import { listUploadPaths, waitForStoredDraft } from './support/storage';
 
 async function restartApp(page, project) {
   await page.reload();

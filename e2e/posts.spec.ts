@@ -1,11 +1,10 @@
-import { fillField, findButton, findText, pressButton } from './support/actions';
+import { fillField, findButton, findField, findText, pressButton } from './support/actions';
 import { goOffline, goOnline } from './support/network';
 import {
   choosePostAction,
   createComment,
   expect,
   findArticle,
-  findField,
   openCompose,
   openFeed,
   openPost,

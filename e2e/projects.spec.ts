@@ -1,6 +1,12 @@
-import { fillField, findButton, findText, openProject, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findText,
+  openProject,
+  pressButton,
+  pressRow,
+} from './support/actions';
 import { expect, test as base } from './support/fixtures';
-import { pressRow } from './support/invites';
 import { goOffline, goOnline } from './support/network';
 
 const test = base.extend({

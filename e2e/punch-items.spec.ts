@@ -1,14 +1,16 @@
-import { fillField, findButton, openTab, pressButton } from './support/actions';
-import { expect, test } from './support/fixtures';
-import { createStaffedProject, findField } from './support/posts';
 import {
-  chooseAssignee,
+  fillField,
+  findButton,
   findCheckbox,
+  findField,
   findRadio,
-  findTaskRow,
-  loadTask,
-  openTaskList,
-} from './support/tasks';
+  openTab,
+  pressButton,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { CAMERA_GRANTED, takePhoto } from './support/photos';
+import { createStaffedProject } from './support/projects';
+import { chooseAssignee, findTaskRow, loadTask, openTaskList } from './support/tasks';
 
 test('"Save and add next" keeps the room and assignee, and each item gets a number', async ({
   createUser,
@@ -40,12 +42,11 @@ test('"Save and add next" keeps the room and assignee, and each item gets a numb
 test('a walk-through starts each punch item from the camera', async ({ createUser, openPhone }) => {
   const { project, pro } = await createStaffedProject(createUser);
   await pro.createTask(project, { title: 'Caulk the niche', type: 'punch' });
-  const page = await openTaskList(openPhone, pro, project, { permissions: ['camera'] });
+  const page = await openTaskList(openPhone, pro, project, CAMERA_GRANTED);
   await findCheckbox(page, 'Punch').click();
 
   await pressButton(page, 'Add item with the camera');
-  await pressButton(page, 'Take photo');
-  await pressButton(page, 'Use photo');
+  await takePhoto(page);
   await expect(findButton(page, /^Remove photo/)).toBeVisible();
   await fillField(page, 'Title', 'Chipped tile');
   await pressButton(page, 'Save and photograph next');
@@ -54,4 +55,28 @@ test('a walk-through starts each punch item from the camera', async ({ createUse
   await expect
     .poll(() => loadTask(pro, project, 'Chipped tile'))
     .toMatchObject({ type: 'punch', mediaIds: [expect.any(String)] });
+});
+
+test('after an item from the camera, "Save and add next" starts without its photo', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  await pro.createTask(project, { title: 'Caulk the niche', type: 'punch' });
+  const page = await openTaskList(openPhone, pro, project, CAMERA_GRANTED);
+  await findCheckbox(page, 'Punch').click();
+  await pressButton(page, 'Add item with the camera');
+  await takePhoto(page);
+  await expect(findButton(page, 'Remove photo 1')).toBeVisible();
+  await fillField(page, 'Title', 'Chipped tile');
+
+  await pressButton(page, 'Save and add next');
+  await expect(findField(page, 'Title')).toHaveValue('');
+  await fillField(page, 'Title', 'Loose hinge');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => loadTask(pro, project, 'Loose hinge'))
+    .toMatchObject({ type: 'punch', mediaIds: [] });
+  expect((await loadTask(pro, project, 'Chipped tile')).mediaIds).toHaveLength(1);
 });

@@ -2,6 +2,8 @@ import {
   chooseFiles,
   fillField,
   findButton,
+  findCheckbox,
+  findRadio,
   findText,
   openTab,
   pressButton,
@@ -9,13 +11,11 @@ import {
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
-import { createStaffedProject } from './support/posts';
+import { createStaffedProject } from './support/projects';
 import {
   approveOption,
   chooseAssignee,
   createSelection,
-  findCheckbox,
-  findRadio,
   findTaskRow,
   loadTask,
   openTaskEditor,

@@ -9,7 +9,10 @@ import {
   recordSystemNotifications,
   signInWithPush,
 } from './support/notifications';
-import { chooseLabels, createStaffedProject } from './support/posts';
+import { writePost } from './support/outbox';
+import { chooseLabels, createPhotos, openFeed } from './support/posts';
+import { createStaffedProject } from './support/projects';
+import { waitForStoredProject } from './support/storage';
 
 /** A team member writes a post offline and asks to sign out. */
 async function requestSignOutWithUnsentPost({ createUser, openPhone }) {
@@ -88,4 +91,20 @@ test("after A signs out offline, B gets none of A's data or notifications", asyn
   await expect(findText(page, /Grout the shower/)).toHaveCount(0);
   expect(JSON.stringify(await listSystemNotifications(page))).not.toContain('Grout the shower');
   expect(await pro.listItems(project, 'posts')).toEqual([]);
+});
+
+test('the warning counts a post and its photos as one change', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, team } = await createStaffedProject(createUser);
+  const page = await openFeed(openPhone, team, project);
+  await waitForStoredProject(page, project);
+  await goOffline(page);
+  await writePost(page, 'Tile is up', { photos: createPhotos(2) });
+  await pressButton(page, 'Back');
+
+  await openAccountRow(page, 'Sign out');
+
+  await expect(findText(page, '1 change not sent yet')).toBeVisible();
 });

@@ -1,7 +1,7 @@
-import { fillField, openProject, pressButton } from './support/actions';
+import { fillField, findHeading, openProject, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createStaffedProject } from './support/posts';
-import { findHeading, findTaskRow, loadTask, pickDueValue } from './support/tasks';
+import { createStaffedProject } from './support/projects';
+import { findTaskRow, loadTask, pickDueValue } from './support/tasks';
 
 const title = 'Order the valve';
 

@@ -2,17 +2,19 @@ import {
   chooseFiles,
   fillField,
   findButton,
+  findField,
+  findRadio,
   findText,
   openProject,
   pressButton,
 } from './support/actions';
-import { createPhoto } from './support/files';
+import { createPdf, createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
-import { createStaffedProject, findField } from './support/posts';
+import { CAMERA_GRANTED, takePhoto } from './support/photos';
+import { createStaffedProject } from './support/projects';
 import {
   chooseAssignee,
   chooseAudience,
-  findRadio,
   findTaskRow,
   loadTask,
   openTaskEditor,
@@ -188,4 +190,40 @@ test('making a task team-only unassigns a client', async ({ createUser, openPhon
 
   await expect(findButton(page.getByRole('dialog'), /Marco Ortiz/)).toBeVisible();
   await expect(findButton(page.getByRole('dialog'), /Priya Shah/)).toHaveCount(0);
+});
+
+test('a camera photo is saved with the task', async ({ createUser, openPhone }) => {
+  const { project, team } = await createStaffedProject(createUser);
+  const page = await openTaskList(openPhone, team, project, CAMERA_GRANTED);
+  await pressButton(page, 'New task');
+  await fillField(page, 'Title', 'Patch the drywall');
+
+  await pressButton(page, 'Camera');
+  await takePhoto(page);
+  await expect(findButton(page, 'Remove photo 1')).toBeVisible();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => loadTask(team, project, 'Patch the drywall'))
+    .toMatchObject({ mediaIds: [expect.any(String)] });
+});
+
+test('a new task omits a document that was deleted meanwhile', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  const plan = await pro.uploadFile(project, await createPdf('plan.pdf'));
+  const page = await openTaskList(openPhone, pro, project);
+  await pressButton(page, 'New task');
+  await fillField(page, 'Title', 'Check the plan');
+  await pressButton(page, 'From Docs');
+  await pressButton(page, /plan\.pdf/);
+  await expect(findButton(page, 'Remove plan.pdf')).toBeVisible();
+  await pro.request('DELETE', `/media/${plan.id}`);
+  await expect(findText(page, /no longer available/)).toBeVisible();
+
+  await pressButton(page, 'Save');
+
+  await expect.poll(() => loadTask(pro, project, 'Check the plan')).toMatchObject({ mediaIds: [] });
 });

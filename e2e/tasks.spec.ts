@@ -1,14 +1,8 @@
-import { findButton, findText, pressButton } from './support/actions';
+import { findButton, findCheckbox, findHeading, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createStaffedProject, sendComment } from './support/posts';
-import {
-  findCheckbox,
-  findHeading,
-  findTaskRow,
-  loadTask,
-  openTaskList,
-  recordTaskUpdates,
-} from './support/tasks';
+import { sendComment } from './support/posts';
+import { createStaffedProject } from './support/projects';
+import { findTaskRow, loadTask, openTaskList, recordTaskUpdates } from './support/tasks';
 
 const title = 'Order the valve';
 

@@ -1,14 +1,10 @@
 import { openTab, pressButton } from '../support/actions';
 import { createPhoto } from '../support/files';
 import { goOffline, goOnline } from '../support/network';
-import {
-  findBanner,
-  openUnsentChanges,
-  UNSUPPORTED_FILE,
-  waitForStoredProject,
-  writePost,
-} from '../support/outbox';
-import { createStaffedProject, openFeed, openPost, sendComment } from '../support/posts';
+import { findBanner, openUnsentChanges, UNSUPPORTED_FILE, writePost } from '../support/outbox';
+import { openFeed, openPost, sendComment } from '../support/posts';
+import { createStaffedProject } from '../support/projects';
+import { waitForStoredProject } from '../support/storage';
 import { captureScreen, expect, test } from './capture';
 
 test('offline and unsent changes', async ({ createUser, openPhone }) => {

@@ -1,12 +1,18 @@
 import { readFileSync } from 'node:fs';
-import { chooseFiles, fillField, findButton, findText, pressButton } from '../support/actions';
+import {
+  chooseFiles,
+  chooseOption,
+  fillField,
+  findButton,
+  findText,
+  pressButton,
+} from '../support/actions';
 import { createPhoto, requireServerPackage } from '../support/files';
 import {
   CAMERA_GRANTED,
-  chooseOption,
   configureFakeCamera,
   dragAcross,
-  openCompose,
+  openComposeInNewProject,
 } from '../support/photos';
 import { captureScreen, expect, test } from './capture';
 
@@ -16,7 +22,7 @@ const IN_LANDSCAPE = { isLandscape: true };
 configureFakeCamera(test, 'kitchen', () => sharp(createPhoto().buffer).resize(1600, 1200));
 
 test('camera', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_GRANTED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_GRANTED);
   await pressButton(page, 'Camera');
   await page.getByRole('switch', { name: 'Grid' }).click();
   await expect(findButton(page, 'Take photo')).toBeEnabled();
@@ -35,7 +41,7 @@ test('camera', async ({ createUser, openPhone }) => {
 });
 
 test('camera without permission', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, { permissions: [] });
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, { permissions: [] });
   await pressButton(page, 'Camera');
   await expect(findButton(page, 'Settings')).toBeVisible();
   await captureScreen(page, 'camera-denied');
@@ -43,7 +49,7 @@ test('camera without permission', async ({ createUser, openPhone }) => {
 });
 
 test('camera that is absent or fails', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone }, CAMERA_GRANTED);
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_GRANTED);
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Camera in use'));
   });
@@ -58,7 +64,7 @@ test('camera that is absent or fails', async ({ createUser, openPhone }) => {
 });
 
 test('photo editor', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone });
+  const { page } = await openComposeInNewProject({ createUser, openPhone });
   await chooseFiles(page, () => pressButton(page, 'Library'), [createPhoto()]);
   await pressButton(page, 'Crop photo 1');
   await chooseOption(page, '4:3');
@@ -86,7 +92,7 @@ test('photo editor', async ({ createUser, openPhone }) => {
 });
 
 test('photo that the phone cannot decode', async ({ createUser, openPhone }) => {
-  const { page } = await openCompose({ createUser, openPhone });
+  const { page } = await openComposeInNewProject({ createUser, openPhone });
   const buffer = readFileSync('server/src/modules/images/tests/quadrants.heic');
   await chooseFiles(page, () => pressButton(page, 'Library'), [
     { name: 'IMG_2.heic', mimeType: 'image/heic', buffer },

@@ -2,6 +2,7 @@ import {
   chooseFiles,
   fillField,
   findButton,
+  findField,
   findText,
   openProject,
   pressButton,
@@ -11,13 +12,12 @@ import {
   chooseLabels,
   choosePostAction,
   createComment,
-  createStaffedProject,
-  findField,
   openFeed,
   openPost,
   sendComment,
   uploadPhotos,
 } from '../support/posts';
+import { createStaffedProject } from '../support/projects';
 import { captureScreen, demoUsers, expect, test } from './capture';
 
 async function openDemoFeed(openPhone, user) {

@@ -1,9 +1,17 @@
-import { fillField, findText, openProject, openTab, pressButton } from '../support/actions';
 import {
+  fillField,
+  findText,
+  openProject,
+  openTab,
+  pressButton,
+  pressRow,
+} from '../support/actions';
+import {
+  acceptInvite,
   createAddress,
   createInvite,
+  expireInvite,
   openInviteLink,
-  pressRow,
   waitForMail,
 } from '../support/invites';
 import { goOffline } from '../support/network';
@@ -128,4 +136,27 @@ test('an invitee', async ({ stack, createUser, openPhone }) => {
   await pro.request('DELETE', `/invites/${invite.id}`);
   await openInviteLink(otherPage, invite);
   await captureScreen(otherPage, 'invite-revoked');
+});
+
+test('unusable invites', async ({ stack, createUser, openPhone }) => {
+  const [pro, invitee] = [await createUser('Noor Haddad'), await createUser('Pat Lee')];
+  const project = await pro.createProject('Maple Ave Kitchen');
+  const expiredInvite = await createInvite(pro, project, createAddress());
+  expireInvite(stack, expiredInvite);
+  const usedInvite = await createInvite(pro, project, invitee.email);
+  await acceptInvite(invitee, usedInvite);
+
+  const phones = {
+    'signed-out': await openPhone(),
+    'signed-in': await openPhone(await createUser('Sam Lee')),
+  };
+  for (const [sessionState, page] of Object.entries(phones)) {
+    await openInviteLink(page, expiredInvite);
+    await expect(findText(page, 'This invite has expired')).toBeVisible();
+    await captureScreen(page, `invite-expired-${sessionState}`);
+    await pressButton(page, 'Close');
+    await openInviteLink(page, usedInvite);
+    await expect(findText(page, 'This invite was already used')).toBeVisible();
+    await captureScreen(page, `invite-used-${sessionState}`);
+  }
 });

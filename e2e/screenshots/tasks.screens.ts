@@ -1,11 +1,16 @@
-import { fillField, findText, openTab, pressButton } from '../support/actions';
+import {
+  fillField,
+  findCheckbox,
+  findRadio,
+  findText,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { goOffline, goOnline } from '../support/network';
-import { createStaffedProject } from '../support/posts';
+import { createStaffedProject } from '../support/projects';
 import {
   approveOption,
   createSelection,
-  findCheckbox,
-  findRadio,
   findTaskRow,
   openTaskEditor,
   openTaskList,

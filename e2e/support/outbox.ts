@@ -32,19 +32,6 @@ export async function writePost(
   await expect(findButton(page, 'New post')).toBeVisible();
 }
 
-/** Waits until the project's lists are stored, so that the phone can lose its network. */
-export async function waitForStoredProject(page, project) {
-  const countManifests = projectId =>
-    new Promise(resolve => {
-      indexedDB.open('kingpost-storage').onsuccess = ({ target: { result: database } }) => {
-        const request = database.transaction('entries').objectStore('entries').getAllKeys();
-        const pattern = new RegExp(`${projectId}/\\w+/manifest$`);
-        request.onsuccess = () => resolve(request.result.filter(key => pattern.test(key)).length);
-      };
-    });
-  await expect.poll(() => page.evaluate(countManifests, project.id)).toBe(4);
-}
-
 export const UNSUPPORTED_FILE = {
   name: 'survey.pdf',
   mimeType: 'application/pdf',

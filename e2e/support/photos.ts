@@ -2,7 +2,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import baseConfig from '../../playwright.config';
-import { findButton, openProject, pressButton } from './actions';
+import { chooseOption, findButton, openProject, pressButton } from './actions';
+import { readContent } from './documents';
 import { requireServerPackage } from './files';
 
 const sharp = requireServerPackage('sharp');
@@ -83,7 +84,7 @@ export function configureFakeCamera(test, name, createImage) {
 }
 
 /** Opens Compose in a new project of a new user. */
-export async function openCompose({ createUser, openPhone }, contextOptions) {
+export async function openComposeInNewProject({ createUser, openPhone }, contextOptions) {
   const user = await createUser('Marco Ortiz');
   const project = await user.createProject();
   const page = await openPhone(user, contextOptions);
@@ -92,8 +93,10 @@ export async function openCompose({ createUser, openPhone }, contextOptions) {
   return { user, project, page };
 }
 
-export function chooseOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
+/** Takes one photo in the open camera and accepts it unedited. */
+export async function takePhoto(page) {
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Use photo');
 }
 
 /** Drags between two `[x, y]` fractions of the element that `locator` finds. */
@@ -119,8 +122,7 @@ export async function postPhotos({ page, user, project }, photoCount = 1) {
   const mediaItems = await user.listItems(project, 'media');
   return Promise.all(
     mediaIds.map(async id => {
-      const response = await user.fetch('GET', `/media/${id}/content`);
-      const bytes = Buffer.from(await response.arrayBuffer());
+      const bytes = await readContent(user, { id });
       const { width, height, format } = await sharp(bytes).metadata();
       return { width, height, format, bytes, media: mediaItems.find(item => item.id === id) };
     }),

@@ -1,4 +1,4 @@
-import { findButton, openProject, pressButton } from './actions';
+import { findButton, findRadio, openProject, pressButton } from './actions';
 import { createPhoto } from './files';
 
 export async function openTaskList(openPhone, user, project, contextOptions = {}) {
@@ -10,18 +10,6 @@ export async function openTaskList(openPhone, user, project, contextOptions = {}
 /** Finds a task's row. Its accessible name begins with the title and a comma. */
 export function findTaskRow(page, title) {
   return page.getByRole('button', { name: `${title}, ` });
-}
-
-export function findCheckbox(scope, name) {
-  return scope.getByRole('checkbox', { name, exact: typeof name === 'string' });
-}
-
-export function findHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function findRadio(page, name) {
-  return page.getByRole('radio', { name });
 }
 
 export async function openTaskEditor(page, title) {
