@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
@@ -7,9 +8,9 @@ import {
   createValidationError,
 } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { authorize, authorizeNewItem } from '../../policy.js';
+import { authorize, authorizeNewItem, canPerform } from '../../policy.js';
 import { mediaReferences } from '../attachments/tables.js';
-import { assertNotArchived, requireActiveMember } from '../members/access.js';
+import { assertNotArchived, requireActiveMember, type Member } from '../members/access.js';
 import { findLabelByName, listLabels } from '../projects/labels.js';
 import type { LabelKind } from '../projects/tables.js';
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
@@ -18,11 +19,27 @@ import { BlobBatch, listBlobKeys, removeBlobs } from './blobs.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
 import { assertNotLocked } from './service.js';
-import type { BlobKeys, MediaRow } from './tables.js';
+import { mediaVersions, type BlobKeys, type MediaRow } from './tables.js';
 
 interface Transfer extends TransferMediaInput {
   mode: 'copy' | 'move';
   mediaId: string;
+}
+
+/** A move takes the history along, and a client could open it in a project where they are a Pro. */
+function assertHistoryMovable({ database }: Context, member: Member, row: MediaRow): void {
+  if (canPerform(member, 'readVersionHistory')) return;
+  const isFromOtherMember = and(
+    eq(mediaVersions.mediaId, row.id),
+    ne(mediaVersions.uploaderId, member.userId),
+  );
+  if (database.select().from(mediaVersions).where(isFromOtherMember).get()) {
+    throw createConflictError(
+      'history_restricted',
+      `File "${row.id}" has earlier versions that role "${member.role}" cannot read`,
+      'This file has earlier versions from the team, so it stays here. Copy it instead.',
+    );
+  }
 }
 
 /** Loads the source file if the caller is a Pro in both projects, or its uploader and in both. */
@@ -34,6 +51,7 @@ function authorizeTransfer(context: Context, { userId }: Caller, transfer: Trans
   if (mode === 'move') {
     assertNotArchived(member);
     assertNotLocked(row);
+    assertHistoryMovable(context, member, row);
   }
   if (targetProjectId === row.projectId) {
     throw createValidationError(

@@ -29,6 +29,15 @@ test('a copy stays readable after its original is deleted', async () => {
   expect(await readContent(pro, copy)).toEqual(PDF_BYTES);
 });
 
+test('a client cannot move a file whose history holds a version from the team', async () => {
+  const { pro, client, target, uploadFile, transfer } = await setUpTwoProjects();
+  target.addMember(client, 'pro');
+  const file = await uploadFile(client);
+  await uploadVersion(pro, file, createPdfBytes('with costs')).expect(201);
+  await uploadVersion(pro, file, createPdfBytes('without costs')).expect(201);
+  expect((await transfer(client, 'move', file)).body.error.code).toBe('history_restricted');
+});
+
 test('a copy takes only the current version', async () => {
   const { pro, uploadFile, transfer } = await setUpTwoProjects();
   const file = await uploadFile(pro);
