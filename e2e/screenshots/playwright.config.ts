@@ -7,5 +7,5 @@ export default defineConfig(baseConfig, {
   outputDir: '../../build/screenshot-results',
   globalSetup: '../support/buildPreview.ts',
   timeout: 300_000,
-  use: { serverEnvironment: { SEED: 'true' } },
+  use: { serverEnvironment: { SEED: 'true', TZ: baseConfig.use.timezoneId } },
 });

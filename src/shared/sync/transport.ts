@@ -76,7 +76,7 @@ export class Transport {
         const attempt = request.clone();
         attempt.headers.set('Authorization', authorization);
         return sendRequest(attempt, { signals: [request.signal, this.lifetime.signal] });
-      });
+      }, isTokenRejection);
     } finally {
       clearTimeout(timer);
     }

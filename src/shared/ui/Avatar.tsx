@@ -16,7 +16,7 @@ function getInitials(name: string): string {
 }
 
 function pickColor(name: string): string | undefined {
-  const hash = [...name].reduce((sum, character) => (sum * 37 + character.charCodeAt(0)) % 9973, 0);
+  const hash = [...name].reduce((sum, character) => (sum * 53 + character.charCodeAt(0)) % 9973, 0);
   return avatarColors[hash % avatarColors.length];
 }
 

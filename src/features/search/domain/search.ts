@@ -45,6 +45,15 @@ function searchTasks(tasks: TaskRow[], terms: string[]): TaskRow[] {
   return [...new Set([...numberedTasks, ...filterTasks(tasks, terms)])];
 }
 
+/** Folds every row's text in advance, so that the first key press costs no more than later ones. */
+export function indexProject({ posts, tasks, comments, media }: ProjectRows): void {
+  filterTasks(tasks, []);
+  filterOptions(tasks, []);
+  filterMessages(posts, []);
+  filterMessages(comments, []);
+  filterFiles(media, []);
+}
+
 /** Finds the rows that contain every term, grouped by kind and newest first. */
 export function searchProject(
   rows: ProjectRows,

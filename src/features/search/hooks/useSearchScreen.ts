@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
 import { parseTerms } from '../domain/matching';
-import { searchProject, type SearchKind, type SearchMatch } from '../domain/search';
+import { indexProject, searchProject, type SearchKind, type SearchMatch } from '../domain/search';
 
 const COLLAPSED_MATCH_COUNT = 4;
 
@@ -38,16 +38,20 @@ export function useSearchScreen(projectId: string) {
   const comments = useCollection(projectId, 'comments');
   const media = useCollection(projectId, 'media');
 
+  const projectRows = useMemo(
+    () => ({ posts: posts.rows, tasks: tasks.rows, comments: comments.rows, media: media.rows }),
+    [posts.rows, tasks.rows, comments.rows, media.rows],
+  );
+  useEffect(() => indexProject(projectRows), [projectRows]);
+
   const terms = useMemo(() => parseTerms(deferredQuery), [deferredQuery]);
-  const items = useMemo(() => {
-    const groups = searchProject(
-      { posts: posts.rows, tasks: tasks.rows, comments: comments.rows, media: media.rows },
-      terms,
-    );
-    return groups.flatMap(({ kind, rows }) =>
-      createListItems(kind, rows, expandedKinds.includes(kind)),
-    );
-  }, [posts.rows, tasks.rows, comments.rows, media.rows, terms, expandedKinds]);
+  const items = useMemo(
+    () =>
+      searchProject(projectRows, terms).flatMap(({ kind, rows }) =>
+        createListItems(kind, rows, expandedKinds.includes(kind)),
+      ),
+    [projectRows, terms, expandedKinds],
+  );
 
   return {
     query,
