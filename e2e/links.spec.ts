@@ -56,6 +56,16 @@ test('a pasted link joins the project', async ({ project, invitee, invite, openP
   await expect(findButton(page, 'New project')).toBeVisible();
 });
 
+test('a link pasted from Sign in leads to sign-up', async ({ pro, project, openPhone }) => {
+  const invite = await createInvite(pro, project, createAddress());
+  const page = await openPhone();
+  await pressButton(page, 'I have an invite');
+  await fillField(page, 'Invite link', invite.url);
+  await pressButton(page, 'Continue');
+  await signUpFromWelcome(page, 'Pat Lee');
+  await expect(findProjectHeading(page, project)).toBeVisible();
+});
+
 test('text without a link gets a message beside the field', async ({ invitee, openPhone }) => {
   const page = await openPhone(invitee);
   await pressButton(page, 'I have an invite');

@@ -56,6 +56,7 @@ export function useSignInScreen(initialEmail: string | undefined) {
     signInWithPasskey: () => void signInWithPasskey(),
     openForgotPassword: () =>
       navigation.navigate('ForgotPassword', { email: form.getValues('email') }),
+    openInviteEntry: () => navigation.navigate('EnterInvite'),
     openSignUp: () => navigation.navigate('SignUp', { email: form.getValues('email') }),
   };
 }

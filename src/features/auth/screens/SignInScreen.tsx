@@ -53,6 +53,13 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
             onPress={screen.openSignUp}
           />
         </View>
+        <Button
+          label="I have an invite"
+          variant="link"
+          size="compact"
+          className="-mt-2.5"
+          onPress={screen.openInviteEntry}
+        />
       </View>
     </AuthLayout>
   );
