@@ -1,4 +1,12 @@
-import { findButton, findCheckbox, findHeading, findText, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findCheckbox,
+  findField,
+  findHeading,
+  findText,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { sendComment } from './support/posts';
 import { createStaffedProject } from './support/projects';
@@ -104,4 +112,20 @@ test('the tasks of an archived project are read-only', async ({ createUser, open
   await findTaskRow(page, title).click();
   await expect(findHeading(page, 'Task #1')).toBeVisible();
   await expect(findButton(page, /^(Edit|Mark as done|More actions)$/)).toHaveCount(0);
+});
+
+test('a comment typed on a task that is deleted meanwhile can become a post', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, team } = await createStaffedProject(createUser);
+  const task = await pro.createTask(project, { title: 'Set the sink' });
+  const page = await openTaskList(openPhone, team, project);
+  await findTaskRow(page, task.title).click();
+  await fillField(page, 'Comment', 'The trap still leaks.');
+
+  await pro.request('DELETE', `/tasks/${task.id}`);
+  await pressButton(page, 'Turn my comment into a post');
+
+  await expect(findField(page, 'Post text')).toHaveValue('The trap still leaks.');
 });

@@ -3,6 +3,7 @@ import { attachmentScreens } from '../attachments';
 import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
+export { UnsentCommentFooter } from './components/UnsentCommentFooter';
 export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 

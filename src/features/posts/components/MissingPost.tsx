@@ -1,10 +1,10 @@
-import { Button, DeletedState, Footer, Header, LoadingState, Screen } from '../../../shared/ui';
+import { DeletedState, Header, LoadingState, Screen } from '../../../shared/ui';
 import { useMissingPost } from '../hooks/useMissingPost';
+import { UnsentCommentFooter } from './UnsentCommentFooter';
 
 /** The screen of a post that is not on the phone: still loading, unreachable or deleted. */
 export function MissingPost({ projectId, postId }: { projectId: string; postId: string }) {
-  const { isDeleted, error, hasUnsentComment, retry, goBack, convertCommentToPost } =
-    useMissingPost(projectId, postId);
+  const { isDeleted, error, retry, goBack } = useMissingPost(projectId, postId);
   return (
     <Screen>
       <Header title="Post" />
@@ -13,11 +13,7 @@ export function MissingPost({ projectId, postId }: { projectId: string; postId: 
       ) : (
         <LoadingState shape="cards" error={error} onRetry={retry} />
       )}
-      {isDeleted && hasUnsentComment && (
-        <Footer>
-          <Button label="Turn my comment into a post" onPress={convertCommentToPost} />
-        </Footer>
-      )}
+      {isDeleted && <UnsentCommentFooter projectId={projectId} parentId={postId} />}
     </Screen>
   );
 }

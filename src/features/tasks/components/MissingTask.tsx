@@ -1,14 +1,17 @@
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { DeletedState, Header, LoadingState, Screen } from '../../../shared/ui';
+import { UnsentCommentFooter } from '../../posts';
 
 interface MissingTaskProps {
+  projectId: string;
+  taskId: string;
   isDeleted: boolean;
   error: unknown;
   retry: () => void;
 }
 
 /** The screen of a task that is loading, failed to load or was deleted. */
-export function MissingTask({ isDeleted, error, retry }: MissingTaskProps) {
+export function MissingTask({ projectId, taskId, isDeleted, error, retry }: MissingTaskProps) {
   const navigation = useAppNavigation();
   return (
     <Screen>
@@ -18,6 +21,7 @@ export function MissingTask({ isDeleted, error, retry }: MissingTaskProps) {
       ) : (
         <LoadingState shape="rows" error={error} onRetry={retry} />
       )}
+      {isDeleted && <UnsentCommentFooter projectId={projectId} parentId={taskId} />}
     </Screen>
   );
 }

@@ -104,7 +104,11 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
 
 function TaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
   const { task, ...lookup } = useTask(project.id, taskId);
-  return task ? <TaskDetail project={project} task={task} /> : <MissingTask {...lookup} />;
+  return task ? (
+    <TaskDetail project={project} task={task} />
+  ) : (
+    <MissingTask projectId={project.id} taskId={taskId} {...lookup} />
+  );
 }
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {

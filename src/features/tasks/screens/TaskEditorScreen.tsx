@@ -68,7 +68,7 @@ function NewTaskLoader({
 
 function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
   const { firstSeenTask, ...lookup } = useTask(project.id, taskId);
-  if (!firstSeenTask) return <MissingTask {...lookup} />;
+  if (!firstSeenTask) return <MissingTask projectId={project.id} taskId={taskId} {...lookup} />;
   if (!getTaskPermissions(project, firstSeenTask).canEdit)
     return <ReadOnlyState project={project} />;
   return <SavedTaskEditor project={project} task={firstSeenTask} isDeleted={lookup.isDeleted} />;
