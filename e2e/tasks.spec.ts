@@ -129,3 +129,16 @@ test('a comment typed on a task that is deleted meanwhile can become a post', as
 
   await expect(findField(page, 'Post text')).toHaveValue('The trap still leaks.');
 });
+
+test('a client sees the status of an open task that they cannot change', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, client } = await createStaffedProject(createUser);
+  await pro.createTask(project, { title: 'Book the final clean' });
+  const page = await openTaskList(openPhone, client, project);
+
+  await findTaskRow(page, 'Book the final clean').click();
+
+  await expect(findText(page, 'Open')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { describeForeignZone, formatDueSentence } from '../domain/dueDates';
 import { createGroupResolver, groupLabels, type TaskGroup } from '../domain/groups';
 import { statusLabels } from '../domain/labels';
+import { getTaskPermissions } from '../domain/status';
 import { useToday } from '../hooks/useToday';
 
 const dueTones: Record<TaskGroup, Tone> = {
@@ -45,6 +46,9 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
   const dueSentence = formatDueSentence(task, today);
   const zoneLabel = task.dueTime && describeForeignZone(project.timeZone);
   const roomName = project.getLabelName(task.roomId);
+  // Otherwise `StatusSection` shows the status.
+  const isOpenAndReadOnly =
+    task.status === 'open' && !getTaskPermissions(project, task).canChangeStatus;
   return (
     <View className="gap-2.5">
       <Text role="heading" variant="title" selectable>
@@ -55,6 +59,7 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
           {group === 'overdue' && <Pill label={groupLabels.overdue} tone="danger" />}
           {dueSentence ? <Pill label={dueSentence} icon={Calendar} tone={dueTones[group]} /> : null}
           {zoneLabel ? <Pill label={zoneLabel} /> : null}
+          {isOpenAndReadOnly && <Pill label={statusLabels.open} />}
           {task.status === 'in_progress' && <Pill label={statusLabels.in_progress} tone="info" />}
           {roomName ? <Pill label={roomName} icon={DoorOpen} tone="info" /> : null}
           {task.tags.map(tag => (
