@@ -1,4 +1,5 @@
 import type { Member, Visibility } from '../../../shared/api/types';
+import { foldText } from '../../../shared/format/folding';
 import { isWordCharacter, parseRichText } from './richText';
 
 type Candidate = Pick<Member, 'userId' | 'name' | 'role'>;
@@ -42,18 +43,9 @@ export function findMentionQuery(text: string, caretIndex: number): MentionQuery
   return { start, end: caretIndex, prefix };
 }
 
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Returns the members with a word that starts with `prefix`, ignoring case and accents. */
 export function matchMembers<Person extends Candidate>(members: Person[], prefix: string) {
-  return members.filter(({ name }) =>
-    ` ${normalizeName(name)}`.includes(` ${normalizeName(prefix)}`),
-  );
+  return members.filter(({ name }) => ` ${foldText(name)}`.includes(` ${foldText(prefix)}`));
 }
 
 export function insertMention(text: string, { start, end }: MentionQuery, name: string): string {

@@ -1,3 +1,4 @@
+import { foldText } from '../../../shared/format/folding';
 import type { Schemas } from '../../../shared/api/types';
 
 type TimeZone = Schemas['TimeZone'];
@@ -24,9 +25,7 @@ export function getZoneCity(zoneId: string): string {
 }
 
 function splitWords(text: string): string[] {
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return unaccentedText
-    .toLowerCase()
+  return foldText(text)
     .split(/[\s/_.,-]+/)
     .filter(Boolean);
 }

@@ -1,5 +1,5 @@
+import { foldText } from '../../../shared/format/folding';
 import type { Collection, Rows, TaskRow } from '../../../shared/sync/collections';
-import { foldText } from './matching';
 
 export type ProjectRows = { [Name in Collection]: Rows[Name][] };
 
