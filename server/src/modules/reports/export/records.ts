@@ -11,7 +11,7 @@ export type ProjectRecords = ReturnType<typeof loadProjectRecords>;
 /** Reads everything that a project lists, oldest first. */
 export function loadProjectRecords(context: Context, project: Project) {
   function listRows<Name extends Collection>(collection: Name) {
-    const table = collectionTables[collection as Collection];
+    const table: (typeof collectionTables)[Collection] = collectionTables[collection];
     const isListed = and(eq(table.projectId, project.id), eq(table.isListed, true));
     return context.database
       .select()
