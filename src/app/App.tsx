@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { ServicesContext, type Services } from '../shared/ports/services';
 import { useSessionManager } from '../shared/session/hooks';
 import { DialogHost, Logo, ToastHost } from '../shared/ui';
+import { IsDarkContext } from '../shared/ui/theme';
 import { RecoveryScreen } from './RecoveryScreen';
 import { SignedInApp } from './SignedInApp';
 import { SignedOutApp } from './SignedOutApp';
@@ -34,18 +35,20 @@ export function App({ services }: { services: Services }) {
   const isDark = useColorScheme() === 'dark';
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <SessionSwitch />
-            </ErrorBoundary>
-            <ToastHost />
-            <DialogHost />
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <IsDarkContext value={isDark}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                <SessionSwitch />
+              </ErrorBoundary>
+              <ToastHost />
+              <DialogHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </IsDarkContext>
     </ServicesContext>
   );
 }

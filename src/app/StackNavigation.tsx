@@ -1,9 +1,9 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useContext, useState, type ReactNode } from 'react';
 import type { RootRoutes, ScreenDefinition } from '../shared/navigation/routes';
 import { fontFamilies, useColors } from '../shared/ui';
+import { IsDarkContext } from '../shared/ui/theme';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -11,7 +11,7 @@ function useNavigationTheme(): Theme {
   const { link, background, card, foreground, border, dangerFill } = useColors();
   const describeFont = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
   return {
-    dark: useColorScheme() === 'dark',
+    dark: useContext(IsDarkContext),
     colors: { primary: link, background, card, text: foreground, border, notification: dangerFill },
     fonts: {
       regular: describeFont(fontFamilies.normal),

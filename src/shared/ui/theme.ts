@@ -1,11 +1,14 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import palette from './palette.json';
 
 /** Each name is also a Tailwind colour in kebab case: `mutedText` is `text-muted-text`. */
 export type ColorName = keyof typeof palette.light;
 
+/** `App` subscribes to the system's colour scheme once, instead of every text and icon. */
+export const IsDarkContext = createContext(false);
+
 export function useColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? palette.dark : palette.light;
+  return useContext(IsDarkContext) ? palette.dark : palette.light;
 }
 
 export const fontFamilies = {
