@@ -49,7 +49,7 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
             <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
               {projectName}
             </Text>
-            <Text variant="secondary" color="mutedText">
+            <Text variant="secondary" color="mutedText" className="shrink-0">
               {`· ${formatRelativeTime(createdAt)}`}
             </Text>
           </View>
