@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import logins from '../../server/dev/seed/logins.json';
 import { expect, test as base } from '../support/fixtures';
+import { enlargeText } from './largeText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const SETTLE_DELAY_MS = 350;
@@ -50,7 +51,14 @@ async function expectNoSeriousViolation(page, name) {
   expect.soft(seriousViolations, `axe-core violations on ${name}`).toEqual([]);
 }
 
-/** Saves the current screen in both themes and both sizes, and checks it with axe-core. */
+async function captureLargeText(page, name) {
+  const restoreText = await page.evaluateHandle(enlargeText);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-large-text.png` });
+  await restoreText.evaluate(restore => restore());
+}
+
+/** Saves the current screen in both themes, both sizes and at 200% text, and checks it with axe-core. */
 export async function captureScreen(page, name, { isLandscape = false } = {}) {
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of isLandscape ? landscapePhones : portraitPhones) {
@@ -64,4 +72,5 @@ export async function captureScreen(page, name, { isLandscape = false } = {}) {
         await expectNoSeriousViolation(page, `${name} (${colorScheme})`);
     }
   }
+  await captureLargeText(page, name);
 }
