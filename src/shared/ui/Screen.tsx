@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFooterLayoutHandler } from './footerHeights';
 
 /** The background of a screen, clear of the status bar and of side insets. */
 export function Screen({
@@ -25,8 +26,10 @@ export function Screen({
 /** A bar at the bottom of a screen, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
+  const recordHeight = useFooterLayoutHandler();
   return (
     <View
+      onLayout={recordHeight}
       className="gap-2 border-t border-border bg-card px-4 pt-3"
       style={{ paddingBottom: bottom + 12 }}
     >

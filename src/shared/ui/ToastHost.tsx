@@ -1,16 +1,25 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useFooterHeight } from './footerHeights';
 import { overlayStack } from './overlayStack';
 import { Text } from './Text';
 import { floatingShadow } from './theme';
 import { toastStore, type Toast } from './toast';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar, the + button and an editor's footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar and the + button. */
+const MIN_BOTTOM_OFFSET = 84;
+const FOOTER_GAP = 12;
+
+/** Starts half opaque, so that the first frame already shows the message. */
+const slideIn = FadeInDown.duration(160).withInitialValues({
+  opacity: 0.5,
+  transform: [{ translateY: 12 }],
+});
 
 function hideToast(): void {
   toastStore.setState({ toast: undefined });
@@ -20,29 +29,37 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
   const { message, action } = toast;
   const { left, right } = useSafeAreaInsets();
   return (
-    <View
-      role="status"
-      className="absolute mx-4 min-h-12 flex-row items-center rounded-button bg-inverse"
-      style={[floatingShadow, position, { left, right, pointerEvents: action ? 'auto' : 'none' }]}
+    <Animated.View
+      entering={slideIn}
+      style={[
+        position,
+        { position: 'absolute', left, right, pointerEvents: action ? 'auto' : 'none' },
+      ]}
     >
-      <Text color="onInverse" className="flex-1 px-4 py-3">
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          className="min-h-12 justify-center px-4 active:opacity-60"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <Text weight="semibold" color="inverseLink">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
-    </View>
+      <View
+        role="status"
+        className="mx-4 min-h-12 flex-row items-center rounded-button bg-inverse"
+        style={floatingShadow}
+      >
+        <Text color="onInverse" className="flex-1 px-4 py-3">
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            className="min-h-12 justify-center px-4 active:opacity-60"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text weight="semibold" color="inverseLink">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </Animated.View>
   );
 }
 
@@ -58,6 +75,7 @@ export function ToastHost() {
   const { toast } = useStore(toastStore);
   const isInOverlay = useStore(overlayStack, ({ ids }) => ids.some(id => id === toast?.overlayId));
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
 
   useEffect(() => {
@@ -68,6 +86,7 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast || isInOverlay) return null;
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+  const offset = Math.max(MIN_BOTTOM_OFFSET, footerHeight - insets.bottom + FOOTER_GAP);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + offset;
   return <ToastView toast={toast} position={{ bottom }} />;
 }
