@@ -5,6 +5,7 @@ import { VersionHistoryScreen } from './screens/VersionHistoryScreen';
 
 export { FileThumbnail } from './components/FileThumbnail';
 export { KeptFileDownloads } from './components/KeptFileDownloads';
+export { PhotoPager } from './components/PhotoPager';
 export { DocumentsScreen } from './screens/DocumentsScreen';
 
 export const documentScreens = [

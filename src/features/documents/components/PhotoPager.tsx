@@ -1,96 +1,106 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useState } from 'react';
-import {
-  ActivityIndicator,
-  View,
-  type LayoutRectangle,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
-import { useMediaFile } from '../../../shared/files/useCachedFile';
-import { indexRows, type MediaRow } from '../../../shared/sync/collections';
-import { useCollection } from '../../../shared/sync/hooks';
-import { ErrorState } from '../../../shared/ui';
-import { ZoomableImage } from '../../../shared/ui/ZoomableImage';
-import { PositionBadge } from './PositionBadge';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { MediaRow } from '../../../shared/sync/collections';
+import { getPageAfterSwipe } from '../domain/paging';
+import { PhotoPage } from './PhotoPage';
 
-interface PhotoPageProps {
-  photo: MediaRow;
-  isActive: boolean;
-  onZoomChange: (isZoomed: boolean) => void;
+const MIN_SWIPE_DISTANCE = 12;
+const PAGE_TIMING = { duration: 220 };
+
+interface PageFrameProps {
+  pageIndex: number;
+  /** The pager's scroll position, in pages. */
+  position: SharedValue<number>;
+  isCurrent: boolean;
+  children: ReactNode;
 }
 
-/** Shows the best size that the phone has. Only the active page downloads the original. */
-const PhotoPage = memo(function PhotoPage({ photo, isActive, onZoomChange }: PhotoPageProps) {
-  const content = useMediaFile(isActive ? photo : undefined, 'content');
-  const feed = useMediaFile(photo, 'feed');
-  const grid = useMediaFile(photo, 'grid');
-  const uri = content.uri ?? feed.uri ?? grid.uri;
-  if (uri) {
-    return (
-      <ZoomableImage key={photo.id} uri={uri} label={photo.fileName} onZoomChange={onZoomChange} />
-    );
-  }
-  if (content.error) {
-    return (
-      <View className="flex-1 bg-background">
-        <ErrorState error={content.error} onRetry={() => void content.retry()} />
-      </View>
-    );
-  }
-  return <ActivityIndicator aria-label="Loading" className="flex-1" />;
-});
+function PageFrame({ pageIndex, position, isCurrent, children }: PageFrameProps) {
+  const { width } = useWindowDimensions();
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (pageIndex - position.get()) * width }],
+  }));
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, offsetStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
 
 interface PhotoPagerProps {
-  projectId: string;
-  photoIds: string[];
-  activeId: string;
-  onChange: (photoId: string) => void;
+  photos: MediaRow[];
+  index: number;
+  onIndexChange: (index: number) => void;
 }
 
-export function PhotoPager({ projectId, photoIds, activeId, onChange }: PhotoPagerProps) {
-  const photosById = indexRows(useCollection(projectId, 'media').rows);
-  const photos = photoIds.flatMap(photoId => photosById.get(photoId) ?? []);
-  const activeIndex = photos.findIndex(photo => photo.id === activeId);
-  const [layout, setLayout] = useState<LayoutRectangle>();
-  // A new width or a removed photo shifts the offsets, so the list restarts at the active photo.
-  const listKey = `${layout?.width}/${photos.length}`;
-  const [zoomedListKey, setZoomedListKey] = useState<string>();
-  const reportZoom = useCallback(
-    (isZoomed: boolean) => setZoomedListKey(isZoomed ? listKey : undefined),
-    [listKey],
-  );
+/** Pages through photos by swipe. Only the current page and its neighbours are mounted. */
+export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
+  const { width } = useWindowDimensions();
+  const pageCount = photos.length;
+  const currentId = photos[index]?.id;
+  const [zoomedId, setZoomedId] = useState<string>();
+  if (zoomedId !== undefined && zoomedId !== currentId) setZoomedId(undefined);
+  // In pages, so that it stays valid when the phone rotates.
+  const position = useSharedValue(index);
+  useEffect(() => position.set(withTiming(index, PAGE_TIMING)), [position, index]);
 
-  function reportPage({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, layoutMeasurement } = nativeEvent;
-    // During a rotation the list still has its previous width, and its offset names no page.
-    if (!layout || Math.abs(layoutMeasurement.width - layout.width) > 1) return;
-    const photo = photos[Math.round(contentOffset.x / layout.width)];
-    if (photo && photo.id !== activeId) onChange(photo.id);
-  }
+  const swipe = usePanGesture({
+    enabled: zoomedId === undefined,
+    maxPointers: 1,
+    activeOffsetX: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      position.set(index - translationX / width);
+    },
+    onDeactivate: ({ translationX, velocityX }) => {
+      'worklet';
+      const nextIndex = getPageAfterSwipe(
+        index,
+        pageCount,
+        translationX / width,
+        velocityX / width,
+      );
+      position.set(withTiming(nextIndex, PAGE_TIMING));
+      scheduleOnRN(onIndexChange, nextIndex);
+    },
+  });
 
+  const firstMountedIndex = Math.max(index - 1, 0);
   return (
-    <View className="flex-1 bg-night" onLayout={event => setLayout(event.nativeEvent.layout)}>
-      {layout && layout.width > 0 && (
-        <FlashList
-          key={listKey}
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          scrollEnabled={zoomedListKey !== listKey}
-          showsHorizontalScrollIndicator={false}
-          data={photos}
-          initialScrollIndex={activeIndex}
-          keyExtractor={photo => photo.id}
-          onScroll={reportPage}
-          renderItem={({ item }) => (
-            <View style={{ width: layout.width, height: layout.height }}>
-              <PhotoPage photo={item} isActive={item.id === activeId} onZoomChange={reportZoom} />
-            </View>
-          )}
-        />
-      )}
-      {photos.length > 1 && <PositionBadge position={activeIndex + 1} count={photos.length} />}
-    </View>
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} style={styles.viewport}>
+        {photos.slice(firstMountedIndex, index + 2).map((photo, offset) => {
+          const pageIndex = firstMountedIndex + offset;
+          const isCurrent = pageIndex === index;
+          return (
+            <PageFrame
+              key={photo.id}
+              pageIndex={pageIndex}
+              position={position}
+              isCurrent={isCurrent}
+            >
+              <PhotoPage
+                photo={photo}
+                label={`Photo ${pageIndex + 1} of ${pageCount}`}
+                isCurrent={isCurrent}
+                onZoomChange={isZoomed => setZoomedId(isZoomed ? photo.id : undefined)}
+              />
+            </PageFrame>
+          );
+        })}
+      </View>
+    </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+});

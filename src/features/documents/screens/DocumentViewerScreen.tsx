@@ -6,7 +6,7 @@ import { ProjectGate, type ProjectView } from '../../projects';
 import { DocumentContent } from '../components/DocumentContent';
 import { EarlierVersionBanner } from '../components/EarlierVersionBanner';
 import { FileSheets } from '../components/FileSheets';
-import { PhotoPager } from '../components/PhotoPager';
+import { PhotoContent } from '../components/PhotoContent';
 import { ViewerToolbar } from '../components/ViewerToolbar';
 import { useDocumentViewer } from '../hooks/useDocumentViewer';
 
@@ -50,11 +50,11 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
       )}
       <View className="flex-1">
         {file.kind === 'photo' ? (
-          <PhotoPager
+          <PhotoContent
             projectId={project.id}
             photoIds={viewer.photoIds}
-            activeId={file.id}
-            onChange={viewer.showPhoto}
+            currentId={file.id}
+            onShowPhoto={viewer.showPhoto}
           />
         ) : (
           <DocumentContent

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { indexRows } from '../../../shared/sync/collections';
+import { useCollection } from '../../../shared/sync/hooks';
+import { PhotoPager } from './PhotoPager';
+import { PositionBadge } from './PositionBadge';
+
+interface PhotoContentProps {
+  projectId: string;
+  photoIds: string[];
+  currentId: string;
+  onShowPhoto: (photoId: string) => void;
+}
+
+/** The viewer's content for a photo. It pages through those of `photoIds` that still exist. */
+export function PhotoContent({ projectId, photoIds, currentId, onShowPhoto }: PhotoContentProps) {
+  const mediaById = indexRows(useCollection(projectId, 'media').rows);
+  const photos = photoIds.flatMap(photoId => mediaById.get(photoId) ?? []);
+  const index = photos.findIndex(photo => photo.id === currentId);
+  return (
+    <View className="flex-1 bg-night">
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onIndexChange={nextIndex => onShowPhoto(photos[nextIndex]?.id ?? currentId)}
+      />
+      {photos.length > 1 && <PositionBadge position={index + 1} count={photos.length} />}
+    </View>
+  );
+}
