@@ -36,6 +36,18 @@ export function removeMentionNotifications(
   );
 }
 
+/** Removes the unread `completed` notifications of a task that is open again. */
+export function removeCompletedNotifications(write: Write, taskId: string): void {
+  deleteNotifications(
+    write,
+    and(
+      eq(notifications.sourceId, taskId),
+      eq(notifications.kind, 'completed'),
+      eq(notifications.read, false),
+    ),
+  );
+}
+
 /** Removes an item's notifications from the members of an audience that can no longer read it. */
 export function removeNotificationsOfItem(
   write: Write,

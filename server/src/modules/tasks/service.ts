@@ -11,6 +11,7 @@ import { mergeMediaIds } from '../attachments/parents.js';
 import { findMember, requireActiveMember, type Member } from '../members/access.js';
 import { assertUsersCanRead } from '../members/mentions.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { removeCompletedNotifications } from '../notifications/removal.js';
 import { assertLabelsExist } from '../projects/labels.js';
 import { projects } from '../projects/tables.js';
 import { loadWritableRow } from '../sync/access.js';
@@ -41,6 +42,9 @@ function completeTaskWrite(write: Write, member: Member, task: TaskRow, previous
   assertValidTask(task, previous);
   if (task.status === 'done' && previous?.status !== 'done') {
     notifyUsers(write, [task.createdBy], { kind: 'completed', refType: 'task', item: task });
+  }
+  if (task.status !== 'done' && previous?.status === 'done') {
+    removeCompletedNotifications(write, task.id);
   }
   if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
     notifyUsers(write, [task.assigneeId], { kind: 'assigned', refType: 'task', item: task });

@@ -42,6 +42,23 @@ test('completion notifies the creator once', async () => {
   expect(await listKinds(pro)).toEqual(['completed']);
 });
 
+test('reopening a task withdraws its unread completion notification', async () => {
+  const { pro, team, createTask } = await setUpProject();
+  const task = await createTask(pro);
+  await team.patch(`/tasks/${task.id}`, { status: 'done' }).expect(200);
+  await team.patch(`/tasks/${task.id}`, { status: 'open' }).expect(200);
+  expect(await listKinds(pro)).toEqual([]);
+});
+
+test('reopening a task keeps a completion notification that was read', async () => {
+  const { pro, team, createTask } = await setUpProject();
+  const task = await createTask(pro);
+  await team.patch(`/tasks/${task.id}`, { status: 'done' }).expect(200);
+  await pro.post('/notifications/read', { createdUntil: '2099-01-01T00:00:00Z' }).expect(204);
+  await team.patch(`/tasks/${task.id}`, { status: 'open' }).expect(200);
+  expect(await listKinds(pro)).toEqual(['completed']);
+});
+
 test('an update that completes a task and assigns it to its creator notifies once', async () => {
   const { pro, team, createTask } = await setUpProject();
   const task = await createTask(pro);
