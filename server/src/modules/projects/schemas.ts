@@ -11,6 +11,9 @@ import { limits } from '../../limits.js';
 import { personSchema } from '../members/schemas.js';
 import { labelKinds } from './tables.js';
 
+/** Bounds the rows that a summary reads. The app shows "99+" long before. */
+export const MAX_UNREAD_COUNT = 1000;
+
 export const labelSchema = z.object({ id: idSchema, name: z.string() }).meta({ id: 'Label' });
 
 export const projectSummarySchema = z
@@ -24,11 +27,11 @@ export const projectSummarySchema = z
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     role: roleSchema,
-    unreadCount: z.int(),
+    unreadCount: z.int().describe(`Stops at ${MAX_UNREAD_COUNT}`),
     lastReadAt: timestampSchema,
     newestUnreadAt: timestampSchema
       .nullable()
-      .describe('The createdAt of the newest post or comment in unreadCount'),
+      .describe('The createdAt of the newest unread post or comment'),
     openTaskCount: z.int(),
     overdueTaskCount: z.int(),
     cover: z

@@ -8,11 +8,11 @@ import { media } from '../media/tables.js';
 import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { posts } from '../posts/tables.js';
-import { getAudience } from '../sync/collections.js';
+import { getAudience, type Audience } from '../sync/collections.js';
 import { getLatestRevision } from '../sync/revisions.js';
 import { tasks } from '../tasks/tables.js';
 import { listLabels } from './labels.js';
-import type { Project, ProjectSummary } from './schemas.js';
+import { MAX_UNREAD_COUNT, type Project, type ProjectSummary } from './schemas.js';
 import { projects } from './tables.js';
 
 const FIRST_MEMBER_COUNT = 4;
@@ -26,9 +26,9 @@ function isReadable(table: typeof posts | typeof comments | typeof tasks | typeo
 }
 
 const getStatements = cacheStatement(database => {
-  const prepareUnreadCount = (table: typeof posts | typeof comments) =>
-    database
-      .select({ count: count(), newestAt: max(table.createdAt) })
+  const prepareUnreadCount = (table: typeof posts | typeof comments) => {
+    const unreadRows = database
+      .select({ createdAt: table.createdAt })
       .from(table)
       .where(
         and(
@@ -37,7 +37,14 @@ const getStatements = cacheStatement(database => {
           ne(table.authorId, sql.placeholder('userId')),
         ),
       )
+      .orderBy(desc(table.createdAt))
+      .limit(MAX_UNREAD_COUNT)
+      .as('unread_rows');
+    return database
+      .select({ count: count(), newestAt: max(unreadRows.createdAt) })
+      .from(unreadRows)
       .prepare();
+  };
   return {
     project: database
       .select()
@@ -65,18 +72,13 @@ const getStatements = cacheStatement(database => {
   };
 });
 
-function querySummary(context: Context, member: Member, today: string): ProjectSummary {
+/** Returns the part of a summary that is the same for all members of an audience. */
+function queryOverview(context: Context, projectId: string, audience: Audience, today: string) {
   const statements = getStatements(context.database);
-  const parameters = {
-    ...member,
-    audience: getAudience(member.role),
-    today,
-  };
+  const parameters = { projectId, audience, today };
   const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
     statements.project.get(parameters)!;
   const members = listMembers(context, id);
-  const unreadPosts = statements.unreadPosts.get(parameters)!;
-  const unreadComments = statements.unreadComments.get(parameters)!;
   return {
     id,
     ownerId,
@@ -86,11 +88,6 @@ function querySummary(context: Context, member: Member, today: string): ProjectS
     archived,
     createdAt,
     updatedAt,
-    role: member.role,
-    unreadCount: unreadPosts.count + unreadComments.count,
-    lastReadAt: member.lastReadAt,
-    newestUnreadAt:
-      [unreadPosts.newestAt, unreadComments.newestAt].filter(Boolean).sort().at(-1) ?? null,
     ...statements.openTasks.get(parameters)!,
     cover: statements.cover.get(parameters) ?? null,
     memberCount: members.length,
@@ -100,24 +97,35 @@ function querySummary(context: Context, member: Member, today: string): ProjectS
   };
 }
 
-/** An event in one project has phones pull their whole list, in which the other summaries are unchanged. */
-const summaries = new LRUCache<string, ProjectSummary>({ max: 5000 });
+/** After a write, the members of a project all pull their list. A key holds the newest revision id. */
+const overviews = new LRUCache<string, ReturnType<typeof queryOverview>>({ max: 5000 });
+
+function getOverview(context: Context, { projectId, role, timeZone }: Member) {
+  const audience = getAudience(role);
+  const today = DateTime.fromMillis(context.clock.now(), { zone: timeZone }).toISODate()!;
+  // An open transaction can still change rows under its revision.
+  if (context.database.$client.inTransaction) {
+    return queryOverview(context, projectId, audience, today);
+  }
+  const key = [projectId, getLatestRevision(context, projectId).id, audience, today].join();
+  const overview = overviews.get(key) ?? queryOverview(context, projectId, audience, today);
+  overviews.set(key, overview);
+  return overview;
+}
 
 function summarizeProject(context: Context, member: Member): ProjectSummary {
-  const { projectId, userId, lastReadAt, timeZone } = member;
-  const today = DateTime.fromMillis(context.clock.now(), { zone: timeZone }).toFormat('yyyy-MM-dd');
-  // An open transaction can still change rows under its revision.
-  if (context.database.$client.inTransaction) return querySummary(context, member, today);
-  const key = [
-    projectId,
-    getLatestRevision(context, projectId).id,
-    userId,
-    lastReadAt,
-    today,
-  ].join();
-  const summary = summaries.get(key) ?? querySummary(context, member, today);
-  summaries.set(key, summary);
-  return summary;
+  const statements = getStatements(context.database);
+  const parameters = { ...member, audience: getAudience(member.role) };
+  const unreadPosts = statements.unreadPosts.get(parameters)!;
+  const unreadComments = statements.unreadComments.get(parameters)!;
+  return {
+    ...getOverview(context, member),
+    role: member.role,
+    unreadCount: Math.min(unreadPosts.count + unreadComments.count, MAX_UNREAD_COUNT),
+    lastReadAt: member.lastReadAt,
+    newestUnreadAt:
+      [unreadPosts.newestAt, unreadComments.newestAt].filter(Boolean).sort().at(-1) ?? null,
+  };
 }
 
 export function listProjects(context: Context, userId: string): ProjectSummary[] {

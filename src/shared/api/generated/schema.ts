@@ -4492,10 +4492,11 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
             role: components["schemas"]["Role"];
+            /** @description Stops at 1000 */
             unreadCount: number;
             /** Format: date-time */
             lastReadAt: string;
-            /** @description The createdAt of the newest post or comment in unreadCount */
+            /** @description The createdAt of the newest unread post or comment */
             newestUnreadAt: string | null;
             openTaskCount: number;
             overdueTaskCount: number;
@@ -4528,10 +4529,11 @@ export interface components {
             /** Format: date-time */
             updatedAt: string;
             role: components["schemas"]["Role"];
+            /** @description Stops at 1000 */
             unreadCount: number;
             /** Format: date-time */
             lastReadAt: string;
-            /** @description The createdAt of the newest post or comment in unreadCount */
+            /** @description The createdAt of the newest unread post or comment */
             newestUnreadAt: string | null;
             openTaskCount: number;
             overdueTaskCount: number;

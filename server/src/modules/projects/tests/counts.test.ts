@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { runWrite } from '../../../database/write.js';
 import { setUpProject } from '../../../testing/testProject.js';
+import { findRow, insertRow } from '../../sync/rows.js';
 
 async function setUpCounts() {
   const fixture = await setUpProject();
@@ -18,6 +21,21 @@ test('the unread count holds the posts and comments of others', async () => {
   expect(await getSummary(pro)).toMatchObject({
     unreadCount: 2,
     newestUnreadAt: comment.createdAt,
+  });
+});
+
+test('the unread count stops at 1,000 and still names the newest item', async () => {
+  const { server, pro, team, createPost, getSummary } = await setUpCounts();
+  const { id } = await createPost(team);
+  const { sequence: _sequence, ...row } = findRow(server.context, 'posts', id);
+  runWrite(server.context, null, write => {
+    for (let index = 0; index < 1000; index++)
+      insertRow(write, 'posts', { ...row, id: randomUUID() });
+  });
+  const newestPost = await createPost(team);
+  expect(await getSummary(pro)).toMatchObject({
+    unreadCount: 1000,
+    newestUnreadAt: newestPost.createdAt,
   });
 });
 
