@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { HOUR_MS, type Context } from './context.js';
+import { createMessageClasses } from './http/messageClasses.js';
 import { acceptConnections } from './realtime/connections.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -10,6 +11,8 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 const REQUEST_TIMEOUT_MS = HOUR_MS;
 /** Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+/** All phones reconnect at once after a restart; Node's default is 511. */
+const CONNECTION_BACKLOG = 4096;
 
 export interface Stoppable {
   stop(): Promise<void>;
@@ -20,12 +23,17 @@ interface RunningServer extends Stoppable {
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
+  const app = createApp(context);
   const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(context),
+    {
+      ...createMessageClasses(app),
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
+    app,
   );
   acceptConnections(context, httpServer);
-  httpServer.listen(context.config.port, context.config.host);
+  httpServer.listen(context.config.port, context.config.host, CONNECTION_BACKLOG);
   await once(httpServer, 'listening');
   const { port } = httpServer.address() as AddressInfo;
   context.logger.info({ host: context.config.host, port }, 'Server is listening');
