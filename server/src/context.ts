@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
+import type { CommitQueue } from './database/commitQueue.js';
 import type { Database } from './database/database.js';
 import type { MailTransport } from './mail/transport.js';
 import type { Authenticator } from './modules/auth/authenticator.js';
@@ -17,6 +18,7 @@ export interface Context {
   clock: Clock;
   logger: Logger;
   database: Database;
+  commitQueue: CommitQueue;
   blobStore: BlobStore;
   mailTransport: MailTransport;
   realtime: Realtime;

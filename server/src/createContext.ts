@@ -3,6 +3,7 @@ import path from 'node:path';
 import { pino } from 'pino';
 import type { Config } from './config.js';
 import type { Context } from './context.js';
+import { CommitQueue } from './database/commitQueue.js';
 import { DATABASE_FILE_NAME, openDatabase } from './database/database.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { passwordAuthenticator } from './modules/auth/authenticator.js';
@@ -21,6 +22,7 @@ export function createContext(config: Config, overrides: Partial<Context> = {}):
     clock: Date,
     logger: pino(),
     database,
+    commitQueue: new CommitQueue(database),
     blobStore: new DiskBlobStore(config.dataDirectory),
     mailTransport: createSmtpTransport(config),
     realtime,

@@ -71,7 +71,6 @@ export class InProcessServer {
 
   constructor() {
     this.context.logger.level = 'error';
-    this.context.database.$client.pragma('temp_store = MEMORY');
     acceptConnections(this.context, createServer());
     process.once('exit', () => rmSync(this.dataDirectory, { recursive: true, force: true }));
   }

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../context.js';
 import type { Caller } from '../http/route.js';
 import type { RowChange } from '../realtime/realtime.js';
-import { cacheStatement } from './database.js';
+import { cacheStatement, runTransaction } from './database.js';
 import { idempotencyKeys } from './tables.js';
 
 /** The state of one transaction. */
@@ -71,15 +71,14 @@ export function runWrite<Result>(
     notifiedUserIds: new Set(),
     afterCommit: callback => callbacks.push(callback),
   };
-  const result = context.database.transaction(
-    () => {
-      if (caller) recordIdempotencyKey(context, caller);
-      return apply(write);
-    },
-    { behavior: 'immediate' },
-  );
-  // Callbacks run first, because they move sockets between rooms after a membership change.
-  for (const callback of callbacks) callback();
-  context.realtime.publishChanges(write.rowChanges);
+  const result = runTransaction(context.database, () => {
+    if (caller) recordIdempotencyKey(context, caller);
+    return apply(write);
+  });
+  context.commitQueue.runAfterCommit(() => {
+    // Callbacks run first, because they move sockets between rooms after a membership change.
+    for (const callback of callbacks) callback();
+    context.realtime.publishChanges(write.rowChanges);
+  });
   return result;
 }

@@ -32,7 +32,10 @@ function createAuthentication(context: Context): RequestHandler {
 function createHandler(context: Context, route: Route): RequestHandler {
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
-    const reply = await route.run({ context, caller: getCaller(response), request, response });
+    const runRoute = () => route.run({ context, caller: getCaller(response), request, response });
+    const reply = await (route.hasSharedCommit
+      ? context.commitQueue.enqueue(runRoute)
+      : runRoute());
     if (Buffer.isBuffer(reply)) response.type('json').send(reply);
     else if (route.reply) response.status(route.status ?? 200).json(reply);
     else if (!route.replyType) response.status(204).end();

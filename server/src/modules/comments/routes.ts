@@ -19,6 +19,7 @@ export const commentRoutes = [
     body: createCommentSchema,
     reply: commentSchema,
     status: 201,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createComment(context, caller, params.id, body),
   }),
   defineRoute({
@@ -28,6 +29,7 @@ export const commentRoutes = [
     params: idParams,
     body: updateCommentSchema,
     reply: commentSchema,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updateComment(context, caller, params.id, body),
   }),
   defineRoute({
@@ -35,6 +37,7 @@ export const commentRoutes = [
     path: '/comments/:id',
     summary: 'Delete a comment',
     params: idParams,
+    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deleteComment(context, caller, params.id),
   }),
 ];

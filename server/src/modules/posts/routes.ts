@@ -14,6 +14,7 @@ export const postRoutes = [
     body: createPostSchema,
     reply: postSchema,
     status: 201,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createPost(context, caller, params.id, body),
   }),
   defineRoute({
@@ -23,6 +24,7 @@ export const postRoutes = [
     params: idParams,
     body: updatePostSchema,
     reply: postSchema,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updatePost(context, caller, params.id, body),
   }),
   defineRoute({
@@ -30,6 +32,7 @@ export const postRoutes = [
     path: '/posts/:id',
     summary: 'Delete a post',
     params: idParams,
+    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deletePost(context, caller, params.id),
   }),
 ];

@@ -21,6 +21,7 @@ export const taskRoutes = [
     body: createTaskSchema,
     reply: taskSchema,
     status: 201,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createTask(context, caller, params.id, body),
   }),
   defineRoute({
@@ -30,6 +31,7 @@ export const taskRoutes = [
     params: idParams,
     body: updateTaskSchema,
     reply: taskSchema,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updateTask(context, caller, params.id, body),
   }),
   defineRoute({
@@ -37,6 +39,7 @@ export const taskRoutes = [
     path: '/tasks/:id',
     summary: 'Delete a task',
     params: idParams,
+    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deleteTask(context, caller, params.id),
   }),
   defineRoute({
@@ -47,6 +50,7 @@ export const taskRoutes = [
     body: createDecisionSchema,
     reply: taskSchema,
     status: 201,
+    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) =>
       approveOption(context, caller, params.id, body.optionId, body.id),
   }),
