@@ -41,7 +41,7 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
         className="mx-4 min-h-12 flex-row items-center rounded-button bg-inverse"
         style={floatingShadow}
       >
-        <Text color="onInverse" className="flex-1 px-4 py-3">
+        <Text color="onInverse" maxFontSizeMultiplier={1.4} className="flex-1 px-4 py-3">
           {message}
         </Text>
         {action && (
@@ -53,7 +53,7 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
               action.onPress();
             }}
           >
-            <Text weight="semibold" color="inverseLink">
+            <Text weight="semibold" color="inverseLink" maxFontSizeMultiplier={1.4}>
               {action.label}
             </Text>
           </Pressable>
