@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from '../auth/tables.js';
 import { createSyncedColumns } from '../sync/tables.js';
@@ -47,6 +48,9 @@ export const media = sqliteTable(
   table => [
     index('media_by_project').on(table.projectId),
     index('media_by_version').on(table.projectId, table.version),
+    index('media_by_deletion')
+      .on(table.projectId, table.deletedAt)
+      .where(isNotNull(table.deletedAt)),
     index('media_by_kind').on(table.projectId, table.kind),
     index('media_by_parent').on(table.parentId),
   ],

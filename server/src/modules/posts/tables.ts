@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from '../auth/tables.js';
 import {
@@ -24,6 +25,9 @@ export const posts = sqliteTable(
   table => [
     index('posts_by_project').on(table.projectId),
     index('posts_by_version').on(table.projectId, table.version),
+    index('posts_by_deletion')
+      .on(table.projectId, table.deletedAt)
+      .where(isNotNull(table.deletedAt)),
     // Covers the unread count.
     index('posts_by_creation').on(
       table.projectId,

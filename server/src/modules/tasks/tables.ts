@@ -56,6 +56,9 @@ export const tasks = sqliteTable(
   table => [
     index('tasks_by_project').on(table.projectId),
     index('tasks_by_version').on(table.projectId, table.version),
+    index('tasks_by_deletion')
+      .on(table.projectId, table.deletedAt)
+      .where(isNotNull(table.deletedAt)),
     // Covers the open and overdue counts.
     index('tasks_by_status').on(
       table.projectId,
