@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundFetch, BackgroundTask } from '../ports/backgroundFetch';
 
@@ -37,8 +38,10 @@ export const nativeBackgroundFetch: BackgroundFetch = {
   },
 };
 
-/** Android runs this task after the user has closed the app. */
-export function registerHeadlessTask(task: BackgroundTask): void {
+/** Prepares `task` for a process that the system launches without a screen. */
+export function registerLaunchTask(task: BackgroundTask): void {
+  if (Platform.OS === 'ios') return void nativeBackgroundFetch.schedule(task);
+  // On Android, `configure` would finish and cancel the job that launched this process.
   NativeBackgroundFetch.registerHeadlessTask(async ({ taskId, timeout: isTimeout }) => {
     if (isTimeout) NativeBackgroundFetch.finish(taskId);
     else await runAndFinish(task, taskId);

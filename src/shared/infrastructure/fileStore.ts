@@ -51,6 +51,7 @@ export const nativeFileStore: FileStore = {
     const targetPath = resolvePath(path);
     const partialPath = `${targetPath}.partial`;
     await createParentDirectory(targetPath);
+    if (signal.aborted) throw new Error(`GET ${url} was aborted before it started`);
     const task = BlobUtil.config({ path: partialPath }).fetch('GET', url, headers);
     void task.progress((receivedBytes, totalBytes) =>
       onProgress(Math.max(0, receivedBytes / totalBytes)),

@@ -1,6 +1,6 @@
 import type { BackgroundTask } from '../ports/backgroundFetch';
 import type { NotificationServices } from '../ports/notificationServices';
-import { nativeBackgroundFetch, registerHeadlessTask } from './backgroundFetch';
+import { nativeBackgroundFetch, registerLaunchTask } from './backgroundFetch';
 import { NativeSystemNotifications } from './systemNotifications';
 
 const systemNotifications = new NativeSystemNotifications();
@@ -13,6 +13,5 @@ export const notificationServices: NotificationServices = {
 /** The entry point calls this, because the system can launch the app without any screen. */
 export function registerBackgroundHandlers(task: BackgroundTask): void {
   systemNotifications.registerEventHandlers();
-  registerHeadlessTask(task);
-  void nativeBackgroundFetch.schedule(task);
+  registerLaunchTask(task);
 }

@@ -12,9 +12,12 @@ function countUtf8Bytes(text: string): number {
   return encodeURIComponent(text).replace(/%../g, '.').length;
 }
 
-/** Replaces path separators, and shortens the part before the extension to the file system's limit. */
+/**
+ * Replaces path separators and colons, and shortens the part before the extension to the file
+ * system's limit. On Android, react-native-fs parses a path with a colon as a URI with a scheme.
+ */
 function toFileSystemName(name: string): string {
-  const characters = [...name.replace(/[/\\]/g, '-')];
+  const characters = [...name.replace(/[/\\:]/g, '-')];
   const extension = characters.splice(Math.max(0, characters.lastIndexOf('.'))).join('');
   const isTooLong = () => countUtf8Bytes(characters.join('') + extension) > MAX_FILE_NAME_BYTES;
   while (characters.length > 0 && isTooLong()) characters.pop();

@@ -1,5 +1,14 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../ports/pickers';
+
+const IOS_DISMISSAL_MS = 500;
+
+/** iOS reports the selection while the picker still closes, and can refuse a sheet until then. */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios')
+    await new Promise<void>(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
+}
 
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos(limit) {
@@ -17,6 +26,7 @@ export const nativePhotoPicker: PhotoPicker = {
     });
     if (errorCode)
       throw new Error(`launchImageLibrary failed with "${errorCode}": ${errorMessage}`);
+    await waitForDismissal();
     // Older Android pickers ignore selectionLimit.
     return assets
       .slice(0, limit)

@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
-import { nativeBackgroundFetch, registerHeadlessTask } from '../backgroundFetch';
+import { nativeBackgroundFetch, registerLaunchTask } from '../backgroundFetch';
 
 jest.mock('react-native-background-fetch', () => ({
   STATUS_AVAILABLE: 2,
@@ -15,7 +16,8 @@ beforeEach(() => {
 });
 
 function createHeadlessHandler(task) {
-  registerHeadlessTask(task);
+  jest.replaceProperty(Platform, 'OS', 'android');
+  registerLaunchTask(task);
   return NativeBackgroundFetch.registerHeadlessTask.mock.calls[0][0];
 }
 
@@ -44,6 +46,18 @@ test('finishes an event only after its task', async () => {
   });
 
   expect(callOrder).toEqual(['task', 'fetch-1']);
+});
+
+test('a launch on iOS subscribes to the fetch', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  registerLaunchTask(jest.fn());
+  expect(NativeBackgroundFetch.configure).toHaveBeenCalled();
+});
+
+test('a launch on Android does not reschedule the running job', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  registerLaunchTask(jest.fn());
+  expect(NativeBackgroundFetch.configure).not.toHaveBeenCalled();
 });
 
 test('finishes a headless task that fails', async () => {

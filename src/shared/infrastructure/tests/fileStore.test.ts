@@ -21,8 +21,7 @@ jest.mock('react-native-blob-util', () => ({ config: jest.fn() }));
 beforeEach(() => mockFiles.clear());
 
 /** Downloads `body`. Without `status` the transfer stays incomplete until it is aborted. */
-function download({ body, status }) {
-  const controller = new AbortController();
+function download({ body, status, controller = new AbortController() }) {
   BlobUtil.config.mockImplementation(({ path }) => ({
     fetch() {
       let cancel;
@@ -62,5 +61,13 @@ test('an error reply is returned and leaves no file', async () => {
 
 test('an aborted download leaves no file', async () => {
   await expect(download({ body: 'byt' })).rejects.toThrow('canceled');
+  expect(mockFiles.size).toBe(0);
+});
+
+test('a download that is aborted before its request starts leaves no file', async () => {
+  const controller = new AbortController();
+  const result = download({ body: 'bytes', status: 200, controller });
+  controller.abort();
+  await expect(result).rejects.toThrow('aborted');
   expect(mockFiles.size).toBe(0);
 });

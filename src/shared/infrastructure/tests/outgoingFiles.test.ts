@@ -42,6 +42,7 @@ test('a file is shared as a copy under its name', async () => {
 
 test.each([
   ['over 255 bytes', `${'図'.repeat(116)}.pdf`, `${'図'.repeat(83)}.pdf`],
+  ['with a colon', 'Unit 4: plan.pdf', 'Unit 4- plan.pdf'],
   ['with a slash', 'Oak/Elm report.pdf', 'Oak-Elm report.pdf'],
 ])('a name %s is made valid for the file system', async (_description, name, expectedName) => {
   await nativeFileSharer.shareFile({ ...file, name });
