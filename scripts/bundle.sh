@@ -16,10 +16,7 @@ for platform in ios android; do
   bundle="$output_directory/$platform.jsbundle"
   npx react-native bundle --platform "$platform" --dev false --entry-file index.js \
     --bundle-output "$bundle" --sourcemap-output "$bundle.map" --assets-dest "$output_directory/$platform"
-  if grep -qE "\"$PWD/(dev|e2e|server)/" "$bundle.map" || grep -qE 'kingpost-demo|dana@example' "$bundle"; then
-    echo "$bundle contains development code or a test login" >&2
-    exit 1
-  fi
+  node scripts/checkBundle.mjs "$bundle"
   # As in the release builds, debug information goes to a source map instead of the bytecode.
   "$hermesc" -O -w -emit-binary -output-source-map -out "$output_directory/$platform.hbc" "$bundle"
   echo "$platform: $(wc -c <"$output_directory/$platform.hbc") bytes of bytecode"

@@ -1,6 +1,7 @@
 import './nativeModuleMocks';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
+import { Profiler } from 'react';
 import { AppRegistry, Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { name as appName } from '../../../app.json';
@@ -22,6 +23,26 @@ require('../../../index');
 const [, getRoot] = registerComponent.mock.calls.find(([name]) => name === appName);
 const Root = getRoot();
 
+// React Native reports invalid props, and React reports errors inside a boundary, on the console.
+let consoleError;
+beforeEach(() => {
+  consoleError = jest.spyOn(console, 'error').mockImplementation();
+});
+afterEach(() => {
+  const { calls } = consoleError.mock;
+  consoleError.mockRestore();
+  // Storage and retries finish between a test's steps, which is no defect of the app.
+  expect(calls.filter(([message]) => !String(message).includes('not wrapped in act'))).toEqual([]);
+});
+
+/** A phone cannot draw a string outside `Text`. The preview and the test renderer accept one. */
+function reportBareText(element): void {
+  for (const child of element?.children ?? []) {
+    if (typeof child !== 'string') reportBareText(child);
+    else if (element.type !== 'Text') console.error(`"${child}" is a child of <${element.type}>`);
+  }
+}
+
 /**
  * Mounts the component that index.js registers, with NativeWind's native styles and no network.
  * A test file is one process of the app, so later calls act as a new scene or activity.
@@ -31,5 +52,10 @@ export function launchApp(initialProps = {}): void {
   jest.useFakeTimers();
   global.fetch = () => Promise.reject(new TypeError('Network request failed'));
   registerCSS(css, { inlineRem: 16 });
-  render(<Root {...initialProps} />);
+  const checkCommit = () => screen.isDetached || [screen.toJSON()].flat().forEach(reportBareText);
+  render(
+    <Profiler id="app" onRender={checkCommit}>
+      <Root {...initialProps} />
+    </Profiler>,
+  );
 }

@@ -23,8 +23,11 @@ jest.mock('react-native-keychain', () => {
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/caches',
-  exists: async () => false,
+  // Every stored file exists, so that screens show their images and documents.
+  exists: async () => true,
   mkdir: async () => undefined,
+  read: async () => '',
+  unlink: async () => undefined,
 }));
 jest.mock('react-native-background-fetch', () => ({
   STATUS_AVAILABLE: 2,
@@ -32,14 +35,39 @@ jest.mock('react-native-background-fetch', () => ({
   registerHeadlessTask: jest.fn(),
 }));
 jest.mock('react-native-passkey', () => ({ Passkey: { isSupported: () => true } }));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+}));
+jest.mock('react-native-vision-camera', () => {
+  const device = { hasFlash: true };
+  return {
+    Camera: 'Camera',
+    useCameraDevice: () => device,
+    usePhotoOutput: () => ({}),
+    VisionCamera: {
+      cameraPermissionStatus: 'authorized',
+      createDeviceFactory: async () => ({ getDefaultCamera: () => device }),
+    },
+  };
+});
+jest.mock('react-native-nitro-image', () => {
+  const image = {
+    width: 320,
+    height: 240,
+    rotateAsync: async () => image,
+    cropAsync: async () => image,
+    resizeAsync: async () => image,
+    saveToTemporaryFileAsync: async () => '/caches/preview.jpg',
+    dispose() {},
+  };
+  return { Images: { loadFromFileAsync: async () => image } };
+});
 
 // These libraries need their native module at import, and no screen calls them before a tap.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@react-native-documents/viewer', () => ({}));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
-jest.mock('react-native-nitro-image', () => ({}));
-jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-share', () => ({}));
-jest.mock('react-native-vision-camera', () => ({}));

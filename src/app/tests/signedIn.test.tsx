@@ -1,19 +1,31 @@
 import { launchApp, WAIT_OPTIONS } from './launchApp';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { Image } from 'react-native';
 import { ApiUser } from '../../../dev/testing/apiUser';
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
 import { ServerProcess } from '../../../dev/testing/serverProcess';
 import { keychainSecretStore } from '../../shared/infrastructure/secretStore';
 import { SessionManager } from '../../shared/session/sessionManager';
+import { TabsScreen } from '../TabsScreen';
+
+let user, project, post, task, photo, textFile;
 
 /** Leaves the session and the cache of an earlier, online run in the phone's storage. */
 async function storeSession(serverUrl: string): Promise<void> {
-  const user = await ApiUser.signUp(serverUrl, 'Dana Reyes');
-  const project = await user.createProject('Oak St Remodel');
-  await user.createPost(project, { text: 'Framing is done' });
-  await user.createTask(project, { title: 'Order tile' });
-  await user.uploadFile(project, { name: 'Notes.txt', buffer: Buffer.from('Measurements') });
+  user = await ApiUser.signUp(serverUrl, 'Dana Reyes');
+  project = await user.createProject('Oak St Remodel');
+  photo = await user.uploadFile(project, {
+    name: 'Wall.png',
+    buffer: readFileSync('ios/Kingpost/Images.xcassets/LaunchLogo.imageset/logo.png'),
+  });
+  post = await user.createPost(project, { text: 'Framing is done', mediaIds: [photo.id] });
+  task = await user.createTask(project, { title: 'Order tile' });
+  textFile = await user.uploadFile(project, {
+    name: 'Notes.txt',
+    buffer: Buffer.from('Measurements'),
+  });
   const manager = new SessionManager({
     ...createMemoryServices(serverUrl),
     storage: createAsyncStorage('kingpost'),
@@ -79,9 +91,56 @@ test.each([
   ['Posts', 'Filter', 'Filter posts'],
   ['Tasks', /^Order tile/, 'Mark as done'],
   ['Tasks', 'New task', 'Due date'],
+  ['Docs', 'Actions for Notes.txt', 'Rename'],
 ])('in the %s tab, the button %s opens its screen', async (tabName, buttonName, expectedText) => {
   await openProject();
   await pressControl('tab', tabName);
   await pressControl('button', buttonName);
   expect(await findText(expectedText)).toBeOnTheScreen();
+});
+
+async function openRoute(name, params) {
+  launchApp();
+  await findText('Oak St Remodel');
+  const { navigation } = screen.UNSAFE_getByType(TabsScreen).props;
+  act(() => navigation.navigate(name, { projectId: project.id, ...params }));
+}
+
+test.each([
+  ['NewProject', 'Project name', () => ({})],
+  ['ProjectSettings', 'Export project', () => ({})],
+  ['EditProject', 'Project name', () => ({})],
+  ['Labels', 'General', () => ({ kind: 'room' })],
+  ['InvitePeople', 'E-mail addresses', () => ({})],
+  ['Compose', 'Edit post', () => ({ postId: post.id })],
+  ['Gallery', 'Photo', () => ({ mediaIds: [photo.id], initialIndex: 0 })],
+  ['TaskEditor', 'Edit task', () => ({ taskId: task.id })],
+  ['DocumentViewer', 'Wall.png', () => ({ mediaId: photo.id })],
+  ['VersionHistory', 'Version history', () => ({ mediaId: textFile.id })],
+  ['RecentlyDeleted', 'Recently deleted', () => ({})],
+  ['Search', 'Find anything on this job', () => ({})],
+  ['Report', 'Share PDF', () => ({ filter: {} })],
+  ['Export', 'Export as ZIP', () => ({})],
+  ['Camera', 'Starting the camera…', () => ({ requestId: '1', limit: 10 })],
+  ['UnsentChanges', 'Unsent changes', () => ({})],
+  ['EditName', 'Your name', () => ({})],
+  ['ChangePassword', 'New password', () => ({})],
+  ['Passkeys', 'Passkeys', () => ({})],
+  ['DeleteAccount', 'Delete account', () => ({})],
+])('the route %s shows "%s"', async (name, expectedText, getParams) => {
+  await openRoute(name, getParams());
+  expect(await findText(expectedText)).toBeOnTheScreen();
+});
+
+test('the photo editor shows the size of a photo', async () => {
+  Image.getSize = async () => ({ width: 320, height: 240 });
+  const file = { path: 'photo.jpg', name: 'Photo.jpg', mime: 'image/jpeg', sizeBytes: 1 };
+  await openRoute('PhotoEdit', { requestId: '1', file });
+  const layout = { x: 0, y: 0, width: 390, height: 500 };
+  await screen.findByRole('radio', { name: 'Free' }, WAIT_OPTIONS);
+
+  for (const view of screen.root.findAll(node => node.type === 'View' && node.props.onLayout))
+    fireEvent(view, 'layout', { nativeEvent: { layout } });
+
+  expect(await findText('320 × 240')).toBeOnTheScreen();
 });
