@@ -41,8 +41,18 @@ body,
   background: #dfe4ee;
 }
 
-/* As on a phone, a covered screen keeps its layout. FlashList would otherwise mount every row. */
-#root [style*='display: none;'] {
+/*
+ * As on a phone, a covered screen or tab keeps its layout and is not drawn. Without a layout,
+ * FlashList would mount every row. Unlike `visibility`, this does not restyle each descendant.
+ */
+#root [aria-hidden='true']:is([style*='display: none;'], .invisible) {
   display: flex !important;
-  visibility: hidden;
+  visibility: inherit;
+  content-visibility: hidden;
+}
+
+/* As on a phone, a drawing is laid out and stacked like any other view. */
+svg {
+  position: relative;
+  flex-shrink: 0;
 }

@@ -1,4 +1,4 @@
-import { Activity, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DocumentsScreen } from '../features/documents';
 import { PeopleScreen } from '../features/members';
@@ -14,35 +14,49 @@ import {
 import { TasksScreen } from '../features/tasks';
 import type { ProjectTab } from '../shared/navigation/projectRoutes';
 import type { ScreenProps } from '../shared/navigation/routes';
+import { useSync } from '../shared/session/hooks';
 import { Screen, SegmentedRow } from '../shared/ui';
 
 const tabs = [
-  { value: 'posts', label: 'Posts', Content: PostsScreen },
-  { value: 'tasks', label: 'Tasks', Content: TasksScreen },
-  { value: 'documents', label: 'Docs', Content: DocumentsScreen },
-  { value: 'people', label: 'People', Content: PeopleScreen },
+  { value: 'posts', label: 'Posts', Content: memo(PostsScreen) },
+  { value: 'tasks', label: 'Tasks', Content: memo(TasksScreen) },
+  { value: 'documents', label: 'Docs', Content: memo(DocumentsScreen) },
+  { value: 'people', label: 'People', Content: memo(PeopleScreen) },
 ] as const;
 
 /**
- * A visited tab keeps its state and scroll position. `Activity` also stops its effects: a FlashList
- * that measured its hidden rows as 0 points high would mount all of them.
+ * A visited tab keeps its state, scroll position and layout: a FlashList that measured its rows as
+ * 0 points high would mount all of them. `Activity` cannot hide a tab, because NativeWind does not
+ * renew its subscriptions when the tab's effects restart.
  */
 function TabContents({ project, activeTab }: { project: ProjectView; activeTab: ProjectTab }) {
   const [visitedTabs, setVisitedTabs] = useState<ProjectTab[]>([]);
   if (!visitedTabs.includes(activeTab)) setVisitedTabs([...visitedTabs, activeTab]);
-  return tabs
-    .filter(({ value }) => visitedTabs.includes(value))
-    .map(({ value, Content }) => (
-      <Activity key={value} mode={value === activeTab ? 'visible' : 'hidden'}>
-        <View className="flex-1">
-          <Content project={project} />
-        </View>
-      </Activity>
-    ));
+  return (
+    <View className="flex-1">
+      {tabs
+        .filter(({ value }) => visitedTabs.includes(value))
+        .map(({ value, Content }) => {
+          const isActive = value === activeTab;
+          return (
+            <View
+              key={value}
+              aria-hidden={!isActive}
+              className={`absolute inset-0 ${isActive ? '' : 'invisible'}`}
+              style={{ pointerEvents: isActive ? 'auto' : 'none' }}
+            >
+              <Content project={project} />
+            </View>
+          );
+        })}
+    </View>
+  );
 }
 
 export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   const { projectId, tab: activeTab = 'posts' } = route.params;
+  const { cache } = useSync();
+  useEffect(() => cache.preloadProject(projectId), [cache, projectId]);
   return (
     <ProjectGate key={projectId} projectId={projectId}>
       {project => (

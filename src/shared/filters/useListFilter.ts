@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { useCurrentUser } from '../session/hooks';
 import { countOptionMatches, filterRows, type FilterField, type FilterSelection } from './matching';
@@ -9,6 +9,8 @@ export interface ListFilter<Row> {
   rows: Row[];
   fields: FilterField<Row>[];
   selection: FilterSelection;
+  /** Equal for equal selections. */
+  selectionKey: string;
   activeOptions: { fieldName: string; id: string; name: string }[];
   isActive: boolean;
   isSelected: (fieldName: string, id: string) => boolean;
@@ -28,25 +30,30 @@ export function useListFilter<Row>(
 ): ListFilter<Row> {
   const key = `${useCurrentUser().id}/${listKey}`;
   const storedSelection = useSelections(selections => selections[key]);
-  return useMemo(() => {
-    // An option that no longer exists, such as a deleted room, stops filtering.
-    const activeOptions = fields.flatMap(field =>
-      field.options
-        .filter(option => storedSelection?.[field.name]?.includes(option.id))
-        .map(option => ({ ...option, fieldName: field.name })),
-    );
-    const selection: FilterSelection = Object.fromEntries(
-      fields.map(({ name }) => [
+  // An option that no longer exists, such as a deleted room, stops filtering.
+  const selectionKey = JSON.stringify(
+    Object.fromEntries(
+      fields.map(({ name, options }) => [
         name,
-        activeOptions.filter(option => option.fieldName === name).map(option => option.id),
+        options.map(option => option.id).filter(id => storedSelection?.[name]?.includes(id)),
       ]),
-    );
+    ),
+  );
+  // The selection keeps its identity while rows or options change around it.
+  const selection = useMemo(() => JSON.parse(selectionKey) as FilterSelection, [selectionKey]);
+  return useMemo(() => {
     const isSelected = (fieldName: string, id: string) =>
       selection[fieldName]?.includes(id) ?? false;
+    const activeOptions = fields.flatMap(field =>
+      field.options
+        .filter(option => isSelected(field.name, option.id))
+        .map(option => ({ ...option, fieldName: field.name })),
+    );
     return {
       rows: filterRows(allRows, fields, selection),
       fields,
       selection,
+      selectionKey,
       activeOptions,
       isActive: activeOptions.length > 0,
       isSelected,
@@ -68,5 +75,14 @@ export function useListFilter<Row>(
         ),
       clear: () => useSelections.setState({ [key]: {} }),
     };
-  }, [key, allRows, fields, storedSelection]);
+  }, [key, allRows, fields, selection, selectionKey]);
+}
+
+/**
+ * Returns the filter that the list shows. It follows a new selection in a later render, so that the
+ * chips and counts do not wait for the rows. Changed rows pass at once.
+ */
+export function useDeferredSelection<Row>(filter: ListFilter<Row>): ListFilter<Row> {
+  const deferredFilter = useDeferredValue(filter);
+  return deferredFilter.selectionKey === filter.selectionKey ? filter : deferredFilter;
 }

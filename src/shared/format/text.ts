@@ -1,6 +1,8 @@
+const numberFormat = new Intl.NumberFormat('en-US');
+
 /** Formats "1 post" or "3 posts". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${numberFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Formats "Ana", "Ana and Ben" or "Ana, Ben and Cy". */

@@ -67,6 +67,11 @@ export class Cache {
     return sources;
   }
 
+  /** Starts reading everything that is stored of a project into memory, in parallel. */
+  preloadProject(projectId: string): void {
+    for (const source of listSources(this.getProjectSources(projectId))) void source.load();
+  }
+
   /** Lists the projects that have data on this phone. */
   listStoredProjectIds(): Promise<string[]> {
     return this.listProjectIdsUnder(storagePaths.projectsCache(this.userId));

@@ -88,12 +88,22 @@ export function useRow<Name extends Collection>(
   return useRowsById(projectId, collection, rowId ? [rowId] : []).get(rowId ?? '');
 }
 
-/** Whether the phone has the whole collection, so that an absent row does not exist. */
-export function useIsCollectionComplete(projectId: string, collection: Collection): boolean {
+/** Returns undefined until the stored rows are read into memory. */
+function useCompleteness(projectId: string, collection: Collection): boolean | undefined {
   const source = useSync().cache.getProjectSources(projectId).collections[
     collection
   ] as CachedSource<unknown>;
-  return useQuery({ ...source.query, select: entry => entry.isComplete }).data ?? false;
+  return useQuery({ ...source.query, select: entry => entry.isComplete }).data;
+}
+
+/** Whether the phone has the whole collection, so that an absent row does not exist. */
+export function useIsCollectionComplete(projectId: string, collection: Collection): boolean {
+  return useCompleteness(projectId, collection) ?? false;
+}
+
+/** Whether the rows that the phone has stored, if any, are in memory. */
+export function useIsCollectionRead(projectId: string, collection: Collection): boolean {
+  return useCompleteness(projectId, collection) !== undefined;
 }
 
 export function useIsOffline(): boolean {
@@ -111,10 +121,12 @@ export function useUploadProgress(operationId: string | undefined): number | und
 export function usePullToRefresh() {
   const sync = useSync();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  function refresh() {
-    setIsRefreshing(true);
-    void sync.resume();
-    void sync.puller.pullAll().finally(() => setIsRefreshing(false));
-  }
-  return { refreshing: isRefreshing, onRefresh: refresh };
+  return useMemo(() => {
+    function refresh() {
+      setIsRefreshing(true);
+      void sync.resume();
+      void sync.puller.pullAll().finally(() => setIsRefreshing(false));
+    }
+    return { refreshing: isRefreshing, onRefresh: refresh };
+  }, [sync, isRefreshing]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Person } from '../api/types';
 import { useCachedFile } from '../files/useCachedFile';
@@ -28,7 +29,7 @@ function AvatarPhoto({ avatarUrl }: { avatarUrl: string }) {
   return uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null;
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
   person,
   size = 36,
 }: {
@@ -52,4 +53,4 @@ export function Avatar({
       {person.avatarUrl ? <AvatarPhoto avatarUrl={person.avatarUrl} /> : null}
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from './Icon';
@@ -121,5 +122,6 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
 
 /** The content padding of a list that ends above the + button and the home bar. */
 export function useListPadding() {
-  return { paddingHorizontal: 16, paddingBottom: useSafeAreaInsets().bottom + 88 };
+  const { bottom } = useSafeAreaInsets();
+  return useMemo(() => ({ paddingHorizontal: 16, paddingBottom: bottom + 88 }), [bottom]);
 }

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, type ReactNode } from 'react';
+import { memo, Children, Fragment, type ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -47,7 +47,7 @@ export function CardSegment({
   );
 }
 
-export function SectionLabel({
+export const SectionLabel = memo(function SectionLabel({
   label,
   count,
   color = 'mutedText',
@@ -66,7 +66,7 @@ export function SectionLabel({
       {count === undefined ? label : `${label} · ${count}`}
     </Text>
   );
-}
+});
 
 interface ListRowProps {
   title: string;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -16,17 +16,35 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({
+/** It is separate from `Chip`, so that a new `onPress` does not render it again. */
+const ChipContent = memo(function ChipContent({
   label,
-  onPress,
-  role = 'button',
-  isSelected = false,
+  isSelected,
   icon,
   trailingIcon,
   count,
-  accessibilityLabel,
-}: ChipProps) {
+}: Omit<ChipProps, 'onPress'>) {
   const color = isSelected ? 'onPrimary' : 'foreground';
+  return (
+    <View
+      className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+    >
+      {icon && <Icon icon={icon} color={color} size={15} />}
+      <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
+          {count}
+        </Text>
+      )}
+      {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
+    </View>
+  );
+});
+
+export function Chip({ onPress, role = 'button', accessibilityLabel, ...content }: ChipProps) {
+  const { label, count, isSelected = false } = content;
   return (
     <Pressable
       role={role}
@@ -35,26 +53,7 @@ export function Chip({
       onPress={() => onPress()}
       className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
     >
-      <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
-      >
-        {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text
-          variant="secondary"
-          weight="medium"
-          color={color}
-          numberOfLines={1}
-          className="shrink"
-        >
-          {label}
-        </Text>
-        {count !== undefined && (
-          <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
-            {count}
-          </Text>
-        )}
-        {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
-      </View>
+      <ChipContent {...content} />
     </Pressable>
   );
 }
@@ -69,7 +68,7 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
 }
 
 /** A small tinted label that is not interactive. */
-export function Pill({
+export const Pill = memo(function Pill({
   label,
   tone = 'neutral',
   icon,
@@ -89,4 +88,4 @@ export function Pill({
       </Text>
     </View>
   );
-}
+});

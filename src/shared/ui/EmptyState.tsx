@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { getUserMessage, NetworkError } from '../api/errors';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -10,13 +10,24 @@ interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
   message: string;
+  /** Lets the user pull to refresh the empty list. */
+  refreshProps?: { refreshing: boolean; onRefresh: () => void };
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  refreshProps,
+  children,
+}: EmptyStateProps) {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center px-8 pb-24 pt-6">
+    <ScrollView
+      refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
+      contentContainerClassName="grow items-center justify-center px-8 pb-24 pt-6"
+    >
       <Illustration name={illustration} />
       <Text role="heading" variant="title" className="mt-5 text-center">
         {title}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 
-export function BackButton() {
+export const BackButton = memo(function BackButton() {
   const navigation = useNavigation();
   return (
     <IconButton icon={ChevronLeft} label="Back" size={26} onPress={() => navigation.goBack()} />
   );
-}
+});
 
 interface HeaderSideProps {
   alignment: 'justify-start' | 'justify-end';

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tones, useColors, type ColorName, type Tone } from './theme';
 
@@ -10,16 +11,16 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'foreground', size = 20 }: IconProps) {
-  return (
-    <View aria-hidden>
-      <Glyph color={useColors()[color]} size={size} />
-    </View>
-  );
-}
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+}: IconProps) {
+  return <Glyph color={useColors()[color]} size={size} />;
+});
 
 /** An icon on a tinted background. `className` sets the size and shape. */
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone,
   className = 'h-10 w-10 rounded-full',
@@ -33,4 +34,4 @@ export function IconTile({
       <Icon icon={icon} color={tones[tone].color} />
     </View>
   );
-}
+});

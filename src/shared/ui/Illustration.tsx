@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from './theme';
@@ -36,7 +37,7 @@ const drawings = {
 
 export type IllustrationName = keyof typeof drawings;
 
-export function Illustration({ name }: { name: IllustrationName }) {
+export const Illustration = memo(function Illustration({ name }: { name: IllustrationName }) {
   const colors = useColors();
   const [mainPath, secondaryPath] = drawings[name];
   return (
@@ -50,7 +51,7 @@ export function Illustration({ name }: { name: IllustrationName }) {
       </Svg>
     </View>
   );
-}
+});
 
 /** The king post truss, white on blue. */
 export function Logo({ size = 48 }: { size?: number }) {

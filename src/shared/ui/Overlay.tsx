@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { Platform, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -52,15 +52,19 @@ function usePresentation(id: string, isRequested: boolean, onHidden: (() => void
   };
 }
 
-/** The only use of react-native-modal: a dimmed layer with content at the bottom or the centre. */
-export function Overlay({
+interface PositionedOverlayProps extends OverlayProps {
+  position: 'bottom' | 'center';
+  label: string;
+}
+
+function OverlayModal({
   isVisible,
   onClose,
   onHidden,
   position,
   label,
   children,
-}: OverlayProps & { position: 'bottom' | 'center'; label: string }) {
+}: PositionedOverlayProps) {
   const durationMs = useReducedMotion() ? 1 : 200;
   const isSheet = position === 'bottom';
   const id = useId();
@@ -93,4 +97,14 @@ export function Overlay({
       {isVisible && <OverlayToast overlayId={id} />}
     </Modal>
   );
+}
+
+/**
+ * The only use of react-native-modal: a dimmed layer with content at the bottom or the centre. It
+ * mounts when it is first requested, because most overlays of a screen never open.
+ */
+export function Overlay(props: PositionedOverlayProps) {
+  const [wasRequested, setWasRequested] = useState(props.isVisible);
+  if (props.isVisible && !wasRequested) setWasRequested(true);
+  return wasRequested ? <OverlayModal {...props} /> : null;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,9 +9,14 @@ import Animated, {
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
+/** Stored rows usually load sooner, and cards that show for less than this are a flicker. */
+const APPEARANCE_DELAY_MS = 200;
 
-/** Pulsing cards in the shape of the list that is loading. */
-export function Skeleton({ shape }: { shape: 'cards' | 'rows' }) {
+interface SkeletonProps {
+  shape: 'cards' | 'rows';
+}
+
+function PulsingCards({ shape }: SkeletonProps) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(
@@ -19,23 +24,35 @@ export function Skeleton({ shape }: { shape: 'cards' | 'rows' }) {
     [opacity],
   );
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="flex-1 overflow-hidden">
-      <Animated.View style={pulseStyle}>
-        <View className="gap-3 px-4 pt-2">
-          {Array.from({ length: shape === 'cards' ? 3 : 6 }, (_, index) => (
-            <Card key={index} className="gap-3 p-3.5">
-              <View className="flex-row items-center gap-3">
-                <View className="h-9 w-9 rounded-full bg-muted" />
-                <View className="flex-1 gap-2">
-                  <View className="h-3 w-3/5 rounded-full bg-muted" />
-                  <View className="h-3 w-2/5 rounded-full bg-muted" />
-                </View>
+    <Animated.View style={pulseStyle}>
+      <View className="gap-3 px-4 pt-2">
+        {Array.from({ length: shape === 'cards' ? 3 : 6 }, (_, index) => (
+          <Card key={index} className="gap-3 p-3.5">
+            <View className="flex-row items-center gap-3">
+              <View className="h-9 w-9 rounded-full bg-muted" />
+              <View className="flex-1 gap-2">
+                <View className="h-3 w-3/5 rounded-full bg-muted" />
+                <View className="h-3 w-2/5 rounded-full bg-muted" />
               </View>
-              {shape === 'cards' && <View className="h-36 rounded-input bg-muted" />}
-            </Card>
-          ))}
-        </View>
-      </Animated.View>
+            </View>
+            {shape === 'cards' && <View className="h-36 rounded-input bg-muted" />}
+          </Card>
+        ))}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Pulsing cards in the shape of the list that is loading. */
+export function Skeleton({ shape }: SkeletonProps) {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View accessible role="progressbar" aria-label="Loading" className="flex-1 overflow-hidden">
+      {isShown && <PulsingCards shape={shape} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamilies, useColors, type ColorName } from './theme';
 
@@ -17,7 +18,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** A nested Text does not inherit: give it the `variant` of its parent. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'foreground',
@@ -35,4 +36,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

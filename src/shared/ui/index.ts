@@ -10,6 +10,7 @@ export { FilterBar } from './Filters';
 export { BackButton, EditorHeader, Header, TabHeader } from './Header';
 export { Icon, IconTile, type IconComponent } from './Icon';
 export { Illustration, Logo } from './Illustration';
+export { List } from './List';
 export { PendingBadge } from './PendingBadge';
 export { ProgressBar } from './ProgressBar';
 export { Footer, Screen, ScrollScreen } from './Screen';

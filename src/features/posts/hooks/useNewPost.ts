@@ -66,7 +66,7 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
       rowId: generateUuid(),
       body,
     });
-    await draft.clearDraft();
+    withErrorToast(draft.clearDraft)();
     navigation.goBack();
     const fields = [createRoomFilter(project), createCategoryFilter(project)];
     if (filterRows<typeof body>([body], fields, filter.selection).length === 0)

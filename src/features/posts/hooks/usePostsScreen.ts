@@ -1,23 +1,21 @@
-import { useMemo } from 'react';
+import { useDeferredSelection } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import type { PostRow } from '../../../shared/sync/collections';
-import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
+import { useCollection, useIsCollectionRead, usePullToRefresh } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
-import { countCommentsByParent } from '../domain/feed';
 import { usePostFilter } from './usePostFilter';
 
 export function usePostsScreen(project: ProjectView) {
   const navigation = useAppNavigation();
   const { rows, isLoading, error } = useCollection(project.id, 'posts');
-  const comments = useCollection(project.id, 'comments');
-  // Counting on the phone includes the comments that are waiting to send.
-  const commentCounts = useMemo(() => countCommentsByParent(comments.rows), [comments.rows]);
+  // A post's height depends on its photos, so the feed waits for their stored rows.
+  const isMediaRead = useIsCollectionRead(project.id, 'media');
+  const filter = usePostFilter(project, rows);
   return {
-    filter: usePostFilter(project, rows),
-    isLoading,
-    error,
-    getCommentCount: (post: PostRow) =>
-      comments.isComplete ? (commentCounts.get(post.id) ?? 0) : post.commentCount,
+    filter,
+    listFilter: useDeferredSelection(filter),
+    hasPosts: rows.length > 0,
+    isLoading: isLoading || !isMediaRead,
+    error: isLoading ? error : null,
     refreshProps: usePullToRefresh(),
     openCompose: () => navigation.navigate('Compose', { projectId: project.id }),
   };

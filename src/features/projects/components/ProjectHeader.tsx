@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { ActionSheet, BackButton, IconButton, Text } from '../../../shared/ui';
@@ -36,7 +36,7 @@ function MoreMenu({ project }: { project: ProjectView }) {
   );
 }
 
-export function ProjectHeader({ project }: { project: ProjectView }) {
+export const ProjectHeader = memo(function ProjectHeader({ project }: { project: ProjectView }) {
   const navigation = useAppNavigation();
   const isManager = useIsManager(project);
   const { id: projectId, name, siteLabel } = project;
@@ -69,4 +69,4 @@ export function ProjectHeader({ project }: { project: ProjectView }) {
       )}
     </View>
   );
-}
+});

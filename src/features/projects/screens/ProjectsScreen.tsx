@@ -41,6 +41,7 @@ export function ProjectsScreen({ banner }: { banner: ReactNode }) {
           illustration="house"
           title="Every job gets its own space"
           message="Keep photos, decisions, tasks and plans together, and share them with your crew and clients."
+          refreshProps={refreshProps}
         >
           <Button label="Create your first project" onPress={openNewProject} />
           {inviteButton}

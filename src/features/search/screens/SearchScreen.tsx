@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { formatCount } from '../../../shared/format/text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import {
   Button,
   CardSegment,
   EmptyState,
+  List,
   LoadingState,
   Screen,
   SectionLabel,
@@ -73,7 +73,8 @@ function ProjectSearch({ project }: { project: ProjectView }) {
         />
       );
     return (
-      <FlashList
+      <List
+        shape="rows"
         data={items}
         keyExtractor={item =>
           `${item.kind}/${item.type === 'match' ? item.match.row.id : item.type}`

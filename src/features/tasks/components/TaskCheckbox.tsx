@@ -2,11 +2,19 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useEffect } from 'react';
 import { Pressable } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import type { Task } from '../../../shared/api/types';
 import { Icon } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { getTaskPermissions, isApprovalRequired } from '../domain/status';
+import { COMPLETION_DURATION_MS, useIsCompleting } from '../hooks/useCompletion';
 import { useTaskStatus } from '../hooks/useTaskStatus';
 
 const statusIcons = {
@@ -14,6 +22,26 @@ const statusIcons = {
   in_progress: { icon: CircleDot, color: 'link' },
   done: { icon: CircleCheck, color: 'success' },
 } as const;
+
+const ICON_SIZE = 24;
+
+/** The check of a task that the user just completed, which grows to its size. */
+function GrowingCheck() {
+  const scale = useSharedValue(0.6);
+  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(
+    () =>
+      scale.set(
+        withTiming(1, { duration: COMPLETION_DURATION_MS, easing: Easing.out(Easing.back(3)) }),
+      ),
+    [scale],
+  );
+  return (
+    <Animated.View style={style}>
+      <Icon {...statusIcons.done} size={ICON_SIZE} />
+    </Animated.View>
+  );
+}
 
 interface TaskCheckboxProps {
   project: ProjectView;
@@ -24,6 +52,7 @@ interface TaskCheckboxProps {
 /** Completes or reopens a task. For a selection with options it opens the task instead. */
 export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
   const { setStatus, completeTask } = useTaskStatus(task);
+  const isCompleting = useIsCompleting(task.id);
   const isDone = task.status === 'done';
   const isDisabled =
     !isApprovalRequired(task) && !getTaskPermissions(project, task).canChangeStatus;
@@ -39,16 +68,20 @@ export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
     <Pressable
       role="checkbox"
       aria-label={task.title}
-      aria-checked={isDone}
-      disabled={isDisabled}
+      aria-checked={isDone || isCompleting}
+      disabled={isDisabled || isCompleting}
       onPress={handlePress}
       className="absolute inset-y-0 left-0 w-12 items-center pt-3 active:opacity-50"
     >
-      <Icon
-        icon={isDisabled && task.status === 'open' ? CircleDashed : icon}
-        color={color}
-        size={24}
-      />
+      {isCompleting ? (
+        <GrowingCheck />
+      ) : (
+        <Icon
+          icon={isDisabled && task.status === 'open' ? CircleDashed : icon}
+          color={color}
+          size={ICON_SIZE}
+        />
+      )}
     </Pressable>
   );
 }

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ListFilter } from '../../../shared/filters/useListFilter';
 import { formatCount } from '../../../shared/format/text';
 import { useCurrentUser } from '../../../shared/session/hooks';
@@ -6,12 +5,7 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { Chip, FilterBar } from '../../../shared/ui';
 import { listQuickFilters } from '../domain/filters';
 
-interface TaskFilterBarProps {
-  filter: ListFilter<TaskRow>;
-  onOpenReport: () => void;
-}
-
-export function TaskFilterBar({ filter, onOpenReport }: TaskFilterBarProps) {
+export function TaskFilterBar({ filter }: { filter: ListFilter<TaskRow> }) {
   // Selected chips come first, because the end of the row can be out of view.
   const quickFilters = listQuickFilters(useCurrentUser().id)
     .map(option => ({ ...option, isSelected: filter.isSelected(option.fieldName, option.id) }))
@@ -36,7 +30,6 @@ export function TaskFilterBar({ filter, onOpenReport }: TaskFilterBarProps) {
           onPress={() => filter.toggleOption(fieldName, id)}
         />
       ))}
-      <Chip label="Report" icon={FileText} onPress={onOpenReport} />
     </FilterBar>
   );
 }

@@ -1,9 +1,36 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import FileText from 'lucide-react-native/icons/file-text';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { SectionLabel } from '../../../shared/ui';
+import { Button, List, SectionLabel } from '../../../shared/ui';
 import { groupLabels, type TaskListItem } from '../domain/groups';
+import { useItemsBeforeCompletion } from '../hooks/useCompletion';
 import { TaskListRow } from './TaskListRow';
+
+interface GroupHeaderProps extends Extract<TaskListItem, { kind: 'header' }> {
+  onOpenReport?: () => void;
+}
+
+function GroupHeader({ group, count, isFirst, onOpenReport }: GroupHeaderProps) {
+  return (
+    <View className={`flex-row items-end justify-between ${isFirst ? '-mt-3' : 'mt-0'}`}>
+      <SectionLabel
+        label={groupLabels[group]}
+        count={count}
+        color={group === 'overdue' ? 'danger' : 'mutedText'}
+      />
+      {isFirst && onOpenReport && (
+        <Button
+          label="Report"
+          icon={FileText}
+          variant="link"
+          size="compact"
+          className="-mb-1 -mr-1.5 mt-3"
+          onPress={onOpenReport}
+        />
+      )}
+    </View>
+  );
+}
 
 interface TaskListProps {
   items: TaskListItem[];
@@ -11,19 +38,16 @@ interface TaskListProps {
   padding: ViewStyle;
   header?: ReactElement;
   isProjectNamed?: boolean;
+  /** Adds a Report button to the first group's header. */
+  onOpenReport?: () => void;
 }
 
-/** The virtualized list of grouped tasks. */
-export function TaskList({
-  items,
-  refreshProps,
-  padding,
-  header,
-  isProjectNamed = false,
-}: TaskListProps) {
+const GroupedRows = memo(function GroupedRows(props: TaskListProps) {
+  const { items, refreshProps, padding, header, isProjectNamed = false, onOpenReport } = props;
   return (
-    <FlashList
+    <List
       {...refreshProps}
+      shape="rows"
       data={items}
       keyExtractor={item => (item.kind === 'header' ? item.group : item.task.id)}
       getItemType={item => item.kind}
@@ -31,19 +55,18 @@ export function TaskList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       ListHeaderComponent={header}
-      renderItem={({ item, index }) =>
+      renderItem={({ item }) =>
         item.kind === 'header' ? (
-          <View className={index === 0 ? '-mt-3' : 'mt-0'}>
-            <SectionLabel
-              label={groupLabels[item.group]}
-              count={item.count}
-              color={item.group === 'overdue' ? 'danger' : 'mutedText'}
-            />
-          </View>
+          <GroupHeader {...item} onOpenReport={onOpenReport} />
         ) : (
           <TaskListRow {...item} isProjectNamed={isProjectNamed} />
         )
       }
     />
   );
+});
+
+/** The virtualized list of grouped tasks. */
+export function TaskList({ items, ...props }: TaskListProps) {
+  return <GroupedRows items={useItemsBeforeCompletion(items)} {...props} />;
 }

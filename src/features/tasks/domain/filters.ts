@@ -1,4 +1,8 @@
-import type { FilterField } from '../../../shared/filters/matching';
+import {
+  filterRows,
+  type FilterField,
+  type FilterSelection,
+} from '../../../shared/filters/matching';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { createRoomFilter, type ProjectView } from '../../projects';
 import { statusLabels, typeLabels } from './labels';
@@ -51,4 +55,13 @@ export function listQuickFilters(userId: string) {
     { label: 'Selections', fieldName: 'type', id: 'selection' },
     { label: 'Punch', fieldName: 'type', id: 'punch' },
   ];
+}
+
+/** Returns the tasks that a progress summary counts: the listed ones, whatever their status. */
+export function selectSummaryTasks(
+  tasks: TaskRow[],
+  fields: FilterField<TaskRow>[],
+  selection: FilterSelection,
+): TaskRow[] {
+  return filterRows(tasks, fields, { ...selection, status: [] });
 }

@@ -28,7 +28,7 @@ interface TaskEntry {
 }
 
 export type TaskListItem =
-  | { kind: 'header'; group: TaskGroup; count: number }
+  | { kind: 'header'; group: TaskGroup; count: number; isFirst: boolean }
   | ({ kind: 'task'; isFirst: boolean; isLast: boolean } & TaskEntry);
 
 /** Returns a function that gives the group of a task on the calendar date `today`. */
@@ -65,15 +65,15 @@ export function createTaskListItems(sources: ProjectTasks[]): TaskListItem[] {
     const resolveGroup = createGroupResolver(today);
     for (const task of tasks) groups[resolveGroup(task)].push({ task, project, today });
   }
-  return taskGroups.flatMap((group): TaskListItem[] => {
+  const listedGroups = taskGroups.filter(group => groups[group].length > 0);
+  return listedGroups.flatMap((group, groupIndex): TaskListItem[] => {
     const entries = groups[group].sort(group === 'done' ? compareByCompletion : compareByDue);
-    if (entries.length === 0) return [];
     const rows = entries.map((entry, index) => ({
       kind: 'task' as const,
       isFirst: index === 0,
       isLast: index === entries.length - 1,
       ...entry,
     }));
-    return [{ kind: 'header', group, count: entries.length }, ...rows];
+    return [{ kind: 'header', group, count: entries.length, isFirst: groupIndex === 0 }, ...rows];
   });
 }

@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
-import { useListFilter } from '../../../shared/filters/useListFilter';
+import { useCallback, useMemo } from 'react';
+import { useDeferredSelection, useListFilter } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
-import { createTaskFilters } from '../domain/filters';
+import { createTaskFilters, selectSummaryTasks } from '../domain/filters';
 import { createTaskListItems } from '../domain/groups';
 import { useToday } from './useToday';
 
@@ -15,17 +15,20 @@ export function useTasksScreen(project: ProjectView) {
   const today = useToday(project.timeZone);
   const fields = useMemo(() => createTaskFilters(project, rows), [project, rows]);
   const filter = useListFilter(`${project.id}/tasks`, rows, fields);
+  const { rows: listedTasks, selection, selectionKey } = useDeferredSelection(filter);
   const items = useMemo(
-    () => createTaskListItems([{ project, today, tasks: filter.rows }]),
-    [project, today, filter.rows],
+    () => createTaskListItems([{ project, today, tasks: listedTasks }]),
+    [project, today, listedTasks],
   );
   const projectId = project.id;
   /** Defined while the list shows only selections or only punch items. */
-  const listedType = reportableTypes.find(type => filter.selection.type?.join() === type);
+  const listedType = reportableTypes.find(type => selection.type?.join() === type);
   return {
     items,
     filter,
+    selectionKey,
     listedType,
+    summaryTasks: listedType ? selectSummaryTasks(rows, fields, selection) : [],
     hasTasks: rows.length > 0,
     isLoading,
     error,
@@ -33,6 +36,9 @@ export function useTasksScreen(project: ProjectView) {
     openEditor: () => navigation.navigate('TaskEditor', { projectId, type: listedType }),
     openPunchCamera: () =>
       navigation.navigate('TaskEditor', { projectId, type: 'punch', isCameraFirst: true }),
-    openReport: () => navigation.navigate('Report', { projectId, filter: filter.selection }),
+    openReport: useCallback(
+      () => navigation.navigate('Report', { projectId, filter: selection }),
+      [navigation, projectId, selection],
+    ),
   };
 }

@@ -21,12 +21,13 @@ export function TasksScreen({ project }: { project: ProjectView }) {
     return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
   return (
     <>
-      {hasTasks && <TaskFilterBar filter={filter} onOpenReport={screen.openReport} />}
+      {hasTasks && <TaskFilterBar filter={filter} />}
       {!hasTasks && (
         <EmptyState
           illustration="tasks"
           title="No tasks yet"
           message="Keep daily work, client selections and the punch list in one place."
+          refreshProps={refreshProps}
         >
           {isWritable && <Button label="Add the first task" onPress={screen.openEditor} />}
         </EmptyState>
@@ -50,15 +51,16 @@ export function TasksScreen({ project }: { project: ProjectView }) {
       {items.length > 0 && (
         <TaskList
           // A new filter starts at the top of its list.
-          key={JSON.stringify(filter.selection)}
+          key={screen.selectionKey}
           items={items}
           refreshProps={refreshProps}
           padding={padding}
+          onOpenReport={listedType ? undefined : screen.openReport}
           header={
             listedType && (
               <ProgressSummary
                 type={listedType}
-                tasks={filter.rows}
+                tasks={screen.summaryTasks}
                 onOpenReport={screen.openReport}
                 onOpenCamera={isCameraOffered ? screen.openPunchCamera : undefined}
               />

@@ -1,0 +1,46 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
+import type { PostRow } from '../../../shared/sync/collections';
+import { usePullToRefresh } from '../../../shared/sync/hooks';
+import { List, useListPadding } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import { useCommentCounter } from '../hooks/useCommentCounter';
+import { PostCard } from './PostCard';
+
+/** Within this distance of the top, the feed scrolls to show a post that arrives. */
+const AUTOSCROLL_DISTANCE = 100;
+
+interface PostListProps {
+  project: ProjectView;
+  posts: PostRow[];
+}
+
+export const PostList = memo(function PostList({ project, posts }: PostListProps) {
+  const getCommentCount = useCommentCounter(project.id);
+  const refreshProps = usePullToRefresh();
+  const padding = useListPadding();
+  const list = useRef<FlashListRef<PostRow>>(null);
+
+  // The user's own new post is shown wherever the feed was scrolled to.
+  const newestPost = posts[0];
+  const unsentPostId = newestPost?.pending && newestPost.id;
+  useEffect(() => {
+    if (unsentPostId) list.current?.scrollToOffset({ offset: 0 });
+  }, [unsentPostId]);
+
+  return (
+    <List
+      {...refreshProps}
+      ref={list}
+      shape="cards"
+      data={posts}
+      keyExtractor={post => post.id}
+      getItemType={post => (post.mediaIds.length > 0 ? 'attachments' : 'text')}
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_DISTANCE }}
+      contentContainerStyle={padding}
+      renderItem={({ item }) => (
+        <PostCard project={project} post={item} commentCount={getCommentCount(item)} />
+      )}
+    />
+  );
+});

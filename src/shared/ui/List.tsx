@@ -1,0 +1,42 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type Ref } from 'react';
+
+/** FlashList positions all of its data before it draws a row, so it gets more as the user scrolls. */
+const INITIAL_ITEM_LIMIT = 100;
+const ITEM_LIMIT_FACTOR = 4;
+/** The distance from the end, in list heights, at which the limit grows. */
+const END_THRESHOLD = 4;
+/** The default on a phone, in points. */
+const DRAW_DISTANCE = 250;
+/** A jump mounts the rows that it passes. No more than this many stay for reuse. */
+const MAX_SPARE_ROW_COUNT = 6;
+
+/** FlashList fills its first frame in passes of this many rows, and lays out after each pass. */
+const firstFrameProps = {
+  cards: { initialDrawBatchSize: 2 },
+  rows: { initialDrawBatchSize: 8 },
+};
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
+  data: Item[];
+  shape: keyof typeof firstFrameProps;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A FlashList whose first frame and mounted rows do not depend on the length of `data`. */
+export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const items = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
+  const raiseItemLimit = useCallback(() => setItemLimit(limit => limit * ITEM_LIMIT_FACTOR), []);
+  return (
+    <FlashList
+      data={items}
+      onEndReached={itemLimit < data.length ? raiseItemLimit : undefined}
+      onEndReachedThreshold={END_THRESHOLD}
+      drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      overrideProps={firstFrameProps[shape]}
+      {...props}
+    />
+  );
+}
