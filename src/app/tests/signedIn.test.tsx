@@ -1,6 +1,7 @@
 import { launchApp, WAIT_OPTIONS } from './launchApp';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { colorScheme } from 'nativewind';
 import { readFileSync } from 'node:fs';
 import { Image } from 'react-native';
 import { ApiUser } from '../../../dev/testing/apiUser';
@@ -143,4 +144,18 @@ test('the photo editor shows the size of a photo', async () => {
     fireEvent(view, 'layout', { nativeEvent: { layout } });
 
   expect(await findText('320 × 240')).toBeOnTheScreen();
+});
+
+// NativeWind stops updating a component whose effects were cleaned up, as a hidden `Activity` does.
+test('a project tab that was hidden still follows the colour scheme', async () => {
+  await openProject();
+  await pressControl('tab', 'People');
+  await pressControl('tab', 'Posts');
+  await findText('Framing is done');
+
+  act(() => colorScheme.set('dark'));
+
+  expect(
+    screen.UNSAFE_root.find(node => node.type === 'View' && node.props.role === 'article'),
+  ).toHaveStyle({ backgroundColor: 'rgba(30, 41, 59, 1)' });
 });
