@@ -1,7 +1,15 @@
-import { fillField, findText, openProject, pressButton } from './support/actions';
+import {
+  fillField,
+  findButton,
+  findHeading,
+  findText,
+  openProject,
+  pressButton,
+} from './support/actions';
 import { createPdf } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline } from './support/network';
+import { createStaffedProject } from './support/projects';
 
 async function openSearch({ createUser, openPhone }) {
   const pro = await createUser('Dana Reyes');
@@ -71,3 +79,60 @@ test('after a restart without signal, a comment is found and opens its post', as
 
   await expect(findText(page, 'The tile for the baño is here.')).toBeVisible();
 });
+
+async function searchManyPosts({ createUser, openPhone }) {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  for (let number = 1; number <= 20; number++)
+    await pro.createPost(project, { text: `Tile delivery ${number}` });
+  const page = await openPhone(pro);
+  await openProject(page, project.name);
+  await pressButton(page, 'Search');
+  await fillField(page, 'Search', 'tile');
+  return page;
+}
+
+test('"Show all" lists the matches after the first four', async ({ createUser, openPhone }) => {
+  const page = await searchManyPosts({ createUser, openPhone });
+  await expect(page.getByTestId('search-match')).toHaveCount(4);
+
+  await pressButton(page, 'Show all 20 posts');
+
+  await expect(findButton(page, /^Tile delivery 16/)).toBeVisible();
+});
+
+test('another query starts collapsed at the top of its matches', async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await searchManyPosts({ createUser, openPhone });
+  await pressButton(page, 'Show all 20 posts');
+  await findButton(page, /^Tile delivery 10/).scrollIntoViewIfNeeded();
+
+  await fillField(page, 'Search', 'delivery');
+
+  await expect(findHeading(page, 'posts · 20')).toBeInViewport();
+  await expect(findButton(page, 'Show all 20 posts')).toBeVisible();
+});
+
+for (const [role, matchCount] of [
+  ['team', 2],
+  ['client', 1],
+]) {
+  test(`a ${role} member finds ${matchCount} of a shared and a team-only post`, async ({
+    createUser,
+    openPhone,
+  }) => {
+    const staffed = await createStaffedProject(createUser);
+    const { pro, project } = staffed;
+    await pro.createPost(project, { text: 'Tile arrived' });
+    await pro.createPost(project, { text: 'Tile invoice', visibility: 'team' });
+    const page = await openPhone(staffed[role]);
+    await openProject(page, project.name);
+    await pressButton(page, 'Search');
+
+    await fillField(page, 'Search', 'tile');
+
+    await expect(page.getByTestId('search-match')).toHaveCount(matchCount);
+  });
+}

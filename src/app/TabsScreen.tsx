@@ -40,6 +40,7 @@ export function TabsScreen() {
         headerShown: false,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarStyle: { height: bottom + 58, paddingTop: 2 },
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12, overflow: 'visible' },
         tabBarBadgeStyle: { end: -9, fontSize: 11, fontFamily: fontFamilies.semibold },

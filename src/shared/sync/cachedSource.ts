@@ -68,6 +68,11 @@ export abstract class CachedSource<Value> {
     return this.options.queryClient.ensureQueryData(this.query);
   }
 
+  /** Returns the value if it is in memory. */
+  getLoadedValue(): Value | undefined {
+    return this.options.queryClient.getQueryData(this.query.queryKey)?.value;
+  }
+
   /** Cancels the running pull and shows `error` instead of the value. Pulls wait for `erasure`. */
   clear(error: unknown, erasure: Promise<unknown>): void {
     this.erasure = erasure.catch(() => undefined);

@@ -4,18 +4,28 @@ import type { CachedSource } from './cachedSource';
 import type { Collection, Rows } from './collections';
 import { applyOperations, isShownIn, type Operation } from './operations';
 
-/** Returns the rows of a collection as screens see them. */
+/** Returns the rows of a collection that are in memory, as screens see them. */
+export function getLoadedRows<Name extends Collection>(
+  cache: Cache,
+  operations: Operation[],
+  projectId: string,
+  collection: Name,
+): Rows[Name][] {
+  const source: CachedSource<Rows[Name][]> =
+    cache.getProjectSources(projectId).collections[collection];
+  const shown = operations.filter(operation => isShownIn(operation, projectId, collection));
+  return applyOperations(collection, source.getLoadedValue() ?? [], shown);
+}
+
+/** Like `getLoadedRows`, after reading the stored rows into memory. */
 export async function readRows<Name extends Collection>(
   cache: Cache,
   operations: Operation[],
   projectId: string,
   collection: Name,
 ): Promise<Rows[Name][]> {
-  const source: CachedSource<Rows[Name][]> =
-    cache.getProjectSources(projectId).collections[collection];
-  const { value: rows = [] } = await source.load();
-  const shown = operations.filter(operation => isShownIn(operation, projectId, collection));
-  return applyOperations(collection, rows, shown);
+  await cache.getProjectSources(projectId).collections[collection].load();
+  return getLoadedRows(cache, operations, projectId, collection);
 }
 
 /** Lists the comments and attachments that the server deletes together with the change's row. */

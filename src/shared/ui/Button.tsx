@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { floatingShadow, useColors, type ColorName } from './theme';
 
@@ -28,7 +29,7 @@ export interface ButtonProps {
   className?: string;
 }
 
-export function Button(props: ButtonProps) {
+export const Button = memoControl(function Button(props: ButtonProps) {
   const {
     label,
     onPress,
@@ -49,7 +50,7 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-w-11 flex-row items-center justify-center gap-2 rounded-button py-2 active:opacity-70 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isBusy ? (
@@ -60,13 +61,14 @@ export function Button(props: ButtonProps) {
       <Text
         weight={variant === 'quiet' ? 'normal' : 'semibold'}
         color={color}
+        maxFontSizeMultiplier={size === 'compact' ? 1.4 : 2}
         className="shrink text-center"
       >
         {label}
       </Text>
     </Pressable>
   );
-}
+});
 
 interface IconButtonProps {
   icon: IconComponent;
@@ -78,7 +80,7 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   icon,
   label,
   onPress,
@@ -92,16 +94,22 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <Icon icon={icon} color={color} size={size} />
     </Pressable>
   );
-}
+});
 
 /** The + button of a list. The list leaves room for it with `useListPadding`. */
-export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }) {
+export const FloatingButton = memoControl(function FloatingButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
@@ -111,14 +119,14 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
       <Pressable
         role="button"
         aria-label={label}
-        onPress={() => onPress()}
+        onPress={onPress}
         className="h-14 w-14 items-center justify-center rounded-[20px] bg-primary active:opacity-80"
       >
         <Icon icon={Plus} color="onPrimary" size={26} />
       </Pressable>
     </View>
   );
-}
+});
 
 /** The content padding of a list that ends above the + button and the home bar. */
 export function useListPadding() {

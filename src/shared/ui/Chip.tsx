@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { tones, type Tone } from './theme';
 
@@ -16,47 +17,48 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** It is separate from `Chip`, so that a new `onPress` does not render it again. */
-const ChipContent = memo(function ChipContent({
+export const Chip = memoControl(function Chip({
   label,
-  isSelected,
+  onPress,
+  role = 'button',
+  isSelected = false,
   icon,
   trailingIcon,
   count,
-}: Omit<ChipProps, 'onPress'>) {
+  accessibilityLabel,
+}: ChipProps) {
   const color = isSelected ? 'onPrimary' : 'foreground';
-  return (
-    <View
-      className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
-    >
-      {icon && <Icon icon={icon} color={color} size={15} />}
-      <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
-        {label}
-      </Text>
-      {count !== undefined && (
-        <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
-          {count}
-        </Text>
-      )}
-      {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
-    </View>
-  );
-});
-
-export function Chip({ onPress, role = 'button', accessibilityLabel, ...content }: ChipProps) {
-  const { label, count, isSelected = false } = content;
   return (
     <Pressable
       role={role}
       aria-label={accessibilityLabel ?? (count === undefined ? label : `${label}, ${count}`)}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
     >
-      <ChipContent {...content} />
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+      >
+        {icon && <Icon icon={icon} color={color} size={15} />}
+        <Text
+          variant="secondary"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+        >
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
+            {count}
+          </Text>
+        )}
+        {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
+      </View>
     </Pressable>
   );
-}
+});
 
 /** Lays chips out in lines that wrap. */
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {

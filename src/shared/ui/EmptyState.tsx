@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { getUserMessage, NetworkError } from '../api/errors';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
+
+/** In a lower window, measured at the user's text size, the drawing would push the buttons out. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -16,19 +19,21 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+export const EmptyState = memo(function EmptyState({
   illustration,
   title,
   message,
   refreshProps,
   children,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
   return (
     <ScrollView
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
       contentContainerClassName="grow items-center justify-center px-8 pb-24 pt-6"
     >
-      <Illustration name={illustration} />
+      <Illustration name={illustration} width={isCompact ? 100 : undefined} />
       <Text role="heading" variant="title" className="mt-5 text-center">
         {title}
       </Text>
@@ -38,7 +43,7 @@ export function EmptyState({
       {children && <View className="mt-6 w-full max-w-xs gap-1">{children}</View>}
     </ScrollView>
   );
-}
+});
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const isOffline = error instanceof NetworkError;

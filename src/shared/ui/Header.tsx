@@ -21,7 +21,7 @@ interface HeaderSideProps {
 function HeaderSide({ alignment, children }: HeaderSideProps) {
   return (
     <View className={`grow flex-row ${alignment}`}>
-      <View className={`min-w-20 flex-row ${alignment}`}>{children}</View>
+      <View className={`min-w-11 flex-row ${alignment}`}>{children}</View>
     </View>
   );
 }

@@ -37,12 +37,18 @@ const drawings = {
 
 export type IllustrationName = keyof typeof drawings;
 
-export const Illustration = memo(function Illustration({ name }: { name: IllustrationName }) {
+export const Illustration = memo(function Illustration({
+  name,
+  width = 190,
+}: {
+  name: IllustrationName;
+  width?: number;
+}) {
   const colors = useColors();
   const [mainPath, secondaryPath] = drawings[name];
   return (
     <View aria-hidden>
-      <Svg width={190} height={152} viewBox="0 0 200 160">
+      <Svg width={width} height={width * 0.8} viewBox="0 0 200 160">
         <Circle cx={100} cy={80} r={74} fill={colors.infoTint} />
         <G stroke={colors.link} strokeLinecap="round" strokeLinejoin="round">
           <Path d={mainPath} strokeWidth={4} fill={colors.card} />

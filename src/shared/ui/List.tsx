@@ -23,7 +23,11 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A FlashList whose first frame and mounted rows do not depend on the length of `data`. */
+/**
+ * A FlashList whose first frame and mounted rows do not depend on the length of `data`. A deferred
+ * render that changes `data` must also change `key`: FlashList updates its layout while it renders,
+ * and then fails if React discards that render.
+ */
 export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
   const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
   const items = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);

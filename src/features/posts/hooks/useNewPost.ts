@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { filterRows } from '../../../shared/filters/matching';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useCurrentUser } from '../../../shared/session/hooks';
-import { useCollection } from '../../../shared/sync/hooks';
+import { useSync } from '../../../shared/session/hooks';
+import { getLoadedRows } from '../../../shared/sync/cascades';
 import type { Draft } from '../../../shared/sync/useDraft';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { EMPTY_MESSAGE, hasContent } from '../../comments';
@@ -21,8 +21,9 @@ import { usePostForm } from './usePostForm';
 
 export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
   const navigation = useAppNavigation();
-  const userId = useCurrentUser().id;
-  const { rows: posts } = useCollection(project.id, 'posts');
+  const { userId, cache, outbox } = useSync();
+  // Only the initial labels depend on the posts, so a change to them does not render the editor.
+  const [posts] = useState(() => getLoadedRows(cache, outbox.operations, project.id, 'posts'));
   const filter = usePostFilter(project, posts);
   const [isDraftRestored, setIsDraftRestored] = useState(draft.initialValue !== undefined);
 

@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { BackButton, Icon, IconButton, TextInput } from '../../../shared/ui';
 
 const MAX_QUERY_LENGTH = 200;
 
-export function SearchBar({
+export const SearchBar = memo(function SearchBar({
   query,
   onChange,
 }: {
@@ -41,4 +42,4 @@ export function SearchBar({
       </View>
     </View>
   );
-}
+});

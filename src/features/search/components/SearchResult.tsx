@@ -20,9 +20,17 @@ const kindIcons = {
   comments: { icon: MessageCircle, tone: 'neutral' },
 } as const;
 
-function HighlightedText({ text, terms, ...props }: TextProps & { text: string; terms: string[] }) {
+interface HighlightedTextProps extends TextProps {
+  /** Shown before `text`, and never highlighted or cut by the excerpt. */
+  prefix?: string;
+  text: string;
+  terms: string[];
+}
+
+function HighlightedText({ prefix, text, terms, ...props }: HighlightedTextProps) {
   return (
     <Text numberOfLines={2} {...props}>
+      {prefix}
       {highlightMatches(text, terms).map((segment, index) =>
         segment.isMatch ? (
           <Text
@@ -43,23 +51,30 @@ function HighlightedText({ text, terms, ...props }: TextProps & { text: string; 
   );
 }
 
-function describeMatch(
-  { kind, row }: SearchMatch,
-  project: ProjectView,
-): { title: string; details: (string | null | undefined | false)[] } {
+type Detail = string | null | undefined | false;
+
+interface MatchDescription {
+  title: string;
+  details: Detail[];
+  /** Further details that the query is matched against. */
+  searchedDetails?: Detail[];
+}
+
+const SEPARATOR = ' · ';
+
+function joinDetails(details: Detail[]): string {
+  return details.filter(Boolean).join(SEPARATOR);
+}
+
+function describeMatch({ kind, row }: SearchMatch, project: ProjectView): MatchDescription {
   const audience = 'visibility' in row && row.visibility === 'team' && 'Team only';
   const time = formatRelativeTime(row.createdAt);
   switch (kind) {
     case 'tasks':
       return {
         title: row.number ? `#${row.number} ${row.title}` : row.title,
-        details: [
-          row.status === 'done' && 'Done',
-          audience,
-          project.getLabelName(row.roomId),
-          ...row.tags,
-          row.notes,
-        ],
+        details: [row.status === 'done' && 'Done', audience, project.getLabelName(row.roomId)],
+        searchedDetails: [...row.tags, row.notes],
       };
     case 'options':
       return { title: describeOptions(row), details: [row.title, audience] };
@@ -95,7 +110,9 @@ export const SearchResult = memo(function SearchResult({
   terms,
 }: SearchResultProps) {
   const navigation = useAppNavigation();
-  const { title, details } = describeMatch(match, project);
+  const { title, details, searchedDetails = [] } = describeMatch(match, project);
+  const detailText = joinDetails(details);
+  const searchedText = joinDetails(searchedDetails);
 
   function openItem() {
     const { kind, row } = match;
@@ -120,10 +137,11 @@ export const SearchResult = memo(function SearchResult({
       )}
       <View className="flex-1">
         <HighlightedText text={title} terms={terms} />
-        {details.some(Boolean) && (
+        {(detailText !== '' || searchedText !== '') && (
           <HighlightedText
-            text={details.filter(Boolean).join(' · ')}
-            terms={match.kind === 'tasks' ? terms : []}
+            prefix={detailText && searchedText ? detailText + SEPARATOR : detailText}
+            text={searchedText}
+            terms={terms}
             variant="secondary"
             color="mutedText"
           />

@@ -12,6 +12,11 @@ export type SearchMatch =
 
 export type SearchKind = SearchMatch['kind'];
 
+export interface SearchGroup {
+  kind: SearchKind;
+  rows: SearchMatch['row'][];
+}
+
 const TASK_NUMBER_PATTERN = /^#(\d+)$/;
 
 export function describeOptions(task: TaskRow): string {
@@ -55,10 +60,7 @@ export function indexProject({ posts, tasks, comments, media }: ProjectRows): vo
 }
 
 /** Finds the rows that contain every term, grouped by kind and newest first. */
-export function searchProject(
-  rows: ProjectRows,
-  terms: string[],
-): { kind: SearchKind; rows: SearchMatch['row'][] }[] {
+export function searchProject(rows: ProjectRows, terms: string[]): SearchGroup[] {
   if (terms.length === 0) return [];
   const groups = [
     { kind: 'tasks', rows: searchTasks(rows.tasks, terms) },
