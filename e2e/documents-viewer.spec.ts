@@ -7,10 +7,16 @@ import {
   openTab,
   pressButton,
 } from './support/actions';
-import { chooseFileAction, expectPageCount, test, uploadVersion } from './support/documents';
+import {
+  chooseFileAction,
+  expectPageCount,
+  failRequests,
+  test,
+  uploadVersion,
+} from './support/documents';
 import { createPdf, createPhoto } from './support/files';
 import { expect } from './support/fixtures';
-import { goOffline } from './support/network';
+import { goOffline, goOnline } from './support/network';
 import { waitForStoredVersion } from './support/storage';
 
 const createPlan = pageCount => createPdf('plan.pdf', { pageCount });
@@ -122,6 +128,36 @@ test('a new version becomes current, and the history opens the earlier one', asy
 
   await expectPageCount(page, 2);
   await expect(findText(page, 'Version 1 is out of date')).toBeVisible();
+});
+
+test('the history loads by itself when the connection returns', async ({ site }) => {
+  const plan = await site.pro.uploadFile(site.project, await createPlan(1));
+  await uploadVersion(site.pro, plan, await createPlan(2));
+  const page = await site.openDocs();
+  await expect(findText(page, 'v2')).toBeVisible();
+  await goOffline(page);
+  await chooseFileAction(page, 'plan.pdf', 'Version history');
+  await expect(findText(page, 'This needs a connection')).toBeVisible();
+
+  await goOnline(page);
+
+  await expect(findButton(page, /^Version 1/)).toBeVisible();
+});
+
+test('a failed new version is retried from the history', async ({ site }) => {
+  const plan = await site.pro.uploadFile(site.project, await createPlan(1));
+  await uploadVersion(site.pro, plan, await createPlan(2));
+  const page = await site.openDocs();
+  await chooseFileAction(page, 'plan.pdf', 'Version history');
+  await expect(findButton(page, /^Version 2/)).toBeVisible();
+  await failRequests(page, '**/versions', 400);
+  await chooseFiles(page, () => pressButton(page, 'Upload new version'), [await createPlan(3)]);
+  await expect(findText(page, 'Upload failed – retry')).toBeVisible();
+  await page.unrouteAll();
+
+  await pressButton(page, 'Retry');
+
+  await expect(findButton(page, /^Version 3/)).toBeVisible();
 });
 
 test("a client's menu for a Pro's document offers no change and no history", async ({ site }) => {

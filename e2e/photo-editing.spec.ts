@@ -224,6 +224,22 @@ test.describe('markup', () => {
     expect(await getRowColors(0.75)).not.toContain('red');
   });
 
+  test("the toast after Reset leaves the editor's options uncovered", async ({
+    createUser,
+    openPhone,
+  }) => {
+    const { page, canvas } = await openMarkup({ createUser, openPhone });
+    await dragAcross(canvas, [0.2, 0.2], [0.6, 0.6]);
+    await pressButton(page, 'Crop');
+    await pressButton(page, 'Reset');
+
+    const toast = page.getByRole('status').filter({ hasText: 'Edits and markup removed' });
+    const options = await page.getByRole('group', { name: 'Crop shape' }).boundingBox();
+    const { y, height } = await toast.boundingBox();
+
+    expect(y + height).toBeLessThan(options.y);
+  });
+
   test('Undo removes only the last mark', async ({ createUser, openPhone }) => {
     const { canvas, ...compose } = await openMarkup({ createUser, openPhone });
     await dragAcross(canvas, [0.1, 0.2], [0.9, 0.2]);

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { readPdfPages, readZipEntries } from '../server/src/testing/documents';
-import { findText, openProject, openTab, pressButton } from './support/actions';
+import { findButton, findText, openProject, openTab, pressButton } from './support/actions';
 import { createPdf } from './support/files';
 import { expect, test } from './support/fixtures';
-import { goOffline } from './support/network';
+import { goOffline, stallRequests } from './support/network';
 
 async function openTasks({ createUser, openPhone }) {
   const pro = await createUser('Dana Reyes');
@@ -102,4 +102,18 @@ test('a Pro exports the project as a ZIP', async ({ createUser, openPhone }) => 
     'Project record.html': expect.any(Buffer),
     'Tasks.csv': expect.any(Buffer),
   });
+});
+
+test('a cancelled export can be started again', async ({ createUser, openPhone }) => {
+  const { page } = await openTasks({ createUser, openPhone });
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Export project/);
+  const endStall = await stallRequests(page);
+  await pressButton(page, 'Export as ZIP');
+
+  await pressButton(page, 'Cancel');
+  await expect(findButton(page, 'Export as ZIP')).toBeVisible();
+  await endStall();
+
+  expect((await shareFile(page, 'Export as ZIP')).name).toBe('Oak St Remodel - Export.zip');
 });

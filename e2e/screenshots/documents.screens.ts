@@ -1,13 +1,23 @@
-import { findButton, findText, openProject, pressButton } from '../support/actions';
+import {
+  chooseFiles,
+  chooseOption,
+  fillField,
+  findButton,
+  findCheckbox,
+  findText,
+  openProject,
+  pressButton,
+} from '../support/actions';
 import {
   chooseFileAction,
   expectPageCount,
+  failRequests,
   pickFiles,
   uploadFiles,
   uploadVersion,
 } from '../support/documents';
-import { createPdf } from '../support/files';
-import { goOffline } from '../support/network';
+import { createPdf, createPhoto } from '../support/files';
+import { goOffline, stallRequests } from '../support/network';
 import { captureScreen, demoUsers, expect, test } from './capture';
 
 const LONG_NAME = `${'Structural engineer’s letter on the kitchen beam, '.repeat(2)}signed.pdf`;
@@ -22,6 +32,9 @@ test('documents of the demo project', async ({ openPhone }) => {
   await captureScreen(page, 'docs-menu');
   await pressButton(page, 'Rename');
   await captureScreen(page, 'docs-rename');
+  await fillField(page, 'File name', LONG_NAME.repeat(2));
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'docs-rename-invalid');
   await pressButton(page, 'Cancel');
   await chooseFileAction(page, 'Floor plan.pdf', 'Move to project');
   await page.getByRole('radio', { name: /Harbor Lane/ }).click();
@@ -45,6 +58,78 @@ test('photos of the demo project', async ({ openPhone }) => {
   await captureScreen(page, 'docs-photos');
   await findButton(page, /\.jpg/).nth(1).click();
   await captureScreen(page, 'docs-photo');
+  await captureScreen(page, 'docs-photo-landscape', { isLandscape: true });
+});
+
+test("a client's documents", async ({ openPhone }) => {
+  const page = await openPhone(demoUsers.priya);
+  await openProject(page, 'Oak St Remodel', 'Docs');
+  await pressButton(page, 'Actions for Floor plan.pdf');
+  await captureScreen(page, 'docs-menu-client');
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Filter');
+  await findCheckbox(page, /^Exterior/).click();
+  await captureScreen(page, 'docs-filter');
+  await pressButton(page, 'Show 0 files');
+  await captureScreen(page, 'docs-no-matches');
+});
+
+test('adding photos', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await chooseOption(page, 'Photos');
+  await captureScreen(page, 'docs-photos-empty');
+  await failRequests(page, '**/media', 400);
+  await uploadFiles(page, [createPhoto('wall-framing')]);
+  await expect(findText(page, 'Upload failed – retry')).toBeVisible();
+  await page.unrouteAll();
+  await stallRequests(page);
+  await pickFiles(page, [createPhoto('bath-tile'), createPhoto('oak-flooring')]);
+  await captureScreen(page, 'docs-upload-photos');
+  await pressButton(page, 'Upload');
+  await captureScreen(page, 'docs-photos-pending');
+});
+
+test('documents that do not open', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  await pro.uploadFile(project, { name: 'Survey.pdf', buffer: Buffer.from('%PDF-1.7 truncated') });
+  const permit = await pro.uploadFile(project, await createPdf('Permit.pdf'));
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await findText(page, 'Survey.pdf').click();
+  await expect(findText(page, "Couldn't show this PDF")).toBeVisible();
+  await captureScreen(page, 'docs-damaged');
+  await pressButton(page, 'Back');
+  await page.route('**/content?*', () => undefined);
+  await findText(page, 'Permit.pdf').click();
+  await captureScreen(page, 'docs-downloading');
+  await pro.request('DELETE', `/media/${permit.id}`);
+  await expect(findText(page, 'This item was deleted')).toBeVisible();
+  await captureScreen(page, 'docs-deleted');
+});
+
+test('documents without a connection', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  const plan = await pro.uploadFile(project, await createPdf('Floor plan.pdf'));
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await findText(page, 'Floor plan.pdf').click();
+  await expectPageCount(page, 1);
+  await pressButton(page, 'Back');
+  await uploadVersion(pro, plan, await createPdf());
+  await expect(findText(page, 'v2')).toBeVisible();
+  await goOffline(page);
+  await findText(page, 'Floor plan.pdf').click();
+  await expect(findButton(page, 'Open version 1')).toBeVisible();
+  await captureScreen(page, 'docs-version-offline');
+  await pressButton(page, 'File actions');
+  await pressButton(page, 'Version history');
+  await expect(findText(page, 'This needs a connection')).toBeVisible();
+  await captureScreen(page, 'docs-history-offline');
 });
 
 test('adding documents', async ({ createUser, openPhone }) => {
@@ -82,6 +167,10 @@ test('versions, locked files and deleted items', async ({ createUser, openPhone 
   await openProject(page, project.name, 'Docs');
   await chooseFileAction(page, 'Floor plan.pdf', 'Version history');
   await captureScreen(page, 'docs-history');
+  await failRequests(page, '**/versions', 400);
+  await chooseFiles(page, () => pressButton(page, 'Upload new version'), [await createPdf()]);
+  await expect(findButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'docs-history-failed');
   await pressButton(page, /^Version 2/);
   await expectPageCount(page, 2);
   await captureScreen(page, 'docs-earlier-version');
@@ -97,6 +186,16 @@ test('versions, locked files and deleted items', async ({ createUser, openPhone 
   ]);
   await viewer.close();
   await captureScreen(page, 'docs-system-viewer');
+  await pressButton(page, 'Back');
+
+  await chooseFileAction(page, 'Bid.pdf', 'Copy to project');
+  await captureScreen(page, 'docs-copy-no-target');
+  await pressButton(page, 'Cancel');
+  await chooseFileAction(page, 'Bid.pdf', 'Delete');
+  await captureScreen(page, 'docs-delete');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Recently deleted');
+  await captureScreen(page, 'docs-recently-deleted-empty');
   await pressButton(page, 'Back');
 
   const post = await pro.createPost(project, { text: 'Drywall arrives Thursday at 8.' });

@@ -63,6 +63,32 @@ test('camera that is absent or fails', async ({ createUser, openPhone }) => {
   await captureScreen(page, 'camera-absent');
 });
 
+test('camera that is starting', async ({ createUser, openPhone }) => {
+  const { page } = await openComposeInNewProject({ createUser, openPhone }, CAMERA_GRANTED);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => undefined);
+  });
+  await pressButton(page, 'Camera');
+  await expect(findText(page, 'Starting the camera…')).toBeVisible();
+  await captureScreen(page, 'camera-starting');
+});
+
+test('photo import', async ({ createUser, openPhone }) => {
+  const { page } = await openComposeInNewProject({ createUser, openPhone });
+  // The first photo decodes, and the second never does.
+  await page.evaluate(() => {
+    const decodeImage = window.createImageBitmap.bind(window);
+    window.createImageBitmap = source => {
+      window.createImageBitmap = () => new Promise(() => undefined);
+      return decodeImage(source);
+    };
+  });
+  const photos = ['bath-tile', 'oak-flooring', 'wall-framing'].map(name => createPhoto(name));
+  await chooseFiles(page, () => pressButton(page, 'Library'), photos);
+  await expect(findText(page, 'Preparing photo 2 of 3…')).toBeVisible();
+  await captureScreen(page, 'photo-import');
+});
+
 test('photo editor', async ({ createUser, openPhone }) => {
   const { page } = await openComposeInNewProject({ createUser, openPhone });
   await chooseFiles(page, () => pressButton(page, 'Library'), [createPhoto()]);
@@ -89,6 +115,8 @@ test('photo editor', async ({ createUser, openPhone }) => {
   await pressButton(page, 'Done');
   await captureScreen(page, 'photo-edit-markup-landscape', IN_LANDSCAPE);
   await captureScreen(page, 'photo-edit-markup');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'photo-edit-discard');
 });
 
 test('photo that the phone cannot decode', async ({ createUser, openPhone }) => {

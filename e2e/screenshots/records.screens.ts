@@ -1,5 +1,13 @@
-import { fillField, findText, openProject, openTab, pressButton } from '../support/actions';
-import { stallRequests } from '../support/network';
+import {
+  chooseOption,
+  fillField,
+  findCheckbox,
+  findText,
+  openProject,
+  openTab,
+  pressButton,
+} from '../support/actions';
+import { goOffline, stallRequests } from '../support/network';
 import { captureScreen, demoUsers, expect, test } from './capture';
 
 async function saveReport(page, name) {
@@ -31,6 +39,16 @@ test('reports', async ({ openPhone }) => {
   await saveReport(page, 'punch-list');
   await openTab(page, 'Selections');
   await saveReport(page, 'selections');
+
+  await pressButton(page, 'Back');
+  await findCheckbox(page, 'Mine').click();
+  await findCheckbox(page, 'Selections').click();
+  await pressButton(page, /report/i);
+  await chooseOption(page, 'Include');
+  await goOffline(page);
+  await pressButton(page, 'Share PDF');
+  await expect(findText(page, /needs a connection/)).toBeVisible();
+  await captureScreen(page, 'report-filtered-offline');
 });
 
 test('export', async ({ openPhone }) => {
@@ -39,7 +57,13 @@ test('export', async ({ openPhone }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /Export project/);
   await captureScreen(page, 'export');
-  await stallRequests(page);
+  const endStall = await stallRequests(page);
   await pressButton(page, 'Export as ZIP');
   await captureScreen(page, 'export-running');
+  await pressButton(page, 'Cancel');
+  await goOffline(page);
+  await endStall();
+  await pressButton(page, 'Export as ZIP');
+  await expect(findText(page, /needs a connection/)).toBeVisible();
+  await captureScreen(page, 'export-offline');
 });

@@ -62,3 +62,10 @@ export function uploadVersion(user, file, { name, buffer }) {
 export async function listFileNames(user, project) {
   return (await user.listItems(project, 'media')).map(file => file.fileName);
 }
+
+/** Answers the page's requests that match `urlPattern` with an error of `status`. */
+export function failRequests(page, urlPattern, status) {
+  const userMessage = 'Something went wrong. Please try again.';
+  const json = { error: { code: 'injected', message: `Injected status ${status}`, userMessage } };
+  return page.route(urlPattern, route => route.fulfill({ status, json }));
+}

@@ -9,7 +9,11 @@ export { PhotoPager } from './components/PhotoPager';
 export { DocumentsScreen } from './screens/DocumentsScreen';
 
 export const documentScreens = [
-  defineScreen('DocumentViewer', DocumentViewerScreen, { orientation: 'default' }),
+  defineScreen('DocumentViewer', DocumentViewerScreen, {
+    orientation: 'default',
+    // A drag to the right pans a zoomed file or shows the previous photo.
+    fullScreenGestureEnabled: false,
+  }),
   defineScreen('VersionHistory', VersionHistoryScreen),
   defineScreen('RecentlyDeleted', RecentlyDeletedScreen),
 ];

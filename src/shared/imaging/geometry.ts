@@ -31,6 +31,12 @@ export function normalizeRotation(degrees: number): Rotation {
   return (((degrees % 360) + 360) % 360) as Rotation;
 }
 
+/** Returns the turn from `startDegrees` to `endDegrees`. It is negative when counterclockwise. */
+export function getShortestTurn(startDegrees: number, endDegrees: number): number {
+  const clockwiseTurn = normalizeRotation(endDegrees - startDegrees);
+  return clockwiseTurn > 180 ? clockwiseTurn - 360 : clockwiseTurn;
+}
+
 export function getBounds({ width, height }: Size): Rectangle {
   return { x: 0, y: 0, width, height };
 }

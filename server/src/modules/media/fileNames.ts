@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createValidationError } from '../../http/errors.js';
+import { countCodePoints } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { truncateText } from '../../text.js';
 import { findTypeByExtension } from './fileTypes.js';
@@ -32,6 +33,13 @@ export function keepExtension(currentName: string, newName: string): string {
       'fileName',
       `fileName "${newName}" consists of the extension alone`,
       "The name can't be empty.",
+    );
+  }
+  if (countCodePoints(baseName + suffix) > limits.fileNameLength) {
+    throw createValidationError(
+      'fileName',
+      `fileName with the extension "${suffix}" exceeds ${limits.fileNameLength} code points`,
+      `Use ${limits.fileNameLength} characters or fewer, including ${suffix}.`,
     );
   }
   return baseName + suffix;

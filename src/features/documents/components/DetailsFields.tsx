@@ -1,5 +1,5 @@
 import { AudienceRow, LabelPicker, type ProjectView } from '../../projects';
-import type { FileDetails } from '../hooks/useUploadFlow';
+import type { FileDetails } from '../domain/fileDetails';
 
 interface DetailsFieldsProps {
   project: ProjectView;

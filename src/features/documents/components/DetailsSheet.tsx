@@ -1,20 +1,12 @@
 import { useRef, useState } from 'react';
-import type { Schemas } from '../../../shared/api/types';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { BottomSheet, Button, Text } from '../../../shared/ui';
+import { Button, Text } from '../../../shared/ui';
+import { getChangedDetails, type FileDetails } from '../domain/fileDetails';
 import { getFilePermissions } from '../domain/filePermissions';
 import type { FileActions } from '../hooks/useFileActions';
-import type { FileDetails } from '../hooks/useUploadFlow';
 import { DetailsFields } from './DetailsFields';
-
-function getChangedFields(file: MediaRow, details: FileDetails): Schemas['UpdateMedia'] {
-  return {
-    ...(details.roomId !== file.roomId && { roomId: details.roomId }),
-    ...(details.categoryId !== file.categoryId && { categoryId: details.categoryId }),
-    ...(details.visibility !== file.visibility && { visibility: details.visibility }),
-  };
-}
+import { FormSheet } from './FormSheet';
 
 export function DetailsSheet({ file, actions }: { file: MediaRow; actions: FileActions }) {
   const { isAudienceEditable } = getFilePermissions(actions.project, file, useCurrentUser().id);
@@ -28,16 +20,13 @@ export function DetailsSheet({ file, actions }: { file: MediaRow; actions: FileA
 
   /** Saving can open a confirmation, which iOS presents only after this sheet has closed. */
   function saveIfSubmitted() {
-    const changes = getChangedFields(file, details);
+    const changes = getChangedDetails(file, details);
     if (isSubmitted.current && Object.keys(changes).length > 0) actions.update(file, changes);
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title="Edit details"
-      titleAccessory={
-        <Button label="Cancel" variant="quiet" size="compact" onPress={actions.closeSheet} />
-      }
       isVisible={actions.visibleSheet === 'details'}
       onClose={actions.closeSheet}
       onHidden={saveIfSubmitted}
@@ -50,6 +39,6 @@ export function DetailsSheet({ file, actions }: { file: MediaRow; actions: FileA
         isAudienceEditable={isAudienceEditable}
         onChange={setDetails}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,12 @@ import { useCollection } from '../../../shared/sync/hooks';
 import { PhotoPager } from './PhotoPager';
 import { PositionBadge } from './PositionBadge';
 
+/** A screen reader takes over swipes, so it pages with these actions. */
+const PAGING_ACTIONS = [
+  { name: 'next', label: 'Next photo' },
+  { name: 'previous', label: 'Previous photo' },
+];
+
 interface PhotoContentProps {
   projectId: string;
   photoIds: string[];
@@ -16,14 +22,25 @@ export function PhotoContent({ projectId, photoIds, currentId, onShowPhoto }: Ph
   const mediaById = indexRows(useCollection(projectId, 'media').rows);
   const photos = photoIds.flatMap(photoId => mediaById.get(photoId) ?? []);
   const index = photos.findIndex(photo => photo.id === currentId);
+
+  function showPhotoAt(nextIndex: number) {
+    const photo = photos[nextIndex];
+    if (photo) onShowPhoto(photo.id);
+  }
+
   return (
     <View className="flex-1 bg-night">
-      <PhotoPager
-        photos={photos}
-        index={index}
-        onIndexChange={nextIndex => onShowPhoto(photos[nextIndex]?.id ?? currentId)}
-      />
-      {photos.length > 1 && <PositionBadge position={index + 1} count={photos.length} />}
+      <PhotoPager photos={photos} index={index} onIndexChange={showPhotoAt} />
+      {photos.length > 1 && (
+        <PositionBadge
+          position={index + 1}
+          count={photos.length}
+          accessibilityActions={PAGING_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            showPhotoAt(nativeEvent.actionName === 'next' ? index + 1 : index - 1)
+          }
+        />
+      )}
     </View>
   );
 }

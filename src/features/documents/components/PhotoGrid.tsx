@@ -23,7 +23,12 @@ function TileStatus({ status: { label, fraction, isFailed } }: { status: FileSta
             size={12}
           />
         )}
-        <Text variant="label" color={isFailed ? 'danger' : 'mutedText'} className="shrink">
+        <Text
+          variant="label"
+          color={isFailed ? 'danger' : 'mutedText'}
+          maxFontSizeMultiplier={1.2}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

@@ -3,14 +3,15 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { keepExtension, splitFileName } from '../../../shared/files/fileNames';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { BottomSheet, Button, FormField } from '../../../shared/ui';
-import { renameSchema } from '../domain/fileNameSchema';
+import { Button, FormField } from '../../../shared/ui';
+import { createRenameSchema } from '../domain/fileNameSchema';
 import type { FileActions } from '../hooks/useFileActions';
+import { FormSheet } from './FormSheet';
 
 export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileActions }) {
   const { baseName, suffix } = splitFileName(file.fileName);
   const form = useForm({
-    resolver: zodResolver(renameSchema),
+    resolver: zodResolver(createRenameSchema(file.fileName)),
     defaultValues: { fileName: baseName },
   });
   const handleSubmit = form.handleSubmit(({ fileName }) => {
@@ -20,11 +21,8 @@ export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileAc
   });
   const save = () => void handleSubmit();
   return (
-    <BottomSheet
+    <FormSheet
       title="Rename"
-      titleAccessory={
-        <Button label="Cancel" variant="quiet" size="compact" onPress={actions.closeSheet} />
-      }
       isVisible={actions.visibleSheet === 'rename'}
       onClose={actions.closeSheet}
       footer={<Button label="Save" onPress={save} />}
@@ -42,6 +40,6 @@ export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileAc
           onSubmitEditing={save}
         />
       </View>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,10 +4,11 @@ import { Pressable, View } from 'react-native';
 import { getUserMessage } from '../../../shared/api/errors';
 import type { ProjectSummary } from '../../../shared/api/types';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { BottomSheet, Button, CardGroup, Icon, Text } from '../../../shared/ui';
+import { Button, CardGroup, Icon, Text } from '../../../shared/ui';
 import { AudienceRow } from '../../projects';
 import type { FileActions, TransferMode } from '../hooks/useFileActions';
 import { useTransferForm } from '../hooks/useTransferForm';
+import { FormSheet } from './FormSheet';
 
 const modeLabels = { copy: 'Copy', move: 'Move' };
 
@@ -82,11 +83,8 @@ export function TransferSheet({ file, actions, mode }: TransferSheetProps) {
   );
 
   return (
-    <BottomSheet
+    <FormSheet
       title={`${modeLabels[mode]} to project`}
-      titleAccessory={
-        <Button label="Cancel" variant="quiet" size="compact" onPress={actions.closeSheet} />
-      }
       isVisible={actions.visibleSheet === mode}
       onClose={actions.closeSheet}
       footer={targets.length > 0 && footer}
@@ -110,6 +108,6 @@ export function TransferSheet({ file, actions, mode }: TransferSheetProps) {
           </CardGroup>
         </View>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

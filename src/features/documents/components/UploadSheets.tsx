@@ -7,11 +7,12 @@ import { MediaImage } from '../../../shared/files/MediaImage';
 import { formatCount, formatFileSize, formatList } from '../../../shared/format/text';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useCurrentUser } from '../../../shared/session/hooks';
-import { ActionSheet, BottomSheet, Button, IconTile, Text } from '../../../shared/ui';
+import { ActionSheet, Button, IconTile, Text } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import type { UploadFlow } from '../hooks/useUploadFlow';
 import { DetailsFields } from './DetailsFields';
 import { getFormatTile, THUMBNAIL_CLASS_NAME } from './FileThumbnail';
+import { FormSheet } from './FormSheet';
 
 const PREVIEW_COUNT = 3;
 
@@ -74,11 +75,8 @@ export function UploadSheets({ project, flow }: { project: ProjectView; flow: Up
           { label: 'Take a photo', icon: Camera, onPress: flow.addCameraPhotos },
         ]}
       />
-      <BottomSheet
+      <FormSheet
         title={`Add ${countLabel}`}
-        titleAccessory={
-          <Button label="Cancel" variant="quiet" size="compact" onPress={flow.closeSheet} />
-        }
         isVisible={flow.visibleSheet === 'details'}
         onClose={flow.closeSheet}
         onHidden={flow.discardUnlessSubmitted}
@@ -91,7 +89,7 @@ export function UploadSheets({ project, flow }: { project: ProjectView; flow: Up
           isAudienceEditable={project.can('setVisibility', { ownerId })}
           onChange={flow.setDetails}
         />
-      </BottomSheet>
+      </FormSheet>
     </>
   );
 }

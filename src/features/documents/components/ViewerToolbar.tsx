@@ -4,10 +4,11 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { useIsKept } from '../../../shared/files/useDocumentCache';
+import { formatDay } from '../../../shared/format/dates';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Footer, Icon, Pill, Text, type ColorName, type IconComponent } from '../../../shared/ui';
-import { TeamOnlyBadge } from '../../projects';
-import { describeFile } from '../domain/fileStatus';
+import { TeamOnlyBadge, type ProjectView } from '../../projects';
+import { describeFile } from '../domain/fileDetails';
 import type { FileActions } from '../hooks/useFileActions';
 import { useFileStatus } from '../hooks/useFileStatus';
 import { FileStatusText } from './FileStatusText';
@@ -22,14 +23,34 @@ function Tool({ icon, label, color = 'foreground', ...props }: ToolProps) {
   return (
     <Pressable
       role="button"
-      className="min-h-12 flex-1 items-center justify-center gap-1 active:opacity-60"
+      className="min-h-12 flex-1 items-center gap-1 pt-1 active:opacity-60"
       {...props}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="label" weight="medium" color={color} className="text-center">
+      <Text
+        variant="label"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>
+  );
+}
+
+function FileCaption({ project, file }: { project: ProjectView; file: MediaRow }) {
+  const { name } = project.getPerson(file.uploaderId);
+  return (
+    <>
+      <Text variant="secondary" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {`Added by ${name} · ${formatDay(new Date(file.createdAt))}`}
+      </Text>
+      <Text variant="secondary" color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        {describeFile(project, file)}
+      </Text>
+    </>
   );
 }
 
@@ -49,9 +70,7 @@ export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbar
           {status ? (
             <FileStatusText status={status} />
           ) : (
-            <Text variant="secondary" color="mutedText" numberOfLines={2}>
-              {describeFile(actions.project, file)}
-            </Text>
+            <FileCaption project={actions.project} file={file} />
           )}
         </View>
         {file.versionNumber > 1 && <Pill label={`v${file.versionNumber}`} tone="info" />}

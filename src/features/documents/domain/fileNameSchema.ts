@@ -1,9 +1,20 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../../shared/api/fields';
+import { countCodePoints } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
+import { keepExtension, splitFileName } from '../../../shared/files/fileNames';
 
-export const renameSchema = z.object({
-  fileName: createTextSchema(limits.fileNameLength)
-    .min(1, 'Enter a name.')
-    .regex(/^[^/\\]*$/, "The name can't contain slashes."),
-});
+/** The rules apply to the name as it will be stored, with the extension of `currentName`. */
+export function createRenameSchema(currentName: string) {
+  const { suffix } = splitFileName(currentName);
+  return z.object({
+    fileName: z
+      .string()
+      .trim()
+      .refine(name => keepExtension(currentName, name) !== suffix, 'Enter a name.')
+      .regex(/^[^/\\]*$/, "The name can't contain slashes.")
+      .refine(
+        name => countCodePoints(keepExtension(currentName, name)) <= limits.fileNameLength,
+        `Use ${limits.fileNameLength} characters or fewer, including ${suffix}.`,
+      ),
+  });
+}

@@ -1,7 +1,4 @@
-import type { Media } from '../../../shared/api/types';
-import { formatFileSize } from '../../../shared/format/text';
 import type { Operation } from '../../../shared/sync/operations';
-import type { ProjectView } from '../../projects';
 
 /** The unsent change that a file's row reports. */
 export interface FileStatus {
@@ -32,15 +29,4 @@ export function describeOperation(operation: Operation, fraction: number | undef
   }
   if (fraction === undefined) return { ...status, label: 'Waiting to send' };
   return { ...status, label: `Uploading · ${Math.round(fraction * 100)}%`, fraction };
-}
-
-/** Formats "Kitchen · Cabinets · 1.8 MB". */
-export function describeFile(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
-  return [
-    project.getLabelName(file.roomId),
-    project.getLabelName(file.categoryId),
-    formatFileSize(file.sizeBytes),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 }

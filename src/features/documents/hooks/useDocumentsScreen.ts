@@ -7,8 +7,9 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
 import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
+import type { FileDetails } from '../domain/fileDetails';
 import { useFileActions } from './useFileActions';
-import { useUploadFlow, type FileDetails } from './useUploadFlow';
+import { useUploadFlow } from './useUploadFlow';
 
 function getOnlyId(ids: string[] = []): string | null {
   return ids.length === 1 ? ids[0]! : null;

@@ -1,14 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { unwrapReply } from '../../../shared/api/client';
 import { getUserMessage } from '../../../shared/api/errors';
 import { useSync } from '../../../shared/session/hooks';
 import { getHandler } from '../../../shared/sync/changes';
-import { useIsOffline } from '../../../shared/sync/hooks';
 import { queryKeys } from '../../../shared/sync/keys';
 import { showToast } from '../../../shared/ui';
 import type { DeletedItem } from '../domain/deletedItems';
+import { useServerList } from './useServerList';
 
 const restoreRoutes = {
   post: '/posts/{id}/restore',
@@ -26,24 +25,17 @@ const restoredMessages = {
 
 export function useRecentlyDeleted(projectId: string) {
   const { api, puller, outbox } = useSync();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const { data, error, refetch } = useQuery({
-    queryKey: queryKeys.projectResource(projectId, 'trash'),
-    gcTime: 0,
-    queryFn: () =>
-      unwrapReply(api.GET('/projects/{id}/trash', { params: { path: { id: projectId } } })),
-  });
-
-  // The list changes when a queued deletion arrives, and can load again when the connection returns.
+  // The list changes when a queued deletion arrives.
   const queuedDeletionCount = useStore(
     outbox.store,
     ({ operations }) =>
       operations.filter(({ change }) => getHandler(change).effect === 'delete').length,
   );
-  useEffect(() => {
-    if (!isOffline) void refetch();
-  }, [isOffline, queuedDeletionCount, refetch]);
+  const { items, error, refetch, refreshProps } = useServerList(
+    queryKeys.projectResource(projectId, 'trash'),
+    () => unwrapReply(api.GET('/projects/{id}/trash', { params: { path: { id: projectId } } })),
+    queuedDeletionCount,
+  );
 
   const restoration = useMutation({
     async mutationFn({ type, id }: DeletedItem) {
@@ -54,15 +46,10 @@ export function useRecentlyDeleted(projectId: string) {
     onError: failure => showToast(getUserMessage(failure)),
   });
 
-  function refresh() {
-    setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
-  }
-
   return {
-    items: data?.items,
+    items,
     error,
-    refreshProps: { refreshing: isRefreshing, onRefresh: refresh },
+    refreshProps,
     restoringId: restoration.isPending ? restoration.variables.id : undefined,
     restore: restoration.mutate,
   };

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import type { Media } from '../../../shared/api/types';
 import { useFileImport } from '../../../shared/files/useFileImport';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
@@ -8,10 +7,9 @@ import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
 import { requestConfirmation, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
+import type { FileDetails } from '../domain/fileDetails';
 
 const MAX_PHOTOS_PER_BATCH = 30;
-
-export type FileDetails = Pick<Media, 'roomId' | 'categoryId' | 'visibility'>;
 
 interface UploadFlowOptions {
   projectId: string;

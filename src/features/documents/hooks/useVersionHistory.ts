@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { unwrapReply } from '../../../shared/api/client';
 import type { FileVersion } from '../../../shared/navigation/documentRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -10,28 +9,29 @@ import type { ProjectView } from '../../projects';
 import { getFilePermissions } from '../domain/filePermissions';
 import { useFileActions } from './useFileActions';
 import { useFileStatus } from './useFileStatus';
+import { useServerList } from './useServerList';
 
 export function useVersionHistory(project: ProjectView, mediaId: string) {
   const navigation = useAppNavigation();
   const { api, userId } = useSync();
   const file = useRow(project.id, 'media', mediaId);
-  const { addVersion } = useFileActions(project);
-  const { data, error, refetch } = useQuery({
-    queryKey: queryKeys.projectResource(project.id, `versions/${mediaId}/${file?.versionNumber}`),
-    placeholderData: previousData => previousData,
-    queryFn: () =>
-      unwrapReply(api.GET('/media/{id}/versions', { params: { path: { id: mediaId } } })),
-  });
+  const actions = useFileActions(project);
+  const { items, error, refreshProps } = useServerList(
+    queryKeys.projectResource(project.id, `versions/${mediaId}`),
+    () => unwrapReply(api.GET('/media/{id}/versions', { params: { path: { id: mediaId } } })),
+    file?.versionNumber,
+  );
   const isReplaceable = file && getFilePermissions(project, file, userId).isReplaceable;
   return {
     file,
-    versions: data?.items,
+    versions: items,
     status: useFileStatus(mediaId),
     isDeleted: useIsAbsenceConfirmed(project.id, 'media', file ? [] : [mediaId]),
     error,
-    retry: () => void refetch(),
+    refreshProps,
+    retryOperation: actions.retry,
     goBack: () => navigation.goBack(),
-    addVersion: isReplaceable ? () => addVersion(file) : undefined,
+    addVersion: isReplaceable ? () => actions.addVersion(file) : undefined,
     openVersion: (version: FileVersion) =>
       navigation.push('DocumentViewer', { projectId: project.id, mediaId, version }),
   };

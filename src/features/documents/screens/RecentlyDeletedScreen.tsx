@@ -1,18 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { NetworkError } from '../../../shared/api/errors';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import {
-  Button,
-  CardSegment,
-  EmptyState,
-  Header,
-  LoadingState,
-  Screen,
-  Text,
-  useListPadding,
-} from '../../../shared/ui';
+import { CardSegment, EmptyState, Header, Screen, Text, useListPadding } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
 import { DeletedItemRow } from '../components/DeletedItemRow';
+import { ServerListState } from '../components/ServerListState';
 import { useRecentlyDeleted } from '../hooks/useRecentlyDeleted';
 
 function RecentlyDeleted({ project }: { project: ProjectView }) {
@@ -22,18 +13,15 @@ function RecentlyDeleted({ project }: { project: ProjectView }) {
     project.role === 'pro'
       ? 'Deleted posts, tasks and files'
       : 'Your deleted posts, tasks and files';
-  if (!items && error instanceof NetworkError) {
+  if (!items) {
     return (
-      <EmptyState
-        illustration="offline"
-        title="This needs a connection"
-        message="Deleted items are kept on the server for 30 days."
-      >
-        <Button label="Try again" onPress={refreshProps.onRefresh} />
-      </EmptyState>
+      <ServerListState
+        error={error}
+        offlineMessage="Deleted items are kept on the server for 30 days."
+        onRetry={refreshProps.onRefresh}
+      />
     );
   }
-  if (!items) return <LoadingState shape="rows" error={error} onRetry={refreshProps.onRefresh} />;
   if (items.length === 0) {
     return (
       <EmptyState

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import FileUp from 'lucide-react-native/icons/file-up';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 import { formatDateTime } from '../../../shared/format/dates';
 import { formatCount, formatFileSize } from '../../../shared/format/text';
@@ -11,8 +12,8 @@ import {
   DeletedState,
   Footer,
   Header,
+  IconButton,
   ListRow,
-  LoadingState,
   Pill,
   Screen,
   Text,
@@ -21,6 +22,7 @@ import {
 import { ProjectGate, type ProjectView } from '../../projects';
 import { FileStatusText } from '../components/FileStatusText';
 import { FileThumbnail } from '../components/FileThumbnail';
+import { ServerListState } from '../components/ServerListState';
 import { useVersionHistory } from '../hooks/useVersionHistory';
 
 function FileHeading({ file }: { file: MediaRow }) {
@@ -39,15 +41,22 @@ function FileHeading({ file }: { file: MediaRow }) {
 
 function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: string }) {
   const history = useVersionHistory(project, mediaId);
-  const { file, versions, status, addVersion } = history;
+  const { file, versions, status, refreshProps, addVersion } = history;
   const padding = useListPadding();
   if (history.isDeleted) return <DeletedState onBack={history.goBack} />;
   if (!file || !versions) {
-    return <LoadingState shape="rows" error={history.error} onRetry={history.retry} />;
+    return (
+      <ServerListState
+        error={history.error}
+        offlineMessage="Earlier versions are kept on the server."
+        onRetry={refreshProps.onRefresh}
+      />
+    );
   }
   return (
     <>
       <FlashList
+        {...refreshProps}
         data={versions}
         keyExtractor={version => String(version.versionNumber)}
         contentContainerStyle={padding}
@@ -67,8 +76,18 @@ function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: s
       {addVersion && (
         <Footer>
           {status && (
-            <View>
-              <FileStatusText status={status} />
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <FileStatusText status={status} />
+              </View>
+              {status.isFailed && (
+                <IconButton
+                  icon={RotateCw}
+                  label="Retry"
+                  color="link"
+                  onPress={() => history.retryOperation(status.operationId)}
+                />
+              )}
             </View>
           )}
           <Button label="Upload new version" icon={FileUp} onPress={addVersion} />

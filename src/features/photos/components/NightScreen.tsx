@@ -3,15 +3,24 @@ import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../shared/ui';
+import { useFooterLayoutHandler } from '../../../shared/ui/footerHeights';
+
+interface NightScreenProps {
+  /** The controls at the bottom, which a toast stays above. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
 
 /** A screen that is dark in both themes, clear of every inset. */
-export function NightScreen({ children }: { children: ReactNode }) {
+export function NightScreen({ footer, children }: NightScreenProps) {
   const { bottom } = useSafeAreaInsets();
+  const recordFooterHeight = useFooterLayoutHandler();
   return (
     <Screen className="bg-night">
       {useIsFocused() && <StatusBar barStyle="light-content" />}
-      <View className="flex-1" style={{ marginBottom: bottom }}>
-        {children}
+      <View className="flex-1">{children}</View>
+      <View onLayout={recordFooterHeight} style={{ paddingBottom: bottom }}>
+        {footer}
       </View>
     </Screen>
   );

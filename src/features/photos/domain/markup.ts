@@ -1,3 +1,4 @@
+import { countCodePoints } from '../../../shared/api/fields';
 import {
   normalizeRotation,
   positionRectangle,
@@ -27,6 +28,10 @@ const ARROWHEAD_STROKE_WIDTHS = 5;
 const ARROWHEAD_RADIANS = Math.PI / 6;
 /** A generous mean for a bold sans-serif font, in ems. */
 const CHARACTER_WIDTH = 0.62;
+/** The widest of ideographs, Hangul and emoji, in ems. */
+const WIDE_CHARACTER_WIDTH = 1.2;
+/** From the CJK radicals on, including the surrogates that encode emoji. */
+const WIDE_CHARACTER = /[\u2E80-\uFFFF]/;
 const LINE_HEIGHT = 1.2;
 
 /** Coordinates are in pixels of the cropped image. */
@@ -94,10 +99,11 @@ function wrapText(text: string, lineLength: number): string[] {
 /** Centres the lines on `center`, moved as far as needed to stay inside `bounds`. */
 function layOutText(text: string, color: string, center: Point, bounds: Size): Shape[] {
   const fontSize = Math.sqrt(bounds.width * bounds.height) * FONT_FRACTION;
-  const characterWidth = fontSize * CHARACTER_WIDTH;
+  const characterWidth =
+    fontSize * (WIDE_CHARACTER.test(text) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
   const lines = wrapText(text, Math.max(1, Math.floor(bounds.width / characterWidth) - 1));
   const size = {
-    width: (Math.max(0, ...lines.map(line => line.length)) + 1) * characterWidth,
+    width: (Math.max(0, ...lines.map(countCodePoints)) + 1) * characterWidth,
     height: lines.length * fontSize * LINE_HEIGHT,
   };
   const box = positionRectangle(center, size, bounds);

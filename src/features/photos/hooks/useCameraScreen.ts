@@ -59,6 +59,7 @@ export function useCameraScreen({ requestId, limit, lockedRatio }: PhotoRoutes['
     isSeries,
     returnPhotos,
     returnToCamera: withErrorToast(returnToCamera),
+    setIsSeries: (isSelected: boolean) => cameraSettingsStore.setState({ isSeries: isSelected }),
     openEditor: () => setIsEditing(true),
     close: () => navigation.goBack(),
 

@@ -55,6 +55,12 @@ test('a word that is longer than a line loses no character', () => {
   ).toBe(text);
 });
 
+test('a line of ideographs, which are one em wide, fits in the photo', () => {
+  const [{ text, fontSize }] = layOutMarks(addText('重新打胶'.repeat(10)));
+
+  expect(text.length * fontSize).toBeLessThan(1600);
+});
+
 test('text in a corner is moved inside the photo', () => {
   const [{ baseline, fontSize }] = layOutMarks(addText('Gap', { x: 0, y: 0 }));
 

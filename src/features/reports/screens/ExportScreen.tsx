@@ -5,7 +5,6 @@ import Table from 'lucide-react-native/icons/table';
 import { View } from 'react-native';
 import { formatCount, formatFileSize } from '../../../shared/format/text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useCollection } from '../../../shared/sync/hooks';
 import {
   Button,
   CardGroup,
@@ -20,14 +19,16 @@ import {
   Text,
 } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
-import { createFileName } from '../domain/reportRequest';
-import { useSharedDownload, type SharedDownload } from '../hooks/useSharedDownload';
+import { useExportScreen } from '../hooks/useExportScreen';
+import type { SharedDownload } from '../hooks/useSharedDownload';
 
 function ExportProgress({ download }: { download: SharedDownload }) {
   return (
     <View>
       <View className="flex-row items-center justify-between">
-        <Text weight="medium">Exporting · {Math.round(download.progress * 100)}%</Text>
+        <Text weight="medium" className="shrink">
+          Exporting · {Math.round(download.progress * 100)}%
+        </Text>
         <Button label="Cancel" variant="link" size="compact" onPress={download.cancel} />
       </View>
       <ProgressBar label="Export progress" fraction={download.progress} />
@@ -36,15 +37,7 @@ function ExportProgress({ download }: { download: SharedDownload }) {
 }
 
 function ProjectExport({ project }: { project: ProjectView }) {
-  const download = useSharedDownload(project.id);
-  const files = useCollection(project.id, 'media').rows;
-  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-  const startExport = () =>
-    download.start({
-      route: `/projects/${project.id}/export`,
-      name: createFileName(project.name, 'Export.zip'),
-      mime: 'application/zip',
-    });
+  const { download, fileCount, totalBytes, startExport } = useExportScreen(project);
   return (
     <ScrollScreen
       header={<Header title="Export project" />}
@@ -73,7 +66,7 @@ function ProjectExport({ project }: { project: ProjectView }) {
         <ListRow
           leading={<IconTile icon={FolderOpen} tone="info" />}
           title="Photos and documents"
-          subtitle={`${formatCount(files.length, 'file')} by room · ${formatFileSize(totalBytes)}`}
+          subtitle={`${formatCount(fileCount, 'file')} by room · ${formatFileSize(totalBytes)}`}
         />
         <ListRow
           leading={<IconTile icon={Newspaper} tone="selection" />}

@@ -7,8 +7,6 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import {
   Button,
   Card,
-  Chip,
-  ChipGroup,
   FieldError,
   Header,
   IconTile,
@@ -20,6 +18,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
+import { ChoiceSection } from '../components/ChoiceSection';
 import { useReportScreen } from '../hooks/useReportScreen';
 
 const reports = [
@@ -40,6 +39,16 @@ const reports = [
     description: 'Each decision with its photo, who approved it and when.',
   },
 ] as const;
+
+const groupChoices = [
+  { label: 'Room', value: 'room' },
+  { label: 'Assignee', value: 'assignee' },
+] as const;
+
+const teamOnlyChoices = [
+  { label: 'Leave out', value: false },
+  { label: 'Include', value: true },
+];
 
 function ReportForm({ project, filter }: { project: ProjectView; filter: FilterSelection }) {
   const { options, filterNames, download, changeOptions, shareReport } = useReportScreen(
@@ -89,42 +98,22 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
       )}
 
       {options.report === 'punch-list' && (
-        <>
-          <SectionLabel label="Group by" />
-          <ChipGroup label="Group by">
-            <Chip
-              role="radio"
-              label="Room"
-              isSelected={options.groupBy === 'room'}
-              onPress={() => changeOptions({ groupBy: 'room' })}
-            />
-            <Chip
-              role="radio"
-              label="Assignee"
-              isSelected={options.groupBy === 'assignee'}
-              onPress={() => changeOptions({ groupBy: 'assignee' })}
-            />
-          </ChipGroup>
-        </>
+        <ChoiceSection
+          title="Group by"
+          choices={groupChoices}
+          value={options.groupBy}
+          onChange={groupBy => changeOptions({ groupBy })}
+        />
       )}
 
       {project.role !== 'client' && (
         <>
-          <SectionLabel label="Team-only items" />
-          <ChipGroup label="Team-only items">
-            <Chip
-              role="radio"
-              label="Leave out"
-              isSelected={!options.includeTeamOnly}
-              onPress={() => changeOptions({ includeTeamOnly: false })}
-            />
-            <Chip
-              role="radio"
-              label="Include"
-              isSelected={options.includeTeamOnly}
-              onPress={() => changeOptions({ includeTeamOnly: true })}
-            />
-          </ChipGroup>
+          <ChoiceSection
+            title="Team-only items"
+            choices={teamOnlyChoices}
+            value={options.includeTeamOnly}
+            onChange={includeTeamOnly => changeOptions({ includeTeamOnly })}
+          />
           <Text
             variant="secondary"
             color={options.includeTeamOnly ? 'warning' : 'mutedText'}

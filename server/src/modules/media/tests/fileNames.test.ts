@@ -22,3 +22,11 @@ test.each([
 ])('renaming plan.pdf to "%s" gives "%s"', (newName, expectedName) => {
   expect(keepExtension('plan.pdf', newName)).toBe(expectedName);
 });
+
+test('a new name can reach 120 characters with its extension', () => {
+  expect(keepExtension('plan.pdf', '🏠'.repeat(116))).toBe(`${'🏠'.repeat(116)}.pdf`);
+});
+
+test('a new name that exceeds 120 characters with its extension is refused', () => {
+  expect(() => keepExtension('plan.pdf', 'a'.repeat(117))).toThrow('exceeds 120 code points');
+});

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { Pressable, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { formatCount } from '../../../../shared/format/text';
 import { Icon, Text } from '../../../../shared/ui';
 import type { CameraControls } from '../../hooks/useCamera';
@@ -15,6 +16,8 @@ import { ShotThumbnail } from '../ShotThumbnail';
 import { CameraButton } from './CameraButton';
 
 const FLASH_CAPTIONS = { off: 'Off', on: 'On', auto: 'Auto' };
+
+const newShotEntrance = ZoomIn.duration(180);
 
 interface BarProps {
   screen: CameraScreenState;
@@ -64,7 +67,9 @@ function ReviewButton({
       onPress={() => onPress()}
       className="w-[52px] items-center active:opacity-70"
     >
-      <ShotThumbnail uri={uri} className="h-[52px] w-[52px] border-white" />
+      <Animated.View key={uri} entering={newShotEntrance}>
+        <ShotThumbnail uri={uri} className="h-[52px] w-[52px] border-white" />
+      </Animated.View>
       <View className="absolute -bottom-3 w-[60px] flex-row items-center justify-center rounded-full bg-primary py-1 pl-1">
         <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.1}>
           Next

@@ -1,5 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon, Text, type IconComponent } from '../../../../shared/ui';
+import { useRotationStyle } from '../../hooks/useRotationStyle';
 
 interface CameraButtonProps {
   icon: IconComponent;
@@ -26,6 +28,7 @@ export function CameraButton({
   rotation = 0,
   onPress,
 }: CameraButtonProps) {
+  const rotationStyle = useRotationStyle(rotation);
   return (
     <Pressable
       role={role}
@@ -35,9 +38,9 @@ export function CameraButton({
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-1 rounded-full active:opacity-70 ${isLarge ? 'h-[52px] min-w-[52px]' : 'h-11 min-w-11'} ${caption ? 'px-3' : ''} ${isActive ? 'bg-primary' : 'bg-night-raised'} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      <View style={{ transform: [{ rotate: `${rotation}deg` }] }}>
+      <Animated.View style={rotationStyle}>
         <Icon icon={icon} color="onPrimary" size={isLarge ? 24 : 20} />
-      </View>
+      </Animated.View>
       {caption ? (
         <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.2}>
           {caption}

@@ -2,7 +2,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { fitAspectRatio } from '../../../../shared/imaging/geometry';
 import { useServices } from '../../../../shared/ports/services';
 import { Text, useColors } from '../../../../shared/ui';
-import { cameraSettingsStore } from '../../domain/cameraSettings';
 import { useCamera } from '../../hooks/useCamera';
 import type { CameraScreenState } from '../../hooks/useCameraScreen';
 import { useIsLandscape, useViewSize } from '../../hooks/useViewLayout';
@@ -32,7 +31,7 @@ function SeriesControl({ screen }: { screen: CameraScreenState }) {
           key={String(isSeriesOption)}
           label={isSeriesOption ? 'Several' : 'One photo'}
           isSelected={isSeries === isSeriesOption}
-          onPress={() => cameraSettingsStore.setState({ isSeries: isSeriesOption })}
+          onPress={() => screen.setIsSeries(isSeriesOption)}
         />
       ))}
     </View>
@@ -62,8 +61,9 @@ export function CameraView({ screen }: { screen: CameraScreenState }) {
       </NightScreen>
     );
   }
+  const shutterBar = <ShutterBar screen={screen} controls={controls} />;
   return (
-    <NightScreen>
+    <NightScreen footer={!isLandscape && shutterBar}>
       <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
         <SettingsBar screen={screen} controls={controls} />
         <View className="flex-1">
@@ -86,7 +86,7 @@ export function CameraView({ screen }: { screen: CameraScreenState }) {
             <SeriesControl screen={screen} />
           </View>
         </View>
-        <ShutterBar screen={screen} controls={controls} />
+        {isLandscape && shutterBar}
       </View>
     </NightScreen>
   );

@@ -15,7 +15,7 @@ export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderPr
   const photoCount = editor.photos.length;
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-4">
-      <View className="shrink-0 grow flex-row min-[360px]:basis-[116px]">
+      <View className="shrink-0 grow flex-row">
         <Pressable
           role="button"
           disabled={editor.isSaving}
@@ -27,6 +27,8 @@ export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderPr
           </Text>
         </Pressable>
       </View>
+      {/* Centres the title against the wider button, and shrinks before the title does. */}
+      <View className="w-10" style={{ flexShrink: 1000 }} />
       <Text
         role="heading"
         variant="heading"
@@ -61,6 +63,7 @@ export function TextEntryHeader({ tools }: { tools: EditorTools }) {
         placeholder="Type a note"
         value={tools.typedText}
         maxLength={MARKUP_TEXT_LENGTH}
+        maxFontSizeMultiplier={1.4}
         returnKeyType="done"
         onChangeText={tools.typeText}
         onSubmitEditing={tools.finishTyping}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { getBounds, getCenter, scaleSize } from '../../../../shared/imaging/geometry';
 import { getPixelCrop, getRotatedSize, type PhotoEdit } from '../../domain/photoEdit';
 import { createStageLayout, toAbsoluteStyle } from '../../domain/stageLayout';
 import type { ChangeEdit, EditorTools } from '../../hooks/useEditorTools';
+import { useRotationStyle } from '../../hooks/useRotationStyle';
 import { useViewSize } from '../../hooks/useViewLayout';
 import { CropLayer } from './CropLayer';
 import { MarkupLayer } from './MarkupLayer';
@@ -24,6 +26,7 @@ interface EditorStageProps {
 /** Shows the whole picture under the crop frame, or for markup only the crop. */
 export function EditorStage({ previewUri, edit, tools, changeEdit, caption }: EditorStageProps) {
   const { size, onLayout } = useViewSize();
+  const rotationStyle = useRotationStyle(edit.rotation);
   const isMarkup = tools.panel === 'markup';
 
   function renderContent(width: number, height: number) {
@@ -41,12 +44,14 @@ export function EditorStage({ previewUri, edit, tools, changeEdit, caption }: Ed
     return (
       <>
         <View aria-hidden className="overflow-hidden" style={toAbsoluteStyle(viewport)}>
-          <Image
-            source={{ uri: previewUri }}
-            resizeMode="stretch"
-            fadeDuration={0}
-            style={[imageStyle, { transform: [{ rotate: `${edit.rotation}deg` }] }]}
-          />
+          <Animated.View style={[imageStyle, rotationStyle]}>
+            <Image
+              source={{ uri: previewUri }}
+              resizeMode="stretch"
+              fadeDuration={0}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
         </View>
         {isMarkup ? (
           <MarkupLayer edit={edit} layout={layout} tools={tools} changeEdit={changeEdit} />

@@ -17,6 +17,7 @@ export function OverlaySources({ editor }: { editor: PhotoEditorState }) {
         if (photo.status !== 'ready' || photo.edit.marks.length === 0) return null;
         const { uri } = photo.original;
         const pixelSize = limitSize(getOutputSize(photo.edit), OVERLAY_MAX_SIDE);
+        // In whole points: without a maximum, limitSize only rounds.
         const size = limitSize(scaleSize(pixelSize, 1 / PixelRatio.get()), null);
         return (
           <View key={uri} className="absolute" style={size}>

@@ -63,8 +63,25 @@ export function PhotoEditor({
     editor.selectPhoto(uri);
   }
 
+  const savingScrim = editor.isSaving && <View className="absolute inset-0 bg-night/40" />;
+  const controls = !isUndecodable && (
+    <View className={isLandscape ? 'flex-row' : ''}>
+      <View className={isLandscape ? 'w-[168px]' : 'h-24'}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow justify-center px-2"
+        >
+          {toolProps && <EditorOptions {...toolProps} />}
+          {isLandscape && caption}
+        </ScrollView>
+      </View>
+      <EditorToolbar tools={tools} changeEdit={changeEdit} />
+      {savingScrim}
+    </View>
+  );
+
   return (
-    <NightScreen>
+    <NightScreen footer={!isLandscape && controls}>
       {/* Redrawing at full resolution on every move would make the drag stutter. */}
       {!tools.isDraggingFrame && <OverlaySources editor={editor} />}
       {tools.typedText === undefined ? (
@@ -72,10 +89,11 @@ export function PhotoEditor({
       ) : (
         <TextEntryHeader tools={tools} />
       )}
-      <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
+      <View className="flex-1 flex-row">
         <View className="flex-1">
           {photo && toolProps ? (
             <EditorStage
+              key={photo.original.uri}
               {...toolProps}
               previewUri={photo.previewUri}
               caption={!isLandscape && caption}
@@ -84,22 +102,9 @@ export function PhotoEditor({
             <UneditableStage isLoading={!isUndecodable} />
           )}
           <Filmstrip editor={editor} onSelect={selectPhoto} onRemove={onRemovePhoto} />
+          {savingScrim}
         </View>
-        {!isUndecodable && (
-          <>
-            <View className={isLandscape ? 'w-[168px]' : 'h-24'}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="grow justify-center px-2"
-              >
-                {toolProps && <EditorOptions {...toolProps} />}
-                {isLandscape && caption}
-              </ScrollView>
-            </View>
-            <EditorToolbar tools={tools} changeEdit={changeEdit} />
-          </>
-        )}
-        {editor.isSaving && <View className="absolute inset-0 bg-night/40" />}
+        {isLandscape && controls}
       </View>
     </NightScreen>
   );

@@ -1,0 +1,24 @@
+import type { Media, Schemas } from '../../../shared/api/types';
+import { formatFileSize } from '../../../shared/format/text';
+import type { ProjectView } from '../../projects';
+
+export type FileDetails = Pick<Media, 'roomId' | 'categoryId' | 'visibility'>;
+
+export function getChangedDetails(file: FileDetails, details: FileDetails): Schemas['UpdateMedia'] {
+  return {
+    ...(details.roomId !== file.roomId && { roomId: details.roomId }),
+    ...(details.categoryId !== file.categoryId && { categoryId: details.categoryId }),
+    ...(details.visibility !== file.visibility && { visibility: details.visibility }),
+  };
+}
+
+/** Formats "Kitchen · Cabinets · 1.8 MB". */
+export function describeFile(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
+  return [
+    project.getLabelName(file.roomId),
+    project.getLabelName(file.categoryId),
+    formatFileSize(file.sizeBytes),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
