@@ -20,22 +20,30 @@ const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,
 const LOGO =
   '<svg aria-hidden="true" width="32" height="24" viewBox="6 10 36 26" style="margin-right:10px;vertical-align:-5px"><path d="M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23" fill="none" stroke="#FFFFFF" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round"/></svg>';
 
+/** Overrides the inline colours in browsers, and in the mail clients that keep a style sheet. */
+const DARK_THEME = `<meta name="color-scheme" content="light dark"><style>@media (prefers-color-scheme:dark){
+body{background:#0F172A!important;color:#F8FAFC!important}
+.card,.row{background:#1E293B!important;border-color:#334155!important}
+.row a{color:#75B2FB!important}
+.muted{color:#A8B5C7!important}
+}</style>`;
+
 /** Replaces line breaks and control characters with a space, so that a name cannot add a line. */
 export function collapseLines(text: string): string {
   return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
 }
 
 function renderLink({ label, url, detail = '' }: Link & { detail?: string }): string {
-  return `<p style="margin:0;padding:12px 0;border-top:1px solid #E2E8F0">
+  return `<p class="row" style="margin:0;padding:12px 0;border-top:1px solid #E2E8F0">
 <a href="${escapeHtml(url)}" style="color:#2563EB;font-weight:600;text-decoration:none">${escapeHtml(label)}</a><br>
-<span style="font-size:13px;color:#556378">${escapeHtml(detail)}</span></p>`;
+<span class="muted" style="font-size:13px;color:#556378">${escapeHtml(detail)}</span></p>`;
 }
 
 function renderButton({ label, url }: Link): string {
   return `<a href="${escapeHtml(url)}" style="display:block;margin-top:20px;padding:14px;border-radius:14px;background:#2563EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
 }
 
-/** Renders content in Kingpost's look. Styles are inline, because mail clients drop style sheets. */
+/** Renders content in Kingpost's look. Styles are inline, because some mail clients drop style sheets. */
 export function renderHtml({
   heading,
   paragraphs,
@@ -45,17 +53,17 @@ export function renderHtml({
 }: PageContent): string {
   return `<!doctype html>
 <html lang="en">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title></head>
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title>${DARK_THEME}</head>
 <body style="margin:0;padding:32px 16px;background:#F1F5F9;color:#0F172A;font-size:15px;line-height:1.5;${FONT}">
 <main style="display:block;max-width:480px;margin:0 auto;overflow-wrap:anywhere">
 <div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">${LOGO}Kingpost</div>
-<div style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
+<div class="card" style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
 ${paragraphs.map(paragraph => `<p style="margin:0 0 12px">${escapeHtml(paragraph)}</p>`).join('\n')}
 ${links.map(renderLink).join('\n')}
 ${button ? renderButton(button) : ''}
 </div>
-<p style="margin:16px 24px;font-size:13px;color:#556378;text-align:center">${escapeHtml(footnote)}</p>
+<p class="muted" style="margin:16px 24px;font-size:13px;color:#556378;text-align:center">${escapeHtml(footnote)}</p>
 </main>
 </body>
 </html>`;
