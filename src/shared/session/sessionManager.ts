@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { AccessTokens } from '../api/accessTokens';
 import { createApi, type Api } from '../api/client';
 import type { Schemas, User } from '../api/types';
@@ -59,6 +60,8 @@ export class SessionManager {
     return this.mutex.runExclusively(async () => {
       const state = this.store.getState();
       if (state.status !== 'signedIn' || state.user.id !== user.id) return;
+      // Every screen reads the session, so a new object with equal fields would render them all.
+      if (shallow(state.user, user)) return;
       this.store.setState({ ...state, user }, true);
       await writeJson(this.services.storage, USER_KEY, user);
     });

@@ -196,3 +196,11 @@ test('account deletion erases everything of the user', async () => {
   await manager.eraseAccount(user.id);
   expect(listStoredPaths(services)).toEqual([]);
 });
+
+test("an unchanged profile does not notify the session's subscribers", async () => {
+  const { user, manager } = await setUpPhone();
+  const listener = jest.fn();
+  manager.store.subscribe(listener);
+  await manager.updateUser(await user.request('GET', '/me'));
+  expect(listener).not.toHaveBeenCalled();
+});
