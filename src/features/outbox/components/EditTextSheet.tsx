@@ -4,7 +4,7 @@ import { useSync } from '../../../shared/session/hooks';
 import { useCachedSource } from '../../../shared/sync/hooks';
 import type { Operation } from '../../../shared/sync/operations';
 import { BottomSheet, Button, Text, TextField, withErrorToast } from '../../../shared/ui';
-import { createEditedFields, getFieldError, listEditableFields } from '../domain/recovery';
+import { createEditedFields, getFieldError, listEditableFields } from '../domain/editableFields';
 
 interface EditTextSheetProps {
   operation: Operation;

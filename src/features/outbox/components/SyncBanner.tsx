@@ -1,22 +1,25 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Pressable, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { Icon, Text } from '../../../shared/ui';
+import { Collapsible } from '../../../shared/ui/Collapsible';
 import { getBannerText } from '../domain/bannerText';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
-/** Says that the phone is offline or that a change was not sent, and opens the unsent changes. */
-export function SyncBanner() {
+function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
   const navigation = useAppNavigation();
-  const status = useSyncStatus();
-  const text = getBannerText(status);
-  if (!text) return null;
-  const hasFailure = status.failedCount > 0;
   const color = hasFailure ? 'danger' : 'warning';
+
+  // iOS has no live regions. Covered screens have a banner too, and only the visible one speaks.
+  useEffect(() => {
+    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
+  }, [navigation, text]);
+
   return (
-    <View aria-live="polite" className="px-4 pb-1 pt-2">
+    <View className="px-4 pb-1 pt-2">
       <Pressable
         role="button"
         aria-label={text}
@@ -25,11 +28,28 @@ export function SyncBanner() {
         className={`min-h-11 flex-row items-center gap-2 rounded-xl px-3 py-2 active:opacity-70 ${hasFailure ? 'bg-danger-tint' : 'bg-warning-tint'}`}
       >
         <Icon icon={hasFailure ? TriangleAlert : CloudOff} color={color} size={17} />
-        <Text variant="secondary" weight="semibold" color={color} className="flex-1">
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1"
+        >
           {text}
         </Text>
         <Icon icon={ChevronRight} color={color} size={17} />
       </Pressable>
     </View>
+  );
+}
+
+/** Says that the phone is offline or that a change was not sent, and opens the unsent changes. */
+export function SyncBanner() {
+  const status = useSyncStatus();
+  const text = getBannerText(status);
+  return (
+    <Collapsible>
+      {text ? <Banner text={text} hasFailure={status.failedCount > 0} /> : null}
+    </Collapsible>
   );
 }

@@ -45,14 +45,9 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
         <IconTile icon={icons[getHandler(change).collection]} tone={hasError ? 'danger' : 'info'} />
         <View className="flex-1">
           <Text weight="semibold">{title}</Text>
-          <View className="flex-row gap-1">
-            <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
-              {projectName}
-            </Text>
-            <Text variant="secondary" color="mutedText" className="shrink-0">
-              {`· ${formatRelativeTime(createdAt)}`}
-            </Text>
-          </View>
+          <Text variant="secondary" color="mutedText" numberOfLines={2}>
+            {`${formatRelativeTime(createdAt)} · ${projectName}`}
+          </Text>
         </View>
         <IconButton
           icon={Trash2}

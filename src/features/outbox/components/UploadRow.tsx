@@ -1,12 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import { formatFileSize } from '../../../shared/format/text';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useUploadProgress } from '../../../shared/sync/hooks';
 import type { Operation } from '../../../shared/sync/operations';
-import { Button, Icon, IconTile, ProgressBar, Text } from '../../../shared/ui';
+import { Icon, IconButton, IconTile, ProgressBar, Text } from '../../../shared/ui';
 
 const THUMBNAIL_CLASS_NAME = 'h-12 w-12 rounded-lg';
 
@@ -23,6 +24,7 @@ export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
   const { projectId, rowId } = operation.change;
   const isFailed = operation.state === 'failed';
   const size = formatFileSize(file.sizeBytes);
+  const progressText = fraction === undefined ? size : `${Math.round(fraction * 100)}% of ${size}`;
   return (
     <View className="flex-row items-center gap-3">
       {file.mime.startsWith('image/') ? (
@@ -39,9 +41,7 @@ export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
           {file.name}
         </Text>
         <Text variant="secondary" color={isFailed ? 'danger' : 'mutedText'}>
-          {isFailed && 'Upload failed – retry'}
-          {!isFailed &&
-            (fraction === undefined ? size : `${Math.round(fraction * 100)}% of ${size}`)}
+          {isFailed ? 'Upload failed – retry' : progressText}
         </Text>
         {fraction !== undefined && (
           <ProgressBar fraction={fraction} label={`Uploading ${file.name}`} />
@@ -53,11 +53,12 @@ export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
         </View>
       )}
       {isFailed && onRemove && (
-        <Button
-          label="Remove"
-          accessibilityLabel={`Remove ${file.name}`}
-          variant="dangerLink"
-          size="compact"
+        <IconButton
+          icon={X}
+          label={`Remove ${file.name}`}
+          color="mutedText"
+          size={20}
+          className="-mr-2"
           onPress={onRemove}
         />
       )}

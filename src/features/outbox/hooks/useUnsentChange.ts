@@ -15,7 +15,7 @@ import {
   getLocalFile,
   getTypedText,
 } from '../domain/descriptions';
-import { listEditableFields } from '../domain/recovery';
+import { listEditableFields } from '../domain/editableFields';
 import { useDraftRecovery } from './useDraftRecovery';
 
 /** Returns the row of an operation, also while a queued deletion hides it from other screens. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSync } from '../../../shared/session/hooks';
 import { useIsOffline, usePullToRefresh } from '../../../shared/sync/hooks';
@@ -18,10 +18,10 @@ export function useUnsentChangesScreen() {
     const waiting = unsentChanges.filter(({ operation }) => !isRejected(operation));
     return { changes: [...rejected, ...waiting], rejectedCount: rejected.length };
   }, [operations]);
-  const [editActions] = useState(() => ({
-    openEditor: (operation: Operation) => setEdit({ operation, isVisible: true }),
-    closeEditor: () => setEdit(current => current && { ...current, isVisible: false }),
-  }));
+  const openEditor = useCallback(
+    (operation: Operation) => setEdit({ operation, isVisible: true }),
+    [],
+  );
 
   async function reconnect() {
     setIsConnecting(true);
@@ -39,6 +39,7 @@ export function useUnsentChangesScreen() {
     reconnect: () => void reconnect(),
     refreshProps: usePullToRefresh(),
     edit,
-    ...editActions,
+    openEditor,
+    closeEditor: () => setEdit(current => current && { ...current, isVisible: false }),
   };
 }
