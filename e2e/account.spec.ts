@@ -26,6 +26,16 @@ test("a new name reaches another member's open feed", async ({ createUser, openP
   await expect(findArticle(proPhone, 'Tile is up')).toContainText('Marco Ortiz-Vega');
 });
 
+test('cancelling a changed name asks first', async ({ createUser, openPhone }) => {
+  const page = await openPhone(await createUser('Dana Reyes'));
+  await openAccountRow(page, 'Edit your name');
+  await fillField(page, 'Your name', 'Dana Reyes-Lund');
+
+  await pressButton(page, 'Cancel');
+
+  await expect(findText(page, 'Discard your changes?')).toBeVisible();
+});
+
 test('a library photo becomes a square avatar', async ({ createUser, openPhone }) => {
   const page = await openPhone(await createUser('Dana Reyes'));
 

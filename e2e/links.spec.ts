@@ -19,6 +19,7 @@ import {
   openAppLink,
   openInviteLink,
   signUpFromWelcome,
+  submitInviteLink,
 } from './support/invites';
 import { goOffline, goOnline } from './support/network';
 import { findTaskRow } from './support/tasks';
@@ -29,7 +30,19 @@ const test = base.extend({
   invitee: async ({ createUser }, use) => use(await createUser('Pat Lee', createAddress())),
   invite: async ({ pro, project, invitee }, use) =>
     use(await createInvite(pro, project, invitee.email)),
+  /** Opens `invite` on a new phone, signed in as `user` if one is given. */
+  openInvite: ({ invite, openPhone }, use) =>
+    use(async user => {
+      const page = await openPhone(user);
+      await openInviteLink(page, invite);
+      return page;
+    }),
 });
+
+async function pasteInviteLink(page, text) {
+  await pressButton(page, 'I have an invite');
+  await submitInviteLink(page, text);
+}
 
 async function signInFromWelcome(page, { password }) {
   await pressButton(page, 'I have an account');
@@ -48,9 +61,7 @@ test('an invite survives a restart before sign-up', async ({ pro, project, openP
 
 test('a pasted link joins the project', async ({ project, invitee, invite, openPhone }) => {
   const page = await openPhone(invitee);
-  await pressButton(page, 'I have an invite');
-  await fillField(page, 'Invite link', `Join us: ${invite.url}`);
-  await pressButton(page, 'Continue');
+  await pasteInviteLink(page, `Join us: ${invite.url}`);
   await expect(findProjectHeading(page, project)).toBeVisible();
   await pressButton(page, 'Back');
   await expect(findButton(page, 'New project')).toBeVisible();
@@ -59,18 +70,14 @@ test('a pasted link joins the project', async ({ project, invitee, invite, openP
 test('a link pasted from Sign in leads to sign-up', async ({ pro, project, openPhone }) => {
   const invite = await createInvite(pro, project, createAddress());
   const page = await openPhone();
-  await pressButton(page, 'I have an invite');
-  await fillField(page, 'Invite link', invite.url);
-  await pressButton(page, 'Continue');
+  await pasteInviteLink(page, invite.url);
   await signUpFromWelcome(page, 'Pat Lee');
   await expect(findProjectHeading(page, project)).toBeVisible();
 });
 
 test('text without a link gets a message beside the field', async ({ invitee, openPhone }) => {
   const page = await openPhone(invitee);
-  await pressButton(page, 'I have an invite');
-  await fillField(page, 'Invite link', 'Oak St');
-  await pressButton(page, 'Continue');
+  await pasteInviteLink(page, 'Oak St');
   await expect(page.getByRole('alert')).toContainText("That isn't an invite link.");
 });
 
@@ -78,11 +85,10 @@ test('a used link opens the project for its member', async ({
   project,
   invitee,
   invite,
-  openPhone,
+  openInvite,
 }) => {
   await acceptInvite(invitee, invite);
-  const page = await openPhone(invitee);
-  await openInviteLink(page, invite);
+  const page = await openInvite(invitee);
   await expect(findProjectHeading(page, project)).toBeVisible();
 });
 
@@ -97,10 +103,14 @@ test('a removed member returns with a new invite', async ({ pro, project, invite
   await expect(findText(page, 'Drywall arrives at 8.')).toBeVisible();
 });
 
-test('a revoked link says to ask for a new invite', async ({ pro, invitee, invite, openPhone }) => {
+test('a revoked link says to ask for a new invite', async ({
+  pro,
+  invitee,
+  invite,
+  openInvite,
+}) => {
   await pro.request('DELETE', `/invites/${invite.id}`);
-  const page = await openPhone(invitee);
-  await openInviteLink(page, invite);
+  const page = await openInvite(invitee);
   await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
 });
 
@@ -108,19 +118,17 @@ test('an expired link says to ask for a new invite', async ({
   stack,
   invitee,
   invite,
-  openPhone,
+  openInvite,
 }) => {
   expireInvite(stack, invite);
-  const page = await openPhone(invitee);
-  await openInviteLink(page, invite);
+  const page = await openInvite(invitee);
   await expect(findText(page, 'This invite has expired')).toBeVisible();
   await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
 });
 
-test('signed out, an expired link closes to Sign in', async ({ stack, invite, openPhone }) => {
+test('signed out, an expired link closes to Sign in', async ({ stack, invite, openInvite }) => {
   expireInvite(stack, invite);
-  const page = await openPhone();
-  await openInviteLink(page, invite);
+  const page = await openInvite();
   await expect(findText(page, 'Ask the project owner for a new invite')).toBeVisible();
   await pressButton(page, 'Close');
   await expectSignInScreen(page);
@@ -130,11 +138,10 @@ test('a used link is refused for another account', async ({
   createUser,
   invitee,
   invite,
-  openPhone,
+  openInvite,
 }) => {
   await acceptInvite(invitee, invite);
-  const page = await openPhone(await createUser('Sam Ray'));
-  await openInviteLink(page, invite);
+  const page = await openInvite(await createUser('Sam Ray'));
   await expect(findText(page, 'This invite was already used')).toBeVisible();
 });
 
@@ -142,11 +149,10 @@ test('signed out, a used link opens the project after sign-in', async ({
   project,
   invitee,
   invite,
-  openPhone,
+  openInvite,
 }) => {
   await acceptInvite(invitee, invite);
-  const page = await openPhone();
-  await openInviteLink(page, invite);
+  const page = await openInvite();
   await pressButton(page, 'Sign in to continue');
   await submitSignIn(page, invitee);
   await expect(findProjectHeading(page, project)).toBeVisible();
@@ -155,11 +161,9 @@ test('signed out, a used link opens the project after sign-in', async ({
 test('another account sees the masked address and can switch', async ({
   createUser,
   invitee,
-  invite,
-  openPhone,
+  openInvite,
 }) => {
-  const page = await openPhone(await createUser('Sam Ray'));
-  await openInviteLink(page, invite);
+  const page = await openInvite(await createUser('Sam Ray'));
   await expect(findText(page, /It was sent to pa•••@example\.com/)).toBeVisible();
   await pressButton(page, 'Switch account');
   await signInFromWelcome(page, invitee);

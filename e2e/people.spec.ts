@@ -103,13 +103,11 @@ test('a revoked invite leaves the list', async ({ pro, project, openPeople }) =>
 test('Share link hands a working link to the share sheet', async ({ pro, project, openPeople }) => {
   const { email } = await createInvite(pro, project, createAddress());
   const page = await openPeople(pro);
-  await page.evaluate(() => {
-    navigator.share = async ({ text }) => void (window.sharedText = text);
-  });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await pressRow(page, email);
   await pressRow(page, 'Share link');
-  const sharedText = await (await page.waitForFunction(() => window.sharedText)).jsonValue();
-  await page.goto(sharedText.split(' ').at(-1));
+  await expect(findText(page, 'Link copied')).toBeVisible();
+  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expect(page.getByRole('heading')).toHaveText('Dana Reyes invited you to Oak St Remodel');
 });
 

@@ -60,6 +60,23 @@ test('reading an item on another phone removes its system notification', async (
   await expect.poll(() => listSystemNotifications(page)).toMatchObject([{ isOpen: false }]);
 });
 
+test("undoing a completion withdraws its notification from the creator's phone", async ({
+  createUser,
+  openPhone,
+}) => {
+  const { pro, crew, project } = await setUpMentions(createUser);
+  const task = await pro.createTask(project, { title: 'Seal the shower niche' });
+  const page = await openRecordedPhone(openPhone, pro);
+  await crew.request('PATCH', `/tasks/${task.id}`, { status: 'done' });
+  await expect.poll(() => listSystemNotifications(page)).toMatchObject([{ isOpen: true }]);
+
+  await crew.request('PATCH', `/tasks/${task.id}`, { status: 'open' });
+
+  await expect.poll(() => listSystemNotifications(page)).toMatchObject([{ isOpen: false }]);
+  await openInbox(page);
+  await expect(findText(page, "You're all caught up")).toBeVisible();
+});
+
 test('without a socket, the background fetch alerts once for each new item', async ({
   createUser,
   openPhone,

@@ -4,14 +4,12 @@ import {
   openResetUrl,
   waitForResetUrl,
 } from '../support/accounts';
-import { fillField, findText, openTab, pressButton } from '../support/actions';
+import { chooseFiles, fillField, findText, openTab, pressButton } from '../support/actions';
+import { createPhoto } from '../support/files';
+import { openMail } from '../support/invites';
 import { goOffline } from '../support/network';
-import { captureScreen, demoUsers, expect, test } from './capture';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(findText(page, text)).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureScreen, demoUsers, test } from './capture';
+import { captureWhenVisible } from './captureWhenVisible';
 
 test('sign in and sign up', async ({ openPhone }) => {
   const page = await openPhone();
@@ -19,8 +17,15 @@ test('sign in and sign up', async ({ openPhone }) => {
   await fillField(page, 'Password', 'secret');
   await pressButton(page, 'Sign in');
   await captureWhenVisible(page, 'Use at least 8 characters.', 'sign-in');
+  await fillField(page, 'Password', 'not her password');
+  await pressButton(page, 'Sign in');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-refused');
   await pressButton(page, 'Create an account');
   await captureWhenVisible(page, 'Your name', 'sign-up');
+  await fillField(page, 'E-mail', 'priya@');
+  await pressButton(page, 'Create account');
+  await captureWhenVisible(page, 'Enter your name.', 'sign-up-errors');
 });
 
 test('password reset', async ({ stack, createUser, openPhone }) => {
@@ -34,6 +39,8 @@ test('password reset', async ({ stack, createUser, openPhone }) => {
   await captureWhenVisible(page, 'Check your e-mail', 'password-link-sent');
 
   const resetUrl = await waitForResetUrl(stack.server, user.email);
+  await openMail(page, (await stack.server.listMail(user.email)).at(-1));
+  await captureScreen(page, 'password-reset-mail');
   await page.goto(resetUrl);
   await captureScreen(page, 'password-reset-page');
   await openResetUrl(page, resetUrl);
@@ -50,6 +57,8 @@ test('account', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
   await openTab(page, 'Account');
   await captureWhenVisible(page, demoUsers.dana.email, 'account');
+  await findText(page, /^Kingpost \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'account-end');
   await pressButton(page, 'Add your photo');
   await captureWhenVisible(page, 'Choose from library', 'account-photo');
   await page.keyboard.press('Escape');
@@ -69,6 +78,11 @@ test('account', async ({ openPhone }) => {
 test('passkeys and deletion', async ({ createUser, openPhone }) => {
   const page = await openPhone(await createUser('Alexandria Montgomery-Featherstonehaugh III'));
   await addVirtualAuthenticator(page);
+  await openAccountRow(page, 'Add your photo');
+  await chooseFiles(page, () => pressButton(page, 'Choose from library'), [createPhoto()]);
+  await pressButton(page, 'Use photo');
+  await page.getByRole('button', { name: 'Change your photo' }).locator('img').waitFor();
+  await captureScreen(page, 'account-long-name');
   await openAccountRow(page, 'Passkeys');
   await captureWhenVisible(page, 'Skip the password', 'passkeys-empty');
   await pressButton(page, 'Add a passkey');

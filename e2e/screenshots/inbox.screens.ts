@@ -1,9 +1,11 @@
 import { findText, openTab, pressButton, signIn } from '../support/actions';
+import { openMail } from '../support/invites';
 import { goOffline } from '../support/network';
 import {
   findInboxItem,
   openInbox,
   recordSystemNotifications,
+  sendDigest,
   setUpMentions,
 } from '../support/notifications';
 import { captureScreen, demoUsers, expect, test } from './capture';
@@ -50,7 +52,10 @@ test('empty inbox and the longest names', async ({ createUser, openPhone }) => {
   await expect(findText(page, "You're all caught up")).toBeVisible();
   await captureScreen(page, 'inbox-empty');
   await pro.request('PATCH', `/projects/${project.id}`, { name: 'Whole-house remodel '.repeat(4) });
-  await pro.createTask(project, { title: 'Replace the flashing'.repeat(6), assigneeId: crew.id });
+  await pro.createTask(project, {
+    title: 'Replace the flashing above the door. '.repeat(3),
+    assigneeId: crew.id,
+  });
   await expect(findInboxItem(page, 'assigned you')).toBeVisible();
   await captureScreen(page, 'inbox-long-names');
 });
@@ -62,4 +67,24 @@ test('inbox that fails to load', async ({ createUser, openPhone }) => {
   await openInbox(page);
   await expect(findText(page, "Couldn't load this")).toBeVisible();
   await captureScreen(page, 'inbox-error');
+});
+
+test('inbox while it loads', async ({ createUser, openPhone }) => {
+  const page = await openPhone();
+  await page.route('**/notifications?*', () => {});
+  await signIn(page, await createUser('Sam Lee'));
+  await openInbox(page);
+  await captureScreen(page, 'inbox-loading');
+});
+
+test('e-mail about unread items', async ({ stack, createUser, openPhone }) => {
+  const { pro, crew, project, mentionCrew } = await setUpMentions(createUser);
+  await mentionCrew('@Marco Ortiz drywall arrives at 8. Can you open the gate?');
+  await pro.createTask(project, { title: 'Seal the shower niche', assigneeId: crew.id });
+  const digest = await sendDigest(stack, crew);
+  const page = await openPhone();
+  await openMail(page, digest);
+  await captureScreen(page, 'notification-mail');
+  await page.goto(await page.getByRole('link').first().getAttribute('href'));
+  await captureScreen(page, 'notification-page');
 });

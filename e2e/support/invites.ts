@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 import { TEST_PASSWORD } from '../../dev/testing/apiUser';
 import { fillField, findHeading, pressButton } from './actions';
-import { requireServerPackage } from './files';
+import { runStatement } from './database';
 import { expect } from './fixtures';
 
 export function createAddress(name = 'pat') {
@@ -30,14 +29,20 @@ export function acceptInvite(user, invite) {
   return user.request('POST', '/invites/accept', { token: getInviteToken(invite) });
 }
 
-/** Moves `expiresAt` into the past in the server's database, since the API cannot set it. */
 export function expireInvite(stack, invite) {
-  const Sqlite = requireServerPackage('better-sqlite3');
-  const database = new Sqlite(path.join(stack.server.dataDirectory, 'kingpost.db'));
-  database
-    .prepare('UPDATE invites SET expires_at = ? WHERE id = ?')
-    .run(new Date(0).toISOString(), invite.id);
-  database.close();
+  const expiresAt = new Date(0).toISOString();
+  runStatement(stack, 'UPDATE invites SET expires_at = ? WHERE id = ?', expiresAt, invite.id);
+}
+
+/** Pastes `text` on the "Join a project" screen. */
+export async function submitInviteLink(page, text) {
+  await fillField(page, 'Invite link', text);
+  await pressButton(page, 'Continue');
+}
+
+export async function openMail(page, { html }) {
+  await page.goto('about:blank');
+  await page.setContent(html);
 }
 
 /** Waits until `count` messages for `address` have passed through SMTP, and returns them. */

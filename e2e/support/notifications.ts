@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { openTab, signIn } from './actions';
+import { runStatement } from './database';
 
 const HOUR_MS = 3_600_000;
 
@@ -21,6 +23,18 @@ export async function fetchInbox(user) {
 /** The reminder job runs at start-up, so a restart runs it without waiting for the next minute. */
 export function runReminderJob(stack) {
   return stack.server.restart();
+}
+
+/** Makes the user's unread notifications due for their e-mail, runs its job and returns the message. */
+export async function sendDigest(stack, user) {
+  const statement =
+    'UPDATE notifications SET email_check_at = ? WHERE user_id = ? AND email_check_at IS NOT NULL';
+  runStatement(stack, statement, new Date(0).toISOString(), user.id);
+  await stack.server.restart();
+  const findDigest = async () =>
+    (await stack.server.listMail(user.email)).find(({ text }) => text.startsWith('You have'));
+  await expect.poll(findDigest).toBeDefined();
+  return findDigest();
 }
 
 /** Returns the `dueDate` and `dueTime` of a task in a UTC project. */

@@ -1,35 +1,25 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { getDetailRoute } from '../features/inbox';
 import { useIncomingLinks, type PendingLink } from '../shared/navigation/incomingLinks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { showToast } from '../shared/ui';
 
 type Navigation = ReturnType<typeof useAppNavigation>;
 
-const tabsByCollection = { posts: 'posts', tasks: 'tasks', files: 'documents' } as const;
-
-function createDetailAction({
-  projectId,
-  collection,
-  itemId,
-}: Extract<PendingLink, { type: 'item' }>) {
-  switch (collection) {
-    case 'posts':
-      return StackActions.push('PostDetail', { projectId, postId: itemId });
-    case 'tasks':
-      return StackActions.push('TaskDetail', { projectId, taskId: itemId });
-    case 'files':
-      return StackActions.push('DocumentViewer', { projectId, mediaId: itemId });
-  }
-}
+const collections = {
+  posts: { tab: 'posts', refType: 'post' },
+  tasks: { tab: 'tasks', refType: 'task' },
+  files: { tab: 'documents', refType: 'media' },
+} as const;
 
 /** Opens an item above its project, so that Back leads to the list that holds it. */
 function openProjectLink(navigation: Navigation, link: Exclude<PendingLink, { type: 'invite' }>) {
   const { projectId } = link;
   if (link.type === 'project') return navigation.navigate('Project', { projectId });
-  navigation.navigate('Project', { projectId, tab: tabsByCollection[link.collection] });
-  navigation.dispatch(createDetailAction(link));
+  const { tab, refType } = collections[link.collection];
+  navigation.navigate('Project', { projectId, tab });
+  navigation.navigate(getDetailRoute({ projectId, refType, refId: link.itemId }));
 }
 
 /** Opens incoming links. A link that needs sign-in stays pending for the signed-in handler. */

@@ -5,6 +5,7 @@ import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { EditNameScreen } from './screens/EditNameScreen';
 import { PasskeysScreen } from './screens/PasskeysScreen';
 
+export { useSignOut } from './hooks/useSignOut';
 export { AccountScreen } from './screens/AccountScreen';
 
 export const accountScreens = [

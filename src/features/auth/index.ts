@@ -5,7 +5,12 @@ import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
 export { ForgotPasswordLink } from './components/ForgotPasswordLink';
-export { currentPasswordFieldProps, newPasswordFieldProps } from './components/fieldProps';
+export {
+  createNextKeyProps,
+  currentPasswordFieldProps,
+  nameFieldProps,
+  newPasswordFieldProps,
+} from './components/fieldProps';
 
 /** Both stacks have these, because a signed-in user can forget their password too. */
 export const passwordResetScreens = [

@@ -17,7 +17,7 @@ export function PasskeyRow({ passkey, onRemove }: PasskeyRowProps) {
     <ListRow
       leading={<IconTile icon={KeyRound} tone="info" />}
       title={providerName ?? 'Passkey'}
-      subtitle={`Added ${createdDay} · ${usage}`}
+      subtitle={`Added ${createdDay}\n${usage}`}
       trailing={
         <IconButton
           icon={Trash}

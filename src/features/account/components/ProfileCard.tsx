@@ -13,7 +13,7 @@ export function ProfileCard({ user, onEditName }: { user: User; onEditName: () =
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { isSaving, takePhoto, pickPhoto, removePhoto } = useAvatarEditor();
   return (
-    <Card className="flex-row items-center py-4 pl-4 pr-1.5">
+    <Card className="items-center p-4">
       <Pressable
         role="button"
         aria-label={user.avatarUrl ? 'Change your photo' : 'Add your photo'}
@@ -22,7 +22,7 @@ export function ProfileCard({ user, onEditName }: { user: User; onEditName: () =
         onPress={() => setIsSheetVisible(true)}
         className="active:opacity-70"
       >
-        <Avatar person={user} size={64} />
+        <Avatar person={user} size={72} />
         {isSaving && (
           <View className="absolute inset-0 items-center justify-center rounded-full bg-night/60">
             <ActivityIndicator aria-hidden color={colors.onPrimary} />
@@ -32,11 +32,11 @@ export function ProfileCard({ user, onEditName }: { user: User; onEditName: () =
           <Icon icon={Camera} size={14} />
         </View>
       </Pressable>
-      <View className="ml-4 flex-1 gap-0.5">
-        <Text variant="heading" numberOfLines={3}>
+      <View className="mt-3 gap-0.5 self-stretch">
+        <Text variant="heading" className="text-center">
           {user.name}
         </Text>
-        <Text variant="secondary" color="mutedText" numberOfLines={2}>
+        <Text variant="secondary" color="mutedText" className="text-center">
           {user.email}
         </Text>
       </View>
@@ -46,6 +46,7 @@ export function ProfileCard({ user, onEditName }: { user: User; onEditName: () =
         color="link"
         size={19}
         onPress={onEditName}
+        className="absolute right-1.5 top-1.5"
       />
       <ActionSheet
         title="Your photo"

@@ -2,15 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
 import { useCurrentUser, useSessionManager, useSync } from '../../../shared/session/hooks';
-import { useIsOffline } from '../../../shared/sync/hooks';
-import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
-import { requestConfirmation, withErrorToast } from '../../../shared/ui';
-import { getSignOutWarning } from '../domain/signOutWarning';
+import { withErrorToast } from '../../../shared/ui';
+import { useSignOut } from './useSignOut';
 
 export function useAccountScreen() {
   const sessionManager = useSessionManager();
-  const { api, outbox } = useSync();
-  const isOffline = useIsOffline();
+  const { api } = useSync();
+  const signOut = useSignOut();
 
   // The profile can change on another phone. The stored one stays when the request fails.
   useFocusEffect(
@@ -21,10 +19,5 @@ export function useAccountScreen() {
     }, [api, sessionManager]),
   );
 
-  const signOut = withErrorToast(async () => {
-    const warning = getSignOutWarning(listUnsentChanges(outbox.operations).length, isOffline);
-    if (!warning || (await requestConfirmation(warning))) await sessionManager.signOut();
-  });
-
-  return { user: useCurrentUser(), signOut };
+  return { user: useCurrentUser(), signOut: withErrorToast(signOut) };
 }

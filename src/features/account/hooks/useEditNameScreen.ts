@@ -6,6 +6,7 @@ import { userNameSchema } from '../../../shared/api/fields';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCurrentUser, useSessionManager, useSync } from '../../../shared/session/hooks';
 import { createSubmitHandler } from '../../../shared/ui';
+import { useDiscardConfirmation } from '../../projects';
 
 const editNameSchema = z.object({ name: userNameSchema });
 
@@ -15,8 +16,10 @@ export function useEditNameScreen() {
   const { api } = useSync();
   const { name } = useCurrentUser();
   const form = useForm({ resolver: zodResolver(editNameSchema), defaultValues: { name } });
+  const { allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
   const submit = createSubmitHandler(form, async body => {
     await sessionManager.updateUser(await unwrapReply(api.PATCH('/me', { body })));
+    allowLeaving();
     navigation.goBack();
   });
   return { form, submit };

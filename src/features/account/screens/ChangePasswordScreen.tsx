@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { EditorHeader, FieldError, FormField, ScrollScreen, Text } from '../../../shared/ui';
-import { currentPasswordFieldProps, newPasswordFieldProps } from '../../auth';
+import { createNextKeyProps, currentPasswordFieldProps, newPasswordFieldProps } from '../../auth';
 import { OwnForgotPasswordLink } from '../components/OwnForgotPasswordLink';
 import { useChangePasswordScreen } from '../hooks/useChangePasswordScreen';
 
@@ -28,9 +28,7 @@ export function ChangePasswordScreen() {
           {...currentPasswordFieldProps}
           labelAccessory={<OwnForgotPasswordLink />}
           autoFocus
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          {...createNextKeyProps(() => form.setFocus('newPassword'))}
         />
         <FormField
           control={form.control}

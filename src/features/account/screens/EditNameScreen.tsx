@@ -1,4 +1,5 @@
 import { EditorHeader, FieldError, FormField, ScrollScreen } from '../../../shared/ui';
+import { nameFieldProps } from '../../auth';
 import { useEditNameScreen } from '../hooks/useEditNameScreen';
 
 export function EditNameScreen() {
@@ -17,10 +18,8 @@ export function EditNameScreen() {
       <FormField
         control={form.control}
         name="name"
-        label="Your name"
+        {...nameFieldProps}
         hint="Everyone in your projects sees this name."
-        autoComplete="name"
-        autoCapitalize="words"
         autoFocus
         returnKeyType="done"
         onSubmitEditing={submit}

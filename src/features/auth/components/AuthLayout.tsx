@@ -7,9 +7,11 @@ import { Logo, Text } from '../../../shared/ui';
 import housePhoto from './house.jpg';
 
 const PHOTO_ASPECT_RATIO = 4 / 3;
-/** The share of the screen's height above the sheet. */
-const SHEET_OFFSET_RATIO = 0.295;
-const COMPACT_SHEET_OFFSET_RATIO = 0.16;
+/** The largest share of the screen's height above the sheet. */
+const MAX_SHEET_OFFSET_RATIO = 0.295;
+/** The height that shows either form without scrolling. */
+const FORM_HEIGHT = 500;
+const MIN_SHEET_OFFSET = 72;
 const COMPACT_SCREEN_HEIGHT = 700;
 const SHEET_RADIUS = 24;
 
@@ -22,7 +24,10 @@ export function AuthLayout({ children }: { children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isCompact = height < COMPACT_SCREEN_HEIGHT;
-  const sheetOffset = height * (isCompact ? COMPACT_SHEET_OFFSET_RATIO : SHEET_OFFSET_RATIO);
+  const sheetOffset = Math.max(
+    MIN_SHEET_OFFSET,
+    Math.min(height * MAX_SHEET_OFFSET_RATIO, height - FORM_HEIGHT),
+  );
   const photoHeight = Math.max(width / PHOTO_ASPECT_RATIO, sheetOffset + SHEET_RADIUS);
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
@@ -47,10 +52,12 @@ export function AuthLayout({ children }: { children: ReactNode }) {
           <View className="flex-row items-center gap-3">
             <Logo />
             <View className="flex-1">
-              <Text role="heading" variant="display">
+              <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
                 Kingpost
               </Text>
-              <Text color="mutedText">Your whole build, in one place.</Text>
+              <Text color="mutedText" maxFontSizeMultiplier={1.2}>
+                Your whole build, in one place.
+              </Text>
             </View>
           </View>
           {children}

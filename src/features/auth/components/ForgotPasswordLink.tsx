@@ -7,9 +7,9 @@ export function ForgotPasswordLink({ onPress }: { onPress: () => void }) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="-mb-1.5 -mt-5 min-h-11 shrink justify-end pb-1.5 pl-3 active:opacity-60"
+      className="-mb-1.5 -mt-5 min-h-11 justify-end pb-1.5 pl-3 active:opacity-60"
     >
-      <Text variant="secondary" weight="semibold" color="link">
+      <Text variant="secondary" weight="semibold" color="link" maxFontSizeMultiplier={1.3}>
         Forgot password?
       </Text>
     </Pressable>

@@ -8,6 +8,12 @@ export const emailFieldProps = {
   autoCorrect: false,
 } as const;
 
+export const nameFieldProps = {
+  label: 'Your name',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+} as const;
+
 export const currentPasswordFieldProps = {
   isPassword: true,
   autoComplete: 'current-password',
@@ -18,3 +24,12 @@ export const newPasswordFieldProps = {
   autoComplete: 'new-password',
   hint: `At least ${limits.passwordMinLength} characters.`,
 } as const;
+
+/** Makes the return key call `focusNextField` and keep the keyboard open. */
+export function createNextKeyProps(focusNextField: () => void) {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNextField,
+  } as const;
+}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useStore } from 'zustand';
@@ -17,22 +18,18 @@ export function useResetPasswordScreen(token: string) {
   const signedInEmail = useStore(sessionManager.store, state =>
     state.status === 'signedIn' ? state.user.email : undefined,
   );
-  const [email, setEmail] = useState<string>();
-  const [expiredToken, setExpiredToken] = useState<string>();
+  const [refusedToken, setRefusedToken] = useState<string>();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { password: '' },
   });
 
   // The form does not wait for this check. Any other failure is reported when it is submitted.
-  useEffect(() => {
-    unwrapReply(publicApi.POST('/auth/reset-password/check', { body: { token } })).then(
-      account => setEmail(account.email),
-      (error: unknown) => {
-        if (hasStatus(error, 410)) setExpiredToken(token);
-      },
-    );
-  }, [publicApi, token]);
+  const check = useQuery({
+    queryKey: ['resetLink', token],
+    queryFn: () => unwrapReply(publicApi.POST('/auth/reset-password/check', { body: { token } })),
+  });
+  const email = check.data?.email;
 
   const submit = createSubmitHandler(form, async ({ password }) => {
     try {
@@ -43,7 +40,7 @@ export function useResetPasswordScreen(token: string) {
       showToast('Password changed');
     } catch (error) {
       if (!hasStatus(error, 410)) throw error;
-      setExpiredToken(token);
+      setRefusedToken(token);
     }
   });
 
@@ -51,7 +48,7 @@ export function useResetPasswordScreen(token: string) {
     form,
     submit,
     email,
-    isExpired: expiredToken === token,
+    isExpired: refusedToken === token || hasStatus(check.error, 410),
     /** The account on this phone, when the link belongs to another one. */
     replacedEmail: email && signedInEmail !== email ? signedInEmail : undefined,
   };

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { unwrapReply } from '../../../shared/api/client';
 import { emailSchema, passwordSchema, userNameSchema } from '../../../shared/api/fields';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSessionManager } from '../../../shared/session/hooks';
 import { createSubmitHandler } from '../../../shared/ui';
 
@@ -13,6 +14,7 @@ const signUpSchema = z.object({
 });
 
 export function useSignUpScreen(email = '') {
+  const navigation = useAppNavigation();
   const sessionManager = useSessionManager();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
@@ -23,5 +25,9 @@ export function useSignUpScreen(email = '') {
       await unwrapReply(sessionManager.publicApi.POST('/auth/signup', { body })),
     ),
   );
-  return { form, submit };
+  return {
+    form,
+    submit,
+    openSignIn: () => navigation.popTo('SignIn', { email: form.getValues('email') }),
+  };
 }

@@ -1,48 +1,34 @@
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import {
-  Button,
-  EmptyState,
-  FieldError,
-  FormField,
-  Header,
-  Screen,
-  ScrollScreen,
-  Text,
-} from '../../../shared/ui';
+import { Button, FieldError, FormField, Text } from '../../../shared/ui';
 import { newPasswordFieldProps } from '../components/fieldProps';
-import { FormIntroduction } from '../components/FormIntroduction';
+import { ResetFormLayout, ResetStatusLayout } from '../components/ResetLayouts';
 import { useResetPasswordScreen } from '../hooks/useResetPasswordScreen';
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
   const { form, submit, email, isExpired, replacedEmail } = useResetPasswordScreen(
     route.params.token,
   );
-  const header = <Header title="Reset password" />;
   if (isExpired) {
     return (
-      <Screen>
-        {header}
-        <EmptyState
-          illustration="mail"
-          title="This link has expired"
-          message="A reset link works once, for one hour."
-        >
-          <Button
-            label="Get a new link"
-            onPress={() => navigation.replace('ForgotPassword', { email })}
-          />
-        </EmptyState>
-      </Screen>
+      <ResetStatusLayout
+        title="This link has expired"
+        message="A reset link works once, for one hour."
+      >
+        <Button
+          label="Get a new link"
+          onPress={() => navigation.replace('ForgotPassword', { email })}
+        />
+      </ResetStatusLayout>
     );
   }
   return (
-    <ScrollScreen
-      header={header}
-      footer={
-        <Button label="Save and sign in" isBusy={form.formState.isSubmitting} onPress={submit} />
-      }
+    <ResetFormLayout
+      title="Choose a new password"
+      message={`For ${email ?? 'your account'}`}
+      submitLabel="Save and sign in"
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submit}
     >
-      <FormIntroduction title="Choose a new password" message={`For ${email ?? 'your account'}`} />
       <FormField
         control={form.control}
         name="password"
@@ -60,6 +46,6 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
           It also signs {replacedEmail} out of this phone.
         </Text>
       ) : null}
-    </ScrollScreen>
+    </ResetFormLayout>
   );
 }

@@ -1,9 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { Button, FieldError, FormField, Text } from '../../../shared/ui';
+import { Button, FieldError, FormField } from '../../../shared/ui';
 import { AuthLayout } from '../components/AuthLayout';
-import { currentPasswordFieldProps, emailFieldProps } from '../components/fieldProps';
+import { AuthPrompt } from '../components/AuthPrompt';
+import {
+  createNextKeyProps,
+  currentPasswordFieldProps,
+  emailFieldProps,
+} from '../components/fieldProps';
 import { ForgotPasswordLink } from '../components/ForgotPasswordLink';
 import { SessionExpiredNotice } from '../components/SessionExpiredNotice';
 import { useSignInScreen } from '../hooks/useSignInScreen';
@@ -17,9 +22,7 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
         control={form.control}
         name="email"
         {...emailFieldProps}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...createNextKeyProps(() => form.setFocus('password'))}
       />
       <View>
         <FormField
@@ -44,15 +47,11 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
             onPress={screen.signInWithPasskey}
           />
         )}
-        <View className="flex-row flex-wrap items-center justify-center">
-          <Text color="mutedText">New here?</Text>
-          <Button
-            label="Create an account"
-            variant="link"
-            size="compact"
-            onPress={screen.openSignUp}
-          />
-        </View>
+        <AuthPrompt
+          question="New here?"
+          linkLabel="Create an account"
+          onPress={screen.openSignUp}
+        />
         <Button
           label="I have an invite"
           variant="link"

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { formatTime } from '../../../shared/format/dates';
 import { CardSegment, IconTile, Text } from '../../../shared/ui';
 import type { InboxItem } from '../domain/types';
-import { kindStyles } from './kindStyles';
+import { getItemStyle } from './kindStyles';
 
 interface InboxItemRowProps {
   item: InboxItem;
@@ -18,7 +18,7 @@ export const InboxItemRow = memo(function InboxItemRow({
   isLast,
   onPress,
 }: InboxItemRowProps) {
-  const { icon, tone } = kindStyles[item.kind];
+  const { icon, tone } = getItemStyle(item.kind);
   const time = formatTime(new Date(item.createdAt));
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -37,14 +37,9 @@ export const InboxItemRow = memo(function InboxItemRow({
               </Text>
             ))}
           </Text>
-          <View className="flex-row">
-            <Text variant="secondary" color="mutedText" numberOfLines={1} className="shrink">
-              {item.projectName}
-            </Text>
-            <Text variant="secondary" color="mutedText" className="shrink-0">
-              {`\u00A0· ${time}`}
-            </Text>
-          </View>
+          <Text variant="secondary" color="mutedText" numberOfLines={2}>
+            {`${time} · ${item.projectName}`}
+          </Text>
         </View>
         <View className={`mt-1.5 h-2.5 w-2.5 rounded-full ${item.read ? '' : 'bg-link'}`} />
       </Pressable>

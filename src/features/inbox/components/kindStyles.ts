@@ -1,5 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
@@ -27,3 +28,8 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
   document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
 };
+
+/** A newer server can send a kind that this release does not know. */
+export function getItemStyle(kind: NotificationKind): Pick<KindStyle, 'icon' | 'tone'> {
+  return kind in kindStyles ? kindStyles[kind] : { icon: Bell, tone: 'neutral' };
+}

@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
+import { getUserMessage } from '../../../shared/api/errors';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { NotificationTarget } from '../../../shared/ports/systemNotifications';
-import { withErrorToast } from '../../../shared/ui';
+import { showToast } from '../../../shared/ui';
+import { getDetailRoute } from '../domain/detailRoute';
 import { useInboxClient } from './useInbox';
 
 /** Returns the function that opens a notification's item and marks the notification as read. */
@@ -9,11 +11,9 @@ export function useOpenNotification() {
   const navigation = useAppNavigation();
   const inbox = useInboxClient();
   return useCallback(
-    ({ id, projectId, refType, refId }: NotificationTarget) => {
-      withErrorToast(() => inbox.markRead(id))();
-      if (refType === 'post') navigation.navigate('PostDetail', { projectId, postId: refId });
-      else if (refType === 'task') navigation.navigate('TaskDetail', { projectId, taskId: refId });
-      else navigation.navigate('DocumentViewer', { projectId, mediaId: refId });
+    (target: NotificationTarget) => {
+      inbox.markRead(target.id).catch((error: unknown) => showToast(getUserMessage(error)));
+      navigation.navigate(getDetailRoute(target));
     },
     [inbox, navigation],
   );

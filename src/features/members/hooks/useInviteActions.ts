@@ -1,37 +1,24 @@
-import { Share } from 'react-native';
 import { unwrapReply } from '../../../shared/api/client';
+import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import type { Invite } from '../domain/invites';
 import { useInviteRefresh } from './useInvites';
 
-/** Opens the share sheet, or shows the link when the sheet fails. */
-async function shareUrl(projectName: string, url: string): Promise<void> {
-  try {
-    await Share.share({ message: `Join ${projectName} on Kingpost: ${url}` });
-  } catch {
-    await requestConfirmation({
-      title: 'Invite link',
-      message: `The share sheet didn't open. You can send this link yourself:\n\n${url}`,
-      confirmLabel: 'Done',
-      cancelLabel: null,
-    });
-  }
-}
-
 export function useInviteActions(project: ProjectView) {
+  const { fileSharer } = useServices();
   const { api } = useSync();
   const refreshInvites = useInviteRefresh(project.id);
-  const getOptions = ({ id }: Invite) => ({ params: { path: { id } } });
+  const getRequestOptions = ({ id }: Invite) => ({ params: { path: { id } } });
 
   async function shareInvite(invite: Invite) {
-    const { url } = await unwrapReply(api.POST('/invites/{id}/share', getOptions(invite)));
-    await shareUrl(project.name, url);
+    const { url } = await unwrapReply(api.POST('/invites/{id}/share', getRequestOptions(invite)));
+    await fileSharer.shareLink(url);
   }
 
   async function resendInvite(invite: Invite) {
-    await unwrapReply(api.POST('/invites/{id}/resend', getOptions(invite)));
+    await unwrapReply(api.POST('/invites/{id}/resend', getRequestOptions(invite)));
     showToast(`Invited ${invite.email} again`);
     await refreshInvites();
   }
@@ -44,7 +31,7 @@ export function useInviteActions(project: ProjectView) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await unwrapReply(api.DELETE('/invites/{id}', getOptions(invite)));
+    await unwrapReply(api.DELETE('/invites/{id}', getRequestOptions(invite)));
     showToast('Invite revoked');
     await refreshInvites();
   }

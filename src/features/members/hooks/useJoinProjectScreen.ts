@@ -4,10 +4,10 @@ import { unwrapReply } from '../../../shared/api/client';
 import { ApiError } from '../../../shared/api/errors';
 import { useIncomingLinks } from '../../../shared/navigation/incomingLinks';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useSessionManager, useSync } from '../../../shared/session/hooks';
+import { useSync } from '../../../shared/session/hooks';
 import type { SyncClient } from '../../../shared/sync/syncClient';
-import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
-import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { showToast, withErrorToast } from '../../../shared/ui';
+import { useSignOut } from '../../account';
 import type { UnavailableStatus } from '../domain/invites';
 import { roleTexts } from '../domain/roles';
 
@@ -40,7 +40,7 @@ async function joinProject({ api, puller }: SyncClient, token: string): Promise<
 export function useJoinProjectScreen(token: string) {
   const navigation = useAppNavigation();
   const incomingLinks = useIncomingLinks();
-  const sessionManager = useSessionManager();
+  const signOut = useSignOut();
   const sync = useSync();
   const {
     mutate: join,
@@ -64,23 +64,11 @@ export function useJoinProjectScreen(token: string) {
     if (result.status === 'member') navigation.replace('Project', { projectId: result.projectId });
   }, [result, token, incomingLinks, navigation]);
 
-  async function switchAccount() {
-    const hasUnsentChanges = listUnsentChanges(sync.outbox.operations).length > 0;
-    const isConfirmed =
-      !hasUnsentChanges ||
-      (await requestConfirmation({
-        title: 'Sign out with unsent changes?',
-        message: 'They stay on this phone, and send when you sign in to this account again.',
-        confirmLabel: 'Sign out',
-      }));
-    if (isConfirmed) await sessionManager.signOut();
-  }
-
   return {
     result,
     error,
     retry: () => join(token),
-    switchAccount: withErrorToast(switchAccount),
+    switchAccount: withErrorToast(signOut),
     dismiss: () => navigation.goBack(),
   };
 }

@@ -1,53 +1,25 @@
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Palette from 'lucide-react-native/icons/palette';
 import { View } from 'react-native';
-import type { Role } from '../../../shared/api/types';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import {
   Button,
-  CardGroup,
   EmptyState,
-  IconTile,
   Illustration,
-  ListRow,
   Logo,
   Screen,
   ScrollScreen,
   Text,
 } from '../../../shared/ui';
-import { InviteLoading, UnavailableInvite } from '../components/InviteStates';
+import { InviteLoading } from '../components/InviteLoading';
+import { RoleBenefits } from '../components/RoleBenefits';
+import { UnavailableInvite } from '../components/UnavailableInvite';
 import { roleTexts } from '../domain/roles';
 import { useInviteWelcomeScreen } from '../hooks/useInviteWelcomeScreen';
-
-const clientBenefits = [
-  { icon: Camera, tone: 'info', title: 'Follow the work in photos' },
-  { icon: Palette, tone: 'selection', title: 'Make your selections' },
-  { icon: FileText, tone: 'success', title: 'Keep plans and papers at hand' },
-] as const;
-
-const teamBenefits = [
-  { icon: Camera, tone: 'info', title: 'Post updates from the site' },
-  { icon: ListChecks, tone: 'selection', title: 'See what is due and tick it off' },
-  { icon: FileText, tone: 'success', title: 'Open the plans, even with no signal' },
-] as const;
-
-function Benefits({ role }: { role: Role }) {
-  return (
-    <CardGroup>
-      {(role === 'client' ? clientBenefits : teamBenefits).map(({ icon, tone, title }) => (
-        <ListRow key={title} leading={<IconTile icon={icon} tone={tone} />} title={title} />
-      ))}
-    </CardGroup>
-  );
-}
 
 function BrandHeader({ onDismiss }: { onDismiss?: () => void }) {
   return (
     <View className="min-h-14 flex-row items-center gap-2.5 pl-4 pr-2">
       <Logo size={32} />
-      <Text variant="heading" weight="bold" className="flex-1">
+      <Text variant="heading" weight="bold" maxFontSizeMultiplier={1.4} className="flex-1">
         Kingpost
       </Text>
       {onDismiss && <Button label="Not now" variant="quiet" size="compact" onPress={onDismiss} />}
@@ -62,7 +34,7 @@ export function InviteWelcomeScreen({ route }: ScreenProps<'Invite'>) {
   if (preview?.status === 'pending') {
     return (
       <ScrollScreen
-        header={<BrandHeader onDismiss={dismiss} />}
+        header={null}
         footer={
           <>
             <Button label="Sign up to join" onPress={openSignUp} />
@@ -70,19 +42,29 @@ export function InviteWelcomeScreen({ route }: ScreenProps<'Invite'>) {
           </>
         }
       >
-        <View className="mb-6 items-center pt-4">
+        <View className="-mx-4 -mt-2">
+          <BrandHeader onDismiss={dismiss} />
+        </View>
+        <View className="items-center pt-4">
           <Illustration name="house" />
+        </View>
+        <View className="mb-6">
           <Text color="mutedText" className="mt-5 text-center">
             {`${preview.inviterName} invited you to`}
           </Text>
-          <Text role="heading" variant="display" className="text-center">
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
             {preview.projectName}
           </Text>
           <Text color="mutedText" className="mt-2 text-center">
             {`Join as ${roleTexts[preview.role].phrase} with ${preview.email ?? preview.maskedEmail}`}
           </Text>
         </View>
-        <Benefits role={preview.role} />
+        <RoleBenefits role={preview.role} />
       </ScrollScreen>
     );
   }
@@ -101,9 +83,7 @@ export function InviteWelcomeScreen({ route }: ScreenProps<'Invite'>) {
         </EmptyState>
       )}
       {preview && preview.status !== 'accepted' && (
-        <UnavailableInvite status={preview.status}>
-          <Button label="Close" variant="secondary" onPress={dismiss} />
-        </UnavailableInvite>
+        <UnavailableInvite status={preview.status} onClose={dismiss} />
       )}
     </Screen>
   );

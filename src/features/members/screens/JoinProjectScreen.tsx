@@ -1,7 +1,8 @@
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
-import { InviteLoading, UnavailableInvite } from '../components/InviteStates';
+import { InviteLoading } from '../components/InviteLoading';
+import { UnavailableInvite } from '../components/UnavailableInvite';
 import { useJoinProjectScreen } from '../hooks/useJoinProjectScreen';
 
 function JoinStatus({ token }: { token: string }) {
@@ -21,11 +22,7 @@ function JoinStatus({ token }: { token: string }) {
       </EmptyState>
     );
   }
-  return (
-    <UnavailableInvite status={result.status}>
-      <Button label="Close" variant="secondary" onPress={dismiss} />
-    </UnavailableInvite>
-  );
+  return <UnavailableInvite status={result.status} onClose={dismiss} />;
 }
 
 export function JoinProjectScreen({ route }: ScreenProps<'Invite'>) {

@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { findText } from './actions';
+
+/**
+ * Restarts the app with a project list that its cards cannot render, which the phone then caches.
+ * Later requests get the server's own reply again.
+ */
+export async function provokeRenderError(page) {
+  await page.route('**/projects', async route => {
+    const { items } = await (await route.fetch()).json();
+    await route.fulfill({ json: { items: items.map(item => ({ ...item, firstMembers: null })) } });
+  });
+  await page.reload();
+  await expect(findText(page, 'Something went wrong')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+}
