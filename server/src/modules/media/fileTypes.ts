@@ -13,6 +13,9 @@ const SAMPLE_BYTES = 8192;
 /** PDF readers accept this many bytes before the header. */
 const PDF_HEADER_RANGE_BYTES = 1024;
 
+const ACCEPTED_TYPES_MESSAGE =
+  'Kingpost takes PDFs, photos (JPEG, PNG, WebP, GIF, HEIC), Office files (doc, docx, xls, xlsx, ppt, pptx) and text (txt, csv).';
+
 const mimesByExtension = new Map([
   ['pdf', 'application/pdf'],
   ['jpg', 'image/jpeg'],
@@ -75,7 +78,8 @@ export async function detectFileType(filePath: string, fileName: string): Promis
   throw new HttpError(415, {
     code: 'unsupported_file_type',
     message: `file "${fileName}" has the unsupported type "${signature?.mime ?? 'unknown'}"`,
-    userMessage:
-      'Kingpost takes PDFs, photos (JPEG, PNG, WebP, GIF, HEIC), Office files (doc, docx, xls, xlsx, ppt, pptx) and text (txt, csv).',
+    userMessage: findTypeByExtension(namedExtension)
+      ? `This isn't a real .${namedExtension} file. ${ACCEPTED_TYPES_MESSAGE}`
+      : ACCEPTED_TYPES_MESSAGE,
   });
 }

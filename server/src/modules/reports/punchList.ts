@@ -2,8 +2,9 @@ import { ellipsizeText } from '../../text.js';
 import type { TaskRow } from '../tasks/tables.js';
 import { statusLabels } from './formatting.js';
 import type { ReportData } from './reportData.js';
-import { colors, type ReportDocument, type ReportRow } from './reportDocument.js';
+import type { ReportDocument, ReportRow } from './reportDocument.js';
 import type { PunchListQuery } from './schemas.js';
+import { colors } from './styles.js';
 
 /** Keeps a row shorter than a page. */
 const MAX_NOTES_LENGTH = 600;

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import PdfDocument from 'pdfkit';
 import type { ReportData } from './reportData.js';
+import { colors, textStyles } from './styles.js';
+import { TextWriter, type TextBlock, type TextStyle } from './text/textWriter.js';
 
-const FONTS_DIRECTORY = fileURLToPath(new URL('../../../assets/fonts/', import.meta.url));
 const TRUSS_PATH = 'M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23';
 
 /** A US Letter page, in points. */
@@ -13,31 +13,7 @@ const PHOTO = { width: 104, height: 78 };
 const ROW_PADDING = 10;
 const STATUS_WIDTH = 84;
 const GROUP_HEADING_HEIGHT = 34;
-
-export const colors = {
-  text: '#0F172A',
-  muted: '#556378',
-  line: '#E2E8F0',
-  fill: '#F1F5F9',
-  brand: '#2563EB',
-  danger: '#B91C1C',
-  warning: '#A14A08',
-  success: '#15703A',
-};
-
-interface TextStyle {
-  font: 'Regular' | 'SemiBold' | 'Bold';
-  size: number;
-  color: string;
-}
-
-const styles = {
-  title: { font: 'Bold', size: 24, color: colors.text },
-  heading: { font: 'SemiBold', size: 12, color: colors.text },
-  body: { font: 'Regular', size: 10, color: colors.text },
-  detail: { font: 'Regular', size: 9, color: colors.muted },
-  label: { font: 'SemiBold', size: 9, color: colors.muted },
-} satisfies Record<string, TextStyle>;
+const BLOCK_GAP = 3;
 
 export interface ReportRow {
   title: string;
@@ -49,6 +25,7 @@ export interface ReportRow {
 /** The layout that the punch list and the selections report share. No row spans two pages. */
 export class ReportDocument {
   readonly pdf: PDFKit.PDFDocument;
+  private readonly writer: TextWriter;
   private cursorY = PAGE.top;
 
   constructor(
@@ -62,25 +39,23 @@ export class ReportDocument {
       lang: 'en-US',
       info: { Title: `${title}: ${data.project.name}`, Creator: 'Kingpost' },
     });
-    // The built-in fonts drop every character outside Latin-1.
-    for (const font of ['Regular', 'SemiBold', 'Bold'])
-      this.pdf.registerFont(font, `${FONTS_DIRECTORY}Inter-${font}.ttf`);
+    this.writer = new TextWriter(this.pdf);
   }
 
   drawHeader(counts: [label: string, count: number][]): void {
     const { project, formatter, createdAt, filterNames, includesTeamOnly } = this.data;
     this.drawLogo();
-    this.writeLine(this.title, styles.title, PAGE.width - 60);
-    this.writeLine(project.name, styles.heading, PAGE.width - 60);
-    this.writeLine(
+    this.drawParagraph(this.title, textStyles.title, PAGE.width - 60);
+    this.drawParagraph(project.name, textStyles.heading, PAGE.width - 60);
+    this.drawParagraph(
       [project.siteLabel, formatter.formatDate(createdAt)].filter(Boolean).join(' · '),
-      styles.detail,
+      textStyles.detail,
     );
     if (filterNames.length > 0)
-      this.writeLine(`Filtered by ${filterNames.join(', ')}`, styles.detail);
+      this.drawParagraph(`Filtered by ${filterNames.join(', ')}`, textStyles.detail);
     if (includesTeamOnly)
-      this.writeLine('Includes team-only items. Not for clients.', {
-        ...styles.label,
+      this.drawParagraph('Includes team-only items. Not for clients.', {
+        ...textStyles.label,
         color: colors.warning,
       });
 
@@ -89,8 +64,9 @@ export class ReportDocument {
     counts.forEach(([label, count], index) => {
       const left = PAGE.left + index * tileWidth;
       this.pdf.roundedRect(left, top, tileWidth - 8, 48, 8).fill(colors.fill);
-      this.setStyle({ ...styles.title, size: 17 }).text(String(count), left + 12, top + 7);
-      this.setStyle(styles.detail).text(label, left + 12, top + 29);
+      const box = { left: left + 12, width: tileWidth - 32 };
+      this.writer.drawText(String(count), textStyles.count, { ...box, top: top + 7 });
+      this.writer.drawText(label, textStyles.detail, { ...box, top: top + 29 });
     });
     this.cursorY = top + 52;
   }
@@ -98,18 +74,23 @@ export class ReportDocument {
   /** Draws rows under a heading, which is repeated on every page that they reach. */
   async drawGroup(heading: string, rows: ReportRow[]): Promise<void> {
     for (const [index, row] of rows.entries()) {
-      const height = this.measureRow(row);
+      const blocks = this.layOutRowText(row);
+      const textHeight = blocks.reduce((sum, block) => sum + block.height + BLOCK_GAP, 0);
+      const height = Math.max(textHeight, row.photoPath ? PHOTO.height : 0) + 2 * ROW_PADDING;
       const hasPageBreak = this.reserveHeight(height + (index === 0 ? GROUP_HEADING_HEIGHT : 0));
       if (index === 0) this.drawGroupHeading(`${heading} · ${rows.length}`);
       else if (hasPageBreak) this.drawGroupHeading(`${heading} (continued)`);
-      this.drawRow(row, height, row.photoPath ? await readFile(row.photoPath) : undefined);
+      if (row.photoPath) this.drawRowPhoto(await readFile(row.photoPath));
+      this.drawRowText(blocks, row.status);
+      this.cursorY += height;
+      this.drawRule(colors.line);
       await yieldToEventLoop();
     }
   }
 
   drawNotice(text: string): void {
     this.cursorY += 24;
-    this.writeLine(text, styles.body);
+    this.drawParagraph(text, textStyles.body);
   }
 
   drawSignatureLines(labels: string[]): void {
@@ -125,7 +106,11 @@ export class ReportDocument {
           .lineTo(right, this.cursorY)
           .lineWidth(0.75)
           .stroke(colors.muted);
-        this.setStyle(styles.detail).text(text, left, this.cursorY + 4);
+        this.writer.drawText(text, textStyles.detail, {
+          left,
+          top: this.cursorY + 4,
+          width: right - left,
+        });
       }
     }
   }
@@ -142,31 +127,20 @@ export class ReportDocument {
       .join(' · ');
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       this.pdf.switchToPage(pageIndex);
-      this.setStyle(styles.detail)
-        .text(footer, PAGE.left, PAGE.footerTop, {
-          width: PAGE.width - STATUS_WIDTH,
-          height: 12,
-          ellipsis: true,
-        })
-        .text(`Page ${pageIndex + 1} of ${pageCount}`, PAGE.left, PAGE.footerTop, {
-          width: PAGE.width,
-          align: 'right',
-        });
+      const box = { left: PAGE.left, top: PAGE.footerTop, maxLineCount: 1 };
+      this.writer.drawText(footer, textStyles.detail, { ...box, width: PAGE.width - STATUS_WIDTH });
+      this.writer.drawText(`Page ${pageIndex + 1} of ${pageCount}`, textStyles.detail, {
+        ...box,
+        width: PAGE.width,
+        align: 'right',
+      });
     }
     this.pdf.end();
   }
 
-  private setStyle({ font, size, color }: TextStyle): PDFKit.PDFDocument {
-    return this.pdf.font(font).fontSize(size).fillColor(color);
-  }
-
-  private writeLine(text: string, style: TextStyle, width = PAGE.width): void {
-    this.cursorY =
-      this.setStyle(style).text(text, PAGE.left, this.cursorY, {
-        width,
-        height: 60,
-        ellipsis: true,
-      }).y + 3;
+  private drawParagraph(text: string, style: TextStyle, width = PAGE.width): void {
+    const box = { left: PAGE.left, top: this.cursorY, width, maxLineCount: 4 };
+    this.cursorY += this.writer.drawText(text, style, box) + BLOCK_GAP;
   }
 
   /** Starts a new page unless `height` fits on this one, and returns whether it did. */
@@ -201,63 +175,46 @@ export class ReportDocument {
   }
 
   private drawGroupHeading(text: string): void {
-    this.setStyle({ ...styles.label, color: colors.brand }).text(
+    this.writer.drawText(
       text.toUpperCase(),
-      PAGE.left,
-      this.cursorY + 18,
-      { width: PAGE.width, height: 12, ellipsis: true },
+      { ...textStyles.label, color: colors.brand },
+      { left: PAGE.left, top: this.cursorY + 18, width: PAGE.width, maxLineCount: 1 },
     );
     this.cursorY += GROUP_HEADING_HEIGHT;
     this.drawRule(colors.brand);
   }
 
-  private layOutText(row: ReportRow) {
+  private layOutRowText(row: ReportRow): TextBlock[] {
     const left = PAGE.left + (row.photoPath ? PHOTO.width + 14 : 0);
-    const width = PAGE.right - STATUS_WIDTH - left;
-    const blocks = [
-      { text: row.title, style: styles.heading },
-      ...row.lines.map(line => ({ text: line.text, style: styles[line.style] })),
+    const box = { left, width: PAGE.right - STATUS_WIDTH - left };
+    return [
+      this.writer.layOutBlock(row.title, textStyles.heading, box),
+      ...row.lines.map(({ text, style }) => this.writer.layOutBlock(text, textStyles[style], box)),
     ];
-    return blocks.map(({ text, style }) => {
-      const singleLineText = text.replace(/\s+/g, ' ');
-      return {
-        text: singleLineText,
-        style,
-        left,
-        width,
-        height: this.setStyle(style).heightOfString(singleLineText, { width }) + 3,
-      };
+  }
+
+  private drawRowPhoto(photo: Buffer): void {
+    const top = this.cursorY + ROW_PADDING;
+    this.pdf.roundedRect(PAGE.left, top, PHOTO.width, PHOTO.height, 4).fill(colors.fill);
+    // The whole photo is shown, because its markup can be at any edge.
+    this.pdf.image(photo, PAGE.left, top, {
+      fit: [PHOTO.width, PHOTO.height],
+      align: 'center',
+      valign: 'center',
     });
   }
 
-  private measureRow(row: ReportRow): number {
-    const textHeight = this.layOutText(row).reduce((sum, block) => sum + block.height, 0);
-    return Math.max(textHeight, row.photoPath ? PHOTO.height : 0) + 2 * ROW_PADDING;
-  }
-
-  private drawRow(row: ReportRow, height: number, photo: Buffer | undefined): void {
+  private drawRowText(blocks: TextBlock[], status: ReportRow['status']): void {
     const top = this.cursorY + ROW_PADDING;
-    if (photo) {
-      this.pdf.roundedRect(PAGE.left, top, PHOTO.width, PHOTO.height, 4).fill(colors.fill);
-      // The whole photo is shown, because its markup can be at any edge.
-      this.pdf.image(photo, PAGE.left, top, {
-        fit: [PHOTO.width, PHOTO.height],
-        align: 'center',
-        valign: 'center',
-      });
-    }
     let blockTop = top;
-    for (const { text, style, left, width, height: blockHeight } of this.layOutText(row)) {
-      this.setStyle(style).text(text, left, blockTop, { width });
-      blockTop += blockHeight;
+    for (const block of blocks) {
+      this.writer.drawBlock(block, blockTop);
+      blockTop += block.height + BLOCK_GAP;
     }
-    this.setStyle({ ...styles.label, color: row.status.color }).text(
-      row.status.label,
-      PAGE.right - STATUS_WIDTH,
-      top + 2,
-      { width: STATUS_WIDTH, align: 'right' },
+    this.writer.drawText(
+      status.label,
+      { ...textStyles.label, color: status.color },
+      { left: PAGE.right - STATUS_WIDTH, top: top + 2, width: STATUS_WIDTH, align: 'right' },
     );
-    this.cursorY += height;
-    this.drawRule(colors.line);
   }
 }

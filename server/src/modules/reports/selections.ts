@@ -1,7 +1,8 @@
 import { isApproved } from '../tasks/selections.js';
 import type { Decision, TaskRow } from '../tasks/tables.js';
 import type { ReportData } from './reportData.js';
-import { colors, type ReportDocument, type ReportRow } from './reportDocument.js';
+import type { ReportDocument, ReportRow } from './reportDocument.js';
+import { colors } from './styles.js';
 
 function describeTitle(task: TaskRow): string {
   return `#${task.number} ${task.title}${task.visibility === 'team' ? ' (team only)' : ''}`;

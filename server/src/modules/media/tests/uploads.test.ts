@@ -49,6 +49,13 @@ test.each([
   expect(listStoredFiles(server)).toEqual([]);
 });
 
+test('an RTF file named quote.doc is refused as not being what its name says', async () => {
+  const { pro, project } = await setUpProject();
+  const bytes = Buffer.from('{\\rtf1\\ansi Quote}');
+  const { body } = await pro.upload({ projectId: project.id }, bytes, 'quote.doc').expect(415);
+  expect(body.error.userMessage).toContain("This isn't a real .doc file.");
+});
+
 test('JPEG bytes named IMG_1.HEIC are stored as IMG_1.jpg', async () => {
   const { pro, uploadFile } = await setUpProject();
   const file = await uploadFile(pro, {}, await createPhotoBytes(), 'IMG_1.HEIC');

@@ -38,6 +38,18 @@ test('accented names survive', async () => {
   expect(await readText(pro, 'punch-list')).toMatch(/Paint the baño.*Łukasz Nguyễn/);
 });
 
+test.each([
+  ['Chinese', '厨房水槽'],
+  ['Japanese', 'キッチンの棚'],
+  ['Korean', '싱크대'],
+  ['Hebrew', 'מטבח'],
+  ['emoji', '🚿'],
+])('a title in %s is printed', async (_script, title) => {
+  const { pro, createPunchItem, readText } = await setUpReports();
+  await createPunchItem(title);
+  expect(await readText(pro, 'punch-list')).toContain(title);
+});
+
 test('grouping by assignee puts unassigned items last', async () => {
   const { pro, team, createPunchItem, readText } = await setUpReports();
   await createPunchItem('Sweep');
