@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../support/actions';
 import { createPdf, createPhoto } from '../support/files';
+import { goOffline, goOnline } from '../support/network';
 import {
   chooseLabels,
   choosePostAction,
@@ -19,6 +20,7 @@ import {
 } from '../support/posts';
 import { createStaffedProject } from '../support/projects';
 import { captureScreen, demoUsers, expect, test } from './capture';
+import { captureSheet } from './sheets';
 
 async function openDemoFeed(openPhone, user) {
   const page = await openPhone(user);
@@ -45,7 +47,14 @@ test('thread', async ({ openPhone }) => {
   await fillField(page, 'Comment', 'Thanks @');
   await captureScreen(page, 'post-mention');
   await pressButton(page, 'Post actions');
-  await captureScreen(page, 'post-actions');
+  await captureSheet(page, 'post-actions');
+  await choosePostAction(page, 'Delete post');
+  await expect(findText(page, 'Delete this post?')).toBeVisible();
+  await captureSheet(page, 'post-delete-confirmation');
+  await fillField(page, 'Comment', 'The grout needs a day to cure. '.repeat(70));
+  await captureScreen(page, 'comment-too-long');
+  await choosePostAction(page, 'Edit post');
+  await captureScreen(page, 'compose-edit');
 });
 
 test('team-only thread with an attachment in the composer', async ({ openPhone }) => {
@@ -53,6 +62,7 @@ test('team-only thread with an attachment in the composer', async ({ openPhone }
   await openPost(page, 'Rough-in passed');
   await fillField(page, 'Comment', 'Here is the wall before we close it up on Thursday morning.');
   await pressButton(page, 'Attach');
+  await captureScreen(page, 'comment-attach');
   await chooseFiles(page, () => pressButton(page, 'Library'), [createPhoto('wall-framing')]);
   await expect(findText(page, '1 of 10')).toBeVisible();
   await captureScreen(page, 'post-team-only');
@@ -69,6 +79,10 @@ test('compose', async ({ openPhone }) => {
   const page = await openDemoFeed(openPhone, demoUsers.marco);
   await pressButton(page, 'New post');
   await captureScreen(page, 'compose-empty');
+  await pressButton(page, 'Change audience');
+  await captureSheet(page, 'compose-audience');
+  await fillField(page, 'Post text', '@');
+  await captureScreen(page, 'compose-mention');
   await fillField(
     page,
     'Post text',
@@ -144,4 +158,45 @@ test('long content, editing and deletion', async ({ createUser, openPhone }) => 
   await captureScreen(page, 'compose-deleted');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'post-deleted');
+});
+
+test('refused post and archived thread', async ({ createUser, openPhone }) => {
+  const { project, pro, team, client } = await createStaffedProject(createUser);
+  const post = await pro.createPost(project, { text: 'Final walk-through is done.' });
+  await createComment(client, post, 'Thank you all. It looks wonderful.');
+  const page = await openFeed(openPhone, team, project);
+  await expect(findText(page, post.text)).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, 'New post');
+  await fillField(page, 'Post text', '@Priya Shah the keys are on the island.');
+  await chooseLabels(page, 'Kitchen', 'Daily log');
+  await pressButton(page, 'Post');
+  await pro.request('DELETE', `/projects/${project.id}/members/${client.id}`);
+  await goOnline(page);
+  await expect(findText(page, 'Not sent')).toBeVisible();
+  await captureScreen(page, 'posts-refused');
+  await openPost(page, 'the keys');
+  await captureScreen(page, 'post-refused');
+  await pressButton(page, 'Back');
+  await openPost(page, post.text);
+  await pro.request('PATCH', `/projects/${project.id}`, { archived: true });
+  await expect(findText(page, /comments are closed/)).toBeVisible();
+  await captureScreen(page, 'post-archived');
+});
+
+test('running and failed upload', async ({ createUser, openPhone }) => {
+  const { project, team } = await createStaffedProject(createUser);
+  const page = await openFeed(openPhone, team, project);
+  const heldRoutes = [];
+  await page.route('**/media', route => heldRoutes.push(route));
+  await pressButton(page, 'New post');
+  await chooseFiles(page, () => pressButton(page, 'Library'), [createPhoto('bath-tile')]);
+  await expect(findText(page, '1 of 10')).toBeVisible();
+  await chooseLabels(page, 'Bath', 'Plumbing');
+  await pressButton(page, 'Post');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await captureScreen(page, 'posts-uploading');
+  await heldRoutes[0].fulfill({ status: 400 });
+  await expect(findButton(page, 'Upload failed – retry')).toBeVisible();
+  await captureScreen(page, 'posts-upload-failed');
 });

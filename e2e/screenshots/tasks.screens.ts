@@ -16,6 +16,7 @@ import {
   openTaskList,
 } from '../support/tasks';
 import { captureScreen, demoUsers, expect, test } from './capture';
+import { captureSheet } from './sheets';
 
 const oakStreet = { name: 'Oak St Remodel' };
 
@@ -36,6 +37,8 @@ test('task detail and editor', async ({ openPhone }) => {
   const page = await openTaskList(openPhone, demoUsers.dana, oakStreet);
   await findTaskRow(page, 'Touch up paint by the pantry').click();
   await captureScreen(page, 'task-detail');
+  await pressButton(page, 'More actions');
+  await captureSheet(page, 'task-actions');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'task-editor');
   await findText(page, 'Everyone can see this').scrollIntoViewIfNeeded();
@@ -48,6 +51,8 @@ test('new task', async ({ openPhone }) => {
   const page = await openTaskList(openPhone, demoUsers.dana, oakStreet);
   await pressButton(page, 'New task');
   await captureScreen(page, 'task-new');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'task-new-error');
   await fillField(page, 'Title', 'Chipped tile at the threshold');
   await openTab(page, 'Punch item');
   await pressButton(page, 'Cancel');
@@ -71,7 +76,14 @@ test('selections', async ({ openPhone }) => {
   await captureScreen(proPage, 'selection-approved');
   await pressButton(proPage, 'Back');
   await openTaskEditor(proPage, 'Choose the kitchen countertop');
+  await findText(proPage, 'Add option').scrollIntoViewIfNeeded();
   await captureScreen(proPage, 'selection-editor');
+  await pressButton(proPage, 'Change photo of option 1');
+  await captureScreen(proPage, 'selection-option-photo');
+
+  const teamPage = await openTaskList(openPhone, demoUsers.marco, oakStreet);
+  await findTaskRow(teamPage, 'Choose the kitchen countertop').click();
+  await captureScreen(teamPage, 'selection-waiting');
 });
 
 test('reopened selection with a refused approval', async ({ createUser, openPhone }) => {
@@ -108,11 +120,41 @@ test('empty, longest, done and deleted task', async ({ createUser, openPhone }) 
   await expect(findTaskRow(page, task.title)).toBeVisible();
   await captureScreen(page, 'tasks-longest');
   await findTaskRow(page, task.title).click();
+  await captureScreen(page, 'task-longest');
   await pressButton(page, 'Mark as done');
   await captureScreen(page, 'task-done');
+  await pressButton(page, 'Edit');
+  await expect(findText(page, 'Edit punch item')).toBeVisible();
   await pro.request('DELETE', `/tasks/${task.id}`);
+  await expect(findText(page, /Save to keep your work/)).toBeVisible();
+  await captureScreen(page, 'task-editor-deleted');
+  await pressButton(page, 'Cancel');
   await expect(findText(page, 'This item was deleted')).toBeVisible();
   await captureScreen(page, 'task-deleted');
+});
+
+test('a client, offline', async ({ openPhone }) => {
+  const page = await openTaskList(openPhone, demoUsers.priya, oakStreet);
+  await findTaskRow(page, 'Touch up paint by the pantry').click();
+  await captureScreen(page, 'task-read-only');
+  await pressButton(page, 'Back');
+  await goOffline(page);
+  await pressButton(page, 'New task');
+  await fillField(page, 'Title', 'Pantry door sticks');
+  await pressButton(page, 'Today');
+  await captureScreen(page, 'task-new-client');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'tasks-waiting');
+});
+
+test('my tasks with a project that is not on the phone', async ({ openPhone }) => {
+  const page = await openTaskList(openPhone, demoUsers.dana, oakStreet);
+  await expect(findTaskRow(page, 'Order the shower valve trim')).toBeVisible();
+  await pressButton(page, 'Back');
+  await goOffline(page);
+  await openTab(page, 'My tasks');
+  await expect(findText(page, /^Not on this phone yet/)).toBeVisible();
+  await captureScreen(page, 'my-tasks-incomplete');
 });
 
 test('my tasks', async ({ createUser, openPhone }) => {
