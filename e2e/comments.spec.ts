@@ -146,3 +146,9 @@ test('a new comment omits a document that was deleted meanwhile', async ({
 
   await expect.poll(listComments).toMatchObject([{ text: 'See the plan.', mediaIds: [] }]);
 });
+
+test('a comment in progress names the client who will see it', async ({ workspace, openPhone }) => {
+  const { page } = await openThread({ workspace, openPhone });
+  await fillField(page, 'Comment', 'The tap leaks.');
+  await expect(findText(page, 'Everyone · Including your client, Priya Shah')).toBeVisible();
+});

@@ -23,6 +23,20 @@ test('a post without a room and a category is refused and keeps its text', async
   await expect(findField(page, 'Post text')).toHaveValue('Sink is in.');
 });
 
+test('a post whose room was deleted meanwhile asks for another', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { project, pro, team } = workspace;
+  const page = await openCompose(openPhone, team, project);
+  await fillField(page, 'Post text', 'Sink is in.');
+  const kitchen = project.rooms.find(room => room.name === 'Kitchen');
+  await pro.request('DELETE', `/projects/${project.id}/labels/${kitchen.id}`);
+  await expect(findText(page, 'Kitchen')).toHaveCount(0);
+  await pressButton(page, 'Post');
+  await expect(page.getByRole('alert')).toHaveText('Choose a room.');
+});
+
 test('text over the limit is reported while typing', async ({ workspace, openPhone }) => {
   const page = await openCompose(openPhone, workspace.team, workspace.project);
   await fillField(page, 'Post text', 'word '.repeat(2001));

@@ -141,7 +141,7 @@ test('leaving an edit asks before it discards the changes', async ({ createUser,
   await expect(findField(page, 'Title')).toHaveValue('Order two valves');
 
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Discard changes');
+  await pressButton(page, 'Discard');
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 });
 
@@ -226,4 +226,16 @@ test('a new task omits a document that was deleted meanwhile', async ({
   await pressButton(page, 'Save');
 
   await expect.poll(() => loadTask(pro, project, 'Check the plan')).toMatchObject({ mediaIds: [] });
+});
+
+test('discarding a draft asks first', async ({ createUser, openPhone }) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  const page = await openTaskList(openPhone, pro, project);
+  await pressButton(page, 'New task');
+  await fillField(page, 'Title', title);
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'New task');
+  await pressButton(page, 'Discard draft');
+  await pressButton(page, 'Discard');
+  await expect(findField(page, 'Title')).toHaveValue('');
 });

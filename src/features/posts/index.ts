@@ -3,7 +3,9 @@ import { attachmentScreens } from '../attachments';
 import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
-export { UnsentCommentFooter } from './components/UnsentCommentFooter';
+export { MissingItem } from './components/MissingItem';
+export { RestoredDraftNotice } from './components/RestoredDraftNotice';
+export { useItem } from './hooks/useItem';
 export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 

@@ -5,20 +5,19 @@ import { NewProjectScreen } from './screens/NewProjectScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 
 export { ArchivedNotice } from './components/ArchivedNotice';
-export {
-  AudienceRow,
-  confirmSharingWithClients,
-  describeAudience,
-  TeamOnlyBadge,
-} from './components/Audience';
+export { AudienceRow } from './components/AudienceRow';
+export { confirmDiscarding, confirmSharingWithClients } from './components/confirmations';
 export { LabelPicker } from './components/LabelPicker';
 export { ManagerGate } from './components/ManagerGate';
 export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
+export { TeamOnlyBadge } from './components/TeamOnlyBadge';
+export { describeAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';
+export { getPhoneTimeZone, getZoneCity } from './domain/timeZones';
 export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
 export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';

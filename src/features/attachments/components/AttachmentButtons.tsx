@@ -1,18 +1,12 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, Text } from '../../../shared/ui';
 import type { AttachmentEditor } from '../hooks/useAttachmentEditor';
 import { useAttachmentSources } from '../hooks/useAttachmentSources';
 import { ProjectFileSheet } from './ProjectFileSheet';
 
-/** Below this width, in points at the default text size, each label moves under its icon. */
-const MIN_INLINE_WIDTH = 375;
-
 /** The row of buttons that add files to an editor. */
 export function AttachmentButtons({ editor }: { editor: AttachmentEditor }) {
   const { sources, fileSheetProps } = useAttachmentSources(editor);
-  const { width, fontScale } = useWindowDimensions();
-  const layoutClassName =
-    width / fontScale < MIN_INLINE_WIDTH ? 'gap-0.5 py-1' : 'flex-row gap-1.5';
   return (
     <View>
       <View className="flex-row gap-1.5">
@@ -21,7 +15,7 @@ export function AttachmentButtons({ editor }: { editor: AttachmentEditor }) {
             key={label}
             role="button"
             onPress={onPress}
-            className={`min-h-11 min-w-11 shrink grow items-center justify-center rounded-button bg-muted px-1 active:opacity-70 ${layoutClassName}`}
+            className="min-h-11 min-w-11 shrink grow items-center justify-center gap-0.5 rounded-button bg-muted p-1 active:opacity-70"
           >
             <Icon icon={icon} size={17} />
             <Text

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { foldText } from '../../../shared/format/folding';
 import { formatCount } from '../../../shared/format/text';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
@@ -26,9 +27,7 @@ function FileChoices({ editor, onChoose }: FileChoicesProps) {
   const [query, setQuery] = useState('');
   const attachedIds = new Set(editor.attachments.map(attachment => attachment.mediaId));
   const files = rows.filter(file => isSelectable(file) && !attachedIds.has(file.id));
-  const matches = files.filter(file =>
-    file.fileName.toLowerCase().includes(query.trim().toLowerCase()),
-  );
+  const matches = files.filter(file => foldText(file.fileName).includes(foldText(query.trim())));
   const unlistedCount = matches.length - MAX_LISTED_COUNT;
 
   function describeList(): string {

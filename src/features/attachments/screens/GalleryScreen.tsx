@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatDateTime } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { DeletedState, Header, IconButton, Screen, Skeleton, Text } from '../../../shared/ui';
+import { PhotoPager } from '../../documents';
 import { useProject } from '../../projects';
-import { PhotoPager } from '../components/PhotoPager';
 import { PhotoStrip } from '../components/PhotoStrip';
 import { useGalleryScreen } from '../hooks/useGalleryScreen';
 
@@ -45,7 +45,12 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
           <Text role="heading" variant="heading" color="onPrimary" maxFontSizeMultiplier={1.4}>
             {photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
           </Text>
-          <Text variant="secondary" color="nightMuted" numberOfLines={1}>
+          <Text
+            variant="secondary"
+            color="nightMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {caption.filter(Boolean).join(' · ')}
           </Text>
         </View>

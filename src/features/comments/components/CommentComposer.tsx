@@ -1,14 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
-import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Draft } from '../../../shared/sync/useDraft';
-import { Button, FieldError, Icon, IconButton, Text } from '../../../shared/ui';
+import { Button, FieldError, IconButton, Text } from '../../../shared/ui';
 import { AttachmentMenu, AttachmentTray } from '../../attachments';
-import { describeAudience } from '../../projects';
 import type { MessageDraft } from '../domain/message';
 import { useCommentComposer, type CommentComposerOptions } from '../hooks/useCommentComposer';
 import { useCommentDraft } from '../hooks/useCommentDraft';
+import { AudienceLine } from './AudienceLine';
 import { MentionPicker } from './MentionPicker';
 import { MessageInput } from './MessageInput';
 
@@ -20,8 +19,16 @@ function ComposerFields({
   draft,
   ...options
 }: CommentComposerOptions & { draft: Draft<MessageDraft> }) {
-  const { inputProps, pickerProps, attachmentEditor, error, isSubmittable, submit, cancelEdit } =
-    useCommentComposer(options, draft);
+  const {
+    inputProps,
+    pickerProps,
+    attachmentEditor,
+    error,
+    isEmpty,
+    isSubmittable,
+    submit,
+    cancelEdit,
+  } = useCommentComposer(options, draft);
   const { project, parent } = options.thread;
   const isEditing = options.editedComment !== undefined;
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
@@ -37,13 +44,8 @@ function ComposerFields({
           <Button label="Cancel" variant="link" size="compact" onPress={cancelEdit} />
         </View>
       )}
-      {parent.visibility === 'team' && (
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={Lock} color="warning" size={13} />
-          <Text variant="secondary" color="warning" numberOfLines={1} className="flex-1">
-            {`Team only · ${describeAudience('team', project.clients)}`}
-          </Text>
-        </View>
+      {(parent.visibility === 'team' || !isEmpty) && (
+        <AudienceLine project={project} visibility={parent.visibility} />
       )}
       {isTrayVisible && (
         <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>

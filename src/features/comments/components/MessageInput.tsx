@@ -20,7 +20,7 @@ export function MessageInput({ variant, minHeight, maxHeight, ...inputProps }: M
   return (
     <View className="overflow-hidden" style={{ minHeight, maxHeight }}>
       <Text aria-hidden variant={variant} weight="normal" className="py-[11px] opacity-0">
-        {inputProps.value + ZERO_WIDTH_SPACE}
+        {inputProps.value ? inputProps.value + ZERO_WIDTH_SPACE : inputProps.placeholder}
       </Text>
       <TextInput
         {...inputProps}

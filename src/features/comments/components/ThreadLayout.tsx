@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { usePullToRefresh } from '../../../shared/sync/hooks';
@@ -9,6 +9,7 @@ import { ActionSheet, Button, Footer, Screen, SectionLabel, Text } from '../../.
 import { useThread, type Thread } from '../hooks/useThread';
 import { CommentComposer } from './CommentComposer';
 import { CommentItem } from './CommentItem';
+import { FailedChangeNotice } from './FailedChangeNotice';
 
 interface EmptyThreadProps {
   isLoading: boolean;
@@ -31,7 +32,7 @@ function EmptyThread({ isLoading, hasFailed, onRetry }: EmptyThreadProps) {
 interface ThreadLayoutProps extends Thread {
   /** The bar at the top of the screen. */
   header: ReactNode;
-  /** A main action, shown in the footer above the comment field. */
+  /** A main action, shown in the footer above the comment field unless the user is typing. */
   action?: ReactNode;
   /** The item, shown above its comments with 16 points of horizontal padding. */
   children: ReactNode;
@@ -44,6 +45,7 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
     useThread(thread);
   const refreshProps = usePullToRefresh();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const list = useRef<FlashListRef<CommentRow>>(null);
 
   return (
@@ -66,6 +68,7 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
           contentContainerStyle={{ paddingBottom: 16 }}
           ListHeaderComponent={
             <View className="px-4">
+              <FailedChangeNotice rowId={thread.parent.id} />
               {children}
               <SectionLabel label="Comments" count={comments.length || undefined} />
             </View>
@@ -82,7 +85,7 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
           )}
         />
         <Footer>
-          {action}
+          {!isKeyboardVisible && !editedComment && action}
           {project.archived ? (
             <Text variant="secondary" color="mutedText" className="text-center">
               This project is archived, so comments are closed.

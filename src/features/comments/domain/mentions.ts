@@ -1,21 +1,14 @@
-import type { Member, Visibility } from '../../../shared/api/types';
+import type { Member } from '../../../shared/api/types';
 import { foldText } from '../../../shared/format/folding';
-import { isWordCharacter, parseRichText } from './richText';
+import { findMentionedNames, isWordCharacter } from './richText';
 
-type Candidate = Pick<Member, 'userId' | 'name' | 'role'>;
+type Candidate = Pick<Member, 'userId' | 'name'>;
 
 /** An unfinished mention: the range from its "@" to the caret, and the text after the "@". */
 export interface MentionQuery {
   start: number;
   end: number;
   prefix: string;
-}
-
-export function listMentionableMembers<Person extends Candidate>(
-  members: Person[],
-  visibility: Visibility,
-): Person[] {
-  return members.filter(member => visibility === 'everyone' || member.role !== 'client');
 }
 
 /**
@@ -62,10 +55,10 @@ export function resolveMentions(
   pickedUserIds: string[],
 ): string[] {
   const names = members.map(member => member.name);
-  const mentions = parseRichText(text, names).filter(segment => segment.kind === 'mention');
+  const mentionedNames = findMentionedNames(text, names);
   const isUnique = (name: string) => names.indexOf(name) === names.lastIndexOf(name);
   return members
-    .filter(({ name }) => mentions.some(mention => mention.text === `@${name}`))
+    .filter(({ name }) => mentionedNames.includes(name))
     .filter(({ name, userId }) => isUnique(name) || pickedUserIds.includes(userId))
     .map(member => member.userId);
 }

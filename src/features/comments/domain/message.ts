@@ -1,6 +1,7 @@
 import type { Comment, Member, Visibility } from '../../../shared/api/types';
 import type { DraftAttachment } from '../../attachments';
-import { listMentionableMembers, resolveMentions } from './mentions';
+import { listReaders } from '../../projects';
+import { resolveMentions } from './mentions';
 
 /** The fields that posts and comments share. */
 export type MessageContent = Pick<Comment, 'text' | 'mediaIds' | 'mentionedUserIds'>;
@@ -32,11 +33,10 @@ export function createMessageContent(
   members: Member[],
   visibility: Visibility,
 ): MessageContent {
-  const mentionableMembers = listMentionableMembers(members, visibility);
   return {
     text: text.trim(),
     mediaIds: attachments.map(attachment => attachment.mediaId),
-    mentionedUserIds: resolveMentions(text, mentionableMembers, pickedUserIds),
+    mentionedUserIds: resolveMentions(text, listReaders(members, visibility), pickedUserIds),
   };
 }
 

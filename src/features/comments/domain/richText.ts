@@ -5,6 +5,8 @@ export interface TextSegment {
 
 const LINK_PATTERN = /https?:\/\/[^\s<>"]+/gi;
 const TRAILING_PUNCTUATION = ".,;:!?'’”";
+/** "@" and a word, with a second word if that is capitalized. */
+const NAME_PATTERN = /@\p{L}[\p{L}-]*(?: \p{Lu}[\p{L}-]+)?/gu;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
 function countOccurrences(text: string, character: string): number {
@@ -62,10 +64,32 @@ function splitMentions(text: string, names: string[]): TextSegment[] {
   return [...segments, { kind: 'plain', text: text.slice(position) }];
 }
 
-/** Splits `text` into plain runs, http(s) links and "@name" for each of `mentionedNames`. */
-export function parseRichText(text: string, mentionedNames: string[]): TextSegment[] {
-  const names = [...mentionedNames].sort((first, second) => second.length - first.length);
+function splitText(text: string, names: string[]): TextSegment[] {
+  const sortedNames = [...names].sort((first, second) => second.length - first.length);
   return splitLinks(text)
-    .flatMap(segment => (segment.kind === 'plain' ? splitMentions(segment.text, names) : segment))
+    .flatMap(segment =>
+      segment.kind === 'plain' ? splitMentions(segment.text, sortedNames) : segment,
+    )
     .filter(segment => segment.text !== '');
+}
+
+/** Returns those of `names` that `text` mentions. */
+export function findMentionedNames(text: string, names: string[]): string[] {
+  return splitText(text, names)
+    .filter(segment => segment.kind === 'mention')
+    .map(segment => segment.text.slice(1));
+}
+
+/** The text keeps the name that a renamed member had, which only its form can identify. */
+function inferFormerNames(text: string, currentNames: string[]): string[] {
+  const presentNames = currentNames.filter(name => text.includes(`@${name}`));
+  if (presentNames.length === currentNames.length) return [];
+  return [...text.matchAll(NAME_PATTERN)]
+    .map(match => match[0].slice(1))
+    .filter(candidate => !presentNames.some(name => `${candidate} `.startsWith(`${name} `)));
+}
+
+/** Splits `text` into plain runs, http(s) links and the mentions of the members in `mentionedNames`. */
+export function parseRichText(text: string, mentionedNames: string[]): TextSegment[] {
+  return splitText(text, [...mentionedNames, ...inferFormerNames(text, mentionedNames)]);
 }

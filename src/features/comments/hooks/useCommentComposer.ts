@@ -6,8 +6,9 @@ import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
 import type { CommentRow } from '../../../shared/sync/collections';
 import type { Draft } from '../../../shared/sync/useDraft';
-import { requestConfirmation, withErrorToast } from '../../../shared/ui';
+import { withErrorToast } from '../../../shared/ui';
 import { createUploadChanges, useAttachmentEditor } from '../../attachments';
+import { confirmDiscarding } from '../../projects';
 import {
   createMessageContent,
   createMessageDraft,
@@ -94,13 +95,7 @@ export function useCommentComposer(
   async function cancelEdit() {
     const isConfirmed =
       createChanges().length === 0 ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'The comment will stay as it was.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+      (await confirmDiscarding('your changes', 'The comment will stay as it was.'));
     if (!isConfirmed) return;
     await draft.clearDraft();
     await attachmentEditor.deleteLocalFiles();
@@ -111,6 +106,7 @@ export function useCommentComposer(
     ...mentionInput,
     attachmentEditor,
     error,
+    isEmpty: !hasContent(message),
     isSubmittable: hasContent(submittedMessage) && !error && !attachmentEditor.limitError,
     submit: withErrorToast(submit),
     cancelEdit: withErrorToast(cancelEdit),

@@ -2,13 +2,8 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { Member, Visibility } from '../../../shared/api/types';
 import { useCurrentUser } from '../../../shared/session/hooks';
-import {
-  findMentionQuery,
-  inferCaretIndex,
-  insertMention,
-  listMentionableMembers,
-  matchMembers,
-} from '../domain/mentions';
+import { listReaders } from '../../projects';
+import { findMentionQuery, inferCaretIndex, insertMention, matchMembers } from '../domain/mentions';
 import type { MessageDraft } from '../domain/message';
 
 type MentionFields = Pick<MessageDraft, 'text' | 'pickedUserIds'>;
@@ -27,9 +22,7 @@ export function useMentionInput({ members, visibility, value, onChange }: Mentio
   const inputRef = useRef<TextInput>(null);
   const [caretIndex, setCaretIndex] = useState(0);
   const query = findMentionQuery(text, caretIndex);
-  const otherMembers = listMentionableMembers(members, visibility).filter(
-    member => member.userId !== userId,
-  );
+  const otherMembers = listReaders(members, visibility).filter(member => member.userId !== userId);
 
   function changeText(nextText: string) {
     setCaretIndex(inferCaretIndex(text, nextText));

@@ -33,3 +33,15 @@ test('the segments join to the original text', () => {
       .join(''),
   ).toBe(text);
 });
+
+test('the former name of a renamed member is a mention', () => {
+  expect(parseRichText('@Priya Shah stop by?', ['Priya Rao'])).toEqual([
+    { kind: 'mention', text: '@Priya Shah' },
+    { kind: 'plain', text: ' stop by?' },
+  ]);
+});
+
+test('a renamed member does not extend the mention of another one', () => {
+  const segments = parseRichText('@Jun Please call @Priya Shah', ['Jun', 'Priya Rao']);
+  expect(segments[0]).toEqual({ kind: 'mention', text: '@Jun' });
+});

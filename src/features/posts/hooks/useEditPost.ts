@@ -1,33 +1,52 @@
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
+import type { Draft } from '../../../shared/sync/useDraft';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import {
   confirmSharingWithClients,
   useDiscardConfirmation,
   type ProjectView,
 } from '../../projects';
-import { createPostBody, createPostForm, diffPost } from '../domain/postForm';
+import { createPostBody, createPostForm, diffPost, type PostForm } from '../domain/postForm';
 import { usePostDraftWriter } from './usePostDraftWriter';
 import { usePostForm } from './usePostForm';
 
-/** `post` is the post as it was when the editor opened. */
-export function useEditPost(project: ProjectView, post: PostRow, isDeleted: boolean) {
+export interface SavedPostEditorProps {
+  project: ProjectView;
+  /** The post as it was when the editor opened. Only differences from it are sent. */
+  post: PostRow;
+  draft: Draft<PostForm>;
+  /** True once someone has deleted the post. Saving then moves the edit to the new post's draft. */
+  isDeleted: boolean;
+}
+
+export function useEditPost({ project, post, draft, isDeleted }: SavedPostEditorProps) {
   const navigation = useAppNavigation();
   const appendToDraft = usePostDraftWriter();
-  const state = usePostForm(project, createPostForm(post));
-  const body = diffPost(post, state.values, project.members);
-  const hasChanges = Object.keys(body).length > 0;
+  const isEdited = (values: PostForm) =>
+    Object.keys(diffPost(post, values, project.members)).length > 0;
+  const state = usePostForm(
+    project,
+    draft.initialValue ?? createPostForm(post),
+    withErrorToast(values => (isEdited(values) ? draft.saveDraft(values) : draft.clearDraft())),
+  );
+  const hasChanges = isEdited(state.values);
   const { allowLeaving } = useDiscardConfirmation(hasChanges, {
     message: 'The post will stay as it was.',
-    onDiscard: state.attachmentEditor.deleteLocalFiles,
+    async onDiscard() {
+      await draft.clearDraft();
+      await state.attachmentEditor.deleteLocalFiles();
+    },
   });
 
-  function closeAfterSave() {
+  async function closeAfterSave() {
+    await draft.clearDraft();
     allowLeaving();
     navigation.goBack();
   }
 
   async function savePost() {
+    const body = diffPost(post, state.values, project.members);
     if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients)))
       return;
     const change = { type: 'post.update', projectId: project.id, rowId: post.id } as const;
@@ -38,7 +57,7 @@ export function useEditPost(project: ProjectView, post: PostRow, isDeleted: bool
     } else if (hasChanges) {
       await state.enqueuePost({ ...change, body });
     }
-    closeAfterSave();
+    await closeAfterSave();
   }
 
   async function keepAsDraft() {
@@ -48,7 +67,7 @@ export function useEditPost(project: ProjectView, post: PostRow, isDeleted: bool
       visibility,
       attachments: state.attachmentEditor.availableAttachments,
     });
-    closeAfterSave();
+    await closeAfterSave();
     showToast('Draft saved');
   }
 

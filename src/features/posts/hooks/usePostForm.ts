@@ -65,7 +65,12 @@ export function usePostForm(
 
   /** Validates the form and calls `save`. A toast points to the labels, which the keyboard can hide. */
   function submitForm(save: (validValues: PostForm) => Promise<void>) {
-    if (!values.roomId || !values.categoryId) showToast('A post needs a room and a category.');
+    // A Pro can delete the chosen room or category while the editor is open.
+    const missingLabels = (['roomId', 'categoryId'] as const).filter(
+      name => project.getLabelName(values[name]) === undefined,
+    );
+    for (const name of missingLabels) form.setValue(name, '');
+    if (missingLabels.length > 0) showToast('A post needs a room and a category.');
     createSubmitHandler(form, save)();
   }
 

@@ -1,38 +1,18 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import type { PostRow } from '../../../shared/sync/collections';
-import { useRow } from '../../../shared/sync/hooks';
-import { ActionSheet, Header, IconButton } from '../../../shared/ui';
+import { Header } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { MessageText, ThreadLayout } from '../../comments';
 import { ProjectGate, type ProjectView } from '../../projects';
-import { MissingPost } from '../components/MissingPost';
+import { MissingItem } from '../components/MissingItem';
 import { PostByline } from '../components/PostByline';
 import { PostLabels } from '../components/PostLabels';
-import { usePostActions } from '../hooks/usePostActions';
-
-function PostMenu({ project, post }: { project: ProjectView; post: PostRow }) {
-  const actions = usePostActions(project, post);
-  const [isVisible, setIsVisible] = useState(false);
-  if (actions.length === 0) return null;
-  return (
-    <>
-      <IconButton icon={Ellipsis} label="Post actions" onPress={() => setIsVisible(true)} />
-      <ActionSheet
-        title="Post"
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
-        actions={actions}
-      />
-    </>
-  );
-}
+import { PostMenu } from '../components/PostMenu';
+import { useItem } from '../hooks/useItem';
 
 function PostDetail({ project, postId }: { project: ProjectView; postId: string }) {
-  const post = useRow(project.id, 'posts', postId);
-  if (!post) return <MissingPost projectId={project.id} postId={postId} />;
+  const { item: post, lookup } = useItem(project.id, 'posts', postId);
+  if (!post) return <MissingItem lookup={lookup} />;
   return (
     <ThreadLayout
       project={project}

@@ -1,7 +1,8 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { requestConfirmation, withErrorToast } from '../../../shared/ui';
+import { withErrorToast } from '../../../shared/ui';
+import { confirmDiscarding } from '../components/confirmations';
 
 interface DiscardOptions {
   message?: string;
@@ -17,22 +18,15 @@ export function useDiscardConfirmation(
   const navigation = useAppNavigation();
   const isLeavingAllowed = useRef(false);
 
-  async function confirmDiscard(action: NavigationAction) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function leaveAfterConfirmation(action: NavigationAction) {
+    if (!(await confirmDiscarding('your changes', message))) return;
     navigation.dispatch(action);
     await onDiscard?.();
   }
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isLeavingAllowed.current) navigation.dispatch(action);
-    else withErrorToast(confirmDiscard)(action);
+    else withErrorToast(leaveAfterConfirmation)(action);
   });
   return {
     allowLeaving: () => {

@@ -4,8 +4,8 @@ import type { Schemas } from '../../../shared/api/types';
 import { formatDateTime } from '../../../shared/format/dates';
 import { Card, CardGroup, Icon, SectionLabel, Text } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { OptionText } from './OptionList';
 import { OptionPhoto } from './OptionPhoto';
+import { OptionText } from './OptionText';
 
 type Decision = Schemas['Decision'];
 

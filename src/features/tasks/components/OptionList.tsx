@@ -2,21 +2,9 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
 import type { Schemas, Task } from '../../../shared/api/types';
-import { Icon, Text } from '../../../shared/ui';
+import { Icon } from '../../../shared/ui';
 import { OptionPhoto } from './OptionPhoto';
-
-export function OptionText({ option }: { option: Schemas['SelectionOption'] }) {
-  return (
-    <>
-      <Text weight="semibold">{option.name}</Text>
-      {option.detail ? (
-        <Text variant="secondary" color="mutedText">
-          {option.detail}
-        </Text>
-      ) : null}
-    </>
-  );
-}
+import { OptionText } from './OptionText';
 
 interface OptionListProps {
   task: Task;

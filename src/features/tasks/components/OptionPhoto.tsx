@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import type { Schemas } from '../../../shared/api/types';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useRow } from '../../../shared/sync/hooks';
+import { useRowsById } from '../../../shared/sync/hooks';
 import { IconTile } from '../../../shared/ui';
 
 interface OptionPhotoProps {
@@ -23,10 +23,12 @@ export function OptionPhoto({
   className,
 }: OptionPhotoProps) {
   const navigation = useAppNavigation();
-  const photo = useRow(projectId, 'media', option.mediaId ?? undefined);
+  const galleryIds = galleryOptions.flatMap(({ mediaId }) => mediaId ?? []);
+  const photosById = useRowsById(projectId, 'media', galleryIds);
+  const photo = photosById.get(option.mediaId ?? '');
   if (!photo)
     return <IconTile icon={SwatchBook} tone="neutral" className={`rounded-input ${className}`} />;
-  const mediaIds = galleryOptions.flatMap(({ mediaId }) => mediaId ?? []);
+  const mediaIds = galleryIds.filter(mediaId => photosById.has(mediaId));
   return (
     <Pressable
       role="button"

@@ -2,11 +2,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { Task } from '../../../shared/api/types';
 import { Button, SectionLabel } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
 import type { ProjectView } from '../../projects';
 import { getCurrentDecision, type TaskPermissions } from '../domain/status';
 import { CurrentDecision } from './DecisionRecord';
-import { Notice } from './Notice';
 import { OptionList } from './OptionList';
+import { Outcome } from './Outcome';
 
 interface SelectionSectionProps {
   project: ProjectView;
@@ -27,7 +28,11 @@ export function SelectionSection(props: SelectionSectionProps) {
     : 'No one has been asked to choose yet.';
   return (
     <>
-      {decision && <CurrentDecision project={project} decision={decision} />}
+      {decision && (
+        <Outcome>
+          <CurrentDecision project={project} decision={decision} />
+        </Outcome>
+      )}
       {permissions.canReopen && (
         <Button
           label="Reopen"

@@ -6,6 +6,7 @@ import { Button, Card, IconTile, ListRow, SectionLabel, SegmentedRow } from '../
 import type { ProjectView } from '../../projects';
 import { statusLabels } from '../domain/labels';
 import type { TaskPermissions } from '../domain/status';
+import { Outcome } from './Outcome';
 
 const unfinishedStatuses = ['open', 'in_progress'] as const;
 
@@ -20,24 +21,26 @@ interface StatusSectionProps {
 export function StatusSection({ project, task, permissions, onChange }: StatusSectionProps) {
   if (task.completedAt && task.completedBy) {
     return (
-      <Card className="mt-4">
-        <ListRow
-          leading={<IconTile icon={CircleCheck} tone="success" />}
-          title={`Completed by ${project.getPerson(task.completedBy).name}`}
-          subtitle={formatDateTime(task.completedAt)}
-          trailing={
-            permissions.canReopen && (
-              <Button
-                label="Reopen"
-                variant="link"
-                size="compact"
-                className="-mr-2"
-                onPress={() => onChange('open')}
-              />
-            )
-          }
-        />
-      </Card>
+      <Outcome>
+        <Card className="mt-4">
+          <ListRow
+            leading={<IconTile icon={CircleCheck} tone="success" />}
+            title={`Completed by ${project.getPerson(task.completedBy).name}`}
+            subtitle={formatDateTime(task.completedAt)}
+            trailing={
+              permissions.canReopen && (
+                <Button
+                  label="Reopen"
+                  variant="link"
+                  size="compact"
+                  className="-mr-2"
+                  onPress={() => onChange('open')}
+                />
+              )
+            }
+          />
+        </Card>
+      </Outcome>
     );
   }
   if (!permissions.canChangeStatus) return null;

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import type { Task } from '../../../shared/api/types';
 import { ActionSheet, IconButton } from '../../../shared/ui';
@@ -30,7 +30,7 @@ export function TaskMenu({ task, permissions, onEdit, onDelete }: TaskMenuProps)
         onClose={() => setIsSheetVisible(false)}
         actions={[
           { label: `Edit ${noun}`, icon: Pencil, onPress: onEdit },
-          { label: `Delete ${noun}`, icon: Trash, isDestructive: true, onPress: onDelete },
+          { label: `Delete ${noun}`, icon: Trash2, isDestructive: true, onPress: onDelete },
         ]}
       />
     </>

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Task } from '../../../shared/api/types';
 import { formatDay, formatTime } from '../../../shared/format/dates';
+import { getPhoneTimeZone, getZoneCity } from '../../projects';
 
 /** The time at which a task without `dueTime` is due. */
 export const DEFAULT_DUE_TIME = '17:00';
@@ -72,6 +73,5 @@ export function formatDueSentence({ dueDate, dueTime }: Due, today: string): str
 
 /** Formats "Los Angeles time", or returns undefined when the phone is in `timeZone`. */
 export function describeForeignZone(timeZone: string): string | undefined {
-  if (timeZone === new Intl.DateTimeFormat().resolvedOptions().timeZone) return undefined;
-  return `${timeZone.split('/').at(-1)?.replace(/_/g, ' ')} time`;
+  return timeZone === getPhoneTimeZone() ? undefined : `${getZoneCity(timeZone)} time`;
 }

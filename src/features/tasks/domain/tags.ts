@@ -1,3 +1,5 @@
+import { countCodePoints } from '../../../shared/api/fields';
+import { limits } from '../../../shared/api/generated/rules';
 import type { Task } from '../../../shared/api/types';
 
 const SUGGESTION_COUNT = 6;
@@ -15,6 +17,14 @@ export function appendTags(tags: string[], text: string): string[] {
     if (tag !== '' && !isKnown) result.push(tag);
   }
   return result;
+}
+
+/** Returns the message for a tag list that exceeds a limit. */
+export function findTagError(tags: string[]): string | undefined {
+  if (tags.length > limits.tagCount) return `A task can have up to ${limits.tagCount} tags.`;
+  if (tags.some(tag => countCodePoints(tag) > limits.tagLength))
+    return `A tag can have up to ${limits.tagLength} characters.`;
+  return undefined;
 }
 
 /** Lists the distinct tags of `tasks`, most used first. */

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { countCodePoints, createTextSchema } from '../../../shared/api/fields';
+import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
 import type { Task, Visibility } from '../../../shared/api/types';
 import type { DraftAttachment } from '../../attachments';
-import type { ProjectView } from '../../projects';
-import { appendTags } from './tags';
+import { appendTags, findTagError } from './tags';
 
 const optionSchema = z.object({
   optionId: z.string(),
@@ -23,14 +22,6 @@ export type OptionValues = z.infer<typeof optionSchema>;
 
 export function isOptionBlank({ name, detail, photo }: OptionValues): boolean {
   return name.trim() === '' && detail.trim() === '' && photo === null;
-}
-
-/** Returns the message for a tag list that exceeds a limit. */
-export function findTagError(tags: string[]): string | undefined {
-  if (tags.length > limits.tagCount) return `A task can have up to ${limits.tagCount} tags.`;
-  if (tags.some(tag => countCodePoints(tag) > limits.tagLength))
-    return `A tag can have up to ${limits.tagLength} characters.`;
-  return undefined;
 }
 
 const fieldsSchema = z.object({
@@ -74,99 +65,4 @@ export function createTaskSchema(savedValues: TaskValues) {
     if (savedOptions.length > 0 && values.status === 'done' && !isApproved)
       addIssue(['status'], 'Approve an option to complete this selection.');
   });
-}
-
-export const EMPTY_TASK_VALUES: TaskValues = {
-  title: '',
-  notes: '',
-  type: 'task',
-  status: 'open',
-  assigneeId: null,
-  dueDate: null,
-  dueTime: null,
-  tags: [],
-  tagText: '',
-  roomId: null,
-  attachments: [],
-  options: [],
-  visibility: 'everyone',
-};
-
-export function createTaskValues(task: Task): TaskValues {
-  return {
-    title: task.title,
-    notes: task.notes ?? '',
-    type: task.type,
-    status: task.status,
-    assigneeId: task.assigneeId,
-    dueDate: task.dueDate,
-    dueTime: task.dueTime,
-    tags: task.tags,
-    tagText: '',
-    roomId: task.roomId,
-    attachments: task.mediaIds.map(mediaId => ({ mediaId })),
-    options: task.options.map(({ id, name, detail, mediaId }) => ({
-      optionId: id,
-      name,
-      detail: detail ?? '',
-      photo: mediaId ? { mediaId } : null,
-    })),
-    visibility: task.visibility,
-  };
-}
-
-/** Returns the values of the punch item after `values`. Keeping the audience never widens it. */
-export function createNextPunchValues({ roomId, assigneeId, visibility }: TaskValues): TaskValues {
-  return { ...EMPTY_TASK_VALUES, type: 'punch', roomId, assigneeId, visibility };
-}
-
-/** Whether the user typed or attached anything, so that a draft is worth keeping. */
-export function hasContent(values: TaskValues): boolean {
-  return (
-    [values.title, values.notes, values.tagText].some(text => text.trim() !== '') ||
-    values.tags.length > 0 ||
-    values.attachments.length > 0 ||
-    !values.options.every(isOptionBlank)
-  );
-}
-
-/** Lists the members who can be assigned a task with `visibility`. */
-export function listAssignableMembers(
-  project: Pick<ProjectView, 'members'>,
-  visibility: Visibility,
-) {
-  return project.members.filter(member => visibility === 'everyone' || member.role !== 'client');
-}
-
-/** Clears the assignee and room of a new task when the project no longer offers them. */
-export function removeStaleReferences(values: TaskValues, project: ProjectView): TaskValues {
-  const isAssigneeValid =
-    project.can('assignTask') &&
-    listAssignableMembers(project, values.visibility).some(
-      member => member.userId === values.assigneeId,
-    );
-  return {
-    ...values,
-    assigneeId: isAssigneeValid ? values.assigneeId : null,
-    roomId: project.rooms.some(room => room.id === values.roomId) ? values.roomId : null,
-  };
-}
-
-/** Removes the files that the server holds, which are deleted together with their task. */
-export function removeUploadedFiles(values: TaskValues): TaskValues {
-  return {
-    ...values,
-    attachments: values.attachments.filter(attachment => attachment.file),
-    options: values.options.map(option =>
-      option.photo?.file ? option : { ...option, photo: null },
-    ),
-  };
-}
-
-/** Lists the attachments and the option photos. */
-export function listFormFiles({
-  attachments,
-  options,
-}: Pick<TaskValues, 'attachments' | 'options'>): DraftAttachment[] {
-  return [...attachments, ...options.flatMap(option => option.photo ?? [])];
 }

@@ -1,13 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { createSubmitHandler, showToast, withErrorToast } from '../../../shared/ui';
-import type { ProjectView } from '../../projects';
-import {
-  createNextPunchValues,
-  EMPTY_TASK_VALUES,
-  hasContent,
-  type TaskValues,
-} from '../domain/taskForm';
+import { confirmDiscarding, type ProjectView } from '../../projects';
+import type { TaskValues } from '../domain/taskForm';
+import { createNextPunchValues, EMPTY_TASK_VALUES, hasContent } from '../domain/taskValues';
 import { useTaskForm } from './useTaskForm';
 
 /** How a form for a new task begins. */
@@ -29,23 +25,11 @@ export interface NewTaskEditorProps {
 export function useNewTaskEditor(props: NewTaskEditorProps) {
   const { project, setup, saveDraft, clearDraft, onRestart } = props;
   const navigation = useAppNavigation();
-  const { form, attachmentEditor, createTask, discardFiles } = useTaskForm(project, setup.values);
-
-  const storeDraft = useEffectEvent(
-    withErrorToast((values: TaskValues) => (hasContent(values) ? saveDraft(values) : clearDraft())),
-  );
-  useEffect(() => {
-    // Blur and submission also notify subscribers, and must not store a saved task again.
-    let latestJson = JSON.stringify(form.getValues());
-    return form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const json = JSON.stringify(values);
-        if (json !== latestJson) storeDraft(values);
-        latestJson = json;
-      },
-    });
-  }, [form]);
+  const { form, attachmentEditor, createTask, discardFiles } = useTaskForm({
+    project,
+    initialValues: setup.values,
+    onChange: values => (hasContent(values) ? saveDraft(values) : clearDraft()),
+  });
 
   const openCamera = useEffectEvent(() => attachmentEditor.addCameraPhotos());
   useEffect(() => {
@@ -78,6 +62,8 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
       navigation.goBack();
     },
     discardDraft: withErrorToast(async () => {
+      if (!(await confirmDiscarding('this draft', 'Its text and attachments will be removed.')))
+        return;
       await clearDraft();
       await discardFiles();
       onRestart({ values: { ...EMPTY_TASK_VALUES, type: form.getValues('type') } });

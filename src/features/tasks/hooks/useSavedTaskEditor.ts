@@ -1,60 +1,41 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { Task } from '../../../shared/api/types';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import {
-  createSubmitHandler,
-  requestConfirmation,
-  showToast,
-  withErrorToast,
-} from '../../../shared/ui';
-import type { ProjectView } from '../../projects';
-import { createTaskValues, removeUploadedFiles } from '../domain/taskForm';
-import { hasChangedFields } from '../domain/taskWrites';
+import { hasDifferences } from '../../../shared/sync/diffFields';
+import type { Draft } from '../../../shared/sync/useDraft';
+import { createSubmitHandler, showToast } from '../../../shared/ui';
+import { useDiscardConfirmation, type ProjectView } from '../../projects';
+import type { TaskValues } from '../domain/taskForm';
+import { createTaskValues, removeUploadedFiles } from '../domain/taskValues';
 import { useTaskForm } from './useTaskForm';
 
 export interface SavedTaskEditorProps {
   project: ProjectView;
   /** The task as it was when the editor opened. Only differences from it are sent. */
   task: Task;
+  draft: Draft<TaskValues>;
   /** True once someone has deleted the task. Saving then creates a new one. */
   isDeleted: boolean;
 }
 
-export function useSavedTaskEditor({ project, task, isDeleted }: SavedTaskEditorProps) {
+export function useSavedTaskEditor({ project, task, draft, isDeleted }: SavedTaskEditorProps) {
   const navigation = useAppNavigation();
-  const [savedValues] = useState(() => createTaskValues(task));
-  const [isSaved, setIsSaved] = useState(false);
-  const { form, attachmentEditor, createTask, updateTask, discardFiles } = useTaskForm(
+  const savedValues = createTaskValues(task);
+  const isEdited = (values: TaskValues) => hasDifferences(values, savedValues);
+  const { form, attachmentEditor, createTask, updateTask, discardFiles } = useTaskForm({
     project,
+    initialValues: draft.initialValue ?? savedValues,
     savedValues,
-    savedValues,
-  );
-
-  async function confirmLeaving(): Promise<boolean> {
-    if (!hasChangedFields(form.getValues(), savedValues)) return true;
-    return requestConfirmation({
-      title: 'Discard your changes?',
-      message: "The changes you made here haven't been saved.",
-      confirmLabel: 'Discard changes',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-  }
-
-  usePreventRemove(
-    !isSaved,
-    withErrorToast(async ({ data }) => {
-      if (!(await confirmLeaving())) return;
+    onChange: values => (isEdited(values) ? draft.saveDraft(values) : draft.clearDraft()),
+  });
+  const hasChanges = useWatch({ control: form.control, compute: isEdited });
+  const { allowLeaving } = useDiscardConfirmation(hasChanges, {
+    message: 'The task will stay as it was.',
+    async onDiscard() {
+      await draft.clearDraft();
       await discardFiles();
-      navigation.dispatch(data.action);
-    }),
-  );
-
-  // Leaving waits for the render that switches off the confirmation above.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    },
+  });
 
   const save = createSubmitHandler(form, async values => {
     if (isDeleted) {
@@ -63,7 +44,9 @@ export function useSavedTaskEditor({ project, task, isDeleted }: SavedTaskEditor
     } else {
       await updateTask(task.id, values);
     }
-    setIsSaved(true);
+    await draft.clearDraft();
+    allowLeaving();
+    navigation.goBack();
   });
   return { form, attachmentEditor, save };
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { useStore } from 'zustand';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { useFailedOperation } from '../../comments';
 import type { ProjectView } from '../../projects';
 import { typeLabels } from '../domain/labels';
 import { getCurrentDecision, getTaskPermissions } from '../domain/status';
@@ -15,9 +15,7 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
   const sync = useSync();
   const { setStatus, completeTask } = useTaskStatus(task);
   const [chosenOptionId, chooseOption] = useState<string>();
-  const failedOperation = useStore(sync.outbox.store, ({ operations }) =>
-    operations.find(({ state, change }) => state === 'failed' && change.rowId === task.id),
-  );
+  const failedOperation = useFailedOperation(task.id);
   // An option that someone edits gets a new id, which clears the choice.
   const chosenOption = task.options.find(option => option.id === chosenOptionId);
   const target = { projectId: project.id, rowId: task.id };
@@ -69,13 +67,11 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
     permissions: getTaskPermissions(project, task),
     chosenOption,
     chooseOption,
-    failedOperation,
     setStatus,
     completeTask,
     approveOption: withErrorToast(approveOption),
     reopenTask: withErrorToast(reopenTask),
     deleteTask: withErrorToast(deleteTask),
     openEditor: () => navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id }),
-    openUnsentChanges: () => navigation.navigate('UnsentChanges'),
   };
 }

@@ -1,29 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
+import { withErrorToast } from '../../../shared/ui';
 import { createUploadChanges, useAttachmentEditor, type DraftAttachment } from '../../attachments';
 import type { ProjectView } from '../../projects';
-import {
-  createTaskSchema,
-  EMPTY_TASK_VALUES,
-  listFormFiles,
-  listSavedOptions,
-  removeStaleReferences,
-  type TaskValues,
-} from '../domain/taskForm';
-import { getChangedFields, hasChangedFields } from '../domain/taskWrites';
+import { createTaskSchema, listSavedOptions, type TaskValues } from '../domain/taskForm';
+import { EMPTY_TASK_VALUES, listFormFiles, removeStaleReferences } from '../domain/taskValues';
+import { getChangedFields } from '../domain/taskWrites';
 
 export type TaskForm = UseFormReturn<TaskValues, unknown, TaskValues>;
 
+interface TaskFormOptions {
+  project: ProjectView;
+  initialValues: TaskValues;
+  /** The values of the task that is edited. */
+  savedValues?: TaskValues;
+  /** Receives the values after every edit. */
+  onChange: (values: TaskValues) => Promise<void>;
+}
+
 /** The form state and the writes that the editors of new and saved tasks share. */
-export function useTaskForm(
-  project: ProjectView,
-  initialValues: TaskValues,
-  savedValues = EMPTY_TASK_VALUES,
-) {
+export function useTaskForm(options: TaskFormOptions) {
+  const { project, initialValues, savedValues = EMPTY_TASK_VALUES, onChange } = options;
   const sync = useSync();
   const { files } = useServices();
   const form: TaskForm = useForm({
@@ -35,6 +37,20 @@ export function useTaskForm(
     attachments: useWatch({ control: form.control, name: 'attachments' }),
     onChange: attachments => form.setValue('attachments', attachments),
   });
+
+  const reportChange = useEffectEvent(withErrorToast(onChange));
+  useEffect(() => {
+    // Blur and submission also notify subscribers, and must not store a cleared draft again.
+    let latestJson = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (json !== latestJson) reportChange(values);
+        latestJson = json;
+      },
+    });
+  }, [form]);
 
   async function removeLocalFiles(attachments: DraftAttachment[]) {
     for (const { file } of attachments) if (file) await files.remove(file.path);
@@ -60,19 +76,20 @@ export function useTaskForm(
     });
   }
 
-  return {
-    form,
-    attachmentEditor,
-    createTask,
-    updateTask: async (taskId: string, values: TaskValues) => {
-      if (!hasChangedFields(values, savedValues)) return;
-      await enqueueWithUploads(values, {
-        type: 'task.update',
-        projectId: project.id,
-        rowId: taskId,
-        body: getChangedFields(values, savedValues),
-      });
-    },
-    discardFiles: () => removeLocalFiles(listFormFiles(form.getValues())),
-  };
+  async function updateTask(taskId: string, values: TaskValues) {
+    const body = getChangedFields(values, savedValues);
+    if (Object.keys(body).length === 0) return discardFiles();
+    await enqueueWithUploads(values, {
+      type: 'task.update',
+      projectId: project.id,
+      rowId: taskId,
+      body,
+    });
+  }
+
+  function discardFiles() {
+    return removeLocalFiles(listFormFiles(form.getValues()));
+  }
+
+  return { form, attachmentEditor, createTask, updateTask, discardFiles };
 }

@@ -9,8 +9,8 @@ import {
   SegmentedRow,
   TabHeader,
 } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
 import { SyncBanner } from '../../outbox';
-import { Notice } from '../components/Notice';
 import { TaskList } from '../components/TaskList';
 import { useMyTasksScreen, type MyTasksView } from '../hooks/useMyTasksScreen';
 

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { formatDateTime } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRow } from '../../../shared/sync/collections';
@@ -8,22 +8,20 @@ import { Button, Header, SectionLabel, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { ThreadLayout } from '../../comments';
 import { NextReminder } from '../../inbox';
+import { MissingItem, useItem } from '../../posts';
 import { ProjectGate, type ProjectView } from '../../projects';
 import { EarlierDecisions } from '../components/DecisionRecord';
-import { MissingTask } from '../components/MissingTask';
-import { Notice } from '../components/Notice';
 import { SelectionSection } from '../components/SelectionSection';
 import { StatusSection } from '../components/StatusSection';
 import { TaskMenu } from '../components/TaskMenu';
 import { TaskSummary } from '../components/TaskSummary';
 import { appendTaskNumber, typeLabels } from '../domain/labels';
 import { getCurrentDecision, isApprovalRequired } from '../domain/status';
-import { useTask } from '../hooks/useTask';
 import { useTaskDetailScreen } from '../hooks/useTaskDetailScreen';
 
 function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) {
   const screen = useTaskDetailScreen(project, task);
-  const { permissions, chosenOption, failedOperation } = screen;
+  const { permissions, chosenOption } = screen;
 
   function renderMainAction() {
     if (permissions.canApprove) {
@@ -55,33 +53,27 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
         />
       }
     >
-      {failedOperation && (
-        <Notice
-          icon={TriangleAlert}
-          tone="danger"
-          message={failedOperation.userMessage ?? "A change to this task wasn't sent."}
-          action={{ label: 'Review', onPress: screen.openUnsentChanges }}
-          className="mb-3"
-        />
-      )}
       <TaskSummary project={project} task={task} />
-      {isApprovalRequired(task) ? (
-        <SelectionSection
-          project={project}
-          task={task}
-          permissions={permissions}
-          chosenOptionId={chosenOption?.id}
-          onChoose={screen.chooseOption}
-          onReopen={screen.reopenTask}
-        />
-      ) : (
-        <StatusSection
-          project={project}
-          task={task}
-          permissions={permissions}
-          onChange={screen.setStatus}
-        />
-      )}
+      {/* An outcome slides in when it happens, not when the screen opens. */}
+      <LayoutAnimationConfig skipEntering>
+        {isApprovalRequired(task) ? (
+          <SelectionSection
+            project={project}
+            task={task}
+            permissions={permissions}
+            chosenOptionId={chosenOption?.id}
+            onChoose={screen.chooseOption}
+            onReopen={screen.reopenTask}
+          />
+        ) : (
+          <StatusSection
+            project={project}
+            task={task}
+            permissions={permissions}
+            onChange={screen.setStatus}
+          />
+        )}
+      </LayoutAnimationConfig>
       <EarlierDecisions
         project={project}
         decisions={task.decisions.filter(decision => decision !== getCurrentDecision(task))}
@@ -103,12 +95,8 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
 }
 
 function TaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
-  const { task, ...lookup } = useTask(project.id, taskId);
-  return task ? (
-    <TaskDetail project={project} task={task} />
-  ) : (
-    <MissingTask projectId={project.id} taskId={taskId} {...lookup} />
-  );
+  const { item: task, lookup } = useItem(project.id, 'tasks', taskId);
+  return task ? <TaskDetail project={project} task={task} /> : <MissingItem lookup={lookup} />;
 }
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {

@@ -3,15 +3,18 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useDraft } from '../../../shared/sync/useDraft';
+import { useEditDraft } from '../../../shared/sync/useEditDraft';
 import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
+import { MissingItem, useItem } from '../../posts';
 import { ProjectGate, type ProjectView } from '../../projects';
 import { NewTaskEditor } from '../components/editor/NewTaskEditor';
 import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
-import { MissingTask } from '../components/MissingTask';
 import { getTaskPermissions } from '../domain/status';
-import { EMPTY_TASK_VALUES, removeStaleReferences, type TaskValues } from '../domain/taskForm';
+import type { TaskValues } from '../domain/taskForm';
+import { createTaskValues, EMPTY_TASK_VALUES, removeStaleReferences } from '../domain/taskValues';
 import type { NewTaskSetup } from '../hooks/useNewTaskEditor';
-import { useTask } from '../hooks/useTask';
+
+const TASK_DRAFT_NAME = 'task';
 
 function ReadOnlyState({ project }: { project: ProjectView }) {
   const navigation = useAppNavigation();
@@ -42,7 +45,7 @@ function NewTaskLoader({
 }) {
   const { isLoaded, initialValue, saveDraft, clearDraft } = useDraft<TaskValues>(
     project.id,
-    'task',
+    TASK_DRAFT_NAME,
   );
   const [restart, setRestart] = useState<{ count: number; setup?: NewTaskSetup }>({ count: 0 });
   if (project.archived) return <ReadOnlyState project={project} />;
@@ -67,11 +70,15 @@ function NewTaskLoader({
 }
 
 function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
-  const { firstSeenTask, ...lookup } = useTask(project.id, taskId);
-  if (!firstSeenTask) return <MissingTask projectId={project.id} taskId={taskId} {...lookup} />;
-  if (!getTaskPermissions(project, firstSeenTask).canEdit)
-    return <ReadOnlyState project={project} />;
-  return <SavedTaskEditor project={project} task={firstSeenTask} isDeleted={lookup.isDeleted} />;
+  const { firstSeenItem: task, lookup } = useItem(project.id, 'tasks', taskId);
+  const savedValues = task ? createTaskValues(task) : EMPTY_TASK_VALUES;
+  const draft = useEditDraft(project.id, `${TASK_DRAFT_NAME}/${taskId}`, savedValues);
+  if (!task) return <MissingItem lookup={lookup} />;
+  if (!getTaskPermissions(project, task).canEdit) return <ReadOnlyState project={project} />;
+  if (!draft.isLoaded) return <Screen>{null}</Screen>;
+  return (
+    <SavedTaskEditor project={project} task={task} draft={draft} isDeleted={lookup.isDeleted} />
+  );
 }
 
 export function TaskEditorScreen({ route: { params } }: ScreenProps<'TaskEditor'>) {

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCurrentUser } from '../../../../shared/session/hooks';
 import { ActionSheet, Avatar, Icon, IconTile } from '../../../../shared/ui';
-import { roleLabels, type ProjectView } from '../../../projects';
-import { listAssignableMembers } from '../../domain/taskForm';
+import { listReaders, roleLabels, type ProjectView } from '../../../projects';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { FieldRow } from './FieldRow';
 
@@ -18,7 +17,7 @@ export function AssigneeField({ project, form }: { project: ProjectView; form: T
     name: ['assigneeId', 'visibility'],
   });
   const assignee = assigneeId ? project.getPerson(assigneeId) : undefined;
-  const members = listAssignableMembers(project, visibility).sort(
+  const members = listReaders(project.members, visibility).sort(
     (first, second) =>
       Number(second.userId === currentUserId) - Number(first.userId === currentUserId) ||
       first.name.localeCompare(second.name),

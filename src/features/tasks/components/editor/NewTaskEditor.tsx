@@ -1,12 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, EditorHeader, IconButton, ScrollScreen } from '../../../../shared/ui';
 import { AttachmentButtons } from '../../../attachments';
+import { RestoredDraftNotice } from '../../../posts';
 import { typeLabels } from '../../domain/labels';
 import { useNewTaskEditor, type NewTaskEditorProps } from '../../hooks/useNewTaskEditor';
-import { Notice } from '../Notice';
 import { TaskFormFields } from './TaskFormFields';
 
 export function NewTaskEditor(props: NewTaskEditorProps) {
@@ -52,15 +51,7 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
         </>
       }
     >
-      {setup.isRestoredDraft && (
-        <Notice
-          icon={PencilLine}
-          tone="info"
-          message="Draft restored"
-          action={{ label: 'Discard draft', onPress: editor.discardDraft }}
-          className="mb-3"
-        />
-      )}
+      {setup.isRestoredDraft && <RestoredDraftNotice onDiscard={editor.discardDraft} />}
       <TaskFormFields
         project={project}
         form={form}

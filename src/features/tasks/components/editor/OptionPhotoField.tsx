@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { MediaImage } from '../../../../shared/files/MediaImage';
@@ -75,7 +75,7 @@ export function OptionPhotoField({
           { label: 'Choose from library', icon: ImageIcon, onPress: () => addPhoto(pickPhotos) },
           photo !== null && {
             label: 'Remove photo',
-            icon: Trash,
+            icon: Trash2,
             isDestructive: true,
             onPress: withErrorToast(() => replacePhoto(null)),
           },

@@ -1,13 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EditorHeader, ScrollScreen } from '../../../../shared/ui';
+import { Notice } from '../../../../shared/ui/Notice';
 import { AttachmentButtons } from '../../../attachments';
+import { RestoredDraftNotice } from '../../../posts';
 import { typeLabels } from '../../domain/labels';
 import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';
-import { Notice } from '../Notice';
 import { TaskFormFields } from './TaskFormFields';
 
 export function SavedTaskEditor(props: SavedTaskEditorProps) {
-  const { project, task, isDeleted } = props;
+  const { project, task, draft, isDeleted } = props;
   const { form, attachmentEditor, save } = useSavedTaskEditor(props);
   return (
     <ScrollScreen
@@ -21,6 +22,7 @@ export function SavedTaskEditor(props: SavedTaskEditorProps) {
       }
       footer={<AttachmentButtons editor={attachmentEditor} />}
     >
+      {draft.initialValue && <RestoredDraftNotice />}
       {isDeleted && (
         <Notice
           icon={TriangleAlert}

@@ -5,8 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { useCollection } from '../../../../shared/sync/hooks';
 import { Chip, FieldError, Text, TextInput } from '../../../../shared/ui';
-import { appendTags, listTags, suggestTags } from '../../domain/tags';
-import { findTagError } from '../../domain/taskForm';
+import { appendTags, findTagError, listTags, suggestTags } from '../../domain/tags';
 import type { TaskForm } from '../../hooks/useTaskForm';
 
 /** The chosen tags with their input. Suggestions are above it, where no keyboard covers them. */

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
-import { Icon, Text, type IconComponent, type Tone } from '../../../shared/ui';
-import { tones } from '../../../shared/ui/theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { tones, type Tone } from './theme';
 
 interface NoticeProps {
   icon: IconComponent;
@@ -10,11 +11,12 @@ interface NoticeProps {
   className?: string;
 }
 
-/** A tinted line of explanation, with an optional action. */
+/** A tinted line of explanation, with an optional action. A warning or an error is an alert. */
 export function Notice({ icon, message, tone = 'neutral', action, className = '' }: NoticeProps) {
   const { background, color } = tones[tone];
   return (
     <View
+      role={tone === 'warning' || tone === 'danger' ? 'alert' : undefined}
       className={`min-h-11 flex-row items-center gap-2.5 rounded-input px-3 ${background} ${className}`}
     >
       <Icon icon={icon} color={color} size={17} />
@@ -25,9 +27,9 @@ export function Notice({ icon, message, tone = 'neutral', action, className = ''
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center active:opacity-60"
         >
-          <Text variant="secondary" weight="bold" color={color} className="underline">
+          <Text variant="secondary" weight="bold" color={color} className="text-right underline">
             {action.label}
           </Text>
         </Pressable>

@@ -3,34 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { Member, Visibility } from '../../../shared/api/types';
-import { formatList } from '../../../shared/format/text';
-import {
-  ActionSheet,
-  Button,
-  Card,
-  Icon,
-  ListRow,
-  Pill,
-  requestConfirmation,
-} from '../../../shared/ui';
-
-export function describeAudience(visibility: Visibility, clients: Pick<Member, 'name'>[]): string {
-  const names = formatList(clients.map(client => client.name));
-  if (visibility === 'team')
-    return names ? `Hidden from ${names}` : 'Hidden from any client you invite';
-  if (!names) return 'Including any client you invite';
-  return `Including your ${clients.length === 1 ? 'client' : 'clients'}, ${names}`;
-}
-
-/** Asks before a saved team-only item becomes visible to clients. */
-export function confirmSharingWithClients(clients: Pick<Member, 'name'>[]): Promise<boolean> {
-  const names = formatList(clients.map(client => client.name)) || 'Any client you invite';
-  return requestConfirmation({
-    title: 'Show this to everyone?',
-    message: `${names} will see it, along with its comments and attachments.`,
-    confirmLabel: 'Show to everyone',
-  });
-}
+import { ActionSheet, Button, Card, Icon, ListRow } from '../../../shared/ui';
+import { describeAudience } from '../domain/audience';
 
 interface AudienceRowProps {
   value: Visibility;
@@ -78,8 +52,4 @@ export function AudienceRow({ value, clients, onChange, isClient = false }: Audi
       />
     </Card>
   );
-}
-
-export function TeamOnlyBadge({ visibility }: { visibility: Visibility }) {
-  return visibility === 'team' ? <Pill label="Team only" icon={Lock} tone="warning" /> : null;
 }

@@ -1,0 +1,20 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { Notice } from '../../../shared/ui/Notice';
+import { useFailedOperation } from '../hooks/useFailedOperation';
+
+/** Says why a change to the post or task `rowId` was not sent. */
+export function FailedChangeNotice({ rowId }: { rowId: string }) {
+  const navigation = useAppNavigation();
+  const operation = useFailedOperation(rowId);
+  if (!operation) return null;
+  return (
+    <Notice
+      icon={TriangleAlert}
+      tone="danger"
+      message={operation.userMessage ?? "A change wasn't sent."}
+      action={{ label: 'Review', onPress: () => navigation.navigate('UnsentChanges') }}
+      className="mb-3"
+    />
+  );
+}

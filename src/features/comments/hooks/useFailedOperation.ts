@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+import { useSync } from '../../../shared/session/hooks';
+
+/** Returns the first change to the row `rowId` that the server refused. */
+export function useFailedOperation(rowId: string) {
+  return useStore(useSync().outbox.store, ({ operations }) =>
+    operations.find(({ state, change }) => state === 'failed' && change.rowId === rowId),
+  );
+}

@@ -1,0 +1,33 @@
+import type { Draft } from '../../../shared/sync/useDraft';
+import { EditorHeader } from '../../../shared/ui';
+import type { ProjectView } from '../../projects';
+import type { PostForm } from '../domain/postForm';
+import { useNewPost } from '../hooks/useNewPost';
+import { PostEditor } from './PostEditor';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+
+export function NewPostEditor({
+  project,
+  draft,
+}: {
+  project: ProjectView;
+  draft: Draft<PostForm>;
+}) {
+  const { state, isDraftRestored, submit, cancel, discardDraft } = useNewPost(project, draft);
+  return (
+    <PostEditor
+      project={project}
+      state={state}
+      header={
+        <EditorHeader
+          title="New post"
+          submitLabel="Post"
+          isBusy={state.isSubmitting}
+          onSubmit={submit}
+          onCancel={cancel}
+        />
+      }
+      notice={isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
+    />
+  );
+}

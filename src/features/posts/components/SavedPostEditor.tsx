@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { EditorHeader } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
+import { useEditPost, type SavedPostEditorProps } from '../hooks/useEditPost';
+import { PostEditor } from './PostEditor';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
+
+export function SavedPostEditor(props: SavedPostEditorProps) {
+  const { project, draft, isDeleted } = props;
+  const { state, submit } = useEditPost(props);
+  return (
+    <PostEditor
+      project={project}
+      state={state}
+      header={
+        <EditorHeader
+          title="Edit post"
+          submitLabel="Save"
+          isBusy={state.isSubmitting}
+          onSubmit={submit}
+        />
+      }
+      notice={
+        <>
+          {draft.initialValue && <RestoredDraftNotice />}
+          {isDeleted && (
+            <Notice
+              icon={TriangleAlert}
+              tone="warning"
+              message="This item was deleted. Save to keep your work as the draft of a new post."
+              className="mb-3"
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { Task } from '../../../shared/api/types';
+import type { DraftAttachment } from '../../attachments';
+import { listReaders, type ProjectView } from '../../projects';
+import { isOptionBlank, type TaskValues } from './taskForm';
+
+export const EMPTY_TASK_VALUES: TaskValues = {
+  title: '',
+  notes: '',
+  type: 'task',
+  status: 'open',
+  assigneeId: null,
+  dueDate: null,
+  dueTime: null,
+  tags: [],
+  tagText: '',
+  roomId: null,
+  attachments: [],
+  options: [],
+  visibility: 'everyone',
+};
+
+export function createTaskValues(task: Task): TaskValues {
+  return {
+    title: task.title,
+    notes: task.notes ?? '',
+    type: task.type,
+    status: task.status,
+    assigneeId: task.assigneeId,
+    dueDate: task.dueDate,
+    dueTime: task.dueTime,
+    tags: task.tags,
+    tagText: '',
+    roomId: task.roomId,
+    attachments: task.mediaIds.map(mediaId => ({ mediaId })),
+    options: task.options.map(({ id, name, detail, mediaId }) => ({
+      optionId: id,
+      name,
+      detail: detail ?? '',
+      photo: mediaId ? { mediaId } : null,
+    })),
+    visibility: task.visibility,
+  };
+}
+
+/** Returns the values of the punch item after `values`. Keeping the audience never widens it. */
+export function createNextPunchValues({ roomId, assigneeId, visibility }: TaskValues): TaskValues {
+  return { ...EMPTY_TASK_VALUES, type: 'punch', roomId, assigneeId, visibility };
+}
+
+/** Whether the user typed or attached anything, so that a draft is worth keeping. */
+export function hasContent(values: TaskValues): boolean {
+  return (
+    [values.title, values.notes, values.tagText].some(text => text.trim() !== '') ||
+    values.tags.length > 0 ||
+    values.attachments.length > 0 ||
+    !values.options.every(isOptionBlank)
+  );
+}
+
+/** Resets the fields of a new task that the project or the user's role no longer allows. */
+export function removeStaleReferences(values: TaskValues, project: ProjectView): TaskValues {
+  const isClient = project.role === 'client';
+  const visibility = isClient ? 'everyone' : values.visibility;
+  const isAssigneeValid =
+    project.can('assignTask') &&
+    listReaders(project.members, visibility).some(member => member.userId === values.assigneeId);
+  return {
+    ...values,
+    visibility,
+    status: isClient ? 'open' : values.status,
+    assigneeId: isAssigneeValid ? values.assigneeId : null,
+    roomId: project.rooms.some(room => room.id === values.roomId) ? values.roomId : null,
+  };
+}
+
+/** Removes the files that the server holds, which are deleted together with their task. */
+export function removeUploadedFiles(values: TaskValues): TaskValues {
+  return {
+    ...values,
+    attachments: values.attachments.filter(attachment => attachment.file),
+    options: values.options.map(option =>
+      option.photo?.file ? option : { ...option, photo: null },
+    ),
+  };
+}
+
+/** Lists the attachments and the option photos. */
+export function listFormFiles({
+  attachments,
+  options,
+}: Pick<TaskValues, 'attachments' | 'options'>): DraftAttachment[] {
+  return [...attachments, ...options.flatMap(option => option.photo ?? [])];
+}
