@@ -27,9 +27,15 @@ export function Notice({ icon, message, tone = 'neutral', action, className = ''
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center active:opacity-60"
+          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
         >
-          <Text variant="secondary" weight="bold" color={color} className="text-right underline">
+          <Text
+            variant="secondary"
+            weight="bold"
+            color={color}
+            maxFontSizeMultiplier={1.4}
+            className="underline"
+          >
             {action.label}
           </Text>
         </Pressable>

@@ -1,4 +1,4 @@
-import { parseRichText } from '../domain/richText';
+import { findMentionedNames, parseRichText } from '../domain/richText';
 
 function listSegmentTexts(kind, text, names = []) {
   return parseRichText(text, names).flatMap(segment => (segment.kind === kind ? segment.text : []));
@@ -22,7 +22,7 @@ test.each([
   ['(@J. (Jo) Ito)', ['@J. (Jo) Ito']],
 ])('the mentions of %j are %j', (text, expectedMentions) => {
   const names = ['Ann', 'Ann Lee', 'J. (Jo) Ito'];
-  expect(listSegmentTexts('mention', text, names)).toEqual(expectedMentions);
+  expect(findMentionedNames(text, names).map(name => `@${name}`)).toEqual(expectedMentions);
 });
 
 test('the segments join to the original text', () => {

@@ -51,7 +51,7 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
     task.status === 'open' && !getTaskPermissions(project, task).canChangeStatus;
   return (
     <View className="gap-2.5">
-      <Text role="heading" variant="title" selectable>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} selectable>
         {task.title}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">

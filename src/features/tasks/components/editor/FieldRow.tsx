@@ -33,12 +33,15 @@ export function FieldRow(props: FieldRowProps) {
         className="min-h-[52px] flex-1 flex-row items-center gap-3 py-2 pl-4 active:bg-muted"
       >
         <Icon icon={icon} color="mutedText" />
-        <Text weight="medium">{label}</Text>
-        <View className="flex-1 flex-row items-center justify-end gap-2">
-          {valueAccessory}
-          <Text color={value ? 'foreground' : 'mutedText'} className="shrink text-right">
-            {value ?? placeholder}
-          </Text>
+        {/* The value moves under the label when the two do not fit on one line. */}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight="medium">{label}</Text>
+          <View className="max-w-full flex-row items-center gap-2">
+            {valueAccessory}
+            <Text color={value ? 'foreground' : 'mutedText'} className="shrink">
+              {value ?? placeholder}
+            </Text>
+          </View>
         </View>
         {!isClearable && (
           <View className="-ml-3 w-11 items-center">
