@@ -1,5 +1,6 @@
 import { findButton, findText, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { openAppLink } from './support/invites';
 import { goOffline, goOnline, stallRequests } from './support/network';
 import {
   fetchInbox,
@@ -153,4 +154,20 @@ test("an e-mail's link opens its post", async ({ stack, createUser, openPhone })
   await page.getByRole('link', { name: 'Open Kingpost' }).click();
 
   await expect(findText(page, 'Drywall arrives at 8.')).toBeVisible();
+});
+
+test("an e-mail's link marks only its item's notification as read", async ({
+  createUser,
+  openPhone,
+}) => {
+  const { crew, project, mentionCrew } = await setUpMentions(createUser);
+  const post = await mentionCrew('Drywall arrives at 8.');
+  await mentionCrew('Tile arrives at 10.');
+  const page = await openPhone(crew);
+
+  await openAppLink(page, `projects/${project.id}/posts/${post.id}`);
+
+  await expect
+    .poll(async () => (await fetchInbox(crew)).items.filter(item => item.read))
+    .toMatchObject([{ refId: post.id }]);
 });

@@ -11,6 +11,12 @@ import { goOffline } from '../support/network';
 import { captureScreen, demoUsers, test } from './capture';
 import { captureWhenVisible } from './captureWhenVisible';
 
+async function choosePhoto(page, buttonName) {
+  await openAccountRow(page, buttonName);
+  await chooseFiles(page, () => pressButton(page, 'Choose from library'), [createPhoto()]);
+  await pressButton(page, 'Use photo');
+}
+
 test('sign in and sign up', async ({ openPhone }) => {
   const page = await openPhone();
   await fillField(page, 'E-mail', demoUsers.priya.email);
@@ -78,15 +84,16 @@ test('account', async ({ openPhone }) => {
 test('passkeys and deletion', async ({ createUser, openPhone }) => {
   const page = await openPhone(await createUser('Alexandria Montgomery-Featherstonehaugh III'));
   await addVirtualAuthenticator(page);
-  await openAccountRow(page, 'Add your photo');
-  await chooseFiles(page, () => pressButton(page, 'Choose from library'), [createPhoto()]);
-  await pressButton(page, 'Use photo');
+  await choosePhoto(page, 'Add your photo');
   await page.getByRole('button', { name: 'Change your photo' }).locator('img').waitFor();
   await captureScreen(page, 'account-long-name');
   await openAccountRow(page, 'Passkeys');
   await captureWhenVisible(page, 'Skip the password', 'passkeys-empty');
   await pressButton(page, 'Add a passkey');
   await captureWhenVisible(page, /Not used yet/, 'passkeys');
+  await pressButton(page, 'Add a passkey');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'passkeys-error');
   await pressButton(page, 'Back');
   await openAccountRow(page, 'Delete account');
   await captureWhenVisible(page, 'Before you go', 'account-delete');
@@ -96,6 +103,9 @@ test('passkeys and deletion', async ({ createUser, openPhone }) => {
   await openAccountRow(page, 'Delete account');
   await captureWhenVisible(page, /This needs a connection/, 'account-delete-offline');
   await pressButton(page, 'Back');
+  await choosePhoto(page, 'Change your photo');
+  await captureWhenVisible(page, "Your photo wasn't saved", 'account-photo-failed');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Sign out');
   await captureWhenVisible(page, 'Sign out anyway', 'account-sign-out');
 });

@@ -69,6 +69,22 @@ test('inbox that fails to load', async ({ createUser, openPhone }) => {
   await captureScreen(page, 'inbox-error');
 });
 
+test('older items without a connection', async ({ createUser, openPhone }) => {
+  const { crew, mentionCrew } = await setUpMentions(createUser);
+  for (let number = 1; number <= 51; number++) await mentionCrew(`Update ${number}`);
+  const page = await openPhoneWithPermission(openPhone, crew, 'granted');
+  await openInbox(page);
+  await findInboxItem(page, '“Update 51”').hover();
+  await goOffline(page);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(findText(page, 'Older updates need a connection.')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 60_000 });
+  await captureScreen(page, 'inbox-older-offline');
+});
+
 test('inbox while it loads', async ({ createUser, openPhone }) => {
   const page = await openPhone();
   await page.route('**/notifications?*', () => {});

@@ -6,6 +6,7 @@ import { openFeed, openPost, sendComment } from '../support/posts';
 import { createStaffedProject } from '../support/projects';
 import { waitForStoredProject } from '../support/storage';
 import { captureScreen, expect, test } from './capture';
+import { captureWhenVisible } from './captureWhenVisible';
 
 test('offline and unsent changes', async ({ createUser, openPhone }) => {
   const { project, pro, team } = await createStaffedProject(createUser);
@@ -48,4 +49,12 @@ test('offline and unsent changes', async ({ createUser, openPhone }) => {
   await expect(page.getByRole('article').getByText('Save as draft')).toHaveCount(0);
   await pressButton(page, 'Edit');
   await captureScreen(page, 'unsent-edit');
+});
+
+test('everything sent', async ({ createUser, openPhone }) => {
+  const page = await openPhone(await createUser('Sam Lee'));
+  await goOffline(page);
+  await openUnsentChanges(page);
+  await goOnline(page);
+  await captureWhenVisible(page, 'Everything is sent', 'unsent-sent');
 });

@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { getDetailRoute } from '../features/inbox';
-import { useIncomingLinks, type PendingLink } from '../shared/navigation/incomingLinks';
+import { useOpenLinkedItem } from '../features/inbox';
+import { useIncomingLinks } from '../shared/navigation/incomingLinks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { showToast } from '../shared/ui';
-
-type Navigation = ReturnType<typeof useAppNavigation>;
 
 const collections = {
   posts: { tab: 'posts', refType: 'post' },
@@ -14,12 +12,23 @@ const collections = {
 } as const;
 
 /** Opens an item above its project, so that Back leads to the list that holds it. */
-function openProjectLink(navigation: Navigation, link: Exclude<PendingLink, { type: 'invite' }>) {
-  const { projectId } = link;
-  if (link.type === 'project') return navigation.navigate('Project', { projectId });
-  const { tab, refType } = collections[link.collection];
-  navigation.navigate('Project', { projectId, tab });
-  navigation.navigate(getDetailRoute({ projectId, refType, refId: link.itemId }));
+function ProjectLinkHandler() {
+  const navigation = useAppNavigation();
+  const incomingLinks = useIncomingLinks();
+  const link = useStore(incomingLinks.store, state => state.pendingLink);
+  const openLinkedItem = useOpenLinkedItem();
+
+  useEffect(() => {
+    if (!link || link.type === 'invite') return;
+    incomingLinks.setPendingLink(undefined);
+    const { projectId } = link;
+    if (link.type === 'project') return navigation.navigate('Project', { projectId });
+    const { tab, refType } = collections[link.collection];
+    navigation.navigate('Project', { projectId, tab });
+    openLinkedItem({ projectId, refType, refId: link.itemId });
+  }, [link, incomingLinks, navigation, openLinkedItem]);
+
+  return null;
 }
 
 /** Opens incoming links. A link that needs sign-in stays pending for the signed-in handler. */
@@ -29,17 +38,10 @@ export function LinkHandler({ isSignedIn }: { isSignedIn: boolean }) {
   const { pendingLink, resetToken } = useStore(incomingLinks.store);
 
   useEffect(() => {
-    if (!pendingLink) return;
-    if (pendingLink.type === 'invite') {
-      // The screen clears the link once the invite is accepted, unusable or dismissed.
-      navigation.navigate('Invite', { token: pendingLink.token });
-    } else if (isSignedIn) {
-      incomingLinks.setPendingLink(undefined);
-      openProjectLink(navigation, pendingLink);
-    } else {
-      showToast('Sign in to open that link.');
-    }
-  }, [pendingLink, isSignedIn, incomingLinks, navigation]);
+    // The screen clears the link once the invite is accepted, unusable or dismissed.
+    if (pendingLink?.type === 'invite') navigation.navigate('Invite', { token: pendingLink.token });
+    else if (pendingLink && !isSignedIn) showToast('Sign in to open that link.');
+  }, [pendingLink, isSignedIn, navigation]);
 
   useEffect(() => {
     if (!resetToken) return;
@@ -47,5 +49,5 @@ export function LinkHandler({ isSignedIn }: { isSignedIn: boolean }) {
     navigation.navigate('ResetPassword', { token: resetToken });
   }, [resetToken, incomingLinks, navigation]);
 
-  return null;
+  return isSignedIn ? <ProjectLinkHandler /> : null;
 }

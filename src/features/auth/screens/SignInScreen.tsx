@@ -1,7 +1,9 @@
+import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Button, FieldError, FormField } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
 import { AuthLayout } from '../components/AuthLayout';
 import { AuthPrompt } from '../components/AuthPrompt';
 import {
@@ -10,14 +12,19 @@ import {
   emailFieldProps,
 } from '../components/fieldProps';
 import { ForgotPasswordLink } from '../components/ForgotPasswordLink';
-import { SessionExpiredNotice } from '../components/SessionExpiredNotice';
 import { useSignInScreen } from '../hooks/useSignInScreen';
 
 export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const { form, submit, ...screen } = useSignInScreen(route.params?.email);
   return (
     <AuthLayout>
-      {screen.isSessionExpired && <SessionExpiredNotice />}
+      {screen.isSessionExpired && (
+        <Notice
+          icon={Clock}
+          tone="warning"
+          message="You were signed out. Anything unsent will send once you sign in again."
+        />
+      )}
       <FormField
         control={form.control}
         name="email"

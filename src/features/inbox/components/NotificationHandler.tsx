@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../../shared/ports/services';
 import { useInboxClient } from '../hooks/useInbox';
 import { useIsAppActive } from '../hooks/useIsAppActive';
-import { useOpenNotification } from '../hooks/useOpenNotification';
+import { useOpenNotification } from '../hooks/useOpenItem';
 import { runBackgroundSync } from '../sync/backgroundSync';
 
 /** Keeps the Inbox current while the app is open, and opens pressed system notifications. */

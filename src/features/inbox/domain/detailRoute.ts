@@ -1,6 +1,6 @@
 import type { InboxItem } from './types';
 
-type ItemReference = Pick<InboxItem, 'projectId' | 'refType' | 'refId'>;
+export type ItemReference = Pick<InboxItem, 'projectId' | 'refType' | 'refId'>;
 
 /** Returns the name and parameters of the screen that shows a post, task or file. */
 export function getDetailRoute({ projectId, refType, refId }: ItemReference) {

@@ -7,7 +7,7 @@ import { withErrorToast } from '../../../shared/ui';
 import { createInboxRows } from '../domain/inboxRows';
 import { useInbox, useInboxClient } from './useInbox';
 import { useIsAppActive } from './useIsAppActive';
-import { useOpenNotification } from './useOpenNotification';
+import { useOpenNotification } from './useOpenItem';
 
 export function useInboxScreen() {
   const navigation = useAppNavigation();

@@ -87,10 +87,17 @@ export class InboxClient {
     await this.refresh();
   }
 
-  /** Resolves once the mark is stored on the phone. It is sent in the background. */
-  async markRead(id: string): Promise<void> {
-    await this.localState.update(({ readSet }) => ({ readSet: addItem(readSet, id) }));
+  /** Resolves once the marks are stored on the phone. They are sent in the background. */
+  async markRead(ids: string[]): Promise<void> {
+    await this.localState.update(({ readSet }) => ({ readSet: ids.reduce(addItem, readSet) }));
     await this.publishReadMarks();
+  }
+
+  /** Marks the notifications about the post, task or file `refId`, including those not pulled yet. */
+  async markReadByReference(refId: string): Promise<void> {
+    await this.refresh();
+    const items = (await this.readItems()).filter(item => item.refId === refId && !item.read);
+    if (items.length > 0) await this.markRead(items.map(item => item.id));
   }
 
   /** Marks what this phone has received, so that an item that arrives meanwhile stays unread. */

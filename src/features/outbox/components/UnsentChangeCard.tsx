@@ -11,7 +11,8 @@ import { formatRelativeTime } from '../../../shared/format/dates';
 import { getHandler } from '../../../shared/sync/changes';
 import { isRejected, type Operation } from '../../../shared/sync/operations';
 import type { UnsentChange } from '../../../shared/sync/unsentChanges';
-import { Button, Card, Icon, IconButton, IconTile, Text } from '../../../shared/ui';
+import { Button, Card, IconButton, IconTile, Text } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
 import { getChangeTitle, getLocalFile } from '../domain/descriptions';
 import { useUnsentChange } from '../hooks/useUnsentChange';
 import { UploadRow } from './UploadRow';
@@ -72,14 +73,9 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
           file && <UploadRow key={upload.id} operation={upload} file={file} onRemove={onRemove} />
         );
       })}
-      {hasError && (
-        <View className="flex-row items-center gap-2 rounded-xl bg-danger-tint px-3 py-2.5">
-          <Icon icon={TriangleAlert} color="danger" size={16} />
-          <Text variant="secondary" weight="medium" color="danger" className="flex-1">
-            {userMessage}
-          </Text>
-        </View>
-      )}
+      {hasError && userMessage ? (
+        <Notice icon={TriangleAlert} tone="danger" message={userMessage} />
+      ) : null}
       {(retry ?? saveAsDraft) && (
         <View className="flex-row flex-wrap items-center gap-2">
           {retry && (
