@@ -1,4 +1,4 @@
-import { chooseFiles, findButton, findText, pressButton } from './support/actions';
+import { chooseFiles, fillField, findButton, findText, pressButton } from './support/actions';
 import { readContent, readDownload } from './support/documents';
 import { createPdf } from './support/files';
 import { createPhotos, expect, openCompose, openFeed, test, uploadPhotos } from './support/posts';
@@ -25,6 +25,15 @@ test.describe('the attachment editor', () => {
     await expect
       .poll(() => listUploadPaths(page))
       .toEqual([expect.not.stringMatching(originalPath)]);
+  });
+
+  test('the search in Docs ignores accents', async ({ workspace, openPhone }) => {
+    for (const name of ['Baño', 'A1', 'A2', 'A3', 'A4', 'A5', 'A6'])
+      await workspace.pro.uploadFile(workspace.project, await createPdf(`${name}.pdf`));
+    const page = await openCompose(openPhone, workspace.team, workspace.project);
+    await pressButton(page, 'From Docs');
+    await fillField(page, 'Search by name', 'bano');
+    await expect(findButton(page, /\.pdf/)).toHaveText([/Baño\.pdf/]);
   });
 
   test('an eleventh photo is refused with the limit', async ({ workspace, openPhone }) => {

@@ -57,11 +57,8 @@ test('picking a member after "@" mentions them', async ({ workspace, openPhone }
   await expect(findText(page, '@Priya Shah')).toHaveCSS('color', 'rgb(37, 99, 235)');
 });
 
-test('a post that is refused for mentioning a former member is sent after an edit', async ({
-  workspace,
-  openPhone,
-}) => {
-  const { pro, team, client, project } = workspace;
+/** Opens a post that the server refused, because it mentions a member who was removed meanwhile. */
+async function openRefusedPost({ pro, team, client, project }, openPhone) {
   const page = await openCompose(openPhone, team, project);
   await goOffline(page);
   await fillField(page, 'Post text', 'Ready for @Priya Shah');
@@ -69,8 +66,21 @@ test('a post that is refused for mentioning a former member is sent after an edi
   await pro.request('DELETE', `/projects/${project.id}/members/${client.id}`);
   await goOnline(page);
   await expect(findArticle(page, 'Ready for')).toContainText('Not sent');
-
   await openPost(page, 'Ready for');
+  return page;
+}
+
+test('a refused post gives the reason', async ({ workspace, openPhone }) => {
+  const page = await openRefusedPost(workspace, openPhone);
+  await expect(page.getByRole('alert')).toContainText('Only people in this project');
+});
+
+test('a post that is refused for mentioning a former member is sent after an edit', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { pro, project } = workspace;
+  const page = await openRefusedPost(workspace, openPhone);
   await choosePostAction(page, 'Edit post');
   await expect(findText(page, 'Including any client you invite')).toBeVisible();
   await pressButton(page, 'Save');

@@ -140,3 +140,32 @@ test('a selection takes no more than 12 options', async ({ createUser, openPhone
   await expect(findText(page, 'A selection can have up to 12 options.')).toBeVisible();
   await expect(findButton(page, 'Add option')).toHaveCount(0);
 });
+
+test('saving a selection with options as done is refused in view', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, client } = await createStaffedProject(createUser);
+  await createSelection(pro, project, client);
+  const page = await openTaskList(openPhone, pro, project);
+  await openTaskEditor(page, title);
+  await findRadio(page, 'Done').click();
+  await pressButton(page, 'Save');
+  await expect(findText(page, "This selection can't be saved as Done.")).toBeInViewport();
+});
+
+test("an option's photo opens although an earlier option's was deleted", async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  const options = [];
+  for (const name of ['Quartz', 'Soapstone', 'Oak'])
+    options.push({ name, mediaId: (await pro.uploadFile(project, createPhoto())).id });
+  await pro.createTask(project, { title, type: 'selection', options });
+  await pro.request('DELETE', `/media/${options[0].mediaId}`);
+  const page = await openTaskList(openPhone, pro, project);
+  await findTaskRow(page, title).click();
+  await pressButton(page, 'View photo of Soapstone');
+  await expect(findText(page, '1 of 2')).toBeVisible();
+});
