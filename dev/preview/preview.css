@@ -43,12 +43,13 @@ body,
 
 /*
  * As on a phone, a covered screen or tab keeps its layout and is not drawn. Without a layout,
- * FlashList would mount every row. Unlike `visibility`, this does not restyle each descendant.
+ * FlashList would mount every row. The opacity lets the browser skip its descendants when it paints.
  */
 #root [aria-hidden='true']:is([style*='display: none;'], .invisible) {
   display: flex !important;
-  visibility: inherit;
-  content-visibility: hidden;
+  visibility: hidden;
+  opacity: 0;
+  contain: strict;
 }
 
 /* As on a phone, a drawing is laid out and stacked like any other view. */

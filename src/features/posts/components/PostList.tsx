@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useState } from 'react';
 import type { PostRow } from '../../../shared/sync/collections';
 import { usePullToRefresh } from '../../../shared/sync/hooks';
 import { List, useListPadding } from '../../../shared/ui';
@@ -10,6 +9,14 @@ import { PostCard } from './PostCard';
 /** Within this distance of the top, the feed scrolls to show a post that arrives. */
 const AUTOSCROLL_DISTANCE = 100;
 
+/** Returns the id of the last post that headed `posts` while unsent, also once it is sent. */
+function useLatestUnsentPostId([newestPost]: PostRow[]): string | undefined {
+  const unsentPostId = newestPost?.pending && newestPost.id;
+  const [postId, setPostId] = useState(unsentPostId);
+  if (unsentPostId && unsentPostId !== postId) setPostId(unsentPostId);
+  return postId;
+}
+
 interface PostListProps {
   project: ProjectView;
   posts: PostRow[];
@@ -19,19 +26,13 @@ export const PostList = memo(function PostList({ project, posts }: PostListProps
   const getCommentCount = useCommentCounter(project.id);
   const refreshProps = usePullToRefresh();
   const padding = useListPadding();
-  const list = useRef<FlashListRef<PostRow>>(null);
-
-  // The user's own new post is shown wherever the feed was scrolled to.
-  const newestPost = posts[0];
-  const unsentPostId = newestPost?.pending && newestPost.id;
-  useEffect(() => {
-    if (unsentPostId) list.current?.scrollToOffset({ offset: 0 });
-  }, [unsentPostId]);
-
+  const ownPostId = useLatestUnsentPostId(posts);
   return (
     <List
+      // The user's own new post starts another list at its top. Scrolling there would compete with
+      // FlashList, which keeps the previous rows in place.
+      key={ownPostId}
       {...refreshProps}
-      ref={list}
       shape="cards"
       data={posts}
       keyExtractor={post => post.id}
