@@ -13,14 +13,14 @@ import { PdfReader } from './PdfReader';
 
 function DownloadProgress({ file, percent }: { file: MediaRow; percent: number | undefined }) {
   return (
-    <View className="flex-1 items-center justify-center gap-4 bg-muted px-8">
+    <View className="flex-1 items-center justify-center gap-4 px-8">
       <FileThumbnail file={file} />
-      <Text color="mutedText">
+      <Text color="mutedText" className="text-center">
         {percent === undefined
           ? 'Opening…'
           : `Downloading · ${percent}% of ${formatFileSize(file.sizeBytes)}`}
       </Text>
-      <View className="w-48 rounded-full border border-border">
+      <View className="w-48">
         <ProgressBar fraction={(percent ?? 0) / 100} label="Download progress" />
       </View>
     </View>

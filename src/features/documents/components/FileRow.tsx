@@ -27,10 +27,11 @@ function RowThumbnail({ file, status }: { file: MediaRow; status: FileStatus | u
   );
 }
 
-function RowBadges({ file }: { file: MediaRow }) {
+/** A failure's reason and its retry button need the width of the version number. */
+function RowBadges({ file, isFailed }: { file: MediaRow; isFailed: boolean }) {
   return (
     <View className="flex-row items-center gap-2">
-      {file.versionNumber > 1 && <Pill label={`v${file.versionNumber}`} tone="info" />}
+      {file.versionNumber > 1 && !isFailed && <Pill label={`v${file.versionNumber}`} tone="info" />}
       {file.visibility === 'team' && (
         <View accessible role="img" aria-label="Team only">
           <Icon icon={Lock} color="warning" size={16} />
@@ -77,7 +78,7 @@ export const FileRow = memo(function FileRow({
             </Text>
           )}
         </View>
-        <RowBadges file={file} />
+        <RowBadges file={file} isFailed={status?.isFailed ?? false} />
       </Pressable>
       {status?.isFailed && (
         <IconButton

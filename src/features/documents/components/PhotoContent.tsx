@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { indexRows } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import { PhotoPager } from './PhotoPager';
@@ -19,6 +20,7 @@ interface PhotoContentProps {
 
 /** The viewer's content for a photo. It pages through those of `photoIds` that still exist. */
 export function PhotoContent({ projectId, photoIds, currentId, onShowPhoto }: PhotoContentProps) {
+  const { left, right } = useSafeAreaInsets();
   const mediaById = indexRows(useCollection(projectId, 'media').rows);
   const photos = photoIds.flatMap(photoId => mediaById.get(photoId) ?? []);
   const index = photos.findIndex(photo => photo.id === currentId);
@@ -29,7 +31,9 @@ export function PhotoContent({ projectId, photoIds, currentId, onShowPhoto }: Ph
   }
 
   return (
-    <View className="flex-1 bg-night">
+    <View className="flex-1">
+      {/* In landscape the backdrop extends under the side insets. */}
+      <View className="absolute inset-y-0 bg-night" style={{ left: -left, right: -right }} />
       <PhotoPager photos={photos} index={index} onIndexChange={showPhotoAt} />
       {photos.length > 1 && (
         <PositionBadge

@@ -13,6 +13,8 @@ export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileAc
   const form = useForm({
     resolver: zodResolver(createRenameSchema(file.fileName)),
     defaultValues: { fileName: baseName },
+    // Focusing selects the whole name, and the next key would replace it.
+    shouldFocusError: false,
   });
   const handleSubmit = form.handleSubmit(({ fileName }) => {
     actions.closeSheet();

@@ -44,7 +44,7 @@ function FileCaption({ project, file }: { project: ProjectView; file: MediaRow }
   const { name } = project.getPerson(file.uploaderId);
   return (
     <>
-      <Text variant="secondary" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="secondary" weight="medium" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {`Added by ${name} · ${formatDay(new Date(file.createdAt))}`}
       </Text>
       <Text variant="secondary" color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4}>

@@ -86,7 +86,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
         />
       </Card>
 
-      <SectionLabel label="Items" />
+      <SectionLabel label={filterNames.length === 0 ? 'Items' : 'Filtered by'} />
       {filterNames.length === 0 ? (
         <Text color="mutedText">All of them. Filter the task list first for a shorter report.</Text>
       ) : (

@@ -14,7 +14,7 @@ interface TitleHeaderProps {
 export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderProps) {
   const photoCount = editor.photos.length;
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-4">
+    <View className="min-h-14 flex-row items-center pl-2 pr-4">
       <View className="shrink-0 grow flex-row">
         <Pressable
           role="button"
@@ -27,15 +27,15 @@ export function TitleHeader({ editor, backLabel, onBack, onSave }: TitleHeaderPr
           </Text>
         </Pressable>
       </View>
-      {/* Centres the title against the wider button, and shrinks before the title does. */}
-      <View className="w-10" style={{ flexShrink: 1000 }} />
+      {/* Centres the title against the wider button, when there is room. */}
+      <View className="max-w-10 grow-[10]" />
       <Text
         role="heading"
         variant="heading"
         color="onPrimary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        className="shrink"
+        maxFontSizeMultiplier={1.2}
+        className="mr-1 shrink"
       >
         Edit photo
       </Text>
