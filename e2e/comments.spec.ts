@@ -9,6 +9,7 @@ import {
 } from './support/actions';
 import { createPdf, createPhoto } from './support/files';
 import { goOffline, goOnline } from './support/network';
+import { openUnsentChanges } from './support/outbox';
 import { CAMERA_GRANTED, takePhoto } from './support/photos';
 import {
   createComment,
@@ -95,6 +96,23 @@ test('editing a comment keeps the text of the next one', async ({ workspace, ope
   await pressButton(page, 'Save comment');
   await expect.poll(listComments).toMatchObject([{ text: 'Which faucet?' }]);
   await expect(findField(page, 'Comment')).toHaveValue('And the drain');
+});
+
+test('the edit of a comment that a Pro deletes is kept in Unsent changes', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { page, post } = await openThread({ workspace, openPhone });
+  const comment = await createComment(workspace.team, post, 'Which tap?');
+  await pressButton(page, 'Actions for the comment by Marco Ortiz');
+  await pressButton(page, 'Edit comment');
+  await fillField(page, 'Comment', 'Which faucet?');
+  await workspace.pro.request('DELETE', `/comments/${comment.id}`);
+  await expect(findText(page, 'No comments yet.')).toBeVisible();
+  await pressButton(page, 'Save comment');
+  await pressButton(page, 'Back');
+  await openUnsentChanges(page);
+  await expect(findArticle(page, 'Which faucet?')).toContainText('This item was deleted');
 });
 
 test('a team member can delete only their own comment', async ({ workspace, openPhone }) => {

@@ -23,7 +23,8 @@ export function useThread({ project, parent }: Thread) {
     () => rows.filter(comment => comment.parentId === parent.id).reverse(),
     [rows, parent.id],
   );
-  const [editedId, setEditedId] = useState<string>();
+  // A copy of the row, so that typed text survives the comment's deletion by someone else.
+  const [editedComment, setEditedComment] = useState<CommentRow>();
   // The comment outlives `isVisible`, so that the sheet keeps its actions while it closes.
   const [menu, setMenu] = useState<{ isVisible: boolean; comment?: CommentRow }>({
     isVisible: false,
@@ -37,23 +38,24 @@ export function useThread({ project, parent }: Thread) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed)
-      await sync.enqueue({ type: 'comment.delete', projectId: project.id, rowId, body: null });
+    if (!isConfirmed) return;
+    await sync.enqueue({ type: 'comment.delete', projectId: project.id, rowId, body: null });
+    if (editedComment?.id === rowId) setEditedComment(undefined);
   }
 
-  function listActions({ id, authorId }: CommentRow): (SheetAction | false)[] {
+  function listActions(comment: CommentRow): (SheetAction | false)[] {
     return [
       ...failedSendActions,
-      project.can('editText', { ownerId: authorId }) && {
+      project.can('editText', { ownerId: comment.authorId }) && {
         label: 'Edit comment',
         icon: Pencil,
-        onPress: () => setEditedId(id),
+        onPress: () => setEditedComment(comment),
       },
       failedSendActions.length === 0 && {
         label: 'Delete comment',
         icon: Trash2,
         isDestructive: true,
-        onPress: withErrorToast(() => deleteComment(id)),
+        onPress: withErrorToast(() => deleteComment(comment.id)),
       },
     ];
   }
@@ -62,8 +64,8 @@ export function useThread({ project, parent }: Thread) {
     comments,
     isLoading,
     error,
-    editedComment: comments.find(comment => comment.id === editedId),
-    finishEdit: () => setEditedId(undefined),
+    editedComment,
+    finishEdit: () => setEditedComment(undefined),
     openMenu: useCallback((comment: CommentRow) => setMenu({ isVisible: true, comment }), []),
     menuProps: {
       isVisible: menu.isVisible,
