@@ -73,6 +73,8 @@ test('older items without a connection', async ({ createUser, openPhone }) => {
   const { crew, mentionCrew } = await setUpMentions(createUser);
   for (let number = 1; number <= 51; number++) await mentionCrew(`Update ${number}`);
   const page = await openPhoneWithPermission(openPhone, crew, 'granted');
+  // The end of the list on the smallest phone is also its end on the larger one.
+  await page.setViewportSize({ width: 320, height: 568 });
   await openInbox(page);
   await findInboxItem(page, '“Update 51”').hover();
   await goOffline(page);

@@ -16,15 +16,15 @@ export class Alerts {
   ) {}
 
   /** Brings the system in line with a pulled Inbox. The items of a session's first pull never alert. */
-  async reconcile({ items, unreadCount }: InboxPage): Promise<void> {
-    if (!(await this.localState.read()).alertedSet) await this.suppress(items);
+  async reconcilePage({ items, unreadCount }: InboxPage): Promise<void> {
+    if (!(await this.localState.read()).alertedSet) await this.suppressItems(items);
     if (this.isStopped) return;
     await this.system.dismissAllExcept(items.filter(item => !item.read).map(item => item.id));
     await this.system.setBadgeCount(unreadCount);
   }
 
   /** Keeps `items` and all older ones from alerting. */
-  suppress(items: InboxItem[]): Promise<void> {
+  suppressItems(items: InboxItem[]): Promise<void> {
     return this.localState.update(({ alertedSet = EMPTY_ITEM_SET }) => ({
       alertedSet: addAllUntilNewest(alertedSet, items),
     }));
@@ -34,7 +34,7 @@ export class Alerts {
   async showNewItems(items: InboxItem[]): Promise<void> {
     const newestItems = items.filter(item => item.shouldAlert).slice(0, MAX_ALERTS_PER_FETCH);
     for (const item of newestItems.reverse()) await this.showItem(item);
-    await this.suppress(items);
+    await this.suppressItems(items);
   }
 
   async showItem(item: InboxItem): Promise<void> {

@@ -144,8 +144,8 @@ export class InboxClient {
   private async reconcileAlerts(): Promise<void> {
     const page = await this.readPage();
     if (!page) return;
-    if (this.isScreenVisible) await this.alerts.suppress(page.items);
-    await this.alerts.reconcile(page);
+    if (this.isScreenVisible) await this.alerts.suppressItems(page.items);
+    await this.alerts.reconcilePage(page);
   }
 
   private async readPage(): Promise<InboxPage | undefined> {

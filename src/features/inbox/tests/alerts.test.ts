@@ -18,7 +18,7 @@ async function setUpAlerts(permission = 'granted') {
   };
   const createAlerts = () => new Alerts(system, new LocalState(storage, 'state'));
   const alerts = createAlerts();
-  await alerts.reconcile({ items: [existingItem], unreadCount: 1 });
+  await alerts.reconcilePage({ items: [existingItem], unreadCount: 1 });
   return { alerts, createAlerts, system, displayedIds };
 }
 
@@ -62,7 +62,7 @@ test('nothing is shown without permission', async () => {
 
 test('only unread items keep their system notification', async () => {
   const { alerts, system } = await setUpAlerts();
-  await alerts.reconcile({ items: [newestItem, { ...newItem, read: true }], unreadCount: 1 });
+  await alerts.reconcilePage({ items: [newestItem, { ...newItem, read: true }], unreadCount: 1 });
   expect(system.dismissAllExcept).toHaveBeenLastCalledWith(['c']);
 });
 

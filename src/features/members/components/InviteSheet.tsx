@@ -14,7 +14,7 @@ interface InviteSheetProps {
 }
 
 export function InviteSheet({ project, invite, ...sheetProps }: InviteSheetProps) {
-  const { share, resend, revoke } = useInviteActions(project);
+  const { shareInvite, resendInvite, revokeInvite } = useInviteActions(project);
   const isEditable = project.can('manageProject');
   return (
     <ActionSheet
@@ -26,15 +26,20 @@ export function InviteSheet({ project, invite, ...sheetProps }: InviteSheetProps
             label: 'Share link',
             detail: 'Send it by text or chat. It works only for this address.',
             icon: Share2,
-            onPress: () => share(invite),
+            onPress: () => shareInvite(invite),
           },
         isEditable && {
           label: 'Resend e-mail',
           detail: 'A new link for 7 more days. Earlier links stop working.',
           icon: Send,
-          onPress: () => resend(invite),
+          onPress: () => resendInvite(invite),
         },
-        { label: 'Revoke invite', icon: Ban, isDestructive: true, onPress: () => revoke(invite) },
+        {
+          label: 'Revoke invite',
+          icon: Ban,
+          isDestructive: true,
+          onPress: () => revokeInvite(invite),
+        },
       ]}
     />
   );

@@ -16,7 +16,7 @@ interface MemberSheetProps {
 }
 
 export function MemberSheet({ project, member, ...sheetProps }: MemberSheetProps) {
-  const { changeRole, remove, leave } = useMemberActions(project);
+  const { changeRole, removeMember, leaveProject } = useMemberActions(project);
   const isSelf = useSync().userId === member.userId;
   const hasAnotherPro = project.members.some(
     ({ userId, role }) => role === 'pro' && userId !== member.userId,
@@ -38,12 +38,12 @@ export function MemberSheet({ project, member, ...sheetProps }: MemberSheetProps
             },
         ),
         isSelf
-          ? { label: 'Leave project', icon: LogOut, isDestructive: true, onPress: leave }
+          ? { label: 'Leave project', icon: LogOut, isDestructive: true, onPress: leaveProject }
           : {
               label: 'Remove from project',
               icon: UserMinus,
               isDestructive: true,
-              onPress: () => remove(member),
+              onPress: () => removeMember(member),
             },
       ]}
     />

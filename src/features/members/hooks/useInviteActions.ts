@@ -37,8 +37,8 @@ export function useInviteActions(project: ProjectView) {
   }
 
   return {
-    share: withErrorToast(shareInvite),
-    resend: withErrorToast(resendInvite),
-    revoke: withErrorToast(revokeInvite),
+    shareInvite: withErrorToast(shareInvite),
+    resendInvite: withErrorToast(resendInvite),
+    revokeInvite: withErrorToast(revokeInvite),
   };
 }

@@ -23,7 +23,7 @@ export function useInvitePeopleScreen(project: ProjectView) {
   const navigation = useAppNavigation();
   const { api } = useSync();
   const refreshInvites = useInviteRefresh(project.id);
-  const { share } = useInviteActions(project);
+  const { shareInvite } = useInviteActions(project);
   const params = { path: { id: project.id } };
   const [text, setText] = useState('');
   // The role that sees least is the default, so that an oversight reveals nothing.
@@ -44,7 +44,10 @@ export function useInvitePeopleScreen(project: ProjectView) {
     if (!invite) return;
     if (otherInvites.length > 0)
       return showToast(`Invited ${formatCount(otherInvites.length + 1, 'person', 'people')}`);
-    showToast(`Invited ${invite.email}`, { label: 'Share link', onPress: () => share(invite) });
+    showToast(`Invited ${invite.email}`, {
+      label: 'Share link',
+      onPress: () => shareInvite(invite),
+    });
   }
 
   function handleResults({ sentInvites, unsentAddresses, messages }: InviteResults) {

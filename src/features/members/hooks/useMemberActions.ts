@@ -41,7 +41,7 @@ export function useMemberActions(project: ProjectView) {
 
   return {
     changeRole: withErrorToast(changeRole),
-    remove: withErrorToast(removeMember),
-    leave: useLeaveProject(project),
+    removeMember: withErrorToast(removeMember),
+    leaveProject: useLeaveProject(project),
   };
 }

@@ -34,8 +34,15 @@ function hasSameOperations(previous: UnsentChangeCardProps, next: UnsentChangeCa
 
 export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChangeCardProps) {
   const { operation, uploads, onEditText } = props;
-  const { projectName, summary, retry, edit, saveAsDraft, discard, discardUpload } =
-    useUnsentChange(props, onEditText);
+  const {
+    projectName,
+    summary,
+    retryChange,
+    editChange,
+    saveAsDraft,
+    discardChange,
+    discardUpload,
+  } = useUnsentChange(props, onEditText);
   const { change, createdAt, userMessage } = operation;
   const title = getChangeTitle(change);
   const ownFile = getLocalFile(change);
@@ -56,7 +63,7 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
           color="mutedText"
           size={20}
           className="-mr-2"
-          onPress={discard}
+          onPress={discardChange}
         />
       </View>
       {ownFile && <UploadRow operation={operation} file={ownFile} />}
@@ -76,24 +83,30 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
       {hasError && userMessage ? (
         <Notice icon={TriangleAlert} tone="danger" message={userMessage} />
       ) : null}
-      {(retry ?? saveAsDraft) && (
+      {(retryChange ?? saveAsDraft) && (
         <View className="flex-row flex-wrap items-center gap-2">
-          {retry && (
-            <Button label="Retry" icon={RotateCw} size="compact" className="grow" onPress={retry} />
+          {retryChange && (
+            <Button
+              label="Retry"
+              icon={RotateCw}
+              size="compact"
+              className="grow"
+              onPress={retryChange}
+            />
           )}
-          {edit && (
+          {editChange && (
             <Button
               label="Edit"
               variant="secondary"
               size="compact"
               className="grow"
-              onPress={edit}
+              onPress={editChange}
             />
           )}
           {saveAsDraft && (
             <Button
               label="Save as draft"
-              variant={retry ? 'secondary' : 'primary'}
+              variant={retryChange ? 'secondary' : 'primary'}
               size="compact"
               className="grow"
               onPress={saveAsDraft}

@@ -51,7 +51,7 @@ export function useUnsentChange(
     return listEditableFields(change).length > 0 ? () => openTextEditor(operation) : undefined;
   }
 
-  async function discard(target: Operation, dialog: { title: string; message: string }) {
+  async function confirmDiscard(target: Operation, dialog: { title: string; message: string }) {
     if (!(await requestConfirmation({ ...dialog, confirmLabel: 'Discard', isDestructive: true })))
       return;
     const current = sync.outbox.operations.find(candidate => candidate.id === target.id);
@@ -66,17 +66,17 @@ export function useUnsentChange(
   return {
     projectName: project?.name ?? 'Former project',
     summary: getChangeSummary(change, useTargetRow(operation)),
-    retry: state === 'failed' ? withErrorToast(() => sync.retryOperation(id)) : undefined,
-    edit: getEditAction(),
+    retryChange: state === 'failed' ? withErrorToast(() => sync.retryOperation(id)) : undefined,
+    editChange: getEditAction(),
     saveAsDraft: isDraftOffered ? withErrorToast(() => saveAsDraft(id)) : undefined,
-    discard: withErrorToast(() =>
-      discard(operation, {
+    discardChange: withErrorToast(() =>
+      confirmDiscard(operation, {
         title: 'Discard this change?',
         message: describeDiscard(listDiscardedOperations(sync.outbox.operations, operation)),
       }),
     ),
     discardUpload: withErrorToast((upload: Operation) =>
-      discard(upload, {
+      confirmDiscard(upload, {
         title: 'Send without this file?',
         message: `${getLocalFile(upload.change)?.name} will be discarded, and the rest will be sent.`,
       }),
