@@ -38,7 +38,7 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
     >
       <View
         role="status"
-        className="mx-4 min-h-12 flex-row items-center rounded-button bg-inverse"
+        className="mx-4 min-h-12 flex-row items-center rounded-button border border-white/15 bg-inverse"
         style={floatingShadow}
       >
         <Text color="onInverse" maxFontSizeMultiplier={1.4} className="flex-1 px-4 py-3">
