@@ -16,7 +16,7 @@ import {
   uploadFiles,
   uploadVersion,
 } from '../support/documents';
-import { createPdf, createPhoto } from '../support/files';
+import { createPdf, createPhoto, requireServerPackage } from '../support/files';
 import { goOffline, stallRequests } from '../support/network';
 import { captureScreen, demoUsers, expect, test } from './capture';
 
@@ -205,4 +205,18 @@ test('versions, locked files and deleted items', async ({ createUser, openPhone 
   }
   await pressButton(page, 'Recently deleted');
   await captureScreen(page, 'docs-recently-deleted');
+});
+
+test('transparent drawing', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Builder');
+  const project = await pro.createProject();
+  const drawing = `<svg width="800" height="600"><path d="M60 60H740V540H60ZM400 60V380H60"
+    fill="none" stroke="black" stroke-width="8"/></svg>`;
+  const buffer = await requireServerPackage('sharp')(Buffer.from(drawing)).png().toBuffer();
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Docs');
+  await uploadFiles(page, [{ name: 'Layout.png', mimeType: 'image/png', buffer }]);
+  await page.getByRole('radio', { name: 'Photos' }).click();
+  await findButton(page, /^Layout\.png/).click();
+  await captureScreen(page, 'docs-transparent-photo');
 });

@@ -13,6 +13,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import Svg, { Rect } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 6;
@@ -61,12 +62,14 @@ interface ZoomableImageProps {
   uri: string;
   /** The accessible name. */
   label: string;
+  /** The image's size, if it can be transparent. White is then drawn behind it. */
+  backdropSize?: Size;
   /** Lets a surrounding pager stop paging while a drag pans the image. */
   onZoomChange?: (isZoomed: boolean) => void;
 }
 
 /** An image that fills its parent, zooms by pinch or double tap, and pans while zoomed. */
-export function ZoomableImage({ uri, label, onZoomChange }: ZoomableImageProps) {
+export function ZoomableImage({ uri, label, backdropSize, onZoomChange }: ZoomableImageProps) {
   const [isZoomed, setIsZoomed] = useState(false);
   const viewport = useSharedValue<Size>({ width: 0, height: 0 });
   const transform = useSharedValue({ ...IDENTITY });
@@ -124,6 +127,16 @@ export function ZoomableImage({ uri, label, onZoomChange }: ZoomableImageProps) 
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }} onLayout={handleLayout}>
         <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
+          {backdropSize && (
+            <Svg
+              aria-hidden
+              width="100%"
+              height="100%"
+              viewBox={`0 0 ${backdropSize.width} ${backdropSize.height}`}
+            >
+              <Rect {...backdropSize} fill="white" />
+            </Svg>
+          )}
           <Image
             accessible
             accessibilityLabel={label}

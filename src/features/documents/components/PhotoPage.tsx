@@ -12,6 +12,11 @@ interface PhotoPageProps {
   onZoomChange: (isZoomed: boolean) => void;
 }
 
+/** Dark lines on a transparent image, such as an exported plan, would vanish on the dark screen. */
+function getBackdropSize({ mime, width, height }: MediaRow) {
+  return mime !== 'image/jpeg' && width && height ? { width, height } : undefined;
+}
+
 /** Shows the largest variant that the phone has. Only the current page downloads the original. */
 export function PhotoPage({ photo, label, isCurrent, onZoomChange }: PhotoPageProps) {
   const colors = useColors();
@@ -22,7 +27,13 @@ export function PhotoPage({ photo, label, isCurrent, onZoomChange }: PhotoPagePr
   if (uri) {
     // The key resets the zoom when the page leaves the screen.
     return (
-      <ZoomableImage key={String(isCurrent)} uri={uri} label={label} onZoomChange={onZoomChange} />
+      <ZoomableImage
+        key={String(isCurrent)}
+        uri={uri}
+        label={label}
+        backdropSize={getBackdropSize(photo)}
+        onZoomChange={onZoomChange}
+      />
     );
   }
   return (
