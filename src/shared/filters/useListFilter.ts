@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { useCurrentUser } from '../session/hooks';
+import { useHeldValue } from '../ui/useHeldValue';
 import { countOptionMatches, filterRows, type FilterField, type FilterSelection } from './matching';
 
 const useSelections = create<Record<string, FilterSelection>>(() => ({}));
@@ -83,6 +84,5 @@ export function useListFilter<Row>(
  * chips and counts do not wait for the rows. Changed rows pass at once.
  */
 export function useDeferredSelection<Row>(filter: ListFilter<Row>): ListFilter<Row> {
-  const deferredFilter = useDeferredValue(filter);
-  return deferredFilter.selectionKey === filter.selectionKey ? filter : deferredFilter;
+  return useHeldValue(filter, useDeferredValue(filter.selectionKey) !== filter.selectionKey);
 }

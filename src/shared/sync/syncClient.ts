@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import type { AccessTokens } from '../api/accessTokens';
 import type { Api } from '../api/client';
 import type { CoreServices } from '../ports/services';
@@ -8,19 +7,14 @@ import type { Change } from './changes';
 import { Outbox, type NewOperation } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { Puller } from './puller';
+import { createQueryClient } from './queryClient';
 import { discardOperation, mergeBody, requeueOperation } from './queueEdits';
 import { RealtimeConnection, type SocketFactory } from './realtime';
 import { Transport } from './transport';
 
 /** The cache, outbox and connection of one signed-in user. It does not depend on React. */
 export class SyncClient {
-  /** Direct calls fail at once without a connection, instead of pausing or retrying. */
-  readonly queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always' },
-    },
-  });
+  readonly queryClient = createQueryClient();
   readonly transport: Transport;
   readonly api: Api;
   readonly cache: Cache;

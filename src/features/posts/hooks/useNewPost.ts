@@ -5,9 +5,14 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { getLoadedRows } from '../../../shared/sync/cascades';
 import type { Draft } from '../../../shared/sync/useDraft';
-import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
+import { showToast, withErrorToast } from '../../../shared/ui';
 import { EMPTY_MESSAGE, hasContent } from '../../comments';
-import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
+import {
+  confirmDiscarding,
+  createCategoryFilter,
+  createRoomFilter,
+  type ProjectView,
+} from '../../projects';
 import {
   appendToForm,
   createPostBody,
@@ -80,13 +85,10 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
   }
 
   async function discardDraft() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
-      message: 'Its text and attachments will be removed.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDiscarding(
+      'this draft',
+      'Its text and attachments will be removed.',
+    );
     if (!isConfirmed) return;
     setIsDraftRestored(false);
     state.updateValues(EMPTY_MESSAGE);

@@ -14,7 +14,7 @@ import type { Task } from '../../../shared/api/types';
 import { Icon } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { getTaskPermissions, isApprovalRequired } from '../domain/status';
-import { COMPLETION_DURATION_MS, useIsCompletionAnimating } from '../hooks/useCompletion';
+import { COMPLETION_DURATION_MS, useIsCompleting } from '../hooks/useCompletion';
 import { useTaskStatus } from '../hooks/useTaskStatus';
 
 const statusIcons = {
@@ -52,7 +52,7 @@ interface TaskCheckboxProps {
 /** Completes or reopens a task. For a selection with options it opens the task instead. */
 export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
   const { setStatus, completeTask } = useTaskStatus(task);
-  const isAnimating = useIsCompletionAnimating(task.id);
+  const isCompleting = useIsCompleting(task.id);
   const isDone = task.status === 'done';
   const isDisabled =
     !isApprovalRequired(task) && !getTaskPermissions(project, task).canChangeStatus;
@@ -68,12 +68,12 @@ export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
     <Pressable
       role="checkbox"
       aria-label={task.title}
-      aria-checked={isDone || isAnimating}
-      disabled={isDisabled || isAnimating}
+      aria-checked={isDone || isCompleting}
+      disabled={isDisabled || isCompleting}
       onPress={handlePress}
       className="absolute inset-y-0 left-0 w-12 items-center pt-3 active:opacity-50"
     >
-      {isAnimating ? (
+      {isCompleting ? (
         <GrowingCheck />
       ) : (
         <Icon

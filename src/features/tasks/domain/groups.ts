@@ -4,7 +4,7 @@ import { addCalendarDays, DEFAULT_DUE_TIME } from './dueDates';
 
 const DUE_SOON_DAY_COUNT = 7;
 
-export const taskGroups = ['overdue', 'dueSoon', 'later', 'done'] as const;
+const taskGroups = ['overdue', 'dueSoon', 'later', 'done'] as const;
 export type TaskGroup = (typeof taskGroups)[number];
 
 export const groupLabels: Record<TaskGroup, string> = {

@@ -1,33 +1,25 @@
-import { useState } from 'react';
 import { create } from 'zustand';
+import { useHeldValue } from '../../../shared/ui/useHeldValue';
+import type { TaskListItem } from '../domain/groups';
 
 export const COMPLETION_DURATION_MS = 250;
 
-/** The tasks that the user is completing: first the change is stored, then the check animates. */
-const usePhases = create<Record<string, 'storing' | 'animating' | undefined>>(() => ({}));
+const useCompletingTasks = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Resolves with `write`. After it succeeds, the task's check animates. */
-export async function trackCompletion(taskId: string, write: Promise<void>): Promise<void> {
-  const finish = () => usePhases.setState({ [taskId]: undefined });
-  usePhases.setState({ [taskId]: 'storing' });
-  try {
-    await write;
-  } catch (error) {
-    finish();
-    throw error;
-  }
-  usePhases.setState({ [taskId]: 'animating' });
-  setTimeout(finish, COMPLETION_DURATION_MS);
+/** Shows the task as completing until `write` has settled and the animation has ended. */
+export async function showCompletion(taskId: string, write: Promise<unknown>): Promise<void> {
+  useCompletingTasks.setState(({ ids }) => ({ ids: [...ids, taskId] }));
+  const animation = new Promise<void>(resolve => setTimeout(resolve, COMPLETION_DURATION_MS));
+  await Promise.allSettled([write, animation]);
+  useCompletingTasks.setState(({ ids }) => ({ ids: ids.filter(id => id !== taskId) }));
 }
 
-export function useIsCompletionAnimating(taskId: string): boolean {
-  return usePhases(phases => phases[taskId] === 'animating');
+export function useIsCompleting(taskId: string): boolean {
+  return useCompletingTasks(({ ids }) => ids.includes(taskId));
 }
 
 /** Returns the earlier `items` while a task is completing, so that its row moves only afterwards. */
-export function useItemsBeforeCompletion<Items>(items: Items): Items {
-  const isAnyCompleting = usePhases(phases => Object.values(phases).some(Boolean));
-  const [shownItems, setShownItems] = useState(items);
-  if (!isAnyCompleting && shownItems !== items) setShownItems(items);
-  return shownItems;
+export function useItemsBeforeCompletion(items: TaskListItem[]): TaskListItem[] {
+  const isAnyCompleting = useCompletingTasks(({ ids }) => ids.length > 0);
+  return useHeldValue(items, isAnyCompleting);
 }

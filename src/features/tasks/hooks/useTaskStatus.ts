@@ -2,7 +2,7 @@ import type { Task } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import { listStatusSteps } from '../domain/status';
-import { trackCompletion } from './useCompletion';
+import { showCompletion } from './useCompletion';
 
 /** The actions that change a task's status through the outbox. */
 export function useTaskStatus(task: Task) {
@@ -23,7 +23,9 @@ export function useTaskStatus(task: Task) {
       if (status !== task.status) await enqueueStatus(task.status, status);
     }),
     completeTask: withErrorToast(async () => {
-      await trackCompletion(task.id, enqueueStatus(task.status, 'done'));
+      const write = enqueueStatus(task.status, 'done');
+      void showCompletion(task.id, write);
+      await write;
       showToast('Marked as done', {
         label: 'Undo',
         onPress: withErrorToast(() => enqueueStatus('done', task.status)),

@@ -1,0 +1,32 @@
+import { fillField, findButton, pressButton } from './support/actions';
+import { chooseLabels, expect, findArticle, openFeed, test } from './support/posts';
+
+for (const [position, offset] of [
+  ['at its top', 0],
+  ['scrolled down', 1500],
+]) {
+  test(`the user's new post is in view in a feed that was ${position}`, async ({
+    workspace,
+    openPhone,
+  }) => {
+    const { pro, project } = workspace;
+    for (let number = 1; number <= 20; number++)
+      await pro.createPost(project, { text: `Day ${number}` });
+    const page = await openFeed(openPhone, pro, project);
+    await findArticle(page, 'Day 20').hover();
+    await page.mouse.wheel(0, offset);
+    await pressButton(page, 'New post');
+    await fillField(page, 'Post text', 'Sink is in.');
+    await chooseLabels(page, 'Kitchen', 'Plumbing');
+
+    await pressButton(page, 'Post');
+
+    await expect(findArticle(page, 'Sink is in.')).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('a project without posts offers no filter', async ({ workspace, openPhone }) => {
+  const page = await openFeed(openPhone, workspace.pro, workspace.project);
+  await expect(findButton(page, 'Write the first post')).toBeVisible();
+  await expect(findButton(page, 'Filter')).toHaveCount(0);
+});
