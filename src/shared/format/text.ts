@@ -1,8 +1,13 @@
 const numberFormat = new Intl.NumberFormat('en-US');
 
+/** Formats "10,000". */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** Formats "1 post" or "3 posts". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${numberFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Formats "Ana", "Ana and Ben" or "Ana, Ben and Cy". */

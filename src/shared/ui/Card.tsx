@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, Children, Fragment, type ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
+import { formatNumber } from '../format/text';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import type { ColorName } from './theme';
@@ -63,7 +64,7 @@ export const SectionLabel = memo(function SectionLabel({
       color={color}
       className="mb-2 mt-5 px-0.5 uppercase tracking-[0.6px]"
     >
-      {count === undefined ? label : `${label} · ${count}`}
+      {count === undefined ? label : `${label} · ${formatNumber(count)}`}
     </Text>
   );
 });

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { formatNumber } from '../format/text';
 import { Icon, type IconComponent } from './Icon';
 import { memoControl } from './memoControl';
 import { Text } from './Text';
@@ -51,7 +52,7 @@ export const Chip = memoControl(function Chip({
         </Text>
         {count !== undefined && (
           <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
-            {count}
+            {formatNumber(count)}
           </Text>
         )}
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}

@@ -8,7 +8,7 @@ const ITEM_LIMIT_FACTOR = 4;
 const END_THRESHOLD = 4;
 /** The default on a phone, in points. */
 const DRAW_DISTANCE = 250;
-/** A jump mounts the rows that it passes. No more than this many stay for reuse. */
+/** FlashList mounts further ahead the faster it scrolls. No more than this many rows stay for reuse. */
 const MAX_SPARE_ROW_COUNT = 6;
 
 /** FlashList fills its first frame in passes of this many rows, and lays out after each pass. */
@@ -24,7 +24,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
 }
 
 /**
- * A FlashList whose first frame and mounted rows do not depend on the length of `data`. A deferred
+ * A FlashList whose first frame does not depend on the length of `data`. A deferred
  * render that changes `data` must also change `key`: FlashList updates its layout while it renders,
  * and then fails if React discards that render.
  */
