@@ -67,6 +67,13 @@ export class Cache {
     return sources;
   }
 
+  /** Starts reading a project's stored settings and members, which its first frame needs. */
+  preloadProjectHeader(projectId: string): void {
+    const { project, members } = this.getProjectSources(projectId);
+    void project.load();
+    void members.load();
+  }
+
   /** Starts reading everything that is stored of a project into memory, in parallel. */
   preloadProject(projectId: string): void {
     for (const source of listSources(this.getProjectSources(projectId))) void source.load();

@@ -1,9 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ProjectSummary } from '../../../shared/api/types';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useSync } from '../../../shared/session/hooks';
 import { Avatar, Card, Icon, Illustration, Pill, Text } from '../../../shared/ui';
 import { useUnreadCount } from '../hooks/useReadMarks';
 import { TaskCounts } from './TaskCounts';
@@ -30,6 +31,8 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   const navigation = useAppNavigation();
   const { id, cover, name, siteLabel } = project;
   const unreadCount = useUnreadCount(project);
+  const { cache } = useSync();
+  useEffect(() => cache.preloadProjectHeader(id), [cache, id]);
   return (
     <Pressable
       role="button"
