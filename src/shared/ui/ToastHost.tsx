@@ -14,6 +14,8 @@ const TOAST_DURATION_MS = 5000;
 /** Clears the tab bar and the + button. */
 const MIN_BOTTOM_OFFSET = 84;
 const FOOTER_GAP = 12;
+/** The action of a long message opens the screen that shows all of it. */
+const MAX_LINES_BESIDE_ACTION = 3;
 
 /** Starts half opaque, so that the first frame already shows the message. */
 const slideIn = FadeInDown.duration(160).withInitialValues({
@@ -41,7 +43,7 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
         className="mx-4 min-h-12 flex-row items-center rounded-button border border-white/15 bg-inverse"
         style={floatingShadow}
       >
-        <Text color="onInverse" maxFontSizeMultiplier={1.4} className="flex-1 px-4 py-3">
+        <Text color="onInverse" numberOfLines={action && MAX_LINES_BESIDE_ACTION} maxFontSizeMultiplier={1.4} className="flex-1 px-4 py-3">
           {message}
         </Text>
         {action && (

@@ -39,6 +39,7 @@ export function InboxScreen() {
           illustration="inbox"
           title="You're all caught up"
           message="Mentions, new tasks and reminders from all your projects arrive here."
+          refreshProps={{ refreshing: screen.isRefreshing, onRefresh: screen.refresh }}
         >
           <Button label="Go to your projects" variant="secondary" onPress={screen.openProjects} />
         </EmptyState>
