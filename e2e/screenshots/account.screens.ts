@@ -59,6 +59,23 @@ test('password reset', async ({ stack, createUser, openPhone }) => {
   await captureWhenVisible(otherPhone, 'This link has expired', 'password-link-expired');
 });
 
+test("another account's reset link", async ({ stack, createUser, openPhone }) => {
+  const user = await createUser('Noor Haddad');
+  await user.request('POST', '/auth/forgot-password', { email: user.email });
+  const page = await openPhone(demoUsers.marco);
+  await openResetUrl(page, await waitForResetUrl(stack.server, user.email));
+  await captureWhenVisible(page, /^It also signs/, 'password-reset-other-account');
+});
+
+test('launch', async ({ openPhone }) => {
+  const page = await openPhone();
+  // A storage request that never completes keeps the session loading.
+  await page.addInitScript(() => (indexedDB.open = () => ({})));
+  await page.reload();
+  await page.locator('svg').waitFor();
+  await captureScreen(page, 'launch');
+});
+
 test('account', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
   await openTab(page, 'Account');

@@ -9,7 +9,7 @@ import {
   submitInviteLink,
   waitForMail,
 } from '../support/invites';
-import { goOffline } from '../support/network';
+import { goOffline, stallRequests } from '../support/network';
 import { waitForStoredProject } from '../support/storage';
 import { captureScreen, demoUsers, test } from './capture';
 import { captureWhenVisible } from './captureWhenVisible';
@@ -106,6 +106,11 @@ test('an invite to a team, and one without a connection', async ({ createUser, o
   const page = await openPhone();
   await openInviteLink(page, await createInvite(pro, project, createAddress(), 'team'));
   await captureWhenVisible(page, project.name, 'invite-welcome-team');
+  const endStall = await stallRequests(page);
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'invite-loading');
+  await endStall();
   await goOffline(page);
   await page.reload();
   await captureWhenVisible(page, "Couldn't open your invite", 'invite-offline');

@@ -58,3 +58,16 @@ test('everything sent', async ({ createUser, openPhone }) => {
   await goOnline(page);
   await captureWhenVisible(page, 'Everything is sent', 'unsent-sent');
 });
+
+test('a running upload', async ({ createUser, openPhone }) => {
+  const { project, team } = await createStaffedProject(createUser);
+  const page = await openFeed(openPhone, team, project);
+  await waitForStoredProject(page, project);
+  await goOffline(page);
+  await writePost(page, 'Shower tile is up.', { photos: [createPhoto('bath-tile')] });
+  await openUnsentChanges(page);
+  await page.route('**/media', () => {});
+  await goOnline(page);
+  await page.getByRole('progressbar', { name: /^Uploading/ }).waitFor();
+  await captureScreen(page, 'unsent-uploading');
+});

@@ -43,7 +43,12 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
         className="mx-4 min-h-12 flex-row items-center rounded-button border border-white/15 bg-inverse"
         style={floatingShadow}
       >
-        <Text color="onInverse" numberOfLines={action && MAX_LINES_BESIDE_ACTION} maxFontSizeMultiplier={1.4} className="flex-1 px-4 py-3">
+        <Text
+          color="onInverse"
+          numberOfLines={action && MAX_LINES_BESIDE_ACTION}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 px-4 py-3"
+        >
           {message}
         </Text>
         {action && (
