@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { ListFilter } from '../filters/useListFilter';
+import { useDeferredSelection, type ListFilter } from '../filters/useListFilter';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { SectionLabel } from './Card';
@@ -49,9 +49,10 @@ function FilterSections({ filter }: Pick<FilterBarProps, 'filter'>) {
 export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
-  const clearButton = filter.isActive && (
-    <Button label="Clear" variant="link" size="compact" onPress={filter.clear} />
-  );
+  // Behind the sheet, the bar changes together with the list.
+  const deferredFilter = useDeferredSelection(filter);
+  const barFilter = isSheetVisible ? deferredFilter : filter;
+  const clearButton = <Button label="Clear" variant="link" size="compact" onPress={filter.clear} />;
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
@@ -60,7 +61,7 @@ export function FilterBar({ filter, title, submitLabel, children }: FilterBarPro
         contentContainerClassName="items-center gap-2 px-4"
       >
         <Chip label="Filter" icon={SlidersHorizontal} onPress={() => setIsSheetVisible(true)} />
-        {filter.activeOptions.map(({ fieldName, id, name }) => (
+        {barFilter.activeOptions.map(({ fieldName, id, name }) => (
           <Chip
             key={`${fieldName}/${id}`}
             label={name}
@@ -72,10 +73,10 @@ export function FilterBar({ filter, title, submitLabel, children }: FilterBarPro
         ))}
         {children}
       </ScrollView>
-      <View className="pr-2">{clearButton}</View>
+      <View className="pr-2">{barFilter.isActive && clearButton}</View>
       <BottomSheet
         title={title}
-        titleAccessory={clearButton}
+        titleAccessory={filter.isActive && clearButton}
         isVisible={isSheetVisible}
         onClose={closeSheet}
         footer={<Button label={submitLabel} onPress={closeSheet} />}

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useState, type ReactNode } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,6 +70,7 @@ function OverlayModal({
   const id = useId();
   const presentationProps = usePresentation(id, isVisible, onHidden);
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
       aria-label={label}
@@ -78,6 +79,8 @@ function OverlayModal({
       customBackdrop={
         <Pressable role="button" aria-label="Close" onPress={onClose} className="flex-1 bg-black" />
       }
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.5}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
