@@ -56,7 +56,7 @@ function TabContents({ project, activeTab }: { project: ProjectView; activeTab: 
 export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   const { projectId, tab: activeTab = 'posts' } = route.params;
   const { cache } = useSync();
-  useEffect(() => cache.preloadProject(projectId), [cache, projectId]);
+  useEffect(() => void cache.preloadProject(projectId), [cache, projectId]);
   return (
     <ProjectGate key={projectId} projectId={projectId}>
       {project => (

@@ -74,9 +74,11 @@ export class Cache {
     void members.load();
   }
 
-  /** Starts reading everything that is stored of a project into memory, in parallel. */
-  preloadProject(projectId: string): void {
-    for (const source of listSources(this.getProjectSources(projectId))) void source.load();
+  /** Reads a project's stored rows into memory, starting with those that its feed waits for. */
+  async preloadProject(projectId: string): Promise<void> {
+    const { posts, media, tasks, comments } = this.getProjectSources(projectId).collections;
+    await Promise.all([posts.load(), media.load()]);
+    await Promise.all([tasks.load(), comments.load()]);
   }
 
   /** Lists the projects that have data on this phone. */

@@ -14,8 +14,12 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** It starts no read of its own, which would delay the rows that the screen waits for. */
 function useNewestCreatedAt<Row extends { createdAt: string }>(source: CachedSource<Row[]>) {
-  return useQuery({ ...source.query, select: entry => entry.value?.[0]?.createdAt }).data ?? '';
+  return (
+    useQuery({ ...source.query, enabled: false, select: entry => entry.value?.[0]?.createdAt })
+      .data ?? ''
+  );
 }
 
 /** Marks the posts and comments on the phone as read, while it is mounted in the foreground. */

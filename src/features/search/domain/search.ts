@@ -28,13 +28,18 @@ export function describeOptions(task: TaskRow): string {
 
 /** Returns a filter that folds each row's text once, however many queries follow. */
 function createRowFilter<Row extends object>(getText: (row: Row) => string) {
-  const foldedTexts = new WeakMap<Row, string>();
-  return (rows: Row[], terms: string[]) =>
-    rows.filter(row => {
-      let text = foldedTexts.get(row);
-      if (text === undefined) foldedTexts.set(row, (text = foldText(getText(row))));
-      return terms.every(term => text.includes(term));
-    });
+  const textsByRow = new WeakMap<Row, string>();
+  const textsByArray = new WeakMap<Row[], string[]>();
+  function foldRow(row: Row): string {
+    const text = textsByRow.get(row) ?? foldText(getText(row));
+    textsByRow.set(row, text);
+    return text;
+  }
+  return (rows: Row[], terms: string[]) => {
+    const texts = textsByArray.get(rows) ?? rows.map(foldRow);
+    textsByArray.set(rows, texts);
+    return rows.filter((_row, index) => terms.every(term => texts[index]!.includes(term)));
+  };
 }
 
 const filterTasks = createRowFilter((task: TaskRow) =>
