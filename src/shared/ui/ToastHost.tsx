@@ -47,7 +47,7 @@ function ToastView({ toast, position }: { toast: Toast; position: ViewStyle }) {
           color="onInverse"
           numberOfLines={action && MAX_LINES_BESIDE_ACTION}
           maxFontSizeMultiplier={1.4}
-          className="flex-1 px-4 py-3"
+          className="mx-4 my-3 flex-1"
         >
           {message}
         </Text>
