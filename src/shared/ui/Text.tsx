@@ -1,6 +1,7 @@
-import { memo } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontFamilies, useColors, type ColorName } from './theme';
+import { memo, useContext } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import palette from './palette.json';
+import { fontFamilies, IsDarkContext, type ColorName } from './theme';
 
 const variants = {
   display: { className: 'text-display tracking-[-0.5px]', weight: 'bold' },
@@ -10,6 +11,18 @@ const variants = {
   secondary: { className: 'text-secondary', weight: 'normal' },
   label: { className: 'text-label', weight: 'semibold' },
 } as const;
+
+/** Returns a style for each name that sets `property`. Unlike inline styles, these are parsed once. */
+function createStyles(property: 'color' | 'fontFamily', values: Record<string, string>) {
+  const entries = Object.entries(values).map(
+    ([name, value]) => [name, { [property]: value }] as const,
+  );
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+const fontStyles = createStyles('fontFamily', fontFamilies);
+const lightColorStyles = createStyles('color', palette.light);
+const darkColorStyles = createStyles('color', palette.dark);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -26,13 +39,12 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
-  const fontFamily = fontFamilies[weight ?? variants[variant].weight];
+  const colorStyles = useContext(IsDarkContext) ? darkColorStyles : lightColorStyles;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={`${variants[variant].className} ${className}`}
-      style={[{ fontFamily, color: colors[color] }, style]}
+      style={[fontStyles[weight ?? variants[variant].weight], colorStyles[color], style]}
       {...props}
     />
   );
