@@ -98,6 +98,20 @@ function applyOperation(
   return { ...nextRow, pending: { state, operationId } };
 }
 
+const latestApplications = new WeakMap<
+  Operation,
+  { row?: Rows[Collection]; isOnServer: boolean; nextRow?: Rows[Collection] }
+>();
+
+/** Repeats the previous result for the same arguments, so that a write renders only its own row. */
+const applyOperationOnce: typeof applyOperation = (row, operation, isOnServer) => {
+  const latest = latestApplications.get(operation);
+  if (latest && latest.row === row && latest.isOnServer === isOnServer) return latest.nextRow;
+  const nextRow = applyOperation(row, operation, isOnServer);
+  latestApplications.set(operation, { row, isOnServer, nextRow });
+  return nextRow;
+};
+
 /** Returns `rows`, newest first, with the operations shown in their collection applied in order. */
 export function applyOperations<Name extends Collection>(
   collection: Name,
@@ -112,7 +126,7 @@ export function applyOperations<Name extends Collection>(
     if (getHandler(change).collection === collection) {
       const cachedRow = cachedRows.get(change.rowId);
       const row = changedRows.has(change.rowId) ? changedRows.get(change.rowId) : cachedRow;
-      const nextRow = applyOperation(row, operation, cachedRow !== undefined);
+      const nextRow = applyOperationOnce(row, operation, cachedRow !== undefined);
       changedRows.set(change.rowId, nextRow as Rows[Name] | undefined);
     } else if (state === 'waiting' || state === 'acknowledged') {
       for (const id of cascadedIds) changedRows.set(id, undefined);
