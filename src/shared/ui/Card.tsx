@@ -29,6 +29,10 @@ export function CardGroup({ children }: { children: ReactNode }) {
   );
 }
 
+export function getSegmentClassName(isFirst: boolean, isLast: boolean): string {
+  return `overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`;
+}
+
 /** One row of a virtualized list whose rows together look like a card. */
 export function CardSegment({
   isFirst,
@@ -39,13 +43,7 @@ export function CardSegment({
   isLast: boolean;
   children: ReactNode;
 }) {
-  return (
-    <View
-      className={`overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}
-    >
-      {children}
-    </View>
-  );
+  return <View className={getSegmentClassName(isFirst, isLast)}>{children}</View>;
 }
 
 export const SectionLabel = memo(function SectionLabel({

@@ -2,9 +2,20 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError, getUserMessage } from '../api/errors';
 
 /**
- * Returns a press handler that validates the form and calls `submit`. A refusal appears beside the
- * field that the server names, and any other failure in `formState.errors.root`.
+ * Shows a refusal beside the field that the server names, and any other failure in
+ * `formState.errors.root`.
  */
+export function showSubmitError<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  error: unknown,
+): void {
+  const field = error instanceof ApiError ? error.field : undefined;
+  form.setError(field && field in form.getValues() ? (field as Path<Values>) : 'root', {
+    message: getUserMessage(error),
+  });
+}
+
+/** Returns a press handler that validates the form, calls `submit` and shows its failure. */
 export function createSubmitHandler<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   submit: (values: Output) => Promise<unknown>,
@@ -13,10 +24,7 @@ export function createSubmitHandler<Values extends FieldValues, Output>(
     try {
       await submit(values);
     } catch (error) {
-      const field = error instanceof ApiError ? error.field : undefined;
-      form.setError(field && field in form.getValues() ? (field as Path<Values>) : 'root', {
-        message: getUserMessage(error),
-      });
+      showSubmitError(form, error);
     }
   });
   return () => void handleSubmit();

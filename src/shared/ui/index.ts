@@ -1,7 +1,7 @@
 export { Avatar } from './Avatar';
 export { ActionSheet, BottomSheet, type SheetAction } from './BottomSheet';
 export { Button, FloatingButton, IconButton, useListPadding } from './Button';
-export { Card, CardGroup, CardSegment, ListRow, SectionLabel } from './Card';
+export { Card, CardGroup, CardSegment, getSegmentClassName, ListRow, SectionLabel } from './Card';
 export { Chip, ChipGroup, Pill } from './Chip';
 export { requestConfirmation } from './dialog';
 export { DialogHost } from './DialogHost';
@@ -21,4 +21,7 @@ export { FieldError, FormField, TextField, TextInput } from './TextField';
 export { fontFamilies, useColors, type ColorName, type Tone } from './theme';
 export { showToast, withErrorToast } from './toast';
 export { ToastHost } from './ToastHost';
+export { useLocalSubmit } from './useLocalSubmit';
+export { PRERENDER_DELAY_MS } from './useMountedKeys';
+export { useIsHidden, ViewSwitcher } from './ViewSwitcher';
 export { createSubmitHandler } from './formErrors';
