@@ -9,6 +9,30 @@ export interface FilterField<Row> {
 /** The selected option ids by field name. */
 export type FilterSelection = Record<string, string[]>;
 
+/** Adds the option to the selection, or removes it if it is selected. */
+export function toggleOption(
+  selection: FilterSelection,
+  fieldName: string,
+  id: string,
+): FilterSelection {
+  const ids = selection[fieldName] ?? [];
+  const nextIds = ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id];
+  return { ...selection, [fieldName]: nextIds };
+}
+
+/** Equal selections have equal keys. An option that is gone, such as a deleted room, is dropped. */
+export function createSelectionKey<Row>(fields: FilterField<Row>[], selection: FilterSelection) {
+  const entries = fields.map(({ name, options }) => [
+    name,
+    options.map(option => option.id).filter(id => selection[name]?.includes(id)),
+  ]);
+  return JSON.stringify(Object.fromEntries(entries));
+}
+
+export function parseSelectionKey(selectionKey: string): FilterSelection {
+  return JSON.parse(selectionKey) as FilterSelection;
+}
+
 /** Keeps the rows that match every field (AND) in at least one selected option (OR). */
 export function filterRows<Row>(
   rows: Row[],

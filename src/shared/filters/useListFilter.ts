@@ -1,23 +1,35 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { useCurrentUser } from '../session/hooks';
 import { useHeldValue } from '../ui/useHeldValue';
-import { countOptionMatches, filterRows, type FilterField, type FilterSelection } from './matching';
+import {
+  countOptionMatches,
+  createSelectionKey,
+  filterRows,
+  parseSelectionKey,
+  toggleOption,
+  type FilterField,
+  type FilterSelection,
+} from './matching';
 
 const useSelections = create<Record<string, FilterSelection>>(() => ({}));
 
-export interface ListFilter<Row> {
+/** The part of a filter that keeps its identity when the rows change. */
+export interface FilterControls {
+  activeOptions: { fieldName: string; id: string; name: string }[];
+  isActive: boolean;
+  isSelected: (fieldName: string, id: string) => boolean;
+  toggleOption: (fieldName: string, id: string) => void;
+  clear: () => void;
+}
+
+export interface ListFilter<Row> extends FilterControls {
   rows: Row[];
   fields: FilterField<Row>[];
   selection: FilterSelection;
   /** Equal for equal selections. */
   selectionKey: string;
-  activeOptions: { fieldName: string; id: string; name: string }[];
-  isActive: boolean;
-  isSelected: (fieldName: string, id: string) => boolean;
-  toggleOption: (fieldName: string, id: string) => void;
   countMatches: (fieldName: string) => Map<string | null, number>;
-  clear: () => void;
 }
 
 /**
@@ -31,18 +43,11 @@ export function useListFilter<Row>(
 ): ListFilter<Row> {
   const key = `${useCurrentUser().id}/${listKey}`;
   const storedSelection = useSelections(selections => selections[key]);
-  // An option that no longer exists, such as a deleted room, stops filtering.
-  const selectionKey = JSON.stringify(
-    Object.fromEntries(
-      fields.map(({ name, options }) => [
-        name,
-        options.map(option => option.id).filter(id => storedSelection?.[name]?.includes(id)),
-      ]),
-    ),
-  );
+  const selectionKey = createSelectionKey(fields, storedSelection ?? {});
   // The selection keeps its identity while rows or options change around it.
-  const selection = useMemo(() => JSON.parse(selectionKey) as FilterSelection, [selectionKey]);
-  return useMemo(() => {
+  const selection = useMemo(() => parseSelectionKey(selectionKey), [selectionKey]);
+  const clear = useCallback(() => useSelections.setState({ [key]: {} }), [key]);
+  const controls = useMemo((): FilterControls => {
     const isSelected = (fieldName: string, id: string) =>
       selection[fieldName]?.includes(id) ?? false;
     const activeOptions = fields.flatMap(field =>
@@ -51,22 +56,21 @@ export function useListFilter<Row>(
         .map(option => ({ ...option, fieldName: field.name })),
     );
     return {
+      activeOptions,
+      isActive: activeOptions.length > 0,
+      isSelected,
+      toggleOption: (fieldName, id) =>
+        useSelections.setState({ [key]: toggleOption(selection, fieldName, id) }),
+      clear,
+    };
+  }, [key, fields, selection, clear]);
+  return useMemo(
+    () => ({
+      ...controls,
       rows: filterRows(allRows, fields, selection),
       fields,
       selection,
       selectionKey,
-      activeOptions,
-      isActive: activeOptions.length > 0,
-      isSelected,
-      toggleOption(fieldName, id) {
-        const otherIds = selection[fieldName]?.filter(selectedId => selectedId !== id) ?? [];
-        useSelections.setState({
-          [key]: {
-            ...selection,
-            [fieldName]: isSelected(fieldName, id) ? otherIds : [...otherIds, id],
-          },
-        });
-      },
       countMatches: fieldName =>
         countOptionMatches(
           allRows,
@@ -74,14 +78,13 @@ export function useListFilter<Row>(
           selection,
           fields.find(field => field.name === fieldName)!,
         ),
-      clear: () => useSelections.setState({ [key]: {} }),
-    };
-  }, [key, allRows, fields, selection, selectionKey]);
+    }),
+    [controls, allRows, fields, selection, selectionKey],
+  );
 }
 
 /**
- * Returns the filter that the list shows. It follows a new selection in a later render, so that the
- * chips and counts do not wait for the rows. Changed rows pass at once.
+ * Returns a filter that follows a new selection in a later render. Changed rows pass at once.
  */
 export function useDeferredSelection<Row>(filter: ListFilter<Row>): ListFilter<Row> {
   return useHeldValue(filter, useDeferredValue(filter.selectionKey) !== filter.selectionKey);

@@ -1,9 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useDeferredSelection, type ListFilter } from '../filters/useListFilter';
+import {
+  useDeferredSelection,
+  type FilterControls,
+  type ListFilter,
+} from '../filters/useListFilter';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { SectionLabel } from './Card';
@@ -45,14 +49,17 @@ function FilterSections({ filter }: Pick<FilterBarProps, 'filter'>) {
     });
 }
 
-/** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
-export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = () => setIsSheetVisible(false);
-  // Behind the sheet, the bar changes together with the list.
-  const deferredFilter = useDeferredSelection(filter);
-  const barFilter = isSheetVisible ? deferredFilter : filter;
-  const clearButton = <Button label="Clear" variant="link" size="compact" onPress={filter.clear} />;
+function ClearButton({ onPress }: { onPress: () => void }) {
+  return <Button label="Clear" variant="link" size="compact" onPress={onPress} />;
+}
+
+interface ChipRowProps extends Omit<FilterControls, 'isSelected'> {
+  onOpenSheet: () => void;
+  children: ReactNode;
+}
+
+const ChipRow = memo(function ChipRow(props: ChipRowProps) {
+  const { activeOptions, isActive, toggleOption, clear, onOpenSheet, children } = props;
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
@@ -60,29 +67,52 @@ export function FilterBar({ filter, title, submitLabel, children }: FilterBarPro
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="items-center gap-2 px-4"
       >
-        <Chip label="Filter" icon={SlidersHorizontal} onPress={() => setIsSheetVisible(true)} />
-        {barFilter.activeOptions.map(({ fieldName, id, name }) => (
+        <Chip label="Filter" icon={SlidersHorizontal} onPress={onOpenSheet} />
+        {activeOptions.map(({ fieldName, id, name }) => (
           <Chip
             key={`${fieldName}/${id}`}
             label={name}
             accessibilityLabel={`Remove filter ${name}`}
             trailingIcon={X}
             isSelected
-            onPress={() => filter.toggleOption(fieldName, id)}
+            onPress={() => toggleOption(fieldName, id)}
           />
         ))}
         {children}
       </ScrollView>
-      <View className="pr-2">{barFilter.isActive && clearButton}</View>
+      <View className="pr-2">{isActive && <ClearButton onPress={clear} />}</View>
+    </View>
+  );
+});
+
+/** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
+export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const openSheet = useCallback(() => setIsSheetVisible(true), []);
+  const closeSheet = () => setIsSheetVisible(false);
+  // Behind the sheet, the bar changes together with the list.
+  const deferredFilter = useDeferredSelection(filter);
+  const barFilter = isSheetVisible ? deferredFilter : filter;
+  return (
+    <>
+      <ChipRow
+        activeOptions={barFilter.activeOptions}
+        isActive={barFilter.isActive}
+        toggleOption={barFilter.toggleOption}
+        clear={filter.clear}
+        onOpenSheet={openSheet}
+      >
+        {children}
+      </ChipRow>
       <BottomSheet
         title={title}
-        titleAccessory={filter.isActive && clearButton}
+        titleAccessory={filter.isActive && <ClearButton onPress={filter.clear} />}
         isVisible={isSheetVisible}
         onClose={closeSheet}
         footer={<Button label={submitLabel} onPress={closeSheet} />}
       >
         <FilterSections filter={filter} />
       </BottomSheet>
-    </View>
+    </>
   );
 }

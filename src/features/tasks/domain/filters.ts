@@ -57,6 +57,11 @@ export function listQuickFilters(userId: string) {
   ];
 }
 
+/** Returns the type of a list that shows only selections or only punch items. */
+export function getListedType(selection: FilterSelection) {
+  return (['selection', 'punch'] as const).find(type => selection.type?.join() === type);
+}
+
 /** Returns the tasks that a progress summary counts: the listed ones, whatever their status. */
 export function selectSummaryTasks(
   tasks: TaskRow[],

@@ -1,4 +1,10 @@
-import { countOptionMatches, filterRows } from '../matching';
+import {
+  countOptionMatches,
+  createSelectionKey,
+  filterRows,
+  parseSelectionKey,
+  toggleOption,
+} from '../matching';
 
 const roomField = { name: 'room', getOptionIds: row => [row.room] };
 const tagField = { name: 'tag', getOptionIds: row => row.tags };
@@ -25,4 +31,22 @@ test('fields combine with AND', () => {
 test("an option's count ignores the selection in its own field", () => {
   const counts = countOptionMatches(rows, fields, { room: ['kitchen'], tag: ['tile'] }, roomField);
   expect(Object.fromEntries(counts)).toEqual({ kitchen: 1, bath: 1 });
+});
+
+test('toggling an option twice restores the selection', () => {
+  const selection = toggleOption({ room: ['kitchen'] }, 'room', 'bath');
+  expect(toggleOption(selection, 'room', 'bath')).toEqual({ room: ['kitchen'] });
+});
+
+const roomFields = [{ ...roomField, options: [{ id: 'kitchen' }, { id: 'bath' }] }];
+
+test('a selection key does not depend on the order of selecting', () => {
+  expect(createSelectionKey(roomFields, { room: ['bath', 'kitchen'] })).toBe(
+    createSelectionKey(roomFields, { room: ['kitchen', 'bath'] }),
+  );
+});
+
+test('a selection key drops an option that no longer exists', () => {
+  const selectionKey = createSelectionKey(roomFields, { room: ['attic', 'bath'] });
+  expect(parseSelectionKey(selectionKey)).toEqual({ room: ['bath'] });
 });
