@@ -136,3 +136,23 @@ for (const [role, matchCount] of [
     await expect(page.getByTestId('search-match')).toHaveCount(matchCount);
   });
 }
+
+test('"Show all" of a later kind opens the list at that kind', async ({
+  createUser,
+  openPhone,
+}) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  for (let number = 1; number <= 20; number++) {
+    await pro.createTask(project, { title: `Tile wall ${number}` });
+    await pro.createPost(project, { text: `Tile delivery ${number}` });
+  }
+  const page = await openPhone(pro);
+  await openProject(page, project.name);
+  await pressButton(page, 'Search');
+  await fillField(page, 'Search', 'tile');
+
+  await pressButton(page, 'Show all 20 posts');
+
+  await expect(findButton(page, /^Tile delivery 13/)).toBeInViewport();
+});

@@ -26,6 +26,9 @@ test('search', async ({ openPhone }) => {
   await fillField(page, 'Search', 'kitchen');
   await expect(page.getByTestId('search-match').first()).toBeVisible();
   await captureScreen(page, 'search-results');
+  await fillField(page, 'Search', 'e');
+  await pressButton(page, /^Show all \d+ posts/);
+  await captureScreen(page, 'search-expanded');
   await fillField(page, 'Search', 'chimney');
   await expect(findText(page, 'No matches')).toBeVisible();
   await captureScreen(page, 'search-no-matches');

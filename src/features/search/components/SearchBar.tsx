@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { BackButton, Icon, IconButton, TextInput } from '../../../shared/ui';
 
@@ -13,6 +13,8 @@ export const SearchBar = memo(function SearchBar({
   query: string;
   onChange: (query: string) => void;
 }) {
+  // The matches of the first key do not wait for the button to mount.
+  const hasQuery = useDeferredValue(query !== '');
   return (
     <View className="min-h-14 flex-row items-center pl-1 pr-4">
       <BackButton />
@@ -30,7 +32,7 @@ export const SearchBar = memo(function SearchBar({
           enterKeyHint="search"
           className="min-h-11 min-w-0 flex-1 text-[15px]"
         />
-        {query !== '' && (
+        {hasQuery && (
           <IconButton
             icon={X}
             label="Clear search"

@@ -3,7 +3,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, Text as NativeText, View } from 'react-native';
 import { formatRelativeTime } from '../../../shared/format/dates';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { IconTile, Text } from '../../../shared/ui';
@@ -33,16 +33,13 @@ function HighlightedText({ prefix, text, terms, ...props }: HighlightedTextProps
       {prefix}
       {highlightMatches(text, terms).map((segment, index) =>
         segment.isMatch ? (
-          <Text
+          <NativeText
             key={index}
             testID="search-match"
-            variant={props.variant}
-            weight="semibold"
-            color="warning"
-            className="bg-warning-tint"
+            className="bg-warning-tint font-semibold text-warning"
           >
             {segment.text}
-          </Text>
+          </NativeText>
         ) : (
           segment.text
         ),
@@ -102,12 +99,14 @@ interface SearchResultProps {
   project: ProjectView;
   match: SearchMatch;
   terms: string[];
+  className: string;
 }
 
 export const SearchResult = memo(function SearchResult({
   project,
   match,
   terms,
+  className,
 }: SearchResultProps) {
   const navigation = useAppNavigation();
   const { title, details, searchedDetails = [] } = describeMatch(match, project);
@@ -128,7 +127,7 @@ export const SearchResult = memo(function SearchResult({
     <Pressable
       role="button"
       onPress={openItem}
-      className="flex-row items-center gap-3 p-3 active:bg-muted"
+      className={`flex-row items-center gap-3 p-3 active:bg-muted ${className}`}
     >
       {match.kind === 'files' ? (
         <FileThumbnail file={match.row} />

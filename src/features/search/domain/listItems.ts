@@ -1,4 +1,4 @@
-import type { SearchKind, SearchMatch } from './search';
+import type { SearchGroup, SearchKind, SearchMatch } from './search';
 
 const COLLAPSED_MATCH_COUNT = 4;
 
@@ -8,11 +8,7 @@ export type SearchListItem =
   | { type: 'more'; kind: SearchKind; matchCount: number };
 
 /** Returns the heading and rows of one kind, with a last row that expands a long group. */
-export function createListItems(
-  kind: SearchKind,
-  rows: SearchMatch['row'][],
-  isExpanded: boolean,
-): SearchListItem[] {
+function createGroupItems({ kind, rows }: SearchGroup, isExpanded: boolean): SearchListItem[] {
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_MATCH_COUNT);
   const matchCount = rows.length;
   const matches = visibleRows.map((row, index): SearchListItem => ({
@@ -25,4 +21,8 @@ export function createListItems(
   const moreItems: SearchListItem[] =
     visibleRows.length < matchCount ? [{ type: 'more', kind, matchCount }] : [];
   return [{ type: 'heading', kind, matchCount }, ...matches, ...moreItems];
+}
+
+export function createListItems(groups: SearchGroup[], expandedKinds: SearchKind[]) {
+  return groups.flatMap(group => createGroupItems(group, expandedKinds.includes(group.kind)));
 }

@@ -1,7 +1,7 @@
 import { foldText } from '../../../shared/format/folding';
 import type { Collection, Rows, TaskRow } from '../../../shared/sync/collections';
 
-export type ProjectRows = { [Name in Collection]: Rows[Name][] };
+type ProjectRows = { [Name in Collection]: Rows[Name][] };
 
 export type SearchMatch =
   | { kind: 'tasks'; row: Rows['tasks'] }
@@ -15,6 +15,11 @@ export type SearchKind = SearchMatch['kind'];
 export interface SearchGroup {
   kind: SearchKind;
   rows: SearchMatch['row'][];
+}
+
+export interface SearchResults {
+  terms: string[];
+  groups: SearchGroup[];
 }
 
 const TASK_NUMBER_PATTERN = /^#(\d+)$/;
@@ -55,18 +60,8 @@ function searchTasks(tasks: TaskRow[], terms: string[]): TaskRow[] {
   return [...new Set([...numberedTasks, ...filterTasks(tasks, terms)])];
 }
 
-/** Folds every row's text in advance, so that the first key press costs no more than later ones. */
-export function indexProject({ posts, tasks, comments, media }: ProjectRows): void {
-  filterTasks(tasks, []);
-  filterOptions(tasks, []);
-  filterMessages(posts, []);
-  filterMessages(comments, []);
-  filterFiles(media, []);
-}
-
 /** Finds the rows that contain every term, grouped by kind and newest first. */
 export function searchProject(rows: ProjectRows, terms: string[]): SearchGroup[] {
-  if (terms.length === 0) return [];
   const groups = [
     { kind: 'tasks', rows: searchTasks(rows.tasks, terms) },
     { kind: 'options', rows: filterOptions(rows.tasks, terms) },

@@ -1,45 +1,56 @@
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { EmptyState, LoadingState, Screen } from '../../../shared/ui';
+import { EmptyState, LoadingState, Screen, ViewSwitcher } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
+import { CollapsedResults } from '../components/CollapsedResults';
+import { ExpandedResults } from '../components/ExpandedResults';
 import { SearchBar } from '../components/SearchBar';
-import { SearchResultList } from '../components/SearchResultList';
-import { useSearchScreen } from '../hooks/useSearchScreen';
+import { useSearchScreen, type SearchView } from '../hooks/useSearchScreen';
+
+const PRERENDERED_VIEWS: SearchView[] = ['collapsed'];
 
 function ProjectSearch({ project }: { project: ProjectView }) {
-  const { query, setQuery, terms, groups, incompleteCollection, retry } = useSearchScreen(
-    project.id,
-  );
+  const screen = useSearchScreen(project.id);
+  const listProps = { project, results: screen.results, onExpand: screen.expandKind };
 
-  function renderContent() {
-    if (terms.length === 0) {
-      return (
-        <EmptyState
-          illustration="search"
-          title="Find anything on this job"
-          message="Search posts, comments, tasks, selections and file names. Type #12 to jump to a task."
-        />
-      );
+  function renderView(view: SearchView) {
+    switch (view) {
+      case 'hint':
+        return (
+          <EmptyState
+            illustration="search"
+            title="Find anything on this job"
+            message="Search posts, comments, tasks, selections and file names. Type #12 to jump to a task."
+          />
+        );
+      case 'loading':
+        return <LoadingState shape="rows" error={screen.error} onRetry={screen.retry} />;
+      case 'noMatches':
+        return (
+          <EmptyState
+            illustration="search"
+            title="No matches"
+            message="Check the spelling, or try fewer words."
+          />
+        );
+      case 'collapsed':
+        return <CollapsedResults {...listProps} />;
+      case 'expanded':
+        return (
+          screen.view === 'expanded' && (
+            <ExpandedResults {...listProps} expandedKinds={screen.expandedKinds} />
+          )
+        );
     }
-    if (groups.length === 0 && incompleteCollection)
-      return <LoadingState shape="rows" error={incompleteCollection.error} onRetry={retry} />;
-    if (groups.length === 0)
-      return (
-        <EmptyState
-          illustration="search"
-          title="No matches"
-          message="Check the spelling, or try fewer words."
-        />
-      );
-    // Other terms are another list, which starts collapsed and at its top.
-    return (
-      <SearchResultList key={terms.join(' ')} project={project} groups={groups} terms={terms} />
-    );
   }
 
   return (
     <Screen>
-      <SearchBar query={query} onChange={setQuery} />
-      {renderContent()}
+      <SearchBar query={screen.query} onChange={screen.changeQuery} />
+      <ViewSwitcher
+        activeKey={screen.view}
+        prerenderedKeys={PRERENDERED_VIEWS}
+        renderView={renderView}
+      />
     </Screen>
   );
 }
