@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { formatCount } from '../../../shared/format/text';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useRootNavigation } from '../../../shared/navigation/useRootNavigation';
 import { Text } from '../../../shared/ui';
+import type { DraftAttachment } from '../domain/draftAttachments';
 import { useAttachedFiles } from '../hooks/useAttachedFiles';
 import { FileRow, UnavailableFileRow } from './FileRow';
 import { PhotoGrid } from './PhotoGrid';
@@ -13,15 +14,17 @@ const PREVIEW_DOCUMENT_COUNT = 3;
 interface AttachmentListProps {
   projectId: string;
   mediaIds: string[];
+  /** The same files as their editor holds them, for an item that is not saved yet. */
+  drafts?: DraftAttachment[];
   /** Shows only the first files and counts the rest, as a feed row does. */
   isPreview?: boolean;
 }
 
-function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentListProps) {
-  const navigation = useAppNavigation();
+function AttachedFiles({ projectId, mediaIds, drafts, isPreview = false }: AttachmentListProps) {
+  const navigation = useRootNavigation();
   const { photos, documents, unavailableIds, isLoading } = useAttachedFiles(
     projectId,
-    mediaIds.map(mediaId => ({ mediaId })),
+    drafts ?? mediaIds.map(mediaId => ({ mediaId })),
   );
   const listedDocuments = isPreview ? documents.slice(0, PREVIEW_DOCUMENT_COUNT) : documents;
   const unlistedCount = documents.length - listedDocuments.length;
@@ -68,7 +71,7 @@ function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentLis
   );
 }
 
-/** The photos and documents of a saved post, task or comment. */
+/** The photos and documents of a post, task or comment. */
 export function AttachmentList(props: AttachmentListProps) {
   return props.mediaIds.length > 0 ? <AttachedFiles {...props} /> : null;
 }

@@ -1,22 +1,23 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { Icon, Text } from '../../../shared/ui';
+import { Icon, Text, useIsHidden } from '../../../shared/ui';
 import { Collapsible } from '../../../shared/ui/Collapsible';
-import { getBannerText } from '../domain/bannerText';
+import { getBannerText, type SyncStatus } from '../domain/bannerText';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
 function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
   const navigation = useAppNavigation();
+  const isHidden = useIsHidden();
   const color = hasFailure ? 'danger' : 'warning';
 
   // iOS has no live regions. Covered screens have a banner too, and only the visible one speaks.
   useEffect(() => {
-    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
-  }, [navigation, text]);
+    if (navigation.isFocused() && !isHidden) AccessibilityInfo.announceForAccessibility(text);
+  }, [navigation, isHidden, text]);
 
   return (
     <View className="px-4 pb-1 pt-2">
@@ -43,13 +44,17 @@ function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
   );
 }
 
-/** Says that the phone is offline or that a change was not sent, and opens the unsent changes. */
-export function SyncBanner() {
-  const status = useSyncStatus();
+const CollapsibleBanner = memo(function CollapsibleBanner({ status }: { status: SyncStatus }) {
   const text = getBannerText(status);
   return (
     <Collapsible>
       {text ? <Banner text={text} hasFailure={status.failedCount > 0} /> : null}
     </Collapsible>
   );
+});
+
+/** Says that the phone is offline or that a change was not sent, and opens the unsent changes. */
+export function SyncBanner() {
+  // A write shows its row first, and changes the banner's count in a later render.
+  return <CollapsibleBanner status={useDeferredValue(useSyncStatus())} />;
 }

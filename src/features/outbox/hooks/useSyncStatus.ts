@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSync } from '../../../shared/session/hooks';
@@ -15,5 +16,5 @@ export function useSyncStatus(): SyncStatus {
       return { waitingCount, failedCount: changes.length - waitingCount };
     }),
   );
-  return { isOffline, ...counts };
+  return useMemo(() => ({ isOffline, ...counts }), [isOffline, counts]);
 }

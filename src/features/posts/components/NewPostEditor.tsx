@@ -19,13 +19,7 @@ export function NewPostEditor({
       project={project}
       state={state}
       header={
-        <EditorHeader
-          title="New post"
-          submitLabel="Post"
-          isBusy={state.isSubmitting}
-          onSubmit={submit}
-          onCancel={cancel}
-        />
+        <EditorHeader title="New post" submitLabel="Post" onSubmit={submit} onCancel={cancel} />
       }
       notice={isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
     />

@@ -12,14 +12,7 @@ export function SavedPostEditor(props: SavedPostEditorProps) {
     <PostEditor
       project={project}
       state={state}
-      header={
-        <EditorHeader
-          title="Edit post"
-          submitLabel="Save"
-          isBusy={state.isSubmitting}
-          onSubmit={submit}
-        />
-      }
+      header={<EditorHeader title="Edit post" submitLabel="Save" onSubmit={submit} />}
       notice={
         <>
           {draft.initialValue && <RestoredDraftNotice />}

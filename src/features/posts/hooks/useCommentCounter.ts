@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { PostRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import { countCommentsByParent } from '../domain/feed';
@@ -6,5 +7,8 @@ import { countCommentsByParent } from '../domain/feed';
 export function useCommentCounter(projectId: string) {
   const { rows, isComplete } = useCollection(projectId, 'comments');
   const counts = countCommentsByParent(rows);
-  return (post: PostRow) => (isComplete ? (counts.get(post.id) ?? 0) : post.commentCount);
+  return useCallback(
+    (post: PostRow) => (isComplete ? (counts.get(post.id) ?? 0) : post.commentCount),
+    [counts, isComplete],
+  );
 }

@@ -20,6 +20,7 @@ import {
   preselectLabel,
   type PostForm,
 } from '../domain/postForm';
+import { useComposedPostPublisher } from './useComposedPost';
 import { useDraftAdditionListener } from './usePostDraftWriter';
 import { usePostFilter } from './usePostFilter';
 import { usePostForm } from './usePostForm';
@@ -57,6 +58,8 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
     initialValues,
     withErrorToast(values => (hasContent(values) ? draft.saveDraft(values) : draft.clearDraft())),
   );
+  const [postId] = useState(() => generateUuid());
+  useComposedPostPublisher(project.id, postId, state.values);
   useDraftAdditionListener(project.id, addition =>
     state.updateValues(appendToForm(state.values, addition)),
   );
@@ -69,7 +72,7 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
     await state.enqueuePost({
       type: 'post.create',
       projectId: project.id,
-      rowId: generateUuid(),
+      rowId: postId,
       body,
     });
     withErrorToast(draft.clearDraft)();

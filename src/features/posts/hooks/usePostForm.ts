@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { UserFacingError } from '../../../shared/api/errors';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
-import { createSubmitHandler, showToast } from '../../../shared/ui';
+import { showToast, useLocalSubmit } from '../../../shared/ui';
 import { createUploadChanges, useAttachmentEditor } from '../../attachments';
 import { useMentionInput } from '../../comments';
 import type { ProjectView } from '../../projects';
@@ -19,7 +19,8 @@ export function usePostForm(
 ) {
   const sync = useSync();
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues });
-  const { errors, isSubmitting, isSubmitted } = form.formState;
+  const { errors, isSubmitted } = form.formState;
+  const submitLocally = useLocalSubmit(form, postFormSchema);
   const values = useWatch({ control: form.control, compute: current => current });
 
   function updateValues(fields: Partial<PostForm>) {
@@ -30,7 +31,7 @@ export function usePostForm(
     const isTooLong = !postFormSchema.shape.text.safeParse(nextValues.text).success;
     if (isSubmitted) void form.trigger();
     else if (isTooLong) void form.trigger('text');
-    else form.clearErrors('text');
+    else form.clearErrors(['text', 'root']);
     onChange?.(nextValues);
   }
 
@@ -71,13 +72,12 @@ export function usePostForm(
     );
     for (const name of missingLabels) form.setValue(name, '');
     if (missingLabels.length > 0) showToast('A post needs a room and a category.');
-    createSubmitHandler(form, save)();
+    submitLocally(save);
   }
 
   return {
     values,
     errors,
-    isSubmitting,
     updateValues,
     attachmentEditor,
     mentionInput,

@@ -1,29 +1,39 @@
 import { formatCount } from '../../../shared/format/text';
-import { Button, EmptyState, FilterBar, FloatingButton, LoadingState } from '../../../shared/ui';
+import {
+  Button,
+  EmptyState,
+  FilterBar,
+  FloatingButton,
+  LoadingState,
+  ViewSwitcher,
+} from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { PostList } from '../components/PostList';
+import { FilteredFeed } from '../components/FilteredFeed';
 import { usePostsScreen } from '../hooks/usePostsScreen';
 
 export function PostsScreen({ project }: { project: ProjectView }) {
-  const { filter, listFilter, hasPosts, isLoading, error, refreshProps, openCompose } =
+  const { posts, filter, prerenderedKeys, isLoading, error, refreshProps, openCompose } =
     usePostsScreen(project);
+  const hasPosts = posts.length > 0;
 
   function renderPosts() {
     if (isLoading)
       return <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />;
-    if (listFilter.rows.length > 0) {
-      // Another selection is another list, which starts at its top.
-      return <PostList key={listFilter.selectionKey} project={project} posts={listFilter.rows} />;
-    }
     if (hasPosts) {
       return (
-        <EmptyState
-          illustration="search"
-          title="No posts match"
-          message="Try other rooms or categories."
-        >
-          <Button label="Show all posts" variant="secondary" onPress={filter.clear} />
-        </EmptyState>
+        <ViewSwitcher
+          activeKey={filter.selectionKey}
+          prerenderedKeys={prerenderedKeys}
+          renderView={selectionKey => (
+            <FilteredFeed
+              project={project}
+              posts={posts}
+              fields={filter.fields}
+              selectionKey={selectionKey}
+              onClearFilter={filter.clear}
+            />
+          )}
+        />
       );
     }
     return (
