@@ -30,3 +30,23 @@ test('a project without posts offers no filter', async ({ workspace, openPhone }
   await expect(findButton(page, 'Write the first post')).toBeVisible();
   await expect(findButton(page, 'Filter')).toHaveCount(0);
 });
+
+test('a post that arrives does not move a feed that is scrolled down', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { pro, team, project } = workspace;
+  for (let number = 1; number <= 20; number++)
+    await pro.createPost(project, { text: `Day ${number}` });
+  const page = await openFeed(openPhone, pro, project);
+  await findArticle(page, 'Day 20').hover();
+  await page.mouse.wheel(0, 300);
+  await expect(findArticle(page, 'Day 20')).not.toBeInViewport();
+  const boxBefore = await findArticle(page, 'Day 16').boundingBox();
+
+  await team.createPost(project, { text: 'Drywall starts' });
+  await pressButton(page, 'Filter');
+  await pressButton(page, 'Show 21 posts');
+
+  expect(await findArticle(page, 'Day 16').boundingBox()).toEqual(boxBefore);
+});

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
+import { ListScrollView } from './ListScrollView';
 
 /** FlashList positions all of its data before it draws a row, so it gets more as the user scrolls. */
 const INITIAL_ITEM_LIMIT = 100;
@@ -17,10 +18,9 @@ const firstFrameProps = {
   rows: { initialDrawBatchSize: 8 },
 };
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached'> {
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached' | 'onScroll'> {
   data: Item[];
   shape: keyof typeof firstFrameProps;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /**
@@ -32,6 +32,10 @@ export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
   const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
   const items = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
   const raiseItemLimit = useCallback(() => setItemLimit(limit => limit * ITEM_LIMIT_FACTOR), []);
+  // Until its first scroll, the list stays at its top when rows arrive. It may be hidden, and then
+  // `autoscrollToTopThreshold` cannot be relied on.
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const recordScroll = useCallback(() => setHasScrolled(true), []);
   return (
     <FlashList
       data={items}
@@ -39,8 +43,13 @@ export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
       onEndReachedThreshold={END_THRESHOLD}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+      renderScrollComponent={ListScrollView}
       overrideProps={firstFrameProps[shape]}
       {...props}
+      onScroll={recordScroll}
+      maintainVisibleContentPosition={
+        hasScrolled ? props.maintainVisibleContentPosition : { disabled: true }
+      }
     />
   );
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { CardSegment, useListPadding } from '../../../shared/ui';
+import { CardSegment, List, useListPadding } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { FileRow } from './FileRow';
 
@@ -20,8 +19,9 @@ export function FileList({
   ...rowProps
 }: FileListProps & { project: ProjectView }) {
   return (
-    <FlashList
+    <List
       {...refreshProps}
+      shape="rows"
       data={files}
       keyExtractor={file => file.id}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 100 }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,7 +5,7 @@ import { memo, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { Icon, ProgressBar, SectionLabel, Text, useListPadding } from '../../../shared/ui';
+import { Icon, List, ProgressBar, SectionLabel, Text, useListPadding } from '../../../shared/ui';
 import type { FileStatus } from '../domain/fileStatus';
 import { buildPhotoGrid, GRID_COLUMN_COUNT } from '../domain/photoGrid';
 import { useFileStatus } from '../hooks/useFileStatus';
@@ -84,8 +83,9 @@ export function PhotoGrid({ files, refreshProps, footer, ...tileProps }: FileLis
   }
 
   return (
-    <FlashList
+    <List
       {...refreshProps}
+      shape="rows"
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
