@@ -1,64 +1,47 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import { DocumentsScreen } from '../features/documents';
 import { PeopleScreen } from '../features/members';
 import { SyncBanner } from '../features/outbox';
 import { PostsScreen } from '../features/posts';
-import {
-  ArchivedNotice,
-  ProjectGate,
-  ProjectHeader,
-  ReadMarkRecorder,
-  type ProjectView,
-} from '../features/projects';
+import { ArchivedNotice, ProjectGate, ProjectHeader, ReadMarkRecorder } from '../features/projects';
 import { TasksScreen } from '../features/tasks';
 import type { ProjectTab } from '../shared/navigation/projectRoutes';
 import type { ScreenProps } from '../shared/navigation/routes';
+import { useRootNavigation } from '../shared/navigation/useRootNavigation';
 import { useSync } from '../shared/session/hooks';
-import { Screen, SegmentedRow } from '../shared/ui';
+import { Screen, SegmentedRow, ViewSwitcher } from '../shared/ui';
 
 const tabs = [
-  { value: 'posts', label: 'Posts', Content: memo(PostsScreen) },
-  { value: 'tasks', label: 'Tasks', Content: memo(TasksScreen) },
-  { value: 'documents', label: 'Docs', Content: memo(DocumentsScreen) },
-  { value: 'people', label: 'People', Content: memo(PeopleScreen) },
+  { value: 'posts', label: 'Posts' },
+  { value: 'tasks', label: 'Tasks' },
+  { value: 'documents', label: 'Docs' },
+  { value: 'people', label: 'People' },
 ] as const;
 
-/**
- * A visited tab keeps its state, scroll position and layout: a FlashList that measured its rows as
- * 0 points high would mount all of them. `Activity` cannot hide a tab, because NativeWind does not
- * renew its subscriptions when the tab's effects restart.
- */
-function TabContents({ project, activeTab }: { project: ProjectView; activeTab: ProjectTab }) {
-  const [visitedTabs, setVisitedTabs] = useState<ProjectTab[]>([]);
-  if (!visitedTabs.includes(activeTab)) setVisitedTabs([...visitedTabs, activeTab]);
-  return (
-    <View className="flex-1">
-      {tabs
-        .filter(({ value }) => visitedTabs.includes(value))
-        .map(({ value, Content }) => {
-          const isActive = value === activeTab;
-          return (
-            <View
-              key={value}
-              aria-hidden={!isActive}
-              className={`absolute inset-0 ${isActive ? '' : 'invisible'}`}
-              style={{ pointerEvents: isActive ? 'auto' : 'none' }}
-            >
-              <Content project={project} />
-            </View>
-          );
-        })}
-    </View>
-  );
+const tabValues = tabs.map(({ value }) => value);
+
+const tabScreens = {
+  posts: memo(PostsScreen),
+  tasks: memo(TasksScreen),
+  documents: memo(DocumentsScreen),
+  people: memo(PeopleScreen),
+};
+
+interface ProjectTabsProps {
+  projectId: string;
+  activeTab?: ProjectTab;
 }
 
-export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
-  const { projectId, tab: activeTab = 'posts' } = route.params;
+const ProjectTabs = memo(function ProjectTabs({
+  projectId,
+  activeTab = 'posts',
+}: ProjectTabsProps) {
+  const navigation = useRootNavigation();
   const { cache } = useSync();
   useEffect(() => void cache.preloadProject(projectId), [cache, projectId]);
   return (
-    <ProjectGate key={projectId} projectId={projectId}>
+    <ProjectGate projectId={projectId}>
       {project => (
         <Screen>
           <ProjectHeader project={project} />
@@ -66,15 +49,35 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
             <SegmentedRow<ProjectTab>
               segments={tabs}
               value={activeTab}
-              onChange={tab => navigation.setParams({ tab })}
+              onChange={tab => navigation.navigate('Project', { projectId, tab }, { pop: true })}
             />
           </View>
           <SyncBanner />
           {project.archived && <ArchivedNotice className="mx-4 mt-2" />}
-          <TabContents project={project} activeTab={activeTab} />
+          <ViewSwitcher
+            activeKey={activeTab}
+            prerenderedKeys={tabValues}
+            renderView={tab => {
+              const TabScreen = tabScreens[tab];
+              return <TabScreen project={project} />;
+            }}
+          />
           <ReadMarkRecorder projectId={projectId} />
         </Screen>
       )}
     </ProjectGate>
+  );
+});
+
+export function ProjectScreen({ route }: ScreenProps<'Project'>) {
+  const { projectId, tab, prerenderedIds } = route.params;
+  return (
+    <ViewSwitcher
+      activeKey={prerenderedIds ? undefined : projectId}
+      prerenderedKeys={prerenderedIds ?? []}
+      renderView={id => (
+        <ProjectTabs projectId={id} activeTab={id === projectId ? tab : undefined} />
+      )}
+    />
   );
 }

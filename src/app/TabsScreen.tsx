@@ -14,6 +14,7 @@ import { ProjectsScreen } from '../features/projects';
 import { MyTasksScreen } from '../features/tasks';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { fontFamilies, Icon, useColors, type IconComponent } from '../shared/ui';
+import { ProjectPreloader } from './ProjectPreloader';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -30,7 +31,7 @@ function ProjectsTab() {
   return <ProjectsScreen banner={<SyncBanner />} />;
 }
 
-export function TabsScreen() {
+function BottomTabs() {
   const colors = useColors();
   const unreadCount = useInboxUnreadCount();
   const { bottom } = useSafeAreaInsets();
@@ -70,5 +71,14 @@ export function TabsScreen() {
         options={createTabOptions('Account', CircleUser)}
       />
     </Tabs.Navigator>
+  );
+}
+
+export function TabsScreen() {
+  return (
+    <>
+      <BottomTabs />
+      <ProjectPreloader />
+    </>
   );
 }

@@ -3,7 +3,8 @@ import type { Schemas } from '../api/types';
 export type ProjectTab = 'posts' | 'tasks' | 'documents' | 'people';
 
 export type ProjectRoutes = {
-  Project: { projectId: string; tab?: ProjectTab };
+  /** Only the preloaded route has `prerenderedIds`. It mounts those projects and shows none. */
+  Project: { projectId: string; tab?: ProjectTab; prerenderedIds?: string[] };
   NewProject: undefined;
   ProjectSettings: { projectId: string };
   EditProject: { projectId: string };

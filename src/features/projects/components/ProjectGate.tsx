@@ -10,9 +10,21 @@ interface ProjectGateProps {
   children: (project: ProjectView) => ReactNode;
 }
 
+function UnavailableState() {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      illustration="locked"
+      title="You're no longer in this project"
+      message="Ask the project owner for a new invite if you still need it."
+    >
+      <Button label="Back to projects" onPress={() => navigation.popTo('Tabs')} />
+    </EmptyState>
+  );
+}
+
 /** Renders a screen once its project is on the phone, and otherwise says why it is not. */
 export function ProjectGate({ projectId, children }: ProjectGateProps) {
-  const navigation = useAppNavigation();
   const { puller } = useSync();
   const { project, error, isUnavailable } = useProject(projectId);
   if (project && !isUnavailable) return children(project);
@@ -20,13 +32,7 @@ export function ProjectGate({ projectId, children }: ProjectGateProps) {
     <Screen>
       <Header title="" />
       {isUnavailable ? (
-        <EmptyState
-          illustration="locked"
-          title="You're no longer in this project"
-          message="Ask the project owner for a new invite if you still need it."
-        >
-          <Button label="Back to projects" onPress={() => navigation.popTo('Tabs')} />
-        </EmptyState>
+        <UnavailableState />
       ) : (
         <LoadingState
           shape="cards"

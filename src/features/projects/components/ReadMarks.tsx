@@ -5,6 +5,7 @@ import { unwrapReply } from '../../../shared/api/client';
 import { useSync } from '../../../shared/session/hooks';
 import type { CachedSource } from '../../../shared/sync/cachedSource';
 import { useIsOffline } from '../../../shared/sync/hooks';
+import { useIsHidden } from '../../../shared/ui';
 import { isReadMarkUnsent } from '../domain/counts';
 import { useProjectList } from '../hooks/useProject';
 import { useReadMarks, useReadMarkWriter } from '../hooks/useReadMarks';
@@ -22,7 +23,7 @@ function useNewestCreatedAt<Row extends { createdAt: string }>(source: CachedSou
   );
 }
 
-/** Marks the posts and comments on the phone as read, while it is mounted in the foreground. */
+/** Marks the posts and comments on the phone as read, while the app is in the foreground and its view is not hidden. */
 export function ReadMarkRecorder({ projectId }: { projectId: string }) {
   const { posts, comments } = useSync().cache.getProjectSources(projectId).collections;
   const newestPostAt = useNewestCreatedAt(posts);
@@ -30,10 +31,11 @@ export function ReadMarkRecorder({ projectId }: { projectId: string }) {
   const readAt = newestPostAt > newestCommentAt ? newestPostAt : newestCommentAt;
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const writeReadMark = useReadMarkWriter();
+  const isVisible = !useIsHidden() && appState !== 'background';
   useEffect(() => {
     // After a storage failure the mark is still in memory, from where it is sent.
-    if (appState !== 'background') writeReadMark(projectId, readAt).catch(() => undefined);
-  }, [appState, projectId, readAt, writeReadMark]);
+    if (isVisible) writeReadMark(projectId, readAt).catch(() => undefined);
+  }, [isVisible, projectId, readAt, writeReadMark]);
   return null;
 }
 
