@@ -1,5 +1,12 @@
 import { fillField, findButton, pressButton } from './support/actions';
-import { chooseLabels, expect, findArticle, openFeed, test } from './support/posts';
+import {
+  chooseLabels,
+  createDailyPosts,
+  expect,
+  findArticle,
+  openFeed,
+  test,
+} from './support/posts';
 
 for (const [position, offset] of [
   ['at its top', 0],
@@ -10,8 +17,7 @@ for (const [position, offset] of [
     openPhone,
   }) => {
     const { pro, project } = workspace;
-    for (let number = 1; number <= 20; number++)
-      await pro.createPost(project, { text: `Day ${number}` });
+    await createDailyPosts(pro, project, 20);
     const page = await openFeed(openPhone, pro, project);
     await findArticle(page, 'Day 20').hover();
     await page.mouse.wheel(0, offset);
@@ -36,8 +42,7 @@ test('a post that arrives does not move a feed that is scrolled down', async ({
   openPhone,
 }) => {
   const { pro, team, project } = workspace;
-  for (let number = 1; number <= 20; number++)
-    await pro.createPost(project, { text: `Day ${number}` });
+  await createDailyPosts(pro, project, 20);
   const page = await openFeed(openPhone, pro, project);
   await findArticle(page, 'Day 20').hover();
   await page.mouse.wheel(0, 300);

@@ -8,7 +8,14 @@ import {
   pressButton,
   pressRow,
 } from './support/actions';
-import { chooseLabels, expect, findArticle, openFeed, test } from './support/posts';
+import {
+  chooseLabels,
+  createDailyPosts,
+  expect,
+  findArticle,
+  openFeed,
+  test,
+} from './support/posts';
 
 /** Finds the elements with `text` that are mounted and hidden. */
 function findHiddenText(page, text) {
@@ -57,8 +64,7 @@ test('a long prerendered feed opens at a post that arrived meanwhile', async ({
   openPhone,
 }) => {
   const { pro, team, project } = workspace;
-  for (let number = 1; number <= 20; number++)
-    await pro.createPost(project, { text: `Day ${number}` });
+  await createDailyPosts(pro, project, 20);
   const page = await openFeed(openPhone, pro, project);
   await leaveProject(page, 'Day 20');
   await team.createPost(project, { text: 'Drywall starts' });

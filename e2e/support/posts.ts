@@ -37,6 +37,12 @@ export const test = base.extend({
   workspace: async ({ createUser }, use) => use(await createStaffedProject(createUser)),
 });
 
+/** Creates the posts "Day 1" to "Day <postCount>", in that order. */
+export async function createDailyPosts(user, project, postCount) {
+  for (let number = 1; number <= postCount; number++)
+    await user.createPost(project, { text: `Day ${number}` });
+}
+
 export function createComment(user, post, text, fields = {}) {
   return user.request('POST', `/projects/${post.projectId}/comments`, {
     parentType: 'post',
