@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { collections } from '../../../src/shared/sync/collections';
+import { collections } from '../../../src/shared/sync/collectionDefinitions';
 import { storagePaths } from '../../../src/shared/sync/keys';
 import { isRejected } from '../../../src/shared/sync/operations';
 import { MARKER_PATTERN } from './intents';

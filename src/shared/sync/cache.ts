@@ -6,6 +6,7 @@ import { listKeys, removeByPrefix } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
 import { CachedCollection, type Page, type PageQuery } from './cachedCollection';
 import { CachedResource } from './cachedSource';
+import { collections as collectionNames, getDefinition } from './collectionDefinitions';
 import type { Collection, Rows } from './collections';
 import { queryKeys, storagePaths } from './keys';
 
@@ -18,8 +19,7 @@ export interface ProjectSources {
 }
 
 function listSources({ project, members, collections }: ProjectSources) {
-  const { posts, tasks, comments, media } = collections;
-  return [project, members, posts, tasks, comments, media];
+  return [project, members, ...Object.values(collections)];
 }
 
 /** One user's copy of server data. Projects load on demand. */
@@ -76,9 +76,11 @@ export class Cache {
 
   /** Reads a project's stored rows into memory, starting with those that its feed waits for. */
   async preloadProject(projectId: string): Promise<void> {
-    const { posts, media, tasks, comments } = this.getProjectSources(projectId).collections;
-    await Promise.all([posts.load(), media.load()]);
-    await Promise.all([tasks.load(), comments.load()]);
+    const { collections } = this.getProjectSources(projectId);
+    const loadAll = (names: Collection[]) =>
+      Promise.all(names.map(name => collections[name].load()));
+    await loadAll(collectionNames.filter(name => getDefinition(name).isReadFirst));
+    await loadAll(collectionNames);
   }
 
   /** Lists the projects that have data on this phone. */
@@ -110,7 +112,7 @@ export class Cache {
       queryKey: queryKeys.project(projectId),
       predicate: query => !sourceKeys.includes(query.queryHash),
     });
-    this.forgetFileUris([path]);
+    this.removeFileQueries([path]);
   }
 
   dispose(): void {
@@ -146,11 +148,11 @@ export class Cache {
   private async eraseMediaFiles(projectId: string, mediaIds: string[]): Promise<void> {
     const paths = mediaIds.map(id => storagePaths.mediaCache(this.userId, projectId, id));
     await Promise.all(paths.map(path => this.services.files.remove(path)));
-    this.forgetFileUris(paths);
+    this.removeFileQueries(paths);
   }
 
   /** Drops the URIs of erased files, so that a restored file is downloaded again. */
-  private forgetFileUris(directories: string[]): void {
+  private removeFileQueries(directories: string[]): void {
     this.queryClient.removeQueries({
       predicate: ({ queryKey: [kind, path] }) =>
         kind === 'file' && directories.some(directory => String(path).startsWith(`${directory}/`)),
@@ -168,15 +170,12 @@ export class Cache {
     });
     const fetchPage = (name: Collection, query: PageQuery): Promise<unknown> =>
       unwrapReply(api.GET(`/projects/{id}/${name}`, { params: { path, query } }));
-    const createCollection = <Name extends Collection>(
-      name: Name,
-      onRowsRemoved?: (ids: string[]) => Promise<unknown>,
-    ) =>
-      new CachedCollection<Rows[Name]>({
+    const createCollection = (name: Collection) =>
+      new CachedCollection({
         ...getOptions(name),
-        onRowsRemoved,
+        onRowsRemoved: name === 'media' ? ids => this.eraseMediaFiles(projectId, ids) : undefined,
         onUnreadable: () => this.onUnreadable(projectId, name),
-        fetchPage: query => fetchPage(name, query) as Promise<Page<Rows[Name]>>,
+        fetchPage: query => fetchPage(name, query) as Promise<Page<Rows[Collection]>>,
       });
     return {
       project: new CachedResource(getOptions('project'), () =>
@@ -185,12 +184,9 @@ export class Cache {
       members: new CachedResource(getOptions('members'), () =>
         unwrapReply(api.GET('/projects/{id}/members', { params: { path } })),
       ),
-      collections: {
-        posts: createCollection('posts'),
-        tasks: createCollection('tasks'),
-        comments: createCollection('comments'),
-        media: createCollection('media', mediaIds => this.eraseMediaFiles(projectId, mediaIds)),
-      },
+      collections: Object.fromEntries(
+        collectionNames.map(name => [name, createCollection(name)]),
+      ) as CollectionSources,
     };
   }
 }

@@ -1,6 +1,7 @@
 import type { Cache } from './cache';
 import { getHandler, type Change } from './changes';
 import type { CachedSource } from './cachedSource';
+import { getDefinition } from './collectionDefinitions';
 import type { Collection, Rows } from './collections';
 import { applyOperations, isShownIn, type Operation } from './operations';
 
@@ -28,28 +29,41 @@ export async function readRows<Name extends Collection>(
   return getLoadedRows(cache, operations, projectId, collection);
 }
 
-/** Lists the comments and attachments that the server deletes together with the change's row. */
+/** Returns the post or task that the row of an update or a deletion belongs to. */
+export async function readParentId(
+  cache: Cache,
+  operations: Operation[],
+  change: Change,
+): Promise<string | undefined> {
+  const { collection, effect } = getHandler(change);
+  if (effect === 'create') return undefined;
+  const rows = await readRows(cache, operations, change.projectId, collection);
+  const row = rows.find(({ id }) => id === change.rowId);
+  return row && getDefinition(collection).getParentId(row);
+}
+
+/** Lists the child rows and attachments that the server deletes together with the change's row. */
 export async function listCascadedIds(
   cache: Cache,
   operations: Operation[],
   change: Change,
 ): Promise<string[] | undefined> {
-  const { collection, effect } = getHandler(change);
-  if (effect !== 'delete' || collection === 'media') return undefined;
-  const [items, comments, media] = await Promise.all([
-    readRows(cache, operations, change.projectId, collection),
-    readRows(cache, operations, change.projectId, 'comments'),
-    readRows(cache, operations, change.projectId, 'media'),
-  ]);
-  const thread = comments.filter(comment => comment.parentId === change.rowId);
-  const mediaIds = new Set(
-    [...items.filter(item => item.id === change.rowId), ...thread].flatMap(item => [
-      ...item.mediaIds,
-      ...('options' in item ? item.options.map(option => option.mediaId) : []),
-    ]),
-  );
+  const { collection, effect, relatedCollections } = getHandler(change);
+  if (effect !== 'delete' || relatedCollections.length === 0) return undefined;
+  const childIds: string[] = [];
+  const mediaIds = new Set<string>();
+  for (const name of [collection, ...relatedCollections]) {
+    const definition = getDefinition(name);
+    for (const row of await readRows(cache, operations, change.projectId, name)) {
+      const isChild = definition.getParentId(row) === change.rowId;
+      if (isChild) childIds.push(row.id);
+      if (isChild || row.id === change.rowId)
+        for (const id of definition.listMediaIds(row)) mediaIds.add(id);
+    }
+  }
+  const media = await readRows(cache, operations, change.projectId, 'media');
   const attachments = media.filter(
     file => file.isAttachment && !file.isLocked && mediaIds.has(file.id),
   );
-  return [...thread, ...attachments].map(row => row.id);
+  return [...childIds, ...attachments.map(file => file.id)];
 }

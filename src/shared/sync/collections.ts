@@ -1,9 +1,6 @@
 import type { Comment, Media, Post, Task } from '../api/types';
 import type { LocalFile } from '../ports/fileStore';
 
-export const collections = ['posts', 'tasks', 'comments', 'media'] as const;
-export type Collection = (typeof collections)[number];
-
 /** The unsent operation that a row shows. */
 export interface PendingState {
   state: 'waiting' | 'failed';
@@ -22,6 +19,11 @@ export interface Rows {
   comments: Comment & Pending;
   media: Media & Pending & { localFile?: LocalFile };
 }
+
+export type Collection = keyof Rows;
+
+/** A row with the name of its collection. */
+export type Item = { [Name in Collection]: { collection: Name; row: Rows[Name] } }[Collection];
 
 export type PostRow = Rows['posts'];
 export type TaskRow = Rows['tasks'];

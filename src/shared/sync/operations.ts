@@ -12,9 +12,9 @@ export interface Operation {
   createdAt: string;
   change: Change;
   /**
-   * - `waiting`: not yet accepted by the server.
+   * - `waiting`: not yet accepted by the server. It is not sent after a rejected change to its item.
    * - `acknowledged`: accepted, and shown until a later pull is stored.
-   * - `failed`: refused, or dependent on a failed operation.
+   * - `failed`: refused, or in need of a row whose creation failed.
    * - `obsolete`: its item was deleted on the server.
    * - `discarded`: given up while in doubt, and waiting to be revoked on the server.
    */
@@ -24,6 +24,10 @@ export interface Operation {
   /** Upload attempts that failed while the server was reachable. */
   failureCount: number;
   userMessage?: string;
+  /** The `code` of the server's refusal. */
+  errorCode?: string;
+  /** The post or task that the changed row belongs to, as the cache had it. */
+  parentId?: string;
   /** For a deletion, the comments and attachments that the server deletes with the row. */
   cascadedIds?: string[];
 }
@@ -39,6 +43,10 @@ export function isAttachmentUpload({ change }: Operation): boolean {
 /** Whether the operation waits for a decision of the user. */
 export function isRejected({ state }: Operation): boolean {
   return state === 'failed' || state === 'obsolete';
+}
+
+export function getParentId({ change, parentId }: Operation): string | undefined {
+  return getHandler(change).getParentId?.(change.body) ?? parentId;
 }
 
 export function listReferencedIds({ change }: Operation): string[] {
@@ -104,7 +112,7 @@ const latestApplications = new WeakMap<
 >();
 
 /** Repeats the previous result for the same arguments, so that a write renders only its own row. */
-const applyOperationOnce: typeof applyOperation = (row, operation, isOnServer) => {
+const applyOperationMemoized: typeof applyOperation = (row, operation, isOnServer) => {
   const latest = latestApplications.get(operation);
   if (latest && latest.row === row && latest.isOnServer === isOnServer) return latest.nextRow;
   const nextRow = applyOperation(row, operation, isOnServer);
@@ -126,7 +134,7 @@ export function applyOperations<Name extends Collection>(
     if (getHandler(change).collection === collection) {
       const cachedRow = cachedRows.get(change.rowId);
       const row = changedRows.has(change.rowId) ? changedRows.get(change.rowId) : cachedRow;
-      const nextRow = applyOperationOnce(row, operation, cachedRow !== undefined);
+      const nextRow = applyOperationMemoized(row, operation, cachedRow !== undefined);
       changedRows.set(change.rowId, nextRow as Rows[Name] | undefined);
     } else if (state === 'waiting' || state === 'acknowledged') {
       for (const id of cascadedIds) changedRows.set(id, undefined);

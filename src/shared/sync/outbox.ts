@@ -12,7 +12,7 @@ export interface OutboxState {
   unreadableCount: number;
 }
 
-export type NewOperation = Pick<Operation, 'change' | 'cascadedIds'>;
+export type NewOperation = Pick<Operation, 'change' | 'parentId' | 'cascadedIds'>;
 
 /** Makes the sequence numbers follow the order of the array. */
 function renumberOperations(operations: Operation[]): Operation[] {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { unwrapReply } from '../api/client';
 import { ApiError, getUserMessage, hasStatus, NetworkError } from '../api/errors';
-import { createDeletion, getHandler, type Change } from './changes';
+import { createDeletion, getHandler } from './changes';
 import {
   collectDependents,
   isCreation,
@@ -110,7 +110,7 @@ export class OutboxSender {
 
   private async sendOperation(operation: Operation, signal: AbortSignal): Promise<void> {
     try {
-      await this.sendChange(operation.change, operation.id, signal);
+      await this.sendChange(operation, operation.id, signal);
     } catch (error) {
       if (signal.aborted) return;
       return this.handleFailure(operation, error);
@@ -130,16 +130,23 @@ export class OutboxSender {
     if (!isRecorded) return this.outbox.remove([operation]);
     if (!isCreation(operation)) return this.settle(operation, { state: 'acknowledged' });
     const deletion = createDeletion(change);
-    await this.sendChange(deletion, `${id}/deletion`, signal).catch((error: unknown) => {
-      if (!isRefusal(error)) throw error;
-    });
+    await this.sendChange({ ...operation, change: deletion }, `${id}/deletion`, signal).catch(
+      (error: unknown) => {
+        if (!isRefusal(error)) throw error;
+      },
+    );
     await this.settle(operation, { state: 'acknowledged', change: deletion });
   }
 
-  private sendChange(change: Change, key: string, signal: AbortSignal): Promise<unknown> {
+  private sendChange(
+    { change, createdAt }: Operation,
+    key: string,
+    signal: AbortSignal,
+  ): Promise<unknown> {
     return getHandler(change).send(change.body, {
       projectId: change.projectId,
       rowId: change.rowId,
+      performedAt: createdAt,
       api: this.transport.api,
       transport: this.transport,
       headers: { 'Idempotency-Key': key },

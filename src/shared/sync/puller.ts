@@ -1,7 +1,7 @@
 import { hasStatus } from '../api/errors';
 import type { Cache } from './cache';
 import { getHandler } from './changes';
-import { collections } from './collections';
+import { collections } from './collectionDefinitions';
 import { isAttachmentUpload, listReferencedIds, type Operation } from './operations';
 import type { Outbox } from './outbox';
 import type { Resource } from './realtime';

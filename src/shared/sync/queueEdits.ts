@@ -1,6 +1,7 @@
 import { getHandler, type Change } from './changes';
 import {
   collectDependents,
+  getParentId,
   isAttachmentUpload,
   isCreation,
   listReferencedIds,
@@ -8,11 +9,14 @@ import {
   type Operation,
 } from './operations';
 
-// Pure functions from one state of the queue to the next. Unchanged operations keep their identity.
+// Pure functions from one state of the queue to the next. Unchanged operations retain their identity.
 
-const REQUEUED = { state: 'waiting', failureCount: 0, userMessage: undefined } as const;
-
-const MERGEABLE_TYPES: Change['type'][] = ['post.update', 'task.update', 'comment.update'];
+const REQUEUED = {
+  state: 'waiting',
+  failureCount: 0,
+  userMessage: undefined,
+  errorCode: undefined,
+} as const;
 
 export function updateOperations(
   operations: Operation[],
@@ -66,21 +70,14 @@ export function requeueOperation(operations: Operation[], operationId: string): 
 
 /** Takes a file out of the attachments and the options of an unsent post, task or comment. */
 function detachFile(operation: Operation, mediaId: string): Operation {
-  const { body } = operation.change;
-  if (operation.state === 'acknowledged' || operation.state === 'discarded') return operation;
-  if (!body || !listReferencedIds(operation).includes(mediaId)) return operation;
-  return mergeBody(operation, {
-    ...('mediaIds' in body && { mediaIds: body.mediaIds?.filter(id => id !== mediaId) }),
-    ...('options' in body && {
-      options: body.options?.map(option =>
-        option.mediaId === mediaId ? { ...option, mediaId: null } : option,
-      ),
-    }),
-  });
+  const { change, state } = operation;
+  if (state === 'acknowledged' || state === 'discarded') return operation;
+  if (!listReferencedIds(operation).includes(mediaId)) return operation;
+  return mergeBody(operation, getHandler(change).detachFile?.(change.body, mediaId) ?? null);
 }
 
-function listOwnerIds({ change }: Operation): string[] {
-  return change.type === 'comment.create' ? [change.rowId, change.body.parentId] : [change.rowId];
+function listOwnerIds(operation: Operation): string[] {
+  return [operation.change.rowId, getParentId(operation) ?? operation.change.rowId];
 }
 
 /** Lists what a discard removes: the operation, and the edits of and comments on its new row. */
@@ -118,9 +115,17 @@ function findUnsentCreation(operations: Operation[], rowId: string): Operation |
   );
 }
 
+/** An edit's `base` refers to a row of the server, so it does not apply to a creation. */
+function omitBase(body: Change['body']): object {
+  return Object.fromEntries(Object.entries(body ?? {}).filter(([name]) => name !== 'base'));
+}
+
 /** Replaces `creation` and its updates with one creation, after the uploads that it now lists. */
 function mergeUpdates(operations: Operation[], creation: Operation, updates: Operation[]) {
-  const merged = updates.reduce((result, { change }) => mergeBody(result, change.body), creation);
+  const merged = updates.reduce(
+    (result, { change }) => mergeBody(result, omitBase(change.body)),
+    creation,
+  );
   const referencedIds = listReferencedIds(merged);
   const index = operations.indexOf(creation);
   const later = operations.slice(index + 1).filter(operation => !updates.includes(operation));
@@ -154,7 +159,7 @@ export function appendOperation(operations: Operation[], operation: Operation): 
     );
     return isCopied ? appended : discardOperation(operations, creation.id);
   }
-  if (!updates.every(update => MERGEABLE_TYPES.includes(update.change.type))) return appended;
+  if (!updates.every(update => getHandler(update.change).isMergeable)) return appended;
   const requeued = requeueOperation(appended, creation.id);
   const getCurrent = (previous: Operation) => requeued[appended.indexOf(previous)]!;
   return mergeUpdates(requeued, getCurrent(creation), updates.map(getCurrent));

@@ -2,7 +2,7 @@ import type { AccessTokens } from '../api/accessTokens';
 import type { Api } from '../api/client';
 import type { CoreServices } from '../ports/services';
 import { Cache } from './cache';
-import { listCascadedIds } from './cascades';
+import { listCascadedIds, readParentId } from './cascades';
 import type { Change } from './changes';
 import { Outbox, type NewOperation } from './outbox';
 import { OutboxSender } from './outboxSender';
@@ -95,7 +95,8 @@ export class SyncClient {
       const newOperations: NewOperation[] = [];
       for (const change of changes) {
         const cascadedIds = await listCascadedIds(cache, outbox.operations, change);
-        newOperations.push({ change, cascadedIds });
+        const parentId = await readParentId(cache, outbox.operations, change);
+        newOperations.push({ change, parentId, cascadedIds });
       }
       await outbox.append(newOperations);
     };

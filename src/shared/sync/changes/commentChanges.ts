@@ -1,6 +1,11 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { createProjectRequest, createRowRequest, type ChangeHandler } from './handler';
+import {
+  createProjectRequest,
+  createRowRequest,
+  removeMediaId,
+  type ChangeHandler,
+} from './handler';
 
 export interface CommentChangeBodies {
   'comment.create': Omit<Schemas['CreateComment'], 'id'>;
@@ -15,6 +20,10 @@ export const commentChangeHandlers: {
     collection: 'comments',
     effect: 'create',
     relatedCollections: ['posts', 'tasks', 'media'],
+    getTitle: () => 'New comment',
+    listTypedTexts: body => [body.text],
+    detachFile: removeMediaId,
+    getParentId: body => body.parentId,
     send: (body, context) =>
       unwrapReply(context.api.POST('/projects/{id}/comments', createProjectRequest(context, body))),
     apply: (row, body, { rowId, projectId, userId, createdAt }) =>
@@ -34,6 +43,10 @@ export const commentChangeHandlers: {
     collection: 'comments',
     effect: 'update',
     relatedCollections: ['media'],
+    isMergeable: true,
+    getTitle: () => 'Edited comment',
+    listTypedTexts: body => [body.text],
+    detachFile: removeMediaId,
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/comments/{id}', { ...createRowRequest(context), body })),
     apply: (row, body, { createdAt }) => row && { ...row, ...body, editedAt: createdAt },
@@ -43,6 +56,7 @@ export const commentChangeHandlers: {
     collection: 'comments',
     effect: 'delete',
     relatedCollections: ['posts', 'tasks', 'media'],
+    getTitle: () => 'Deleted comment',
     send: (_body, context) =>
       unwrapReply(context.api.DELETE('/comments/{id}', createRowRequest(context))),
     apply: () => undefined,

@@ -1,3 +1,4 @@
+import { getDefinition } from '../collectionDefinitions';
 import type { Collection } from '../collections';
 import { commentChangeHandlers, type CommentChangeBodies } from './commentChanges';
 import type { ChangeHandler, ChangeTarget } from './handler';
@@ -26,15 +27,10 @@ export function getHandler(change: Change): ChangeHandler<Collection, Change['bo
   return handlers[change.type];
 }
 
-const deletionTypes = {
-  posts: 'post.delete',
-  tasks: 'task.delete',
-  comments: 'comment.delete',
-  media: 'media.delete',
-} as const;
-
 /** Returns the change that deletes the row of `change`. */
 export function createDeletion(change: Change): Change {
-  const { projectId, rowId } = change;
-  return { type: deletionTypes[getHandler(change).collection], projectId, rowId, body: null };
+  const { collection } = getHandler(change);
+  const { deletionType } = getDefinition(collection);
+  if (!deletionType) throw new Error(`The collection "${collection}" has no deletionType`);
+  return { type: deletionType, projectId: change.projectId, rowId: change.rowId, body: null };
 }

@@ -27,6 +27,7 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'create',
     relatedCollections: [],
+    getTitle: () => 'New file',
     send({ file, ...options }, { transport, projectId, rowId, headers, signal, onProgress }) {
       const optionFields = Object.fromEntries(
         Object.entries(options).map(([name, value]) => [name, String(value)]),
@@ -69,6 +70,8 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'update',
     relatedCollections: [],
+    getTitle: body => (body.fileName ? 'Renamed file' : 'Edited file'),
+    listTypedTexts: body => [body.fileName],
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/media/{id}', { ...createRowRequest(context), body })),
     apply: (row, { fileName, ...fields }) =>
@@ -82,6 +85,7 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'delete',
     relatedCollections: [],
+    getTitle: () => 'Deleted file',
     send: (_body, context) =>
       unwrapReply(context.api.DELETE('/media/{id}', createRowRequest(context))),
     apply: () => undefined,
@@ -90,6 +94,7 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'update',
     relatedCollections: [],
+    getTitle: () => 'New file version',
     send: ({ file }, { transport, rowId, headers, signal, onProgress }) =>
       transport.upload({
         route: `/media/${rowId}/versions`,
@@ -107,6 +112,7 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'update',
     relatedCollections: [],
+    getTitle: () => 'Copied file',
     send: (body, context) =>
       unwrapReply(context.api.POST('/media/{id}/copy', { ...createRowRequest(context), body })),
     apply: row => row,
@@ -115,6 +121,7 @@ export const mediaChangeHandlers: {
     collection: 'media',
     effect: 'update',
     relatedCollections: [],
+    getTitle: () => 'Moved file',
     send: (body, context) =>
       unwrapReply(context.api.POST('/media/{id}/move', { ...createRowRequest(context), body })),
     // The file stays, marked as waiting, so that it is in one of the two projects at every moment.

@@ -1,6 +1,11 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import { createProjectRequest, createRowRequest, type ChangeHandler } from './handler';
+import {
+  createProjectRequest,
+  createRowRequest,
+  removeMediaId,
+  type ChangeHandler,
+} from './handler';
 
 export interface PostChangeBodies {
   'post.create': Omit<Schemas['CreatePost'], 'id'>;
@@ -15,6 +20,10 @@ export const postChangeHandlers: {
     collection: 'posts',
     effect: 'create',
     relatedCollections: ['media'],
+    isOrderedInProject: true,
+    getTitle: () => 'New post',
+    listTypedTexts: body => [body.text],
+    detachFile: removeMediaId,
     send: (body, context) =>
       unwrapReply(context.api.POST('/projects/{id}/posts', createProjectRequest(context, body))),
     apply: (row, body, { rowId, projectId, userId, createdAt }) =>
@@ -37,6 +46,10 @@ export const postChangeHandlers: {
     collection: 'posts',
     effect: 'update',
     relatedCollections: ['comments', 'media'],
+    isMergeable: true,
+    getTitle: () => 'Edited post',
+    listTypedTexts: body => [body.text],
+    detachFile: removeMediaId,
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/posts/{id}', { ...createRowRequest(context), body })),
     apply(row, body, { createdAt }) {
@@ -49,6 +62,7 @@ export const postChangeHandlers: {
     collection: 'posts',
     effect: 'delete',
     relatedCollections: ['comments', 'media'],
+    getTitle: () => 'Deleted post',
     send: (_body, context) =>
       unwrapReply(context.api.DELETE('/posts/{id}', createRowRequest(context))),
     apply: () => undefined,

@@ -4,6 +4,7 @@ import type { TaskRow } from '../collections';
 import {
   createProjectRequest,
   createRowRequest,
+  removeMediaId,
   type ApplyContext,
   type ChangeHandler,
 } from './handler';
@@ -70,6 +71,25 @@ function getMediaIds({ mediaIds = [], options = [] }: TaskFields): string[] {
   return [...mediaIds, ...options.flatMap(option => option.mediaId ?? [])];
 }
 
+function listTypedTexts({ title, notes, options = [] }: TaskFields) {
+  const optionLines = options.map(({ name, detail }) => (detail ? `${name}: ${detail}` : name));
+  return [title, notes, optionLines.join('\n')];
+}
+
+function detachFile<Body extends TaskFields>(body: Body, mediaId: string): Body {
+  const options = body.options?.map(option =>
+    option.mediaId === mediaId ? { ...option, mediaId: null } : option,
+  );
+  return { ...removeMediaId(body, mediaId), ...(options && { options }) };
+}
+
+const statusTitles = { open: 'Reopened task', in_progress: 'Started task', done: 'Completed task' };
+
+function getUpdateTitle(body: TaskFields): string {
+  const isStatusChange = Object.keys(body).every(name => name === 'status' || name === 'base');
+  return body.status && isStatusChange ? statusTitles[body.status] : 'Edited task';
+}
+
 export const taskChangeHandlers: {
   [Type in keyof TaskChangeBodies]: ChangeHandler<'tasks', TaskChangeBodies[Type]>;
 } = {
@@ -77,6 +97,9 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'create',
     relatedCollections: ['media'],
+    getTitle: () => 'New task',
+    listTypedTexts,
+    detachFile,
     send: (body, context) =>
       unwrapReply(context.api.POST('/projects/{id}/tasks', createProjectRequest(context, body))),
     apply: (row, body, context) => row ?? applyFields(createEmptyTask(context), body, context),
@@ -86,6 +109,10 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'update',
     relatedCollections: ['media'],
+    isMergeable: true,
+    getTitle: getUpdateTitle,
+    listTypedTexts,
+    detachFile,
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/tasks/{id}', { ...createRowRequest(context), body })),
     apply: (row, body, context) => row && applyFields(row, body, context),
@@ -95,6 +122,7 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'update',
     relatedCollections: ['media'],
+    getTitle: () => 'Approved selection',
     send: (body, context) =>
       unwrapReply(
         context.api.POST('/tasks/{id}/decisions', { ...createRowRequest(context), body }),
@@ -123,6 +151,7 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'delete',
     relatedCollections: ['comments', 'media'],
+    getTitle: () => 'Deleted task',
     send: (_body, context) =>
       unwrapReply(context.api.DELETE('/tasks/{id}', createRowRequest(context))),
     apply: () => undefined,
