@@ -6,7 +6,7 @@ const sharedConfig = {
   // lucide-react-native publishes .mjs files under the react-native export condition.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|lucide-react-native|uuid)/)',
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|lucide-react-native|p-limit|uuid|yocto-queue)/)',
   ],
 };
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import type { DateTimePickerProps } from '../../src/shared/ports/taskServices';
+import type { DateTimePickerProps } from '../../src/shared/ports/dateTimePicker';
 import { PickerSheet } from '../../src/shared/ui/PickerSheet';
 
 const inputFormats = { date: 'yyyy-MM-dd', time: 'HH:mm' };

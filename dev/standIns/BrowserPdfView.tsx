@@ -1,6 +1,6 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 import { useEffect, useEffectEvent, useRef, useState, type UIEvent } from 'react';
-import type { PdfViewProps } from '../../src/shared/ports/documentServices';
+import type { PdfViewProps } from '../../src/shared/ports/pdfView';
 
 const PAGE_WIDTH_PIXELS = 1400;
 const DOUBLE_CLICK_SCALE = 2.5;

@@ -1,14 +1,19 @@
+import { createDiagnosticLog } from '../../src/shared/logging/diagnosticLog';
 import type { Connectivity } from '../../src/shared/ports/connectivity';
 import type { Links } from '../../src/shared/ports/links';
 import type { SecretStore } from '../../src/shared/ports/secretStore';
 import type { Services } from '../../src/shared/ports/services';
-import { accountServices } from './accountServices';
-import { documentServices } from './documentServices';
+import { browserBackgroundFetch } from './backgroundFetch';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserPdfView } from './BrowserPdfView';
+import { browserCamera } from './camera';
+import { chooseFiles } from './chooseFiles';
 import { browserFileStore } from './fileStore';
+import { canvasImageRenderer } from './imageRenderer';
 import { browserKeyValueStore as storage } from './keyValueStore';
-import { notificationServices } from './notificationServices';
-import { photoServices } from './photoServices';
-import { taskServices } from './taskServices';
+import { browserFileSaver, browserFileSharer, browserSystemViewer } from './outgoingFiles';
+import { browserPasskeys } from './passkeys';
+import { browserSystemNotifications } from './systemNotifications';
 
 const SECRET_KEY = 'keychain/secret';
 
@@ -48,15 +53,26 @@ const links: Links = {
 export function createBrowserServices(): Services {
   return {
     serverUrl: location.origin,
-    storage,
-    secrets,
-    files: browserFileStore,
+    backgroundFetch: browserBackgroundFetch,
+    camera: browserCamera,
     connectivity,
+    DateTimePicker: BrowserDateTimePicker,
+    documentPicker: { pickDocuments: ({ isMultiple }) => chooseFiles({ multiple: isMultiple }) },
+    files: browserFileStore,
+    fileSaver: browserFileSaver,
+    fileSharer: browserFileSharer,
+    imageRenderer: canvasImageRenderer,
     links,
-    ...accountServices,
-    ...documentServices,
-    ...notificationServices,
-    ...photoServices,
-    ...taskServices,
+    logger: createDiagnosticLog(storage),
+    passkeys: browserPasskeys,
+    PdfView: BrowserPdfView,
+    photoPicker: {
+      pickPhotos: async limit =>
+        (await chooseFiles({ accept: 'image/*,.heic', multiple: limit > 1 })).slice(0, limit),
+    },
+    secrets,
+    storage,
+    systemNotifications: browserSystemNotifications,
+    systemViewer: browserSystemViewer,
   };
 }

@@ -79,6 +79,18 @@ export class MemoryFileStore {
   }
 }
 
+export class MemoryLogger {
+  entries = [];
+
+  logError(event, error) {
+    this.entries.push({ event, error });
+  }
+
+  async readLog() {
+    return this.entries.map(({ event }) => event).join('\n');
+  }
+}
+
 /** Returns the core services of one phone, held in memory. */
 export function createMemoryServices(serverUrl) {
   return {
@@ -86,6 +98,7 @@ export function createMemoryServices(serverUrl) {
     storage: new MemoryKeyValueStore(),
     secrets: new MemorySecretStore(),
     files: new MemoryFileStore(),
+    logger: new MemoryLogger(),
     connectivity: { subscribe: () => () => {} },
   };
 }

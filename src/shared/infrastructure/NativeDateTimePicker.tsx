@@ -1,7 +1,7 @@
 import InlinePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
-import type { DateTimePickerProps } from '../ports/taskServices';
+import type { DateTimePickerProps } from '../ports/dateTimePicker';
 import { PickerSheet } from '../ui/PickerSheet';
 import { useColors } from '../ui/theme';
 import { showToast } from '../ui/toast';

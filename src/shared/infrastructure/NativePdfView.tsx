@@ -1,5 +1,5 @@
 import Pdf from 'react-native-pdf';
-import type { PdfViewProps } from '../ports/documentServices';
+import type { PdfViewProps } from '../ports/pdfView';
 
 /** Enough to read the dimensions on a 36-inch sheet. */
 const MAX_SCALE = 12;

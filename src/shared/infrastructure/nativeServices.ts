@@ -1,27 +1,51 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createDiagnosticLog } from '../logging/diagnosticLog';
+import type { BackgroundTask } from '../ports/backgroundFetch';
 import type { Services } from '../ports/services';
-import { accountServices } from './accountServices';
+import { nativeBackgroundFetch, registerLaunchTask } from './backgroundFetch';
+import { nativeCamera } from './camera';
 import { createConnectivity } from './connectivity';
-import { documentServices } from './documentServices';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeFileStore } from './fileStore';
+import { nativeImageRenderer } from './imageRenderer';
 import { systemLinks } from './links';
-import { notificationServices } from './notificationServices';
-import { photoServices } from './photoServices';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativePdfView } from './NativePdfView';
+import { nativeFileSaver, nativeFileSharer, nativeSystemViewer } from './outgoingFiles';
+import { nativePasskeys } from './passkeys';
+import { nativePhotoPicker } from './photoPicker';
 import { keychainSecretStore } from './secretStore';
-import { taskServices } from './taskServices';
+import { NativeSystemNotifications } from './systemNotifications';
+
+const systemNotifications = new NativeSystemNotifications();
 
 export function createNativeServices(serverUrl: string): Services {
+  const storage = createAsyncStorage('kingpost');
   return {
     serverUrl,
-    storage: createAsyncStorage('kingpost'),
-    secrets: keychainSecretStore,
-    files: nativeFileStore,
+    backgroundFetch: nativeBackgroundFetch,
+    camera: nativeCamera,
     connectivity: createConnectivity(serverUrl),
+    DateTimePicker: NativeDateTimePicker,
+    documentPicker: nativeDocumentPicker,
+    files: nativeFileStore,
+    fileSaver: nativeFileSaver,
+    fileSharer: nativeFileSharer,
+    imageRenderer: nativeImageRenderer,
     links: systemLinks,
-    ...accountServices,
-    ...documentServices,
-    ...notificationServices,
-    ...photoServices,
-    ...taskServices,
+    logger: createDiagnosticLog(storage),
+    passkeys: nativePasskeys,
+    PdfView: NativePdfView,
+    photoPicker: nativePhotoPicker,
+    secrets: keychainSecretStore,
+    storage,
+    systemNotifications,
+    systemViewer: nativeSystemViewer,
   };
+}
+
+/** The entry point calls this, because the system can launch the app without any screen. */
+export function registerBackgroundHandlers(task: BackgroundTask): void {
+  systemNotifications.registerEventHandlers();
+  registerLaunchTask(task);
 }

@@ -3,7 +3,7 @@ import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-docume
 import { errorCodes as viewerErrorCodes, viewDocument } from '@react-native-documents/viewer';
 import { Share as TextShare } from 'react-native';
 import Share from 'react-native-share';
-import type { FileSaver, FileSharer, OutgoingFile, SystemViewer } from '../ports/documentServices';
+import type { FileSaver, FileSharer, OutgoingFile, SystemViewer } from '../ports/outgoingFiles';
 import { removeIfPresent, resolvePath, toFileUri } from './fileStore';
 
 const MAX_FILE_NAME_BYTES = 255;

@@ -1,35 +1,48 @@
-import { createContext, useContext } from 'react';
-import type { AccountServices } from './accountServices';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { BackgroundFetch } from './backgroundFetch';
+import type { Camera } from './camera';
 import type { Connectivity } from './connectivity';
-import type { DocumentServices } from './documentServices';
+import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileStore } from './fileStore';
+import type { ImageRenderer } from './imageRenderer';
 import type { KeyValueStore } from './keyValueStore';
 import type { Links } from './links';
-import type { NotificationServices } from './notificationServices';
-import type { PhotoServices } from './photoServices';
+import type { Logger } from './logger';
+import type { FileSaver, FileSharer, SystemViewer } from './outgoingFiles';
+import type { Passkeys } from './passkeys';
+import type { PdfViewProps } from './pdfView';
+import type { DocumentPicker, PhotoPicker } from './pickers';
 import type { SecretStore } from './secretStore';
-import type { TaskServices } from './taskServices';
-
-/** The services that the session and synchronization need. */
-export interface CoreServices {
-  serverUrl: string;
-  storage: KeyValueStore;
-  secrets: SecretStore;
-  files: FileStore;
-  connectivity: Connectivity;
-}
+import type { SystemNotifications } from './systemNotifications';
 
 /** Every device capability. The entry point hands in the implementations. */
-export interface Services
-  extends
-    CoreServices,
-    AccountServices,
-    DocumentServices,
-    NotificationServices,
-    PhotoServices,
-    TaskServices {
+export interface Services {
+  serverUrl: string;
+  backgroundFetch: BackgroundFetch;
+  camera: Camera;
+  connectivity: Connectivity;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  documentPicker: DocumentPicker;
+  files: FileStore;
+  fileSaver: FileSaver;
+  fileSharer: FileSharer;
+  imageRenderer: ImageRenderer;
   links: Links;
+  logger: Logger;
+  passkeys: Passkeys;
+  PdfView: ComponentType<PdfViewProps>;
+  photoPicker: PhotoPicker;
+  secrets: SecretStore;
+  storage: KeyValueStore;
+  systemNotifications: SystemNotifications;
+  systemViewer: SystemViewer;
 }
+
+/** The services that the session and synchronization need. */
+export type CoreServices = Pick<
+  Services,
+  'serverUrl' | 'connectivity' | 'files' | 'logger' | 'secrets' | 'storage'
+>;
 
 export const ServicesContext = createContext<Services | null>(null);
 

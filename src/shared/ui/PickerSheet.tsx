@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { DateTimePickerProps } from '../ports/taskServices';
+import type { DateTimePickerProps } from '../ports/dateTimePicker';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 

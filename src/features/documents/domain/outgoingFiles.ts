@@ -1,8 +1,9 @@
-import type { DocumentServices, OutgoingFile } from '../../../shared/ports/documentServices';
+import type { OutgoingFile } from '../../../shared/ports/outgoingFiles';
+import type { Services } from '../../../shared/ports/services';
 
 /** Saves `file` on the device, or shares it when access is denied. Resolves to true if saved. */
 export async function saveOrShare(
-  { fileSaver, fileSharer }: Pick<DocumentServices, 'fileSaver' | 'fileSharer'>,
+  { fileSaver, fileSharer }: Pick<Services, 'fileSaver' | 'fileSharer'>,
   file: OutgoingFile,
 ): Promise<boolean> {
   const result = await fileSaver.saveFile(file);
@@ -12,7 +13,7 @@ export async function saveOrShare(
 
 /** Opens a file in the system's viewer, or shares it when no app opens its type. */
 export async function openOrShare(
-  { systemViewer, fileSharer }: Pick<DocumentServices, 'systemViewer' | 'fileSharer'>,
+  { systemViewer, fileSharer }: Pick<Services, 'systemViewer' | 'fileSharer'>,
   file: OutgoingFile,
 ): Promise<void> {
   if ((await systemViewer.openFile(file)) === 'unsupported') await fileSharer.shareFile(file);

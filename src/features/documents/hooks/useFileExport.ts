@@ -1,7 +1,7 @@
 import { unwrapReply } from '../../../shared/api/client';
 import { locateMedia } from '../../../shared/files/mediaLocations';
 import { useDocumentCache } from '../../../shared/files/useDocumentCache';
-import type { OutgoingFile } from '../../../shared/ports/documentServices';
+import type { OutgoingFile } from '../../../shared/ports/outgoingFiles';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';

@@ -1,6 +1,5 @@
 import { unwrapReply } from '../../../shared/api/client';
-import type { NotificationServices } from '../../../shared/ports/notificationServices';
-import type { CoreServices } from '../../../shared/ports/services';
+import type { CoreServices, Services } from '../../../shared/ports/services';
 import { getSessionManager } from '../../../shared/session/sessionManager';
 import type { CachedResource } from '../../../shared/sync/cachedSource';
 import { storagePaths } from '../../../shared/sync/keys';
@@ -21,7 +20,8 @@ import { fetchInbox, registerDevice } from './requests';
 
 const PAGE_SIZE = 50;
 
-export type InboxServices = CoreServices & NotificationServices;
+export type InboxServices = CoreServices &
+  Pick<Services, 'backgroundFetch' | 'systemNotifications'>;
 
 /** The Inbox of one session. The screens and the background fetch share it. */
 export class InboxClient {

@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-
 /** Dates are in the phone's time zone. The caller reads only their local date or time fields. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -9,8 +7,4 @@ export interface DateTimePickerProps {
   /** Called when the user confirms a value, before `onClose`. */
   onPick: (value: Date) => void;
   onClose: () => void;
-}
-
-export interface TaskServices {
-  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

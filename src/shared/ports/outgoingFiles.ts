@@ -1,17 +1,3 @@
-import type { ComponentType } from 'react';
-import type { DocumentPicker } from './pickers';
-
-export interface PdfViewProps {
-  uri: string;
-  password?: string;
-  onLoad: (pageCount: number) => void;
-  /** `pageNumber` starts at 1. */
-  onPageChange?: (pageNumber: number) => void;
-  /** Called when the file is encrypted and `password` is absent or wrong. */
-  onPasswordRequired?: () => void;
-  onError: (error: unknown) => void;
-}
-
 /** A file of the FileStore, with the name and type under which other apps receive it. */
 export interface OutgoingFile {
   path: string;
@@ -33,12 +19,4 @@ export interface FileSaver {
 export interface SystemViewer {
   /** `unsupported` means that no installed app opens the file's type. */
   openFile(file: OutgoingFile): Promise<'opened' | 'unsupported'>;
-}
-
-export interface DocumentServices {
-  documentPicker: DocumentPicker;
-  fileSharer: FileSharer;
-  fileSaver: FileSaver;
-  systemViewer: SystemViewer;
-  PdfView: ComponentType<PdfViewProps>;
 }

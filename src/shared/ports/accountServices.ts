@@ -1,5 +1,0 @@
-import type { Passkeys } from './passkeys';
-
-export interface AccountServices {
-  passkeys: Passkeys;
-}
