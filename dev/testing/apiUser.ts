@@ -2,6 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 export const TEST_PASSWORD = 'correct horse';
 
+async function requestSession(url, body) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  if (!response.ok) throw new Error(`POST ${url} answered ${response.status}`);
+  return response.json();
+}
+
 /** A user who calls the API directly, to arrange a test's data or to check its result. */
 export class ApiUser {
   constructor(serverUrl, session, password = TEST_PASSWORD) {
@@ -9,13 +19,13 @@ export class ApiUser {
   }
 
   static async signUp(serverUrl, name, email = `${randomUUID().slice(0, 8)}@example.com`) {
-    const response = await fetch(`${serverUrl}/auth/signup`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ name, email, password: TEST_PASSWORD }),
-    });
-    if (!response.ok) throw new Error(`POST /auth/signup answered ${response.status}`);
-    return new ApiUser(serverUrl, await response.json());
+    const account = { name, email, password: TEST_PASSWORD };
+    return new ApiUser(serverUrl, await requestSession(`${serverUrl}/auth/signup`, account));
+  }
+
+  static async signIn(serverUrl, email) {
+    const credentials = { email, password: TEST_PASSWORD };
+    return new ApiUser(serverUrl, await requestSession(`${serverUrl}/auth/login`, credentials));
   }
 
   /** Returns the response, or throws for an error status. */
