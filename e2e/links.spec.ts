@@ -210,7 +210,7 @@ test('a file link opens above Docs', async ({ pro, project, openPhone }) => {
   await expect(findButton(page, 'Actions for plan.pdf')).toBeVisible();
 });
 
-test('for a client, the link of a team-only task reads as deleted', async ({
+test('for a client, the link of a team-only task reads as unavailable', async ({
   pro,
   project,
   invitee,
@@ -221,5 +221,5 @@ test('for a client, the link of a team-only task reads as deleted', async ({
   const task = await pro.createTask(project, { title: 'Check the margin', visibility: 'team' });
   const page = await openPhone(invitee);
   await openAppLink(page, `projects/${project.id}/tasks/${task.id}`);
-  await expect(findText(page, 'This item was deleted')).toBeVisible();
+  await expect(findText(page, 'This item is no longer available')).toBeVisible();
 });

@@ -59,6 +59,22 @@ test('pasted addresses and a person from another project are invited together', 
   await expect(findText(page, 'Team · Expires in 7 days')).toHaveCount(3);
 });
 
+test('a pasted crew list leaves the invited homeowner a client', async ({
+  pro,
+  project,
+  openPeople,
+}) => {
+  const { email } = await createInvite(pro, project, createAddress('priya'), 'client');
+  const page = await openPeople(pro);
+  await pressButton(page, 'Invite people');
+  await fillField(page, 'E-mail addresses', `${email}, ${createAddress()}`);
+  await page.getByRole('radio', { name: /^Team/ }).click();
+  await expect(findText(page, 'Gets a new link and stays a client.')).toBeVisible();
+  await pressButton(page, 'Send 2');
+  await expect(findText(page, 'Team · Expires in 7 days')).toHaveCount(1);
+  await expect(findText(page, 'Client · Expires in 7 days')).toHaveCount(1);
+});
+
 test('a refused address stays in the field while the others are invited', async ({
   pro,
   crew,

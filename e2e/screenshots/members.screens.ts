@@ -30,6 +30,12 @@ test('people as a Pro', async ({ openPhone }) => {
   await pressButton(page, 'Send 2');
   await captureWhenVisible(page, 'Invited · 2', 'people');
 
+  await pressButton(page, 'Invite people');
+  await fillField(page, 'E-mail addresses', 'sam.lee@example.com, ana.ruiz@example.com');
+  await captureWhenVisible(page, 'Already invited', 'people-invite-repeated');
+  await fillField(page, 'E-mail addresses', '');
+  await pressButton(page, 'Cancel');
+
   await pressRow(page, 'Jun Kim');
   await captureWhenVisible(page, 'Remove from project', 'people-member');
   await pressRow(page, 'Make a client');

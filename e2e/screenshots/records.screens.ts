@@ -53,6 +53,31 @@ test('reports', async ({ openPhone }) => {
   await captureScreen(page, 'report-filtered-offline');
 });
 
+test('a report with unsent work', async ({ createUser, openPhone }) => {
+  const pro = await createUser('Dana Reyes');
+  const project = await pro.createProject();
+  for (const [title, visibility] of [
+    ['Caulk the tub', 'everyone'],
+    ['Back-charge the painter', 'team'],
+  ]) {
+    await pro.request('POST', `/projects/${project.id}/tasks`, {
+      type: 'punch',
+      title,
+      visibility,
+    });
+  }
+  const page = await openPhone(pro);
+  await openProject(page, project.name, 'Tasks');
+  await findCheckbox(page, 'Caulk the tub').waitFor();
+  await goOffline(page);
+  await findCheckbox(page, 'Caulk the tub').click();
+  await expect(findText(page, 'Marked “Caulk the tub” as done')).toBeVisible();
+  await pressButton(page, /report/i);
+  await expect(findText(page, /would be left out: “Caulk the tub”/)).toBeVisible();
+  await expect(findText(page, /^Leaves out 1 team-only item\./)).toBeVisible();
+  await captureScreen(page, 'report-unsent');
+});
+
 test('export', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
   await openProject(page, 'Oak St Remodel');

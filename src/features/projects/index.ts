@@ -4,6 +4,7 @@ import { LabelsScreen } from './screens/LabelsScreen';
 import { NewProjectScreen } from './screens/NewProjectScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 
+export { AbsentItemState } from './components/AbsentItemState';
 export { ArchivedNotice } from './components/ArchivedNotice';
 export { AudienceRow } from './components/AudienceRow';
 export { confirmDiscarding, confirmSharingWithClients } from './components/confirmations';
@@ -13,6 +14,7 @@ export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { TeamOnlyBadge } from './components/TeamOnlyBadge';
+export { describeAbsence } from './domain/absence';
 export { describeAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';

@@ -72,15 +72,3 @@ interface LoadingStateProps {
 export function LoadingState({ shape, error, onRetry }: LoadingStateProps) {
   return error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton shape={shape} />;
 }
-
-export function DeletedState({ onBack }: { onBack: () => void }) {
-  return (
-    <EmptyState
-      illustration="deleted"
-      title="This item was deleted"
-      message="Someone removed it, or it is no longer shared with you."
-    >
-      <Button label="Go back" variant="secondary" onPress={onBack} />
-    </EmptyState>
-  );
-}

@@ -5,7 +5,7 @@ export { Card, CardGroup, CardSegment, getSegmentClassName, ListRow, SectionLabe
 export { Chip, ChipGroup, Pill } from './Chip';
 export { requestConfirmation } from './dialog';
 export { DialogHost } from './DialogHost';
-export { DeletedState, EmptyState, ErrorState, LoadingState } from './EmptyState';
+export { EmptyState, ErrorState, LoadingState } from './EmptyState';
 export { FilterBar } from './Filters';
 export { BackButton, EditorHeader, Header, TabHeader } from './Header';
 export { Icon, IconTile, type IconComponent } from './Icon';

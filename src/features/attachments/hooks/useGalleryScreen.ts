@@ -3,12 +3,14 @@ import { locateMedia, useMediaFile } from '../../../shared/files/useCachedFile';
 import type { RootRoutes } from '../../../shared/navigation/routes';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
+import { useCachedSource } from '../../../shared/sync/hooks';
 import { withErrorToast } from '../../../shared/ui';
 import { useAttachedFiles } from './useAttachedFiles';
 
 export function useGalleryScreen({ projectId, mediaIds, initialIndex }: RootRoutes['Gallery']) {
   const { fileSharer } = useServices();
-  const { userId } = useSync();
+  const { cache, puller, userId } = useSync();
+  const { error } = useCachedSource(cache.getProjectSources(projectId).collections.media);
   const { photos, isLoading } = useAttachedFiles(
     projectId,
     mediaIds.map(mediaId => ({ mediaId })),
@@ -29,6 +31,8 @@ export function useGalleryScreen({ projectId, mediaIds, initialIndex }: RootRout
   return {
     photos,
     isLoading,
+    error,
+    retry: () => void puller.pullProject(projectId),
     index,
     setIndex,
     currentPhoto,

@@ -5,17 +5,17 @@ import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatDateTime } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { DeletedState, Header, IconButton, Screen, Skeleton, Text } from '../../../shared/ui';
+import { Header, IconButton, LoadingState, Screen, Text } from '../../../shared/ui';
 import { PhotoPager } from '../../documents';
-import { useProject } from '../../projects';
+import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { PhotoStrip } from '../components/PhotoStrip';
 import { useGalleryScreen } from '../hooks/useGalleryScreen';
 
-export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
-  const { project } = useProject(route.params.projectId);
-  const { photos, isLoading, index, setIndex, currentPhoto, sharePhoto } = useGalleryScreen(
-    route.params,
-  );
+type GalleryProps = ScreenProps<'Gallery'>;
+
+function Gallery({ project, navigation, route }: GalleryProps & { project: ProjectView }) {
+  const { photos, isLoading, error, retry, index, setIndex, currentPhoto, sharePhoto } =
+    useGalleryScreen(route.params);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -25,12 +25,16 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
     return (
       <Screen>
         <Header title="" />
-        {isLoading ? <Skeleton shape="cards" /> : <DeletedState onBack={close} />}
+        {isLoading ? (
+          <LoadingState shape="cards" error={error} onRetry={retry} />
+        ) : (
+          <AbsentItemState projectId={project.id} />
+        )}
       </Screen>
     );
   }
   const caption = [
-    project?.getPerson(currentPhoto.uploaderId).name,
+    project.getPerson(currentPhoto.uploaderId).name,
     formatDateTime(currentPhoto.createdAt),
   ];
   return (
@@ -63,5 +67,13 @@ export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
         )}
       </View>
     </View>
+  );
+}
+
+export function GalleryScreen(props: GalleryProps) {
+  return (
+    <ProjectGate projectId={props.route.params.projectId}>
+      {project => <Gallery project={project} {...props} />}
+    </ProjectGate>
   );
 }

@@ -18,10 +18,10 @@ interface FileSheetsProps {
 /** The menu of the selected file, and the sheets that it leads to. */
 export function FileSheets({ actions, onOpen }: FileSheetsProps) {
   if (!actions.selection) return null;
-  const { file, key } = actions.selection;
+  const { file, currentFile, key } = actions.selection;
   return (
     <Fragment key={key}>
-      <FileMenu file={file} actions={actions} onOpen={onOpen} />
+      <FileMenu file={currentFile} actions={actions} onOpen={onOpen} />
       <RenameSheet file={file} actions={actions} />
       <DetailsSheet file={file} actions={actions} />
       <TransferSheet file={file} actions={actions} mode="copy" />
@@ -31,17 +31,17 @@ export function FileSheets({ actions, onOpen }: FileSheetsProps) {
         isVisible={actions.visibleSheet === 'share'}
         onClose={actions.closeSheet}
         actions={[
-          !file.localFile && {
+          !currentFile.localFile && {
             label: 'Share a link',
             detail: 'Anyone with the link can open it for 1 hour',
             icon: Link,
-            onPress: () => actions.shareLink(file),
+            onPress: () => actions.shareLink(currentFile),
           },
           {
             label: 'Share the file',
             detail: 'Sends a copy by message or e-mail',
             icon: File,
-            onPress: () => actions.shareFile(file),
+            onPress: () => actions.shareFile(currentFile),
           },
         ]}
       />

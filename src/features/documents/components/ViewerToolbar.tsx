@@ -1,9 +1,9 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { Pressable, View, type PressableProps } from 'react-native';
-import { useIsKept } from '../../../shared/files/useDocumentCache';
 import { formatDay } from '../../../shared/format/dates';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Footer, Icon, Pill, Text, type ColorName, type IconComponent } from '../../../shared/ui';
@@ -11,7 +11,14 @@ import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { describeFile } from '../domain/fileDetails';
 import type { FileActions } from '../hooks/useFileActions';
 import { useFileStatus } from '../hooks/useFileStatus';
+import { useKeptState } from '../hooks/useKeptState';
 import { FileStatusText } from './FileStatusText';
+
+const keepTools = {
+  none: { icon: CircleArrowDown, label: 'Keep on phone', color: 'foreground' },
+  waiting: { icon: CloudDownload, label: 'Not on phone yet', color: 'warning' },
+  kept: { icon: CircleCheck, label: 'Kept on phone', color: 'success' },
+} as const;
 
 interface ToolProps extends PressableProps {
   icon: IconComponent;
@@ -61,7 +68,8 @@ interface ViewerToolbarProps {
 }
 
 export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbarProps) {
-  const isKept = useIsKept(file);
+  const keptState = useKeptState(file);
+  const isMarked = keptState !== 'none';
   const status = useFileStatus(file.id);
   return (
     <Footer>
@@ -90,11 +98,9 @@ export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbar
           <Tool
             role="checkbox"
             aria-label="Keep on this phone"
-            aria-checked={isKept}
-            icon={isKept ? CircleCheck : CircleArrowDown}
-            label={isKept ? 'Kept on phone' : 'Keep on phone'}
-            color={isKept ? 'success' : 'foreground'}
-            onPress={() => actions.setKept(file, !isKept)}
+            aria-checked={isMarked}
+            {...keepTools[keptState]}
+            onPress={() => actions.setKept(file, !isMarked)}
           />
         )}
       </View>

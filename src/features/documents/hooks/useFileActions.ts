@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';
+import { useRow } from '../../../shared/sync/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { confirmSharingWithClients, type ProjectView } from '../../projects';
 import { useFileExport } from './useFileExport';
@@ -16,6 +17,7 @@ export type FileSheet = 'menu' | 'share' | 'rename' | 'details' | TransferMode;
 export type FileActions = ReturnType<typeof useFileActions>;
 
 interface Selection {
+  /** The file as it was when selected, which the forms start from. */
   file: MediaRow;
   /** Changes with every selection, which resets the forms of the sheets. */
   key: number;
@@ -30,6 +32,8 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
   const importFiles = useFileImport();
   const [selection, setSelection] = useState<Selection>();
   const [visibleSheet, setVisibleSheet] = useState<FileSheet>();
+  // A new version can arrive while a sheet is open. A removed file stays until its sheet closes.
+  const currentFile = useRow(project.id, 'media', selection?.file.id);
   const getTarget = (file: MediaRow) => ({ projectId: project.id, rowId: file.id });
 
   const selectFile = useCallback((file: MediaRow, sheet: FileSheet = 'menu') => {
@@ -92,7 +96,7 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
   return {
     ...useFileExport(),
     project,
-    selection,
+    selection: selection && { ...selection, currentFile: currentFile ?? selection.file },
     visibleSheet,
     selectFile,
     showSheet: setVisibleSheet,

@@ -30,7 +30,6 @@ export function useVersionHistory(project: ProjectView, mediaId: string) {
     error,
     refreshProps,
     retryOperation: actions.retry,
-    goBack: () => navigation.goBack(),
     addVersion: isReplaceable ? () => actions.addVersion(file) : undefined,
     openVersion: (version: FileVersion) =>
       navigation.push('DocumentViewer', { projectId: project.id, mediaId, version }),

@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { DeletedState, Header, IconButton, LoadingState, Screen } from '../../../shared/ui';
-import { ProjectGate, type ProjectView } from '../../projects';
+import { Header, IconButton, LoadingState, Screen } from '../../../shared/ui';
+import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { DocumentContent } from '../components/DocumentContent';
 import { EarlierVersionBanner } from '../components/EarlierVersionBanner';
 import { FileSheets } from '../components/FileSheets';
@@ -21,7 +21,7 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
       <Screen>
         <Header title="" />
         {viewer.isDeleted ? (
-          <DeletedState onBack={() => screenProps.navigation.goBack()} />
+          <AbsentItemState projectId={project.id} />
         ) : (
           <LoadingState shape="cards" error={viewer.error} onRetry={viewer.retry} />
         )}

@@ -9,7 +9,6 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import {
   Button,
   CardSegment,
-  DeletedState,
   Footer,
   Header,
   IconButton,
@@ -19,7 +18,7 @@ import {
   Text,
   useListPadding,
 } from '../../../shared/ui';
-import { ProjectGate, type ProjectView } from '../../projects';
+import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { FileStatusText } from '../components/FileStatusText';
 import { FileThumbnail } from '../components/FileThumbnail';
 import { ServerListState } from '../components/ServerListState';
@@ -43,7 +42,7 @@ function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: s
   const history = useVersionHistory(project, mediaId);
   const { file, versions, status, refreshProps, addVersion } = history;
   const padding = useListPadding();
-  if (history.isDeleted) return <DeletedState onBack={history.goBack} />;
+  if (history.isDeleted) return <AbsentItemState projectId={project.id} />;
   if (!file || !versions) {
     return (
       <ServerListState

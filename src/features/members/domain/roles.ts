@@ -42,3 +42,12 @@ export function describeRoleChange(previousRole: Role, role: Role, isSelf: boole
     .filter(Boolean)
     .join(' ');
 }
+
+/** States what the removal of a member with `role` ends, for its confirmation. */
+export function describeRemoval(role: Role): string {
+  const effects =
+    'They lose access right away. Their posts stay, and their open tasks become unassigned.';
+  return role === 'pro'
+    ? `${effects} The pending invites that they sent will be revoked.`
+    : effects;
+}

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
+import { getUserMessage } from '../../../shared/api/errors';
 import type { Role } from '../../../shared/api/types';
 import { formatCount, formatList } from '../../../shared/format/text';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -9,10 +10,11 @@ import { queryKeys } from '../../../shared/sync/keys';
 import { showToast } from '../../../shared/ui';
 import { useDiscardConfirmation, type ProjectView } from '../../projects';
 import { parseAddresses } from '../domain/addresses';
+import { getInviteRole } from '../domain/inviteRoles';
 import type { Invite } from '../domain/invites';
 import { sendInvites, type InviteResults } from '../domain/sendInvites';
 import { useInviteActions } from './useInviteActions';
-import { useInviteRefresh } from './useInvites';
+import { useInvites } from './useInvites';
 
 function describeInvalidEntries(entries: string[]): string {
   const verb = entries.length === 1 ? "isn't an e-mail address" : "aren't e-mail addresses";
@@ -22,13 +24,14 @@ function describeInvalidEntries(entries: string[]): string {
 export function useInvitePeopleScreen(project: ProjectView) {
   const navigation = useAppNavigation();
   const { api } = useSync();
-  const refreshInvites = useInviteRefresh(project.id);
+  const { invites = [], refresh: refreshInvites, fetchInvites } = useInvites(project.id, true);
   const { shareInvite } = useInviteActions(project);
   const params = { path: { id: project.id } };
   const [text, setText] = useState('');
   // The role that sees least is the default, so that an oversight reveals nothing.
   const [role, setRole] = useState<Role>('client');
   const [pickedAddresses, setPickedAddresses] = useState<string[]>([]);
+  const [chosenRoles, setChosenRoles] = useState<Record<string, Role>>({});
   const [error, setError] = useState<string>();
   const { allowLeaving } = useDiscardConfirmation(text.trim() !== '' || pickedAddresses.length > 0);
   const { data: suggestions = [] } = useQuery({
@@ -39,6 +42,9 @@ export function useInvitePeopleScreen(project: ProjectView) {
 
   const { addresses: typedAddresses, invalidEntries } = parseAddresses(text);
   const addresses = [...new Set([...typedAddresses, ...pickedAddresses])];
+  const pickedPeople = suggestions.filter(({ email }) => pickedAddresses.includes(email));
+  const getRole = (email: string, openInvites = invites) =>
+    getInviteRole(email, { chosenRoles, openInvites, pickedPeople, defaultRole: role });
 
   function announceInvites([invite, ...otherInvites]: Invite[]) {
     if (!invite) return;
@@ -65,10 +71,15 @@ export function useInvitePeopleScreen(project: ProjectView) {
   }
 
   const sending = useMutation({
-    mutationFn: () =>
-      sendInvites(addresses, email =>
-        unwrapReply(api.POST('/projects/{id}/invites', { params, body: { email, role } })),
-      ),
+    async mutationFn() {
+      // Another Pro may have invited one of the addresses since the list was loaded.
+      const openInvites = await fetchInvites();
+      return sendInvites(addresses, email => {
+        const body = { email, role: getRole(email, openInvites) };
+        return unwrapReply(api.POST('/projects/{id}/invites', { params, body }));
+      });
+    },
+    onError: failure => setError(getUserMessage(failure)),
   });
 
   function submit() {
@@ -85,6 +96,12 @@ export function useInvitePeopleScreen(project: ProjectView) {
     );
   }, []);
 
+  const chooseRole = useCallback(
+    (email: string, chosenRole: Role) =>
+      setChosenRoles(current => ({ ...current, [email]: chosenRole })),
+    [],
+  );
+
   return {
     text,
     changeText: (value: string) => {
@@ -93,6 +110,9 @@ export function useInvitePeopleScreen(project: ProjectView) {
     },
     role,
     setRole,
+    getRole,
+    chooseRole,
+    repeatedInvites: invites.filter(({ email }) => typedAddresses.includes(email)),
     suggestions,
     pickedAddresses,
     toggleSuggestion,

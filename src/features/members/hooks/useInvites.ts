@@ -21,7 +21,7 @@ export function useInviteRefresh(projectId: string): () => Promise<void> {
 export function useInvites(projectId: string, isManager: boolean) {
   const { api, realtime } = useSync();
   const refresh = useInviteRefresh(projectId);
-  const { data, error } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: getInvitesKey(projectId),
     queryFn: async () => {
       const params = { path: { id: projectId } };
@@ -40,5 +40,11 @@ export function useInvites(projectId: string, isManager: boolean) {
     [realtime, refresh, projectId],
   );
 
-  return { invites: isManager ? data : undefined, error: isManager ? error : null, refresh };
+  return {
+    invites: isManager ? data : undefined,
+    error: isManager ? error : null,
+    refresh,
+    /** Resolves the server's current list, or rejects. */
+    fetchInvites: async () => (await refetch({ throwOnError: true })).data ?? [],
+  };
 }

@@ -3,7 +3,7 @@ import type { Member, Role } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { useLeaveProject, type ProjectView } from '../../projects';
-import { describeRoleChange, roleTexts } from '../domain/roles';
+import { describeRemoval, describeRoleChange, roleTexts } from '../domain/roles';
 
 export function useMemberActions(project: ProjectView) {
   const { api, puller, userId } = useSync();
@@ -28,8 +28,7 @@ export function useMemberActions(project: ProjectView) {
   async function removeMember(member: Member) {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.name}?`,
-      message:
-        'They lose access right away. Their posts stay, and their open tasks become unassigned.',
+      message: describeRemoval(member.role),
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -5,6 +5,7 @@ import type { Schemas } from '../../../shared/api/types';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CardSegment, EditorHeader, Screen, SectionLabel, TextField } from '../../../shared/ui';
 import { ManagerGate, type ProjectView } from '../../projects';
+import { RepeatedInvites } from '../components/RepeatedInvites';
 import { RolePicker } from '../components/RolePicker';
 import { SuggestionRow } from '../components/SuggestionRow';
 import { useInvitePeopleScreen } from '../hooks/useInvitePeopleScreen';
@@ -50,7 +51,12 @@ function InviteEditor({ project }: { project: ProjectView }) {
               autoCorrect={false}
               style={{ maxHeight: 160 }}
             />
-            <SectionLabel label="Role" />
+            <RepeatedInvites
+              invites={screen.repeatedInvites}
+              getRole={screen.getRole}
+              onChooseRole={screen.chooseRole}
+            />
+            <SectionLabel label="Role for new addresses" />
             <RolePicker value={screen.role} onChange={screen.setRole} />
             {suggestions.length > 0 && <SectionLabel label="From your other projects" />}
           </>
@@ -59,7 +65,10 @@ function InviteEditor({ project }: { project: ProjectView }) {
           <CardSegment isFirst={index === 0} isLast={index === suggestions.length - 1}>
             <SuggestionRow
               suggestion={item}
-              isPicked={screen.pickedAddresses.includes(item.email)}
+              pickedRole={
+                screen.pickedAddresses.includes(item.email) ? screen.getRole(item.email) : undefined
+              }
+              onChooseRole={screen.chooseRole}
               onToggle={screen.toggleSuggestion}
             />
           </CardSegment>

@@ -1,5 +1,5 @@
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { DeletedState, Header, LoadingState, Screen } from '../../../shared/ui';
+import { Header, LoadingState, Screen } from '../../../shared/ui';
+import { AbsentItemState } from '../../projects';
 import type { ItemLookup } from '../hooks/useItem';
 import { UnsentCommentFooter } from './UnsentCommentFooter';
 
@@ -8,13 +8,12 @@ const titles = { posts: 'Post', tasks: 'Task' };
 /** The screen of a post or task that is not on the phone: still loading, unreachable or deleted. */
 export function MissingItem({ lookup }: { lookup: ItemLookup }) {
   const { projectId, collection, itemId, isDeleted, error, retry } = lookup;
-  const navigation = useAppNavigation();
   return (
     <Screen>
       <Header title={titles[collection]} />
       {isDeleted ? (
         <>
-          <DeletedState onBack={() => navigation.goBack()} />
+          <AbsentItemState projectId={projectId} />
           <UnsentCommentFooter projectId={projectId} parentId={itemId} />
         </>
       ) : (

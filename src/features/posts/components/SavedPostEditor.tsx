@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EditorHeader } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
+import { describeAbsence } from '../../projects';
 import { useEditPost, type SavedPostEditorProps } from '../hooks/useEditPost';
 import { PostEditor } from './PostEditor';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
@@ -20,7 +21,7 @@ export function SavedPostEditor(props: SavedPostEditorProps) {
             <Notice
               icon={TriangleAlert}
               tone="warning"
-              message="This item was deleted. Save to keep your work as the draft of a new post."
+              message={`${describeAbsence(project.role).title}. Save to keep your work as the draft of a new post.`}
               className="mb-3"
             />
           )}

@@ -1,14 +1,25 @@
+import { indexRows } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
+import { describeUnsentWork } from '../domain/omissions';
 import { createFileName } from '../domain/reportRequest';
 import { useSharedDownload } from './useSharedDownload';
+import { useUnsentOperations } from './useUnsentOperations';
 
 export function useExportScreen(project: ProjectView) {
   const download = useSharedDownload(project.id);
+  const unsentOperations = useUnsentOperations(project.id);
+  const tasks = useCollection(project.id, 'tasks').rows;
+  const allFiles = useCollection(project.id, 'media').rows;
+  const getItemName = (rowId: string) =>
+    indexRows(tasks).get(rowId)?.title ?? indexRows(allFiles).get(rowId)?.fileName;
   // The export holds only what the server has.
-  const files = useCollection(project.id, 'media').rows.filter(file => !file.localFile);
+  const files = allFiles.filter(file => !file.localFile);
   return {
     download,
+    unsentWorkMessage: describeUnsentWork(unsentOperations, ({ change }) =>
+      getItemName(change.rowId),
+    ),
     fileCount: files.length,
     totalBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
     startExport: () =>

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import type { Task } from '../../../shared/api/types';
-import type { FilterSelection } from '../../../shared/filters/matching';
+import { filterRows, type FilterSelection } from '../../../shared/filters/matching';
+import { getHandler } from '../../../shared/sync/changes';
+import { indexRows } from '../../../shared/sync/collections';
+import { useCollection } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
-import { statusLabels } from '../../tasks';
+import { createTaskFilters, statusLabels } from '../../tasks';
+import { describeUnsentWork } from '../domain/omissions';
 import {
   createFileName,
   createReportRoute,
@@ -10,6 +14,9 @@ import {
   type ReportOptions,
 } from '../domain/reportRequest';
 import { useSharedDownload } from './useSharedDownload';
+import { useUnsentOperations } from './useUnsentOperations';
+
+const reportedTypes = { 'punch-list': 'punch', selections: 'selection' } as const;
 
 function listFilterNames(
   project: ProjectView,
@@ -32,8 +39,26 @@ export function useReportScreen(project: ProjectView, filter: FilterSelection) {
     groupBy: 'room',
     includeTeamOnly: false,
   });
+  const type = reportedTypes[options.report];
+  const tasks = useCollection(project.id, 'tasks').rows;
+  const tasksById = indexRows(tasks);
+  const reportedTasks = filterRows(tasks, createTaskFilters(project, tasks), {
+    ...filter,
+    type: [type],
+  });
+  // An unsent change can also take a task out of the filter, and a deleted task has no row.
+  const unsentOperations = useUnsentOperations(project.id).filter(
+    ({ change }) =>
+      getHandler(change).collection === 'tasks' &&
+      (tasksById.get(change.rowId)?.type ?? type) === type,
+  );
   return {
     options,
+    teamOnlyCount: reportedTasks.filter(task => task.visibility === 'team').length,
+    unsentWorkMessage: describeUnsentWork(
+      unsentOperations,
+      ({ change }) => tasksById.get(change.rowId)?.title,
+    ),
     filterNames: listFilterNames(project, filter),
     download,
     changeOptions: (changes: Partial<ReportOptions>) => setOptions({ ...options, ...changes }),

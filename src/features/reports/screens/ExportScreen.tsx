@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
+import { UnsentWorkNotice } from '../components/UnsentWorkNotice';
 import { useExportScreen } from '../hooks/useExportScreen';
 import type { SharedDownload } from '../hooks/useSharedDownload';
 
@@ -37,7 +38,8 @@ function ExportProgress({ download }: { download: SharedDownload }) {
 }
 
 function ProjectExport({ project }: { project: ProjectView }) {
-  const { download, fileCount, totalBytes, startExport } = useExportScreen(project);
+  const { download, unsentWorkMessage, fileCount, totalBytes, startExport } =
+    useExportScreen(project);
   return (
     <ScrollScreen
       header={<Header title="Export project" />}
@@ -47,11 +49,16 @@ function ProjectExport({ project }: { project: ProjectView }) {
           {download.isRunning ? (
             <ExportProgress download={download} />
           ) : (
-            <Button label="Export as ZIP" icon={Download} onPress={startExport} />
+            <Button
+              label={unsentWorkMessage ? 'Export without unsent changes' : 'Export as ZIP'}
+              icon={Download}
+              onPress={startExport}
+            />
           )}
         </>
       }
     >
+      <UnsentWorkNotice message={unsentWorkMessage} />
       <View className="items-center gap-2">
         <Illustration name="documents" />
         <Text role="heading" variant="title" className="mt-2 text-center">

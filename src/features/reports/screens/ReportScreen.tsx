@@ -19,6 +19,8 @@ import {
 } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
 import { ChoiceSection } from '../components/ChoiceSection';
+import { UnsentWorkNotice } from '../components/UnsentWorkNotice';
+import { describeTeamOnlyChoice } from '../domain/omissions';
 import { useReportScreen } from '../hooks/useReportScreen';
 
 const reports = [
@@ -51,10 +53,15 @@ const teamOnlyChoices = [
 ];
 
 function ReportForm({ project, filter }: { project: ProjectView; filter: FilterSelection }) {
-  const { options, filterNames, download, changeOptions, shareReport } = useReportScreen(
-    project,
-    filter,
-  );
+  const {
+    options,
+    filterNames,
+    teamOnlyCount,
+    unsentWorkMessage,
+    download,
+    changeOptions,
+    shareReport,
+  } = useReportScreen(project, filter);
   const { icon, tone, title, description } = reports.find(
     report => report.value === options.report,
   )!;
@@ -65,7 +72,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
         <>
           <FieldError message={download.errorMessage} />
           <Button
-            label="Share PDF"
+            label={unsentWorkMessage ? 'Share without unsent changes' : 'Share PDF'}
             icon={Share}
             isBusy={download.isRunning}
             onPress={shareReport}
@@ -73,6 +80,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
         </>
       }
     >
+      <UnsentWorkNotice message={unsentWorkMessage} />
       <SegmentedRow
         segments={reports}
         value={options.report}
@@ -119,9 +127,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
             color={options.includeTeamOnly ? 'warning' : 'mutedText'}
             className="mt-1"
           >
-            {options.includeTeamOnly
-              ? 'Every page will say so. Keep this copy from clients.'
-              : 'This copy is safe to give to a client.'}
+            {describeTeamOnlyChoice(options.includeTeamOnly, teamOnlyCount)}
           </Text>
         </>
       )}

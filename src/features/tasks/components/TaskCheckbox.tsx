@@ -14,7 +14,7 @@ import type { Task } from '../../../shared/api/types';
 import { Icon } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { getTaskPermissions, isApprovalRequired } from '../domain/status';
-import { COMPLETION_DURATION_MS, useIsCompleting } from '../hooks/useCompletion';
+import { useToggledStatus } from '../hooks/useCompletion';
 import { useTaskStatus } from '../hooks/useTaskStatus';
 
 const statusIcons = {
@@ -24,6 +24,7 @@ const statusIcons = {
 } as const;
 
 const ICON_SIZE = 24;
+const GROWTH_DURATION_MS = 250;
 
 /** The check of a task that the user just completed, which grows to its size. */
 function GrowingCheck() {
@@ -32,7 +33,7 @@ function GrowingCheck() {
   useEffect(
     () =>
       scale.set(
-        withTiming(1, { duration: COMPLETION_DURATION_MS, easing: Easing.out(Easing.back(3)) }),
+        withTiming(1, { duration: GROWTH_DURATION_MS, easing: Easing.out(Easing.back(3)) }),
       ),
     [scale],
   );
@@ -51,16 +52,17 @@ interface TaskCheckboxProps {
 
 /** Completes or reopens a task. For a selection with options it opens the task instead. */
 export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
-  const { setStatus, completeTask } = useTaskStatus(task);
-  const isCompleting = useIsCompleting(task.id);
-  const isDone = task.status === 'done';
+  const { reopenTask, completeTask } = useTaskStatus(task);
+  const toggledStatus = useToggledStatus(task.id);
+  const status = toggledStatus ?? task.status;
+  const isDone = status === 'done';
   const isDisabled =
     !isApprovalRequired(task) && !getTaskPermissions(project, task).canChangeStatus;
-  const { icon, color } = statusIcons[task.status];
+  const { icon, color } = statusIcons[status];
 
   function handlePress() {
     if (isApprovalRequired(task)) onOpenTask();
-    else if (isDone) setStatus('open');
+    else if (isDone) reopenTask();
     else completeTask();
   }
 
@@ -68,12 +70,12 @@ export function TaskCheckbox({ project, task, onOpenTask }: TaskCheckboxProps) {
     <Pressable
       role="checkbox"
       aria-label={task.title}
-      aria-checked={isDone || isCompleting}
-      disabled={isDisabled || isCompleting}
+      aria-checked={isDone}
+      disabled={isDisabled || toggledStatus !== undefined}
       onPress={handlePress}
       className="absolute inset-y-0 left-0 w-12 items-center pt-3 active:opacity-50"
     >
-      {isCompleting ? (
+      {toggledStatus === 'done' ? (
         <GrowingCheck />
       ) : (
         <Icon

@@ -1,25 +1,32 @@
 import { create } from 'zustand';
+import type { Task } from '../../../shared/api/types';
 import { useHeldValue } from '../../../shared/ui/useHeldValue';
 import type { TaskListItem } from '../domain/groups';
 
-export const COMPLETION_DURATION_MS = 250;
+/** Outlasts a double tap, whose second tap would otherwise hit the task that takes the row's position. */
+export const ROW_HOLD_DURATION_MS = 800;
 
-const useCompletingTasks = create<{ ids: string[] }>(() => ({ ids: [] }));
+/** The status that the user just gave each task, by task id. */
+const useToggledStatuses = create<Record<string, Task['status']>>(() => ({}));
 
-/** Shows the task as completing until `write` has settled and the animation has ended. */
-export async function showCompletion(taskId: string, write: Promise<unknown>): Promise<void> {
-  useCompletingTasks.setState(({ ids }) => ({ ids: [...ids, taskId] }));
-  const animation = new Promise<void>(resolve => setTimeout(resolve, COMPLETION_DURATION_MS));
-  await Promise.allSettled([write, animation]);
-  useCompletingTasks.setState(({ ids }) => ({ ids: ids.filter(id => id !== taskId) }));
+/** Shows `status` in the task's checkbox until `write` has settled and the hold has ended. */
+export async function showToggledStatus(
+  taskId: string,
+  status: Task['status'],
+  write: Promise<unknown>,
+): Promise<void> {
+  useToggledStatuses.setState({ [taskId]: status });
+  const hold = new Promise<void>(resolve => setTimeout(resolve, ROW_HOLD_DURATION_MS));
+  await Promise.allSettled([write, hold]);
+  useToggledStatuses.setState(({ [taskId]: _status, ...otherStatuses }) => otherStatuses, true);
 }
 
-export function useIsCompleting(taskId: string): boolean {
-  return useCompletingTasks(({ ids }) => ids.includes(taskId));
+export function useToggledStatus(taskId: string): Task['status'] | undefined {
+  return useToggledStatuses(statuses => statuses[taskId]);
 }
 
-/** Returns the earlier `items` while a task is completing, so that its row moves only afterwards. */
+/** Returns the earlier `items` while a checkbox was just toggled, so that no row moves. */
 export function useItemsBeforeCompletion(items: TaskListItem[]): TaskListItem[] {
-  const isAnyCompleting = useCompletingTasks(({ ids }) => ids.length > 0);
-  return useHeldValue(items, isAnyCompleting);
+  const isAnyToggled = useToggledStatuses(statuses => Object.keys(statuses).length > 0);
+  return useHeldValue(items, isAnyToggled);
 }

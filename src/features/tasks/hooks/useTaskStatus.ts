@@ -2,7 +2,7 @@ import type { Task } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import { listStatusSteps } from '../domain/status';
-import { showCompletion } from './useCompletion';
+import { showToggledStatus } from './useCompletion';
 
 /** The actions that change a task's status through the outbox. */
 export function useTaskStatus(task: Task) {
@@ -18,15 +18,20 @@ export function useTaskStatus(task: Task) {
     return sync.enqueue(...changes);
   }
 
+  function toggleStatus(status: Task['status']) {
+    const write = enqueueStatus(task.status, status);
+    void showToggledStatus(task.id, status, write);
+    return write;
+  }
+
   return {
     setStatus: withErrorToast(async (status: Task['status']) => {
       if (status !== task.status) await enqueueStatus(task.status, status);
     }),
+    reopenTask: withErrorToast(() => toggleStatus('open')),
     completeTask: withErrorToast(async () => {
-      const write = enqueueStatus(task.status, 'done');
-      void showCompletion(task.id, write);
-      await write;
-      showToast('Marked as done', {
+      await toggleStatus('done');
+      showToast(`Marked “${task.title}” as done`, {
         label: 'Undo',
         onPress: withErrorToast(() => enqueueStatus('done', task.status)),
       });

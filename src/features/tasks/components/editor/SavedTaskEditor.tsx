@@ -3,6 +3,7 @@ import { EditorHeader, ScrollScreen } from '../../../../shared/ui';
 import { Notice } from '../../../../shared/ui/Notice';
 import { AttachmentButtons } from '../../../attachments';
 import { RestoredDraftNotice } from '../../../posts';
+import { describeAbsence } from '../../../projects';
 import { typeLabels } from '../../domain/labels';
 import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';
 import { TaskFormFields } from './TaskFormFields';
@@ -27,7 +28,7 @@ export function SavedTaskEditor(props: SavedTaskEditorProps) {
         <Notice
           icon={TriangleAlert}
           tone="warning"
-          message="This item was deleted. Save to keep your work as a new task."
+          message={`${describeAbsence(project.role).title}. Save to keep your work as a new task.`}
           className="mb-3"
         />
       )}
