@@ -10,7 +10,4 @@ export {
   hasContent,
 } from './domain/message';
 export { useCommentDraft } from './hooks/useCommentDraft';
-export { useFailedOperation } from './hooks/useFailedOperation';
-export { useFailedSendActions } from './hooks/useFailedSendActions';
 export { useMentionInput } from './hooks/useMentionInput';
-export { useRelativeTime } from './hooks/useRelativeTime';

@@ -3,9 +3,7 @@ import { attachmentScreens } from '../attachments';
 import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
-export { MissingItem } from './components/MissingItem';
-export { RestoredDraftNotice } from './components/RestoredDraftNotice';
-export { useItem } from './hooks/useItem';
+export { UnsentCommentFooter } from './components/UnsentCommentFooter';
 export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 

@@ -10,6 +10,7 @@ export { AudienceRow } from './components/AudienceRow';
 export { confirmDiscarding, confirmSharingWithClients } from './components/confirmations';
 export { LabelPicker } from './components/LabelPicker';
 export { ManagerGate } from './components/ManagerGate';
+export { MissingItem } from './components/MissingItem';
 export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';

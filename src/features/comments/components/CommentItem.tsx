@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useRelativeTime } from '../../../shared/format/useRelativeTime';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { Avatar, IconButton, PendingBadge, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import type { ProjectView } from '../../projects';
-import { useRelativeTime } from '../hooks/useRelativeTime';
 import { MessageText } from './MessageText';
 
 interface CommentItemProps {

@@ -3,13 +3,13 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FailedChangeNotice } from '../../../shared/items/FailedChangeNotice';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { usePullToRefresh } from '../../../shared/sync/hooks';
 import { ActionSheet, Button, Footer, Screen, SectionLabel, Text } from '../../../shared/ui';
 import { useThread, type Thread } from '../hooks/useThread';
 import { CommentComposer } from './CommentComposer';
 import { CommentItem } from './CommentItem';
-import { FailedChangeNotice } from './FailedChangeNotice';
 
 interface EmptyThreadProps {
   isLoading: boolean;

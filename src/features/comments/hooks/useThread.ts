@@ -2,12 +2,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useMemo, useState } from 'react';
 import type { Comment, Visibility } from '../../../shared/api/types';
+import { useFailedSendActions } from '../../../shared/items/useFailedSendActions';
 import { useSync } from '../../../shared/session/hooks';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import { requestConfirmation, withErrorToast, type SheetAction } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { useFailedSendActions } from './useFailedSendActions';
 
 /** The post or task whose comments are shown. */
 export interface Thread {

@@ -1,10 +1,10 @@
 import type { Draft } from '../../../shared/sync/useDraft';
 import { EditorHeader } from '../../../shared/ui';
+import { RestoredDraftNotice } from '../../../shared/ui/RestoredDraftNotice';
 import type { ProjectView } from '../../projects';
 import type { PostForm } from '../domain/postForm';
 import { useNewPost } from '../hooks/useNewPost';
 import { PostEditor } from './PostEditor';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 
 export function NewPostEditor({
   project,

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { formatDateTime } from '../../../shared/format/dates';
+import { useRelativeTime } from '../../../shared/format/useRelativeTime';
 import type { PostRow } from '../../../shared/sync/collections';
 import { Avatar, PendingBadge, Text } from '../../../shared/ui';
-import { useRelativeTime } from '../../comments';
 import { roleLabels, TeamOnlyBadge, type ProjectView } from '../../projects';
 
 interface PostBylineProps {

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EditorHeader } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
+import { RestoredDraftNotice } from '../../../shared/ui/RestoredDraftNotice';
 import { describeAbsence } from '../../projects';
 import { useEditPost, type SavedPostEditorProps } from '../hooks/useEditPost';
 import { PostEditor } from './PostEditor';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 
 export function SavedPostEditor(props: SavedPostEditorProps) {
   const { project, draft, isDeleted } = props;

@@ -1,14 +1,13 @@
+import type { ItemLookup } from '../../../shared/items/useItem';
 import { Button, Footer } from '../../../shared/ui';
 import { useUnsentComment } from '../hooks/useUnsentComment';
 
-interface UnsentCommentFooterProps {
-  projectId: string;
-  parentId: string;
-}
-
 /** Offers to move the comment draft of a deleted post or task to the post draft. */
-export function UnsentCommentFooter({ projectId, parentId }: UnsentCommentFooterProps) {
-  const { hasUnsentComment, convertCommentToPost } = useUnsentComment(projectId, parentId);
+export function UnsentCommentFooter({ lookup }: { lookup: ItemLookup }) {
+  const { hasUnsentComment, convertCommentToPost } = useUnsentComment(
+    lookup.projectId,
+    lookup.itemId,
+  );
   if (!hasUnsentComment) return null;
   return (
     <Footer>

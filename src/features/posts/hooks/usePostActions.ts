@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
+import { useFailedSendActions } from '../../../shared/items/useFailedSendActions';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { PostRow } from '../../../shared/sync/collections';
@@ -11,7 +12,6 @@ import {
   withErrorToast,
   type SheetAction,
 } from '../../../shared/ui';
-import { useFailedSendActions } from '../../comments';
 import { confirmSharingWithClients, describeAudience, type ProjectView } from '../../projects';
 
 /** Returns the actions that the user may take on a post. */

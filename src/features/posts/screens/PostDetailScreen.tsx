@@ -1,18 +1,19 @@
 import { View } from 'react-native';
+import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Header } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { MessageText, ThreadLayout } from '../../comments';
-import { ProjectGate, type ProjectView } from '../../projects';
-import { MissingItem } from '../components/MissingItem';
+import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { PostByline } from '../components/PostByline';
 import { PostLabels } from '../components/PostLabels';
 import { PostMenu } from '../components/PostMenu';
-import { useItem } from '../hooks/useItem';
+import { UnsentCommentFooter } from '../components/UnsentCommentFooter';
 
 function PostDetail({ project, postId }: { project: ProjectView; postId: string }) {
   const { item: post, lookup } = useItem(project.id, 'posts', postId);
-  if (!post) return <MissingItem lookup={lookup} />;
+  if (!post)
+    return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   return (
     <ThreadLayout
       project={project}

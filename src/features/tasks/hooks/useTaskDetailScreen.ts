@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
+import { useFailedOperation } from '../../../shared/items/useFailedOperation';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
-import { useFailedOperation } from '../../comments';
 import type { ProjectView } from '../../projects';
 import { typeLabels } from '../domain/labels';
 import { getCurrentDecision, getTaskPermissions } from '../domain/status';

@@ -2,14 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { formatDateTime } from '../../../shared/format/dates';
+import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { Button, Header, SectionLabel, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { ThreadLayout } from '../../comments';
 import { NextReminder } from '../../inbox';
-import { MissingItem, useItem } from '../../posts';
-import { ProjectGate, type ProjectView } from '../../projects';
+import { UnsentCommentFooter } from '../../posts';
+import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { EarlierDecisions } from '../components/DecisionRecord';
 import { SelectionSection } from '../components/SelectionSection';
 import { StatusSection } from '../components/StatusSection';
@@ -96,7 +97,11 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
 
 function TaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
   const { item: task, lookup } = useItem(project.id, 'tasks', taskId);
-  return task ? <TaskDetail project={project} task={task} /> : <MissingItem lookup={lookup} />;
+  return task ? (
+    <TaskDetail project={project} task={task} />
+  ) : (
+    <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />
+  );
 }
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
+import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useDraft } from '../../../shared/sync/useDraft';
 import { useEditDraft } from '../../../shared/sync/useEditDraft';
 import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
-import { MissingItem, useItem } from '../../posts';
-import { ProjectGate, type ProjectView } from '../../projects';
+import { UnsentCommentFooter } from '../../posts';
+import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { NewTaskEditor } from '../components/editor/NewTaskEditor';
 import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
 import { getTaskPermissions } from '../domain/status';
@@ -73,7 +74,8 @@ function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: st
   const { firstSeenItem: task, lookup } = useItem(project.id, 'tasks', taskId);
   const savedValues = task ? createTaskValues(task) : EMPTY_TASK_VALUES;
   const draft = useEditDraft(project.id, `${TASK_DRAFT_NAME}/${taskId}`, savedValues);
-  if (!task) return <MissingItem lookup={lookup} />;
+  if (!task)
+    return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   if (!getTaskPermissions(project, task).canEdit) return <ReadOnlyState project={project} />;
   if (!draft.isLoaded) return <Screen>{null}</Screen>;
   return (

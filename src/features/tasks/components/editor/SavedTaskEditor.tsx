@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EditorHeader, ScrollScreen } from '../../../../shared/ui';
 import { Notice } from '../../../../shared/ui/Notice';
+import { RestoredDraftNotice } from '../../../../shared/ui/RestoredDraftNotice';
 import { AttachmentButtons } from '../../../attachments';
-import { RestoredDraftNotice } from '../../../posts';
 import { describeAbsence } from '../../../projects';
 import { typeLabels } from '../../domain/labels';
 import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';

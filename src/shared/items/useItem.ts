@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useSync } from '../../../shared/session/hooks';
-import { useRow } from '../../../shared/sync/hooks';
-import { queryKeys } from '../../../shared/sync/keys';
+import { useSync } from '../session/hooks';
+import { useRow } from '../sync/hooks';
+import { queryKeys } from '../sync/keys';
 
 /** Why a post or task is absent. */
 export interface ItemLookup {

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useSync } from '../../../shared/session/hooks';
+import { useSync } from '../session/hooks';
 
 /** Returns the first change to the row `rowId` that the server refused. */
 export function useFailedOperation(rowId: string) {

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { Notice } from '../../../shared/ui/Notice';
-import { useFailedOperation } from '../hooks/useFailedOperation';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { Notice } from '../ui/Notice';
+import { useFailedOperation } from './useFailedOperation';
 
 /** Says why a change to the post or task `rowId` was not sent. */
 export function FailedChangeNotice({ rowId }: { rowId: string }) {

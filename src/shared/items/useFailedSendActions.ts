@@ -1,8 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useSync } from '../../../shared/session/hooks';
-import type { PendingState } from '../../../shared/sync/collections';
-import { requestConfirmation, withErrorToast, type SheetAction } from '../../../shared/ui';
+import { useSync } from '../session/hooks';
+import type { PendingState } from '../sync/collections';
+import { requestConfirmation, withErrorToast, type SheetAction } from '../ui';
 
 /** Returns the sheet actions of a post or comment whose change failed, and none for any other. */
 export function useFailedSendActions(pending: PendingState | undefined): SheetAction[] {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { formatRelativeTime } from '../../../shared/format/dates';
+import { formatRelativeTime } from './dates';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

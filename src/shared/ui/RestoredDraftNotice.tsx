@@ -1,5 +1,5 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { Notice } from '../../../shared/ui/Notice';
+import { Notice } from './Notice';
 
 /** Heads an editor that opened with a stored draft. */
 export function RestoredDraftNotice({ onDiscard }: { onDiscard?: () => void }) {
