@@ -8,9 +8,9 @@ import { ArchivedNotice, ProjectGate, ProjectHeader, ReadMarkRecorder } from '..
 import { TasksScreen } from '../features/tasks';
 import type { ProjectTab } from '../shared/navigation/projectRoutes';
 import type { ScreenProps } from '../shared/navigation/routes';
-import { useRootNavigation } from '../shared/navigation/useRootNavigation';
 import { useSync } from '../shared/session/hooks';
-import { Screen, SegmentedRow, ViewSwitcher } from '../shared/ui';
+import { Screen, SegmentedRow } from '../shared/ui';
+import { TabPanel } from '../shared/ui/TabPanel';
 
 const tabs = [
   { value: 'posts', label: 'Posts' },
@@ -19,8 +19,6 @@ const tabs = [
   { value: 'people', label: 'People' },
 ] as const;
 
-const tabValues = tabs.map(({ value }) => value);
-
 const tabScreens = {
   posts: memo(PostsScreen),
   tasks: memo(TasksScreen),
@@ -28,20 +26,12 @@ const tabScreens = {
   people: memo(PeopleScreen),
 };
 
-interface ProjectTabsProps {
-  projectId: string;
-  activeTab?: ProjectTab;
-}
-
-const ProjectTabs = memo(function ProjectTabs({
-  projectId,
-  activeTab = 'posts',
-}: ProjectTabsProps) {
-  const navigation = useRootNavigation();
+export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
+  const { projectId, tab: activeTab = 'posts' } = route.params;
   const { cache } = useSync();
   useEffect(() => void cache.preloadProject(projectId), [cache, projectId]);
   return (
-    <ProjectGate projectId={projectId}>
+    <ProjectGate key={projectId} projectId={projectId}>
       {project => (
         <Screen>
           <ProjectHeader project={project} />
@@ -49,35 +39,24 @@ const ProjectTabs = memo(function ProjectTabs({
             <SegmentedRow<ProjectTab>
               segments={tabs}
               value={activeTab}
-              onChange={tab => navigation.navigate('Project', { projectId, tab }, { pop: true })}
+              onChange={tab => navigation.setParams({ tab })}
             />
           </View>
           <SyncBanner />
           {project.archived && <ArchivedNotice className="mx-4 mt-2" />}
-          <ViewSwitcher
-            activeKey={activeTab}
-            prerenderedKeys={tabValues}
-            renderView={tab => {
-              const TabScreen = tabScreens[tab];
-              return <TabScreen project={project} />;
-            }}
-          />
+          <View className="flex-1">
+            {tabs.map(({ value }) => {
+              const TabScreen = tabScreens[value];
+              return (
+                <TabPanel key={value} isActive={value === activeTab}>
+                  <TabScreen project={project} />
+                </TabPanel>
+              );
+            })}
+          </View>
           <ReadMarkRecorder projectId={projectId} />
         </Screen>
       )}
     </ProjectGate>
-  );
-});
-
-export function ProjectScreen({ route }: ScreenProps<'Project'>) {
-  const { projectId, tab, prerenderedIds } = route.params;
-  return (
-    <ViewSwitcher
-      activeKey={prerenderedIds ? undefined : projectId}
-      prerenderedKeys={prerenderedIds ?? []}
-      renderView={id => (
-        <ProjectTabs projectId={id} activeTab={id === projectId ? tab : undefined} />
-      )}
-    />
   );
 }

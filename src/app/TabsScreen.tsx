@@ -14,7 +14,6 @@ import { ProjectsScreen } from '../features/projects';
 import { MyTasksScreen } from '../features/tasks';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { fontFamilies, Icon, useColors, type IconComponent } from '../shared/ui';
-import { ProjectPreloader } from './ProjectPreloader';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -31,7 +30,7 @@ function ProjectsTab() {
   return <ProjectsScreen banner={<SyncBanner />} />;
 }
 
-function BottomTabs() {
+export function TabsScreen() {
   const colors = useColors();
   const unreadCount = useInboxUnreadCount();
   const { bottom } = useSafeAreaInsets();
@@ -71,14 +70,5 @@ function BottomTabs() {
         options={createTabOptions('Account', CircleUser)}
       />
     </Tabs.Navigator>
-  );
-}
-
-export function TabsScreen() {
-  return (
-    <>
-      <BottomTabs />
-      <ProjectPreloader />
-    </>
   );
 }

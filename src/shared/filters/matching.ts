@@ -20,17 +20,17 @@ export function toggleOption(
   return { ...selection, [fieldName]: nextIds };
 }
 
-/** Equal selections have equal keys. An option that is gone, such as a deleted room, is dropped. */
-export function createSelectionKey<Row>(fields: FilterField<Row>[], selection: FilterSelection) {
-  const entries = fields.map(({ name, options }) => [
-    name,
-    options.map(option => option.id).filter(id => selection[name]?.includes(id)),
-  ]);
-  return JSON.stringify(Object.fromEntries(entries));
-}
-
-export function parseSelectionKey(selectionKey: string): FilterSelection {
-  return JSON.parse(selectionKey) as FilterSelection;
+/** Orders the ids as in `fields`, and drops those of options that are gone, such as a deleted room. */
+export function normalizeSelection<Row>(
+  fields: FilterField<Row>[],
+  selection: FilterSelection,
+): FilterSelection {
+  return Object.fromEntries(
+    fields.map(({ name, options }) => [
+      name,
+      options.map(option => option.id).filter(id => selection[name]?.includes(id)),
+    ]),
+  );
 }
 
 /** Keeps the rows that match every field (AND) in at least one selected option (OR). */

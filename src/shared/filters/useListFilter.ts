@@ -1,12 +1,10 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useCurrentUser } from '../session/hooks';
-import { useHeldValue } from '../ui/useHeldValue';
 import {
   countOptionMatches,
-  createSelectionKey,
   filterRows,
-  parseSelectionKey,
+  normalizeSelection,
   toggleOption,
   type FilterField,
   type FilterSelection,
@@ -14,20 +12,16 @@ import {
 
 const useSelections = create<Record<string, FilterSelection>>(() => ({}));
 
-/** The part of a filter that keeps its identity when the rows change. */
-export interface FilterControls {
+export interface ListFilter<Row> {
   activeOptions: { fieldName: string; id: string; name: string }[];
   isActive: boolean;
   isSelected: (fieldName: string, id: string) => boolean;
   toggleOption: (fieldName: string, id: string) => void;
   clear: () => void;
-}
-
-export interface ListFilter<Row> extends FilterControls {
   rows: Row[];
   fields: FilterField<Row>[];
   selection: FilterSelection;
-  /** Equal for equal selections. */
+  /** Equal for equal selections. As a list's `key`, it starts each selection at the top. */
   selectionKey: string;
   countMatches: (fieldName: string) => Map<string | null, number>;
 }
@@ -43,49 +37,34 @@ export function useListFilter<Row>(
 ): ListFilter<Row> {
   const key = `${useCurrentUser().id}/${listKey}`;
   const storedSelection = useSelections(selections => selections[key]);
-  const selectionKey = createSelectionKey(fields, storedSelection ?? {});
-  // The selection keeps its identity while rows or options change around it.
-  const selection = useMemo(() => parseSelectionKey(selectionKey), [selectionKey]);
-  const clear = useCallback(() => useSelections.setState({ [key]: {} }), [key]);
-  const controls = useMemo((): FilterControls => {
-    const isSelected = (fieldName: string, id: string) =>
-      selection[fieldName]?.includes(id) ?? false;
-    const activeOptions = fields.flatMap(field =>
-      field.options
-        .filter(option => isSelected(field.name, option.id))
-        .map(option => ({ ...option, fieldName: field.name })),
-    );
-    return {
-      activeOptions,
-      isActive: activeOptions.length > 0,
-      isSelected,
-      toggleOption: (fieldName, id) =>
-        useSelections.setState({ [key]: toggleOption(selection, fieldName, id) }),
-      clear,
-    };
-  }, [key, fields, selection, clear]);
-  return useMemo(
-    () => ({
-      ...controls,
-      rows: filterRows(allRows, fields, selection),
-      fields,
-      selection,
-      selectionKey,
-      countMatches: fieldName =>
-        countOptionMatches(
-          allRows,
-          fields,
-          selection,
-          fields.find(field => field.name === fieldName)!,
-        ),
-    }),
-    [controls, allRows, fields, selection, selectionKey],
+  const selection = useMemo(
+    () => normalizeSelection(fields, storedSelection ?? {}),
+    [fields, storedSelection],
   );
-}
-
-/**
- * Returns a filter that follows a new selection in a later render. Changed rows pass at once.
- */
-export function useDeferredSelection<Row>(filter: ListFilter<Row>): ListFilter<Row> {
-  return useHeldValue(filter, useDeferredValue(filter.selectionKey) !== filter.selectionKey);
+  const rows = useMemo(() => filterRows(allRows, fields, selection), [allRows, fields, selection]);
+  const isSelected = (fieldName: string, id: string) => selection[fieldName]?.includes(id) ?? false;
+  const activeOptions = fields.flatMap(field =>
+    field.options
+      .filter(option => isSelected(field.name, option.id))
+      .map(option => ({ ...option, fieldName: field.name })),
+  );
+  return {
+    rows,
+    fields,
+    selection,
+    selectionKey: JSON.stringify(selection),
+    activeOptions,
+    isActive: activeOptions.length > 0,
+    isSelected,
+    toggleOption: (fieldName, id) =>
+      useSelections.setState({ [key]: toggleOption(selection, fieldName, id) }),
+    clear: () => useSelections.setState({ [key]: {} }),
+    countMatches: fieldName =>
+      countOptionMatches(
+        allRows,
+        fields,
+        selection,
+        fields.find(field => field.name === fieldName)!,
+      ),
+  };
 }

@@ -3,8 +3,7 @@ import type { Schemas } from '../api/types';
 export type ProjectTab = 'posts' | 'tasks' | 'documents' | 'people';
 
 export type ProjectRoutes = {
-  /** Only the preloaded route has `prerenderedIds`. It mounts those projects and shows none. */
-  Project: { projectId: string; tab?: ProjectTab; prerenderedIds?: string[] };
+  Project: { projectId: string; tab?: ProjectTab };
   NewProject: undefined;
   ProjectSettings: { projectId: string };
   EditProject: { projectId: string };

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from './Icon';
-import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { floatingShadow, useColors, type ColorName } from './theme';
 
@@ -29,7 +28,7 @@ export interface ButtonProps {
   className?: string;
 }
 
-export const Button = memoControl(function Button(props: ButtonProps) {
+export function Button(props: ButtonProps) {
   const {
     label,
     onPress,
@@ -68,7 +67,7 @@ export const Button = memoControl(function Button(props: ButtonProps) {
       </Text>
     </Pressable>
   );
-});
+}
 
 interface IconButtonProps {
   icon: IconComponent;
@@ -80,7 +79,7 @@ interface IconButtonProps {
   className?: string;
 }
 
-export const IconButton = memoControl(function IconButton({
+export function IconButton({
   icon,
   label,
   onPress,
@@ -100,16 +99,10 @@ export const IconButton = memoControl(function IconButton({
       <Icon icon={icon} color={color} size={size} />
     </Pressable>
   );
-});
+}
 
 /** The + button of a list. The list leaves room for it with `useListPadding`. */
-export const FloatingButton = memoControl(function FloatingButton({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress: () => void;
-}) {
+export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
@@ -126,7 +119,7 @@ export const FloatingButton = memoControl(function FloatingButton({
       </Pressable>
     </View>
   );
-});
+}
 
 /** The content padding of a list that ends above the + button and the home bar. */
 export function useListPadding() {

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatNumber } from '../format/text';
 import { Icon, type IconComponent } from './Icon';
-import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { tones, type Tone } from './theme';
 
@@ -18,7 +17,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export const Chip = memoControl(function Chip({
+export function Chip({
   label,
   onPress,
   role = 'button',
@@ -59,7 +58,7 @@ export const Chip = memoControl(function Chip({
       </View>
     </Pressable>
   );
-});
+}
 
 /** Lays chips out in lines that wrap. */
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {

@@ -1,13 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  useDeferredSelection,
-  type FilterControls,
-  type ListFilter,
-} from '../filters/useListFilter';
+import type { ListFilter } from '../filters/useListFilter';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { SectionLabel } from './Card';
@@ -53,13 +49,12 @@ function ClearButton({ onPress }: { onPress: () => void }) {
   return <Button label="Clear" variant="link" size="compact" onPress={onPress} />;
 }
 
-interface ChipRowProps extends Omit<FilterControls, 'isSelected'> {
+interface ChipRowProps extends Pick<FilterBarProps, 'filter' | 'children'> {
   onOpenSheet: () => void;
-  children: ReactNode;
 }
 
-const ChipRow = memo(function ChipRow(props: ChipRowProps) {
-  const { activeOptions, isActive, toggleOption, clear, onOpenSheet, children } = props;
+function ChipRow({ filter, onOpenSheet, children }: ChipRowProps) {
+  const { activeOptions, isActive, toggleOption, clear } = filter;
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
@@ -83,25 +78,15 @@ const ChipRow = memo(function ChipRow(props: ChipRowProps) {
       <View className="pr-2">{isActive && <ClearButton onPress={clear} />}</View>
     </View>
   );
-});
+}
 
 /** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
 export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const openSheet = useCallback(() => setIsSheetVisible(true), []);
   const closeSheet = () => setIsSheetVisible(false);
-  // Behind the sheet, the bar changes together with the list.
-  const deferredFilter = useDeferredSelection(filter);
-  const barFilter = isSheetVisible ? deferredFilter : filter;
   return (
     <>
-      <ChipRow
-        activeOptions={barFilter.activeOptions}
-        isActive={barFilter.isActive}
-        toggleOption={barFilter.toggleOption}
-        clear={filter.clear}
-        onOpenSheet={openSheet}
-      >
+      <ChipRow filter={filter} onOpenSheet={() => setIsSheetVisible(true)}>
         {children}
       </ChipRow>
       <BottomSheet

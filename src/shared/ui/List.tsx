@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
-import { ListScrollView } from './ListScrollView';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type Ref } from 'react';
 
 /** FlashList positions all of its data before it draws a row, so it gets more as the user scrolls. */
 const INITIAL_ITEM_LIMIT = 100;
@@ -19,21 +18,18 @@ const firstFrameProps = {
 };
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached' | 'onScroll'> {
+  ref?: Ref<FlashListRef<Item>>;
   data: Item[];
   shape: keyof typeof firstFrameProps;
 }
 
-/**
- * A FlashList whose first frame does not depend on the length of `data`. A deferred
- * render that changes `data` must also change `key`: FlashList updates its layout while it renders,
- * and then fails if React discards that render.
- */
+/** A FlashList whose first frame does not depend on the length of `data`. */
 export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
   const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
   const items = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
   const raiseItemLimit = useCallback(() => setItemLimit(limit => limit * ITEM_LIMIT_FACTOR), []);
-  // Until its first scroll, the list stays at its top when rows arrive. It may be hidden, and then
-  // `autoscrollToTopThreshold` cannot be relied on.
+  // Until its first scroll, the list stays at its top when rows arrive. `autoscrollToTopThreshold`
+  // does not apply while the list's tab or screen is covered.
   const [hasScrolled, setHasScrolled] = useState(false);
   const recordScroll = useCallback(() => setHasScrolled(true), []);
   return (
@@ -43,7 +39,6 @@ export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
       onEndReachedThreshold={END_THRESHOLD}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
-      renderScrollComponent={ListScrollView}
       overrideProps={firstFrameProps[shape]}
       {...props}
       onScroll={recordScroll}

@@ -21,7 +21,4 @@ export { FieldError, FormField, TextField, TextInput } from './TextField';
 export { fontFamilies, useColors, type ColorName, type Tone } from './theme';
 export { showToast, withErrorToast } from './toast';
 export { ToastHost } from './ToastHost';
-export { useLocalSubmit } from './useLocalSubmit';
-export { PRERENDER_DELAY_MS } from './useMountedKeys';
-export { useIsHidden, ViewSwitcher } from './ViewSwitcher';
 export { createSubmitHandler } from './formErrors';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { formatCount } from '../../../shared/format/text';
-import { useRootNavigation } from '../../../shared/navigation/useRootNavigation';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { Text } from '../../../shared/ui';
-import type { DraftAttachment } from '../domain/draftAttachments';
 import { useAttachedFiles } from '../hooks/useAttachedFiles';
 import { FileRow, UnavailableFileRow } from './FileRow';
 import { PhotoGrid } from './PhotoGrid';
@@ -14,17 +13,15 @@ const PREVIEW_DOCUMENT_COUNT = 3;
 interface AttachmentListProps {
   projectId: string;
   mediaIds: string[];
-  /** The same files as their editor holds them, for an item that is not saved yet. */
-  drafts?: DraftAttachment[];
   /** Shows only the first files and counts the rest, as a feed row does. */
   isPreview?: boolean;
 }
 
-function AttachedFiles({ projectId, mediaIds, drafts, isPreview = false }: AttachmentListProps) {
-  const navigation = useRootNavigation();
+function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentListProps) {
+  const navigation = useAppNavigation();
   const { photos, documents, unavailableIds, isLoading } = useAttachedFiles(
     projectId,
-    drafts ?? mediaIds.map(mediaId => ({ mediaId })),
+    mediaIds.map(mediaId => ({ mediaId })),
   );
   const listedDocuments = isPreview ? documents.slice(0, PREVIEW_DOCUMENT_COUNT) : documents;
   const unlistedCount = documents.length - listedDocuments.length;

@@ -4,20 +4,19 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { Icon, Text, useIsHidden } from '../../../shared/ui';
+import { Icon, Text } from '../../../shared/ui';
 import { Collapsible } from '../../../shared/ui/Collapsible';
 import { getBannerText, type SyncStatus } from '../domain/bannerText';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
 function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
   const navigation = useAppNavigation();
-  const isHidden = useIsHidden();
   const color = hasFailure ? 'danger' : 'warning';
 
   // iOS has no live regions. Covered screens have a banner too, and only the visible one speaks.
   useEffect(() => {
-    if (navigation.isFocused() && !isHidden) AccessibilityInfo.announceForAccessibility(text);
-  }, [navigation, isHidden, text]);
+    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
+  }, [navigation, text]);
 
   return (
     <View className="px-4 pb-1 pt-2">

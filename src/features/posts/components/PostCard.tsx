@@ -2,23 +2,24 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatCount } from '../../../shared/format/text';
-import { useRootNavigation } from '../../../shared/navigation/useRootNavigation';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import type { PostRow } from '../../../shared/sync/collections';
 import { Icon, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { MessageText } from '../../comments';
 import type { ProjectView } from '../../projects';
-import { CLAMPED_LINE_COUNT, isLongText, type FeedPost } from '../domain/feed';
+import { CLAMPED_LINE_COUNT, isLongText } from '../domain/feed';
 import { PostByline } from './PostByline';
 import { PostLabels } from './PostLabels';
 
 interface PostCardProps {
   project: ProjectView;
-  post: FeedPost;
+  post: PostRow;
   commentCount: number;
 }
 
 export const PostCard = memo(function PostCard({ project, post, commentCount }: PostCardProps) {
-  const navigation = useRootNavigation();
+  const navigation = useAppNavigation();
   const openPost = () =>
     navigation.navigate('PostDetail', { projectId: project.id, postId: post.id });
   const isClamped = isLongText(post.text);
@@ -44,12 +45,7 @@ export const PostCard = memo(function PostCard({ project, post, commentCount }: 
           Read more
         </Text>
       )}
-      <AttachmentList
-        projectId={project.id}
-        mediaIds={post.mediaIds}
-        drafts={post.draftAttachments}
-        isPreview
-      />
+      <AttachmentList projectId={project.id} mediaIds={post.mediaIds} isPreview />
       <View className="flex-row items-center justify-between gap-2">
         <PostLabels project={project} post={post} />
         <Pressable

@@ -1,9 +1,4 @@
 import type { Comment } from '../../../shared/api/types';
-import type { PostRow } from '../../../shared/sync/collections';
-import type { DraftAttachment } from '../../attachments';
-
-/** Only the post that the user is still writing has `draftAttachments`. */
-export type FeedPost = PostRow & { draftAttachments?: DraftAttachment[] };
 
 export const CLAMPED_LINE_COUNT = 6;
 /** More than the clamped lines hold on the widest phone, so "Read more" always reveals something. */

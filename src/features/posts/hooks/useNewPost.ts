@@ -20,7 +20,7 @@ import {
   preselectLabel,
   type PostForm,
 } from '../domain/postForm';
-import { useComposedPostPublisher } from './useComposedPost';
+import { useLastCreatedPostId } from './useLastCreatedPostId';
 import { useDraftAdditionListener } from './usePostDraftWriter';
 import { usePostFilter } from './usePostFilter';
 import { usePostForm } from './usePostForm';
@@ -59,7 +59,6 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
     withErrorToast(values => (hasContent(values) ? draft.saveDraft(values) : draft.clearDraft())),
   );
   const [postId] = useState(() => generateUuid());
-  useComposedPostPublisher(project.id, postId, state.values);
   useDraftAdditionListener(project.id, addition =>
     state.updateValues(appendToForm(state.values, addition)),
   );
@@ -75,6 +74,7 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
       rowId: postId,
       body,
     });
+    useLastCreatedPostId.setState(postId);
     withErrorToast(draft.clearDraft)();
     navigation.goBack();
     const fields = [createRoomFilter(project), createCategoryFilter(project)];

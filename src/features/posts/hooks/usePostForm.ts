@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { UserFacingError } from '../../../shared/api/errors';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
-import { showToast, useLocalSubmit } from '../../../shared/ui';
+import { createSubmitHandler, showToast } from '../../../shared/ui';
 import { createUploadChanges, useAttachmentEditor } from '../../attachments';
 import { useMentionInput } from '../../comments';
 import type { ProjectView } from '../../projects';
@@ -19,8 +19,7 @@ export function usePostForm(
 ) {
   const sync = useSync();
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues });
-  const { errors, isSubmitted } = form.formState;
-  const submitLocally = useLocalSubmit(form, postFormSchema);
+  const { errors, isSubmitted, isSubmitting } = form.formState;
   const values = useWatch({ control: form.control, compute: current => current });
 
   function updateValues(fields: Partial<PostForm>) {
@@ -66,13 +65,14 @@ export function usePostForm(
 
   /** Validates the form and calls `save`. A toast points to the labels, which the keyboard can hide. */
   function submitForm(save: (validValues: PostForm) => Promise<void>) {
+    if (isSubmitting) return;
     // A Pro can delete the chosen room or category while the editor is open.
     const missingLabels = (['roomId', 'categoryId'] as const).filter(
       name => project.getLabelName(values[name]) === undefined,
     );
     for (const name of missingLabels) form.setValue(name, '');
     if (missingLabels.length > 0) showToast('A post needs a room and a category.');
-    submitLocally(save);
+    createSubmitHandler(form, save)();
   }
 
   return {

@@ -1,39 +1,26 @@
 import { formatCount } from '../../../shared/format/text';
-import {
-  Button,
-  EmptyState,
-  FilterBar,
-  FloatingButton,
-  LoadingState,
-  ViewSwitcher,
-} from '../../../shared/ui';
+import { Button, EmptyState, FilterBar, FloatingButton, LoadingState } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { FilteredFeed } from '../components/FilteredFeed';
+import { PostList } from '../components/PostList';
 import { usePostsScreen } from '../hooks/usePostsScreen';
 
 export function PostsScreen({ project }: { project: ProjectView }) {
-  const { posts, filter, prerenderedKeys, isLoading, error, refreshProps, openCompose } =
-    usePostsScreen(project);
-  const hasPosts = posts.length > 0;
+  const { hasPosts, filter, isLoading, error, refreshProps, openCompose } = usePostsScreen(project);
 
   function renderPosts() {
     if (isLoading)
       return <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />;
+    if (filter.rows.length > 0)
+      return <PostList key={filter.selectionKey} project={project} posts={filter.rows} />;
     if (hasPosts) {
       return (
-        <ViewSwitcher
-          activeKey={filter.selectionKey}
-          prerenderedKeys={prerenderedKeys}
-          renderView={selectionKey => (
-            <FilteredFeed
-              project={project}
-              posts={posts}
-              fields={filter.fields}
-              selectionKey={selectionKey}
-              onClearFilter={filter.clear}
-            />
-          )}
-        />
+        <EmptyState
+          illustration="search"
+          title="No posts match"
+          message="Try other rooms or categories."
+        >
+          <Button label="Show all posts" variant="secondary" onPress={filter.clear} />
+        </EmptyState>
       );
     }
     return (

@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { useRootNavigation } from '../../../shared/navigation/useRootNavigation';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { ActionSheet, BackButton, IconButton, Text } from '../../../shared/ui';
 import type { ProjectView } from '../domain/projectView';
 import { useIsManager } from '../hooks/useIsManager';
@@ -13,7 +13,7 @@ import { useLeaveProject } from '../hooks/useLeaveProject';
 
 /** The entries of Settings that every role may use. */
 function MoreMenu({ project }: { project: ProjectView }) {
-  const navigation = useRootNavigation();
+  const navigation = useAppNavigation();
   const leaveProject = useLeaveProject(project);
   const [isVisible, setIsVisible] = useState(false);
   return (
@@ -37,7 +37,7 @@ function MoreMenu({ project }: { project: ProjectView }) {
 }
 
 export const ProjectHeader = memo(function ProjectHeader({ project }: { project: ProjectView }) {
-  const navigation = useRootNavigation();
+  const navigation = useAppNavigation();
   const isManager = useIsManager(project);
   const { id: projectId, name, siteLabel } = project;
   return (

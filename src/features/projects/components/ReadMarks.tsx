@@ -5,7 +5,6 @@ import { unwrapReply } from '../../../shared/api/client';
 import { useSync } from '../../../shared/session/hooks';
 import type { CachedSource } from '../../../shared/sync/cachedSource';
 import { useIsOffline } from '../../../shared/sync/hooks';
-import { useIsHidden } from '../../../shared/ui';
 import { isReadMarkUnsent } from '../domain/counts';
 import { useProjectList } from '../hooks/useProject';
 import { useReadMarks, useReadMarkWriter } from '../hooks/useReadMarks';
@@ -23,7 +22,7 @@ function useNewestCreatedAt<Row extends { createdAt: string }>(source: CachedSou
   );
 }
 
-/** Marks the posts and comments on the phone as read, while the app is in the foreground and its view is not hidden. */
+/** Marks the posts and comments on the phone as read, while the app is in the foreground. */
 export function ReadMarkRecorder({ projectId }: { projectId: string }) {
   const { posts, comments } = useSync().cache.getProjectSources(projectId).collections;
   const newestPostAt = useNewestCreatedAt(posts);
@@ -31,7 +30,7 @@ export function ReadMarkRecorder({ projectId }: { projectId: string }) {
   const readAt = newestPostAt > newestCommentAt ? newestPostAt : newestCommentAt;
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const writeReadMark = useReadMarkWriter();
-  const isVisible = !useIsHidden() && appState !== 'background';
+  const isVisible = appState !== 'background';
   useEffect(() => {
     // After a storage failure the mark is still in memory, from where it is sent.
     if (isVisible) writeReadMark(projectId, readAt).catch(() => undefined);

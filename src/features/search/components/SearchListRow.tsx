@@ -13,7 +13,7 @@ const kindNames = {
   files: 'file',
 };
 
-interface SearchListRowProps {
+export interface SearchListRowProps {
   project: ProjectView;
   item: SearchListItem;
   terms: string[];

@@ -17,11 +17,6 @@ export interface SearchGroup {
   rows: SearchMatch['row'][];
 }
 
-export interface SearchResults {
-  terms: string[];
-  groups: SearchGroup[];
-}
-
 const TASK_NUMBER_PATTERN = /^#(\d+)$/;
 
 export function describeOptions(task: TaskRow): string {

@@ -1,10 +1,8 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
-import { useHeldValue } from '../../../shared/ui/useHeldValue';
+import { createListItems } from '../domain/listItems';
 import { parseTerms } from '../domain/matching';
 import { searchProject, type SearchKind } from '../domain/search';
-
-export type SearchView = 'hint' | 'loading' | 'noMatches' | 'collapsed' | 'expanded';
 
 export function useSearchScreen(projectId: string) {
   const [query, setQuery] = useState('');
@@ -14,44 +12,34 @@ export function useSearchScreen(projectId: string) {
   const comments = useCollection(projectId, 'comments');
   const media = useCollection(projectId, 'media');
 
-  // Every row matches the empty query. That search folds the texts and gives the prerendered list
-  // its rows, so the first key costs no more than later ones. It runs after the screen's first frame.
-  const isFirstFrame = useDeferredValue(false, true);
-  const results = useMemo(() => {
+  const terms = useMemo(() => parseTerms(query), [query]);
+  const items = useMemo(() => {
+    if (terms.length === 0) return [];
     const rows = {
       posts: posts.rows,
       tasks: tasks.rows,
       comments: comments.rows,
       media: media.rows,
     };
-    const terms = parseTerms(query);
-    return { terms, groups: isFirstFrame && terms.length === 0 ? [] : searchProject(rows, terms) };
-  }, [posts.rows, tasks.rows, comments.rows, media.rows, query, isFirstFrame]);
-  const hasMatches = results.groups.length > 0;
-  /** A collection that the phone has not fully received, so that a match may be missing. */
+    return createListItems(searchProject(rows, terms), expandedKinds);
+  }, [posts.rows, tasks.rows, comments.rows, media.rows, terms, expandedKinds]);
   const incompleteCollection = [posts, tasks, comments, media].find(
     ({ isComplete }) => !isComplete,
   );
 
-  function getView(): SearchView {
-    if (results.terms.length === 0) return 'hint';
-    if (!hasMatches) return incompleteCollection ? 'loading' : 'noMatches';
-    return results.groups.some(({ kind }) => expandedKinds.includes(kind))
-      ? 'expanded'
-      : 'collapsed';
+  function changeQuery(nextQuery: string) {
+    setQuery(nextQuery);
+    setExpandedKinds([]);
   }
 
   return {
-    view: getView(),
     query,
-    changeQuery: useCallback((nextQuery: string) => {
-      setQuery(nextQuery);
-      setExpandedKinds([]);
-    }, []),
-    // The hidden list keeps its rows through a query without matches.
-    results: useHeldValue(results, !hasMatches),
-    expandedKinds,
-    expandKind: useCallback((kind: SearchKind) => setExpandedKinds(kinds => [...kinds, kind]), []),
+    changeQuery,
+    terms,
+    items,
+    expandKind: (kind: SearchKind) => setExpandedKinds(kinds => [...kinds, kind]),
+    /** False while the phone lacks some rows, so that a match may be missing. */
+    isComplete: !incompleteCollection,
     error: incompleteCollection?.error,
     retry: usePullToRefresh().onRefresh,
   };

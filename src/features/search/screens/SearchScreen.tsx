@@ -1,56 +1,40 @@
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { EmptyState, LoadingState, Screen, ViewSwitcher } from '../../../shared/ui';
+import { EmptyState, LoadingState, Screen } from '../../../shared/ui';
 import { ProjectGate, type ProjectView } from '../../projects';
-import { CollapsedResults } from '../components/CollapsedResults';
-import { ExpandedResults } from '../components/ExpandedResults';
 import { SearchBar } from '../components/SearchBar';
-import { useSearchScreen, type SearchView } from '../hooks/useSearchScreen';
-
-const PRERENDERED_VIEWS: SearchView[] = ['collapsed'];
+import { SearchList } from '../components/SearchList';
+import { useSearchScreen } from '../hooks/useSearchScreen';
 
 function ProjectSearch({ project }: { project: ProjectView }) {
-  const screen = useSearchScreen(project.id);
-  const listProps = { project, results: screen.results, onExpand: screen.expandKind };
+  const { query, changeQuery, terms, items, expandKind, isComplete, error, retry } =
+    useSearchScreen(project.id);
 
-  function renderView(view: SearchView) {
-    switch (view) {
-      case 'hint':
-        return (
-          <EmptyState
-            illustration="search"
-            title="Find anything on this job"
-            message="Search posts, comments, tasks, selections and file names. Type #12 to jump to a task."
-          />
-        );
-      case 'loading':
-        return <LoadingState shape="rows" error={screen.error} onRetry={screen.retry} />;
-      case 'noMatches':
-        return (
-          <EmptyState
-            illustration="search"
-            title="No matches"
-            message="Check the spelling, or try fewer words."
-          />
-        );
-      case 'collapsed':
-        return <CollapsedResults {...listProps} />;
-      case 'expanded':
-        return (
-          screen.view === 'expanded' && (
-            <ExpandedResults {...listProps} expandedKinds={screen.expandedKinds} />
-          )
-        );
+  function renderResults() {
+    if (terms.length === 0) {
+      return (
+        <EmptyState
+          illustration="search"
+          title="Find anything on this job"
+          message="Search posts, comments, tasks, selections and file names. Type #12 to jump to a task."
+        />
+      );
     }
+    if (items.length > 0)
+      return <SearchList project={project} items={items} terms={terms} onExpand={expandKind} />;
+    if (!isComplete) return <LoadingState shape="rows" error={error} onRetry={retry} />;
+    return (
+      <EmptyState
+        illustration="search"
+        title="No matches"
+        message="Check the spelling, or try fewer words."
+      />
+    );
   }
 
   return (
     <Screen>
-      <SearchBar query={screen.query} onChange={screen.changeQuery} />
-      <ViewSwitcher
-        activeKey={screen.view}
-        prerenderedKeys={PRERENDERED_VIEWS}
-        renderView={renderView}
-      />
+      <SearchBar query={query} onChange={changeQuery} />
+      {renderResults()}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Button, List, SectionLabel } from '../../../shared/ui';
 import { groupLabels, type TaskListItem } from '../domain/groups';
@@ -42,8 +42,10 @@ interface TaskListProps {
   onOpenReport?: () => void;
 }
 
-const GroupedRows = memo(function GroupedRows(props: TaskListProps) {
-  const { items, refreshProps, padding, header, isProjectNamed = false, onOpenReport } = props;
+/** The virtualized list of grouped tasks. */
+export function TaskList(props: TaskListProps) {
+  const { refreshProps, padding, header, isProjectNamed = false, onOpenReport } = props;
+  const items = useItemsBeforeCompletion(props.items);
   return (
     <List
       {...refreshProps}
@@ -64,9 +66,4 @@ const GroupedRows = memo(function GroupedRows(props: TaskListProps) {
       }
     />
   );
-});
-
-/** The virtualized list of grouped tasks. */
-export function TaskList({ items, ...props }: TaskListProps) {
-  return <GroupedRows items={useItemsBeforeCompletion(items)} {...props} />;
 }

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { create } from 'zustand';
 import type { Task } from '../../../shared/api/types';
-import { useHeldValue } from '../../../shared/ui/useHeldValue';
 import type { TaskListItem } from '../domain/groups';
 
 /** Outlasts a double tap, whose second tap would otherwise hit the task that takes the row's position. */
@@ -28,5 +28,7 @@ export function useToggledStatus(taskId: string): Task['status'] | undefined {
 /** Returns the earlier `items` while a checkbox was just toggled, so that no row moves. */
 export function useItemsBeforeCompletion(items: TaskListItem[]): TaskListItem[] {
   const isAnyToggled = useToggledStatuses(statuses => Object.keys(statuses).length > 0);
-  return useHeldValue(items, isAnyToggled);
+  const [shownItems, setShownItems] = useState(items);
+  if (!isAnyToggled && shownItems !== items) setShownItems(items);
+  return shownItems;
 }

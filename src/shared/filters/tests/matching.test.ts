@@ -1,10 +1,4 @@
-import {
-  countOptionMatches,
-  createSelectionKey,
-  filterRows,
-  parseSelectionKey,
-  toggleOption,
-} from '../matching';
+import { countOptionMatches, filterRows, normalizeSelection, toggleOption } from '../matching';
 
 const roomField = { name: 'room', getOptionIds: row => [row.room] };
 const tagField = { name: 'tag', getOptionIds: row => row.tags };
@@ -40,13 +34,12 @@ test('toggling an option twice restores the selection', () => {
 
 const roomFields = [{ ...roomField, options: [{ id: 'kitchen' }, { id: 'bath' }] }];
 
-test('a selection key does not depend on the order of selecting', () => {
-  expect(createSelectionKey(roomFields, { room: ['bath', 'kitchen'] })).toBe(
-    createSelectionKey(roomFields, { room: ['kitchen', 'bath'] }),
-  );
+test('a normalized selection does not depend on the order of selecting', () => {
+  expect(normalizeSelection(roomFields, { room: ['bath', 'kitchen'] })).toEqual({
+    room: ['kitchen', 'bath'],
+  });
 });
 
-test('a selection key drops an option that no longer exists', () => {
-  const selectionKey = createSelectionKey(roomFields, { room: ['attic', 'bath'] });
-  expect(parseSelectionKey(selectionKey)).toEqual({ room: ['bath'] });
+test('a normalized selection lacks an option that no longer exists', () => {
+  expect(normalizeSelection(roomFields, { room: ['attic', 'bath'] })).toEqual({ room: ['bath'] });
 });
