@@ -4,7 +4,7 @@ import { expect, test as base } from '../support/fixtures';
 import { enlargeText } from './largeText';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const SETTLE_DELAY_MS = 350;
+const ANIMATION_DELAY_MS = 350;
 
 const portraitPhones = [
   { width: 320, height: 568, insets: { top: 20 } },
@@ -53,7 +53,7 @@ async function expectNoSeriousViolation(page, name) {
 
 async function captureLargeText(page, name) {
   const restoreText = await page.evaluateHandle(enlargeText);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-large-text.png` });
   await restoreText.evaluate(restore => restore());
 }
@@ -66,7 +66,7 @@ export async function captureScreen(page, name, { isLandscape = false } = {}) {
     await page.setViewportSize({ width, height });
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png` });
       if (Math.max(width, height) === 844)
         await expectNoSeriousViolation(page, `${name} (${colorScheme})`);

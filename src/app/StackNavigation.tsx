@@ -9,15 +9,15 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 function useNavigationTheme(): Theme {
   const { link, background, card, foreground, border, dangerFill } = useColors();
-  const describeFont = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
+  const createFont = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
   return {
     dark: useContext(IsDarkContext),
     colors: { primary: link, background, card, text: foreground, border, notification: dangerFill },
     fonts: {
-      regular: describeFont(fontFamilies.normal),
-      medium: describeFont(fontFamilies.medium),
-      bold: describeFont(fontFamilies.semibold),
-      heavy: describeFont(fontFamilies.bold),
+      regular: createFont(fontFamilies.normal),
+      medium: createFont(fontFamilies.medium),
+      bold: createFont(fontFamilies.semibold),
+      heavy: createFont(fontFamilies.bold),
     },
   };
 }

@@ -15,7 +15,7 @@ export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { TeamOnlyBadge } from './components/TeamOnlyBadge';
-export { describeAbsence } from './domain/absence';
+export { getAbsenceText } from './domain/absence';
 export { describeAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';

@@ -5,7 +5,7 @@ export function splitFileName(fileName: string): { baseName: string; suffix: str
 }
 
 /** Returns `newName` with the extension of `currentName`, as the server stores a rename. */
-export function keepExtension(currentName: string, newName: string): string {
+export function preserveExtension(currentName: string, newName: string): string {
   const { suffix } = splitFileName(currentName);
   const typed = splitFileName(newName);
   const hasSuffix = typed.suffix.toLowerCase() === suffix.toLowerCase();

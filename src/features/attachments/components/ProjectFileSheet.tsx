@@ -30,7 +30,7 @@ function FileChoices({ editor, onChoose }: FileChoicesProps) {
   const matches = files.filter(file => foldText(file.fileName).includes(foldText(query.trim())));
   const unlistedCount = matches.length - MAX_LISTED_COUNT;
 
-  function describeList(): string {
+  function getListHint(): string {
     if (isLoading) return "This project's Docs are not on this phone yet.";
     if (files.length === 0) return 'Docs has nothing more to attach. Use File to add a new one.';
     if (matches.length === 0) return 'No files match. Try another part of the name.';
@@ -47,7 +47,7 @@ function FileChoices({ editor, onChoose }: FileChoicesProps) {
         <FileRow key={file.id} file={file} onPress={() => onChoose(file)} />
       ))}
       <Text variant="secondary" color="mutedText" className="py-2">
-        {describeList()}
+        {getListHint()}
       </Text>
     </View>
   );

@@ -15,14 +15,14 @@ export function getFileKind(file: LocalFile): AttachmentKind {
   return isPhotoFile(file) ? 'photo' : 'document';
 }
 
-export function describeLimit(kind: AttachmentKind): string {
+export function formatLimitMessage(kind: AttachmentKind): string {
   return `You can attach up to ${maxCounts[kind]} ${kind}s.`;
 }
 
 /** Returns the message of the first limit that `counts` exceeds. */
 export function findLimitError(counts: AttachmentCounts): string | undefined {
   const kind = (['photo', 'document'] as const).find(name => counts[name] > maxCounts[name]);
-  return kind && describeLimit(kind);
+  return kind && formatLimitMessage(kind);
 }
 
 /** Splits `files`, in order, into those that fit beside `currentCounts` and those that do not. */

@@ -7,7 +7,7 @@ import { showToast, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
 import type { ProjectView } from '../../projects';
 import {
-  describeLimit,
+  formatLimitMessage,
   findLimitError,
   maxCounts,
   partitionByLimit,
@@ -54,7 +54,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
   async function addPhotos(getPhotos: (limit: number) => Promise<LocalFile[]>) {
     const remainingCount = maxCounts.photo - counts.photo;
     if (remainingCount > 0) await addFiles(await getPhotos(remainingCount));
-    else showToast(describeLimit('photo'));
+    else showToast(formatLimitMessage('photo'));
   }
 
   async function addDocuments() {
@@ -63,7 +63,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
 
   function addProjectFile({ id, kind }: MediaRow) {
     if (counts[kind] < maxCounts[kind]) onChange([...attachments, { mediaId: id }]);
-    else showToast(describeLimit(kind));
+    else showToast(formatLimitMessage(kind));
   }
 
   async function cropPhoto(mediaId: string) {

@@ -9,7 +9,7 @@ import { useSync } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Icon, IconButton, IconTile, Pill, Text, withErrorToast } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { describeFile } from '../domain/fileDetails';
+import { formatFileDetails } from '../domain/fileDetails';
 import type { FileStatus } from '../domain/fileStatus';
 import { useFileStatus } from '../hooks/useFileStatus';
 import { FileStatusText } from './FileStatusText';
@@ -74,7 +74,7 @@ export const FileRow = memo(function FileRow({
             <FileStatusText status={status} />
           ) : (
             <Text variant="secondary" color="mutedText" numberOfLines={2}>
-              {describeFile(project, file)}
+              {formatFileDetails(project, file)}
             </Text>
           )}
         </View>

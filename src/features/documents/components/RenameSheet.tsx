@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { keepExtension, splitFileName } from '../../../shared/files/fileNames';
+import { preserveExtension, splitFileName } from '../../../shared/files/fileNames';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Button, FormField } from '../../../shared/ui';
 import { createRenameSchema } from '../domain/fileNameSchema';
@@ -18,7 +18,7 @@ export function RenameSheet({ file, actions }: { file: MediaRow; actions: FileAc
   });
   const handleSubmit = form.handleSubmit(({ fileName }) => {
     actions.closeSheet();
-    if (keepExtension(file.fileName, fileName) !== file.fileName)
+    if (preserveExtension(file.fileName, fileName) !== file.fileName)
       actions.update(file, { fileName });
   });
   const save = () => void handleSubmit();

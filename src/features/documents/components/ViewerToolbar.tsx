@@ -8,7 +8,7 @@ import { formatDay } from '../../../shared/format/dates';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Footer, Icon, Pill, Text, type ColorName, type IconComponent } from '../../../shared/ui';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
-import { describeFile } from '../domain/fileDetails';
+import { formatFileDetails } from '../domain/fileDetails';
 import type { FileActions } from '../hooks/useFileActions';
 import { useFileStatus } from '../hooks/useFileStatus';
 import { useKeptState } from '../hooks/useKeptState';
@@ -55,7 +55,7 @@ function FileCaption({ project, file }: { project: ProjectView; file: MediaRow }
         {`Added by ${name} · ${formatDay(new Date(file.createdAt))}`}
       </Text>
       <Text variant="secondary" color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-        {describeFile(project, file)}
+        {formatFileDetails(project, file)}
       </Text>
     </>
   );

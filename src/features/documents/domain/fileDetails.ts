@@ -13,7 +13,7 @@ export function getChangedDetails(file: FileDetails, details: FileDetails): Sche
 }
 
 /** Formats "Kitchen · Cabinets · 1.8 MB". */
-export function describeFile(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
+export function formatFileDetails(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
   return [
     project.getLabelName(file.roomId),
     project.getLabelName(file.categoryId),

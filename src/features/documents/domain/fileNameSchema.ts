@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countCodePoints } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
-import { keepExtension, splitFileName } from '../../../shared/files/fileNames';
+import { preserveExtension, splitFileName } from '../../../shared/files/fileNames';
 
 /** The rules apply to the name as it will be stored, with the extension of `currentName`. */
 export function createRenameSchema(currentName: string) {
@@ -10,10 +10,10 @@ export function createRenameSchema(currentName: string) {
     fileName: z
       .string()
       .trim()
-      .refine(name => keepExtension(currentName, name) !== suffix, 'Enter a name.')
+      .refine(name => preserveExtension(currentName, name) !== suffix, 'Enter a name.')
       .regex(/^[^/\\]*$/, "The name can't contain slashes.")
       .refine(
-        name => countCodePoints(keepExtension(currentName, name)) <= limits.fileNameLength,
+        name => countCodePoints(preserveExtension(currentName, name)) <= limits.fileNameLength,
         `Use ${limits.fileNameLength} characters or fewer, including ${suffix}.`,
       ),
   });

@@ -19,7 +19,7 @@ export function findUnsentOperation(operations: Operation[], mediaId: string) {
   return findWithState('failed') ?? findWithState('waiting');
 }
 
-export function describeOperation(operation: Operation, fraction: number | undefined): FileStatus {
+export function getFileStatus(operation: Operation, fraction: number | undefined): FileStatus {
   const { id: operationId, change, state, userMessage } = operation;
   const isUpload = change.type === 'media.upload' || change.type === 'media.addVersion';
   const status = { operationId, isUpload, isFailed: state === 'failed' };

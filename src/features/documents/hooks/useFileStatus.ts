@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useSync } from '../../../shared/session/hooks';
 import { useUploadProgress } from '../../../shared/sync/hooks';
-import { describeOperation, findUnsentOperation, type FileStatus } from '../domain/fileStatus';
+import { getFileStatus, findUnsentOperation, type FileStatus } from '../domain/fileStatus';
 
 /** Returns the state of a file's unsent change, or undefined when the server has every change. */
 export function useFileStatus(mediaId: string): FileStatus | undefined {
@@ -9,5 +9,5 @@ export function useFileStatus(mediaId: string): FileStatus | undefined {
     findUnsentOperation(operations, mediaId),
   );
   const fraction = useUploadProgress(operation?.id);
-  return operation && describeOperation(operation, fraction);
+  return operation && getFileStatus(operation, fraction);
 }

@@ -1,4 +1,4 @@
-import { describeOperation, findUnsentOperation } from '../domain/fileStatus';
+import { getFileStatus, findUnsentOperation } from '../domain/fileStatus';
 
 const createOperation = (state, type = 'media.upload') => ({
   id: `${type}/${state}`,
@@ -12,7 +12,7 @@ test.each([
   ['failed', 'media.upload', undefined, 'Upload failed – retry'],
   ['failed', 'media.update', undefined, 'Change failed – retry'],
 ])('a %s %s with progress %s reads "%s"', (state, type, fraction, label) => {
-  expect(describeOperation(createOperation(state, type), fraction).label).toBe(label);
+  expect(getFileStatus(createOperation(state, type), fraction).label).toBe(label);
 });
 
 test('a failure is reported before an earlier waiting change', () => {

@@ -11,13 +11,13 @@ function formatDayAndTime(date: Date, now: Date): string {
 }
 
 /** Words the reminder that the server computed. */
-export function describeNextReminder(reminder: Reminder, recipientName: string, now: Date): string {
+export function formatNextReminder(reminder: Reminder, recipientName: string, now: Date): string {
   const sendAt = new Date(reminder.sendAt);
   const subject = reminder.kind === 'overdue' ? 'Overdue reminder' : 'Reminder';
   const time = sendAt > now ? formatDayAndTime(sendAt, now) : 'within a minute';
   return `${subject} goes to ${recipientName} ${time}`;
 }
 
-export function describeLastReminder(sentAt: string, now: Date): string {
+export function formatLastReminder(sentAt: string, now: Date): string {
   return `Last reminder sent ${formatDayAndTime(new Date(sentAt), now)}`;
 }

@@ -5,7 +5,7 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { useIsOffline } from '../../../shared/sync/hooks';
 import { queryKeys } from '../../../shared/sync/keys';
 import type { ProjectView } from '../../projects';
-import { describeLastReminder, describeNextReminder } from '../domain/reminderText';
+import { formatLastReminder, formatNextReminder } from '../domain/reminderText';
 
 /** Asks the server for the task's next reminder. The phone never computes one. */
 export function useNextReminder(project: ProjectView, task: TaskRow) {
@@ -25,16 +25,16 @@ export function useNextReminder(project: ProjectView, task: TaskRow) {
   const reminder = pending ? undefined : data?.reminder;
   const isRecipient = reminder?.userId === userId;
 
-  function describeState(now: Date): string {
+  function formatReminderState(now: Date): string {
     if (pending) return 'The reminder is set once this change is sent';
     if (reminder) {
       const recipientName = isRecipient ? 'you' : project.getPerson(reminder.userId).name;
-      return describeNextReminder(reminder, recipientName, now);
+      return formatNextReminder(reminder, recipientName, now);
     }
     if (!data && !isOffline && !isError) return 'Checking the next reminder…';
-    if (reminderSentAt) return describeLastReminder(reminderSentAt, now);
+    if (reminderSentAt) return formatLastReminder(reminderSentAt, now);
     return data ? 'No reminder is planned' : 'Reminders go out automatically';
   }
 
-  return { text: describeState(new Date()), isRecipient };
+  return { text: formatReminderState(new Date()), isRecipient };
 }

@@ -1,4 +1,4 @@
-import { describeLastReminder, describeNextReminder } from '../domain/reminderText';
+import { formatLastReminder, formatNextReminder } from '../domain/reminderText';
 
 const now = new Date(2027, 2, 12, 10);
 
@@ -9,10 +9,10 @@ test.each([
   ['overdue', new Date(2027, 2, 13, 9), 'Overdue reminder goes to Marco tomorrow at 9:00 AM'],
 ])('describes a %s reminder at %s', (kind, sendAt, expectedText) => {
   const reminder = { kind, userId: 'marco', sendAt: sendAt.toISOString() };
-  expect(describeNextReminder(reminder, 'Marco', now)).toBe(expectedText);
+  expect(formatNextReminder(reminder, 'Marco', now)).toBe(expectedText);
 });
 
 test('describes the last reminder', () => {
   const sentAt = new Date(2027, 2, 11, 9).toISOString();
-  expect(describeLastReminder(sentAt, now)).toBe('Last reminder sent yesterday at 9:00 AM');
+  expect(formatLastReminder(sentAt, now)).toBe('Last reminder sent yesterday at 9:00 AM');
 });

@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, IconTile, Text } from '../../../shared/ui';
 import { roleLabels } from '../../projects';
-import { describeExpiry, isExpired, type Invite } from '../domain/invites';
+import { formatExpiry, isExpired, type Invite } from '../domain/invites';
 
 const deliveryProblems = {
   delayed: { tone: 'warning', message: "E-mail delayed. We'll keep trying." },
@@ -38,7 +38,7 @@ export const InviteRow = memo(function InviteRow({ invite, onSelect }: InviteRow
       <View className="flex-1">
         <Text weight="medium">{invite.email}</Text>
         <Text variant="secondary" color="mutedText">
-          {`${roleLabels[invite.role]} · ${describeExpiry(invite, now)}`}
+          {`${roleLabels[invite.role]} · ${formatExpiry(invite, now)}`}
         </Text>
         {problem && (
           <Text variant="secondary" weight="semibold" color={problem.tone}>

@@ -11,7 +11,7 @@ interface RepeatedInvitesProps {
   onChooseRole: (email: string, role: Role) => void;
 }
 
-function describeOutcome(currentRole: Role, role: Role): string {
+function formatOutcome(currentRole: Role, role: Role): string {
   return role === currentRole
     ? `Gets a new link and stays ${roleTexts[role].phrase}.`
     : `Changes from ${roleTexts[currentRole].phrase} to ${roleTexts[role].phrase}.`;
@@ -28,7 +28,7 @@ export function RepeatedInvites({ invites, getRole, onChooseRole }: RepeatedInvi
           <View key={email} className="px-4 pb-1.5 pt-3">
             <Text weight="semibold">{email}</Text>
             <Text variant="secondary" color={getRole(email) === role ? 'mutedText' : 'warning'}>
-              {describeOutcome(role, getRole(email))}
+              {formatOutcome(role, getRole(email))}
             </Text>
             <RoleChips
               invitee={email}

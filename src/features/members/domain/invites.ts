@@ -15,7 +15,7 @@ export function isExpired(invite: Pick<Invite, 'status' | 'expiresAt'>, now: Dat
 }
 
 /** Formats "Expires in 6 days", "Expires in 5 hours" or "Expired". */
-export function describeExpiry(invite: Pick<Invite, 'status' | 'expiresAt'>, now: Date): string {
+export function formatExpiry(invite: Pick<Invite, 'status' | 'expiresAt'>, now: Date): string {
   if (isExpired(invite, now)) return 'Expired';
   const hourCount = Math.ceil((Date.parse(invite.expiresAt) - now.getTime()) / HOUR_MS);
   return hourCount < 24

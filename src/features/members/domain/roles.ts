@@ -29,7 +29,7 @@ export const roleTexts: Record<Role, RoleTexts> = {
 export const rolesByRank: Role[] = ['pro', 'team', 'client'];
 
 /** States what a change of role gives and takes, for its confirmation. */
-export function describeRoleChange(previousRole: Role, role: Role, isSelf: boolean): string {
+export function formatRoleChange(previousRole: Role, role: Role, isSelf: boolean): string {
   const [subject, possessive] = isSelf ? ['You', 'Your'] : ['They', 'Their'];
   return [
     previousRole === 'client' && `${subject} will see everything, including team-only items.`,
@@ -44,7 +44,7 @@ export function describeRoleChange(previousRole: Role, role: Role, isSelf: boole
 }
 
 /** States what the removal of a member with `role` ends, for its confirmation. */
-export function describeRemoval(role: Role): string {
+export function formatRemoval(role: Role): string {
   const effects =
     'They lose access right away. Their posts stay, and their open tasks become unassigned.';
   return role === 'pro'

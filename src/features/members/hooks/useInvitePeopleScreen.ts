@@ -16,7 +16,7 @@ import { sendInvites, type InviteResults } from '../domain/sendInvites';
 import { useInviteActions } from './useInviteActions';
 import { useInvites } from './useInvites';
 
-function describeInvalidEntries(entries: string[]): string {
+function formatInvalidEntries(entries: string[]): string {
   const verb = entries.length === 1 ? "isn't an e-mail address" : "aren't e-mail addresses";
   return `${formatList(entries.map(entry => `“${entry}”`))} ${verb}.`;
 }
@@ -83,7 +83,7 @@ export function useInvitePeopleScreen(project: ProjectView) {
   });
 
   function submit() {
-    if (invalidEntries.length > 0) return setError(describeInvalidEntries(invalidEntries));
+    if (invalidEntries.length > 0) return setError(formatInvalidEntries(invalidEntries));
     if (addresses.length === 0) return setError('Enter at least one e-mail address.');
     setError(undefined);
     sending.mutate(undefined, { onSuccess: handleResults });

@@ -3,7 +3,7 @@ import type { Member, Role } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { useLeaveProject, type ProjectView } from '../../projects';
-import { describeRemoval, describeRoleChange, roleTexts } from '../domain/roles';
+import { formatRemoval, formatRoleChange, roleTexts } from '../domain/roles';
 
 export function useMemberActions(project: ProjectView) {
   const { api, puller, userId } = useSync();
@@ -14,7 +14,7 @@ export function useMemberActions(project: ProjectView) {
     const { phrase } = roleTexts[role];
     const isConfirmed = await requestConfirmation({
       title: isSelf ? `Become ${phrase}?` : `Make ${member.name} ${phrase}?`,
-      message: describeRoleChange(member.role, role, isSelf),
+      message: formatRoleChange(member.role, role, isSelf),
       confirmLabel: 'Change role',
     });
     if (!isConfirmed) return;
@@ -28,7 +28,7 @@ export function useMemberActions(project: ProjectView) {
   async function removeMember(member: Member) {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${member.name}?`,
-      message: describeRemoval(member.role),
+      message: formatRemoval(member.role),
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -1,5 +1,5 @@
 import { ApiError, NetworkError } from '../../../shared/api/errors';
-import { describeExpiry, findInviteToken } from '../domain/invites';
+import { formatExpiry, findInviteToken } from '../domain/invites';
 import { createPeopleList } from '../domain/peopleList';
 import { sendInvites } from '../domain/sendInvites';
 
@@ -10,7 +10,7 @@ test.each([
   ['2027-03-01T12:00:00Z', 'Expired'],
 ])('an invite that ends at %s reads "%s"', (expiresAt, expectedText) => {
   const now = new Date('2027-03-01T12:00:00Z');
-  expect(describeExpiry({ status: 'pending', expiresAt }, now)).toBe(expectedText);
+  expect(formatExpiry({ status: 'pending', expiresAt }, now)).toBe(expectedText);
 });
 
 test.each([

@@ -1,8 +1,8 @@
-import { describeRemoval } from '../domain/roles';
+import { formatRemoval } from '../domain/roles';
 
 test.each([
   ['pro', true],
   ['team', false],
 ])('whether the removal of role %s mentions invites is %s', (role, isMentioned) => {
-  expect(describeRemoval(role).includes('invites')).toBe(isMentioned);
+  expect(formatRemoval(role).includes('invites')).toBe(isMentioned);
 });

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { EditorHeader } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
 import { RestoredDraftNotice } from '../../../shared/ui/RestoredDraftNotice';
-import { describeAbsence } from '../../projects';
+import { getAbsenceText } from '../../projects';
 import { useEditPost, type SavedPostEditorProps } from '../hooks/useEditPost';
 import { PostEditor } from './PostEditor';
 
@@ -21,7 +21,7 @@ export function SavedPostEditor(props: SavedPostEditorProps) {
             <Notice
               icon={TriangleAlert}
               tone="warning"
-              message={`${describeAbsence(project.role).title}. Save to keep your work as the draft of a new post.`}
+              message={`${getAbsenceText(project.role).title}. Save to keep your work as the draft of a new post.`}
               className="mb-3"
             />
           )}

@@ -60,7 +60,7 @@ export function useEditPost({ project, post, draft, isDeleted }: SavedPostEditor
     await closeAfterSave();
   }
 
-  async function keepAsDraft() {
+  async function saveAsDraft() {
     const { text, visibility } = state.values;
     await appendToDraft(project.id, {
       text,
@@ -73,6 +73,6 @@ export function useEditPost({ project, post, draft, isDeleted }: SavedPostEditor
 
   return {
     state,
-    submit: () => (isDeleted ? withErrorToast(keepAsDraft)() : state.submitForm(savePost)),
+    submit: () => (isDeleted ? withErrorToast(saveAsDraft)() : state.submitForm(savePost)),
   };
 }

@@ -1,7 +1,7 @@
 import type { Role } from '../../../shared/api/types';
 
 /** Says why an item is gone. A client's phone cannot tell a deleted item from a team-only one. */
-export function describeAbsence(role: Role | undefined) {
+export function getAbsenceText(role: Role | undefined) {
   return role === 'pro' || role === 'team'
     ? { title: 'This item was deleted', message: 'Someone removed it from this project.' }
     : {

@@ -30,7 +30,7 @@ export function createLabelSchema(kind: LabelKind, otherNames: string[]) {
 }
 
 /** Formats "2 posts and 1 task". Returns an empty string for an unused label. */
-export function describeLabelUsage(usage: Schemas['LabelUsage']): string {
+export function formatLabelUsage(usage: Schemas['LabelUsage']): string {
   const counts = [
     [usage.postCount, 'post'],
     [usage.taskCount, 'task'],

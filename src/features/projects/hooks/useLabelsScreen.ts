@@ -3,7 +3,7 @@ import { unwrapReply } from '../../../shared/api/client';
 import type { Label } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
-import { describeLabelUsage, labelKinds, type LabelKind } from '../domain/labels';
+import { formatLabelUsage, labelKinds, type LabelKind } from '../domain/labels';
 import type { ProjectView } from '../domain/projectView';
 
 /** A sheet keeps its subject while it closes, so visibility is held apart from the subject. */
@@ -43,7 +43,7 @@ export function useLabelsScreen(project: ProjectView, kind: LabelKind) {
     if (labels.length === 1) return showToast(`A project needs at least one ${kind}.`);
     const params = { path: getPath(label) };
     const usage = await unwrapReply(api.GET('/projects/{id}/labels/{labelId}/usage', { params }));
-    const description = describeLabelUsage(usage);
+    const description = formatLabelUsage(usage);
     if (description) {
       setSelectedLabel(label);
       setUsageText(description);

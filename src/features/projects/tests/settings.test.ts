@@ -1,4 +1,4 @@
-import { createLabelSchema, describeLabelUsage } from '../domain/labels';
+import { createLabelSchema, formatLabelUsage } from '../domain/labels';
 import { searchTimeZones } from '../domain/timeZones';
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
 
 test('the usage text omits zero counts', () => {
   const usage = { postCount: 2, taskCount: 0, fileCount: 1, unlistedCount: 1 };
-  expect(describeLabelUsage(usage)).toBe('2 posts, 1 file and 1 recently deleted item');
+  expect(formatLabelUsage(usage)).toBe('2 posts, 1 file and 1 recently deleted item');
 });
 
 const zones = [

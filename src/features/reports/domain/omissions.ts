@@ -4,7 +4,7 @@ import type { Operation } from '../../../shared/sync/operations';
 const NAMED_ITEM_COUNT = 3;
 
 /** Says that a file which the server generates lacks `changes`, and names the first of their items. */
-export function describeUnsentWork(
+export function formatUnsentWork(
   changes: Operation[],
   getItemName: (operation: Operation) => string | undefined,
 ): string | undefined {
@@ -20,7 +20,7 @@ export function describeUnsentWork(
   return `${subject} ${predicate} and would be left out${list && `: ${list}`}.`;
 }
 
-export function describeTeamOnlyChoice(isIncluded: boolean, teamOnlyCount: number): string {
+export function formatTeamOnlyChoice(isIncluded: boolean, teamOnlyCount: number): string {
   if (isIncluded) return 'Every page will say so. Keep this copy from clients.';
   const safety = 'This copy is safe to give to a client.';
   return teamOnlyCount === 0

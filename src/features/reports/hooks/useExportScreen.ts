@@ -1,7 +1,7 @@
 import { indexRows } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
-import { describeUnsentWork } from '../domain/omissions';
+import { formatUnsentWork } from '../domain/omissions';
 import { createFileName } from '../domain/reportRequest';
 import { useSharedDownload } from './useSharedDownload';
 import { useUnsentOperations } from './useUnsentOperations';
@@ -17,7 +17,7 @@ export function useExportScreen(project: ProjectView) {
   const files = allFiles.filter(file => !file.localFile);
   return {
     download,
-    unsentWorkMessage: describeUnsentWork(unsentOperations, ({ change }) =>
+    unsentWorkMessage: formatUnsentWork(unsentOperations, ({ change }) =>
       getItemName(change.rowId),
     ),
     fileCount: files.length,

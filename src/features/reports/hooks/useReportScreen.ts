@@ -6,7 +6,7 @@ import { indexRows } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
 import { createTaskFilters, statusLabels } from '../../tasks';
-import { describeUnsentWork } from '../domain/omissions';
+import { formatUnsentWork } from '../domain/omissions';
 import {
   createFileName,
   createReportRoute,
@@ -55,7 +55,7 @@ export function useReportScreen(project: ProjectView, filter: FilterSelection) {
   return {
     options,
     teamOnlyCount: reportedTasks.filter(task => task.visibility === 'team').length,
-    unsentWorkMessage: describeUnsentWork(
+    unsentWorkMessage: formatUnsentWork(
       unsentOperations,
       ({ change }) => tasksById.get(change.rowId)?.title,
     ),

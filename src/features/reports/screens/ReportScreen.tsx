@@ -20,7 +20,7 @@ import {
 import { ProjectGate, type ProjectView } from '../../projects';
 import { ChoiceSection } from '../components/ChoiceSection';
 import { UnsentWorkNotice } from '../components/UnsentWorkNotice';
-import { describeTeamOnlyChoice } from '../domain/omissions';
+import { formatTeamOnlyChoice } from '../domain/omissions';
 import { useReportScreen } from '../hooks/useReportScreen';
 
 const reports = [
@@ -127,7 +127,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
             color={options.includeTeamOnly ? 'warning' : 'mutedText'}
             className="mt-1"
           >
-            {describeTeamOnlyChoice(options.includeTeamOnly, teamOnlyCount)}
+            {formatTeamOnlyChoice(options.includeTeamOnly, teamOnlyCount)}
           </Text>
         </>
       )}

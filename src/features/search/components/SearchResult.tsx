@@ -11,7 +11,7 @@ import type { TextProps } from '../../../shared/ui/Text';
 import { FileThumbnail } from '../../documents';
 import type { ProjectView } from '../../projects';
 import { highlightMatches } from '../domain/matching';
-import { describeOptions, type SearchMatch } from '../domain/search';
+import { formatOptions, type SearchMatch } from '../domain/search';
 
 const kindIcons = {
   tasks: { icon: SquareCheckBig, tone: 'success' },
@@ -63,7 +63,7 @@ function joinDetails(details: Detail[]): string {
   return details.filter(Boolean).join(SEPARATOR);
 }
 
-function describeMatch({ kind, row }: SearchMatch, project: ProjectView): MatchDescription {
+function getMatchDescription({ kind, row }: SearchMatch, project: ProjectView): MatchDescription {
   const audience = 'visibility' in row && row.visibility === 'team' && 'Team only';
   const time = formatRelativeTime(row.createdAt);
   switch (kind) {
@@ -74,7 +74,7 @@ function describeMatch({ kind, row }: SearchMatch, project: ProjectView): MatchD
         searchedDetails: [...row.tags, row.notes],
       };
     case 'options':
-      return { title: describeOptions(row), details: [row.title, audience] };
+      return { title: formatOptions(row), details: [row.title, audience] };
     case 'posts':
       return {
         title: row.text,
@@ -109,7 +109,7 @@ export const SearchResult = memo(function SearchResult({
   className,
 }: SearchResultProps) {
   const navigation = useAppNavigation();
-  const { title, details, searchedDetails = [] } = describeMatch(match, project);
+  const { title, details, searchedDetails = [] } = getMatchDescription(match, project);
   const detailText = joinDetails(details);
   const searchedText = joinDetails(searchedDetails);
 

@@ -19,7 +19,7 @@ export interface SearchGroup {
 
 const TASK_NUMBER_PATTERN = /^#(\d+)$/;
 
-export function describeOptions(task: TaskRow): string {
+export function formatOptions(task: TaskRow): string {
   const descriptions = [...task.options, ...task.decisions].map(({ name, detail }) =>
     detail ? `${name} (${detail})` : name,
   );
@@ -45,7 +45,7 @@ function createRowFilter<Row extends object>(getText: (row: Row) => string) {
 const filterTasks = createRowFilter((task: TaskRow) =>
   [task.title, task.notes, ...task.tags].join('\n'),
 );
-const filterOptions = createRowFilter(describeOptions);
+const filterOptions = createRowFilter(formatOptions);
 const filterMessages = createRowFilter((message: { text: string }) => message.text);
 const filterFiles = createRowFilter((file: Rows['media']) => file.fileName);
 

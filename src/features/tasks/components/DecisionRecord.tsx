@@ -9,7 +9,7 @@ import { OptionText } from './OptionText';
 
 type Decision = Schemas['Decision'];
 
-function describeApprover(decision: Decision, project: ProjectView): string {
+function formatApprover(decision: Decision, project: ProjectView): string {
   // The recorded name is empty until the server has the decision.
   return `Approved by ${decision.decidedByName || project.getPerson(decision.decidedBy).name}`;
 }
@@ -28,7 +28,7 @@ export function CurrentDecision({
         <Icon icon={BadgeCheck} color="success" size={24} />
         <View className="flex-1">
           <Text weight="semibold" color="success">
-            {describeApprover(decision, project)}
+            {formatApprover(decision, project)}
           </Text>
           <Text variant="secondary" color="success">
             {formatDateTime(decision.decidedAt)}
@@ -64,7 +64,7 @@ export function EarlierDecisions({
             <View className="flex-1">
               <OptionText option={decision} />
               <Text variant="secondary" weight="medium" className="mt-1.5">
-                {describeApprover(decision, project)}
+                {formatApprover(decision, project)}
               </Text>
               <Text variant="secondary" color="mutedText">
                 {formatDateTime(decision.decidedAt)}

@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { Avatar, CardSegment, PendingBadge, Pill, Text, type ColorName } from '../../../shared/ui';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
-import { describeTask } from '../domain/descriptions';
+import { formatTaskLabel } from '../domain/descriptions';
 import { addCalendarDays, formatDueLabel } from '../domain/dueDates';
 import { appendTaskNumber, statusLabels } from '../domain/labels';
 import { getCurrentDecision } from '../domain/status';
@@ -77,7 +77,7 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
   const navigation = useAppNavigation();
   const isAvatarHidden = useCurrentUser().id === task.assigneeId && isProjectNamed;
   const isDone = task.status === 'done';
-  const description = describeTask(task, project, today);
+  const description = formatTaskLabel(task, project, today);
   const openTask = () =>
     navigation.navigate('TaskDetail', { projectId: project.id, taskId: task.id });
   return (

@@ -7,7 +7,7 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { Avatar, PendingBadge, Pill, Text, type Tone } from '../../../shared/ui';
 import { MessageText } from '../../comments';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
-import { describeForeignZone, formatDueSentence } from '../domain/dueDates';
+import { formatForeignZone, formatDueSentence } from '../domain/dueDates';
 import { createGroupResolver, groupLabels, type TaskGroup } from '../domain/groups';
 import { statusLabels } from '../domain/labels';
 import { getTaskPermissions } from '../domain/status';
@@ -44,7 +44,7 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
   const today = useToday(project.timeZone);
   const group = createGroupResolver(today)(task);
   const dueSentence = formatDueSentence(task, today);
-  const zoneLabel = task.dueTime && describeForeignZone(project.timeZone);
+  const zoneLabel = task.dueTime && formatForeignZone(project.timeZone);
   const roomName = project.getLabelName(task.roomId);
   // Otherwise `StatusSection` shows the status.
   const isOpenAndReadOnly =

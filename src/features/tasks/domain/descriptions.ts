@@ -6,7 +6,7 @@ import { appendTaskNumber, statusLabels, typeLabels } from './labels';
 const pendingLabels = { waiting: 'Waiting to send', failed: 'Not sent' };
 
 /** Returns the accessible name of a list row. */
-export function describeTask(task: TaskRow, project: ProjectView, today: string): string {
+export function formatTaskLabel(task: TaskRow, project: ProjectView, today: string): string {
   return [
     task.title,
     appendTaskNumber(typeLabels[task.type], task),

@@ -72,6 +72,6 @@ export function formatDueSentence({ dueDate, dueTime }: Due, today: string): str
 }
 
 /** Formats "Los Angeles time", or returns undefined when the phone is in `timeZone`. */
-export function describeForeignZone(timeZone: string): string | undefined {
+export function formatForeignZone(timeZone: string): string | undefined {
   return timeZone === getPhoneTimeZone() ? undefined : `${getZoneCity(timeZone)} time`;
 }

@@ -93,11 +93,16 @@ describe('changed fields', () => {
 });
 
 test('the next punch item keeps only the room, assignee and audience', () => {
-  const keptFields = { type: 'punch', roomId: 'kitchen', assigneeId: 'team', visibility: 'team' };
+  const retainedFields = {
+    type: 'punch',
+    roomId: 'kitchen',
+    assigneeId: 'team',
+    visibility: 'team',
+  };
   const values = createTaskValues(
-    createTask({ ...keptFields, notes: 'Chip', mediaIds: ['photo'] }),
+    createTask({ ...retainedFields, notes: 'Chip', mediaIds: ['photo'] }),
   );
-  expect(createNextPunchValues(values)).toEqual({ ...EMPTY_TASK_VALUES, ...keptFields });
+  expect(createNextPunchValues(values)).toEqual({ ...EMPTY_TASK_VALUES, ...retainedFields });
 });
 
 test('a form with only a room and an assignee is not kept as a draft', () => {

@@ -1,4 +1,4 @@
-import { keepExtension } from '../fileNames';
+import { preserveExtension } from '../fileNames';
 
 test.each([
   ['plan-v2', 'plan-v2.pdf'],
@@ -6,5 +6,5 @@ test.each([
   ['final.PDF', 'final.pdf'],
   ['sheet A1.2', 'sheet A1.2.pdf'],
 ])('renaming plan.pdf to "%s" shows "%s"', (newName, expectedName) => {
-  expect(keepExtension('plan.pdf', newName)).toBe(expectedName);
+  expect(preserveExtension('plan.pdf', newName)).toBe(expectedName);
 });

@@ -1,7 +1,7 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas, Visibility } from '../../api/types';
 import { isPhotoFile } from '../../files/fileKinds';
-import { keepExtension } from '../../files/fileNames';
+import { preserveExtension } from '../../files/fileNames';
 import type { LocalFile } from '../../ports/fileStore';
 import { createRowRequest, type ChangeHandler } from './handler';
 
@@ -78,7 +78,7 @@ export const mediaChangeHandlers: {
       row && {
         ...row,
         ...fields,
-        fileName: fileName ? keepExtension(row.fileName, fileName) : row.fileName,
+        fileName: fileName ? preserveExtension(row.fileName, fileName) : row.fileName,
       },
   },
   'media.delete': {

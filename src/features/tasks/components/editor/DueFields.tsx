@@ -8,7 +8,7 @@ import { Chip, ChipGroup, Text } from '../../../../shared/ui';
 import {
   addCalendarDays,
   DEFAULT_DUE_TIME,
-  describeForeignZone,
+  formatForeignZone,
   formatClockTime,
   formatFullDate,
   parseCalendarDate,
@@ -32,7 +32,7 @@ export function DueFields({ timeZone, form }: { timeZone: string; form: TaskForm
   const today = useToday(timeZone);
   const [openMode, setOpenMode] = useState<'date' | 'time'>();
   const [dueDate, dueTime] = useWatch({ control: form.control, name: ['dueDate', 'dueTime'] });
-  const zoneLabel = describeForeignZone(timeZone);
+  const zoneLabel = formatForeignZone(timeZone);
 
   function clearDueDate() {
     form.setValue('dueTime', null);

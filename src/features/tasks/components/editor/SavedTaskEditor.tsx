@@ -3,7 +3,7 @@ import { EditorHeader, ScrollScreen } from '../../../../shared/ui';
 import { Notice } from '../../../../shared/ui/Notice';
 import { RestoredDraftNotice } from '../../../../shared/ui/RestoredDraftNotice';
 import { AttachmentButtons } from '../../../attachments';
-import { describeAbsence } from '../../../projects';
+import { getAbsenceText } from '../../../projects';
 import { typeLabels } from '../../domain/labels';
 import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';
 import { TaskFormFields } from './TaskFormFields';
@@ -28,7 +28,7 @@ export function SavedTaskEditor(props: SavedTaskEditorProps) {
         <Notice
           icon={TriangleAlert}
           tone="warning"
-          message={`${describeAbsence(project.role).title}. Save to keep your work as a new task.`}
+          message={`${getAbsenceText(project.role).title}. Save to keep your work as a new task.`}
           className="mb-3"
         />
       )}
