@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { overlayStack, pushOverlay, removeOverlay } from './overlayStack';
 import { OverlayToast } from './ToastHost';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const DIALOG_MARGIN = 24;
 
@@ -22,12 +23,16 @@ export interface OverlayProps {
 /**
  * Returns the Modal's visibility and lifecycle props. iOS refuses to present a second modal unless
  * it is nested in the first, so any other overlay waits for the presented one to be dismissed.
+ *
+ * An overlay hides while another screen covers its own, and returns afterwards without having been
+ * closed. Android would otherwise dismiss it silently when a link or a notification navigates.
  */
 function usePresentation(id: string, isRequested: boolean, onHidden: (() => void) | undefined) {
   const parentId = useContext(ParentOverlayContext);
+  const isScreenFocused = useIsScreenFocused();
   const isVisible = useStore(
     overlayStack,
-    ({ ids }) => isRequested && (ids.includes(id) || ids.at(-1) === parentId),
+    ({ ids }) => isRequested && isScreenFocused && (ids.includes(id) || ids.at(-1) === parentId),
   );
   useEffect(() => () => removeOverlay(id), [id]);
 

@@ -1,3 +1,5 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { Overlay } from '../Overlay';
@@ -96,4 +98,44 @@ test('a toast outlives the overlay that showed it', async () => {
   await finishAnimation();
   emitNativeEvent('onDismiss');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+describe('when a link covers the screen of an open sheet', () => {
+  const Stack = createNativeStackNavigator();
+
+  async function coverSheet(onHidden) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const navigation = createNavigationContainerRef();
+    await presentSheet(
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Docs">
+            {() => <TestOverlay label="Sheet" isVisible onHidden={onHidden} />}
+          </Stack.Screen>
+          <Stack.Screen name="Task">{() => <TestOverlay label="Menu" isVisible />}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    act(() => navigation.navigate('Task'));
+    await finishAnimation();
+    return navigation;
+  }
+
+  test('the new screen can open its own overlay', async () => {
+    await coverSheet();
+    expect(screen.getByText('Menu')).toBeOnTheScreen();
+  });
+
+  test('onHidden, which would discard unsaved photos, is not called', async () => {
+    const onHidden = jest.fn();
+    await coverSheet(onHidden);
+    expect(onHidden).not.toHaveBeenCalled();
+  });
+
+  test('the sheet returns with its screen', async () => {
+    const navigation = await coverSheet();
+    act(() => navigation.goBack());
+    await finishAnimation();
+    expect(screen.getByText('Sheet')).toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,19 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like `useIsFocused`, which throws outside a screen. This returns true there. */
+export function useIsScreenFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      const removeBlurListener = navigation?.addListener('blur', onChange);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
