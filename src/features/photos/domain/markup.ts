@@ -1,4 +1,3 @@
-import { countCodePoints } from '../../../shared/api/fields';
 import {
   normalizeRotation,
   positionRectangle,
@@ -7,6 +6,7 @@ import {
   type Size,
 } from '../../../shared/imaging/geometry';
 import { getPixelCrop, getRotatedSize, type Mark, type PhotoEdit } from './photoEdit';
+import { estimateTextWidth, toTypographicQuotes, wrapText } from './textLayout';
 
 export type MarkupTool = Mark['tool'];
 
@@ -26,12 +26,10 @@ const STROKE_FRACTION = 0.012;
 const FONT_FRACTION = 0.06;
 const ARROWHEAD_STROKE_WIDTHS = 5;
 const ARROWHEAD_RADIANS = Math.PI / 6;
-/** A generous mean for a bold sans-serif font, in ems. */
-const CHARACTER_WIDTH = 0.62;
-/** The widest of ideographs, Hangul and emoji, in ems. */
-const WIDE_CHARACTER_WIDTH = 1.2;
-/** From the CJK radicals on, including the surrogates that encode emoji. */
-const WIDE_CHARACTER = /[\u2E80-\uFFFF]/;
+/** The shorter axis of a circle mark, at least, as a fraction of its longer axis. */
+const MIN_ELLIPSE_RATIO = 0.5;
+/** Room for the outline on both sides of a line, in ems. */
+const TEXT_PADDING = 0.6;
 const LINE_HEIGHT = 1.2;
 
 /** Coordinates are in pixels of the cropped image. */
@@ -76,11 +74,14 @@ function traceArrow(tail: Point, tip: Point, strokeWidth: number): string {
   return traceLine([tail, tip]) + traceLine(head);
 }
 
-/** The ellipse fills the box between two opposite corners. */
+/** The ellipse fills the box between two opposite corners, widened if the box is nearly flat. */
 function traceEllipse(start: Point, end: Point): string {
-  const y = (start.y + end.y) / 2;
-  const radii = formatPoint({ x: Math.abs(end.x - start.x) / 2, y: Math.abs(end.y - start.y) / 2 });
-  const [left, right] = [formatPoint({ x: start.x, y }), formatPoint({ x: end.x, y })];
+  const [x, y] = [(start.x + end.x) / 2, (start.y + end.y) / 2];
+  const [halfWidth, halfHeight] = [Math.abs(end.x - x), Math.abs(end.y - y)];
+  const radiusX = Math.max(halfWidth, halfHeight * MIN_ELLIPSE_RATIO);
+  const radiusY = Math.max(halfHeight, halfWidth * MIN_ELLIPSE_RATIO);
+  const radii = formatPoint({ x: radiusX, y: radiusY });
+  const [left, right] = [formatPoint({ x: x - radiusX, y }), formatPoint({ x: x + radiusX, y })];
   return `M${left}A${radii} 0 0 1 ${right}A${radii} 0 0 1 ${left}Z`;
 }
 
@@ -90,20 +91,12 @@ function traceStroke(tool: MarkupTool, points: Point[], strokeWidth: number): st
   return tool === 'arrow' ? traceArrow(start, end, strokeWidth) : traceEllipse(start, end);
 }
 
-/** Breaks at spaces, and inside a word only when it is longer than a line. */
-function wrapText(text: string, lineLength: number): string[] {
-  const linePattern = new RegExp(`\\S.{0,${lineLength - 1}}(?=\\s|$)|\\S{${lineLength}}`, 'gu');
-  return (text.match(linePattern) ?? []).map(line => line.trim());
-}
-
 /** Centres the lines on `center`, moved as far as needed to stay inside `bounds`. */
 function layOutText(text: string, color: string, center: Point, bounds: Size): Shape[] {
   const fontSize = Math.sqrt(bounds.width * bounds.height) * FONT_FRACTION;
-  const characterWidth =
-    fontSize * (WIDE_CHARACTER.test(text) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH);
-  const lines = wrapText(text, Math.max(1, Math.floor(bounds.width / characterWidth) - 1));
+  const lines = wrapText(toTypographicQuotes(text), bounds.width / fontSize - TEXT_PADDING);
   const size = {
-    width: (Math.max(0, ...lines.map(countCodePoints)) + 1) * characterWidth,
+    width: (Math.max(0, ...lines.map(estimateTextWidth)) + TEXT_PADDING) * fontSize,
     height: lines.length * fontSize * LINE_HEIGHT,
   };
   const box = positionRectangle(center, size, bounds);

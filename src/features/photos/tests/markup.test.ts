@@ -68,6 +68,24 @@ test('text in a corner is moved inside the photo', () => {
   expect(baseline.y).toBeGreaterThan(fontSize * 0.9);
 });
 
+test('wide capitals at the edge stay inside the photo', () => {
+  const widthOfW = 0.944;
+
+  const [{ baseline, fontSize }] = layOutMarks(addText('WWWWWWWW', { x: 1600, y: 600 }));
+
+  expect(baseline.x + 4 * widthOfW * fontSize).toBeLessThan(1600);
+});
+
+test('an inch mark is drawn as a double quote that every rasterizer preserves', () => {
+  expect(layOutMarks(addText('3/8" gap'))[0].text).toBe('3/8” gap');
+});
+
+test('a level drag with Circle draws an ellipse half as high as it is wide', () => {
+  const [{ path }] = layOutMarks(addMark(blankEdit, { tool: 'circle', color: 'red', points }));
+
+  expect(path).toBe('M400.0 300.0A200.0 100.0 0 0 1 800.0 300.0A200.0 100.0 0 0 1 400.0 300.0Z');
+});
+
 test('text outside the crop is not drawn', () => {
   const edit = setCrop(addText('Gap'), { x: 0, y: 0, width: 400, height: 300 });
 
