@@ -1,151 +1,139 @@
-import { useState } from 'react';
-import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { Point, Rectangle, Size } from '../imaging/geometry';
 import {
-  GestureDetector,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import Svg, { Rect } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
+  createZoomLayout,
+  getDecodeScale,
+  getVisibleRectangle,
+  MAX_DECODED_SIDE,
+  toViewportPoint,
+  type ZoomLayout,
+  type ZoomTransform,
+} from '../imaging/zoomGeometry';
+import { useViewSize } from './useViewSize';
+import { useZoomGestures, type ZoomOptions } from './useZoomGestures';
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
-const MAX_TAP_DISTANCE = 16;
+const MARKER_SIZE = 44;
 
-interface Transform {
-  scale: number;
-  x: number;
-  y: number;
+/** A view that follows a position of the image, from 0 to 1, and keeps its size at any zoom. */
+export interface ImageMarker extends Point {
+  id: string;
+  /** Centred on the position in a square of 44 points. It can be pressable. */
+  content: ReactNode;
 }
 
-interface Size {
-  width: number;
-  height: number;
+export interface ZoomableImageHandle {
+  /** Returns the part of the image on screen, in fractions of the image's size. */
+  getVisibleRectangle(): Rectangle;
 }
 
-const IDENTITY: Transform = { scale: 1, x: 0, y: 0 };
-
-/** Limits the translation so that the scaled content still covers the viewport. */
-function constrainTransform({ scale, x, y }: Transform, viewport: Size): Transform {
-  'worklet';
-  const maxX = (viewport.width * (scale - 1)) / 2;
-  const maxY = (viewport.height * (scale - 1)) / 2;
-  return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
-}
-
-/** Scales to `scale` while the content under the viewport point (`focalX`, `focalY`) stays there. */
-function scaleAroundPoint(
-  transform: Transform,
-  scale: number,
-  focalX: number,
-  focalY: number,
-  viewport: Size,
-): Transform {
-  'worklet';
-  const ratio = scale / transform.scale;
-  const offsetX = focalX - viewport.width / 2;
-  const offsetY = focalY - viewport.height / 2;
-  const x = offsetX - (offsetX - transform.x) * ratio;
-  const y = offsetY - (offsetY - transform.y) * ratio;
-  return constrainTransform({ scale, x, y }, viewport);
-}
-
-interface ZoomableImageProps {
+interface ZoomableImageProps extends ZoomOptions {
+  ref?: Ref<ZoomableImageHandle>;
   uri: string;
   /** The accessible name. */
   label: string;
-  /** The image's size, if it can be transparent. White is then drawn behind it. */
-  backdropSize?: Size;
-  /** Lets a surrounding pager stop paging while a drag pans the image. */
-  onZoomChange?: (isZoomed: boolean) => void;
+  /** The upright size of the original. Without it, the image is decoded at the viewport's size. */
+  pixelSize?: Size;
+  /** Decodes only what the fitted image needs, for a page that cannot be zoomed yet. */
+  isPreview?: boolean;
+  /** Draws white behind an image that can be transparent. */
+  hasBackdrop?: boolean;
+  markers?: ImageMarker[];
 }
 
-/** An image that fills its parent, zooms by pinch or double tap, and pans while zoomed. */
-export function ZoomableImage({ uri, label, backdropSize, onZoomChange }: ZoomableImageProps) {
-  const [isZoomed, setIsZoomed] = useState(false);
-  const viewport = useSharedValue<Size>({ width: 0, height: 0 });
-  const transform = useSharedValue({ ...IDENTITY });
+interface MarkerFrameProps {
+  marker: ImageMarker;
+  transform: SharedValue<ZoomTransform>;
+  layout: ZoomLayout;
+}
 
-  function reportZoom(isNowZoomed: boolean) {
-    setIsZoomed(isNowZoomed);
-    onZoomChange?.(isNowZoomed);
-  }
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const size = { width: layout.width, height: layout.height };
-    viewport.set(size);
-    transform.set(constrainTransform(transform.get(), size));
-  }
-
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      const scale = clamp(transform.get().scale * scaleChange, 1, MAX_SCALE);
-      transform.set(scaleAroundPoint(transform.get(), scale, focalX, focalY, viewport.get()));
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(reportZoom, transform.get().scale > 1);
-    },
+function MarkerFrame({ marker: { x, y, content }, transform, layout }: MarkerFrameProps) {
+  const positionStyle = useAnimatedStyle(() => {
+    const point = toViewportPoint({ x, y }, transform.get(), layout);
+    return { transform: [{ translateX: point.x }, { translateY: point.y }] };
   });
-  const pan = usePanGesture({
-    enabled: isZoomed,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      const { scale, x, y } = transform.get();
-      transform.set(constrainTransform({ scale, x: x + changeX, y: y + changeY }, viewport.get()));
-    },
-  });
-  const doubleTap = useTapGesture({
-    numberOfTaps: 2,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: ({ x, y }) => {
-      'worklet';
-      const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      const target = scaleAroundPoint(transform.get(), scale, x, y, viewport.get());
-      transform.set(withTiming({ ...target }));
-      scheduleOnRN(reportZoom, scale > 1);
-    },
-  });
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+  return <Animated.View style={[styles.marker, positionStyle]}>{content}</Animated.View>;
+}
 
-  const transformStyle = useAnimatedStyle(() => {
+function ZoomViewport({
+  ref,
+  uri,
+  label,
+  viewport,
+  pixelSize: { width, height } = viewport,
+  isPreview = false,
+  hasBackdrop = false,
+  markers = [],
+  ...zoomOptions
+}: ZoomableImageProps & { viewport: Size }) {
+  const layout = useMemo(
+    () => createZoomLayout({ width, height }, viewport),
+    [width, height, viewport],
+  );
+  const { transform, gesture } = useZoomGestures(layout, zoomOptions);
+  useImperativeHandle(ref, () => ({
+    getVisibleRectangle: () => getVisibleRectangle(transform.get(), layout),
+  }));
+
+  // A phone decodes an image at its layout size, so the layout is larger and is scaled down to fit.
+  const decodeScale = isPreview
+    ? 1
+    : getDecodeScale({ width, height }, layout.image, PixelRatio.get());
+  // Android's resizing also limits a side to 2,048 pixels, whatever the layout size.
+  const isDecodedWhole = !isPreview && width * height <= MAX_DECODED_SIDE ** 2;
+  const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }} onLayout={handleLayout}>
-        <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
-          {backdropSize && (
-            <Svg
-              aria-hidden
-              width="100%"
-              height="100%"
-              viewBox={`0 0 ${backdropSize.width} ${backdropSize.height}`}
-            >
-              <Rect {...backdropSize} fill="white" />
-            </Svg>
-          )}
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.zoomLayer, zoomStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
             source={{ uri }}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            resizeMethod={isDecodedWhole ? 'none' : 'resize'}
+            style={{
+              width: layout.image.width * decodeScale,
+              height: layout.image.height * decodeScale,
+              backgroundColor: hasBackdrop ? 'white' : undefined,
+              transform: [{ scale: 1 / decodeScale }],
+            }}
           />
         </Animated.View>
+        {markers.map(marker => (
+          <MarkerFrame key={marker.id} marker={marker} transform={transform} layout={layout} />
+        ))}
       </View>
     </GestureDetector>
   );
 }
+
+/** An image that fits its parent, zooms by pinch or double tap, and pans while zoomed. */
+export function ZoomableImage(props: ZoomableImageProps) {
+  const { size, onLayout } = useViewSize();
+  return (
+    <View className="flex-1" onLayout={onLayout}>
+      {size && <ZoomViewport {...props} viewport={size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  zoomLayer: { alignItems: 'center', justifyContent: 'center' },
+  marker: {
+    position: 'absolute',
+    left: -MARKER_SIZE / 2,
+    top: -MARKER_SIZE / 2,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -12,11 +12,6 @@ interface PhotoPageProps {
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-/** Dark lines on a transparent image, such as an exported plan, would vanish on the dark screen. */
-function getBackdropSize({ mime, width, height }: MediaRow) {
-  return mime !== 'image/jpeg' && width && height ? { width, height } : undefined;
-}
-
 /** Shows the largest variant that the phone has. Only the current page downloads the original. */
 export function PhotoPage({ photo, label, isCurrent, onZoomChange }: PhotoPageProps) {
   const colors = useColors();
@@ -24,6 +19,7 @@ export function PhotoPage({ photo, label, isCurrent, onZoomChange }: PhotoPagePr
   const feedThumbnail = useMediaFile(photo, 'feed');
   const gridThumbnail = useMediaFile(photo, 'grid');
   const uri = content.uri ?? feedThumbnail.uri ?? gridThumbnail.uri;
+  const { width, height } = photo;
   if (uri) {
     // The key resets the zoom when the page leaves the screen.
     return (
@@ -31,7 +27,10 @@ export function PhotoPage({ photo, label, isCurrent, onZoomChange }: PhotoPagePr
         key={String(isCurrent)}
         uri={uri}
         label={label}
-        backdropSize={getBackdropSize(photo)}
+        pixelSize={width && height ? { width, height } : undefined}
+        isPreview={!isCurrent}
+        // Dark lines on a transparent image, such as an exported plan, would vanish on the dark screen.
+        hasBackdrop={photo.mime !== 'image/jpeg' && Boolean(width)}
         onZoomChange={onZoomChange}
       />
     );

@@ -25,7 +25,7 @@ function getOutputFormat(format: ImageFormat | undefined) {
   return format === 'png' || format === 'gif' || format === 'webp' ? 'png' : 'jpeg';
 }
 
-function describeOutput(
+function createOutputFile(
   name: string,
   format: ImageFormat,
   { uri, width, height }: Pick<RenderedImage, 'uri' | 'width' | 'height'>,
@@ -83,7 +83,7 @@ export class PhotoWriter {
       overlay,
       transform: getTransform(edit),
     });
-    return describeOutput(name, format, image);
+    return createOutputFile(name, format, image);
   }
 
   private async renderUnedited({ uri, name }: PhotoOriginal): Promise<OutputFile> {
@@ -92,11 +92,11 @@ export class PhotoWriter {
     if (sourceFormat === 'gif' || sourceFormat === 'webp') {
       const preview = await this.renderPreview(uri, MEASURING_MAX_SIDE);
       await this.renderer.removeTemporaryFile(preview.uri);
-      return describeOutput(name, sourceFormat, { uri, ...preview.sourceSize });
+      return createOutputFile(name, sourceFormat, { uri, ...preview.sourceSize });
     }
     const format = getOutputFormat(sourceFormat);
     const transform = { rotation: 0, maxSide: DEFAULT_MAX_SIDE } as const;
-    return describeOutput(name, format, await this.renderer.render({ uri, format, transform }));
+    return createOutputFile(name, format, await this.renderer.render({ uri, format, transform }));
   }
 
   private async storePhoto({ original, edit }: PhotoInput, output: OutputFile) {

@@ -82,7 +82,7 @@ test('an unedited GIF keeps its bytes and is measured', async () => {
   expect([...files.files.values(), ...files.temporaryFiles.values()]).toEqual(['GIF89a']);
 });
 
-test('a photo that the phone cannot decode is kept as it is', async () => {
+test('a photo that the phone cannot decode is stored unchanged', async () => {
   const { importPhoto, files } = setUpWriter();
 
   const photo = await importPhoto('undecodable');

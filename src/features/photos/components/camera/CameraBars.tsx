@@ -11,7 +11,7 @@ import { formatCount } from '../../../../shared/format/text';
 import { Icon, Text } from '../../../../shared/ui';
 import type { CameraControls } from '../../hooks/useCamera';
 import type { CameraScreenState } from '../../hooks/useCameraScreen';
-import { useIsLandscape } from '../../hooks/useViewLayout';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { ShotThumbnail } from '../ShotThumbnail';
 import { CameraButton } from './CameraButton';
 

@@ -5,7 +5,7 @@ import { formatCount } from '../../../../shared/format/text';
 import { Button, Text } from '../../../../shared/ui';
 import type { CameraControls, CameraProblem } from '../../hooks/useCamera';
 import type { CameraScreenState } from '../../hooks/useCameraScreen';
-import { NightMessage } from '../NightMessage';
+import { DarkMessage } from '../DarkMessage';
 import { CameraButton } from './CameraButton';
 
 const EXPLANATIONS: Record<CameraProblem, { title: string; message: string }> = {
@@ -37,7 +37,7 @@ export function CameraProblemView({ problem, screen, controls }: CameraProblemVi
       <View className="h-14 flex-row items-center px-4">
         <CameraButton icon={X} label="Close camera" onPress={screen.close} />
       </View>
-      <NightMessage icon={CameraOff} {...EXPLANATIONS[problem]}>
+      <DarkMessage icon={CameraOff} {...EXPLANATIONS[problem]}>
         {problem === 'denied' && <Button label="Settings" onPress={controls.openSettings} />}
         {problem === 'failed' && <Button label="Try again" onPress={controls.retry} />}
         <Pressable
@@ -49,7 +49,7 @@ export function CameraProblemView({ problem, screen, controls }: CameraProblemVi
             {shotCount > 0 ? `Review ${formatCount(shotCount, 'photo')}` : 'Choose from library'}
           </Text>
         </Pressable>
-      </NightMessage>
+      </DarkMessage>
     </>
   );
 }

@@ -2,11 +2,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { fitAspectRatio } from '../../../../shared/imaging/geometry';
 import { useServices } from '../../../../shared/ports/services';
 import { Text, useColors } from '../../../../shared/ui';
+import { useViewSize } from '../../../../shared/ui/useViewSize';
 import { useCamera } from '../../hooks/useCamera';
 import type { CameraScreenState } from '../../hooks/useCameraScreen';
-import { useIsLandscape, useViewSize } from '../../hooks/useViewLayout';
-import { NightChip } from '../NightChip';
-import { NightScreen } from '../NightScreen';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { DarkChip } from '../DarkChip';
+import { DarkScreen } from '../DarkScreen';
 import { ThirdsGrid } from '../ThirdsGrid';
 import { SettingsBar, ShutterBar } from './CameraBars';
 import { CameraProblemView } from './CameraProblemView';
@@ -27,7 +28,7 @@ function SeriesControl({ screen }: { screen: CameraScreenState }) {
   return (
     <View role="radiogroup" aria-label="Number of photos" className="flex-row gap-2">
       {[false, true].map(isSeriesOption => (
-        <NightChip
+        <DarkChip
           key={String(isSeriesOption)}
           label={isSeriesOption ? 'Several' : 'One photo'}
           isSelected={isSeries === isSeriesOption}
@@ -56,14 +57,14 @@ export function CameraView({ screen }: { screen: CameraScreenState }) {
   const isLandscape = useIsLandscape();
   if (controls.problem) {
     return (
-      <NightScreen>
+      <DarkScreen>
         <CameraProblemView problem={controls.problem} screen={screen} controls={controls} />
-      </NightScreen>
+      </DarkScreen>
     );
   }
   const shutterBar = <ShutterBar screen={screen} controls={controls} />;
   return (
-    <NightScreen footer={!isLandscape && shutterBar}>
+    <DarkScreen footer={!isLandscape && shutterBar}>
       <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
         <SettingsBar screen={screen} controls={controls} />
         <View className="flex-1">
@@ -88,6 +89,6 @@ export function CameraView({ screen }: { screen: CameraScreenState }) {
         </View>
         {isLandscape && shutterBar}
       </View>
-    </NightScreen>
+    </DarkScreen>
   );
 }

@@ -17,7 +17,7 @@ import {
   type PhotoEdit,
 } from '../../domain/photoEdit';
 import type { ChangeEdit, EditorTools } from '../../hooks/useEditorTools';
-import { NightChip } from '../NightChip';
+import { DarkChip } from '../DarkChip';
 
 const MARKUP_TOOLS = [
   { tool: 'arrow', label: 'Arrow', icon: ArrowUpRight },
@@ -50,7 +50,7 @@ function CropOptions({ edit, lockedRatio, changeEdit }: EditorOptionsProps) {
   return (
     <OptionRow label="Crop shape">
       {(lockedRatio ? [lockedRatio] : CROP_RATIOS).map(ratio => (
-        <NightChip
+        <DarkChip
           key={ratio}
           label={formatRatio(ratio, edit.isPortrait)}
           isSelected={edit.ratio === ratio}
@@ -58,7 +58,7 @@ function CropOptions({ edit, lockedRatio, changeEdit }: EditorOptionsProps) {
         />
       ))}
       {!lockedRatio && (
-        <NightChip
+        <DarkChip
           role="switch"
           label="Portrait"
           icon={RectangleVertical}
@@ -74,7 +74,7 @@ function SizeOptions({ edit, changeEdit }: EditorOptionsProps) {
   return (
     <OptionRow label="Longest side">
       {MAX_SIDES.map(maxSide => (
-        <NightChip
+        <DarkChip
           key={String(maxSide)}
           label={maxSide?.toLocaleString('en-US') ?? 'Original'}
           isSelected={edit.maxSide === maxSide}
@@ -90,7 +90,7 @@ function MarkupOptions({ edit, tools }: EditorOptionsProps) {
     <>
       <OptionRow label="Markup tool">
         {MARKUP_TOOLS.map(({ tool, label, icon }) => (
-          <NightChip
+          <DarkChip
             key={tool}
             label={label}
             icon={icon}
@@ -98,7 +98,7 @@ function MarkupOptions({ edit, tools }: EditorOptionsProps) {
             onPress={() => tools.selectMarkupTool(tool)}
           />
         ))}
-        <NightChip
+        <DarkChip
           role="button"
           label="Undo"
           icon={Undo}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { getBounds, getCenter, scaleSize } from '../../../../shared/imaging/geometry';
+import { useViewSize } from '../../../../shared/ui/useViewSize';
 import { getPixelCrop, getRotatedSize, type PhotoEdit } from '../../domain/photoEdit';
 import { createStageLayout, toAbsoluteStyle } from '../../domain/stageLayout';
 import type { ChangeEdit, EditorTools } from '../../hooks/useEditorTools';
 import { useRotationStyle } from '../../hooks/useRotationStyle';
-import { useViewSize } from '../../hooks/useViewLayout';
 import { CropLayer } from './CropLayer';
 import { MarkupLayer } from './MarkupLayer';
 

@@ -7,7 +7,7 @@ import { Text, type IconComponent } from '../../../../shared/ui';
 import palette from '../../../../shared/ui/palette.json';
 import { rotateEdit } from '../../domain/photoEdit';
 import type { ChangeEdit, EditorPanel, EditorTools } from '../../hooks/useEditorTools';
-import { useIsLandscape } from '../../hooks/useViewLayout';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 
 interface ToolButtonProps {
   icon: IconComponent;

@@ -4,9 +4,9 @@ import type { LocalFile } from '../../../../shared/ports/fileStore';
 import { useColors, withErrorToast } from '../../../../shared/ui';
 import { useEditorTools } from '../../hooks/useEditorTools';
 import type { PhotoEditorState } from '../../hooks/usePhotoEditor';
-import { useIsLandscape } from '../../hooks/useViewLayout';
-import { NightMessage } from '../NightMessage';
-import { NightScreen } from '../NightScreen';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { DarkMessage } from '../DarkMessage';
+import { DarkScreen } from '../DarkScreen';
 import { EditorCaption } from './EditorCaption';
 import { TextEntryHeader, TitleHeader } from './EditorHeaders';
 import { EditorOptions } from './EditorOptions';
@@ -30,7 +30,7 @@ function UneditableStage({ isLoading }: { isLoading: boolean }) {
       <ActivityIndicator aria-label="Opening the photo" color={nightMuted} className="flex-1" />
     );
   return (
-    <NightMessage
+    <DarkMessage
       icon={ImageOff}
       title="This photo can't be edited here"
       message="Your phone can't open it, but you can still use it as it is."
@@ -81,7 +81,7 @@ export function PhotoEditor({
   );
 
   return (
-    <NightScreen footer={!isLandscape && controls}>
+    <DarkScreen footer={!isLandscape && controls}>
       {/* Redrawing at full resolution on every move would make the drag stutter. */}
       {!tools.isDraggingFrame && <OverlaySources editor={editor} />}
       {tools.typedText === undefined ? (
@@ -106,6 +106,6 @@ export function PhotoEditor({
         </View>
         {isLandscape && controls}
       </View>
-    </NightScreen>
+    </DarkScreen>
   );
 }

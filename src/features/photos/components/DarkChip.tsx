@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { Icon, Text, type IconComponent } from '../../../shared/ui';
 
-interface NightChipProps {
+interface DarkChipProps {
   label: string;
   /** Replaces the label, which remains the accessible name. */
   icon?: IconComponent;
@@ -12,14 +12,14 @@ interface NightChipProps {
 }
 
 /** A chip for a screen that is dark in both themes. */
-export function NightChip({
+export function DarkChip({
   label,
   icon,
   role = 'radio',
   isSelected = false,
   isDisabled = false,
   onPress,
-}: NightChipProps) {
+}: DarkChipProps) {
   return (
     <Pressable
       role={role}

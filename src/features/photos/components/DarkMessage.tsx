@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, type IconComponent } from '../../../shared/ui';
-import { useIsLandscape } from '../hooks/useViewLayout';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 
-interface NightMessageProps {
+interface DarkMessageProps {
   icon: IconComponent;
   title: string;
   message: string;
@@ -12,7 +12,7 @@ interface NightMessageProps {
 }
 
 /** Explains why the camera or the editor has nothing to show. */
-export function NightMessage({ icon, title, message, children }: NightMessageProps) {
+export function DarkMessage({ icon, title, message, children }: DarkMessageProps) {
   const isLandscape = useIsLandscape();
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 pb-14">

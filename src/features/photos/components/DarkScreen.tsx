@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../../shared/ui';
 import { useFooterLayoutHandler } from '../../../shared/ui/footerHeights';
 
-interface NightScreenProps {
+interface DarkScreenProps {
   /** The controls at the bottom, which a toast stays above. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen that is dark in both themes, clear of every inset. */
-export function NightScreen({ footer, children }: NightScreenProps) {
+export function DarkScreen({ footer, children }: DarkScreenProps) {
   const { bottom } = useSafeAreaInsets();
   const recordFooterHeight = useFooterLayoutHandler();
   return (

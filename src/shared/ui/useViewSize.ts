@@ -1,11 +1,6 @@
 import { useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import type { Size } from '../../../shared/imaging/geometry';
-
-export function useIsLandscape(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height;
-}
+import type { LayoutChangeEvent } from 'react-native';
+import type { Size } from '../imaging/geometry';
 
 /** Measures the view that receives `onLayout`. `size` is undefined until it has an area. */
 export function useViewSize() {
