@@ -78,9 +78,12 @@ test('a refused type says what Kingpost takes, and the rest of the batch arrives
   const drawing = { name: 'site.dwg', mimeType: 'image/vnd.dwg', buffer: Buffer.from('AC1032\0') };
   const page = await site.openDocs();
 
-  await uploadFiles(page, [drawing, await createPdf('plan.pdf')]);
+  await pickFiles(page, [drawing, await createPdf('plan.pdf')]);
 
-  await expect(findText(page, /^Kingpost takes PDFs/)).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(
+    /“site.dwg” wasn't added.*Kingpost takes PDFs/,
+  );
+  await pressButton(page, 'Upload');
   await expect.poll(() => listFileNames(site.pro, site.project)).toEqual(['plan.pdf']);
 });
 
@@ -125,7 +128,9 @@ test('a thumbnail appears after its first download fails', async ({ site }) => {
   await expect(findButton(page, 'kitchen-cabinets.jpg').locator('img')).toHaveCount(1);
 });
 
-test('a camera photo survives a dismissed sheet and arrives in Photos', async ({ site }) => {
+test('a camera photo survives a dismissed sheet and a restart, and arrives in Photos', async ({
+  site,
+}) => {
   const page = await site.openDocs(site.crew, CAMERA_GRANTED);
   await pressButton(page, 'Add files');
   await pressButton(page, 'Take a photo');
@@ -133,6 +138,9 @@ test('a camera photo survives a dismissed sheet and arrives in Photos', async ({
   await pressButton(page, 'Use photo');
   await pressButton(page.getByRole('dialog'), 'Cancel');
   await pressButton(page, 'Keep');
+  await page.reload();
+  await openProject(page, site.project.name, 'Docs');
+  await pressButton(page, 'Review');
 
   await pressButton(page, 'Upload');
 

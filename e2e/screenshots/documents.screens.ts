@@ -92,6 +92,24 @@ test('adding photos', async ({ createUser, openPhone }) => {
   await captureScreen(page, 'docs-photos-pending');
 });
 
+test('refused and waiting files', async ({ openPhone }) => {
+  const drawing = {
+    name: 'Site plan.dwg',
+    mimeType: 'image/vnd.dwg',
+    buffer: Buffer.from('AC1032'),
+  };
+  const page = await openPhone(demoUsers.dana);
+  await openProject(page, 'Oak St Remodel', 'Docs');
+  await pickFiles(page, [drawing, await createPdf('Tile quote.pdf')]);
+  await findButton(page, 'Upload').waitFor();
+  await captureScreen(page, 'docs-upload-refused');
+  await page.reload();
+  await openProject(page, 'Oak St Remodel', 'Docs');
+  await pickFiles(page, [drawing]);
+  await expect(findText(page, '1 file not added yet')).toBeVisible();
+  await captureScreen(page, 'docs-upload-notices');
+});
+
 test('documents that do not open', async ({ createUser, openPhone }) => {
   const pro = await createUser('Dana Reyes');
   const project = await pro.createProject();

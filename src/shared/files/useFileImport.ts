@@ -1,5 +1,4 @@
 import { v4 as generateUuid } from 'uuid';
-import { limits } from '../api/generated/rules';
 import type { LocalFile } from '../ports/fileStore';
 import type { PickedFile } from '../ports/pickers';
 import { useServices } from '../ports/services';
@@ -7,9 +6,16 @@ import { useSync } from '../session/hooks';
 import { storagePaths } from '../sync/keys';
 import { showToast } from '../ui/toast';
 import { splitFileName } from './fileNames';
+import { findFileRefusal, type FileRefusal } from './fileRefusals';
 
-/** Returns a function that moves picked files to durable storage and refuses those over the limit. */
-export function useFileImport() {
+export type RefusalHandler = (refusal: FileRefusal) => void;
+
+function showRefusalToast({ name, reason }: FileRefusal): void {
+  showToast(`“${name}” wasn't added. ${reason}.`);
+}
+
+/** Returns a function that moves picked files to durable storage, except those it refuses. */
+export function useFileImport(onRefuse: RefusalHandler = showRefusalToast) {
   const { files } = useServices();
   const { userId } = useSync();
   return async function importFiles(pickedFiles: PickedFile[]): Promise<LocalFile[]> {
@@ -19,9 +25,10 @@ export function useFileImport() {
       const extension = splitFileName(name).suffix.toLowerCase();
       const path = `${storagePaths.uploads(userId)}/${generateUuid()}${extension}`;
       const sizeBytes = await files.importFile(uri, path);
-      if (sizeBytes > limits.fileBytes) {
+      const refusal = findFileRefusal({ name, mime, sizeBytes });
+      if (refusal) {
         await files.remove(path);
-        showToast('Files must be 50 MB or smaller');
+        onRefuse(refusal);
       } else {
         localFiles.push({ path, name, mime, sizeBytes });
       }

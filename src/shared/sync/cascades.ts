@@ -1,7 +1,7 @@
 import type { Cache } from './cache';
 import { getHandler, type Change } from './changes';
 import type { CachedSource } from './cachedSource';
-import { getDefinition } from './collectionDefinitions';
+import { collections, getDefinition } from './collectionDefinitions';
 import type { Collection, Rows } from './collections';
 import { applyOperations, isShownIn, type Operation } from './operations';
 
@@ -48,22 +48,28 @@ export async function listCascadedIds(
   operations: Operation[],
   change: Change,
 ): Promise<string[] | undefined> {
-  const { collection, effect, relatedCollections } = getHandler(change);
+  const { effect, relatedCollections } = getHandler(change);
   if (effect !== 'delete' || relatedCollections.length === 0) return undefined;
   const childIds: string[] = [];
-  const mediaIds = new Set<string>();
-  for (const name of [collection, ...relatedCollections]) {
+  const deletedItemMediaIds = new Set<string>();
+  const otherItemMediaIds = new Set<string>();
+  for (const name of collections) {
     const definition = getDefinition(name);
     for (const row of await readRows(cache, operations, change.projectId, name)) {
       const isChild = definition.getParentId(row) === change.rowId;
       if (isChild) childIds.push(row.id);
-      if (isChild || row.id === change.rowId)
-        for (const id of definition.listMediaIds(row)) mediaIds.add(id);
+      const mediaIds = isChild || row.id === change.rowId ? deletedItemMediaIds : otherItemMediaIds;
+      for (const id of definition.listMediaIds(row)) mediaIds.add(id);
     }
   }
-  const media = await readRows(cache, operations, change.projectId, 'media');
-  const attachments = media.filter(
-    file => file.isAttachment && !file.isLocked && mediaIds.has(file.id),
+  // A file that another item lists, or that has a later version, stays in Docs.
+  const attachments = (await readRows(cache, operations, change.projectId, 'media')).filter(
+    ({ id, isAttachment, isLocked, versionNumber }) =>
+      deletedItemMediaIds.has(id) &&
+      !otherItemMediaIds.has(id) &&
+      isAttachment &&
+      !isLocked &&
+      versionNumber === 1,
   );
   return [...childIds, ...attachments.map(file => file.id)];
 }

@@ -106,7 +106,7 @@ export function discardOperation(operations: Operation[], operationId: string): 
 }
 
 /** Finds the creation of a row that the server certainly does not have. */
-function findUnsentCreation(operations: Operation[], rowId: string): Operation | undefined {
+export function findUnsentCreation(operations: Operation[], rowId: string): Operation | undefined {
   return operations.find(
     operation =>
       operation.change.rowId === rowId &&

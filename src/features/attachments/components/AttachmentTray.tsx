@@ -3,6 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, ScrollView, View } from 'react-native';
 import { MediaImage } from '../../../shared/files/MediaImage';
+import { RefusedFileList } from '../../../shared/files/RefusedFileList';
 import { FieldError, Icon, Text, type IconComponent } from '../../../shared/ui';
 import { maxCounts } from '../domain/attachmentLimits';
 import type { AttachmentEditor } from '../hooks/useAttachmentEditor';
@@ -90,10 +91,11 @@ interface AttachmentTrayProps {
 
 /** The files in an editor. */
 export function AttachmentTray({ editor, isCompact = false }: AttachmentTrayProps) {
-  if (editor.attachments.length === 0) return null;
+  if (editor.isTrayEmpty) return null;
   const hasPhotos = editor.photos.length > 0;
   return (
     <View className={`gap-2 ${isCompact ? '' : 'mt-3'}`}>
+      <RefusedFileList refusals={editor.refusals} onDismiss={editor.dismissRefusals} />
       {hasPhotos && isCompact && (
         <ScrollView
           horizontal

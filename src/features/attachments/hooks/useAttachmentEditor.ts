@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { FileRefusal } from '../../../shared/files/fileRefusals';
 import { useFileImport } from '../../../shared/files/useFileImport';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
@@ -26,8 +27,10 @@ export type AttachmentEditor = ReturnType<typeof useAttachmentEditor>;
 /** The actions behind `AttachmentTray`, `AttachmentButtons` and `AttachmentMenu`. */
 export function useAttachmentEditor({ project, attachments, onChange }: AttachmentEditorOptions) {
   const { documentPicker, files } = useServices();
-  const photoSource = usePhotoSource();
-  const importFiles = useFileImport();
+  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
+  const addRefusal = (refusal: FileRefusal) => setRefusals(current => [...current, refusal]);
+  const photoSource = usePhotoSource(addRefusal);
+  const importFiles = useFileImport(addRefusal);
   const { photos, documents, unavailableIds } = useAttachedFiles(project.id, attachments);
   const counts = { photo: photos.length, document: documents.length };
 
@@ -58,6 +61,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
   }
 
   async function addDocuments() {
+    setRefusals([]);
     await addFiles(await importFiles(await documentPicker.pickDocuments({ isMultiple: true })));
   }
 
@@ -91,6 +95,10 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
     photos,
     documents,
     unavailableIds,
+    /** The picked files that were too large or of an unsupported type. */
+    refusals,
+    dismissRefusals: () => setRefusals([]),
+    isTrayEmpty: attachments.length === 0 && refusals.length === 0,
     /** The attachments that a new item may list. The server refuses a deleted or moved file. */
     availableAttachments: attachments.filter(({ mediaId }) => !unavailableIds.includes(mediaId)),
     /** Set when restored drafts together exceed a limit. The editor must not submit then. */

@@ -32,7 +32,7 @@ function ComposerFields({
   const { project, parent } = options.thread;
   const isEditing = options.editedComment !== undefined;
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
-  const isTrayVisible = attachmentEditor.attachments.length > 0 && pickerProps.members.length === 0;
+  const isTrayVisible = !attachmentEditor.isTrayEmpty && pickerProps.members.length === 0;
   return (
     <View className="gap-2">
       <MentionPicker {...pickerProps} />

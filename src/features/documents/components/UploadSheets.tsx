@@ -4,11 +4,13 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { View } from 'react-native';
 import { isPhotoFile } from '../../../shared/files/fileKinds';
 import { MediaImage } from '../../../shared/files/MediaImage';
-import { formatCount, formatFileSize, formatList } from '../../../shared/format/text';
+import { RefusedFileList } from '../../../shared/files/RefusedFileList';
+import { formatFileSize, formatList } from '../../../shared/format/text';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import { ActionSheet, Button, IconTile, Text } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
+import { formatBatchCount } from '../domain/fileDetails';
 import type { UploadFlow } from '../hooks/useUploadFlow';
 import { DetailsFields } from './DetailsFields';
 import { getFormatTile, THUMBNAIL_CLASS_NAME } from './FileThumbnail';
@@ -54,10 +56,6 @@ function BatchSummary({ projectId, files }: { projectId: string; files: LocalFil
 
 export function UploadSheets({ project, flow }: { project: ProjectView; flow: UploadFlow }) {
   const ownerId = useCurrentUser().id;
-  const countLabel = formatCount(
-    flow.files.length,
-    flow.files.every(isPhotoFile) ? 'photo' : 'file',
-  );
   return (
     <>
       <ActionSheet
@@ -76,13 +74,16 @@ export function UploadSheets({ project, flow }: { project: ProjectView; flow: Up
         ]}
       />
       <FormSheet
-        title={`Add ${countLabel}`}
+        title={`Add ${formatBatchCount(flow.files)}`}
         isVisible={flow.visibleSheet === 'details'}
         onClose={flow.closeSheet}
         onHidden={flow.discardUnlessSubmitted}
         footer={<Button label="Upload" isBusy={flow.isSubmitted} onPress={flow.submit} />}
       >
-        <BatchSummary projectId={project.id} files={flow.files} />
+        <View className="gap-2">
+          <RefusedFileList refusals={flow.refusals} />
+          <BatchSummary projectId={project.id} files={flow.files} />
+        </View>
         <DetailsFields
           project={project}
           value={flow.details}

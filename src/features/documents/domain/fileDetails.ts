@@ -1,5 +1,7 @@
 import type { Media, Schemas } from '../../../shared/api/types';
-import { formatFileSize } from '../../../shared/format/text';
+import { isPhotoFile } from '../../../shared/files/fileKinds';
+import { formatCount, formatFileSize } from '../../../shared/format/text';
+import type { LocalFile } from '../../../shared/ports/fileStore';
 import type { ProjectView } from '../../projects';
 
 export type FileDetails = Pick<Media, 'roomId' | 'categoryId' | 'visibility'>;
@@ -21,4 +23,9 @@ export function formatFileDetails(project: Pick<ProjectView, 'getLabelName'>, fi
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Formats "2 photos" or "3 files". */
+export function formatBatchCount(files: LocalFile[]): string {
+  return formatCount(files.length, files.every(isPhotoFile) ? 'photo' : 'file');
 }

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../shared/api/types';
 import { useDocumentCache } from '../../../shared/files/useDocumentCache';
 import { useFileImport } from '../../../shared/files/useFileImport';
+import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
@@ -66,11 +67,10 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
   }
 
   async function deleteFile(file: MediaRow) {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion(sync, {
+      rowId: file.id,
       title: `Delete “${file.fileName}”?`,
-      message: 'It disappears for everyone. You can restore it from Recently deleted for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      effect: 'It disappears for everyone.',
     });
     if (!isConfirmed) return;
     await sync.enqueue({ type: 'media.delete', ...getTarget(file), body: null });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
+import type { FileRefusal } from '../../../shared/files/fileRefusals';
 import { useFileImport } from '../../../shared/files/useFileImport';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
@@ -8,6 +9,7 @@ import type { Change } from '../../../shared/sync/changes';
 import { requestConfirmation, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
 import type { FileDetails } from '../domain/fileDetails';
+import { useUploadBatch } from './useUploadBatch';
 
 const MAX_PHOTOS_PER_BATCH = 30;
 
@@ -23,19 +25,27 @@ export type UploadFlow = ReturnType<typeof useUploadFlow>;
 export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlowOptions) {
   const sync = useSync();
   const { documentPicker, files: fileStore } = useServices();
-  const { pickPhotos, takePhotos } = usePhotoSource();
-  const importFiles = useFileImport();
+  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
+  const addRefusal = (refusal: FileRefusal) => setRefusals(current => [...current, refusal]);
+  const { pickPhotos, takePhotos } = usePhotoSource(addRefusal);
+  const importFiles = useFileImport(addRefusal);
+  const { batch, waitingBatch, isRestored, saveBatch, clearBatch } = useUploadBatch(projectId);
+  const { files = [], details = initialDetails } = batch ?? {};
   const [visibleSheet, setVisibleSheet] = useState<'source' | 'details'>();
-  const [batch, setBatch] = useState({ files: [] as LocalFile[], isFromCamera: false });
-  const [details, setDetails] = useState(initialDetails);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  function startBatch(files: LocalFile[], isFromCamera = false) {
-    if (files.length === 0) return;
+  /** Adds the picked files to those that still wait from before a restart, if any. */
+  async function addFiles(pickFiles: () => Promise<LocalFile[]>, isFromCamera = false) {
+    setRefusals([]);
+    const newFiles = await pickFiles();
+    if (newFiles.length === 0) return;
     setIsSubmitted(false);
-    setBatch({ files, isFromCamera });
-    setDetails(initialDetails);
     setVisibleSheet('details');
+    await saveBatch({
+      files: [...(waitingBatch?.files ?? []), ...newFiles],
+      details: waitingBatch?.details ?? initialDetails,
+      hasCameraPhotos: isFromCamera || (waitingBatch?.hasCameraPhotos ?? false),
+    });
   }
 
   function createChange(file: LocalFile): Change {
@@ -51,48 +61,54 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
   async function submit() {
     setIsSubmitted(true);
     try {
-      await sync.enqueue(...batch.files.map(createChange));
+      await sync.enqueue(...files.map(createChange));
     } catch (error) {
       setIsSubmitted(false);
       throw error;
     }
     setVisibleSheet(undefined);
-    onUpload(batch.files, details);
+    onUpload(files, details);
+    await clearBatch();
   }
 
   /** Removes the files of a dismissed sheet. Camera photos have no other copy, so it asks first. */
   async function discardUnlessSubmitted() {
+    setRefusals([]);
     if (isSubmitted) return;
     const isConfirmed =
-      !batch.isFromCamera ||
+      !batch?.hasCameraPhotos ||
       (await requestConfirmation({
-        title: batch.files.length === 1 ? 'Discard this photo?' : 'Discard these photos?',
+        title: files.length === 1 ? 'Discard this photo?' : 'Discard these photos?',
         message: "Photos from the camera aren't saved anywhere else.",
         confirmLabel: 'Discard',
         cancelLabel: 'Keep',
         isDestructive: true,
       }));
     if (!isConfirmed) return setVisibleSheet('details');
-    for (const { path } of batch.files) await fileStore.remove(path);
+    await clearBatch();
+    for (const { path } of files) await fileStore.remove(path);
   }
 
   return {
     visibleSheet,
-    files: batch.files,
+    files,
+    refusals,
+    dismissRefusals: () => setRefusals([]),
+    /** The files that waited in the sheet when the app was closed. */
+    restoredFiles: isRestored ? waitingBatch?.files : undefined,
     isSubmitted,
     details,
-    setDetails,
+    setDetails: withErrorToast(async (nextDetails: FileDetails) => {
+      if (waitingBatch) await saveBatch({ ...waitingBatch, details: nextDetails });
+    }),
     showSources: () => setVisibleSheet('source'),
+    showDetails: () => setVisibleSheet('details'),
     closeSheet: () => setVisibleSheet(undefined),
-    addDocuments: withErrorToast(async () =>
-      startBatch(await importFiles(await documentPicker.pickDocuments({ isMultiple: true }))),
+    addDocuments: withErrorToast(() =>
+      addFiles(async () => importFiles(await documentPicker.pickDocuments({ isMultiple: true }))),
     ),
-    addLibraryPhotos: withErrorToast(async () =>
-      startBatch(await pickPhotos(MAX_PHOTOS_PER_BATCH)),
-    ),
-    addCameraPhotos: withErrorToast(async () =>
-      startBatch(await takePhotos(MAX_PHOTOS_PER_BATCH), true),
-    ),
+    addLibraryPhotos: withErrorToast(() => addFiles(() => pickPhotos(MAX_PHOTOS_PER_BATCH))),
+    addCameraPhotos: withErrorToast(() => addFiles(() => takePhotos(MAX_PHOTOS_PER_BATCH), true)),
     submit: withErrorToast(submit),
     discardUnlessSubmitted: withErrorToast(discardUnlessSubmitted),
   };

@@ -13,6 +13,7 @@ import type { ProjectView } from '../../projects';
 import { FileList } from '../components/FileList';
 import { FileSheets } from '../components/FileSheets';
 import { PhotoGrid } from '../components/PhotoGrid';
+import { UploadNotices } from '../components/UploadNotices';
 import { UploadSheets } from '../components/UploadSheets';
 import { useDocumentsScreen } from '../hooks/useDocumentsScreen';
 
@@ -113,6 +114,7 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
           ))}
         </View>
       </FilterBar>
+      <UploadNotices flow={uploadFlow} />
       {renderContent()}
       {!project.archived && !isEmpty && (
         <FloatingButton label="Add files" onPress={uploadFlow.showSources} />

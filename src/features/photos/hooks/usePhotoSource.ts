@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import type { RefusalHandler } from '../../../shared/files/useFileImport';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
@@ -12,11 +13,11 @@ interface EditOptions {
 }
 
 /** Ways to get photos as files in durable storage. Each resolves nothing when the user cancels. */
-export function usePhotoSource() {
+export function usePhotoSource(onRefuse?: RefusalHandler) {
   const navigation = useAppNavigation();
   const { photoPicker } = useServices();
   const originals = usePhotoOriginals();
-  const writer = usePhotoWriter();
+  const writer = usePhotoWriter(onRefuse);
 
   useEffect(() => void originals.removeUnused().catch(console.warn), [originals]);
 

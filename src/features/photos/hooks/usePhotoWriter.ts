@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useFileImport } from '../../../shared/files/useFileImport';
+import { useFileImport, type RefusalHandler } from '../../../shared/files/useFileImport';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import { PhotoOriginals } from '../domain/photoOriginals';
@@ -11,6 +11,6 @@ export function usePhotoOriginals(): PhotoOriginals {
   return useMemo(() => new PhotoOriginals(services, userId), [services, userId]);
 }
 
-export function usePhotoWriter(): PhotoWriter {
-  return new PhotoWriter(useServices().imageRenderer, usePhotoOriginals(), useFileImport());
+export function usePhotoWriter(onRefuse?: RefusalHandler): PhotoWriter {
+  return new PhotoWriter(useServices().imageRenderer, usePhotoOriginals(), useFileImport(onRefuse));
 }

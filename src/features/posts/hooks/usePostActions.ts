@@ -3,15 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useFailedSendActions } from '../../../shared/items/useFailedSendActions';
+import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { PostRow } from '../../../shared/sync/collections';
-import {
-  requestConfirmation,
-  showToast,
-  withErrorToast,
-  type SheetAction,
-} from '../../../shared/ui';
+import { showToast, withErrorToast, type SheetAction } from '../../../shared/ui';
 import { confirmSharingWithClients, describeAudience, type ProjectView } from '../../projects';
 
 /** Returns the actions that the user may take on a post. */
@@ -31,12 +27,10 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
   }
 
   async function deletePost() {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion(sync, {
+      rowId: post.id,
       title: 'Delete this post?',
-      message:
-        'Its comments and attachments go with it. You can restore it from Recently deleted for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      effect: 'Its comments and attachments go with it.',
     });
     if (!isConfirmed) return;
     await sync.enqueue({ ...target, type: 'post.delete', body: null });

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { unwrapReply } from '../../../shared/api/client';
-import { ApiError } from '../../../shared/api/errors';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { createSubmitHandler } from '../../../shared/ui';
 import { labelKinds, type LabelKind } from '../domain/labels';
+import { createProject } from '../domain/projectCreation';
 import { projectDetailsSchema } from '../domain/projectDetails';
 import { getPhoneTimeZone } from '../domain/timeZones';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -30,11 +29,7 @@ export function useNewProjectScreen() {
   );
 
   const submit = createSubmitHandler(form, async details => {
-    try {
-      await unwrapReply(api.POST('/projects', { body: { id, ...details, ...editedLabels } }));
-    } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'duplicate_id')) throw error;
-    }
+    await createProject(api, { id, ...details, ...editedLabels });
     void puller.pullProjectList();
     allowLeaving();
     navigation.replace('Project', { projectId: id });

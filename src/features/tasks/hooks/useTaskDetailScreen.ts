@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { useFailedOperation } from '../../../shared/items/useFailedOperation';
+import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
@@ -50,12 +51,10 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
 
   async function deleteTask() {
     const typeLabel = typeLabels[task.type];
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion(sync, {
+      rowId: task.id,
       title: `Delete this ${typeLabel.toLowerCase()}?`,
-      message:
-        'It is removed for everyone, with its comments and attachments, and stays in Recently deleted for 30 days.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      effect: 'It is removed for everyone, with its comments and attachments.',
     });
     if (!isConfirmed) return;
     await sync.enqueue({ ...target, type: 'task.delete', body: null });
