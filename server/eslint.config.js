@@ -1,8 +1,57 @@
+import { readdirSync } from 'node:fs';
 import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const testFiles = ['**/tests/**', 'src/testing/**'];
+
+/**
+ * A module imports only the modules that precede it here. An unlisted module imports any of
+ * these, and no module imports it.
+ */
+const moduleOrder = [
+  // Identity and synchronization
+  'auth',
+  'members',
+  'sync',
+  // Subjects that features share
+  'labels',
+  'notifications',
+  'images',
+  'media',
+  'attachments',
+  // Features
+  'posts',
+  'tasks',
+  'comments',
+  'reminders',
+  'projects',
+  'invites',
+  'roles',
+];
+const modules = readdirSync(`${import.meta.dirname}/src/modules`);
+
+function restrictImports(files, ...patterns) {
+  const developmentCode = {
+    group: ['**/dev/**', '**/testing/**'],
+    message: 'Production code imports neither dev/ nor testing/.',
+  };
+  return {
+    files,
+    ignores: testFiles,
+    rules: { 'no-restricted-imports': ['error', { patterns: [developmentCode, ...patterns] }] },
+  };
+}
+
+function restrictModuleImports(name) {
+  const index = moduleOrder.indexOf(name);
+  const allowedNames = [name, ...(index === -1 ? moduleOrder : moduleOrder.slice(0, index))];
+  const forbiddenNames = modules.filter(other => !allowedNames.includes(other));
+  return restrictImports([`src/modules/${name}/**`], {
+    regex: `^(\\.\\./)+(modules/)?(${forbiddenNames.join('|')})/`,
+    message: `The imported module must precede "${name}" in moduleOrder (eslint.config.js).`,
+  });
+}
 
 export default defineConfig(
   { ignores: ['dist', '.data'] },
@@ -24,21 +73,13 @@ export default defineConfig(
       ],
     },
   },
-  {
-    files: ['src/**'],
-    ignores: testFiles,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              group: ['**/dev/**', '**/testing/**'],
-              message: 'Production code imports neither dev/ nor testing/.',
-            },
-          ],
-        },
-      ],
+  restrictImports(['src/**']),
+  restrictImports(
+    ['src/{database,http,mail,pages,storage}/**', 'src/realtime/realtime.ts', 'src/policy.ts'],
+    {
+      group: ['**/modules/**'],
+      message: 'The layers below src/modules import no module.',
     },
-  },
+  ),
+  modules.map(restrictModuleImports),
 );

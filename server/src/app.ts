@@ -6,6 +6,7 @@ import { createErrorHandler } from './http/errorHandler.js';
 import { createNotFoundError } from './http/errors.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
+import { authenticateAccessToken } from './modules/auth/sessions.js';
 import { routes } from './routes.js';
 
 function isJsonReply(response: Response): boolean {
@@ -20,7 +21,7 @@ export function createApp(context: Context): Express {
   app.use(helmet());
   // Files are excluded: their Content-Length drives the app's progress bars and Range requests.
   app.use(compression({ filter: (_request, response) => isJsonReply(response) }));
-  app.use(createRouter(context, routes));
+  app.use(createRouter(context, routes, authenticateAccessToken));
   app.use(request => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);
   });

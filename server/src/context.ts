@@ -1,10 +1,12 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
-import type { CommitQueue } from './database/commitQueue.js';
 import type { Database } from './database/database.js';
 import type { MailTransport } from './mail/transport.js';
 import type { Authenticator } from './modules/auth/authenticator.js';
 import type { PushGateway } from './modules/notifications/pushGateway.js';
+import type { OverviewCache } from './modules/projects/summary.js';
+import type { CollectionDefinitions } from './modules/sync/definitions.js';
+import type { PageCache } from './modules/sync/routes.js';
 import type { Realtime } from './realtime/realtime.js';
 import type { BlobStore } from './storage/blobStore.js';
 
@@ -18,7 +20,9 @@ export interface Context {
   clock: Clock;
   logger: Logger;
   database: Database;
-  commitQueue: CommitQueue;
+  collectionDefinitions: CollectionDefinitions;
+  pageCache: PageCache;
+  overviewCache: OverviewCache;
   blobStore: BlobStore;
   mailTransport: MailTransport;
   realtime: Realtime;

@@ -1,13 +1,15 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { pino } from 'pino';
+import { collectionDefinitions } from './collections.js';
 import type { Config } from './config.js';
 import type { Context } from './context.js';
-import { CommitQueue } from './database/commitQueue.js';
 import { DATABASE_FILE_NAME, openDatabase } from './database/database.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { passwordAuthenticator } from './modules/auth/authenticator.js';
 import { createSocketPushGateway } from './modules/notifications/pushGateway.js';
+import { createOverviewCache } from './modules/projects/summary.js';
+import { createPageCache } from './modules/sync/routes.js';
 import { Realtime } from './realtime/realtime.js';
 import { DiskBlobStore } from './storage/blobStore.js';
 
@@ -22,7 +24,9 @@ export function createContext(config: Config, overrides: Partial<Context> = {}):
     clock: Date,
     logger: pino(),
     database,
-    commitQueue: new CommitQueue(database),
+    collectionDefinitions,
+    pageCache: createPageCache(),
+    overviewCache: createOverviewCache(),
     blobStore: new DiskBlobStore(config.dataDirectory),
     mailTransport: createSmtpTransport(config),
     realtime,

@@ -1,3 +1,4 @@
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { createForbiddenError } from './http/errors.js';
 
 export const roles = ['pro', 'team', 'client'] as const;
@@ -5,6 +6,10 @@ export type Role = (typeof roles)[number];
 
 export const visibilities = ['everyone', 'team'] as const;
 export type Visibility = (typeof visibilities)[number];
+
+/** The groups of members that read the same rows. Pros belong to `team`. */
+export const audiences = ['team', 'client'] as const;
+export type Audience = (typeof audiences)[number];
 
 interface Actor {
   userId: string;
@@ -41,6 +46,22 @@ type Action = keyof typeof permissions;
 
 export function canRead(role: Role, visibility: Visibility): boolean {
   return role !== 'client' || visibility === 'everyone';
+}
+
+/** `canRead` as an SQL condition on the rows of `table`. */
+export function matchReadable(
+  audience: Audience | Placeholder,
+  table: { visibility: Column },
+): SQL {
+  return sql`(${audience} <> 'client' or ${table.visibility} = 'everyone')`;
+}
+
+export function getAudience(role: Role): Audience {
+  return role === 'client' ? 'client' : 'team';
+}
+
+export function getRowAudiences(row: { isListed: boolean; visibility: Visibility }): Audience[] {
+  return row.isListed ? audiences.filter(audience => canRead(audience, row.visibility)) : [];
 }
 
 export function canPerform(actor: Actor, action: Action, item: Ownership = {}): boolean {

@@ -1,16 +1,20 @@
+import { collectionDefinitions } from './collections.js';
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/account/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
+import { labelRoutes } from './modules/labels/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
+import { reminderRoutes } from './modules/reminders/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
-import { syncRoutes } from './modules/sync/revocation.js';
+import { roleRoutes } from './modules/roles/routes.js';
+import { createSyncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { trashRoutes } from './modules/trash/routes.js';
 
@@ -19,14 +23,17 @@ export const routes: Route[] = [
   ...authRoutes,
   ...accountRoutes,
   ...projectRoutes,
+  ...labelRoutes,
   ...memberRoutes,
+  ...roleRoutes,
   ...inviteRoutes,
   ...postRoutes,
   ...taskRoutes,
   ...commentRoutes,
   ...mediaRoutes,
-  ...syncRoutes,
+  ...createSyncRoutes(collectionDefinitions),
   ...trashRoutes,
   ...notificationRoutes,
+  ...reminderRoutes,
   ...reportRoutes,
 ];

@@ -3,7 +3,6 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { HOUR_MS, type Context } from './context.js';
-import { createMessageClasses } from './http/messageClasses.js';
 import { acceptConnections } from './realtime/connections.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -23,14 +22,9 @@ interface RunningServer extends Stoppable {
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
-  const app = createApp(context);
   const httpServer = createServer(
-    {
-      ...createMessageClasses(app),
-      requestTimeout: REQUEST_TIMEOUT_MS,
-      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-    },
-    app,
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context),
   );
   acceptConnections(context, httpServer);
   httpServer.listen(context.config.port, context.config.host, CONNECTION_BACKLOG);

@@ -1,5 +1,5 @@
 import { DAY_MS, getTimestamp, type Context } from '../../src/context.js';
-import { users } from '../../src/modules/auth/tables.js';
+import { users } from '../../src/database/tables/auth.js';
 import { markNotificationsRead } from '../../src/modules/notifications/service.js';
 import { seedOakStreet } from './oakStreet.js';
 import { seedBirchCourt, seedHarborLane } from './otherProjects.js';

@@ -14,14 +14,17 @@ export function openDatabase(filePath: string) {
   // A reopened WAL database defaults to NORMAL, which can lose a commit on power loss.
   client.pragma('synchronous = FULL');
   client.pragma('foreign_keys = ON');
-  // A savepoint's journal would otherwise spill to a temporary file.
+  // Statement journals would otherwise spill to temporary files.
   client.pragma('temp_store = MEMORY');
   const database = drizzle({ client, casing: 'snake_case' });
   migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
   return database;
 }
 
-/** Returns an accessor that runs `prepare` once per database and reuses the statement. */
+/**
+ * Returns an accessor that runs `prepare` once per database and reuses the statement. It is for
+ * authentication and page reads, which run most often. Other queries are built where they run.
+ */
 export function cacheStatement<Statement>(prepare: (database: Database) => Statement) {
   const statements = new WeakMap<Database, Statement>();
   return (database: Database): Statement => {
@@ -29,13 +32,4 @@ export function cacheStatement<Statement>(prepare: (database: Database) => State
     statements.set(database, statement);
     return statement;
   };
-}
-
-const getTransaction = cacheStatement(database =>
-  database.$client.transaction((apply: () => unknown) => apply()),
-);
-
-/** Runs the synchronous `apply` in a write transaction, or in a savepoint when one is open. */
-export function runTransaction<Result>(database: Database, apply: () => Result): Result {
-  return getTransaction(database).immediate(apply) as Result;
 }

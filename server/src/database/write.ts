@@ -1,9 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../context.js';
 import type { Caller } from '../http/route.js';
 import type { RowChange } from '../realtime/realtime.js';
-import { cacheStatement, runTransaction } from './database.js';
-import { idempotencyKeys } from './tables.js';
+import { idempotencyKeys } from './tables/idempotency.js';
 
 /** The state of one transaction. */
 export interface Write extends Context {
@@ -21,35 +20,20 @@ export interface Write extends Context {
 /** Signals that a request's Idempotency-Key is already recorded. The reply is 204. */
 export class RepeatedRequestError extends Error {}
 
-const selectKey = cacheStatement(database =>
-  database
-    .select()
-    .from(idempotencyKeys)
-    .where(
-      and(
-        eq(idempotencyKeys.userId, sql.placeholder('userId')),
-        eq(idempotencyKeys.key, sql.placeholder('key')),
-      ),
-    )
-    .prepare(),
-);
-
-const insertKey = cacheStatement(database =>
-  database
-    .insert(idempotencyKeys)
-    .values({ userId: sql.placeholder('userId'), key: sql.placeholder('key') })
-    .onConflictDoNothing()
-    .prepare(),
-);
-
 export function assertNotRepeated({ database }: Context, { userId, idempotencyKey: key }: Caller) {
-  if (key && selectKey(database).get({ userId, key })) throw new RepeatedRequestError();
+  if (!key) return;
+  const isKey = and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+  if (database.select().from(idempotencyKeys).where(isKey).get()) throw new RepeatedRequestError();
 }
 
-function recordIdempotencyKey({ database }: Context, { userId, idempotencyKey: key }: Caller) {
-  if (key && insertKey(database).run({ userId, key }).changes === 0) {
-    throw new RepeatedRequestError();
-  }
+/** Records a user's Idempotency-Key. Returns false when it was already recorded. */
+export function insertIdempotencyKey({ database }: Context, userId: string, key: string): boolean {
+  const { changes } = database
+    .insert(idempotencyKeys)
+    .values({ userId, key })
+    .onConflictDoNothing()
+    .run();
+  return changes > 0;
 }
 
 /**
@@ -71,14 +55,18 @@ export function runWrite<Result>(
     notifiedUserIds: new Set(),
     afterCommit: callback => callbacks.push(callback),
   };
-  const result = runTransaction(context.database, () => {
-    if (caller) recordIdempotencyKey(context, caller);
+  const transaction = context.database.$client.transaction(() => {
+    if (
+      caller?.idempotencyKey &&
+      !insertIdempotencyKey(context, caller.userId, caller.idempotencyKey)
+    ) {
+      throw new RepeatedRequestError();
+    }
     return apply(write);
   });
-  context.commitQueue.runAfterCommit(() => {
-    // Callbacks run first, because they move sockets between rooms after a membership change.
-    for (const callback of callbacks) callback();
-    context.realtime.publishChanges(write.rowChanges);
-  });
+  const result = transaction.immediate();
+  // Callbacks run first, because they move sockets between rooms after a membership change.
+  for (const callback of callbacks) callback();
+  context.realtime.publishChanges(write.rowChanges);
   return result;
 }

@@ -10,7 +10,7 @@ import { errorSchema } from './errors.js';
 import type { Route } from './route.js';
 import { idempotencyKeySchema } from './router.js';
 
-function describeRequestBody({ body, multipartBody }: Route) {
+function buildRequestBody({ body, multipartBody }: Route) {
   if (body) return { required: true, content: { 'application/json': { schema: body } } };
   if (multipartBody) {
     return { required: true, content: { 'multipart/form-data': { schema: multipartBody } } };
@@ -18,7 +18,7 @@ function describeRequestBody({ body, multipartBody }: Route) {
   return undefined;
 }
 
-function describeSuccess({ reply, replyType, status = 200 }: Route) {
+function buildSuccessResponse({ reply, replyType, status = 200 }: Route) {
   if (reply) {
     return {
       [status]: { description: 'Success', content: { 'application/json': { schema: reply } } },
@@ -28,7 +28,7 @@ function describeSuccess({ reply, replyType, status = 200 }: Route) {
   return { 204: { description: 'Success' } };
 }
 
-function describeOperation(route: Route): ZodOpenApiOperationObject {
+function buildOperation(route: Route): ZodOpenApiOperationObject {
   const isIdempotent = !route.isPublic && route.method !== 'get';
   return {
     summary: route.summary,
@@ -38,9 +38,9 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
       ...(route.query && { query: route.query }),
       ...(isIdempotent && { header: z.object({ 'Idempotency-Key': idempotencyKeySchema }) }),
     },
-    requestBody: describeRequestBody(route),
+    requestBody: buildRequestBody(route),
     responses: {
-      ...describeSuccess(route),
+      ...buildSuccessResponse(route),
       default: { description: 'Error', content: { 'application/json': { schema: errorSchema } } },
     },
   };
@@ -50,7 +50,7 @@ export function createOpenApiDocument(routes: Route[]) {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
+    paths[path] = { ...paths[path], [route.method]: buildOperation(route) };
   }
   return createDocument({
     openapi: '3.1.0',

@@ -25,11 +25,6 @@ interface RouteSchemas<Params, Query, Body, Reply> {
   /** Media type of a reply that the handler writes to `response` itself. */
   replyType?: string;
   status?: 200 | 201;
-  /**
-   * Runs the handler through the commit queue. It must be synchronous, and have no effect outside
-   * the database except through `afterCommit`.
-   */
-  hasSharedCommit?: true;
   /** Creates middleware, such as a rate limiter, that runs after the body is read. */
   createMiddleware?: (context: Context) => RequestHandler[];
 }

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { Context } from '../context.js';
 import { assertNotRepeated } from '../database/write.js';
 import { limits } from '../limits.js';
-import { authenticateAccessToken } from '../modules/auth/sessions.js';
 import { createRateLimiter } from './rateLimiter.js';
 import type { Caller, Route } from './route.js';
 import { parseInput } from './validation.js';
@@ -15,10 +14,13 @@ export function getCaller(response: Response): Caller {
   return response.locals.caller as Caller;
 }
 
-function createAuthentication(context: Context): RequestHandler {
+/** Returns the session of `accessToken`, or throws 401. */
+type Authenticate = (context: Context, accessToken?: string) => Caller;
+
+function createAuthentication(context: Context, authenticate: Authenticate): RequestHandler {
   return (request, response, next) => {
     const accessToken = request.get('Authorization')?.replace(/^Bearer /i, '');
-    const caller: Caller = authenticateAccessToken(context, accessToken);
+    const caller = authenticate(context, accessToken);
     if (request.method !== 'GET') {
       const header = request.get('Idempotency-Key');
       caller.idempotencyKey = parseInput(idempotencyKeySchema, header, 'Idempotency-Key');
@@ -32,21 +34,22 @@ function createAuthentication(context: Context): RequestHandler {
 function createHandler(context: Context, route: Route): RequestHandler {
   return async (request, response) => {
     response.setHeader('Cache-Control', 'no-store');
-    const runRoute = () => route.run({ context, caller: getCaller(response), request, response });
-    const reply = await (route.hasSharedCommit
-      ? context.commitQueue.enqueue(runRoute)
-      : runRoute());
+    const reply = await route.run({ context, caller: getCaller(response), request, response });
     if (Buffer.isBuffer(reply)) response.type('json').send(reply);
     else if (route.reply) response.status(route.status ?? 200).json(reply);
     else if (!route.replyType) response.status(204).end();
   };
 }
 
-export function createRouter(context: Context, routes: Route[]): Router {
+export function createRouter(
+  context: Context,
+  routes: Route[],
+  authenticate: Authenticate,
+): Router {
   const router = Router();
   const readJson = express.json({ limit: limits.jsonBodyBytes });
   const authenticatedMiddleware = [
-    createAuthentication(context),
+    createAuthentication(context, authenticate),
     createRateLimiter({
       windowMs: 60_000,
       limit: context.config.rateLimitPerMinute,

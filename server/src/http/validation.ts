@@ -5,7 +5,7 @@ import { createValidationError } from './errors.js';
 const SECRET_FIELD_PATTERN = /password|token/i;
 const DEFAULT_USER_MESSAGE = "Something in that request isn't valid.";
 
-function describeValue(field: string, value: unknown): string {
+function formatValue(field: string, value: unknown): string {
   if (SECRET_FIELD_PATTERN.test(field)) return '(redacted)';
   return inspect(value, { depth: -1, maxStringLength: 60 });
 }
@@ -22,7 +22,7 @@ export function parseInput<Schema extends z.ZodType>(
   const field = path.join('.') || source;
   throw createValidationError(
     field,
-    `Invalid value ${describeValue(field, value)} for "${field}": ${
+    `Invalid value ${formatValue(field, value)} for "${field}": ${
       message === DEFAULT_USER_MESSAGE ? JSON.stringify(constraint) : message
     }`,
     message,

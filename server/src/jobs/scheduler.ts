@@ -3,11 +3,18 @@ import type { Context } from '../context.js';
 import { mailJobs } from '../mail/jobs.js';
 import { accountJobs } from '../modules/account/jobs.js';
 import { notificationJobs } from '../modules/notifications/jobs.js';
+import { reminderJobs } from '../modules/reminders/jobs.js';
 import { trashJobs } from '../modules/trash/jobs.js';
 import type { Stoppable } from '../server.js';
 import type { Job } from './job.js';
 
-const jobs: Job[] = [...mailJobs, ...notificationJobs, ...trashJobs, ...accountJobs];
+const jobs: Job[] = [
+  ...mailJobs,
+  ...reminderJobs,
+  ...notificationJobs,
+  ...trashJobs,
+  ...accountJobs,
+];
 
 export function scheduleJobs(context: Context): Stoppable {
   const activeRuns = new Set<Promise<void>>();

@@ -1,11 +1,6 @@
 import { Server, type Socket } from 'socket.io';
-import type { Role } from '../policy.js';
-import {
-  audiences,
-  getAudience,
-  type Audience,
-  type Collection,
-} from '../modules/sync/collections.js';
+import type { Collection } from '../database/tables/collections.js';
+import { audiences, getAudience, type Audience, type Role } from '../policy.js';
 
 /** What a phone pulls again after an event: a collection, or the project with its members. */
 export type Resource = Collection | 'project';

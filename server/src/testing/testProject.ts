@@ -1,5 +1,5 @@
 import { runWrite } from '../database/write.js';
-import { addMember } from '../modules/members/service.js';
+import { addMember } from '../modules/projects/addMember.js';
 import { startTestServer } from './testServer.js';
 import { createTestUser } from './testUser.js';
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
+import { users } from '../database/tables/auth.js';
 import { startSession } from '../modules/auth/sessions.js';
-import { users } from '../modules/auth/tables.js';
 import { getUser } from '../modules/auth/users.js';
 
 /** A signed-in API caller. The request methods return supertest requests. */

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { invites } from '../../database/tables/invites.js';
+import { mutedKinds } from '../../database/tables/notifications.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -7,12 +9,10 @@ import { queuedMail } from '../../mail/tables.js';
 import { revokeCredentials } from '../auth/revocation.js';
 import { assertSessionActive } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
-import { invites } from '../invites/tables.js';
 import { listMembershipsOfUser } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
-import { isOnlyPro, setMemberRole } from '../members/service.js';
-import { mutedKinds } from '../notifications/tables.js';
 import { getProject } from '../projects/summary.js';
+import { isOnlyPro, setMemberRole } from '../roles/service.js';
 import { verifyCallerPassword } from './password.js';
 import { updateUser } from './profile.js';
 

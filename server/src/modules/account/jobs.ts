@@ -1,10 +1,10 @@
 import { lte } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { passkeyChallenges, passwordResets } from '../../database/tables/auth.js';
 import { runWrite } from '../../database/write.js';
 import type { Job } from '../../jobs/job.js';
 import { revokeResetLinks } from '../auth/revocation.js';
 import { deleteExpiredSessions } from '../auth/sessions.js';
-import { passkeyChallenges, passwordResets } from '../auth/tables.js';
 
 export function deleteExpiredCredentials(context: Context): void {
   runWrite(context, null, write => {

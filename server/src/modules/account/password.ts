@@ -1,12 +1,12 @@
 import { hash } from '@node-rs/argon2';
 import { eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { passwordResets, sessions, users } from '../../database/tables/auth.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { createWrongPasswordError } from '../auth/errors.js';
 import { revokeResetLinks } from '../auth/revocation.js';
 import { assertSessionActive, endSessions } from '../auth/sessions.js';
-import { passwordResets, sessions, users } from '../auth/tables.js';
 import { getUser } from '../auth/users.js';
 import type { ChangePasswordInput } from './schemas.js';
 

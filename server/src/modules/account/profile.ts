@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { users, type UserRow } from '../../database/tables/auth.js';
+import { formerMembers, memberships } from '../../database/tables/members.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { assertSessionActive } from '../auth/sessions.js';
-import { users, type UserRow } from '../auth/tables.js';
 import { getUser, serializeUser } from '../auth/users.js';
 import { renderAvatar } from '../images/avatar.js';
 import { removeTemporaryFile } from '../images/temporaryFiles.js';
 import { removeBlobs } from '../media/blobs.js';
 import { findMember } from '../members/access.js';
-import { formerMembers, memberships } from '../members/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
 
 /** Lists the projects that show the user's name and avatar, including those that they left. */

@@ -1,23 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
+import { comments } from '../../database/tables/comments.js';
+import { media, type MediaRow, type ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
-import { comments } from '../comments/tables.js';
 import { updateMediaRow } from '../media/rows.js';
-import { media, type MediaRow, type ParentType } from '../media/tables.js';
-import { findRow, updateRow } from '../sync/rows.js';
-import { getLinkedMediaIds, parentCollections, type ParentRow } from './parents.js';
-
-type LabelIds = Pick<MediaRow, 'roomId' | 'categoryId'>;
-
-function getLabelIds(write: Write, parent: ParentRow): LabelIds {
-  if ('parentType' in parent) {
-    return getLabelIds(
-      write,
-      findRow(write, parentCollections[parent.parentType], parent.parentId)!,
-    );
-  }
-  return { roomId: parent.roomId, categoryId: 'categoryId' in parent ? parent.categoryId : null };
-}
+import { updateRow } from '../sync/rows.js';
+import { getLabelIds, getLinkedMediaIds, type LabelIds, type ParentRow } from './parents.js';
 
 function getInheritedAccess(parent: ParentRow, file: MediaRow) {
   // A decision keeps its photo even when the post that supplied it is deleted.
@@ -26,8 +14,13 @@ function getInheritedAccess(parent: ParentRow, file: MediaRow) {
 }
 
 /** Returns the fields that an attachment takes from its parent. */
-export function getInheritedFields(write: Write, parent: ParentRow, file: MediaRow) {
-  return { ...getInheritedAccess(parent, file), ...getLabelIds(write, parent) };
+export function getInheritedFields(
+  write: Write,
+  parentType: ParentType,
+  parent: ParentRow,
+  file: MediaRow,
+) {
+  return { ...getInheritedAccess(parent, file), ...getLabelIds(write, parentType, parent) };
 }
 
 function updateAttachments(
@@ -41,7 +34,7 @@ function updateAttachments(
     .from(media)
     .where(and(eq(media.parentId, parent.id), eq(media.parentType, parentType)))
     .all();
-  const linkedIds = getLinkedMediaIds(parent);
+  const linkedIds = getLinkedMediaIds(parentType, parent);
   for (const file of files) {
     // A team-only file that the same write removes from `parent` must not become readable to clients.
     if (file.visibility === 'team' && !linkedIds.includes(file.id)) continue;
@@ -58,8 +51,8 @@ export function propagateToChildren(
 ): void {
   const hasAccessChanged =
     previous.visibility !== parent.visibility || previous.isListed !== parent.isListed;
-  const labelIds = getLabelIds(write, parent);
-  const changedLabelIds = isDeepStrictEqual(labelIds, getLabelIds(write, previous))
+  const labelIds = getLabelIds(write, parentType, parent);
+  const changedLabelIds = isDeepStrictEqual(labelIds, getLabelIds(write, parentType, previous))
     ? undefined
     : labelIds;
   if (!hasAccessChanged && !changedLabelIds) return;

@@ -1,17 +1,18 @@
 import { and, eq } from 'drizzle-orm';
+import { mediaReferences } from '../../database/tables/attachments.js';
+import { parentCollections } from '../../database/tables/collections.js';
+import type { MediaRow, ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
 import { createValidationError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
 import { canRead } from '../../policy.js';
 import { updateMediaRow } from '../media/rows.js';
-import type { MediaRow, ParentType } from '../media/tables.js';
 import type { Member } from '../members/access.js';
 import { isRowDeleted } from '../sync/access.js';
 import { findRow, updateRow } from '../sync/rows.js';
 import { getInheritedFields } from './inheritance.js';
-import { getLinkedMediaIds, parentCollections, type ParentRow } from './parents.js';
+import { getLinkedMediaIds, type ParentRow } from './parents.js';
 import { ATTACHMENT_LIMIT_MESSAGE } from './schemas.js';
-import { mediaReferences } from './tables.js';
 
 function isLinkable(file: MediaRow, member: Member): boolean {
   if (file.projectId !== member.projectId || file.deletedAt) return false;
@@ -35,7 +36,7 @@ function loadLinkableFile(write: Write, member: Member, mediaId: string): MediaR
 function assertWithinLimits(write: Write, { projectId, mediaIds }: ParentRow): void {
   const kinds = mediaIds
     .flatMap(mediaId => findRow(write, 'media', mediaId) ?? [])
-    .filter(file => file.projectId === projectId && !isRowDeleted(file))
+    .filter(file => file.projectId === projectId && !isRowDeleted(write, 'media', file))
     .map(file => file.kind);
   const photoCount = kinds.filter(kind => kind === 'photo').length;
   const documentCount = kinds.filter(kind => kind === 'document').length;
@@ -74,8 +75,8 @@ export function linkMedia<Type extends ParentType>(
   parent: ParentRow<Type>,
   previous?: ParentRow<Type>,
 ): ParentRow<Type> {
-  const linkedIds = getLinkedMediaIds(parent);
-  const previousIds = previous ? getLinkedMediaIds(previous) : [];
+  const linkedIds = getLinkedMediaIds(parentType, parent);
+  const previousIds = previous ? getLinkedMediaIds(parentType, previous) : [];
   const addedFiles = linkedIds
     .filter(mediaId => !previousIds.includes(mediaId))
     .map(mediaId => loadLinkableFile(write, member, mediaId));
@@ -90,7 +91,7 @@ export function linkMedia<Type extends ParentType>(
     if (file.isUnclaimed) {
       updateMediaRow(write, file, {
         ...link,
-        ...getInheritedFields(write, parent, file),
+        ...getInheritedFields(write, parentType, parent, file),
         isUnclaimed: false,
       });
     } else {

@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../context.js';
+import type { UserRow } from '../../database/tables/auth.js';
 import type { LoginInput } from './schemas.js';
-import type { UserRow } from './tables.js';
 import { findUserByEmail } from './users.js';
 
 export interface Authenticator {

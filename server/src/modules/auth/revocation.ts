@@ -1,8 +1,13 @@
 import { eq, type SQL } from 'drizzle-orm';
+import {
+  passkeyChallenges,
+  passkeys,
+  passwordResets,
+  sessions,
+} from '../../database/tables/auth.js';
 import type { Write } from '../../database/write.js';
 import { cancelMail } from '../../mail/queue.js';
 import { endSessions } from './sessions.js';
-import { passkeyChallenges, passkeys, passwordResets, sessions } from './tables.js';
 
 /** Deletes the reset links that match `condition` and their unsent e-mails, which hold the tokens. */
 export function revokeResetLinks(write: Write, condition: SQL): void {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, MINUTE_MS, type Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
+import { accessTokens, sessions, type UserRow } from '../../database/tables/auth.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createUnauthorizedError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { generateToken, hashToken } from '../../tokens.js';
 import { createWrongCredentialsError } from './errors.js';
-import { accessTokens, sessions, type UserRow } from './tables.js';
 import { getUser, serializeUser } from './users.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;

@@ -3,9 +3,9 @@ import { hash } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { getTimestamp, type Context } from '../../context.js';
+import { users, type UserRow } from '../../database/tables/auth.js';
 import { createNotFoundError, HttpError } from '../../http/errors.js';
 import type { SignUpInput, userSchema } from './schemas.js';
-import { users, type UserRow } from './tables.js';
 
 export function getAvatarUrl({ id, avatarKey }: Pick<UserRow, 'id' | 'avatarKey'>): string | null {
   return avatarKey && `/users/${id}/avatar/${avatarKey}`;

@@ -1,16 +1,9 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { defineCollectionRoute } from '../sync/routes.js';
-import {
-  createCommentSchema,
-  commentSchema,
-  serializeComment,
-  updateCommentSchema,
-} from './schemas.js';
+import { commentSchema, createCommentSchema, updateCommentSchema } from './schemas.js';
 import { createComment, deleteComment, updateComment } from './service.js';
 
 export const commentRoutes = [
-  defineCollectionRoute('comments', commentSchema, serializeComment),
   defineRoute({
     method: 'post',
     path: '/projects/:id/comments',
@@ -19,7 +12,6 @@ export const commentRoutes = [
     body: createCommentSchema,
     reply: commentSchema,
     status: 201,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createComment(context, caller, params.id, body),
   }),
   defineRoute({
@@ -29,7 +21,6 @@ export const commentRoutes = [
     params: idParams,
     body: updateCommentSchema,
     reply: commentSchema,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updateComment(context, caller, params.id, body),
   }),
   defineRoute({
@@ -37,7 +28,6 @@ export const commentRoutes = [
     path: '/comments/:id',
     summary: 'Delete a comment',
     params: idParams,
-    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deleteComment(context, caller, params.id),
   }),
 ];

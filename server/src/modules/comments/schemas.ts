@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import type { CommentRow } from '../../database/tables/comments.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import type { Role } from '../../policy.js';
 import { getReadableMediaIds } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
 import { mentionedUserIdsSchema } from '../members/mentions.js';
-import type { CommentRow } from './tables.js';
 
 const parentFields = { parentType: z.enum(['post', 'task']), parentId: idSchema };
 

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { parentCollections } from '../../database/tables/collections.js';
+import { comments, type CommentRow } from '../../database/tables/comments.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createNotFoundError, createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
-import {
-  hasEdits,
-  mergeMediaIds,
-  parentCollections,
-  type ParentRow,
-} from '../attachments/parents.js';
+import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
@@ -24,9 +21,8 @@ import {
   type CreateCommentInput,
   type UpdateCommentInput,
 } from './schemas.js';
-import { comments, type CommentRow } from './tables.js';
 
-function describeNotice(comment: CommentRow): Omit<Notice, 'kind'> {
+function createNotice(comment: CommentRow): Omit<Notice, 'kind'> {
   const { id, parentType, parentId, projectId, visibility } = comment;
   return { refType: parentType, item: { id: parentId, projectId, visibility }, commentId: id };
 }
@@ -47,7 +43,7 @@ function completeCommentWrite(
   }
   applyMentionChanges(
     write,
-    describeNotice(comment),
+    createNotice(comment),
     comment.mentionedUserIds,
     previous?.mentionedUserIds,
   );
@@ -64,14 +60,19 @@ function addToCommentCount(
   updateRow(write, collection, parent, { commentCount: parent.commentCount + difference });
 }
 
-function listParticipantIds({ database }: Write, parent: ParentRow<'post' | 'task'>) {
-  const commenters = database
+function listParentOwnerIds(write: Write, { parentType, parentId }: CommentRow) {
+  if (parentType === 'post') return [findRow(write, 'posts', parentId)!.authorId];
+  const { createdBy, assigneeId } = findRow(write, 'tasks', parentId)!;
+  return [createdBy, assigneeId];
+}
+
+function listParticipantIds(write: Write, comment: CommentRow) {
+  const commenters = write.database
     .selectDistinct({ authorId: comments.authorId })
     .from(comments)
-    .where(and(eq(comments.parentId, parent.id), eq(comments.isListed, true)))
+    .where(and(eq(comments.parentId, comment.parentId), eq(comments.isListed, true)))
     .all();
-  const ownerIds = 'authorId' in parent ? [parent.authorId] : [parent.createdBy, parent.assigneeId];
-  return [...ownerIds, ...commenters.map(commenter => commenter.authorId)];
+  return [...listParentOwnerIds(write, comment), ...commenters.map(({ authorId }) => authorId)];
 }
 
 export function createComment(
@@ -112,8 +113,8 @@ export function createComment(
     });
     const reply = completeCommentWrite(write, member, comment);
     addToCommentCount(write, comment, 1);
-    notifyUsers(write, listParticipantIds(write, parent), {
-      ...describeNotice(comment),
+    notifyUsers(write, listParticipantIds(write, comment), {
+      ...createNotice(comment),
       kind: 'comment',
     });
     return reply;

@@ -1,5 +1,5 @@
+import { projects } from '../../database/tables/projects.js';
 import { definePublicRoute } from '../../http/route.js';
-import { projects } from '../projects/tables.js';
 
 export const healthRoutes = [
   definePublicRoute({

@@ -1,5 +1,4 @@
 import type { Context } from '../../context.js';
-import type { FileType } from '../media/fileTypes.js';
 import { runDecodingJob } from './decodingQueue.js';
 import { throwDecodingError } from './errors.js';
 import { normalizeImage, openImage, readImageHeader } from './normalization.js';
@@ -11,6 +10,11 @@ import {
   type ThumbnailPaths,
 } from './thumbnails.js';
 import { renderPdfPage } from './workerPool.js';
+
+export interface FileType {
+  mime: string;
+  extension: string;
+}
 
 /** Temporary files that are ready for the blob store. The caller stores or removes them. */
 export interface ProcessedFile extends FileType {

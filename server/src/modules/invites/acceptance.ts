@@ -4,7 +4,7 @@ import { HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { getUser } from '../auth/users.js';
 import { findMember } from '../members/access.js';
-import { addMember } from '../members/service.js';
+import { addMember } from '../projects/addMember.js';
 import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { NEW_INVITE_ADVICE } from './content.js';

@@ -6,7 +6,7 @@ import type { InvitePreview } from './schemas.js';
 export const INVITE_LIFETIME_DAYS = 7;
 export const NEW_INVITE_ADVICE = 'Ask the project owner for a new invite';
 
-interface InviteDescription {
+interface InviteSummary {
   projectName: string;
   inviterName: string;
   role: Role;
@@ -26,11 +26,11 @@ const unavailableHeadings = {
   unknown: "This link isn't an invite",
 };
 
-function createHeading({ inviterName, projectName }: InviteDescription): string {
+function createHeading({ inviterName, projectName }: InviteSummary): string {
   return `${inviterName} invited you to ${projectName}`;
 }
 
-export function createInviteMail(invite: InviteDescription, to: string, url: string): MailMessage {
+export function createInviteMail(invite: InviteSummary, to: string, url: string): MailMessage {
   const content: PageContent = {
     heading: createHeading(invite),
     paragraphs: [

@@ -1,9 +1,9 @@
 import type { Context } from '../../context.js';
+import type { InviteRow } from '../../database/tables/invites.js';
 import { getUser } from '../auth/users.js';
 import { getProjectName } from '../projects/names.js';
 import { getInviteStatus } from './rows.js';
 import type { InvitePreview } from './schemas.js';
-import type { InviteRow } from './tables.js';
 import { findInviteByToken } from './tokens.js';
 
 /** Turns `pat.lee@example.com` into `pa•••@example.com`, showing at most half of the local part. */
@@ -12,7 +12,7 @@ export function maskEmail(email: string): string {
   return `${email.slice(0, Math.min(2, Math.floor(atIndex / 2)))}•••${email.slice(atIndex)}`;
 }
 
-export function describeInvite(context: Context, { projectId, invitedBy, role }: InviteRow) {
+export function getInviteSummary(context: Context, { projectId, invitedBy, role }: InviteRow) {
   return {
     projectName: getProjectName(context, projectId),
     inviterName: getUser(context, invitedBy).name,
@@ -31,7 +31,7 @@ export function previewInvite(context: Context, token: string): InvitePreview {
   if (isReplaced) return { status: 'replaced' };
   return {
     status,
-    ...describeInvite(context, invite),
+    ...getInviteSummary(context, invite),
     maskedEmail: maskEmail(invite.email),
     // A shared link can reach the wrong person, who could then sign up under the address.
     email: channel === 'email' ? invite.email : null,

@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
+import { invites, type InviteRow } from '../../database/tables/invites.js';
 import type { Write } from '../../database/write.js';
 import { cancelMail, getDeliveryStatus } from '../../mail/queue.js';
 import { canPerform } from '../../policy.js';
 import { listMembers } from '../members/directory.js';
 import type { Invite } from './schemas.js';
-import { invites, type InviteRow } from './tables.js';
 
 export function getInviteStatus(context: Context, invite: InviteRow): Invite['status'] {
   const isExpired = invite.status === 'pending' && invite.expiresAt <= getTimestamp(context);

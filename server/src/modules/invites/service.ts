@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, type Context } from '../../context.js';
+import { invites, type InviteRow } from '../../database/tables/invites.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError, HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -15,7 +16,7 @@ import {
 } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { createInviteMail, INVITE_LIFETIME_DAYS } from './content.js';
-import { describeInvite } from './preview.js';
+import { getInviteSummary } from './preview.js';
 import {
   closeInvite,
   getInviteStatus,
@@ -24,7 +25,6 @@ import {
   serializeInvite,
 } from './rows.js';
 import type { CreateInviteInput, Invite, InviteWithUrl } from './schemas.js';
-import { invites, type InviteRow } from './tables.js';
 import { assertBelowDailyLimit, invalidateTokens, issueInviteUrl } from './tokens.js';
 
 type Invitation = Pick<InviteRow, 'id' | 'projectId' | 'email' | 'role'>;
@@ -74,7 +74,7 @@ function sendInvite(write: Write, inviterId: string, invitation: Invitation): In
     channel: 'email',
     createdBy: inviterId,
   });
-  queueMail(write, invite.id, createInviteMail(describeInvite(write, invite), invite.email, url));
+  queueMail(write, invite.id, createInviteMail(getInviteSummary(write, invite), invite.email, url));
   publishInviteChange(write, invite.projectId);
   return { ...serializeInvite(write, invite), url };
 }

@@ -1,9 +1,9 @@
 import { and, count, eq, gt } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, type Context } from '../../context.js';
+import { invites, inviteTokens, type InviteTokenRow } from '../../database/tables/invites.js';
 import type { Write } from '../../database/write.js';
 import { HttpError } from '../../http/errors.js';
 import { generateToken, hashToken } from '../../tokens.js';
-import { invites, inviteTokens, type InviteTokenRow } from './tables.js';
 
 const DAILY_INVITE_LIMIT = 200;
 

@@ -1,8 +1,8 @@
 import { stat } from 'node:fs/promises';
 import type { Context } from '../../context.js';
+import type { BlobKeys, Content } from '../../database/tables/media.js';
 import type { ProcessedFile } from '../images/processing.js';
 import { removeTemporaryFile } from '../images/temporaryFiles.js';
-import type { BlobKeys, Content } from './tables.js';
 
 export function listBlobKeys({ storageKey, feedThumbnailKey, gridThumbnailKey }: BlobKeys) {
   return [storageKey, feedThumbnailKey, gridThumbnailKey].filter(key => key !== null);

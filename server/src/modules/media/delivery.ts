@@ -1,7 +1,7 @@
 import formatContentDisposition from 'content-disposition';
 import type { Response } from 'express';
 import type { Context } from '../../context.js';
-import type { MediaRow } from './tables.js';
+import type { MediaRow } from '../../database/tables/media.js';
 
 /** Streams a blob, with support for Range requests. */
 export function sendBlob(

@@ -24,7 +24,7 @@ export function createStoredName(uploadedName: string, extension: string): strin
 }
 
 /** Returns `newName` with the extension of `currentName`, whether or not `newName` repeats it. */
-export function keepExtension(currentName: string, newName: string): string {
+export function preserveExtension(currentName: string, newName: string): string {
   const suffix = path.extname(currentName);
   const hasSuffix = newName.toLowerCase().endsWith(suffix.toLowerCase());
   const baseName = hasSuffix ? newName.slice(0, newName.length - suffix.length).trimEnd() : newName;

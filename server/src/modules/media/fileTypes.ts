@@ -3,11 +3,7 @@ import path from 'node:path';
 import { buffer as readStream } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
 import { HttpError } from '../../http/errors.js';
-
-export interface FileType {
-  mime: string;
-  extension: string;
-}
+import type { FileType } from '../images/processing.js';
 
 const SAMPLE_BYTES = 8192;
 /** PDF readers accept this many bytes before the header. */

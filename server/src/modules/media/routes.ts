@@ -5,13 +5,11 @@ import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { parseInput } from '../../http/validation.js';
 import { renderHtml } from '../../pages/layout.js';
 import { loadReadableRow } from '../sync/access.js';
-import { defineCollectionRoute } from '../sync/routes.js';
 import { sendBlob, sendDownload } from './delivery.js';
 import { withReceivedFile } from './multipart.js';
 import {
   mediaSchema,
   mediaVersionSchema,
-  serializeMedia,
   shareLinkSchema,
   transferMediaSchema,
   updateMediaSchema,
@@ -25,7 +23,6 @@ import { uploadMedia } from './upload.js';
 import { addVersion, listVersions, loadVersion } from './versions.js';
 
 export const mediaRoutes = [
-  defineCollectionRoute('media', mediaSchema, serializeMedia),
   defineRoute({
     method: 'post',
     path: '/media',

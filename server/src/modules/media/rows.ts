@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
+import { mediaReferences } from '../../database/tables/attachments.js';
+import { parentCollections } from '../../database/tables/collections.js';
+import { shareLinks, type MediaRow } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
-import { parentCollections } from '../attachments/parents.js';
-import { mediaReferences } from '../attachments/tables.js';
 import { findRow, updateRow } from '../sync/rows.js';
-import { shareLinks, type MediaRow } from './tables.js';
 
 /** Hides or shows the file in clients' copies of the items that reference it. */
 function updateReferencingItems(write: Write, file: MediaRow): void {

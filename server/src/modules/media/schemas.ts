@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mediaKinds, type MediaRow } from '../../database/tables/media.js';
 import {
   createRequiredTextSchema,
   idSchema,
@@ -7,7 +8,6 @@ import {
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { FORBIDDEN_NAME_CHARACTERS } from './fileNames.js';
-import { mediaKinds, type MediaRow } from './tables.js';
 
 export const mediaSchema = z
   .object({

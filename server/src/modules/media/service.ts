@@ -1,14 +1,14 @@
 import type { Context } from '../../context.js';
+import type { MediaRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
-import { assertLabelsExist } from '../projects/labels.js';
+import { assertLabelsExist } from '../labels/rows.js';
 import { loadWritableRow } from '../sync/access.js';
-import { keepExtension } from './fileNames.js';
+import { preserveExtension } from './fileNames.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type UpdateMediaInput } from './schemas.js';
-import type { MediaRow } from './tables.js';
 
 export function assertNotLocked({ id, isLocked }: MediaRow): void {
   if (isLocked) {
@@ -47,7 +47,7 @@ export function updateMedia(
     }
     // Hiding a decision's photo would take it from the client who approved it.
     if (visibility === 'team' && row.visibility === 'everyone') assertNotLocked(row);
-    const fileName = input.fileName && keepExtension(row.fileName, input.fileName);
+    const fileName = input.fileName && preserveExtension(row.fileName, input.fileName);
     return serializeMedia(updateMediaRow(write, row, { fileName, roomId, categoryId, visibility }));
   });
 }

@@ -1,5 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
+import { media, shareLinks, type MediaRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import { createDeletedError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -9,7 +10,6 @@ import { generateToken, hashToken } from '../../tokens.js';
 import { findMember } from '../members/access.js';
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
 import type { ShareLink } from './schemas.js';
-import { media, shareLinks, type MediaRow } from './tables.js';
 
 export const endedLinkPage: PageContent = {
   heading: 'This link has expired',
@@ -19,7 +19,7 @@ export const endedLinkPage: PageContent = {
 export function createShareLink(context: Context, caller: Caller, mediaId: string): ShareLink {
   return runWrite(context, caller, write => {
     const { row } = loadRowIncludingDeleted(write, caller.userId, 'media', mediaId);
-    if (isRowDeleted(row)) throw createDeletedError('file', mediaId);
+    if (isRowDeleted(write, 'media', row)) throw createDeletedError('file', mediaId);
     const token = generateToken();
     const expiresAt = getTimestamp(write, HOUR_MS);
     write.database

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { mediaReferences } from '../../database/tables/attachments.js';
+import { mediaVersions, type BlobKeys, type MediaRow } from '../../database/tables/media.js';
+import type { LabelKind } from '../../database/tables/projects.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
   createConflictError,
@@ -9,17 +12,14 @@ import {
 } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canPerform } from '../../policy.js';
-import { mediaReferences } from '../attachments/tables.js';
+import { findLabelByName, listLabels } from '../labels/rows.js';
 import { assertNotArchived, requireActiveMember, type Member } from '../members/access.js';
-import { findLabelByName, listLabels } from '../projects/labels.js';
-import type { LabelKind } from '../projects/tables.js';
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch, listBlobKeys, removeBlobs } from './blobs.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
 import { assertNotLocked } from './service.js';
-import { mediaVersions, type BlobKeys, type MediaRow } from './tables.js';
 
 interface Transfer extends TransferMediaInput {
   mode: 'copy' | 'move';
@@ -46,7 +46,7 @@ function assertHistoryMovable({ database }: Context, member: Member, row: MediaR
 function authorizeTransfer(context: Context, { userId }: Caller, transfer: Transfer): MediaRow {
   const { mode, mediaId, targetProjectId } = transfer;
   const { row, member } = loadRowIncludingDeleted(context, userId, 'media', mediaId);
-  if (isRowDeleted(row)) throw createDeletedError('file', mediaId);
+  if (isRowDeleted(context, 'media', row)) throw createDeletedError('file', mediaId);
   authorize(member, 'manageItem', { ownerId: row.uploaderId });
   if (mode === 'move') {
     assertNotArchived(member);

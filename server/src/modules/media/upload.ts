@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
+import type { MediaRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { authorizeNewItem } from '../../policy.js';
 import { processFile } from '../images/processing.js';
+import { assertLabelsExist } from '../labels/rows.js';
 import { requireActiveMember } from '../members/access.js';
-import { assertLabelsExist } from '../projects/labels.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
 import type { ReceivedFile } from './multipart.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
-import type { MediaRow } from './tables.js';
 
 export function getMediaKind(mime: string): MediaRow['kind'] {
   return mime.startsWith('image/') ? 'photo' : 'document';

@@ -1,5 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { mediaVersions, type MediaRow, type MediaVersionRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import {
   createConflictError,
@@ -25,7 +26,6 @@ import {
   type VersionFields,
 } from './schemas.js';
 import { assertNotLocked } from './service.js';
-import { mediaVersions, type MediaRow, type MediaVersionRow } from './tables.js';
 import { getMediaKind } from './upload.js';
 
 function getCurrentVersion(row: MediaRow): MediaVersionRow {

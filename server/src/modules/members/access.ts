@@ -1,10 +1,10 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { cacheStatement, type Database } from '../../database/database.js';
+import { memberships } from '../../database/tables/members.js';
+import { projects } from '../../database/tables/projects.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import { authorize, type Role } from '../../policy.js';
-import { projects } from '../projects/tables.js';
-import { memberships } from './tables.js';
 
 /** A membership with the project fields that authorization needs. */
 export interface Member {

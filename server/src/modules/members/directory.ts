@@ -1,14 +1,18 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
-import { users } from '../auth/tables.js';
+import { users } from '../../database/tables/auth.js';
+import { formerMembers, memberships } from '../../database/tables/members.js';
 import { getAvatarUrl } from '../auth/users.js';
-import { formerMembers, memberships } from './tables.js';
 
 const userColumns = { id: users.id, name: users.name, avatarKey: users.avatarKey };
 
-const selectMembers = cacheStatement(database =>
-  database
+function serializePerson(user: { id: string; name: string; avatarKey: string | null }) {
+  return { userId: user.id, name: user.name, avatarUrl: getAvatarUrl(user) };
+}
+
+/** Lists a project's members in the order of joining. */
+export function listMembers({ database }: Context, projectId: string) {
+  return database
     .select({
       ...userColumns,
       email: users.email,
@@ -17,19 +21,9 @@ const selectMembers = cacheStatement(database =>
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.projectId, sql.placeholder('projectId')))
+    .where(eq(memberships.projectId, projectId))
     .orderBy(memberships.joinedAt, sql`${memberships}.rowid`)
-    .prepare(),
-);
-
-function serializePerson(user: { id: string; name: string; avatarKey: string | null }) {
-  return { userId: user.id, name: user.name, avatarUrl: getAvatarUrl(user) };
-}
-
-/** Lists a project's members in the order of joining. */
-export function listMembers({ database }: Context, projectId: string) {
-  return selectMembers(database)
-    .all({ projectId })
+    .all()
     .map(row => ({
       ...serializePerson(row),
       email: row.email ?? '',

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
+import { notifications } from '../../database/tables/notifications.js';
 import type { MailMessage } from '../../mail/transport.js';
 import { renderHtml, renderText } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
@@ -9,13 +10,12 @@ import { getItemUrl } from './links.js';
 import { EMAIL_DELAY_MS } from './notify.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
 import type { Notification } from './schemas.js';
-import { notifications } from './tables.js';
 
 const MAX_LISTED_COUNT = 20;
 /** Bounds the number of SQL parameters. Further notifications go out in the next e-mail. */
 const MAX_BATCH_SIZE = 5000;
 
-function describeLink(context: Context, notification: Notification) {
+function createDigestLink(context: Context, notification: Notification) {
   const { projectId, projectName, userId, text, createdAt } = notification;
   const { timeZone } = requireMember(context, projectId, userId);
   const sentAt = DateTime.fromISO(createdAt, { zone: timeZone, locale: 'en-US' });
@@ -34,7 +34,7 @@ function composeDigest(context: Context, to: string, items: Notification[]): Mai
       items.length > MAX_LISTED_COUNT
         ? [`These are the latest ${MAX_LISTED_COUNT}. The rest are in your Inbox.`]
         : [],
-    links: items.slice(0, MAX_LISTED_COUNT).map(item => describeLink(context, item)),
+    links: items.slice(0, MAX_LISTED_COUNT).map(item => createDigestLink(context, item)),
     footnote: 'Choose which e-mails you get in Kingpost, under Account.',
   };
   const subject = items.length === 1 ? items[0]!.text : `${heading} in Kingpost`;

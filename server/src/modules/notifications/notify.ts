@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp, MINUTE_MS, type Context } from '../../context.js';
-import { insertPrepared } from '../../database/rowStatements.js';
+import {
+  notifications,
+  type NotificationKind,
+  type NotificationRow,
+} from '../../database/tables/notifications.js';
 import type { Write } from '../../database/write.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { findMember } from '../members/access.js';
 import { getPreferences } from './preferences.js';
-import { notifications, type NotificationKind, type NotificationRow } from './tables.js';
 
 /** How long a notification stays unread before it is e-mailed. */
 export const EMAIL_DELAY_MS = 10 * MINUTE_MS;
@@ -49,19 +52,22 @@ export function notifyUsers(write: Write, recipientIds: (string | null)[], notic
     const isKindEnabled = getPreferences(write, userId)[kind];
     const isEmailed = isKindEnabled && EMAILED_KINDS.includes(kind);
     write.notifiedUserIds.add(userId);
-    insertPrepared(write.database, notifications, {
-      id,
-      userId,
-      projectId: item.projectId,
-      kind,
-      refType,
-      refId: item.id,
-      sourceId: commentId ?? item.id,
-      actorId: write.actorId,
-      dueText,
-      emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
-      createdAt: write.now,
-    });
+    write.database
+      .insert(notifications)
+      .values({
+        id,
+        userId,
+        projectId: item.projectId,
+        kind,
+        refType,
+        refId: item.id,
+        sourceId: commentId ?? item.id,
+        actorId: write.actorId,
+        dueText,
+        emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
+        createdAt: write.now,
+      })
+      .run();
     write.afterCommit(() => {
       write.realtime.emitToUser(userId, 'notification:new', { id });
       if (isKindEnabled) void sendPush(write, userId, id);

@@ -1,22 +1,13 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
+import { mutedKinds, notificationKinds } from '../../database/tables/notifications.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import type { Preferences } from './schemas.js';
-import { mutedKinds, notificationKinds } from './tables.js';
-
-const selectMutedKinds = cacheStatement(database =>
-  database
-    .select({ kind: mutedKinds.kind })
-    .from(mutedKinds)
-    .where(eq(mutedKinds.userId, sql.placeholder('userId')))
-    .prepare(),
-);
 
 /** Returns, for each kind, whether the user receives push and e-mail. */
 export function getPreferences({ database }: Context, userId: string): Preferences {
-  const rows = selectMutedKinds(database).all({ userId });
+  const rows = database.select().from(mutedKinds).where(eq(mutedKinds.userId, userId)).all();
   return Object.fromEntries(
     notificationKinds.map(kind => [kind, !rows.some(row => row.kind === kind)]),
   ) as Preferences;

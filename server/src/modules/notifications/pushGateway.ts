@@ -1,8 +1,8 @@
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { sessions } from '../../database/tables/auth.js';
+import { pushDevices } from '../../database/tables/notifications.js';
 import type { Realtime } from '../../realtime/realtime.js';
-import { sessions } from '../auth/tables.js';
-import { pushDevices } from './tables.js';
 
 /** A push holds no content. The phone reads the notification with its own access token. */
 export interface PushPayload {
@@ -17,12 +17,6 @@ export interface PushGateway {
 
 /** Delivers over the Socket.IO connections of the user's registered phones. */
 export function createSocketPushGateway(database: Database, realtime: Realtime): PushGateway {
-  const selectRegisteredSessions = database
-    .select({ sessionId: pushDevices.sessionId })
-    .from(pushDevices)
-    .innerJoin(sessions, eq(sessions.id, pushDevices.sessionId))
-    .where(eq(sessions.userId, sql.placeholder('userId')))
-    .prepare();
   return {
     register(token, sessionId) {
       database.transaction(() => {
@@ -35,7 +29,13 @@ export function createSocketPushGateway(database: Database, realtime: Realtime):
       return Promise.resolve();
     },
     send(userId, payload) {
-      for (const { sessionId } of selectRegisteredSessions.all({ userId }))
+      const devices = database
+        .select({ sessionId: pushDevices.sessionId })
+        .from(pushDevices)
+        .innerJoin(sessions, eq(sessions.id, pushDevices.sessionId))
+        .where(eq(sessions.userId, userId))
+        .all();
+      for (const { sessionId } of devices)
         realtime.io.to(`session:${sessionId}`).emit('push', payload);
       return Promise.resolve();
     },

@@ -1,16 +1,15 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { users } from '../../database/tables/auth.js';
+import { notifications, type NotificationRow } from '../../database/tables/notifications.js';
+import { projects } from '../../database/tables/projects.js';
 import { canRead } from '../../policy.js';
-import { users } from '../auth/tables.js';
 import { findMember, type Member } from '../members/access.js';
-import { projects } from '../projects/tables.js';
-import { listSentKinds } from '../reminders/markers.js';
-import { getRecipientId } from '../reminders/schedule.js';
 import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
+import { getRecipientId, listSentKinds } from './reminderMarkers.js';
 import type { Notification, Preferences } from './schemas.js';
-import { notifications, type NotificationRow } from './tables.js';
-import { describeNotification, type Subject } from './wording.js';
+import { formatNotification, type Item } from './wording.js';
 
 const itemCollections = { post: 'posts', task: 'tasks', media: 'media' } as const;
 
@@ -31,22 +30,27 @@ export function selectNotifications({ database }: Context, condition: SQL | unde
     .orderBy(desc(notifications.sequence));
 }
 
+function findItem(context: Context, { refType, refId }: NotificationRow): Item | undefined {
+  const row = findRow(context, itemCollections[refType], refId);
+  return row && ({ type: refType, row } as Item);
+}
+
 /** Whether an assignment or reminder has stopped applying since it was sent. */
 function isObsolete(
   context: Context,
   { kind, userId }: NotificationRow,
-  item: Subject['item'],
+  { type, row: task }: Item,
   member: Member,
 ): boolean {
-  if (!('title' in item)) return false;
-  if (kind === 'assigned') return item.status === 'done' || item.assigneeId !== userId;
+  if (type !== 'task') return false;
+  if (kind === 'assigned') return task.status === 'done' || task.assigneeId !== userId;
   if (kind !== 'due_soon' && kind !== 'overdue') return false;
   return (
     member.isArchived ||
-    item.status === 'done' ||
-    getRecipientId(item) !== userId ||
+    task.status === 'done' ||
+    getRecipientId(task) !== userId ||
     // A change of the due date clears the markers.
-    !listSentKinds(context, item.id, userId).includes(kind)
+    !listSentKinds(context, task.id, userId).includes(kind)
   );
 }
 
@@ -57,11 +61,12 @@ function serializeIfReadable(
 ): Notification | undefined {
   const { id, userId, kind, projectId, refType, refId, sourceId, read, createdAt } = row;
   const member = findMember(context, projectId, userId);
-  const item = findRow(context, itemCollections[refType], refId);
+  const item = findItem(context, row);
   const comment = sourceId === refId ? undefined : findRow(context, 'comments', sourceId);
-  if (!member || item?.projectId !== projectId) return undefined;
-  if (!(comment ?? item).isListed || !canRead(member.role, item.visibility)) return undefined;
-  const segments = describeNotification(row, { item, comment, actorName });
+  if (!member || item?.row.projectId !== projectId) return undefined;
+  if (!(comment ?? item.row).isListed || !canRead(member.role, item.row.visibility))
+    return undefined;
+  const segments = formatNotification(row, { item, comment, actorName });
   return {
     id,
     userId,

@@ -1,12 +1,9 @@
-import { and, eq, exists, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, not, or, type SQL } from 'drizzle-orm';
+import { collectionTables, type CollectionTable } from '../../database/tables/collections.js';
+import { memberships } from '../../database/tables/members.js';
+import { notifications } from '../../database/tables/notifications.js';
 import type { Write } from '../../database/write.js';
-import type { Role } from '../../policy.js';
-import { media } from '../media/tables.js';
-import { memberships } from '../members/tables.js';
-import { posts } from '../posts/tables.js';
-import type { Audience } from '../sync/collections.js';
-import { tasks } from '../tasks/tables.js';
-import { notifications } from './tables.js';
+import { getAudience, matchReadable, roles, type Audience, type Role } from '../../policy.js';
 
 function deleteNotifications(write: Write, condition: SQL | undefined): void {
   const deletedRows = write.database
@@ -61,7 +58,10 @@ export function removeNotificationsOfItem(
     .where(
       and(
         eq(memberships.projectId, projectId),
-        inArray(memberships.role, audience === 'client' ? ['client'] : ['pro', 'team']),
+        inArray(
+          memberships.role,
+          roles.filter(role => getAudience(role) === audience),
+        ),
       ),
     );
   deleteNotifications(
@@ -77,23 +77,20 @@ export function removeUnreadableNotifications(
   userId: string,
   role: Role | null,
 ): void {
-  if (role === 'pro' || role === 'team') return;
-  const isTeamOnly = or(
-    ...[posts, tasks, media].map(table =>
-      exists(
-        write.database
-          .select({ id: table.id })
-          .from(table)
-          .where(and(eq(table.id, notifications.refId), eq(table.visibility, 'team'))),
-      ),
-    ),
-  );
+  const matchUnreadableItem = (audience: Audience, table: CollectionTable) =>
+    exists(
+      write.database
+        .select({ id: table.id })
+        .from(table)
+        .where(and(eq(table.id, notifications.refId), not(matchReadable(audience, table)))),
+    );
+  const tables = Object.values(collectionTables);
   deleteNotifications(
     write,
     and(
       eq(notifications.userId, userId),
       eq(notifications.projectId, projectId),
-      role === 'client' ? isTeamOnly : undefined,
+      role ? or(...tables.map(table => matchUnreadableItem(getAudience(role), table))) : undefined,
     ),
   );
 }

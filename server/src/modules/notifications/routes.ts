@@ -1,5 +1,4 @@
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.js';
-import { reminderRoutes } from '../reminders/routes.js';
 import { itemLinkSchema, renderOpenItemPage } from './links.js';
 import { getPreferences, updatePreferences } from './preferences.js';
 import {
@@ -61,5 +60,4 @@ export const notificationRoutes: Route[] = [
       response.send(renderOpenItemPage(context.config, params));
     },
   }),
-  ...reminderRoutes,
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { notificationKinds } from '../../database/tables/notifications.js';
 import { idSchema, timestampSchema } from '../../http/fields.js';
-import { notificationKinds } from './tables.js';
 
 const MAX_PAGE_SIZE = 500;
 

@@ -1,10 +1,10 @@
 import { and, count, eq, inArray, lt, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { notifications } from '../../database/tables/notifications.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
 import type { MarkReadInput, NotificationPage, NotificationQuery } from './schemas.js';
-import { notifications } from './tables.js';
 
 function matchUnread(userId: string) {
   return and(eq(notifications.userId, userId), eq(notifications.read, false));

@@ -1,18 +1,24 @@
+import type { CommentRow } from '../../database/tables/comments.js';
+import type { MediaRow } from '../../database/tables/media.js';
+import type { NotificationRow } from '../../database/tables/notifications.js';
+import type { PostRow } from '../../database/tables/posts.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { ellipsizeText } from '../../text.js';
-import type { CommentRow } from '../comments/tables.js';
-import type { MediaRow } from '../media/tables.js';
-import type { PostRow } from '../posts/tables.js';
-import type { TaskRow } from '../tasks/tables.js';
 import type { Notification } from './schemas.js';
-import type { NotificationRow } from './tables.js';
 
 const EXCERPT_LENGTH = 100;
 
 type Segment = Notification['segments'][number];
 
+/** The row that a notification opens. */
+export type Item =
+  | { type: 'post'; row: PostRow }
+  | { type: 'task'; row: TaskRow }
+  | { type: 'media'; row: MediaRow };
+
 /** The records that a notification is about, in their current state. */
 export interface Subject {
-  item: PostRow | TaskRow | MediaRow;
+  item: Item;
   comment: CommentRow | undefined;
   actorName: string | null;
 }
@@ -29,10 +35,10 @@ function formatQuote(text: string | undefined): string {
   return text ? `: “${createExcerpt(text)}”` : '';
 }
 
-function getItemName(item: Subject['item'], recipientId: string): Segment | string {
-  if ('title' in item) return emphasize(item.title);
-  if ('fileName' in item) return emphasize(item.fileName);
-  return item.authorId === recipientId ? 'your post' : 'a post';
+function getItemName({ type, row }: Item, recipientId: string): Segment | string {
+  if (type === 'task') return emphasize(row.title);
+  if (type === 'media') return emphasize(row.fileName);
+  return row.authorId === recipientId ? 'your post' : 'a post';
 }
 
 function listParts(row: NotificationRow, { item, comment, actorName }: Subject) {
@@ -40,7 +46,7 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
   const itemName = getItemName(item, row.userId);
   switch (row.kind) {
     case 'mention': {
-      const postText = 'text' in item ? item.text : undefined;
+      const postText = item.type === 'post' ? item.row.text : undefined;
       return [actor, ` mentioned you${formatQuote(comment?.text ?? postText)}`];
     }
     case 'comment':
@@ -52,10 +58,10 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
     case 'overdue':
       return [itemName, ' is overdue'];
     case 'decision': {
-      const decisions = 'decisions' in item ? item.decisions : [];
-      const decision = decisions.findLast(({ decidedAt }) => decidedAt <= row.createdAt);
+      const task = item.type === 'task' ? item.row : undefined;
+      const decision = task?.decisions.findLast(({ decidedAt }) => decidedAt <= row.createdAt);
       const option = emphasize(decision?.name ?? 'an option');
-      return [actor, ' approved ', option, ' for ', 'title' in item ? item.title : ''];
+      return [actor, ' approved ', option, ' for ', task?.title ?? ''];
     }
     case 'completed':
       return [actor, ' completed ', itemName];
@@ -65,7 +71,7 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
 }
 
 /** Returns the wording that the Inbox, the system notification and the e-mail share. */
-export function describeNotification(row: NotificationRow, subject: Subject): Segment[] {
+export function formatNotification(row: NotificationRow, subject: Subject): Segment[] {
   return listParts(row, subject)
     .filter(part => part !== '')
     .map(part => (typeof part === 'string' ? { text: part, isEmphasized: false } : part));

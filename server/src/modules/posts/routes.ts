@@ -1,11 +1,9 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { defineCollectionRoute } from '../sync/routes.js';
-import { createPostSchema, postSchema, serializePost, updatePostSchema } from './schemas.js';
+import { createPostSchema, postSchema, updatePostSchema } from './schemas.js';
 import { createPost, deletePost, updatePost } from './service.js';
 
 export const postRoutes = [
-  defineCollectionRoute('posts', postSchema, serializePost),
   defineRoute({
     method: 'post',
     path: '/projects/:id/posts',
@@ -14,7 +12,6 @@ export const postRoutes = [
     body: createPostSchema,
     reply: postSchema,
     status: 201,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createPost(context, caller, params.id, body),
   }),
   defineRoute({
@@ -24,7 +21,6 @@ export const postRoutes = [
     params: idParams,
     body: updatePostSchema,
     reply: postSchema,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updatePost(context, caller, params.id, body),
   }),
   defineRoute({
@@ -32,7 +28,6 @@ export const postRoutes = [
     path: '/posts/:id',
     summary: 'Delete a post',
     params: idParams,
-    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deletePost(context, caller, params.id),
   }),
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PostRow } from '../../database/tables/posts.js';
 import {
   createTextSchema,
   idSchema,
@@ -10,7 +11,6 @@ import type { Role } from '../../policy.js';
 import { getReadableMediaIds } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
 import { mentionedUserIdsSchema } from '../members/mentions.js';
-import type { PostRow } from './tables.js';
 
 export const postSchema = z
   .object({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
+import type { PostRow } from '../../database/tables/posts.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -7,13 +8,12 @@ import { authorize, authorizeNewItem } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
+import { assertLabelsExist } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
-import { assertLabelsExist } from '../projects/labels.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow, updateRow } from '../sync/rows.js';
 import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
-import type { PostRow } from './tables.js';
 
 /** Validates a saved post, links its files and applies its mentions. */
 function completePostWrite(write: Write, member: Member, post: PostRow, previous?: PostRow): Post {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { createListSchema, idParams, timestampSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { labelRoutes } from './labelRoutes.js';
 import {
   createProjectSchema,
   projectDefaultsSchema,
@@ -71,5 +70,4 @@ export const projectRoutes = [
     reply: createListSchema(timeZoneSchema),
     handle: () => ({ items: listTimeZones() }),
   }),
-  ...labelRoutes,
 ];

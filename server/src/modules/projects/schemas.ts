@@ -8,13 +8,11 @@ import {
   timestampSchema,
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
+import { labelNameSchema, labelSchema } from '../labels/schemas.js';
 import { personSchema } from '../members/schemas.js';
-import { labelKinds } from './tables.js';
 
 /** Bounds the rows that a summary reads. The app shows "99+" long before. */
 export const MAX_UNREAD_COUNT = 1000;
-
-export const labelSchema = z.object({ id: idSchema, name: z.string() }).meta({ id: 'Label' });
 
 export const projectSummarySchema = z
   .object({
@@ -46,8 +44,6 @@ export const projectSummarySchema = z
 export const projectSchema = projectSummarySchema
   .extend({ rooms: z.array(labelSchema), categories: z.array(labelSchema) })
   .meta({ id: 'Project' });
-
-export const labelNameSchema = createRequiredTextSchema('The name', limits.labelNameLength);
 
 function createLabelNamesSchema(plural: string) {
   return z
@@ -84,18 +80,6 @@ export const timeZoneSchema = z
     name: z.string().describe('The everyday name, such as Pacific Time'),
   })
   .meta({ id: 'TimeZone' });
-
-export const labelKindSchema = z.enum(labelKinds).meta({ id: 'LabelKind' });
-export const labelParams = z.object({ id: z.string(), labelId: z.string() });
-
-export const labelUsageSchema = z
-  .object({
-    postCount: z.int(),
-    taskCount: z.int(),
-    fileCount: z.int(),
-    unlistedCount: z.int().describe('Deleted items and unclaimed attachments'),
-  })
-  .meta({ id: 'LabelUsage' });
 
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 export type Project = z.infer<typeof projectSchema>;

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { memberships } from '../../database/tables/members.js';
+import { projects } from '../../database/tables/projects.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { insertLabel } from '../labels/rows.js';
 import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
-import { addMember } from '../members/service.js';
-import { memberships } from '../members/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { rescheduleTasks } from '../tasks/rows.js';
-import { insertLabel } from './labels.js';
+import { addMember } from './addMember.js';
 import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.js';
 import { getProject } from './summary.js';
-import { projects } from './tables.js';
 
 export const defaultLabelNames = {
   rooms: ['Kitchen', 'Living', 'Bath', 'Exterior', 'General'],

@@ -1,83 +1,87 @@
-import { and, count, desc, eq, gt, max, ne, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, max, ne, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
-import { comments } from '../comments/tables.js';
-import { media } from '../media/tables.js';
+import type { CollectionTable } from '../../database/tables/collections.js';
+import { comments } from '../../database/tables/comments.js';
+import { media } from '../../database/tables/media.js';
+import { posts } from '../../database/tables/posts.js';
+import { projects } from '../../database/tables/projects.js';
+import { tasks } from '../../database/tables/tasks.js';
+import { getAudience, matchReadable } from '../../policy.js';
+import { listLabels } from '../labels/rows.js';
 import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
-import { posts } from '../posts/tables.js';
-import { getAudience, type Audience } from '../sync/collections.js';
 import { getLatestRevision } from '../sync/revisions.js';
-import { tasks } from '../tasks/tables.js';
-import { listLabels } from './labels.js';
 import { MAX_UNREAD_COUNT, type Project, type ProjectSummary } from './schemas.js';
-import { projects } from './tables.js';
 
 const FIRST_MEMBER_COUNT = 4;
 
-function isReadable(table: typeof posts | typeof comments | typeof tasks | typeof media) {
+/** The part of a summary that is the same for all members of an audience. */
+type Overview = Omit<ProjectSummary, 'role' | 'unreadCount' | 'lastReadAt' | 'newestUnreadAt'>;
+
+/** After a write, the members of a project all pull their list. A key holds the newest revision id. */
+export type OverviewCache = LRUCache<string, Overview>;
+
+export function createOverviewCache(): OverviewCache {
+  return new LRUCache({ max: 5000 });
+}
+
+function matchListedRows({ projectId, role }: Member, table: CollectionTable) {
   return and(
-    eq(table.projectId, sql.placeholder('projectId')),
+    eq(table.projectId, projectId),
     eq(table.isListed, true),
-    or(eq(table.visibility, 'everyone'), sql`${sql.placeholder('audience')} = 'team'`),
+    matchReadable(getAudience(role), table),
   );
 }
 
-const getStatements = cacheStatement(database => {
-  const prepareUnreadCount = (table: typeof posts | typeof comments) => {
-    const unreadRows = database
-      .select({ createdAt: table.createdAt })
-      .from(table)
-      .where(
-        and(
-          isReadable(table),
-          gt(table.createdAt, sql.placeholder('lastReadAt')),
-          ne(table.authorId, sql.placeholder('userId')),
-        ),
-      )
-      .orderBy(desc(table.createdAt))
-      .limit(MAX_UNREAD_COUNT)
-      .as('unread_rows');
-    return database
-      .select({ count: count(), newestAt: max(unreadRows.createdAt) })
-      .from(unreadRows)
-      .prepare();
-  };
-  return {
-    project: database
-      .select()
-      .from(projects)
-      .where(eq(projects.id, sql.placeholder('projectId')))
-      .prepare(),
-    unreadPosts: prepareUnreadCount(posts),
-    unreadComments: prepareUnreadCount(comments),
-    openTasks: database
-      .select({
-        openTaskCount: count(),
-        overdueTaskCount: count(
-          sql`case when ${tasks.dueDate} < ${sql.placeholder('today')} then 1 end`,
-        ),
-      })
-      .from(tasks)
-      .where(and(isReadable(tasks), sql`${tasks.status} in ('open', 'in_progress')`))
-      .prepare(),
-    cover: database
-      .select({ id: media.id, versionNumber: media.versionNumber })
-      .from(media)
-      .where(and(isReadable(media), eq(media.kind, 'photo')))
-      .orderBy(desc(media.sequence))
-      .prepare(),
-  };
-});
+function countUnreadRows(
+  { database }: Context,
+  member: Member,
+  table: typeof posts | typeof comments,
+) {
+  const unreadRows = database
+    .select({ createdAt: table.createdAt })
+    .from(table)
+    .where(
+      and(
+        matchListedRows(member, table),
+        gt(table.createdAt, member.lastReadAt),
+        ne(table.authorId, member.userId),
+      ),
+    )
+    .orderBy(desc(table.createdAt))
+    .limit(MAX_UNREAD_COUNT)
+    .as('unread_rows');
+  return database
+    .select({ count: count(), newestAt: max(unreadRows.createdAt) })
+    .from(unreadRows)
+    .get()!;
+}
 
-/** Returns the part of a summary that is the same for all members of an audience. */
-function queryOverview(context: Context, projectId: string, audience: Audience, today: string) {
-  const statements = getStatements(context.database);
-  const parameters = { projectId, audience, today };
+function countOpenTasks({ database }: Context, member: Member, today: string) {
+  return database
+    .select({
+      openTaskCount: count(),
+      overdueTaskCount: count(sql`case when ${tasks.dueDate} < ${today} then 1 end`),
+    })
+    .from(tasks)
+    .where(and(matchListedRows(member, tasks), inArray(tasks.status, ['open', 'in_progress'])))
+    .get()!;
+}
+
+function findCover({ database }: Context, member: Member) {
+  return database
+    .select({ id: media.id, versionNumber: media.versionNumber })
+    .from(media)
+    .where(and(matchListedRows(member, media), eq(media.kind, 'photo')))
+    .orderBy(desc(media.sequence))
+    .get();
+}
+
+function queryOverview(context: Context, member: Member, today: string): Overview {
   const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
-    statements.project.get(parameters)!;
+    context.database.select().from(projects).where(eq(projects.id, member.projectId)).get()!;
   const members = listMembers(context, id);
   return {
     id,
@@ -88,8 +92,8 @@ function queryOverview(context: Context, projectId: string, audience: Audience, 
     archived,
     createdAt,
     updatedAt,
-    ...statements.openTasks.get(parameters)!,
-    cover: statements.cover.get(parameters) ?? null,
+    ...countOpenTasks(context, member, today),
+    cover: findCover(context, member) ?? null,
     memberCount: members.length,
     firstMembers: members
       .slice(0, FIRST_MEMBER_COUNT)
@@ -97,27 +101,25 @@ function queryOverview(context: Context, projectId: string, audience: Audience, 
   };
 }
 
-/** After a write, the members of a project all pull their list. A key holds the newest revision id. */
-const overviews = new LRUCache<string, ReturnType<typeof queryOverview>>({ max: 5000 });
-
-function getOverview(context: Context, { projectId, role, timeZone }: Member) {
-  const audience = getAudience(role);
+function getOverview(context: Context, member: Member): Overview {
+  const { projectId, role, timeZone } = member;
   const today = DateTime.fromMillis(context.clock.now(), { zone: timeZone }).toISODate()!;
   // An open transaction can still change rows under its revision.
-  if (context.database.$client.inTransaction) {
-    return queryOverview(context, projectId, audience, today);
-  }
-  const key = [projectId, getLatestRevision(context, projectId).id, audience, today].join();
-  const overview = overviews.get(key) ?? queryOverview(context, projectId, audience, today);
-  overviews.set(key, overview);
+  if (context.database.$client.inTransaction) return queryOverview(context, member, today);
+  const key = [
+    projectId,
+    getLatestRevision(context, projectId).id,
+    getAudience(role),
+    today,
+  ].join();
+  const overview = context.overviewCache.get(key) ?? queryOverview(context, member, today);
+  context.overviewCache.set(key, overview);
   return overview;
 }
 
 function summarizeProject(context: Context, member: Member): ProjectSummary {
-  const statements = getStatements(context.database);
-  const parameters = { ...member, audience: getAudience(member.role) };
-  const unreadPosts = statements.unreadPosts.get(parameters)!;
-  const unreadComments = statements.unreadComments.get(parameters)!;
+  const unreadPosts = countUnreadRows(context, member, posts);
+  const unreadComments = countUnreadRows(context, member, comments);
   return {
     ...getOverview(context, member),
     role: member.role,

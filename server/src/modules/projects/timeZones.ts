@@ -5,7 +5,7 @@ type TimeZone = z.infer<typeof timeZoneSchema>;
 
 let cachedTimeZones: TimeZone[] | undefined;
 
-function describeTimeZone(id: string): TimeZone {
+function createTimeZone(id: string): TimeZone {
   const format = new Intl.DateTimeFormat('en-US', { timeZone: id, timeZoneName: 'longGeneric' });
   const namePart = format.formatToParts().find(part => part.type === 'timeZoneName');
   return { id, name: namePart?.value ?? id };
@@ -14,7 +14,7 @@ function describeTimeZone(id: string): TimeZone {
 /** The app gets this list from the server, because Hermes lacks Intl.supportedValuesOf. */
 export function listTimeZones(): TimeZone[] {
   cachedTimeZones ??= [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].map(
-    describeTimeZone,
+    createTimeZone,
   );
   return cachedTimeZones;
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { reminderKinds } from '../../database/tables/reminders.js';
 import { idParams, idSchema, timestampSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { getNextReminder } from './service.js';
-import { reminderKinds } from './tables.js';
 
 const reminderSchema = z
   .object({

@@ -1,7 +1,8 @@
 import { DateTime } from 'luxon';
 import { DAY_MS } from '../../context.js';
-import type { TaskRow } from '../tasks/tables.js';
-import type { ReminderKind } from './tables.js';
+import type { ReminderKind } from '../../database/tables/reminders.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
+import { getRecipientId } from '../notifications/reminderMarkers.js';
 
 const OVERDUE_HOUR = 9;
 
@@ -18,10 +19,6 @@ interface ScheduleState {
   /** The kinds that the recipient has received for the current due date. */
   sentKinds: ReminderKind[];
   now: string;
-}
-
-export function getRecipientId(task: Pick<TaskRow, 'assigneeId' | 'createdBy'>): string {
-  return task.assigneeId ?? task.createdBy;
 }
 
 /** The reminder rule. Returns the task's next reminder, or null when none can follow. */

@@ -1,16 +1,16 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { eq, lte } from 'drizzle-orm';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
+import { reminderMarkers } from '../../database/tables/reminders.js';
+import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { canRead } from '../../policy.js';
 import { findMember, type Member } from '../members/access.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { getRecipientId, listSentKinds } from '../notifications/reminderMarkers.js';
 import { loadReadableRow } from '../sync/access.js';
 import { updateRow } from '../sync/rows.js';
-import { tasks, type TaskRow } from '../tasks/tables.js';
-import { listSentKinds } from './markers.js';
-import { computeNextReminder, formatDueText, getRecipientId, type Reminder } from './schedule.js';
-import { reminderMarkers } from './tables.js';
+import { computeNextReminder, formatDueText, type Reminder } from './schedule.js';
 
 /** Tasks per transaction. Requests are served between batches. */
 const BATCH_SIZE = 100;

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { listFormerMembers, listMembers } from '../members/directory.js';
 import type { Project } from '../projects/schemas.js';
-import type { TaskRow } from '../tasks/tables.js';
 
 export const statusLabels = { open: 'Open', in_progress: 'In progress', done: 'Done' };
 export const typeLabels = { task: 'Task', selection: 'Selection', punch: 'Punch item' };

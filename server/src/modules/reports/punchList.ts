@@ -1,5 +1,5 @@
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { ellipsizeText } from '../../text.js';
-import type { TaskRow } from '../tasks/tables.js';
 import { statusLabels } from './formatting.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
@@ -11,7 +11,7 @@ const MAX_NOTES_LENGTH = 600;
 
 const statusColors = { open: colors.muted, in_progress: colors.brand, done: colors.success };
 
-function describePunchItem(data: ReportData, task: TaskRow): ReportRow {
+function createPunchRow(data: ReportData, task: TaskRow): ReportRow {
   const { formatter } = data;
   const facts = [
     formatter.getName(task.roomId),
@@ -58,7 +58,7 @@ export async function drawPunchList(
   ]) {
     await document.drawGroup(
       name,
-      tasks.filter(task => getGroupId(task) === id).map(task => describePunchItem(data, task)),
+      tasks.filter(task => getGroupId(task) === id).map(task => createPunchRow(data, task)),
     );
   }
   if (tasks.length === 0) document.drawNotice('No punch items match.');

@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
+import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { findRow } from '../sync/rows.js';
-import { tasks, type TaskRow } from '../tasks/tables.js';
 import { createProjectFormatter, statusLabels, type ProjectFormatter } from './formatting.js';
 import type { ReportQuery } from './schemas.js';
 
@@ -50,7 +50,7 @@ export function loadReportData(
   const formatter = createProjectFormatter(context, project);
   const includesTeamOnly = query.includeTeamOnly && canRead(project.role, 'team');
   const isIncluded = (item: { visibility: Visibility }) =>
-    includesTeamOnly || item.visibility === 'everyone';
+    canRead(includesTeamOnly ? 'team' : 'client', item.visibility);
   const listedTasks = context.database
     .select()
     .from(tasks)

@@ -1,19 +1,19 @@
+import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import { isApproved } from '../tasks/selections.js';
-import type { Decision, TaskRow } from '../tasks/tables.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
 import { colors } from './styles.js';
 
-function describeTitle(task: TaskRow): string {
+function formatTitle(task: TaskRow): string {
   return `#${task.number} ${task.title}${task.visibility === 'team' ? ' (team only)' : ''}`;
 }
 
-function describeDecision(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
+function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
   const { formatter } = data;
   const isLatest = decision === task.decisions.at(-1);
   const approval = `Approved by ${decision.decidedByName} on ${formatter.formatDateTime(decision.decidedAt)}`;
   return {
-    title: describeTitle(task),
+    title: formatTitle(task),
     lines: [
       { text: [decision.name, decision.detail].filter(Boolean).join(' · '), style: 'body' },
       {
@@ -29,14 +29,14 @@ function describeDecision(data: ReportData, task: TaskRow, decision: Decision): 
   };
 }
 
-function describeOpenSelection({ formatter }: ReportData, task: TaskRow): ReportRow {
+function createOpenSelectionRow({ formatter }: ReportData, task: TaskRow): ReportRow {
   const facts = [
     formatter.getName(task.roomId),
     formatter.getName(task.assigneeId) ?? 'Unassigned',
     task.dueDate && `Due ${formatter.formatDate(task.dueDate)}`,
   ];
   return {
-    title: describeTitle(task),
+    title: formatTitle(task),
     lines: [
       {
         text: task.options.map(option => option.name).join(' / ') || 'No options offered',
@@ -55,7 +55,7 @@ export async function drawSelections(document: ReportDocument, data: ReportData)
   const { tasks } = data;
   const openTasks = tasks.filter(task => task.status !== 'done');
   const decisionRows = tasks.flatMap(task =>
-    task.decisions.map(decision => describeDecision(data, task, decision)),
+    task.decisions.map(decision => createDecisionRow(data, task, decision)),
   );
   document.drawHeader([
     ['Selections', tasks.length],
@@ -65,7 +65,7 @@ export async function drawSelections(document: ReportDocument, data: ReportData)
   await document.drawGroup('Decisions', decisionRows);
   await document.drawGroup(
     'Waiting for a decision',
-    openTasks.map(task => describeOpenSelection(data, task)),
+    openTasks.map(task => createOpenSelectionRow(data, task)),
   );
   if (decisionRows.length + openTasks.length === 0) document.drawNotice('No decisions match.');
 }

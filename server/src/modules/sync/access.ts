@@ -1,19 +1,25 @@
 import type { Context } from '../../context.js';
+import type { Collection, Row } from '../../database/tables/collections.js';
 import { createDeletedError, createNotFoundError } from '../../http/errors.js';
 import { canRead } from '../../policy.js';
 import { assertNotArchived, findMember, type Member } from '../members/access.js';
-import type { Collection } from './collections.js';
-import { findRow, type Row } from './rows.js';
-
-const resourceNames = { posts: 'post', tasks: 'task', comments: 'comment', media: 'file' };
+import { findRow } from './rows.js';
 
 export interface AccessibleRow<Name extends Collection> {
   row: Row<Name>;
   member: Member;
 }
 
-function isUnclaimedByOther(row: Row<Collection>, userId: string): boolean {
-  return 'isUnclaimed' in row && row.isUnclaimed && row.uploaderId !== userId;
+function getUnclaimedOwnerId<Name extends Collection>(
+  context: Context,
+  collection: Name,
+  row: Row<Name>,
+) {
+  return context.collectionDefinitions[collection].getUnclaimedOwnerId?.(row);
+}
+
+function getResourceName(context: Context, collection: Collection): string {
+  return context.collectionDefinitions[collection].resourceName;
 }
 
 /** Loads a row that the user's role can read, even if it is deleted. Otherwise throws 404. */
@@ -25,15 +31,20 @@ export function loadRowIncludingDeleted<Name extends Collection>(
 ): AccessibleRow<Name> {
   const row = findRow(context, collection, id);
   const member = row && findMember(context, row.projectId, userId);
-  if (!row || !member || !canRead(member.role, row.visibility) || isUnclaimedByOther(row, userId)) {
-    throw createNotFoundError(resourceNames[collection], id);
+  const ownerId = row && getUnclaimedOwnerId(context, collection, row);
+  if (!row || !member || !canRead(member.role, row.visibility) || (ownerId && ownerId !== userId)) {
+    throw createNotFoundError(getResourceName(context, collection), id);
   }
   return { row, member };
 }
 
 /** Whether the row or its parent is deleted. */
-export function isRowDeleted(row: Row<Collection>): boolean {
-  return 'isUnclaimed' in row && row.isUnclaimed ? row.deletedAt !== null : !row.isListed;
+export function isRowDeleted<Name extends Collection>(
+  context: Context,
+  collection: Name,
+  row: Row<Name>,
+): boolean {
+  return getUnclaimedOwnerId(context, collection, row) ? row.deletedAt !== null : !row.isListed;
 }
 
 /** Loads a row for reading. A deleted row answers 404. */
@@ -44,7 +55,8 @@ export function loadReadableRow<Name extends Collection>(
   id: string,
 ): AccessibleRow<Name> {
   const result = loadRowIncludingDeleted(context, userId, collection, id);
-  if (isRowDeleted(result.row)) throw createNotFoundError(resourceNames[collection], id);
+  if (isRowDeleted(context, collection, result.row))
+    throw createNotFoundError(getResourceName(context, collection), id);
   return result;
 }
 
@@ -56,7 +68,8 @@ export function loadWritableRow<Name extends Collection>(
   id: string,
 ): AccessibleRow<Name> {
   const result = loadRowIncludingDeleted(context, userId, collection, id);
-  if (isRowDeleted(result.row)) throw createDeletedError(resourceNames[collection], id);
+  if (isRowDeleted(context, collection, result.row))
+    throw createDeletedError(getResourceName(context, collection), id);
   assertNotArchived(result.member);
   return result;
 }

@@ -1,25 +1,31 @@
-import { and, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
+import { cacheStatement, type Database } from '../../database/database.js';
+import {
+  collections,
+  collectionTables,
+  type Collection,
+  type CollectionTable,
+  type Row,
+} from '../../database/tables/collections.js';
+import { tombstones } from '../../database/tables/sync.js';
 import { createConflictError } from '../../http/errors.js';
+import { getAudience, matchReadable } from '../../policy.js';
 import type { Member } from '../members/access.js';
-import { getAudience, type Collection } from './collections.js';
 import { decodePosition, encodePosition, type Position } from './positions.js';
 import { getLatestRevision, hasRevision } from './revisions.js';
-import { collectionTables, type Row } from './rows.js';
-import { tombstones } from './tables.js';
 
 const FIRST_PAGE_SEQUENCE = 999_999_999_999_999;
 
-function cachePageSelects(table: (typeof collectionTables)[Collection]) {
+function preparePageSelects(database: Database, table: CollectionTable) {
   const isReadable = and(
     eq(table.projectId, sql.placeholder('projectId')),
     eq(table.isListed, true),
-    or(eq(table.visibility, 'everyone'), sql`${sql.placeholder('audience')} = 'team'`),
+    matchReadable(sql.placeholder('audience'), table),
   );
   // The unary plus stops SQLite from scanning by sequence, so a delta reads the version index.
   const unindexedSequence = sql`+${table.sequence}`;
-  return cacheStatement(database => ({
+  return {
     complete: database
       .select()
       .from(table)
@@ -40,15 +46,13 @@ function cachePageSelects(table: (typeof collectionTables)[Collection]) {
       .orderBy(desc(unindexedSequence))
       .limit(sql.placeholder('limit'))
       .prepare(),
-  }));
+  };
 }
 
-const pageSelects = {
-  posts: cachePageSelects(collectionTables.posts),
-  tasks: cachePageSelects(collectionTables.tasks),
-  comments: cachePageSelects(collectionTables.comments),
-  media: cachePageSelects(collectionTables.media),
-};
+const getPageSelects = cacheStatement(
+  database =>
+    new Map(collections.map(name => [name, preparePageSelects(database, collectionTables[name])])),
+);
 
 const selectTombstones = cacheStatement(database =>
   database
@@ -124,7 +128,7 @@ export function readPage<Name extends Collection>(
     beforeSequence: position.beforeSequence,
     limit: limit + 1,
   };
-  const selects = pageSelects[collection](context.database);
+  const selects = getPageSelects(context.database).get(collection)!;
   const selectedRows = (isDelta ? selects.delta : selects.complete).all(parameters) as Row<Name>[];
   const rows = selectedRows.slice(0, limit);
   const lastRow = selectedRows.length > limit ? rows.at(-1) : undefined;

@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
+import { revisions } from '../../database/tables/sync.js';
 import type { Write } from '../../database/write.js';
-import { audiences } from './collections.js';
-import { revisions } from './tables.js';
+import { audiences } from '../../policy.js';
 
 export interface Revision {
   version: number;
@@ -31,17 +31,6 @@ const selectRevision = cacheStatement(database =>
     .prepare(),
 );
 
-const insertRevision = cacheStatement(database =>
-  database
-    .insert(revisions)
-    .values({
-      projectId: sql.placeholder('projectId'),
-      version: sql.placeholder('version'),
-      id: sql.placeholder('id'),
-    })
-    .prepare(),
-);
-
 export function getLatestRevision({ database }: Context, projectId: string): Revision {
   return selectLatestRevision(database).get({ projectId }) ?? { version: 0, id: '' };
 }
@@ -55,11 +44,8 @@ export function getWriteVersion(write: Write, projectId: string): number {
   const existingVersion = write.projectVersions.get(projectId);
   if (existingVersion) return existingVersion;
   const version = getLatestRevision(write, projectId).version + 1;
-  insertRevision(write.database).run({
-    projectId,
-    version,
-    id: randomBytes(9).toString('base64url'),
-  });
+  const id = randomBytes(9).toString('base64url');
+  write.database.insert(revisions).values({ projectId, version, id }).run();
   write.projectVersions.set(projectId, version);
   return version;
 }

@@ -1,13 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { collections, type Collection } from '../../database/tables/collections.js';
+import { insertIdempotencyKey } from '../../database/write.js';
 import { idParams } from '../../http/fields.js';
 import { defineRoute, type JsonBytes, type Route } from '../../http/route.js';
-import type { Role } from '../../policy.js';
+import { getAudience } from '../../policy.js';
 import { requireMember } from '../members/access.js';
-import { getAudience, type Collection } from './collections.js';
+import type { CollectionDefinitions } from './definitions.js';
 import { readPage, resolvePosition } from './pages.js';
 import { encodePosition } from './positions.js';
-import type { Row } from './rows.js';
 
 const pageQuerySchema = z.object({
   since: z.string().max(200).optional().describe('The syncToken of the previous pull'),
@@ -19,18 +20,22 @@ const pageQuerySchema = z.object({
  * After a write, the members of a project all ask for the same page. A key holds the project's
  * newest revision id, so every write makes the earlier entries unreachable.
  */
-const serializedPages = new LRUCache<string, JsonBytes>({
-  max: 2000,
-  maxSize: 16 * 1024 * 1024,
-  sizeCalculation: bytes => bytes.length,
-});
+export type PageCache = LRUCache<string, JsonBytes>;
+
+export function createPageCache(): PageCache {
+  return new LRUCache({
+    max: 2000,
+    maxSize: 16 * 1024 * 1024,
+    sizeCalculation: bytes => bytes.length,
+  });
+}
 
 /** Defines the list route of a collection, which is also its sync route. */
-export function defineCollectionRoute<Name extends Collection, Item>(
+function defineCollectionRoute<Name extends Collection>(
+  definitions: CollectionDefinitions,
   collection: Name,
-  itemSchema: z.ZodType<Item>,
-  serializeRow: (row: Row<Name>, role: Role) => Item,
 ): Route {
+  const { itemSchema, serializeRow } = definitions[collection];
   return defineRoute({
     method: 'get',
     path: `/projects/:id/${collection}`,
@@ -55,15 +60,35 @@ export function defineCollectionRoute<Name extends Collection, Item>(
         start.isReset,
         encodePosition(start.position),
       ].join();
-      let bytes = serializedPages.get(key);
+      let bytes = context.pageCache.get(key);
       if (!bytes) {
         const { rows, ...page } = readPage(context, member, collection, start, query.limit);
         bytes = Buffer.from(
           JSON.stringify({ items: rows.map(row => serializeRow(row, member.role)), ...page }),
         );
-        serializedPages.set(key, bytes);
+        context.pageCache.set(key, bytes);
       }
       return bytes;
     },
   });
+}
+
+const idempotencyKeyRoute = defineRoute({
+  method: 'put',
+  path: '/idempotency-keys/:key',
+  summary: "Record one of the caller's Idempotency-Keys, so that a late request applies nothing",
+  params: z.object({ key: z.string().min(1).max(200) }),
+  reply: z.object({
+    isRecorded: z.boolean().describe('Whether a write or an earlier call had recorded the key'),
+  }),
+  handle: ({ context, caller, params }) => ({
+    isRecorded: !insertIdempotencyKey(context, caller.userId, params.key),
+  }),
+});
+
+export function createSyncRoutes(definitions: CollectionDefinitions): Route[] {
+  return [
+    ...collections.map(name => defineCollectionRoute(definitions, name)),
+    idempotencyKeyRoute,
+  ];
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
+import type { SelectionOption, TaskRow } from '../../database/tables/tasks.js';
 import { createValidationError } from '../../http/errors.js';
 import type { Role } from '../../policy.js';
 import { isMediaHidden } from '../attachments/parents.js';
 import { findRow } from '../sync/rows.js';
-import { type OptionInput } from './schemas.js';
-import type { SelectionOption, TaskRow } from './tables.js';
+import type { OptionInput } from './schemas.js';
 
 /** Builds a task's options. An edited option gets a new id, which voids approvals queued for it. */
 export function resolveOptions(

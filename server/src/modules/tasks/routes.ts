@@ -1,18 +1,10 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { defineCollectionRoute } from '../sync/routes.js';
+import { createDecisionSchema, createTaskSchema, taskSchema, updateTaskSchema } from './schemas.js';
 import { approveOption } from './selections.js';
-import {
-  createDecisionSchema,
-  createTaskSchema,
-  taskSchema,
-  serializeTask,
-  updateTaskSchema,
-} from './schemas.js';
 import { createTask, deleteTask, updateTask } from './service.js';
 
 export const taskRoutes = [
-  defineCollectionRoute('tasks', taskSchema, serializeTask),
   defineRoute({
     method: 'post',
     path: '/projects/:id/tasks',
@@ -21,7 +13,6 @@ export const taskRoutes = [
     body: createTaskSchema,
     reply: taskSchema,
     status: 201,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => createTask(context, caller, params.id, body),
   }),
   defineRoute({
@@ -31,7 +22,6 @@ export const taskRoutes = [
     params: idParams,
     body: updateTaskSchema,
     reply: taskSchema,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) => updateTask(context, caller, params.id, body),
   }),
   defineRoute({
@@ -39,7 +29,6 @@ export const taskRoutes = [
     path: '/tasks/:id',
     summary: 'Delete a task',
     params: idParams,
-    hasSharedCommit: true,
     handle: ({ context, caller, params }) => deleteTask(context, caller, params.id),
   }),
   defineRoute({
@@ -50,7 +39,6 @@ export const taskRoutes = [
     body: createDecisionSchema,
     reply: taskSchema,
     status: 201,
-    hasSharedCommit: true,
     handle: ({ context, caller, params, body }) =>
       approveOption(context, caller, params.id, body.optionId, body.id),
   }),

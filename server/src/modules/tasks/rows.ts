@@ -1,11 +1,11 @@
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, not } from 'drizzle-orm';
 import { DateTime } from 'luxon';
+import { reminderMarkers } from '../../database/tables/reminders.js';
+import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
-import type { Role } from '../../policy.js';
+import { getAudience, matchReadable, type Role } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
-import { reminderMarkers } from '../reminders/tables.js';
 import { updateRow } from '../sync/rows.js';
-import { tasks, type TaskRow } from './tables.js';
 
 const DEFAULT_DUE_TIME = '17:00';
 
@@ -55,7 +55,6 @@ export function unassignUnreadableTasks(
   userId: string,
   role: Role | null,
 ): void {
-  if (role === 'pro' || role === 'team') return;
   const unreadableTasks = write.database
     .select()
     .from(tasks)
@@ -63,7 +62,7 @@ export function unassignUnreadableTasks(
       and(
         eq(tasks.projectId, projectId),
         eq(tasks.assigneeId, userId),
-        role === 'client' ? eq(tasks.visibility, 'team') : ne(tasks.status, 'done'),
+        role ? not(matchReadable(getAudience(role), tasks)) : ne(tasks.status, 'done'),
       ),
     )
     .all();

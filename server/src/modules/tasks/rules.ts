@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { createConflictError, createValidationError } from '../../http/errors.js';
 import { authorize } from '../../policy.js';
 import type { Member } from '../members/access.js';
 import type { UpdateTaskInput } from './schemas.js';
 import { isApproved } from './selections.js';
-import type { TaskRow } from './tables.js';
 
 export function authorizeTaskUpdate(member: Member, task: TaskRow, input: UpdateTaskInput): void {
   const { status, assigneeId, visibility, ...fields } = input;

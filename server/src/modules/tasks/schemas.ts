@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import {
+  taskStatuses,
+  taskTypes,
+  type SelectionOption,
+  type TaskRow,
+} from '../../database/tables/tasks.js';
+import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -11,7 +17,6 @@ import type { Role } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
-import { taskStatuses, taskTypes, type SelectionOption, type TaskRow } from './tables.js';
 
 const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
 export const taskStatusSchema = z.enum(taskStatuses).meta({ id: 'TaskStatus' });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
+import type { SelectionOption, TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -12,7 +13,6 @@ import { loadWritableRow } from '../sync/access.js';
 import { findRow } from '../sync/rows.js';
 import { updateTaskRow } from './rows.js';
 import { serializeTask, type Task } from './schemas.js';
-import type { SelectionOption, TaskRow } from './tables.js';
 
 export function isApproved(task: TaskRow): boolean {
   return task.status === 'done' && task.options.length > 0;

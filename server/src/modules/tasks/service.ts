@@ -1,35 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
+import { projects } from '../../database/tables/projects.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canRead } from '../../policy.js';
 import { linkMedia } from '../attachments/linking.js';
 import { mergeMediaIds } from '../attachments/parents.js';
+import { assertLabelsExist } from '../labels/rows.js';
 import { findMember, requireActiveMember, type Member } from '../members/access.js';
 import { assertUsersCanRead } from '../members/mentions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
-import { assertLabelsExist } from '../projects/labels.js';
-import { projects } from '../projects/tables.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
 import { assertValidTask, authorizeTaskUpdate } from './rules.js';
 import { serializeTask, type CreateTaskInput, type Task, type UpdateTaskInput } from './schemas.js';
-import type { TaskRow } from './tables.js';
 
-const incrementTaskNumber = cacheStatement(database =>
-  database
+function allocateTaskNumber({ database }: Write, projectId: string): number {
+  return database
     .update(projects)
     .set({ lastTaskNumber: sql`${projects.lastTaskNumber} + 1` })
-    .where(eq(projects.id, sql.placeholder('projectId')))
-    .returning({ number: projects.lastTaskNumber })
-    .prepare(),
-);
+    .where(eq(projects.id, projectId))
+    .returning()
+    .get().lastTaskNumber;
+}
 
 function getCompletion(write: Write, status: TaskRow['status']) {
   return status === 'done'
@@ -75,7 +74,7 @@ export function createTask(
       ...getCompletion(write, status),
       id: input.id ?? randomUUID(),
       projectId,
-      number: incrementTaskNumber(write.database).get({ projectId }).number,
+      number: allocateTaskNumber(write, projectId),
       type: input.type ?? (input.options?.length ? 'selection' : 'task'),
       notes: input.notes || null,
       status,

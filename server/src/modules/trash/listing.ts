@@ -1,14 +1,22 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import {
+  collections,
+  collectionTables,
+  parentCollections,
+  type Collection,
+  type CollectionTable,
+  type Row,
+} from '../../database/tables/collections.js';
+import type { MediaRow } from '../../database/tables/media.js';
+import type { PostRow } from '../../database/tables/posts.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import type { Caller } from '../../http/route.js';
 import { canPerform, canRead } from '../../policy.js';
 import { truncateText } from '../../text.js';
-import { parentCollections } from '../attachments/parents.js';
-import { media, type MediaRow } from '../media/tables.js';
 import { requireMember } from '../members/access.js';
-import { posts } from '../posts/tables.js';
+import type { TrashEntry } from '../sync/definitions.js';
 import { findRow } from '../sync/rows.js';
-import { tasks } from '../tasks/tables.js';
 import { getExpiryTime, getRetentionCutoff } from './retention.js';
 import type { DeletedItem } from './schemas.js';
 
@@ -20,33 +28,49 @@ export function findParent(context: Context, { parentType, parentId }: MediaRow)
     : undefined;
 }
 
-function describeDeletedRows(context: Context, projectId: string) {
-  const { database } = context;
-  const isRecentlyDeleted = (table: typeof posts | typeof tasks | typeof media) =>
-    and(eq(table.projectId, projectId), gt(table.deletedAt, getRetentionCutoff(context)));
-  const postRows = database.select().from(posts).where(isRecentlyDeleted(posts)).all();
-  const taskRows = database.select().from(tasks).where(isRecentlyDeleted(tasks)).all();
-  const fileRows = database
+export function getPostEntry(post: PostRow): TrashEntry {
+  return {
+    type: 'post',
+    title: truncateText(post.text, POST_TITLE_LENGTH),
+    ownerId: post.authorId,
+  };
+}
+
+export function getTaskEntry(task: TaskRow): TrashEntry {
+  return { type: 'task', title: task.title, ownerId: task.createdBy };
+}
+
+/** Omits an unclaimed attachment, and one whose parent is deleted. */
+export function getFileEntry(file: MediaRow, context: Context): TrashEntry | undefined {
+  if (file.isUnclaimed || findParent(context, file)?.isListed === false) return undefined;
+  return { type: file.kind, title: file.fileName, ownerId: file.uploaderId };
+}
+
+function listDeletedRows<Name extends Collection>(
+  context: Context,
+  projectId: string,
+  collection: Name,
+): DeletedItem[] {
+  const { getTrashEntry } = context.collectionDefinitions[collection];
+  if (!getTrashEntry) return [];
+  const table: CollectionTable = collectionTables[collection];
+  const rows = context.database
     .select()
-    .from(media)
-    .where(and(isRecentlyDeleted(media), eq(media.isUnclaimed, false)))
-    .all()
-    .filter(file => findParent(context, file)?.isListed ?? true);
-  return [
-    ...postRows.map(row => ({
-      row,
-      type: 'post' as const,
-      title: truncateText(row.text, POST_TITLE_LENGTH),
-      ownerId: row.authorId,
-    })),
-    ...taskRows.map(row => ({
-      row,
-      type: 'task' as const,
-      title: row.title,
-      ownerId: row.createdBy,
-    })),
-    ...fileRows.map(row => ({ row, type: row.kind, title: row.fileName, ownerId: row.uploaderId })),
-  ];
+    .from(table)
+    .where(and(eq(table.projectId, projectId), gt(table.deletedAt, getRetentionCutoff(context))))
+    .all() as Row<Name>[];
+  return rows.flatMap(row => {
+    const entry = getTrashEntry(row, context);
+    if (!entry) return [];
+    const deletedAt = row.deletedAt!;
+    return {
+      ...entry,
+      id: row.id,
+      visibility: row.visibility,
+      deletedAt,
+      expiresAt: getExpiryTime(deletedAt),
+    };
+  });
 }
 
 /** Lists the posts, tasks and files that the caller's role can restore, latest deletion first. */
@@ -56,17 +80,8 @@ export function listDeletedItems(
   projectId: string,
 ): DeletedItem[] {
   const member = requireMember(context, projectId, caller.userId);
-  return describeDeletedRows(context, projectId)
-    .filter(
-      ({ row, ownerId }) =>
-        canRead(member.role, row.visibility) && canPerform(member, 'manageItem', { ownerId }),
-    )
-    .map(({ row, ...description }) => ({
-      ...description,
-      id: row.id,
-      visibility: row.visibility,
-      deletedAt: row.deletedAt!,
-      expiresAt: getExpiryTime(row.deletedAt!),
-    }))
+  return collections
+    .flatMap(collection => listDeletedRows(context, projectId, collection))
+    .filter(item => canRead(member.role, item.visibility) && canPerform(member, 'manageItem', item))
     .sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
 }

@@ -1,17 +1,20 @@
-import { and, eq, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { mediaReferences } from '../../database/tables/attachments.js';
+import {
+  collections,
+  collectionTables,
+  parentCollections,
+} from '../../database/tables/collections.js';
+import { comments } from '../../database/tables/comments.js';
+import { media, mediaVersions, shareLinks, type ParentType } from '../../database/tables/media.js';
 import { runWrite, type Write } from '../../database/write.js';
-import { parentCollections } from '../attachments/parents.js';
-import { mediaReferences } from '../attachments/tables.js';
-import { comments } from '../comments/tables.js';
 import { listBlobKeys, removeBlobs } from '../media/blobs.js';
 import { updateMediaRow } from '../media/rows.js';
-import { media, mediaVersions, shareLinks, type ParentType } from '../media/tables.js';
-import { collectionTables } from '../sync/rows.js';
 import { getRetentionCutoff } from './retention.js';
 
 /** Deletes the matching files with their versions, and returns the keys of their blobs. */
-function purgeFiles({ database }: Write, condition: SQL | undefined): string[] {
+export function purgeFiles({ database }: Write, condition: SQL | undefined): string[] {
   const files = database.select().from(media).where(condition).all();
   return files.flatMap(file => {
     const versions = database
@@ -37,7 +40,7 @@ function purgeAttachments(write: Write, parentType: ParentType, parentId: string
 }
 
 /** Deletes the matching items with their comments and attachments, and returns the blob keys. */
-function purgeItems(write: Write, type: ParentType, condition: SQL | undefined): string[] {
+export function purgeItems(write: Write, type: ParentType, condition: SQL | undefined): string[] {
   const table = collectionTables[parentCollections[type]];
   const items = write.database.delete(table).where(condition).returning({ id: table.id }).all();
   return items.flatMap(({ id }) => {
@@ -61,12 +64,11 @@ export async function purgeExpiredItems(context: Context): Promise<void> {
   const blobKeys = runWrite(context, null, write => {
     write.database.delete(shareLinks).where(lte(shareLinks.expiresAt, write.now)).run();
     const isAbandoned = and(eq(media.isUnclaimed, true), lte(media.createdAt, cutoff));
-    return [
-      ...purgeItems(write, 'post', lte(collectionTables.posts.deletedAt, cutoff)),
-      ...purgeItems(write, 'task', lte(collectionTables.tasks.deletedAt, cutoff)),
-      ...purgeItems(write, 'comment', lte(comments.deletedAt, cutoff)),
-      ...purgeFiles(write, or(lte(media.deletedAt, cutoff), isAbandoned)),
-    ];
+    const deletedRowKeys = collections.flatMap(name => {
+      const isExpired = lte(collectionTables[name].deletedAt, cutoff);
+      return write.collectionDefinitions[name].purgeRows?.(write, isExpired) ?? [];
+    });
+    return [...deletedRowKeys, ...purgeFiles(write, isAbandoned)];
   });
   await removeBlobs(context, blobKeys);
 }

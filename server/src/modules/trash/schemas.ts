@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { mediaKinds } from '../../database/tables/media.js';
 import { idSchema, timestampSchema, visibilitySchema } from '../../http/fields.js';
-import { mediaKinds } from '../media/tables.js';
 
 export const deletedItemSchema = z
   .object({

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../../context.js';
-import { accessTokens, passkeyChallenges, passwordResets, sessions } from '../../auth/tables.js';
+import {
+  accessTokens,
+  passkeyChallenges,
+  passwordResets,
+  sessions,
+} from '../../../database/tables/auth.js';
 import { setUpAccount } from '../../auth/tests/testAccount.js';
 import { deleteExpiredCredentials } from '../jobs.js';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
+import { passkeys, type PasskeyRow } from '../../../database/tables/auth.js';
 import { runWrite } from '../../../database/write.js';
 import {
   createConflictError,
@@ -9,7 +10,6 @@ import {
 } from '../../../http/errors.js';
 import type { Caller } from '../../../http/route.js';
 import { assertSessionActive, insertSession } from '../sessions.js';
-import { passkeys, type PasskeyRow } from '../tables.js';
 import { getUser } from '../users.js';
 import type {
   Assertion,

@@ -2,9 +2,9 @@ import { verifyAuthenticationResponse, verifyRegistrationResponse } from '@simpl
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { Config } from '../../../config.js';
 import { getTimestamp, MINUTE_MS, type Context } from '../../../context.js';
+import { passkeyChallenges, type PasskeyRow } from '../../../database/tables/auth.js';
 import { createUnauthorizedError, createValidationError } from '../../../http/errors.js';
 import { generateToken, hashToken } from '../../../tokens.js';
-import { passkeyChallenges, type PasskeyRow } from '../tables.js';
 import type { Assertion, Attestation } from './schemas.js';
 
 export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;

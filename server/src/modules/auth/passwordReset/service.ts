@@ -1,6 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { and, eq, gt } from 'drizzle-orm';
 import { getTimestamp, HOUR_MS, type Context } from '../../../context.js';
+import { passwordResets, users, type UserRow } from '../../../database/tables/auth.js';
 import { runWrite } from '../../../database/write.js';
 import { HttpError } from '../../../http/errors.js';
 import { queueMail } from '../../../mail/queue.js';
@@ -8,7 +9,6 @@ import { generateToken, hashToken } from '../../../tokens.js';
 import { revokeCredentials } from '../revocation.js';
 import type { ResetPasswordInput } from '../schemas.js';
 import { insertSession } from '../sessions.js';
-import { passwordResets, users, type UserRow } from '../tables.js';
 import { findUserByEmail, getUser } from '../users.js';
 import { createResetMail } from './content.js';
 

@@ -1,10 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { HOUR_MS } from '../../../context.js';
+import { passkeys, passwordResets } from '../../../database/tables/auth.js';
 import { flushMailQueue } from '../../../mail/queue.js';
 import { queuedMail } from '../../../mail/tables.js';
 import { passwordAuthenticator } from '../authenticator.js';
 import { resetPassword } from '../passwordReset/service.js';
-import { passkeys, passwordResets } from '../tables.js';
 import { registerPasskey } from './softwareAuthenticator.js';
 import { credentials, setUpAccount } from './testAccount.js';
 

@@ -1,10 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { DAY_MS } from '../../../context.js';
+import { inviteTokens } from '../../../database/tables/invites.js';
 import { limits } from '../../../limits.js';
 import { createTestProject } from '../../../testing/testProject.js';
 import { createTestUser } from '../../../testing/testUser.js';
 import { resendInvite } from '../service.js';
-import { inviteTokens } from '../tables.js';
 import { getToken, setUpInvites } from './setUpInvites.js';
 
 test('the database holds no invite token', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createStoredName, keepExtension } from '../fileNames.js';
+import { createStoredName, preserveExtension } from '../fileNames.js';
 
 test.each([
   ['Baño – café.pdf', 'pdf', 'Baño – café.pdf'],
@@ -20,13 +20,13 @@ test.each([
   ['final.PDF', 'final.pdf'],
   ['setup.exe', 'setup.exe.pdf'],
 ])('renaming plan.pdf to "%s" gives "%s"', (newName, expectedName) => {
-  expect(keepExtension('plan.pdf', newName)).toBe(expectedName);
+  expect(preserveExtension('plan.pdf', newName)).toBe(expectedName);
 });
 
 test('a new name can reach 120 characters with its extension', () => {
-  expect(keepExtension('plan.pdf', '🏠'.repeat(116))).toBe(`${'🏠'.repeat(116)}.pdf`);
+  expect(preserveExtension('plan.pdf', '🏠'.repeat(116))).toBe(`${'🏠'.repeat(116)}.pdf`);
 });
 
 test('a new name that exceeds 120 characters with its extension is refused', () => {
-  expect(() => keepExtension('plan.pdf', 'a'.repeat(117))).toThrow('exceeds 120 code points');
+  expect(() => preserveExtension('plan.pdf', 'a'.repeat(117))).toThrow('exceeds 120 code points');
 });

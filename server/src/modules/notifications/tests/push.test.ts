@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { pushDevices } from '../tables.js';
+import { pushDevices } from '../../../database/tables/notifications.js';
 import { listInbox, setUpNotifications } from './setUp.js';
 
 function registerDevice(user, token = randomUUID()) {

@@ -38,7 +38,7 @@ export async function streamProjectArchive(
     });
   }
 
-  for (const file of records.files) {
+  for (const file of records.media) {
     const archivePath = allocatePath(
       ['Files', records.formatter.getName(file.roomId) ?? 'No room'],
       file.fileName,

@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
+import type { CommentRow } from '../../../database/tables/comments.js';
+import type { PostRow } from '../../../database/tables/posts.js';
+import type { Decision, TaskRow } from '../../../database/tables/tasks.js';
 import type { Visibility } from '../../../policy.js';
-import type { CommentRow } from '../../comments/tables.js';
-import type { PostRow } from '../../posts/tables.js';
 import { isApproved } from '../../tasks/selections.js';
-import type { Decision, TaskRow } from '../../tasks/tables.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
 
@@ -31,7 +31,7 @@ export function renderRecordPage(
   exportedAt: string,
 ): string {
   const { project, formatter } = records;
-  const filesById = new Map(records.files.map(file => [file.id, file]));
+  const filesById = new Map(records.media.map(file => [file.id, file]));
   const threads = new Map<string, CommentRow[]>(
     [...records.posts, ...records.tasks].map(item => [item.id, []]),
   );

@@ -1,9 +1,13 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
-import { media, mediaVersions } from '../../media/tables.js';
+import {
+  collectionTables,
+  type Collection,
+  type CollectionTable,
+  type Row,
+} from '../../../database/tables/collections.js';
+import { media, mediaVersions } from '../../../database/tables/media.js';
 import type { Project } from '../../projects/schemas.js';
-import type { Collection } from '../../sync/collections.js';
-import { collectionTables, type Row } from '../../sync/rows.js';
 import { createProjectFormatter } from '../formatting.js';
 
 export type ProjectRecords = ReturnType<typeof loadProjectRecords>;
@@ -11,7 +15,7 @@ export type ProjectRecords = ReturnType<typeof loadProjectRecords>;
 /** Reads everything that a project lists, oldest first. */
 export function loadProjectRecords(context: Context, project: Project) {
   function listRows<Name extends Collection>(collection: Name) {
-    const table: (typeof collectionTables)[Collection] = collectionTables[collection];
+    const table: CollectionTable = collectionTables[collection];
     const isListed = and(eq(table.projectId, project.id), eq(table.isListed, true));
     return context.database
       .select()
@@ -20,13 +24,16 @@ export function loadProjectRecords(context: Context, project: Project) {
       .orderBy(table.sequence)
       .all() as Row<Name>[];
   }
-  return {
-    project,
-    formatter: createProjectFormatter(context, project),
+  const rows = {
     posts: listRows('posts'),
     tasks: listRows('tasks'),
     comments: listRows('comments'),
-    files: listRows('media'),
+    media: listRows('media'),
+  } satisfies Record<Collection, unknown>;
+  return {
+    project,
+    formatter: createProjectFormatter(context, project),
+    ...rows,
     earlierVersions: context.database
       .select(getTableColumns(mediaVersions))
       .from(mediaVersions)

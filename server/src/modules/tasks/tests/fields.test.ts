@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { reminderMarkers } from '../../../database/tables/reminders.js';
 import { createTestProject, setUpProject } from '../../../testing/testProject.js';
-import { reminderMarkers } from '../../reminders/tables.js';
 
 describe('creating a task', () => {
   test('needs only a title', async () => {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idParams, idSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { createLabel, deleteLabel, getLabelUsage, renameLabel } from './labelService.js';
 import {
   labelKindSchema,
   labelNameSchema,
@@ -9,6 +8,7 @@ import {
   labelSchema,
   labelUsageSchema,
 } from './schemas.js';
+import { createLabel, deleteLabel, getLabelUsage, renameLabel } from './service.js';
 
 export const labelRoutes = [
   defineRoute({

@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { sessions, users } from '../auth/tables.js';
-import { projects } from '../projects/tables.js';
+import { sessions, users } from './auth.js';
+import { projects } from './projects.js';
 
 export const notificationKinds = [
   'mention',

@@ -1,5 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { users } from '../auth/tables.js';
+import { users } from './auth.js';
 
 export const projects = sqliteTable('projects', {
   id: text().primaryKey(),

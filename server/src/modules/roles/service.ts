@@ -1,45 +1,16 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { formerMembers, memberships } from '../../database/tables/members.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { limits } from '../../limits.js';
 import { authorize, type Role } from '../../policy.js';
 import { revokeInvitesOfInviter } from '../invites/revocation.js';
+import { findMember, requireMember, type Member } from '../members/access.js';
+import { listMembers } from '../members/directory.js';
 import { removeUnreadableNotifications } from '../notifications/removal.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { unassignUnreadableTasks } from '../tasks/rows.js';
-import { findMember, requireMember, type Member } from './access.js';
-import { listMembers } from './directory.js';
-import { formerMembers, memberships } from './tables.js';
-
-function matchMember(
-  table: typeof memberships | typeof formerMembers,
-  projectId: string,
-  userId: string,
-) {
-  return and(eq(table.projectId, projectId), eq(table.userId, userId));
-}
-
-export function addMember(write: Write, projectId: string, userId: string, role: Role): void {
-  if (listMembers(write, projectId).length >= limits.memberCount) {
-    throw createConflictError(
-      'member_limit',
-      `Project "${projectId}" has ${limits.memberCount} members`,
-      `A project can have up to ${limits.memberCount} members.`,
-    );
-  }
-  const version = recordProjectChange(write, projectId);
-  write.database
-    .insert(memberships)
-    .values({ projectId, userId, role, version, joinedAt: write.now, lastReadAt: write.now })
-    .run();
-  write.database
-    .delete(formerMembers)
-    .where(matchMember(formerMembers, projectId, userId))
-    .run();
-  write.afterCommit(() => write.realtime.updateMembership(projectId, userId, role));
-}
 
 /** Gives the member `role`, or removes them for null, and withdraws the access that they lose. */
 export function setMemberRole(
@@ -48,7 +19,7 @@ export function setMemberRole(
   role: Role | null,
 ): void {
   const version = recordProjectChange(write, projectId);
-  const isMember = matchMember(memberships, projectId, userId);
+  const isMember = and(eq(memberships.projectId, projectId), eq(memberships.userId, userId));
   if (role) {
     write.database.update(memberships).set({ role, version }).where(isMember).run();
   } else {

@@ -1,11 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { users } from '../auth/tables.js';
-import {
-  createAttachmentColumns,
-  createStringListColumn,
-  createSyncedColumns,
-} from '../sync/tables.js';
+import { users } from './auth.js';
+import { createAttachmentColumns, createStringListColumn, createSyncedColumns } from './columns.js';
 
 export const posts = sqliteTable(
   'posts',

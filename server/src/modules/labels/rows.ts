@@ -1,28 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { cacheStatement } from '../../database/database.js';
+import { labels, type LabelKind } from '../../database/tables/projects.js';
 import type { Write } from '../../database/write.js';
 import { createValidationError, HttpError } from '../../http/errors.js';
 import { foldCase } from '../../text.js';
-import { labels, type LabelKind } from './tables.js';
-
-const selectLabels = cacheStatement(database =>
-  database
-    .select({ id: labels.id, name: labels.name })
-    .from(labels)
-    .where(
-      and(
-        eq(labels.projectId, sql.placeholder('projectId')),
-        eq(labels.kind, sql.placeholder('kind')),
-      ),
-    )
-    .orderBy(labels.sequence)
-    .prepare(),
-);
 
 export function listLabels({ database }: Context, projectId: string, kind: LabelKind) {
-  return selectLabels(database).all({ projectId, kind });
+  return database
+    .select({ id: labels.id, name: labels.name })
+    .from(labels)
+    .where(and(eq(labels.projectId, projectId), eq(labels.kind, kind)))
+    .orderBy(labels.sequence)
+    .all();
 }
 
 export function findLabelByName(

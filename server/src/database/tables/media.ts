@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { users } from '../auth/tables.js';
-import { createSyncedColumns } from '../sync/tables.js';
+import { users } from './auth.js';
+import { createSyncedColumns } from './columns.js';
 
 export const parentTypes = ['post', 'task', 'comment'] as const;
 export type ParentType = (typeof parentTypes)[number];

@@ -1,5 +1,5 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { media, parentTypes } from '../media/tables.js';
+import { media, parentTypes } from './media.js';
 
 /** Files that an item lists without owning them: documents chosen from Docs. */
 export const mediaReferences = sqliteTable(

@@ -1,5 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { media } from '../../database/tables/media.js';
+import { posts } from '../../database/tables/posts.js';
+import { labels, type LabelKind } from '../../database/tables/projects.js';
+import { tasks } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
   createConflictError,
@@ -8,14 +12,10 @@ import {
 } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { limits } from '../../limits.js';
-import { media } from '../media/tables.js';
 import { requireActiveManager, requireManager } from '../members/access.js';
-import { posts } from '../posts/tables.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { updateRow } from '../sync/rows.js';
-import { tasks } from '../tasks/tables.js';
-import { createDuplicateLabelError, findLabelByName, insertLabel, listLabels } from './labels.js';
-import { labels, type LabelKind } from './tables.js';
+import { createDuplicateLabelError, findLabelByName, insertLabel, listLabels } from './rows.js';
 
 type LabelRow = typeof labels.$inferSelect;
 

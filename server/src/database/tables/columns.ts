@@ -1,43 +1,6 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, text } from 'drizzle-orm/sqlite-core';
 import { visibilities } from '../../policy.js';
-import { projects } from '../projects/tables.js';
-import { audiences, collections } from './collections.js';
-
-export const revisions = sqliteTable(
-  'revisions',
-  {
-    projectId: text()
-      .notNull()
-      .references(() => projects.id),
-    version: integer().notNull(),
-    /** Distinguishes this revision from one with the same version that a restore rolled back. */
-    id: text().notNull(),
-  },
-  table => [primaryKey({ columns: [table.projectId, table.version] })],
-);
-
-/** Rows that an audience could read and cannot read now. */
-export const tombstones = sqliteTable(
-  'tombstones',
-  {
-    projectId: text()
-      .notNull()
-      .references(() => projects.id),
-    collection: text({ enum: collections }).notNull(),
-    audience: text({ enum: audiences }).notNull(),
-    rowId: text().notNull(),
-    version: integer().notNull(),
-  },
-  table => [
-    primaryKey({ columns: [table.rowId, table.projectId, table.collection, table.audience] }),
-    index('tombstones_by_version').on(
-      table.projectId,
-      table.collection,
-      table.audience,
-      table.version,
-    ),
-  ],
-);
+import { projects } from './projects.js';
 
 /** The columns of every synchronized table. */
 export function createSyncedColumns() {

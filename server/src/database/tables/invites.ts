@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { roles } from '../../policy.js';
-import { users } from '../auth/tables.js';
-import { projects } from '../projects/tables.js';
+import { users } from './auth.js';
+import { projects } from './projects.js';
 
 export const invites = sqliteTable(
   'invites',

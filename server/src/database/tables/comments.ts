@@ -1,10 +1,6 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { users } from '../auth/tables.js';
-import {
-  createAttachmentColumns,
-  createStringListColumn,
-  createSyncedColumns,
-} from '../sync/tables.js';
+import { users } from './auth.js';
+import { createAttachmentColumns, createStringListColumn, createSyncedColumns } from './columns.js';
 
 export const comments = sqliteTable(
   'comments',

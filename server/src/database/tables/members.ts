@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { roles } from '../../policy.js';
-import { users } from '../auth/tables.js';
-import { projects } from '../projects/tables.js';
+import { users } from './auth.js';
+import { projects } from './projects.js';
 
 function createMemberColumns() {
   return {

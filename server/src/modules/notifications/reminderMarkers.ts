@@ -1,0 +1,23 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { reminderMarkers, type ReminderKind } from '../../database/tables/reminders.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
+
+/** Returns the user who gets the task's reminders. */
+export function getRecipientId(task: Pick<TaskRow, 'assigneeId' | 'createdBy'>): string {
+  return task.assigneeId ?? task.createdBy;
+}
+
+/** Lists the kinds that a user has received for the task's current due date. */
+export function listSentKinds(
+  { database }: Context,
+  taskId: string,
+  userId: string,
+): ReminderKind[] {
+  return database
+    .select()
+    .from(reminderMarkers)
+    .where(and(eq(reminderMarkers.taskId, taskId), eq(reminderMarkers.userId, userId)))
+    .all()
+    .map(marker => marker.kind);
+}
