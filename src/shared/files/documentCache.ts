@@ -3,6 +3,7 @@ import { readJson, writeJson } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
 import { storagePaths } from '../sync/keys';
 import type { SyncClient } from '../sync/syncClient';
+import { queueContentDownload } from './downloadQueue';
 import { selectEvictions, type CacheEntry, type CacheLimits } from './eviction';
 import { locateMedia, type MediaReference } from './mediaLocations';
 
@@ -61,11 +62,13 @@ export class DocumentCache {
   private async downloadIfAbsent(path: string, route: string): Promise<void> {
     if (await this.services.files.getUri(path)) return;
     try {
-      await this.sync.transport.download({
-        route,
-        path,
-        onProgress: fraction => this.progress.setState({ [path]: Math.round(fraction * 100) }),
-      });
+      await queueContentDownload(() =>
+        this.sync.transport.download({
+          route,
+          path,
+          onProgress: fraction => this.progress.setState({ [path]: Math.round(fraction * 100) }),
+        }),
+      );
     } finally {
       this.progress.setState({ [path]: undefined });
     }

@@ -4,6 +4,7 @@ import { useServices } from '../ports/services';
 import { useSync } from '../session/hooks';
 import { useIsOffline } from '../sync/hooks';
 import { queryKeys } from '../sync/keys';
+import { queueKeptFile, queueThumbnailDownload } from './downloadQueue';
 import {
   locateMedia,
   type FileLocation,
@@ -24,14 +25,23 @@ function useLastError(path: string, error: Error | null): Error | null {
   return error ?? (failure.path === path ? failure.error : null);
 }
 
+interface FileQueryOptions {
+  fetchContent?: () => Promise<unknown>;
+  /** Gives the download its own query, so that opening the file does not wait in its queue. */
+  isInBackground?: boolean;
+}
+
 /** Returns the local URI of a file. A failed download repeats for as long as the file is shown. */
-function useFileQuery(location: FileLocation | undefined, fetchContent?: () => Promise<unknown>) {
+function useFileQuery(
+  location: FileLocation | undefined,
+  { fetchContent, isInBackground }: FileQueryOptions = {},
+) {
   const { files } = useServices();
   const { transport } = useSync();
   const isOffline = useIsOffline();
   const { path = '', route } = location ?? {};
   const { data, error, refetch } = useQuery<string | null>({
-    queryKey: queryKeys.file(path),
+    queryKey: [...queryKeys.file(path), ...(isInBackground ? ['background'] : [])],
     enabled: location !== undefined,
     staleTime: Infinity,
     // Content can be evicted once nothing shows it, so its URI must not outlive its last observer.
@@ -39,9 +49,10 @@ function useFileQuery(location: FileLocation | undefined, fetchContent?: () => P
     refetchInterval: ({ state }) =>
       state.status === 'error' &&
       Math.min(RETRY_STEP_MS * state.errorUpdateCount, MAX_RETRY_INTERVAL_MS),
-    async queryFn() {
+    async queryFn({ signal }) {
       if (fetchContent) await fetchContent();
-      else if (route && !(await files.getUri(path))) await transport.download({ route, path });
+      else if (route && !(await files.getUri(path)))
+        await queueThumbnailDownload(path, signal, () => transport.download({ route, path }));
       return files.getUri(path);
     },
   });
@@ -68,6 +79,16 @@ export function useMediaFile(media: MediaReference | undefined, variant: MediaVa
   const documentCache = useDocumentCache();
   return useFileQuery(
     media && locateMedia(userId, media, variant),
-    media && variant === 'content' ? () => documentCache.fetchContent(media) : undefined,
+    media && variant === 'content' ? { fetchContent: () => documentCache.fetchContent(media) } : {},
   );
+}
+
+/** Downloads the content of a file with "Keep on this phone", without delaying an opened file. */
+export function useKeptFileDownload(media: MediaReference | undefined): void {
+  const { userId } = useSync();
+  const documentCache = useDocumentCache();
+  useFileQuery(media && locateMedia(userId, media, 'content'), {
+    fetchContent: media && (() => queueKeptFile(() => documentCache.fetchContent(media))),
+    isInBackground: true,
+  });
 }

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
-import { useMediaFile } from '../../../shared/files/useCachedFile';
+import { useKeptFileDownload } from '../../../shared/files/useCachedFile';
 import { useDocumentCache } from '../../../shared/files/useDocumentCache';
 import { useRow } from '../../../shared/sync/hooks';
 import { useProjectList } from '../../projects';
 
 function KeptFileDownload({ projectId, mediaId }: { projectId: string; mediaId: string }) {
-  useMediaFile(useRow(projectId, 'media', mediaId), 'content');
+  useKeptFileDownload(useRow(projectId, 'media', mediaId));
   return null;
 }
 
