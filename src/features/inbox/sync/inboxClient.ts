@@ -1,10 +1,7 @@
 import { unwrapReply } from '../../../shared/api/client';
 import type { CoreServices, Services } from '../../../shared/ports/services';
-import { getSessionManager } from '../../../shared/session/sessionManager';
+import { ReadMarkStore } from '../../../shared/readMarks/readMarkStore';
 import type { CachedResource } from '../../../shared/sync/cachedSource';
-import { storagePaths } from '../../../shared/sync/keys';
-import { RetryTimer } from '../../../shared/sync/retryTimer';
-import { createSingleFlight } from '../../../shared/sync/singleFlight';
 import type { SyncClient } from '../../../shared/sync/syncClient';
 import {
   addAllUntilNewest,
@@ -15,7 +12,7 @@ import {
 } from '../domain/itemSet';
 import type { InboxItem, InboxPage } from '../domain/types';
 import { Alerts } from './alerts';
-import { LocalState } from './localState';
+import { INITIAL_LOCAL_STATE, type LocalStateValues } from './localState';
 import { fetchInbox, registerDevice } from './requests';
 
 const PAGE_SIZE = 50;
@@ -26,53 +23,45 @@ export type InboxServices = CoreServices &
 /** The Inbox of one session. The screens and the background fetch share it. */
 export class InboxClient {
   readonly resource: CachedResource<InboxPage>;
-  readonly localState: LocalState;
+  readonly localState: ReadMarkStore<LocalStateValues>;
   readonly alerts: Alerts;
   /** While true, a push shows no system notification, because its item appears on screen. */
   private isScreenVisible = false;
   private itemLimit = PAGE_SIZE;
   private isDeviceRegistered = false;
-  private status: 'idle' | 'started' | 'stopped' = 'idle';
-  private readonly retryTimer = new RetryTimer(() => void this.refresh());
-
-  /** Sends the read marks and pulls the Inbox. It never rejects: a failure schedules a retry. */
-  readonly refresh = createSingleFlight(async () => {
-    if (this.status === 'stopped') return;
-    try {
-      await this.synchronize();
-      this.retryTimer.reset();
-    } catch {
-      if (this.status === 'started') this.retryTimer.schedule();
-    }
-  });
+  private isStarted = false;
 
   constructor(
     private readonly services: InboxServices,
     private readonly sync: SyncClient,
   ) {
     this.resource = sync.cache.getUserResource('inbox', () => fetchInbox(sync.api, this.itemLimit));
-    const storageKey = `${storagePaths.cache(sync.userId)}/notificationState`;
-    this.localState = new LocalState(services.storage, storageKey);
+    this.localState = new ReadMarkStore(services, sync, {
+      name: 'notificationState',
+      initialValues: INITIAL_LOCAL_STATE,
+      send: values => this.synchronize(values),
+      onSessionEnd: () => void this.alerts.stop(),
+    });
     this.alerts = new Alerts(services.systemNotifications, this.localState);
   }
 
   /** Follows the socket until the session ends. Later calls have no effect. */
   start(): void {
-    if (this.status !== 'idle') return;
-    this.status = 'started';
+    if (this.isStarted) return;
+    this.isStarted = true;
     const { realtime } = this.sync;
-    for (const eventName of ['connect', 'notification:new', 'notification:changed'])
+    for (const eventName of ['notification:new', 'notification:changed'])
       realtime.subscribe(eventName, () => void this.refresh());
     realtime.subscribe<{ notificationId: string }>(
       'push',
       ({ notificationId }) => void this.handlePush(notificationId),
     );
-    const unsubscribe = getSessionManager(this.services).store.subscribe(session => {
-      if (session.status === 'signedIn' && session.sync === this.sync) return;
-      unsubscribe();
-      void this.stop();
-    });
-    void this.refresh();
+    this.localState.start();
+  }
+
+  /** Sends the read marks and pulls the Inbox. It never rejects. */
+  refresh(): Promise<void> {
+    return this.localState.flush();
   }
 
   setScreenVisible(isVisible: boolean): void {
@@ -120,9 +109,8 @@ export class InboxClient {
     if (item && !this.isScreenVisible) await this.alerts.showItem(item);
   }
 
-  private async synchronize(): Promise<void> {
+  private async synchronize({ readSet }: LocalStateValues): Promise<void> {
     const { api } = this.sync;
-    const { readSet } = await this.localState.read();
     const hasReadMarks = !isEmptySet(readSet);
     if (hasReadMarks) await unwrapReply(api.POST('/notifications/read', { body: readSet }));
     await this.resource.pull();
@@ -130,7 +118,7 @@ export class InboxClient {
     if (hasReadMarks)
       await this.localState.update(values => ({ readSet: subtractSet(values.readSet, readSet) }));
     await this.reconcileAlerts();
-    if (!this.isDeviceRegistered && this.status !== 'stopped') {
+    if (!this.isDeviceRegistered && !this.localState.isDisposed) {
       await registerDevice(api, this.services.storage);
       this.isDeviceRegistered = true;
     }
@@ -155,13 +143,6 @@ export class InboxClient {
 
   private async readItems(): Promise<InboxItem[]> {
     return (await this.readPage())?.items ?? [];
-  }
-
-  private async stop(): Promise<void> {
-    this.status = 'stopped';
-    this.retryTimer.reset();
-    this.localState.dispose();
-    await this.alerts.stop();
   }
 }
 

@@ -1,8 +1,7 @@
-import { createStore } from 'zustand/vanilla';
-import { readJson, writeJson, type KeyValueStore } from '../../../shared/ports/keyValueStore';
-import { createSingleFlight } from '../../../shared/sync/singleFlight';
+import type { StoredState } from '../../../shared/readMarks/storedState';
 import { EMPTY_ITEM_SET, type ItemSet } from '../domain/itemSet';
 
+/** The Inbox state that only this phone knows. */
 export interface LocalStateValues {
   /** Items marked as read that the cached Inbox does not reflect yet. */
   readSet: ItemSet;
@@ -11,46 +10,9 @@ export interface LocalStateValues {
   isPermissionPromptDismissed: boolean;
 }
 
-/** The Inbox state that only this phone knows. It survives a restart. */
-export class LocalState {
-  readonly store = createStore<LocalStateValues>(() => ({
-    readSet: EMPTY_ITEM_SET,
-    isPermissionPromptDismissed: false,
-  }));
-  private loading: Promise<void> | undefined;
-  private isDisposed = false;
+export type LocalState = StoredState<LocalStateValues>;
 
-  private readonly save = createSingleFlight(async () => {
-    if (!this.isDisposed) await writeJson(this.storage, this.storageKey, this.store.getState());
-  });
-
-  constructor(
-    private readonly storage: KeyValueStore,
-    private readonly storageKey: string,
-  ) {}
-
-  async read(): Promise<LocalStateValues> {
-    this.loading ??= this.load();
-    await this.loading;
-    return this.store.getState();
-  }
-
-  /** `getChanges` runs synchronously on the current values, so concurrent updates do not interleave. */
-  async update(getChanges: (values: LocalStateValues) => Partial<LocalStateValues>): Promise<void> {
-    await this.read();
-    this.store.setState(getChanges);
-    await this.save();
-  }
-
-  dispose(): void {
-    this.isDisposed = true;
-  }
-
-  private async load(): Promise<void> {
-    // An unreadable value is replaced by the defaults at the next update.
-    const values = await readJson<LocalStateValues>(this.storage, this.storageKey).catch(
-      () => undefined,
-    );
-    if (values) this.store.setState(values);
-  }
-}
+export const INITIAL_LOCAL_STATE: LocalStateValues = {
+  readSet: EMPTY_ITEM_SET,
+  isPermissionPromptDismissed: false,
+};

@@ -1,6 +1,7 @@
 import { MemoryKeyValueStore } from '../../../../dev/testing/memoryServices';
+import { StoredState } from '../../../shared/readMarks/storedState';
 import { Alerts } from '../sync/alerts';
-import { LocalState } from '../sync/localState';
+import { INITIAL_LOCAL_STATE } from '../sync/localState';
 import { createItem } from './items';
 
 const existingItem = createItem('a', '2027-03-01T10:00:00.000Z');
@@ -16,7 +17,7 @@ async function setUpAlerts(permission = 'granted') {
     dismissAllExcept: jest.fn(),
     setBadgeCount: jest.fn(),
   };
-  const createAlerts = () => new Alerts(system, new LocalState(storage, 'state'));
+  const createAlerts = () => new Alerts(system, new StoredState(storage, 'state', INITIAL_LOCAL_STATE));
   const alerts = createAlerts();
   await alerts.reconcilePage({ items: [existingItem], unreadCount: 1 });
   return { alerts, createAlerts, system, displayedIds };

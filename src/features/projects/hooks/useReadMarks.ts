@@ -1,51 +1,45 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { unwrapReply } from '../../../shared/api/client';
 import type { ProjectSummary } from '../../../shared/api/types';
-import { readJson, writeJson } from '../../../shared/ports/keyValueStore';
-import { useServices } from '../../../shared/ports/services';
+import { useServices, type CoreServices } from '../../../shared/ports/services';
+import { ReadMarkStore } from '../../../shared/readMarks/readMarkStore';
 import { useSync } from '../../../shared/session/hooks';
-import { queryKeys, storagePaths } from '../../../shared/sync/keys';
-import { getUnreadCount, type ReadMarks } from '../domain/counts';
+import type { SyncClient } from '../../../shared/sync/syncClient';
+import { getUnreadCount, isReadMarkUnsent, type ReadMarks } from '../domain/counts';
 
-function useReadMarksQuery() {
-  const { storage } = useServices();
-  const storageKey = `${storagePaths.cache(useSync().userId)}/readMarks`;
-  const query = useMemo(
-    () =>
-      queryOptions({
-        queryKey: queryKeys.userResource('readMarks'),
-        queryFn: async () =>
-          (await readJson<ReadMarks>(storage, storageKey).catch(() => null)) ?? {},
-        staleTime: Infinity,
-        gcTime: Infinity,
-      }),
-    [storage, storageKey],
-  );
-  return { query, storageKey };
-}
+function createReadMarkStore(services: CoreServices, sync: SyncClient) {
+  /** Prevents a repeat while the cached project list does not reflect a sent mark yet. */
+  const sentMarks: ReadMarks = {};
 
-export function useReadMarks(): ReadMarks | undefined {
-  return useQuery(useReadMarksQuery().query).data;
-}
+  async function sendMark(project: ProjectSummary, readAt = '') {
+    const { id } = project;
+    if (!isReadMarkUnsent(project, readAt) || sentMarks[id] === readAt) return;
+    await unwrapReply(sync.api.POST('/projects/{id}/read', { params: { path: { id } }, body: { readAt } }));
+    sentMarks[id] = readAt;
+  }
 
-/** Returns a function that advances a project's stored read mark. */
-export function useReadMarkWriter() {
-  const { storage } = useServices();
-  const { queryClient } = useSync();
-  const { query, storageKey } = useReadMarksQuery();
-  return useCallback(
-    async (projectId: string, readAt: string) => {
-      await queryClient.ensureQueryData(query);
-      const marks = queryClient.getQueryData(query.queryKey) ?? {};
-      if (readAt <= (marks[projectId] ?? '')) return;
-      const updatedMarks = { ...marks, [projectId]: readAt };
-      queryClient.setQueryData(query.queryKey, updatedMarks);
-      await writeJson(storage, storageKey, updatedMarks);
+  return new ReadMarkStore<ReadMarks>(services, sync, {
+    name: 'readMarks',
+    initialValues: {},
+    async send(marks) {
+      const { value: projects = [] } = await sync.cache.projects.load();
+      await Promise.all(projects.map(project => sendMark(project, marks[project.id])));
     },
-    [queryClient, query, storage, storageKey],
-  );
+  });
+}
+
+const stores = new WeakMap<SyncClient, ReadMarkStore<ReadMarks>>();
+
+function getReadMarkStore(services: CoreServices, sync: SyncClient) {
+  const store = stores.get(sync) ?? createReadMarkStore(services, sync);
+  stores.set(sync, store);
+  return store;
+}
+
+export function useReadMarkStore(): ReadMarkStore<ReadMarks> {
+  return getReadMarkStore(useServices(), useSync());
 }
 
 export function useUnreadCount(project: ProjectSummary): number {
-  return getUnreadCount(project, useReadMarks()?.[project.id]);
+  return getUnreadCount(project, useStore(useReadMarkStore().store, marks => marks[project.id]));
 }
