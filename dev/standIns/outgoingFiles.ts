@@ -16,13 +16,16 @@ async function downloadFile(file: OutgoingFile): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
 }
 
-/** A desktop browser has no share sheet: a shared file is downloaded and a link is copied. */
+async function copyToClipboard(text: string, toastMessage: string): Promise<void> {
+  await navigator.clipboard.writeText(text);
+  showToast(toastMessage);
+}
+
+/** A desktop browser has no share sheet: a shared file is downloaded and text is copied. */
 export const browserFileSharer: FileSharer = {
   shareFile: downloadFile,
-  async shareLink(url) {
-    await navigator.clipboard.writeText(url);
-    showToast('Link copied');
-  },
+  shareLink: url => copyToClipboard(url, 'Link copied'),
+  shareText: text => copyToClipboard(text, 'Text copied'),
 };
 
 export const browserFileSaver: FileSaver = {

@@ -40,7 +40,10 @@ export function App({ services }: { services: Services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <ErrorBoundary
+                FallbackComponent={RecoveryScreen}
+                onError={error => services.logger.logError('app.render', error)}
+              >
                 <SessionSwitch />
               </ErrorBoundary>
               <ToastHost />

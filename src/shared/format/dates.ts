@@ -34,7 +34,8 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat {
   const options = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
   try {
     return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
-  } catch {
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
     // An older phone lacks recently named zones, such as Europe/Kyiv. Its own zone is the closest.
     return new Intl.DateTimeFormat('en-US', options);
   }

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
+import { logError } from '../logging/logError';
 import type { BackgroundFetch, BackgroundTask } from '../ports/backgroundFetch';
 
 /** The shortest interval that either system allows. */
@@ -10,7 +11,7 @@ async function runAndFinish(task: BackgroundTask, taskId: string): Promise<void>
   try {
     await task();
   } catch (error) {
-    console.warn(`Background task "${taskId}" failed`, error);
+    logError('backgroundTask.run', error);
   } finally {
     NativeBackgroundFetch.finish(taskId);
   }

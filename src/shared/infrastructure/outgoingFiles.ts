@@ -41,14 +41,16 @@ function hasErrorCode(error: unknown, code: string): boolean {
   return isErrorWithCode(error) && error.code === code;
 }
 
+async function shareText(text: string): Promise<void> {
+  await TextShare.share({ message: text });
+}
+
 export const nativeFileSharer: FileSharer = {
   async shareFile(file) {
     await Share.open({ url: await createNamedCopy(file), type: file.mime, failOnCancel: false });
   },
-
-  async shareLink(url) {
-    await TextShare.share({ message: url });
-  },
+  shareLink: shareText,
+  shareText,
 };
 
 export const nativeFileSaver: FileSaver = {

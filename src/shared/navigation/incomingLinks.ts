@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { logRejection } from '../logging/logError';
 import { readJson, writeJson } from '../ports/keyValueStore';
 import { useServices, type Services } from '../ports/services';
 import { parseAppLink, type AppLink } from './appLinks';
@@ -29,7 +30,7 @@ export class IncomingLinks {
     links.subscribe(url => this.receiveUrl(url));
     const [initialUrl, storedLink] = await Promise.all([
       links.getInitialUrl(),
-      readJson<PendingLink>(storage, STORAGE_KEY).catch(() => undefined),
+      readJson<PendingLink>(storage, STORAGE_KEY).catch(logRejection('pendingLink.load')),
     ]);
     if (initialUrl) this.receiveUrl(initialUrl);
     this.store.setState(({ pendingLink = storedLink }) => ({ pendingLink }));
@@ -42,7 +43,7 @@ export class IncomingLinks {
       ? writeJson(storage, STORAGE_KEY, pendingLink)
       : storage.removeMany([STORAGE_KEY]);
     // After a storage failure the link still opens; it only does not survive a restart.
-    write.catch(() => undefined);
+    write.catch(logRejection('pendingLink.store'));
     this.store.setState({ pendingLink });
   }
 

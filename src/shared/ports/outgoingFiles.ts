@@ -5,10 +5,11 @@ export interface OutgoingFile {
   mime: string;
 }
 
-/** Opens the share sheet. Both methods also resolve when the user dismisses it. */
+/** Opens the share sheet. Each method also resolves when the user dismisses it. */
 export interface FileSharer {
   shareFile(file: OutgoingFile): Promise<void>;
   shareLink(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface FileSaver {

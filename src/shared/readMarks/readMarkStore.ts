@@ -40,7 +40,11 @@ export class ReadMarkStore<Values extends object> extends StoredState<Values> {
     private readonly sync: SyncClient,
     private readonly options: ReadMarkOptions<Values>,
   ) {
-    super(services.storage, `${storagePaths.cache(sync.userId)}/${options.name}`, options.initialValues);
+    super(
+      services.storage,
+      `${storagePaths.cache(sync.userId)}/${options.name}`,
+      options.initialValues,
+    );
   }
 
   /** Flushes now and at each reconnection, until the session ends. Later calls have no effect. */

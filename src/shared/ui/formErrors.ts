@@ -1,5 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError, getUserMessage } from '../api/errors';
+import { logError } from '../logging/logError';
 
 /**
  * Shows a refusal beside the field that the server names, and any other failure in
@@ -24,6 +25,7 @@ export function createSubmitHandler<Values extends FieldValues, Output>(
     try {
       await submit(values);
     } catch (error) {
+      logError('form.submit', error);
       showSubmitError(form, error);
     }
   });

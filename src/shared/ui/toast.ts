@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { getUserMessage } from '../api/errors';
+import { logError } from '../logging/logError';
 import { overlayStack } from './overlayStack';
 
 export interface Toast {
@@ -22,6 +23,9 @@ export function withErrorToast<Arguments extends unknown[]>(
   action: (...values: Arguments) => Promise<unknown>,
 ) {
   return (...values: Arguments): void => {
-    action(...values).catch((error: unknown) => showToast(getUserMessage(error)));
+    action(...values).catch((error: unknown) => {
+      logError('action.run', error);
+      showToast(getUserMessage(error));
+    });
   };
 }

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
+import { logRejection } from '../../../shared/logging/logError';
 import { useCurrentUser, useSessionManager, useSync } from '../../../shared/session/hooks';
 import { withErrorToast } from '../../../shared/ui';
 import { useSignOut } from './useSignOut';
@@ -15,7 +16,7 @@ export function useAccountScreen() {
     useCallback(() => {
       unwrapReply(api.GET('/me'))
         .then(user => sessionManager.updateUser(user))
-        .catch(() => undefined);
+        .catch(logRejection('account.refresh'));
     }, [api, sessionManager]),
   );
 

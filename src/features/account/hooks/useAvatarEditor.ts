@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { unwrapReply } from '../../../shared/api/client';
 import { getUserMessage } from '../../../shared/api/errors';
+import { logError } from '../../../shared/logging/logError';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
 import { useSessionManager, useSync } from '../../../shared/session/hooks';
@@ -31,6 +32,7 @@ export function useAvatarEditor() {
     try {
       await upload.mutateAsync(photo);
     } catch (error) {
+      logError('avatar.upload', error);
       const isRetried = await requestConfirmation({
         title: "Your photo wasn't saved",
         message: getUserMessage(error),

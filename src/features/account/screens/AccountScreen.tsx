@@ -16,6 +16,7 @@ import {
 } from '../../../shared/ui';
 import { NotificationSettings } from '../../inbox';
 import { SyncBanner } from '../../outbox';
+import { DiagnosticLogSection } from '../components/DiagnosticLogSection';
 import { ProfileCard } from '../components/ProfileCard';
 import { useAccountScreen } from '../hooks/useAccountScreen';
 
@@ -43,6 +44,7 @@ export function AccountScreen() {
           />
         </CardGroup>
         <NotificationSettings />
+        <DiagnosticLogSection />
         <View className="mt-6">
           <CardGroup>
             <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOut} />

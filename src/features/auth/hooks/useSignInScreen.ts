@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { unwrapReply } from '../../../shared/api/client';
 import { getUserMessage } from '../../../shared/api/errors';
 import { emailSchema, passwordSchema } from '../../../shared/api/fields';
+import { logError } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useServices } from '../../../shared/ports/services';
 import { useSessionManager } from '../../../shared/session/hooks';
@@ -41,6 +42,7 @@ export function useSignInScreen(initialEmail: string | undefined) {
       if (!body) return;
       await sessionManager.signIn(await unwrapReply(publicApi.POST('/auth/passkey', { body })));
     } catch (error) {
+      logError('passkey.signIn', error);
       form.setError('root', { message: getUserMessage(error) });
     } finally {
       setIsPasskeyPending(false);

@@ -1,12 +1,16 @@
 import { Linking } from 'react-native';
+import { logError } from '../../../shared/logging/logError';
 import { showToast, Text, type ColorName } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { parseRichText } from '../domain/richText';
 
 function openLink(url: string): void {
   // Android matches intent filters by a lower-case scheme.
-  Linking.openURL(url.replace(/^https?/i, scheme => scheme.toLowerCase())).catch(() =>
-    showToast("Couldn't open this link."),
+  Linking.openURL(url.replace(/^https?/i, scheme => scheme.toLowerCase())).catch(
+    (error: unknown) => {
+      logError('link.open', error);
+      showToast("Couldn't open this link.");
+    },
   );
 }
 

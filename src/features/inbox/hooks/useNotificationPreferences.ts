@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
+import { logRejection } from '../../../shared/logging/logError';
 import { useSync } from '../../../shared/session/hooks';
 import { useCachedSource, useIsOffline } from '../../../shared/sync/hooks';
 import { withErrorToast } from '../../../shared/ui';
@@ -17,7 +18,10 @@ export function useNotificationPreferences() {
   const [pendingChanges, setPendingChanges] = useState<PendingChanges>({});
 
   // The resource holds the error of a failed pull.
-  const reload = useCallback(() => void resource.pull().catch(() => undefined), [resource]);
+  const reload = useCallback(
+    () => void resource.pull().catch(logRejection('notificationPreferences.pull')),
+    [resource],
+  );
   useEffect(reload, [reload, isOffline]);
 
   /** Shows the change at once, and reverts it if the request fails. */

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { getUserMessage } from '../../../shared/api/errors';
+import { logError } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { NotificationTarget } from '../../../shared/ports/systemNotifications';
 import { showToast } from '../../../shared/ui';
@@ -7,6 +8,7 @@ import { getDetailRoute, type ItemReference } from '../domain/detailRoute';
 import { useInboxClient } from './useInbox';
 
 function showError(error: unknown): void {
+  logError('inbox.markRead', error);
   showToast(getUserMessage(error));
 }
 

@@ -17,7 +17,8 @@ async function setUpAlerts(permission = 'granted') {
     dismissAllExcept: jest.fn(),
     setBadgeCount: jest.fn(),
   };
-  const createAlerts = () => new Alerts(system, new StoredState(storage, 'state', INITIAL_LOCAL_STATE));
+  const createAlerts = () =>
+    new Alerts(system, new StoredState(storage, 'state', INITIAL_LOCAL_STATE));
   const alerts = createAlerts();
   await alerts.reconcilePage({ items: [existingItem], unreadCount: 1 });
   return { alerts, createAlerts, system, displayedIds };

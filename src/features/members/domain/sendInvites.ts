@@ -1,4 +1,5 @@
 import { ApiError, getUserMessage } from '../../../shared/api/errors';
+import { logError } from '../../../shared/logging/logError';
 import type { Invite } from './invites';
 
 export interface InviteResults {
@@ -18,6 +19,7 @@ export async function sendInvites(
     try {
       results.sentInvites.push(await sendInvite(email));
     } catch (error) {
+      logError('invite.send', error);
       const isAddressRefused = error instanceof ApiError && error.field === 'email';
       results.messages.push(getUserMessage(error));
       results.unsentAddresses.push(...(isAddressRefused ? [email] : addresses.slice(index)));

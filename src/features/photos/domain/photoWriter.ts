@@ -1,5 +1,6 @@
 import type { Size } from '../../../shared/imaging/geometry';
 import { detectImageFormat, type ImageFormat } from '../../../shared/imaging/imageHeader';
+import { logError, logRejection } from '../../../shared/logging/logError';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import type { ImageRenderer, RenderedImage } from '../../../shared/ports/imageRenderer';
 import type { PickedFile } from '../../../shared/ports/pickers';
@@ -75,7 +76,11 @@ export class PhotoWriter {
   private async renderPhoto({ original, edit, overlay }: PhotoInput): Promise<OutputFile> {
     const { uri, name, mime } = original;
     // The server decodes more than a phone does, so an unedited photo is uploaded as it is.
-    if (!edit) return this.renderUnedited(original).catch(() => ({ uri, name, mime }));
+    if (!edit)
+      return this.renderUnedited(original).catch((error: unknown) => {
+        logError('photo.render', error);
+        return { uri, name, mime };
+      });
     const format = getOutputFormat(await this.detectFormat(uri));
     const image = await this.renderer.render({
       uri,
@@ -105,7 +110,9 @@ export class PhotoWriter {
     const photo: LocalFile = { ...file, width: output.width, height: output.height };
     // Without its original a photo can still be sent and edited, so this failure is not fatal.
     if (output.uri !== original.uri)
-      await this.originals.retain(photo, original, edit).catch(console.warn);
+      await this.originals
+        .retain(photo, original, edit)
+        .catch(logRejection('photoOriginals.retain'));
     return [photo];
   }
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { logError } from '../../../shared/logging/logError';
 import type { Camera, CameraDevice, ViewfinderHandle } from '../../../shared/ports/camera';
 import { useServices } from '../../../shared/ports/services';
 import { showToast, withErrorToast } from '../../../shared/ui';
@@ -18,7 +19,8 @@ async function checkAccess(camera: Camera): Promise<CameraAccess> {
     if (!(await camera.requestPermission())) return { devices: [], problem: 'denied' };
     const devices = await camera.listDevices();
     return { devices, problem: devices.length === 0 ? 'absent' : undefined };
-  } catch {
+  } catch (error) {
+    logError('camera.open', error);
     return { devices: [], problem: 'failed' };
   }
 }
@@ -62,7 +64,8 @@ export function useCamera(onCaptured: (uri: string) => void) {
     setIsCapturing(true);
     try {
       onCaptured(await viewfinderRef.current.capturePhoto(flashMode));
-    } catch {
+    } catch (error) {
+      logError('camera.capture', error);
       showToast("The photo wasn't taken. Please try again.");
     } finally {
       setIsCapturing(false);

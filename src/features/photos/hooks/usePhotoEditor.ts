@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { logError } from '../../../shared/logging/logError';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { showToast } from '../../../shared/ui';
 import { removeBlankMarks } from '../domain/markup';
@@ -46,7 +47,8 @@ export function usePhotoEditor(originals: PhotoOriginal[], lockedRatio?: CropRat
       const savedEdit = original.edit ?? createEdit(preview.sourceSize);
       const edit = lockedRatio ? setRatio(savedEdit, lockedRatio) : savedEdit;
       state = { status: 'ready', previewUri: preview.uri, initialEdit: edit, edit };
-    } catch {
+    } catch (error) {
+      logError('photo.decode', error);
       state = { status: 'undecodable' };
     }
     setStates(current => ({ ...current, [original.uri]: state }));
@@ -81,7 +83,8 @@ export function usePhotoEditor(originals: PhotoOriginal[], lockedRatio?: CropRat
     setIsSaving(true);
     try {
       return await writer.writePhotos(await Promise.all(photos.map(createInput)));
-    } catch {
+    } catch (error) {
+      logError('photo.save', error);
       showToast("The photo couldn't be saved. Free up some space and try again.");
       return [];
     } finally {

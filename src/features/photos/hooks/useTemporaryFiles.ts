@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { logRejection } from '../../../shared/logging/logError';
 import { useServices } from '../../../shared/ports/services';
 
 /** Returns a function that registers a temporary file for removal when the component unmounts. */
@@ -11,12 +12,13 @@ export function useTemporaryFiles() {
     trackedUris.current = uris;
     return () => {
       trackedUris.current = undefined;
-      for (const uri of uris) imageRenderer.removeTemporaryFile(uri).catch(console.warn);
+      for (const uri of uris)
+        imageRenderer.removeTemporaryFile(uri).catch(logRejection('temporaryFile.remove'));
     };
   }, [imageRenderer]);
 
   return function trackFile(uri: string): void {
     if (trackedUris.current) trackedUris.current.push(uri);
-    else imageRenderer.removeTemporaryFile(uri).catch(console.warn);
+    else imageRenderer.removeTemporaryFile(uri).catch(logRejection('temporaryFile.remove'));
   };
 }

@@ -14,7 +14,9 @@ function createReadMarkStore(services: CoreServices, sync: SyncClient) {
   async function sendMark(project: ProjectSummary, readAt = '') {
     const { id } = project;
     if (!isReadMarkUnsent(project, readAt) || sentMarks[id] === readAt) return;
-    await unwrapReply(sync.api.POST('/projects/{id}/read', { params: { path: { id } }, body: { readAt } }));
+    await unwrapReply(
+      sync.api.POST('/projects/{id}/read', { params: { path: { id } }, body: { readAt } }),
+    );
     sentMarks[id] = readAt;
   }
 
@@ -41,5 +43,8 @@ export function useReadMarkStore(): ReadMarkStore<ReadMarks> {
 }
 
 export function useUnreadCount(project: ProjectSummary): number {
-  return getUnreadCount(project, useStore(useReadMarkStore().store, marks => marks[project.id]));
+  return getUnreadCount(
+    project,
+    useStore(useReadMarkStore().store, marks => marks[project.id]),
+  );
 }
