@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import type { Database } from './database/database.js';
+import type { BackgroundTasks } from './jobs/backgroundTasks.js';
 import type { MailTransport } from './mail/transport.js';
 import type { Authenticator } from './modules/auth/authenticator.js';
 import type { PushGateway } from './modules/notifications/pushGateway.js';
@@ -23,6 +24,7 @@ export interface Context {
   collectionDefinitions: CollectionDefinitions;
   pageCache: PageCache;
   overviewCache: OverviewCache;
+  backgroundTasks: BackgroundTasks;
   blobStore: BlobStore;
   mailTransport: MailTransport;
   realtime: Realtime;

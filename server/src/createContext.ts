@@ -5,6 +5,7 @@ import { collectionDefinitions } from './collections.js';
 import type { Config } from './config.js';
 import type { Context } from './context.js';
 import { DATABASE_FILE_NAME, openDatabase } from './database/database.js';
+import { BackgroundTasks } from './jobs/backgroundTasks.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { passwordAuthenticator } from './modules/auth/authenticator.js';
 import { createSocketPushGateway } from './modules/notifications/pushGateway.js';
@@ -18,15 +19,17 @@ export function createContext(config: Config, overrides: Partial<Context> = {}):
   mkdirSync(config.dataDirectory, { recursive: true });
   const database =
     overrides.database ?? openDatabase(path.join(config.dataDirectory, DATABASE_FILE_NAME));
+  const logger = overrides.logger ?? pino();
   const realtime = new Realtime();
   return {
     config,
     clock: Date,
-    logger: pino(),
+    logger,
     database,
     collectionDefinitions,
     pageCache: createPageCache(),
     overviewCache: createOverviewCache(),
+    backgroundTasks: new BackgroundTasks(logger),
     blobStore: new DiskBlobStore(config.dataDirectory),
     mailTransport: createSmtpTransport(config),
     realtime,

@@ -41,6 +41,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
       await context.realtime.io.close();
       clearTimeout(timer);
       clearInterval(idleTimer);
+      await context.backgroundTasks.stop();
       context.database.$client.close();
     },
   };

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { RepeatedRequestError } from '../database/write.js';
 import { limits } from '../limits.js';
-import { HttpError } from './errors.js';
+import { createStorageFullError, HttpError } from './errors.js';
 
 /** The shape of the 4xx errors that Express and its body parser raise. */
 const requestErrorSchema = z.object({ status: z.number().min(400).max(499), message: z.string() });
@@ -26,13 +26,7 @@ function toHttpError(error: unknown): HttpError {
       userMessage: "The server couldn't read that request.",
     });
   }
-  if (diskFullErrorSchema.safeParse(error).success) {
-    return new HttpError(507, {
-      code: 'storage_full',
-      message: 'DATA_DIRECTORY has no free space',
-      userMessage: 'The server has run out of storage space. Tell the person who runs it.',
-    });
-  }
+  if (diskFullErrorSchema.safeParse(error).success) return createStorageFullError();
   return new HttpError(500, {
     code: 'internal_error',
     message: 'Unexpected error; the server log has the details',

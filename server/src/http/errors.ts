@@ -57,3 +57,11 @@ export function createDeletedError(resource: string, id: string) {
     userMessage: 'This item was deleted',
   });
 }
+
+export function createStorageFullError() {
+  return new HttpError(507, {
+    code: 'storage_full',
+    message: 'DATA_DIRECTORY has no free space beyond its reserve',
+    userMessage: 'The server has run out of storage space. Tell the person who runs it.',
+  });
+}

@@ -5,5 +5,7 @@ export interface Job {
   name: string;
   /** A cron pattern. */
   schedule: string;
+  /** Gives the job the confirmed time as its clock, so that a wrong clock deletes nothing early. */
+  deletesExpiredData?: true;
   run(context: Context): Promise<void> | void;
 }

@@ -1,22 +1,27 @@
-import { eq, lte } from 'drizzle-orm';
-import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS, type Context } from '../context.js';
+import { and, eq, gt, lte, notInArray, or } from 'drizzle-orm';
+import { getTimestamp, HOUR_MS, MINUTE_MS, type Context } from '../context.js';
 import type { Database } from '../database/database.js';
 import { runWrite, type Write } from '../database/write.js';
 import { collapseLines } from '../pages/layout.js';
+import { deliverMail, MAIL_CONCURRENCY, RETRY_PERIOD_MS } from './delivery.js';
 import { queuedMail, undeliveredMail } from './tables.js';
-import { isPermanentFailure, type MailMessage } from './transport.js';
+import type { MailMessage } from './transport.js';
 
-const DELIVERY_TIMEOUT_MS = DAY_MS;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 export const deliveryStatuses = ['sending', 'delayed', 'failed', 'sent'] as const;
 type DeliveryStatus = (typeof deliveryStatuses)[number];
 
 type QueuedMessage = typeof queuedMail.$inferSelect;
 
-const latestRuns = new WeakMap<Database, Promise<void>>();
+/** The sequence numbers of the messages that are being sent. */
+const sendingSequences = new WeakMap<Database, Set<number>>();
 
 function scheduleRetry(context: Context, { sequence, attemptCount }: QueuedMessage): void {
-  const nextAttemptAt = getTimestamp(context, Math.min(MINUTE_MS * 2 ** attemptCount, HOUR_MS));
+  const nextAttemptAt = getTimestamp(
+    context,
+    Math.min(MINUTE_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS),
+  );
   context.database
     .update(queuedMail)
     .set({ attemptCount: attemptCount + 1, nextAttemptAt })
@@ -34,39 +39,52 @@ function abandonMessage(context: Context, { sequence, referenceId }: QueuedMessa
 }
 
 async function sendMessage(context: Context, message: QueuedMessage): Promise<void> {
-  const { to, subject, text, html, sequence, attemptCount, queuedAt } = message;
-  try {
-    await context.mailTransport.send({ to, subject, text, html });
-  } catch (error) {
-    const isAbandoned =
-      isPermanentFailure(error) || queuedAt <= getTimestamp(context, -DELIVERY_TIMEOUT_MS);
-    context.logger.warn({ err: error, attemptCount, isAbandoned }, 'SMTP delivery failed');
-    if (isAbandoned) abandonMessage(context, message);
-    else scheduleRetry(context, message);
-    return;
+  const outcome = await deliverMail(context, message);
+  if (outcome === 'sent') {
+    context.database.delete(queuedMail).where(eq(queuedMail.sequence, message.sequence)).run();
+  } else if (outcome === 'refused' || message.queuedAt <= getTimestamp(context, -RETRY_PERIOD_MS)) {
+    abandonMessage(context, message);
+  } else {
+    scheduleRetry(context, message);
   }
-  context.database.delete(queuedMail).where(eq(queuedMail.sequence, sequence)).run();
 }
 
-async function sendDueMail(context: Context): Promise<void> {
-  const selectDueMessage = () =>
-    context.database
-      .select()
-      .from(queuedMail)
-      .where(lte(queuedMail.nextAttemptAt, getTimestamp(context)))
-      .orderBy(queuedMail.nextAttemptAt, queuedMail.sequence)
-      .get();
-  for (let message = selectDueMessage(); message; message = selectDueMessage())
-    await sendMessage(context, message);
+function findDueMessage(context: Context, isUrgent: boolean, excludedSequences: Set<number>) {
+  const isDue = or(
+    lte(queuedMail.nextAttemptAt, getTimestamp(context)),
+    // Such a time was written while the clock was ahead.
+    gt(queuedMail.nextAttemptAt, getTimestamp(context, MAX_RETRY_DELAY_MS)),
+  );
+  const isIdle = notInArray(queuedMail.sequence, [...excludedSequences]);
+  return context.database
+    .select()
+    .from(queuedMail)
+    .where(and(eq(queuedMail.isUrgent, isUrgent), isDue, isIdle))
+    .orderBy(queuedMail.nextAttemptAt, queuedMail.sequence)
+    .limit(1)
+    .get();
 }
 
-/** Sends the messages that are due. Runs are sequential, so no message is sent twice. */
-export function flushMailQueue(context: Context): Promise<void> {
-  const run = (latestRuns.get(context.database) ?? Promise.resolve())
-    .then(() => sendDueMail(context))
-    .catch((error: unknown) => context.logger.error({ err: error }, 'The mail queue failed'));
-  latestRuns.set(context.database, run);
-  return run;
+async function sendDueMail(context: Context, isUrgent: boolean): Promise<void> {
+  const sequences = sendingSequences.get(context.database) ?? new Set();
+  sendingSequences.set(context.database, sequences);
+  while (!context.backgroundTasks.shutdownSignal.aborted) {
+    const message = findDueMessage(context, isUrgent, sequences);
+    if (!message) return;
+    sequences.add(message.sequence);
+    await sendMessage(context, message).finally(() => sequences.delete(message.sequence));
+  }
+}
+
+/** Sends the messages that are due. Urgent ones have their own workers, which start first. */
+export async function flushMailQueue(context: Context): Promise<void> {
+  const startWorkers = (isUrgent: boolean) =>
+    Array.from({ length: MAIL_CONCURRENCY }, (_, index) =>
+      context.backgroundTasks.run(`mail/${isUrgent ? 'urgent' : 'ordinary'}/${index}`, () =>
+        sendDueMail(context, isUrgent),
+      ),
+    );
+  await Promise.all([...startWorkers(true), ...startWorkers(false)]);
 }
 
 function clearFailure({ database }: Write, referenceId: string): void {
@@ -74,7 +92,12 @@ function clearFailure({ database }: Write, referenceId: string): void {
 }
 
 /** Stores a message in the write's transaction and sends it after the commit. */
-export function queueMail(write: Write, referenceId: string, message: MailMessage): void {
+export function queueMail(
+  write: Write,
+  referenceId: string,
+  message: MailMessage,
+  { isUrgent = false } = {},
+): void {
   clearFailure(write, referenceId);
   write.database
     .insert(queuedMail)
@@ -82,6 +105,7 @@ export function queueMail(write: Write, referenceId: string, message: MailMessag
       ...message,
       subject: collapseLines(message.subject),
       referenceId,
+      isUrgent,
       queuedAt: write.now,
       nextAttemptAt: write.now,
     })

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { MailAttachment } from './transport.js';
 
 /** Messages that SMTP has not accepted yet. A row is deleted once it is sent. */
 export const queuedMail = sqliteTable(
@@ -11,6 +12,9 @@ export const queuedMail = sqliteTable(
     subject: text().notNull(),
     text: text().notNull(),
     html: text().notNull(),
+    attachments: text({ mode: 'json' }).$type<MailAttachment[]>().notNull().default([]),
+    /** True for a message that its recipient is waiting for, such as a password reset. */
+    isUrgent: integer({ mode: 'boolean' }).notNull().default(false),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: text().notNull(),
     queuedAt: text().notNull(),

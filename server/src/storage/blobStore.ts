@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, rmSync } from 'node:fs';
-import { link, mkdir, open, rename, rm } from 'node:fs/promises';
+import { link, mkdir, open, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 
 export const BLOB_DIRECTORY_NAME = 'blobs';
@@ -15,9 +15,14 @@ export interface BlobStore {
   copy(key: string): Promise<string>;
   getPath(key: string): string;
   remove(key: string): Promise<void>;
+  getDiskSpace(): Promise<{ totalBytes: number; freeBytes: number }>;
 }
 
-async function flushToDisk(filePath: string): Promise<void> {
+export function getBlobPath(blobDirectory: string, key: string): string {
+  return path.join(blobDirectory, key.slice(0, 2), key);
+}
+
+export async function flushToDisk(filePath: string): Promise<void> {
   const handle = await open(filePath, 'r');
   try {
     await handle.sync();
@@ -53,11 +58,16 @@ export class DiskBlobStore implements BlobStore {
   }
 
   getPath(key: string): string {
-    return path.join(this.blobDirectory, key.slice(0, 2), key);
+    return getBlobPath(this.blobDirectory, key);
   }
 
   remove(key: string): Promise<void> {
     return rm(this.getPath(key), { force: true });
+  }
+
+  async getDiskSpace() {
+    const { bsize, blocks, bavail } = await statfs(this.blobDirectory);
+    return { totalBytes: bsize * blocks, freeBytes: bsize * bavail };
   }
 
   private async createBlob(createFile: (blobPath: string) => Promise<void>): Promise<string> {

@@ -95,3 +95,10 @@ export const shareLinks = sqliteTable(
   },
   table => [index('share_links_by_media').on(table.mediaId)],
 );
+
+/** PDFs whose thumbnails are not rendered yet. */
+export const pendingThumbnails = sqliteTable('pending_thumbnails', {
+  mediaId: text()
+    .primaryKey()
+    .references(() => media.id, { onDelete: 'cascade' }),
+});

@@ -16,5 +16,10 @@ export function deleteExpiredCredentials(context: Context): void {
 }
 
 export const accountJobs: Job[] = [
-  { name: 'expired credentials', schedule: '*/15 * * * *', run: deleteExpiredCredentials },
+  {
+    name: 'expired credentials',
+    schedule: '*/15 * * * *',
+    deletesExpiredData: true,
+    run: deleteExpiredCredentials,
+  },
 ];

@@ -10,6 +10,7 @@ import { getUser, serializeUser } from '../auth/users.js';
 import { renderAvatar } from '../images/avatar.js';
 import { removeTemporaryFile } from '../images/temporaryFiles.js';
 import { removeBlobs } from '../media/blobs.js';
+import type { ReceivedFile } from '../media/multipart.js';
 import { findMember } from '../members/access.js';
 import { recordProjectChange } from '../sync/revisions.js';
 
@@ -51,8 +52,11 @@ export function updateProfile(
   });
 }
 
-export async function setAvatar(context: Context, caller: Caller, sourcePath: string) {
-  const avatarPath = await renderAvatar(context, sourcePath);
+export async function setAvatar(context: Context, caller: Caller, file: ReceivedFile) {
+  const avatarPath = await renderAvatar(context, file.temporaryPath, {
+    userId: caller.userId,
+    signal: file.signal,
+  });
   const avatarKey = await context.blobStore
     .store(avatarPath)
     .finally(() => removeTemporaryFile(avatarPath));

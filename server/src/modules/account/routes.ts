@@ -65,9 +65,7 @@ export const accountRoutes = [
     multipartBody: avatarUploadSchema,
     reply: userSchema,
     handle: ({ context, caller, request, response }) =>
-      withReceivedFile({ context, request, response }, ({ temporaryPath }) =>
-        setAvatar(context, caller, temporaryPath),
-      ),
+      withReceivedFile({ context, request, response }, file => setAvatar(context, caller, file)),
   }),
   defineRoute({
     method: 'delete',

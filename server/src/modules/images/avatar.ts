@@ -3,14 +3,19 @@ import type { Context } from '../../context.js';
 import { createValidationError } from '../../http/errors.js';
 import { runDecodingJob } from './decodingQueue.js';
 import { throwDecodingError } from './errors.js';
-import { normalizeImage, openImage, readImageHeader } from './normalization.js';
-import { writeTemporaryFile } from './temporaryFiles.js';
+import { inspectImage, normalizeImage, openImage } from './normalization.js';
+import type { Requester } from './processing.js';
+import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles.js';
 
 const AVATAR_SIDE = 512;
 const IMAGE_EXTENSIONS = new Set(['jpg', 'png', 'webp', 'gif', 'heic']);
 
 /** Renders a square 512-pixel JPEG and returns its temporary path. The caller stores or removes it. */
-export async function renderAvatar(context: Context, sourcePath: string): Promise<string> {
+export async function renderAvatar(
+  context: Context,
+  sourcePath: string,
+  requester: Requester,
+): Promise<string> {
   const type = await fileTypeFromFile(sourcePath);
   if (!type || !IMAGE_EXTENSIONS.has(type.ext)) {
     throw createValidationError(
@@ -19,14 +24,21 @@ export async function renderAvatar(context: Context, sourcePath: string): Promis
       'Choose a photo (JPEG, PNG, WebP, GIF or HEIC).',
     );
   }
-  const header = await readImageHeader(sourcePath, type.mime);
-  const avatar = await runDecodingJob(async () =>
-    openImage(await normalizeImage(sourcePath, header))
+  const source = await inspectImage(sourcePath, type.mime);
+  const request = {
+    ...requester,
+    priority: 'interactive',
+    memoryBytes: source.memoryBytes,
+  } as const;
+  const uprightPath = context.blobStore.createTemporaryPath();
+  const avatar = await runDecodingJob(request, async signal => {
+    await normalizeImage(source, uprightPath, signal);
+    return openImage(uprightPath)
       .resize(AVATAR_SIDE, AVATAR_SIDE)
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })
       .toBuffer()
-      .catch(throwDecodingError),
-  );
+      .catch(throwDecodingError);
+  }).finally(() => removeTemporaryFile(uprightPath));
   return writeTemporaryFile(context, avatar);
 }

@@ -1,15 +1,9 @@
 import type { Context } from '../../context.js';
-import { runDecodingJob } from './decodingQueue.js';
+import { runDecodingJob, type DecodingRequest } from './decodingQueue.js';
 import { throwDecodingError } from './errors.js';
-import { normalizeImage, openImage, readImageHeader } from './normalization.js';
-import { writeTemporaryFile } from './temporaryFiles.js';
-import {
-  decodeForThumbnails,
-  FEED_LONGEST_SIDE,
-  writeThumbnails,
-  type ThumbnailPaths,
-} from './thumbnails.js';
-import { renderPdfPage } from './workerPool.js';
+import { inspectImage, normalizeImage, openImage } from './normalization.js';
+import { createTemporaryFile } from './temporaryFiles.js';
+import { decodeForThumbnails, writeThumbnails, type ThumbnailPaths } from './thumbnails.js';
 
 export interface FileType {
   mime: string;
@@ -24,40 +18,32 @@ export interface ProcessedFile extends FileType {
   thumbnailPaths: ThumbnailPaths | null;
 }
 
-const JPEG_TYPE: FileType = { mime: 'image/jpeg', extension: 'jpg' };
+/** The uploader, and the signal that aborts when they disconnect. */
+export type Requester = Pick<DecodingRequest, 'userId' | 'signal'>;
 
-/** A file is stored even when its thumbnails fail, as they do for a locked PDF. */
-function skipThumbnails(context: Context, { mime }: FileType, error: unknown): null {
-  context.logger.info({ mime, reason: String(error) }, 'The file is stored without thumbnails');
-  return null;
-}
+const JPEG_TYPE: FileType = { mime: 'image/jpeg', extension: 'jpg' };
 
 async function processImage(
   context: Context,
   sourcePath: string,
   type: FileType,
+  requester: Requester,
 ): Promise<ProcessedFile> {
-  const header = await readImageHeader(sourcePath, type.mime);
-  return runDecodingJob(async () => {
-    const content = await normalizeImage(sourcePath, header);
-    // This also proves that bytes which were not re-encoded can be decoded.
-    const feedImage = await decodeForThumbnails(openImage(content)).catch(throwDecodingError);
-    const { width, height } = await openImage(content).metadata();
-    return {
-      ...(header.format === 'heif' ? JPEG_TYPE : type),
-      width,
-      height,
-      contentPath: await writeTemporaryFile(context, content),
-      thumbnailPaths: await writeThumbnails(context, feedImage).catch((error: unknown) =>
-        skipThumbnails(context, type, error),
-      ),
-    };
-  });
-}
-
-function writePdfThumbnails(context: Context, sourcePath: string): Promise<ThumbnailPaths> {
-  return runDecodingJob(async () =>
-    writeThumbnails(context, await renderPdfPage({ sourcePath, longestSide: FEED_LONGEST_SIDE })),
+  const source = await inspectImage(sourcePath, type.mime);
+  const { header, memoryBytes } = source;
+  return runDecodingJob({ ...requester, priority: 'interactive', memoryBytes }, signal =>
+    createTemporaryFile(context, async contentPath => {
+      await normalizeImage(source, contentPath, signal);
+      // This also proves that bytes which were not re-encoded can be decoded.
+      const feedImage = await decodeForThumbnails(openImage(contentPath)).catch(throwDecodingError);
+      const { width, height } = await openImage(contentPath).metadata();
+      const thumbnailPaths = await writeThumbnails(context, feedImage).catch((error: unknown) => {
+        context.logger.info({ reason: String(error) }, 'The photo is stored without thumbnails');
+        return null;
+      });
+      const storedType = header.format === 'heif' ? JPEG_TYPE : type;
+      return { ...storedType, width, height, contentPath, thumbnailPaths };
+    }),
   );
 }
 
@@ -66,13 +52,8 @@ export async function processFile(
   context: Context,
   sourcePath: string,
   type: FileType,
+  requester: Requester,
 ): Promise<ProcessedFile> {
-  if (type.mime.startsWith('image/')) return processImage(context, sourcePath, type);
-  const thumbnailPaths =
-    type.mime === 'application/pdf'
-      ? await writePdfThumbnails(context, sourcePath).catch((error: unknown) =>
-          skipThumbnails(context, type, error),
-        )
-      : null;
-  return { ...type, contentPath: sourcePath, width: null, height: null, thumbnailPaths };
+  if (type.mime.startsWith('image/')) return processImage(context, sourcePath, type, requester);
+  return { ...type, contentPath: sourcePath, width: null, height: null, thumbnailPaths: null };
 }

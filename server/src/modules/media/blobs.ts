@@ -1,11 +1,17 @@
 import { stat } from 'node:fs/promises';
 import type { Context } from '../../context.js';
 import type { BlobKeys, Content } from '../../database/tables/media.js';
+import { assertFreeSpace } from '../../storage/freeSpace.js';
 import type { ProcessedFile } from '../images/processing.js';
 import { removeTemporaryFile } from '../images/temporaryFiles.js';
+import type { ThumbnailPaths } from '../images/thumbnails.js';
 
-export function listBlobKeys({ storageKey, feedThumbnailKey, gridThumbnailKey }: BlobKeys) {
-  return [storageKey, feedThumbnailKey, gridThumbnailKey].filter(key => key !== null);
+export function listBlobKeys({
+  storageKey,
+  feedThumbnailKey,
+  gridThumbnailKey,
+}: Partial<BlobKeys>) {
+  return [storageKey, feedThumbnailKey, gridThumbnailKey].filter(key => typeof key === 'string');
 }
 
 /** Removes blobs that no row refers to. A failure is logged, because it does not affect the write. */
@@ -15,6 +21,10 @@ export async function removeBlobs({ blobStore, logger }: Context, keys: string[]
       .remove(key)
       .catch((error: unknown) => logger.error({ err: error, key }, 'Blob removal failed'));
   }
+}
+
+async function removeTemporaryFiles(paths: (string | undefined)[]): Promise<void> {
+  for (const filePath of paths) if (filePath) await removeTemporaryFile(filePath);
 }
 
 /** Creates the blobs of rows that are not committed yet. */
@@ -37,22 +47,31 @@ export class BlobBatch {
   /** Stores a processed file and its thumbnails. No temporary file of `file` remains. */
   async storeContent(file: ProcessedFile): Promise<Content> {
     const { mime, width, height, contentPath, thumbnailPaths } = file;
-    const store = (filePath: string) => this.track(this.context.blobStore.store(filePath));
+    try {
+      const { size: sizeBytes } = await stat(contentPath);
+      // A converted image can be far larger than its upload.
+      await assertFreeSpace(this.context);
+      const storageKey = await this.storeFile(contentPath);
+      const thumbnailKeys = await this.storeThumbnails(thumbnailPaths);
+      return { mime, width, height, sizeBytes, storageKey, ...thumbnailKeys };
+    } finally {
+      await removeTemporaryFiles([contentPath, thumbnailPaths?.feed, thumbnailPaths?.grid]);
+    }
+  }
+
+  async storeThumbnails(paths: ThumbnailPaths | null): Promise<Omit<BlobKeys, 'storageKey'>> {
     try {
       return {
-        mime,
-        width,
-        height,
-        sizeBytes: (await stat(contentPath)).size,
-        storageKey: await store(contentPath),
-        feedThumbnailKey: thumbnailPaths && (await store(thumbnailPaths.feed)),
-        gridThumbnailKey: thumbnailPaths && (await store(thumbnailPaths.grid)),
+        feedThumbnailKey: paths && (await this.storeFile(paths.feed)),
+        gridThumbnailKey: paths && (await this.storeFile(paths.grid)),
       };
     } finally {
-      for (const filePath of [contentPath, thumbnailPaths?.feed, thumbnailPaths?.grid]) {
-        if (filePath) await removeTemporaryFile(filePath);
-      }
+      await removeTemporaryFiles([paths?.feed, paths?.grid]);
     }
+  }
+
+  storeFile(temporaryPath: string): Promise<string> {
+    return this.track(this.context.blobStore.store(temporaryPath));
   }
 
   async copyBlobs(source: BlobKeys): Promise<BlobKeys> {

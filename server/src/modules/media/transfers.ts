@@ -17,6 +17,7 @@ import { assertNotArchived, requireActiveMember, type Member } from '../members/
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch, listBlobKeys, removeBlobs } from './blobs.js';
+import { queueThumbnails } from './pdfThumbnails.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
 import { assertNotLocked } from './service.js';
@@ -128,9 +129,12 @@ export async function transferMedia(
         );
       }
       const fields = { ...getTargetFields(write, row, transfer), ...keys };
-      return transfer.mode === 'copy'
-        ? insertCopy(write, caller, row, fields)
-        : moveRow(write, row, fields);
+      const file =
+        transfer.mode === 'copy'
+          ? insertCopy(write, caller, row, fields)
+          : moveRow(write, row, fields);
+      queueThumbnails(write, file);
+      return file;
     });
   });
   if (transfer.mode === 'move') await removeBlobs(context, listBlobKeys(source));

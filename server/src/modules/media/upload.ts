@@ -12,6 +12,7 @@ import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
 import type { ReceivedFile } from './multipart.js';
+import { queueThumbnails } from './pdfThumbnails.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
 
 export function getMediaKind(mime: string): MediaRow['kind'] {
@@ -43,7 +44,10 @@ export async function uploadMedia(
   } = fields;
   authorizeUpload(context, caller, fields);
   const type = await detectFileType(file.temporaryPath, fileName);
-  const processedFile = await processFile(context, file.temporaryPath, type);
+  const processedFile = await processFile(context, file.temporaryPath, type, {
+    userId: caller.userId,
+    signal: file.signal,
+  });
   return BlobBatch.run(context, async batch => {
     const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
@@ -62,6 +66,7 @@ export async function uploadMedia(
         isUnclaimed: isAttachment,
         isListed: !isAttachment,
       });
+      queueThumbnails(write, row);
       return serializeMedia(row);
     });
   });

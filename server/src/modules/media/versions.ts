@@ -17,6 +17,7 @@ import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
 import type { ReceivedFile } from './multipart.js';
+import { queueThumbnails } from './pdfThumbnails.js';
 import { updateMediaRow } from './rows.js';
 import {
   mediaVersionSchema,
@@ -68,7 +69,10 @@ export async function addVersion(
       'A new version must be a PDF, an Office file or text.',
     );
   }
-  const processedFile = await processFile(context, file.temporaryPath, type);
+  const processedFile = await processFile(context, file.temporaryPath, type, {
+    userId: caller.userId,
+    signal: file.signal,
+  });
   return BlobBatch.run(context, async batch => {
     const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
@@ -82,6 +86,7 @@ export async function addVersion(
         revisedBy: caller.userId,
         revisedAt: write.now,
       });
+      queueThumbnails(write, document);
       const readers = document.isListed ? listMembers(write, document.projectId) : [];
       notifyUsers(
         write,

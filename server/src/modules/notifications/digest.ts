@@ -1,7 +1,9 @@
 import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import { DateTime } from 'luxon';
+import pLimit from 'p-limit';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
 import { notifications } from '../../database/tables/notifications.js';
+import { deliverMail, MAIL_CONCURRENCY, RETRY_PERIOD_MS } from '../../mail/delivery.js';
 import type { MailMessage } from '../../mail/transport.js';
 import { renderHtml, renderText } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
@@ -59,6 +61,7 @@ function postponeNextDigest(context: Context, userId: string): void {
  * never holds an item that the recipient read or lost access to during an SMTP outage.
  */
 async function sendDigest(context: Context, userId: string): Promise<void> {
+  if (context.backgroundTasks.shutdownSignal.aborted) return;
   const isDue = lte(notifications.emailCheckAt, getTimestamp(context));
   const rows = selectNotifications(context, and(eq(notifications.userId, userId), isDue))
     .limit(MAX_BATCH_SIZE)
@@ -71,11 +74,10 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
   // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
   const oldestAgeMs = context.clock.now() - Date.parse(items.at(-1)!.createdAt);
   setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));
-  try {
-    await context.mailTransport.send(composeDigest(context, email, items));
-  } catch (error) {
-    context.logger.warn({ err: error, userId }, 'SMTP delivery of a digest failed');
-    return;
+  if ((await deliverMail(context, composeDigest(context, email, items))) === 'failed') {
+    const cutoff = getTimestamp(context, -EMAIL_DELAY_MS - RETRY_PERIOD_MS);
+    const expiredIds = items.filter(item => item.createdAt <= cutoff).map(item => item.id);
+    return setEmailCheck(context, expiredIds, null);
   }
   setEmailCheck(context, ids, null);
   postponeNextDigest(context, userId);
@@ -88,5 +90,6 @@ export async function sendDueDigests(context: Context): Promise<void> {
     .from(notifications)
     .where(lte(notifications.emailCheckAt, getTimestamp(context)))
     .all();
-  for (const userId of new Set(dueRows.map(row => row.userId))) await sendDigest(context, userId);
+  const userIds = new Set(dueRows.map(row => row.userId));
+  await pLimit(MAIL_CONCURRENCY).map(userIds, userId => sendDigest(context, userId));
 }

@@ -1,4 +1,6 @@
 import type { Job } from '../../jobs/job.js';
 import { purgeExpiredItems } from './purge.js';
 
-export const trashJobs: Job[] = [{ name: 'purge', schedule: '0 3 * * *', run: purgeExpiredItems }];
+export const trashJobs: Job[] = [
+  { name: 'purge', schedule: '0 3 * * *', deletesExpiredData: true, run: purgeExpiredItems },
+];

@@ -8,7 +8,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Check that the server can read its database */
+        /** Check the server. 204 means healthy, and 200 that uploads are refused for lack of space */
         get: {
             parameters: {
                 query?: never;
@@ -19,11 +19,13 @@ export interface paths {
             requestBody?: never;
             responses: {
                 /** @description Success */
-                204: {
+                200: {
                     headers: {
                         [name: string]: unknown;
                     };
-                    content?: never;
+                    content: {
+                        "application/json": unknown;
+                    };
                 };
                 /** @description Error */
                 default: {

@@ -23,7 +23,9 @@ export function requestPasswordReset(context: Context, email: string): void {
     const tokenHash = hashToken(token);
     const expiresAt = getTimestamp(write, RESET_TOKEN_LIFETIME_MS);
     write.database.insert(passwordResets).values({ tokenHash, userId: user.id, expiresAt }).run();
-    queueMail(write, tokenHash, createResetMail(write.config, { email, name: user.name }, token));
+    queueMail(write, tokenHash, createResetMail(write.config, { email, name: user.name }, token), {
+      isUrgent: true,
+    });
   });
 }
 

@@ -6,6 +6,7 @@ import {
   createPdf,
   getCornerColors,
   HEIC_BYTES,
+  REQUESTER,
   setUpProcessing,
   UPRIGHT_CORNERS,
 } from './fixtures.js';
@@ -16,7 +17,7 @@ test.each([
 ])('%s becomes an upright JPEG of 512 × 512 pixels', async (_, createBytes) => {
   const { context, writeSource } = await setUpProcessing();
 
-  const avatarPath = await renderAvatar(context, writeSource(await createBytes()));
+  const avatarPath = await renderAvatar(context, writeSource(await createBytes()), REQUESTER);
 
   const metadata = await sharp(avatarPath).metadata();
   expect(metadata).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
@@ -26,7 +27,9 @@ test.each([
 test('a file that is not an image is refused', async () => {
   const { context, writeSource } = await setUpProcessing();
 
-  await expect(renderAvatar(context, writeSource(await createPdf()))).rejects.toMatchObject({
+  await expect(
+    renderAvatar(context, writeSource(await createPdf()), REQUESTER),
+  ).rejects.toMatchObject({
     status: 400,
     details: { userMessage: 'Choose a photo (JPEG, PNG, WebP, GIF or HEIC).' },
   });

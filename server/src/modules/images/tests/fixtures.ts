@@ -18,6 +18,8 @@ export const GPS_EXIF = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 36/1 0
  */
 export const HEIC_BYTES = readFileSync(new URL('quadrants.heic', import.meta.url));
 
+export const REQUESTER = { userId: 'dana' };
+
 const COLOR_NAMES = { 100: 'red', '010': 'lime', '001': 'blue', 110: 'yellow', 111: 'white' };
 
 export function createPattern(width = 120, height = 80) {
@@ -47,8 +49,8 @@ export function createAnimation() {
 }
 
 /** Returns a PNG whose header declares the size, without the pixels. */
-export async function createOversizedPng(width, height) {
-  const png = await createPattern().png().toBuffer();
+export async function createOversizedPng(width, height, options = {}) {
+  const png = await createPattern().png(options).toBuffer();
   png.writeUInt32BE(width, 16);
   png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
@@ -89,6 +91,6 @@ export async function setUpProcessing() {
     writeSource,
     listTemporaryFiles: () => readdirSync(temporaryDirectory),
     processBytes: async bytes =>
-      processFile(context, writeSource(bytes), await detectFileType(sourcePath, 'file')),
+      processFile(context, writeSource(bytes), await detectFileType(sourcePath, 'file'), REQUESTER),
   };
 }
