@@ -6,7 +6,7 @@ import { startTestServer } from '../testing/testServer.js';
 import { personalRoutes, projectCases, publicRoutes } from './routeCases.js';
 import { arrangeCase, operations, sendRequest, setUpRoutes } from './routeFixture.js';
 
-function describeCase({ route, item, relation = 'of another member', body, targetRole }) {
+function formatCaseName({ route, item, relation = 'of another member', body, targetRole }) {
   const details = [
     item && `${item} ${relation}`,
     typeof body === 'object' && JSON.stringify(body),
@@ -15,7 +15,7 @@ function describeCase({ route, item, relation = 'of another member', body, targe
   return [route, ...details].filter(Boolean).join(', ');
 }
 
-const nameCases = cases => cases.map(routeCase => [describeCase(routeCase), routeCase]);
+const nameCases = cases => cases.map(routeCase => [formatCaseName(routeCase), routeCase]);
 
 test('every route in openapi.json has an authorization case', () => {
   const coveredRoutes = new Set([

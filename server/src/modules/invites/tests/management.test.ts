@@ -81,9 +81,9 @@ test('demoting a Pro revokes only the invites that they sent', async () => {
   const secondPro = createTestUser(server, 'Lena Torres');
   addMember(secondPro, 'pro');
   await createInvite('revoked@example.com', 'client', secondPro);
-  await createInvite('kept@example.com');
+  await createInvite('pending@example.com');
   await pro.patch(`${projectPath}/members/${secondPro.id}`, { role: 'team' }).expect(200);
-  expect(await listInvites()).toMatchObject([{ email: 'kept@example.com' }]);
+  expect(await listInvites()).toMatchObject([{ email: 'pending@example.com' }]);
 });
 
 test("removing a Pro invalidates only the link that they shared to another Pro's invite", async () => {
