@@ -14,6 +14,7 @@ const moduleOrder = [
   'auth',
   'members',
   'sync',
+  'writes',
   // Subjects that features share
   'labels',
   'notifications',

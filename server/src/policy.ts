@@ -29,6 +29,8 @@ const permissions = {
   editTask: { pro: 'any', team: 'any', client: 'own' },
   assignTask: { pro: 'any', team: 'any', client: 'none' },
   setVisibility: { pro: 'any', team: 'own', client: 'none' },
+  /** Show to everyone an item that a Pro hid, or that holds other people's team-only content. */
+  widenLockedAudience: { pro: 'any', team: 'none', client: 'none' },
   changeTaskStatus: { pro: 'any', team: 'any', client: 'assigned' },
   approveSelection: { pro: 'any', team: 'assigned', client: 'assigned' },
   reopenSelection: { pro: 'any', team: 'any', client: 'none' },

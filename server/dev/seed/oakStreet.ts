@@ -62,7 +62,7 @@ async function seedSelections(demo: DemoProject, { dana, priya }: People): Promi
       { name: 'White subway', detail: 'Included' },
     ],
   });
-  approveOption(demo.context, priya, tile.id, tile.options[0]!.id);
+  approveOption(demo.context, priya, tile.id, { optionId: tile.options[0]!.id });
 
   demo.setTime(3);
   const [quartzId, soapstoneId, woodId] = await demo.uploadPhotos(

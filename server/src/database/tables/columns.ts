@@ -34,3 +34,13 @@ export function createAttachmentColumns() {
     teamMediaIds: createStringListColumn(),
   };
 }
+
+/** When the user acted, by the phone's clock. `createdAt` is the arrival. */
+export function createPerformedAtColumn() {
+  return text().notNull();
+}
+
+/** True for a team-only row that only a Pro can show to everyone. */
+export function createAudienceLockColumn() {
+  return integer({ mode: 'boolean' }).notNull().default(false);
+}

@@ -1,6 +1,11 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
-import { createAttachmentColumns, createStringListColumn, createSyncedColumns } from './columns.js';
+import {
+  createAttachmentColumns,
+  createPerformedAtColumn,
+  createStringListColumn,
+  createSyncedColumns,
+} from './columns.js';
 
 export const comments = sqliteTable(
   'comments',
@@ -14,6 +19,7 @@ export const comments = sqliteTable(
       .references(() => users.id),
     text: text().notNull(),
     mentionedUserIds: createStringListColumn(),
+    performedAt: createPerformedAtColumn(),
     editedAt: text(),
   },
   table => [

@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
-import { createSyncedColumns } from './columns.js';
+import { createAudienceLockColumn, createSyncedColumns } from './columns.js';
 
 export const parentTypes = ['post', 'task', 'comment'] as const;
 export type ParentType = (typeof parentTypes)[number];
@@ -39,8 +39,9 @@ export const media = sqliteTable(
     revisedAt: text(),
     /** True for an attachment that no post, task or comment has claimed. */
     isUnclaimed: integer({ mode: 'boolean' }).notNull().default(false),
-    /** True for the photo of a decision, which is never deleted, moved or replaced. */
+    /** True for a file that a decision keeps, which is never deleted, moved or hidden. */
     isLocked: integer({ mode: 'boolean' }).notNull().default(false),
+    isAudienceLocked: createAudienceLockColumn(),
     /** The item that claimed the attachment. */
     parentType: text({ enum: parentTypes }),
     parentId: text(),

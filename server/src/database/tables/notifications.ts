@@ -10,6 +10,7 @@ export const notificationKinds = [
   'overdue',
   'comment',
   'decision',
+  'reopened',
   'completed',
   'document_version',
 ] as const;

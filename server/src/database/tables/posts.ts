@@ -1,7 +1,13 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
-import { createAttachmentColumns, createStringListColumn, createSyncedColumns } from './columns.js';
+import {
+  createAttachmentColumns,
+  createAudienceLockColumn,
+  createPerformedAtColumn,
+  createStringListColumn,
+  createSyncedColumns,
+} from './columns.js';
 
 export const posts = sqliteTable(
   'posts',
@@ -16,6 +22,8 @@ export const posts = sqliteTable(
     categoryId: text().notNull(),
     mentionedUserIds: createStringListColumn(),
     commentCount: integer().notNull().default(0),
+    isAudienceLocked: createAudienceLockColumn(),
+    performedAt: createPerformedAtColumn(),
     editedAt: text(),
   },
   table => [

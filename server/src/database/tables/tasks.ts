@@ -1,7 +1,13 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
-import { createAttachmentColumns, createStringListColumn, createSyncedColumns } from './columns.js';
+import {
+  createAttachmentColumns,
+  createAudienceLockColumn,
+  createPerformedAtColumn,
+  createStringListColumn,
+  createSyncedColumns,
+} from './columns.js';
 
 export const taskTypes = ['task', 'selection', 'punch'] as const;
 export const taskStatuses = ['open', 'in_progress', 'done'] as const;
@@ -13,12 +19,40 @@ export interface SelectionOption {
   mediaId: string | null;
 }
 
-/** An approval, with the option and the approver's name as they were at that time. */
-export interface Decision extends SelectionOption {
+/** What the approver chose. */
+export interface Answer extends Omit<SelectionOption, 'id'> {
   optionId: string;
+}
+
+/** The version of an attached document that a decision keeps. */
+export interface KeptDocument {
+  mediaId: string;
+  versionNumber: number;
+  fileName: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+/** An answer, with the offer and the names as they were at that time. It never changes. */
+export interface Decision extends Answer {
+  id: string;
+  title: string;
+  notes: string | null;
+  roomId: string | null;
+  roomName: string | null;
+  mediaIds: string[];
+  documents: KeptDocument[];
   decidedBy: string;
   decidedByName: string;
   decidedAt: string;
+  receivedAt: string;
+}
+
+export interface Reopening {
+  decisionId: string;
+  reopenedBy: string;
+  reopenedByName: string;
+  reopenedAt: string;
 }
 
 export const tasks = sqliteTable(
@@ -39,6 +73,9 @@ export const tasks = sqliteTable(
     roomId: text(),
     options: text({ mode: 'json' }).$type<SelectionOption[]>().notNull(),
     decisions: text({ mode: 'json' }).$type<Decision[]>().notNull(),
+    reopenings: text({ mode: 'json' }).$type<Reopening[]>().notNull().default([]),
+    isAudienceLocked: createAudienceLockColumn(),
+    performedAt: createPerformedAtColumn(),
     commentCount: integer().notNull().default(0),
     createdBy: text()
       .notNull()

@@ -4,6 +4,7 @@ import { parentCollections, type Row } from '../../database/tables/collections.j
 import type { MediaRow, ParentType } from '../../database/tables/media.js';
 import { canRead, type Role } from '../../policy.js';
 import { findRow } from '../sync/rows.js';
+import { mergeList } from '../writes/lists.js';
 
 export type ParentRow<Type extends ParentType = ParentType> = Row<(typeof parentCollections)[Type]>;
 
@@ -23,6 +24,7 @@ const parentDefinitions: { [Type in ParentType]: ParentDefinition<Type> } = {
   task: {
     listMediaIds: ({ mediaIds, options, decisions }) => [
       ...mediaIds,
+      ...decisions.flatMap(decision => decision.mediaIds),
       ...[...options, ...decisions].flatMap(choice => choice.mediaId ?? []),
     ],
     getLabelIds: ({ roomId }) => ({ roomId, categoryId: null }),
@@ -44,11 +46,19 @@ export function getReadableMediaIds(parent: MediaLists, role: Role): string[] {
   return parent.mediaIds.filter(mediaId => !isMediaHidden(parent, mediaId, role));
 }
 
-/** Returns the edited list with the references that were hidden from the editor, which remain. */
-export function mergeMediaIds(parent: MediaLists, editedIds: string[] | undefined, role: Role) {
-  if (!editedIds) return parent.mediaIds;
-  const hiddenIds = parent.mediaIds.filter(mediaId => isMediaHidden(parent, mediaId, role));
-  return [...new Set([...editedIds, ...hiddenIds])];
+interface MediaEdit {
+  mediaIds?: string[];
+  base?: { mediaIds?: string[] };
+}
+
+/** Applies an edit's additions and removals. Without `base`, the author saw what `role` can read. */
+export function mergeMediaIds(parent: MediaLists, { mediaIds, base }: MediaEdit, role: Role) {
+  if (!mediaIds) return parent.mediaIds;
+  return mergeList({
+    base: base?.mediaIds ?? getReadableMediaIds(parent, role),
+    edited: mediaIds,
+    current: parent.mediaIds,
+  });
 }
 
 /** Returns every file that an item lists, including the photos of options and decisions. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/fields.js';
+import { idSchema, visibilitySchema } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 
 export const ATTACHMENT_LIMIT_MESSAGE = `You can attach up to ${limits.attachedPhotoCount} photos and ${limits.attachedDocumentCount} documents.`;
@@ -8,3 +8,9 @@ export const mediaIdsSchema = z
   .array(idSchema)
   .max(limits.attachedPhotoCount + limits.attachedDocumentCount, ATTACHMENT_LIMIT_MESSAGE)
   .overwrite(mediaIds => [...new Set(mediaIds)]);
+
+/** The values of a post or comment that the author of an edit saw. */
+export const messageBaseSchema = z
+  .object({ visibility: visibilitySchema, text: z.string(), mediaIds: z.array(idSchema) })
+  .partial()
+  .meta({ id: 'MessageBase' });

@@ -4,8 +4,9 @@ import { createTextSchema, idSchema, timestampSchema } from '../../http/fields.j
 import { limits } from '../../limits.js';
 import type { Role } from '../../policy.js';
 import { getReadableMediaIds } from '../attachments/parents.js';
-import { mediaIdsSchema } from '../attachments/schemas.js';
+import { mediaIdsSchema, messageBaseSchema } from '../attachments/schemas.js';
 import { mentionedUserIdsSchema } from '../members/mentions.js';
+import { performedAtSchema } from '../writes/performedAt.js';
 
 const parentFields = { parentType: z.enum(['post', 'task']), parentId: idSchema };
 
@@ -18,6 +19,7 @@ export const commentSchema = z
     text: z.string(),
     mediaIds: z.array(idSchema),
     mentionedUserIds: z.array(idSchema),
+    performedAt: timestampSchema,
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
   })
@@ -27,6 +29,8 @@ const commentFieldsSchema = z.object({
   text: createTextSchema('A comment', limits.commentTextLength),
   mediaIds: mediaIdsSchema.optional(),
   mentionedUserIds: mentionedUserIdsSchema.optional(),
+  base: messageBaseSchema.optional(),
+  performedAt: performedAtSchema,
 });
 
 export const createCommentSchema = commentFieldsSchema
@@ -48,6 +52,7 @@ export function serializeComment(row: CommentRow, role: Role): Comment {
     text: row.text,
     mediaIds: getReadableMediaIds(row, role),
     mentionedUserIds: row.mentionedUserIds,
+    performedAt: row.performedAt,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
   };

@@ -9,12 +9,15 @@ import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
+import { assertNotBlankForClients } from '../attachments/messages.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
 import { loadWritableRow } from '../sync/access.js';
 import { findRow, insertRow, updateRow } from '../sync/rows.js';
+import { assertAudienceNotWidened } from '../writes/audience.js';
+import { resolvePerformedAt } from '../writes/performedAt.js';
 import {
   serializeComment,
   type Comment,
@@ -25,6 +28,16 @@ import {
 function createNotice(comment: CommentRow): Omit<Notice, 'kind'> {
   const { id, parentType, parentId, projectId, visibility } = comment;
   return { refType: parentType, item: { id: parentId, projectId, visibility }, commentId: id };
+}
+
+/** Keeps the owner of a team-only item from showing someone else's comment to everyone. */
+function lockParentAudience(write: Write, comment: CommentRow): void {
+  if (comment.visibility !== 'team') return;
+  const [creatorId] = listParentOwnerIds(write, comment);
+  if (comment.authorId === creatorId) return;
+  const collection = parentCollections[comment.parentType];
+  const parent = findRow(write, collection, comment.parentId)!;
+  if (!parent.isAudienceLocked) updateRow(write, collection, parent, { isAudienceLocked: true });
 }
 
 /** Validates a saved comment, links its files and applies its mentions. */
@@ -47,7 +60,10 @@ function completeCommentWrite(
     comment.mentionedUserIds,
     previous?.mentionedUserIds,
   );
-  return serializeComment(linkMedia(write, member, 'comment', comment, previous), member.role);
+  const linkedComment = linkMedia(write, member, 'comment', comment, previous);
+  assertNotBlankForClients(linkedComment, previous);
+  lockParentAudience(write, comment);
+  return serializeComment(linkedComment, member.role);
 }
 
 function addToCommentCount(
@@ -98,6 +114,7 @@ export function createComment(
       parentId,
     );
     if (parent.projectId !== projectId) throw createNotFoundError(parentType, parentId);
+    assertAudienceNotWidened(parent, input);
     const comment = insertRow(write, 'comments', {
       id,
       projectId,
@@ -110,6 +127,7 @@ export function createComment(
       mentionedUserIds,
       visibility: parent.visibility,
       isListed: true,
+      performedAt: resolvePerformedAt(write, input.performedAt),
     });
     const reply = completeCommentWrite(write, member, comment);
     addToCommentCount(write, comment, 1);
@@ -127,11 +145,13 @@ export function updateComment(
   commentId: string,
   input: UpdateCommentInput,
 ): Comment {
+  const { base: _base, performedAt, ...content } = input;
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'comments', commentId);
     authorize(member, 'editText', { ownerId: row.authorId });
-    const edits = { ...input, mediaIds: mergeMediaIds(row, input.mediaIds, member.role) };
-    const editedAt = hasEdits(row, edits) ? write.now : undefined;
+    assertAudienceNotWidened(row, input);
+    const edits = { ...content, mediaIds: mergeMediaIds(row, input, member.role) };
+    const editedAt = hasEdits(row, edits) ? resolvePerformedAt(write, performedAt) : undefined;
     const comment = updateRow(write, 'comments', row, { ...edits, editedAt });
     return completeCommentWrite(write, member, comment, row);
   });

@@ -6,6 +6,7 @@ import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { assertLabelsExist } from '../labels/rows.js';
 import { loadWritableRow } from '../sync/access.js';
+import { resolveAudienceLock } from '../writes/audience.js';
 import { preserveExtension } from './fileNames.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type UpdateMediaInput } from './schemas.js';
@@ -15,7 +16,7 @@ export function assertNotLocked({ id, isLocked }: MediaRow): void {
     throw createConflictError(
       'file_locked',
       `File "${id}" belongs to a decision`,
-      'This photo is part of an approved selection, so it stays as it is.',
+      'This file is part of an approved selection, so it stays as it is.',
     );
   }
 }
@@ -47,8 +48,11 @@ export function updateMedia(
     }
     // Hiding a decision's photo would take it from the client who approved it.
     if (visibility === 'team' && row.visibility === 'everyone') assertNotLocked(row);
+    const isAudienceLocked = resolveAudienceLock(member, row, input);
     const fileName = input.fileName && preserveExtension(row.fileName, input.fileName);
-    return serializeMedia(updateMediaRow(write, row, { fileName, roomId, categoryId, visibility }));
+    return serializeMedia(
+      updateMediaRow(write, row, { fileName, roomId, categoryId, visibility, isAudienceLocked }),
+    );
   });
 }
 

@@ -16,6 +16,7 @@ import { loadReadableRow, loadWritableRow } from '../sync/access.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
+import { isVersionKeptForClients } from './keptVersions.js';
 import type { ReceivedFile } from './multipart.js';
 import { queueThumbnails } from './pdfThumbnails.js';
 import { updateMediaRow } from './rows.js';
@@ -26,7 +27,6 @@ import {
   type MediaVersion,
   type VersionFields,
 } from './schemas.js';
-import { assertNotLocked } from './service.js';
 import { getMediaKind } from './upload.js';
 
 function getCurrentVersion(row: MediaRow): MediaVersionRow {
@@ -41,7 +41,6 @@ function getCurrentVersion(row: MediaRow): MediaVersionRow {
 function authorizeNewVersion(context: Context, caller: Caller, mediaId: string): MediaRow {
   const { row, member } = loadWritableRow(context, caller.userId, 'media', mediaId);
   authorize(member, 'manageItem', { ownerId: row.uploaderId });
-  assertNotLocked(row);
   if (row.kind !== 'document') {
     throw createConflictError(
       'not_a_document',
@@ -124,7 +123,8 @@ export function loadVersion(
   if (versionNumber === undefined || versionNumber === row.versionNumber) {
     return getCurrentVersion(row);
   }
-  authorize(member, 'readVersionHistory');
+  if (!isVersionKeptForClients(context, row, versionNumber))
+    authorize(member, 'readVersionHistory');
   const version = context.database
     .select()
     .from(mediaVersions)

@@ -19,6 +19,7 @@ const EMAILED_KINDS: NotificationKind[] = [
   'due_soon',
   'overdue',
   'decision',
+  'reopened',
 ];
 
 export interface Notice {

@@ -59,10 +59,12 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
       return [itemName, ' is overdue'];
     case 'decision': {
       const task = item.type === 'task' ? item.row : undefined;
-      const decision = task?.decisions.findLast(({ decidedAt }) => decidedAt <= row.createdAt);
+      const decision = task?.decisions.findLast(({ receivedAt }) => receivedAt <= row.createdAt);
       const option = emphasize(decision?.name ?? 'an option');
-      return [actor, ' approved ', option, ' for ', task?.title ?? ''];
+      return [actor, ' approved ', option, ' for ', decision?.title ?? ''];
     }
+    case 'reopened':
+      return [actor, ' reopened ', itemName];
     case 'completed':
       return [actor, ' completed ', itemName];
     case 'document_version':

@@ -9,8 +9,9 @@ import {
 import { limits } from '../../limits.js';
 import type { Role } from '../../policy.js';
 import { getReadableMediaIds } from '../attachments/parents.js';
-import { mediaIdsSchema } from '../attachments/schemas.js';
+import { mediaIdsSchema, messageBaseSchema } from '../attachments/schemas.js';
 import { mentionedUserIdsSchema } from '../members/mentions.js';
+import { performedAtSchema } from '../writes/performedAt.js';
 
 export const postSchema = z
   .object({
@@ -23,7 +24,9 @@ export const postSchema = z
     mediaIds: z.array(idSchema),
     mentionedUserIds: z.array(idSchema),
     visibility: visibilitySchema,
+    isAudienceLocked: z.boolean().describe('Whether only a Pro can show it to everyone'),
     commentCount: z.int(),
+    performedAt: timestampSchema,
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
   })
@@ -36,12 +39,16 @@ const postFieldsSchema = z.object({
   mediaIds: mediaIdsSchema.optional(),
   mentionedUserIds: mentionedUserIdsSchema.optional(),
   visibility: visibilitySchema.optional(),
+  performedAt: performedAtSchema,
 });
 
 export const createPostSchema = postFieldsSchema
   .extend({ id: idSchema.optional() })
   .meta({ id: 'CreatePost' });
-export const updatePostSchema = postFieldsSchema.partial().meta({ id: 'UpdatePost' });
+export const updatePostSchema = postFieldsSchema
+  .extend({ base: messageBaseSchema })
+  .partial()
+  .meta({ id: 'UpdatePost' });
 
 export type Post = z.infer<typeof postSchema>;
 export type CreatePostInput = z.infer<typeof createPostSchema>;
@@ -58,7 +65,9 @@ export function serializePost(row: PostRow, role: Role): Post {
     mediaIds: getReadableMediaIds(row, role),
     mentionedUserIds: row.mentionedUserIds,
     visibility: row.visibility,
+    isAudienceLocked: row.isAudienceLocked,
     commentCount: row.commentCount,
+    performedAt: row.performedAt,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
   };

@@ -7,12 +7,15 @@ import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
+import { assertNotBlankForClients } from '../attachments/messages.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { assertLabelsExist } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow, updateRow } from '../sync/rows.js';
+import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
+import { resolvePerformedAt } from '../writes/performedAt.js';
 import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
 
 /** Validates a saved post, links its files and applies its mentions. */
@@ -30,7 +33,9 @@ function completePostWrite(write: Write, member: Member, post: PostRow, previous
     post.mentionedUserIds,
     previous?.mentionedUserIds,
   );
-  return serializePost(linkMedia(write, member, 'post', post, previous), member.role);
+  const linkedPost = linkMedia(write, member, 'post', post, previous);
+  assertNotBlankForClients(linkedPost, previous);
+  return serializePost(linkedPost, member.role);
 }
 
 /** Updates a post together with the comments and attachments that follow it. */
@@ -69,6 +74,7 @@ export function createPost(
       mentionedUserIds,
       visibility,
       isListed: true,
+      performedAt: resolvePerformedAt(write, input.performedAt),
     });
     return completePostWrite(write, member, post);
   });
@@ -80,16 +86,18 @@ export function updatePost(
   postId: string,
   input: UpdatePostInput,
 ): Post {
-  const { visibility, ...content } = input;
+  const { visibility, base: _base, performedAt, ...content } = input;
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'posts', postId);
     const hasContent = Object.keys(content).length > 0;
     if (hasContent || !visibility) authorize(member, 'editText', { ownerId: row.authorId });
     if (visibility) authorize(member, 'setVisibility', { ownerId: row.authorId });
     assertLabelsExist(write, row.projectId, content);
-    const edits = { ...content, mediaIds: mergeMediaIds(row, content.mediaIds, member.role) };
-    const editedAt = hasEdits(row, edits) ? write.now : undefined;
-    const post = updatePostRow(write, row, { ...edits, visibility, editedAt });
+    assertAudienceNotWidened(row, input);
+    const isAudienceLocked = resolveAudienceLock(member, row, input);
+    const edits = { ...content, mediaIds: mergeMediaIds(row, input, member.role) };
+    const editedAt = hasEdits(row, edits) ? resolvePerformedAt(write, performedAt) : undefined;
+    const post = updatePostRow(write, row, { ...edits, visibility, isAudienceLocked, editedAt });
     return completePostWrite(write, member, post, row);
   });
 }

@@ -1,25 +1,28 @@
 import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import { isApproved } from '../tasks/selections.js';
+import { formatApproval, formatReopening } from './decisionText.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
 import { colors } from './styles.js';
 
-function formatTitle(task: TaskRow): string {
-  return `#${task.number} ${task.title}${task.visibility === 'team' ? ' (team only)' : ''}`;
+function formatTitle(task: TaskRow, title = task.title): string {
+  return `#${task.number} ${title}${task.visibility === 'team' ? ' (team only)' : ''}`;
 }
 
 function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
   const { formatter } = data;
   const isLatest = decision === task.decisions.at(-1);
-  const approval = `Approved by ${decision.decidedByName} on ${formatter.formatDateTime(decision.decidedAt)}`;
+  const facts = [
+    decision.roomName,
+    formatApproval(formatter, decision),
+    formatReopening(formatter, task, decision),
+  ];
   return {
-    title: formatTitle(task),
+    title: formatTitle(task, decision.title),
     lines: [
       { text: [decision.name, decision.detail].filter(Boolean).join(' · '), style: 'body' },
-      {
-        text: [formatter.getName(task.roomId), approval].filter(Boolean).join(' · '),
-        style: 'detail',
-      },
+      ...(decision.notes ? [{ text: decision.notes, style: 'detail' as const }] : []),
+      { text: facts.filter(Boolean).join(' · '), style: 'detail' },
     ],
     status:
       isLatest && isApproved(task)

@@ -39,7 +39,6 @@ export const taskRoutes = [
     body: createDecisionSchema,
     reply: taskSchema,
     status: 201,
-    handle: ({ context, caller, params, body }) =>
-      approveOption(context, caller, params.id, body.optionId, body.id),
+    handle: ({ context, caller, params, body }) => approveOption(context, caller, params.id, body),
   }),
 ];

@@ -3,18 +3,38 @@ import type { TaskRow } from '../../database/tables/tasks.js';
 import { createConflictError, createValidationError } from '../../http/errors.js';
 import { authorize } from '../../policy.js';
 import type { Member } from '../members/access.js';
+import { findChangedOfferField } from './decisions.js';
 import type { UpdateTaskInput } from './schemas.js';
 import { isApproved } from './selections.js';
 
 export function authorizeTaskUpdate(member: Member, task: TaskRow, input: UpdateTaskInput): void {
-  const { status, assigneeId, visibility, ...fields } = input;
+  const { base: _base, performedAt: _performedAt, ...changes } = input;
+  const { status, assigneeId, visibility, ...fields } = changes;
   const ownership = { ownerId: task.createdBy, assigneeId: task.assigneeId };
-  if (Object.keys(fields).length > 0 || Object.keys(input).length === 0)
+  if (Object.keys(fields).length > 0 || Object.keys(changes).length === 0)
     authorize(member, 'editTask', ownership);
   if (assigneeId !== undefined) authorize(member, 'assignTask');
   if (visibility) authorize(member, 'setVisibility', ownership);
   if (status) authorize(member, 'changeTaskStatus', ownership);
-  if (status === 'open' && isApproved(task)) authorize(member, 'reopenSelection');
+}
+
+/** Throws 409 when a change would alter what was approved, or hide it from its approver. */
+function assertDecisionsHold(task: TaskRow, previous: TaskRow): void {
+  if (task.decisions.length > 0 && task.visibility === 'team' && previous.visibility !== 'team') {
+    throw createConflictError(
+      'has_decisions',
+      `Task "${task.id}" has decisions, so visibility must stay "everyone"`,
+      "An approval stays visible to the person who gave it, so this can't become team only.",
+    );
+  }
+  const field = isApproved(previous) && isApproved(task) && findChangedOfferField(previous, task);
+  if (field) {
+    throw createConflictError(
+      'decision_locked',
+      `${field} of task "${task.id}" cannot change while it is approved`,
+      'This was approved. Reopen it to change its title, notes, room or attachments.',
+    );
+  }
 }
 
 /** Throws when the fields of `task`, or its transition from `previous`, break a product rule. */
@@ -40,6 +60,7 @@ export function assertValidTask(task: TaskRow, previous?: TaskRow): void {
       'A selection with a decision stays a selection.',
     );
   }
+  if (previous) assertDecisionsHold(task, previous);
   if (previous?.status === 'done' && task.status === 'in_progress') {
     throw createConflictError(
       'invalid_status_change',

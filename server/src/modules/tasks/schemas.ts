@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   taskStatuses,
   taskTypes,
+  type Decision,
   type SelectionOption,
   type TaskRow,
 } from '../../database/tables/tasks.js';
@@ -17,6 +18,7 @@ import type { Role } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
+import { performedAtSchema } from '../writes/performedAt.js';
 
 const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
 export const taskStatusSchema = z.enum(taskStatuses).meta({ id: 'TaskStatus' });
@@ -30,14 +32,38 @@ const optionSchema = z
   })
   .meta({ id: 'SelectionOption' });
 
+const keptDocumentSchema = z.object({
+  mediaId: idSchema,
+  versionNumber: z.int(),
+  fileName: z.string(),
+  mime: z.string(),
+  sizeBytes: z.int(),
+});
+
 const decisionSchema = optionSchema
   .extend({
     optionId: idSchema,
+    title: z.string(),
+    notes: z.string().nullable(),
+    roomId: idSchema.nullable(),
+    roomName: z.string().nullable(),
+    mediaIds: z.array(idSchema),
+    documents: z.array(keptDocumentSchema).describe('The approved version of each document'),
     decidedBy: idSchema,
     decidedByName: z.string(),
     decidedAt: timestampSchema,
+    receivedAt: timestampSchema,
   })
   .meta({ id: 'Decision' });
+
+const reopeningSchema = z
+  .object({
+    decisionId: idSchema,
+    reopenedBy: idSchema,
+    reopenedByName: z.string(),
+    reopenedAt: timestampSchema,
+  })
+  .meta({ id: 'Reopening' });
 
 export const taskSchema = z
   .object({
@@ -57,9 +83,12 @@ export const taskSchema = z
     mediaIds: z.array(idSchema),
     options: z.array(optionSchema),
     decisions: z.array(decisionSchema),
+    reopenings: z.array(reopeningSchema),
     visibility: visibilitySchema,
+    isAudienceLocked: z.boolean().describe('Whether only a Pro can show it to everyone'),
     commentCount: z.int(),
     createdBy: idSchema,
+    performedAt: timestampSchema,
     createdAt: timestampSchema,
     completedAt: timestampSchema.nullable(),
     completedBy: idSchema.nullable(),
@@ -67,7 +96,9 @@ export const taskSchema = z
   })
   .meta({ id: 'Task' });
 
-function removeRepeatedTags(tags: string[]): string[] {
+export const TAG_LIMIT_MESSAGE = `A task can have up to ${limits.tagCount} tags.`;
+
+export function removeRepeatedTags(tags: string[]): string[] {
   const foldedTags = tags.map(foldCase);
   return tags.filter((_tag, index) => foldedTags.indexOf(foldedTags[index]!) === index);
 }
@@ -92,7 +123,7 @@ const taskFieldsSchema = z.object({
   dueTime: z.iso.time({ precision: -1, error: 'Choose a valid due time.' }).nullable(),
   tags: z
     .array(createRequiredTextSchema('A tag', limits.tagLength))
-    .max(limits.tagCount, `A task can have up to ${limits.tagCount} tags.`)
+    .max(limits.tagCount, TAG_LIMIT_MESSAGE)
     .overwrite(removeRepeatedTags),
   roomId: idSchema.nullable(),
   mediaIds: mediaIdsSchema,
@@ -102,14 +133,50 @@ const taskFieldsSchema = z.object({
   visibility: visibilitySchema,
 });
 
-export const updateTaskSchema = taskFieldsSchema.partial().meta({ id: 'UpdateTask' });
+/** The values that were on the author's screen. They are compared and never stored. */
+const taskBaseSchema = taskSchema
+  .pick({
+    title: true,
+    notes: true,
+    status: true,
+    completedBy: true,
+    tags: true,
+    roomId: true,
+    mediaIds: true,
+    visibility: true,
+  })
+  .extend({
+    options: z.array(z.object({ id: idSchema })),
+    decisionId: idSchema.nullable().describe('The latest decision'),
+    versionNumbers: z.record(z.string(), z.int()).describe('The version of each attached file'),
+  })
+  .partial()
+  .meta({ id: 'TaskBase' });
+
+const writeContextFields = { base: taskBaseSchema.optional(), performedAt: performedAtSchema };
+
+export const updateTaskSchema = taskFieldsSchema
+  .partial()
+  .extend(writeContextFields)
+  .meta({ id: 'UpdateTask' });
 export const createTaskSchema = taskFieldsSchema
   .partial()
-  .extend({ id: idSchema.optional(), title: taskFieldsSchema.shape.title })
+  .extend({
+    id: idSchema.optional(),
+    title: taskFieldsSchema.shape.title,
+    performedAt: performedAtSchema,
+  })
   .meta({ id: 'CreateTask' });
-export const createDecisionSchema = z.object({ id: idSchema.optional(), optionId: idSchema });
+const decisionInputSchema = z.object({ id: idSchema.optional(), ...writeContextFields });
+export const createDecisionSchema = decisionInputSchema
+  .extend({ optionId: idSchema })
+  .meta({ id: 'CreateDecision' });
 
 export type Task = z.infer<typeof taskSchema>;
+export type TaskBase = z.infer<typeof taskBaseSchema>;
+export type TaskFields = Partial<z.infer<typeof taskFieldsSchema>>;
+export type DecisionInput = z.infer<typeof decisionInputSchema>;
+export type CreateDecisionInput = z.infer<typeof createDecisionSchema>;
 export type OptionInput = z.infer<typeof optionInputSchema>;
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
@@ -119,6 +186,11 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     choice.mediaId && isMediaHidden(row, choice.mediaId, role)
       ? { ...choice, mediaId: null }
       : choice;
+  const omitHiddenFiles = (decision: Decision): Decision => ({
+    ...omitHiddenPhoto(decision),
+    mediaIds: getReadableMediaIds({ ...row, mediaIds: decision.mediaIds }, role),
+    documents: decision.documents.filter(({ mediaId }) => !isMediaHidden(row, mediaId, role)),
+  });
   return {
     id: row.id,
     projectId: row.projectId,
@@ -135,10 +207,13 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     roomId: row.roomId,
     mediaIds: getReadableMediaIds(row, role),
     options: row.options.map(omitHiddenPhoto),
-    decisions: row.decisions.map(omitHiddenPhoto),
+    decisions: row.decisions.map(omitHiddenFiles),
+    reopenings: row.reopenings,
     visibility: row.visibility,
+    isAudienceLocked: row.isAudienceLocked,
     commentCount: row.commentCount,
     createdBy: row.createdBy,
+    performedAt: row.performedAt,
     createdAt: row.createdAt,
     completedAt: row.completedAt,
     completedBy: row.completedBy,

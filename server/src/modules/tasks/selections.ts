@@ -1,40 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
-import type { SelectionOption, TaskRow } from '../../database/tables/tasks.js';
-import { runWrite, type Write } from '../../database/write.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
+import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
-import { getUser } from '../auth/users.js';
-import { updateMediaRow } from '../media/rows.js';
-import { listMembers } from '../members/directory.js';
-import { notifyUsers } from '../notifications/notify.js';
 import { loadWritableRow } from '../sync/access.js';
-import { findRow } from '../sync/rows.js';
-import { updateTaskRow } from './rows.js';
-import { serializeTask, type Task } from './schemas.js';
+import { recordDecision } from './decisions.js';
+import { serializeTask, type CreateDecisionInput, type Task } from './schemas.js';
 
 export function isApproved(task: TaskRow): boolean {
   return task.status === 'done' && task.options.length > 0;
-}
-
-/** Locks the option's photo and returns its id, or null when it is deleted, moved or absent. */
-function lockPhoto(
-  write: Write,
-  { projectId }: TaskRow,
-  { mediaId }: SelectionOption,
-): string | null {
-  const photo = mediaId ? findRow(write, 'media', mediaId) : undefined;
-  if (!photo?.isListed || photo.projectId !== projectId) return null;
-  return updateMediaRow(write, photo, { isLocked: true }).id;
 }
 
 export function approveOption(
   context: Context,
   caller: Caller,
   taskId: string,
-  optionId: string,
-  decisionId: string = randomUUID(),
+  { optionId, ...input }: CreateDecisionInput,
 ): Task {
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
@@ -54,36 +36,7 @@ export function approveOption(
         'This selection was already approved.',
       );
     }
-    if (row.decisions.some(({ id }) => id === decisionId)) {
-      throw createConflictError(
-        'duplicate_id',
-        `id "${decisionId}" is already a decision of task "${taskId}"`,
-        'This was already saved.',
-      );
-    }
-    const decision = {
-      ...option,
-      id: decisionId,
-      optionId,
-      mediaId: lockPhoto(write, row, option),
-      decidedBy: caller.userId,
-      decidedByName: getUser(write, caller.userId).name,
-      decidedAt: write.now,
-    };
-    const task = updateTaskRow(write, row, {
-      decisions: [...row.decisions, decision],
-      status: 'done',
-      completedAt: write.now,
-      completedBy: caller.userId,
-    });
-    const proIds = listMembers(write, task.projectId)
-      .filter(({ role }) => role === 'pro')
-      .map(pro => pro.userId);
-    notifyUsers(write, [...proIds, task.createdBy], {
-      kind: 'decision',
-      refType: 'task',
-      item: task,
-    });
+    const task = recordDecision(write, member, row, { ...option, optionId }, input);
     return serializeTask(task, member.role);
   });
 }

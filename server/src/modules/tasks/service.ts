@@ -8,7 +8,7 @@ import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canRead } from '../../policy.js';
 import { linkMedia } from '../attachments/linking.js';
-import { mergeMediaIds } from '../attachments/parents.js';
+import { hasEdits } from '../attachments/parents.js';
 import { assertLabelsExist } from '../labels/rows.js';
 import { findMember, requireActiveMember, type Member } from '../members/access.js';
 import { assertUsersCanRead } from '../members/mentions.js';
@@ -16,10 +16,21 @@ import { notifyUsers } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
+import { resolveAudienceLock } from '../writes/audience.js';
+import { resolvePerformedAt } from '../writes/performedAt.js';
+import { rebaseTaskInput } from './base.js';
+import { recordReopening } from './decisions.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
 import { assertValidTask, authorizeTaskUpdate } from './rules.js';
-import { serializeTask, type CreateTaskInput, type Task, type UpdateTaskInput } from './schemas.js';
+import {
+  serializeTask,
+  type CreateTaskInput,
+  type Task,
+  type TaskFields,
+  type UpdateTaskInput,
+} from './schemas.js';
+import { isApproved } from './selections.js';
 
 function allocateTaskNumber({ database }: Write, projectId: string): number {
   return database
@@ -30,14 +41,19 @@ function allocateTaskNumber({ database }: Write, projectId: string): number {
     .get().lastTaskNumber;
 }
 
-function getCompletion(write: Write, status: TaskRow['status']) {
+function getCompletion(write: Write, status: TaskRow['status'], performedAt: string) {
   return status === 'done'
-    ? { completedAt: write.now, completedBy: write.actorId }
+    ? { completedAt: performedAt, completedBy: write.actorId }
     : { completedAt: null, completedBy: null };
 }
 
 /** Validates a saved task, links its files and sends its notifications. */
-function completeTaskWrite(write: Write, member: Member, task: TaskRow, previous?: TaskRow): Task {
+function completeTaskWrite(
+  write: Write,
+  member: Member,
+  task: TaskRow,
+  previous?: TaskRow,
+): TaskRow {
   assertValidTask(task, previous);
   if (task.status === 'done' && previous?.status !== 'done') {
     notifyUsers(write, [task.createdBy], { kind: 'completed', refType: 'task', item: task });
@@ -50,7 +66,43 @@ function completeTaskWrite(write: Write, member: Member, task: TaskRow, previous
   }
   const linkedTask = linkMedia(write, member, 'task', task, previous);
   assertOptionFilesArePhotos(write, linkedTask);
-  return serializeTask(linkedTask, member.role);
+  return linkedTask;
+}
+
+/** Authorizes and creates one task inside `write`. */
+export function insertTask(write: Write, member: Member, input: CreateTaskInput): TaskRow {
+  const { projectId } = member;
+  const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
+  authorizeNewItem(member, visibility);
+  if (input.assigneeId) {
+    authorize(member, 'assignTask');
+    assertUsersCanRead(write, { projectId, visibility }, 'assigneeId', [input.assigneeId]);
+  }
+  if (status !== 'open') authorize(member, 'changeTaskStatus', input);
+  assertLabelsExist(write, projectId, input);
+  const performedAt = resolvePerformedAt(write, input.performedAt);
+  const task = insertRow(write, 'tasks', {
+    ...input,
+    ...getCompletion(write, status, performedAt),
+    id: input.id ?? randomUUID(),
+    projectId,
+    number: allocateTaskNumber(write, projectId),
+    type: input.type ?? (input.options?.length ? 'selection' : 'task'),
+    notes: input.notes || null,
+    status,
+    dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
+    reminderCheckAt: dueDate && write.now,
+    tags: input.tags ?? [],
+    mediaIds: input.mediaIds ?? [],
+    teamMediaIds: [],
+    options: resolveOptions(input.options ?? [], []),
+    decisions: [],
+    createdBy: member.userId,
+    performedAt,
+    visibility,
+    isListed: true,
+  });
+  return completeTaskWrite(write, member, task);
 }
 
 export function createTask(
@@ -59,37 +111,9 @@ export function createTask(
   projectId: string,
   input: CreateTaskInput,
 ): Task {
-  const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
   return runWrite(context, caller, write => {
     const member = requireActiveMember(write, projectId, caller.userId);
-    authorizeNewItem(member, visibility);
-    if (input.assigneeId) {
-      authorize(member, 'assignTask');
-      assertUsersCanRead(write, { projectId, visibility }, 'assigneeId', [input.assigneeId]);
-    }
-    if (status !== 'open') authorize(member, 'changeTaskStatus', input);
-    assertLabelsExist(write, projectId, input);
-    const task = insertRow(write, 'tasks', {
-      ...input,
-      ...getCompletion(write, status),
-      id: input.id ?? randomUUID(),
-      projectId,
-      number: allocateTaskNumber(write, projectId),
-      type: input.type ?? (input.options?.length ? 'selection' : 'task'),
-      notes: input.notes || null,
-      status,
-      dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
-      reminderCheckAt: dueDate && write.now,
-      tags: input.tags ?? [],
-      mediaIds: input.mediaIds ?? [],
-      teamMediaIds: [],
-      options: resolveOptions(input.options ?? [], []),
-      decisions: [],
-      createdBy: caller.userId,
-      visibility,
-      isListed: true,
-    });
-    return completeTaskWrite(write, member, task);
+    return serializeTask(insertTask(write, member, input), member.role);
   });
 }
 
@@ -97,7 +121,7 @@ export function createTask(
  * Returns the assignee after an update. A new assignee who cannot read the changed task is refused
  * with 400, and the current one is unassigned.
  */
-function resolveAssigneeId(write: Write, row: TaskRow, input: UpdateTaskInput): string | null {
+function resolveAssigneeId(write: Write, row: TaskRow, input: TaskFields): string | null {
   const { assigneeId = row.assigneeId, visibility = row.visibility, status = row.status } = input;
   if (!assigneeId) return null;
   if (assigneeId !== row.assigneeId) {
@@ -110,6 +134,46 @@ function resolveAssigneeId(write: Write, row: TaskRow, input: UpdateTaskInput): 
   return canRead(assignee.role, visibility) ? assigneeId : null;
 }
 
+/** Authorizes and applies one edit of `row` inside `write`. */
+export function applyTaskUpdate(
+  write: Write,
+  member: Member,
+  row: TaskRow,
+  input: UpdateTaskInput,
+): TaskRow {
+  authorizeTaskUpdate(member, row, input);
+  const fields = rebaseTaskInput(row, input, member.role);
+  assertLabelsExist(write, row.projectId, fields);
+  const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = fields;
+  const isReopened = isApproved(row) && status === 'open';
+  if (isReopened) authorize(member, 'reopenSelection');
+
+  const performedAt = resolvePerformedAt(write, input.performedAt);
+  const content = {
+    title: fields.title,
+    notes: fields.notes === '' ? null : fields.notes,
+    tags: fields.tags,
+    mediaIds: fields.mediaIds,
+    options:
+      fields.options &&
+      resolveOptions(mergeHiddenPhotos(row, fields.options, member.role), row.options),
+  };
+  const task = updateTaskRow(write, row, {
+    ...fields,
+    ...content,
+    ...(status !== row.status && getCompletion(write, status, performedAt)),
+    assigneeId: resolveAssigneeId(write, row, fields),
+    dueTime,
+    dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
+    isAudienceLocked: resolveAudienceLock(member, row, {
+      visibility: fields.visibility,
+      hasForeignContent: member.userId !== row.createdBy && hasEdits(row, content),
+    }),
+  });
+  const currentTask = isReopened ? recordReopening(write, member, task, performedAt) : task;
+  return completeTaskWrite(write, member, currentTask, row);
+}
+
 export function updateTask(
   context: Context,
   caller: Caller,
@@ -118,22 +182,7 @@ export function updateTask(
 ): Task {
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
-    authorizeTaskUpdate(member, row, input);
-    assertLabelsExist(write, row.projectId, input);
-    const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = input;
-    const task = updateTaskRow(write, row, {
-      ...input,
-      ...(status !== row.status && getCompletion(write, status)),
-      notes: input.notes === '' ? null : input.notes,
-      assigneeId: resolveAssigneeId(write, row, input),
-      dueTime,
-      dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
-      mediaIds: mergeMediaIds(row, input.mediaIds, member.role),
-      options:
-        input.options &&
-        resolveOptions(mergeHiddenPhotos(row, input.options, member.role), row.options),
-    });
-    return completeTaskWrite(write, member, task, row);
+    return serializeTask(applyTaskUpdate(write, member, row, input), member.role);
   });
 }
 

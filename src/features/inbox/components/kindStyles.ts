@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { IconComponent, Tone } from '../../../shared/ui';
@@ -25,6 +26,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   due_soon: { icon: Clock, tone: 'warning', label: 'Due soon' },
   overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
   decision: { icon: SwatchBook, tone: 'selection', label: 'Approved selections' },
+  reopened: { icon: RotateCcw, tone: 'warning', label: 'Reopened approvals' },
   completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
   document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
 };

@@ -47,6 +47,11 @@ export const permissions = {
     "team": "own",
     "client": "none"
   },
+  "widenLockedAudience": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
+  },
   "changeTaskStatus": {
     "pro": "any",
     "team": "any",

@@ -2707,12 +2707,7 @@ export interface paths {
             };
             requestBody: {
                 content: {
-                    "application/json": {
-                        /** Format: uuid */
-                        id?: string;
-                        /** Format: uuid */
-                        optionId: string;
-                    };
+                    "application/json": components["schemas"]["CreateDecision"];
                 };
             };
             responses: {
@@ -4302,6 +4297,11 @@ export interface components {
             mediaIds?: string[];
             mentionedUserIds?: string[];
             visibility?: components["schemas"]["Visibility"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
             /** Format: uuid */
             id?: string;
         };
@@ -4316,6 +4316,17 @@ export interface components {
             mediaIds?: string[];
             mentionedUserIds?: string[];
             visibility?: components["schemas"]["Visibility"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
+            base?: components["schemas"]["MessageBase"];
+        };
+        MessageBase: {
+            visibility?: components["schemas"]["Visibility"];
+            text?: string;
+            mediaIds?: string[];
         };
         CreateTask: {
             title: string;
@@ -4338,6 +4349,11 @@ export interface components {
             visibility?: components["schemas"]["Visibility"];
             /** Format: uuid */
             id?: string;
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
         };
         /** @enum {string} */
         TaskType: "task" | "selection" | "punch";
@@ -4362,11 +4378,55 @@ export interface components {
                 mediaId?: string | null;
             }[];
             visibility?: components["schemas"]["Visibility"];
+            base?: components["schemas"]["TaskBase"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
+        };
+        TaskBase: {
+            title?: string;
+            notes?: string | null;
+            status?: components["schemas"]["TaskStatus"];
+            completedBy?: string | null;
+            tags?: string[];
+            roomId?: string | null;
+            mediaIds?: string[];
+            visibility?: components["schemas"]["Visibility"];
+            options?: {
+                /** Format: uuid */
+                id: string;
+            }[];
+            /** @description The latest decision */
+            decisionId?: string | null;
+            /** @description The version of each attached file */
+            versionNumbers?: {
+                [key: string]: number;
+            };
+        };
+        CreateDecision: {
+            /** Format: uuid */
+            id?: string;
+            base?: components["schemas"]["TaskBase"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
+            /** Format: uuid */
+            optionId: string;
         };
         CreateComment: {
             text: string;
             mediaIds?: string[];
             mentionedUserIds?: string[];
+            base?: components["schemas"]["MessageBase"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
             /** Format: uuid */
             id?: string;
             /** @enum {string} */
@@ -4378,6 +4438,12 @@ export interface components {
             text?: string;
             mediaIds?: string[];
             mentionedUserIds?: string[];
+            base?: components["schemas"]["MessageBase"];
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
         };
         UpdateMedia: {
             fileName?: string;
@@ -4633,7 +4699,11 @@ export interface components {
             mediaIds: string[];
             mentionedUserIds: string[];
             visibility: components["schemas"]["Visibility"];
+            /** @description Whether only a Pro can show it to everyone */
+            isAudienceLocked: boolean;
             commentCount: number;
+            /** Format: date-time */
+            performedAt: string;
             /** Format: date-time */
             createdAt: string;
             editedAt: string | null;
@@ -4657,10 +4727,15 @@ export interface components {
             mediaIds: string[];
             options: components["schemas"]["SelectionOption"][];
             decisions: components["schemas"]["Decision"][];
+            reopenings: components["schemas"]["Reopening"][];
             visibility: components["schemas"]["Visibility"];
+            /** @description Whether only a Pro can show it to everyone */
+            isAudienceLocked: boolean;
             commentCount: number;
             /** Format: uuid */
             createdBy: string;
+            /** Format: date-time */
+            performedAt: string;
             /** Format: date-time */
             createdAt: string;
             completedAt: string | null;
@@ -4682,11 +4757,36 @@ export interface components {
             mediaId: string | null;
             /** Format: uuid */
             optionId: string;
+            title: string;
+            notes: string | null;
+            roomId: string | null;
+            roomName: string | null;
+            mediaIds: string[];
+            /** @description The approved version of each document */
+            documents: {
+                /** Format: uuid */
+                mediaId: string;
+                versionNumber: number;
+                fileName: string;
+                mime: string;
+                sizeBytes: number;
+            }[];
             /** Format: uuid */
             decidedBy: string;
             decidedByName: string;
             /** Format: date-time */
             decidedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+        };
+        Reopening: {
+            /** Format: uuid */
+            decisionId: string;
+            /** Format: uuid */
+            reopenedBy: string;
+            reopenedByName: string;
+            /** Format: date-time */
+            reopenedAt: string;
         };
         Comment: {
             /** Format: uuid */
@@ -4702,6 +4802,8 @@ export interface components {
             text: string;
             mediaIds: string[];
             mentionedUserIds: string[];
+            /** Format: date-time */
+            performedAt: string;
             /** Format: date-time */
             createdAt: string;
             editedAt: string | null;
@@ -4798,7 +4900,7 @@ export interface components {
             createdAt: string;
         };
         /** @enum {string} */
-        NotificationKind: "mention" | "assigned" | "due_soon" | "overdue" | "comment" | "decision" | "completed" | "document_version";
+        NotificationKind: "mention" | "assigned" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "completed" | "document_version";
         NotificationPreferences: {
             [key: string]: boolean;
         };

@@ -1,6 +1,8 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas } from '../../api/types';
+import { mergeList } from './base';
 import {
+  addPerformedAt,
   createProjectRequest,
   createRowRequest,
   removeMediaId,
@@ -25,17 +27,23 @@ export const commentChangeHandlers: {
     detachFile: removeMediaId,
     getParentId: body => body.parentId,
     send: (body, context) =>
-      unwrapReply(context.api.POST('/projects/{id}/comments', createProjectRequest(context, body))),
-    apply: (row, body, { rowId, projectId, userId, createdAt }) =>
+      unwrapReply(
+        context.api.POST(
+          '/projects/{id}/comments',
+          createProjectRequest(context, addPerformedAt(context, body)),
+        ),
+      ),
+    apply: (row, { base: _base, ...fields }, { rowId, projectId, userId, createdAt }) =>
       row ?? {
         id: rowId,
         projectId,
         authorId: userId,
+        performedAt: createdAt,
         createdAt,
         editedAt: null,
         mediaIds: [],
         mentionedUserIds: [],
-        ...body,
+        ...fields,
       },
     getReferencedIds: body => [body.parentId, ...(body.mediaIds ?? [])],
   },
@@ -48,8 +56,19 @@ export const commentChangeHandlers: {
     listTypedTexts: body => [body.text],
     detachFile: removeMediaId,
     send: (body, context) =>
-      unwrapReply(context.api.PATCH('/comments/{id}', { ...createRowRequest(context), body })),
-    apply: (row, body, { createdAt }) => row && { ...row, ...body, editedAt: createdAt },
+      unwrapReply(
+        context.api.PATCH('/comments/{id}', {
+          ...createRowRequest(context),
+          body: addPerformedAt(context, body),
+        }),
+      ),
+    apply: (row, { base, ...fields }, { createdAt }) =>
+      row && {
+        ...row,
+        ...fields,
+        mediaIds: mergeList(row.mediaIds, fields.mediaIds, base?.mediaIds),
+        editedAt: createdAt,
+      },
     getReferencedIds: body => body.mediaIds ?? [],
   },
   'comment.delete': {

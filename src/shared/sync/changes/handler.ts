@@ -67,3 +67,8 @@ export function createProjectRequest<Body>(context: SendContext, body: Body) {
   const { projectId, rowId, headers, signal } = context;
   return { params: { path: { id: projectId } }, headers, signal, body: { ...body, id: rowId } };
 }
+
+/** Adds the time of the user's action to a request body. */
+export function addPerformedAt<Body>({ performedAt }: SendContext, body: Body) {
+  return { ...body, performedAt };
+}

@@ -1,6 +1,8 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas } from '../../api/types';
+import { mergeList } from './base';
 import {
+  addPerformedAt,
   createProjectRequest,
   createRowRequest,
   removeMediaId,
@@ -25,18 +27,25 @@ export const postChangeHandlers: {
     listTypedTexts: body => [body.text],
     detachFile: removeMediaId,
     send: (body, context) =>
-      unwrapReply(context.api.POST('/projects/{id}/posts', createProjectRequest(context, body))),
+      unwrapReply(
+        context.api.POST(
+          '/projects/{id}/posts',
+          createProjectRequest(context, addPerformedAt(context, body)),
+        ),
+      ),
     apply: (row, body, { rowId, projectId, userId, createdAt }) =>
       row ?? {
         id: rowId,
         projectId,
         authorId: userId,
+        performedAt: createdAt,
         createdAt,
         editedAt: null,
         text: '',
         mediaIds: [],
         mentionedUserIds: [],
         visibility: 'everyone',
+        isAudienceLocked: false,
         commentCount: 0,
         ...body,
       },
@@ -51,10 +60,21 @@ export const postChangeHandlers: {
     listTypedTexts: body => [body.text],
     detachFile: removeMediaId,
     send: (body, context) =>
-      unwrapReply(context.api.PATCH('/posts/{id}', { ...createRowRequest(context), body })),
-    apply(row, body, { createdAt }) {
-      const hasContent = Object.keys(body).some(field => field !== 'visibility');
-      return row && { ...row, ...body, editedAt: hasContent ? createdAt : row.editedAt };
+      unwrapReply(
+        context.api.PATCH('/posts/{id}', {
+          ...createRowRequest(context),
+          body: addPerformedAt(context, body),
+        }),
+      ),
+    apply(row, { base, ...fields }, { createdAt }) {
+      if (!row) return undefined;
+      const hasContent = Object.keys(fields).some(field => field !== 'visibility');
+      return {
+        ...row,
+        ...fields,
+        mediaIds: mergeList(row.mediaIds, fields.mediaIds, base?.mediaIds),
+        editedAt: hasContent ? createdAt : row.editedAt,
+      };
     },
     getReferencedIds: body => body.mediaIds ?? [],
   },

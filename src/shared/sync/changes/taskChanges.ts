@@ -1,70 +1,28 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas } from '../../api/types';
-import type { TaskRow } from '../collections';
 import {
+  addPerformedAt,
   createProjectRequest,
   createRowRequest,
   removeMediaId,
-  type ApplyContext,
   type ChangeHandler,
 } from './handler';
+import {
+  applyDecision,
+  applyTaskEdit,
+  createEmptyTask,
+  type TaskEdit,
+  type TaskFields,
+} from './taskRows';
 
-/** The phone gives every option its id, so that an approval can be queued behind the task. */
-export type TaskFields = Omit<Schemas['UpdateTask'], 'options'> & {
-  options?: Schemas['SelectionOption'][];
-};
+export type { TaskEdit, TaskFields };
 
 export interface TaskChangeBodies {
   'task.create': TaskFields & { title: string };
-  'task.update': TaskFields;
+  'task.update': TaskEdit;
   /** `id` is the id of the new decision. */
-  'task.decide': { id?: string; optionId: string };
+  'task.decide': Schemas['CreateDecision'];
   'task.delete': null;
-}
-
-function applyFields(
-  task: TaskRow,
-  fields: TaskFields,
-  { userId, createdAt }: ApplyContext,
-): TaskRow {
-  const row = { ...task, ...fields };
-  if (row.dueDate === null) row.dueTime = null;
-  // Only the server computes the due instant.
-  if (row.dueDate !== task.dueDate || row.dueTime !== task.dueTime) row.dueAt = null;
-  if (row.dueDate !== task.dueDate) row.reminderSentAt = null;
-  if (row.status !== task.status) {
-    row.completedAt = row.status === 'done' ? createdAt : null;
-    row.completedBy = row.status === 'done' ? userId : null;
-  }
-  return row;
-}
-
-function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {
-  return {
-    id: rowId,
-    projectId,
-    number: 0,
-    title: '',
-    notes: null,
-    type: 'task',
-    status: 'open',
-    assigneeId: null,
-    dueDate: null,
-    dueTime: null,
-    dueAt: null,
-    tags: [],
-    roomId: null,
-    mediaIds: [],
-    options: [],
-    decisions: [],
-    visibility: 'everyone',
-    commentCount: 0,
-    createdBy: userId,
-    createdAt,
-    completedAt: null,
-    completedBy: null,
-    reminderSentAt: null,
-  };
 }
 
 function getMediaIds({ mediaIds = [], options = [] }: TaskFields): string[] {
@@ -101,8 +59,13 @@ export const taskChangeHandlers: {
     listTypedTexts,
     detachFile,
     send: (body, context) =>
-      unwrapReply(context.api.POST('/projects/{id}/tasks', createProjectRequest(context, body))),
-    apply: (row, body, context) => row ?? applyFields(createEmptyTask(context), body, context),
+      unwrapReply(
+        context.api.POST(
+          '/projects/{id}/tasks',
+          createProjectRequest(context, addPerformedAt(context, body)),
+        ),
+      ),
+    apply: (row, body, context) => row ?? applyTaskEdit(createEmptyTask(context), body, context),
     getReferencedIds: getMediaIds,
   },
   'task.update': {
@@ -114,8 +77,13 @@ export const taskChangeHandlers: {
     listTypedTexts,
     detachFile,
     send: (body, context) =>
-      unwrapReply(context.api.PATCH('/tasks/{id}', { ...createRowRequest(context), body })),
-    apply: (row, body, context) => row && applyFields(row, body, context),
+      unwrapReply(
+        context.api.PATCH('/tasks/{id}', {
+          ...createRowRequest(context),
+          body: addPerformedAt(context, body),
+        }),
+      ),
+    apply: (row, body, context) => row && applyTaskEdit(row, body, context),
     getReferencedIds: getMediaIds,
   },
   'task.decide': {
@@ -125,27 +93,12 @@ export const taskChangeHandlers: {
     getTitle: () => 'Approved selection',
     send: (body, context) =>
       unwrapReply(
-        context.api.POST('/tasks/{id}/decisions', { ...createRowRequest(context), body }),
+        context.api.POST('/tasks/{id}/decisions', {
+          ...createRowRequest(context),
+          body: addPerformedAt(context, body),
+        }),
       ),
-    apply(row, { optionId, id = optionId }, context) {
-      const option = row?.options.find(candidate => candidate.id === optionId);
-      if (!row || !option || row.status === 'done') return row;
-      // A pull can deliver the decision while its operation is still in the outbox.
-      if (row.decisions.some(decision => decision.id === id)) return row;
-      // The server records the approver's name; until then it is empty.
-      const decision = {
-        ...option,
-        id,
-        optionId,
-        decidedBy: context.userId,
-        decidedByName: '',
-        decidedAt: context.createdAt,
-      };
-      return {
-        ...applyFields(row, { status: 'done' }, context),
-        decisions: [...row.decisions, decision],
-      };
-    },
+    apply: (row, body, context) => row && applyDecision(row, body, context),
   },
   'task.delete': {
     collection: 'tasks',

@@ -4,6 +4,7 @@ import type { PostRow } from '../../../database/tables/posts.js';
 import type { Decision, TaskRow } from '../../../database/tables/tasks.js';
 import type { Visibility } from '../../../policy.js';
 import { isApproved } from '../../tasks/selections.js';
+import { formatApproval, formatReopening } from '../decisionText.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
 
@@ -55,7 +56,7 @@ export function renderRecordPage(
   ): string {
     const editNote = message.editedAt && `edited ${formatter.formatDateTime(message.editedAt)}`;
     return `<b>${escapeHtml(formatter.getName(message.authorId))}</b>
-${renderDetails([formatter.formatDateTime(message.createdAt), ...details, editNote], visibility)}
+${renderDetails([formatter.formatDateTime(message.performedAt), ...details, editNote], visibility)}
 ${renderText(message.text)}${renderFiles(message.mediaIds)}`;
   }
 
@@ -70,11 +71,14 @@ ${renderText(message.text)}${renderFiles(message.mediaIds)}`;
   }
 
   function renderDecision(task: TaskRow, decision: Decision): string {
-    const approval = `Approved by ${decision.decidedByName} on ${formatter.formatDateTime(decision.decidedAt)}`;
     const isCurrent = decision === task.decisions.at(-1) && isApproved(task);
-    return `<article><h3>${escapeHtml(`#${task.number} ${task.title}: ${decision.name}`)}</h3>
-${renderDetails([approval, isCurrent ? null : 'later reopened'], task.visibility)}
-${renderText(decision.detail)}${renderFiles(decision.mediaId ? [decision.mediaId] : [])}</article>`;
+    const reopening = isCurrent
+      ? null
+      : (formatReopening(formatter, task, decision) ?? 'later reopened');
+    return `<article><h3>${escapeHtml(`#${task.number} ${decision.title}: ${decision.name}`)}</h3>
+${renderDetails([decision.roomName, formatApproval(formatter, decision), reopening], task.visibility)}
+${renderText(decision.detail)}${renderText(decision.notes)}
+${renderFiles([...(decision.mediaId ? [decision.mediaId] : []), ...decision.mediaIds])}</article>`;
   }
 
   function renderTask(task: TaskRow): string {

@@ -36,7 +36,7 @@ export function renderTaskTable({ tasks, formatter }: ProjectRecords): string {
     task.visibility === 'team' ? 'Team only' : 'Everyone',
     isApproved(task) ? task.decisions.at(-1)?.name : undefined,
     formatter.getName(task.createdBy),
-    formatter.formatSortableTime(task.createdAt),
+    formatter.formatSortableTime(task.performedAt),
     formatter.getName(task.completedBy),
     task.completedAt && formatter.formatSortableTime(task.completedAt),
     task.notes,

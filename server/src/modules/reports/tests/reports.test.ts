@@ -112,6 +112,6 @@ test('the selections report keeps a replaced decision, with who and when', async
   await pro.patch(`/tasks/${task.id}`, { status: 'open' }).expect(200);
   await client.post(`/tasks/${task.id}/decisions`, { optionId: task.options[1].id }).expect(201);
   expect(await readText(pro, 'selections')).toMatch(
-    /Quartz Approved by Priya Shah on Mar 1, 2027 at 10:00 AM PST Replaced.*Soapstone.*Approved/,
+    /Quartz Approved by Priya Shah on Mar 1, 2027 at 10:00 AM PST · later reopened by Dana Reyes on Mar 1, 2027 Replaced.*Soapstone.*Approved/,
   );
 });

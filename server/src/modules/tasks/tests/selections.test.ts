@@ -89,11 +89,11 @@ describe('options', () => {
     expect(body.error.code).toBe('options_locked');
   });
 
-  test('do not lock the other fields', async () => {
+  test('do not lock the tags', async () => {
     const { pro, client, taskPath, approveOption } = await setUpSelection();
     await approveOption(client).expect(201);
-    expect((await pro.patch(taskPath, { notes: 'Ordered' })).body).toMatchObject({
-      notes: 'Ordered',
+    expect((await pro.patch(taskPath, { tags: ['ordered'] })).body).toMatchObject({
+      tags: ['ordered'],
       status: 'done',
     });
   });

@@ -1,0 +1,109 @@
+import type { Schemas } from '../../api/types';
+import type { TaskRow } from '../collections';
+import { hasUnseenCompletion, haveOptionsChanged, mergeList } from './base';
+import type { ApplyContext } from './handler';
+
+/** The phone gives every option its id, so that an approval can be queued behind the task. */
+export type TaskFields = Omit<Schemas['UpdateTask'], 'options' | 'base' | 'performedAt'> & {
+  options?: Schemas['SelectionOption'][];
+};
+
+export type TaskEdit = TaskFields & Pick<Schemas['UpdateTask'], 'base'>;
+
+function applyFields(
+  task: TaskRow,
+  fields: TaskFields,
+  { userId, createdAt }: ApplyContext,
+): TaskRow {
+  const row = { ...task, ...fields };
+  if (row.dueDate === null) row.dueTime = null;
+  // Only the server computes the due instant.
+  if (row.dueDate !== task.dueDate || row.dueTime !== task.dueTime) row.dueAt = null;
+  if (row.dueDate !== task.dueDate) row.reminderSentAt = null;
+  if (row.status !== task.status) {
+    row.completedAt = row.status === 'done' ? createdAt : null;
+    row.completedBy = row.status === 'done' ? userId : null;
+  }
+  return row;
+}
+
+export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {
+  return {
+    id: rowId,
+    projectId,
+    number: 0,
+    title: '',
+    notes: null,
+    type: 'task',
+    status: 'open',
+    assigneeId: null,
+    dueDate: null,
+    dueTime: null,
+    dueAt: null,
+    tags: [],
+    roomId: null,
+    mediaIds: [],
+    options: [],
+    decisions: [],
+    reopenings: [],
+    visibility: 'everyone',
+    isAudienceLocked: false,
+    commentCount: 0,
+    createdBy: userId,
+    performedAt: createdAt,
+    createdAt,
+    completedAt: null,
+    completedBy: null,
+    reminderSentAt: null,
+  };
+}
+
+function resolveStatus(task: TaskRow, { status = task.status, options, base }: TaskEdit) {
+  const isApprovalRequired = status === 'done' && (options ?? task.options).length > 0;
+  return isApprovalRequired || hasUnseenCompletion(task, base) ? task.status : status;
+}
+
+/** Returns `task` as the server will have it after `edit`. */
+export function applyTaskEdit(task: TaskRow, edit: TaskEdit, context: ApplyContext): TaskRow {
+  const { base, options = task.options, ...fields } = edit;
+  const rebasedFields = {
+    ...fields,
+    status: resolveStatus(task, edit),
+    tags: mergeList(task.tags, fields.tags, base?.tags),
+    mediaIds: mergeList(task.mediaIds, fields.mediaIds, base?.mediaIds),
+    options: haveOptionsChanged(task, base) ? task.options : options,
+  };
+  return applyFields(task, rebasedFields, context);
+}
+
+/** Returns `task` with the approval. Only the server records its names and document versions. */
+export function applyDecision(
+  task: TaskRow,
+  { optionId, id = optionId, base }: Schemas['CreateDecision'],
+  context: ApplyContext,
+): TaskRow {
+  const option = task.options.find(candidate => candidate.id === optionId);
+  if (!option || task.status === 'done') return task;
+  // A pull can deliver the decision while its operation is still in the outbox.
+  if (task.decisions.some(decision => decision.id === id)) return task;
+  const { title, notes, roomId, mediaIds } = { ...task, ...base };
+  const decision: Schemas['Decision'] = {
+    ...option,
+    id,
+    optionId,
+    title,
+    notes,
+    roomId,
+    roomName: null,
+    mediaIds,
+    documents: [],
+    decidedBy: context.userId,
+    decidedByName: '',
+    decidedAt: context.createdAt,
+    receivedAt: context.createdAt,
+  };
+  return {
+    ...applyFields(task, { status: 'done' }, context),
+    decisions: [...task.decisions, decision],
+  };
+}
