@@ -171,6 +171,7 @@ export const projectCases = [
   ...createOwnershipCases('POST /posts/{id}/restore', 'post', { isDeleted: true }),
   ...createOwnershipCases('POST /tasks/{id}/restore', 'task', { isDeleted: true }),
   ...createOwnershipCases('POST /media/{id}/restore', 'file', { isDeleted: true }),
+  ...createOwnershipCases('GET /media/{id}/deleted-thumbnail', 'photo'),
   ...createOwnershipCases('PATCH /media/{id}', 'file', { body: { fileName: 'plan-v2' } }),
   ...createOwnershipCases('POST /media/{id}/versions', 'file', { fields: {} }),
   ...['copy', 'move'].flatMap(action => [

@@ -11,20 +11,21 @@ export interface FileLocation {
 export type MediaVariant = 'grid' | 'feed' | 'content';
 
 export type MediaReference = Pick<Media, 'id' | 'projectId' | 'versionNumber'> &
-  Partial<Pick<Media, 'mime' | 'sizeBytes'>> & { localFile?: LocalFile };
+  Partial<Pick<Media, 'mime' | 'sizeBytes'>> & { localFile?: LocalFile; isDeleted?: boolean };
 
 export function locateMedia(
   userId: string,
-  { id, projectId, versionNumber, localFile }: MediaReference,
+  { id, projectId, versionNumber, localFile, isDeleted }: MediaReference,
   variant: MediaVariant,
 ): FileLocation {
   if (localFile) return { path: localFile.path };
+  const thumbnailRoute = isDeleted ? 'deleted-thumbnail' : `thumbnail?size=${variant}`;
   return {
     // iOS appends ".png" to an image path without an extension. Decoders go by the bytes.
     path: `${storagePaths.mediaCache(userId, projectId, id)}/${versionNumber}-${variant}.bin`,
     route:
       variant === 'content'
         ? `/media/${id}/content?version=${versionNumber}`
-        : `/media/${id}/thumbnail?size=${variant}`,
+        : `/media/${id}/${thumbnailRoute}`,
   };
 }

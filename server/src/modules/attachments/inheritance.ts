@@ -3,9 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { comments } from '../../database/tables/comments.js';
 import { media, type MediaRow, type ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
-import { updateMediaRow } from '../media/rows.js';
+import { insertReference, updateMediaRow } from '../media/rows.js';
 import { updateRow } from '../sync/rows.js';
 import { getLabelIds, getLinkedMediaIds, type LabelIds, type ParentRow } from './parents.js';
+import { detachFile, isRetained } from './retention.js';
 
 function getInheritedAccess(parent: ParentRow, file: MediaRow) {
   // A decision keeps its photo even when the post that supplied it is deleted.
@@ -23,6 +24,23 @@ export function getInheritedFields(
   return { ...getInheritedAccess(parent, file), ...getLabelIds(write, parentType, parent) };
 }
 
+/** Takes an attachment away with its deleted parent, unless it is retained. */
+function removeAttachment(
+  write: Write,
+  parentType: ParentType,
+  parent: ParentRow,
+  file: MediaRow,
+): void {
+  if (isRetained(write, file)) {
+    // The reference shows the file on the parent again if that is restored.
+    insertReference(write, detachFile(write, file), parentType, parent.id);
+  } else {
+    // A comment cannot be restored, so its files go to Recently deleted by themselves.
+    const deletedAt = parentType === 'comment' ? parent.deletedAt : null;
+    updateMediaRow(write, file, { isListed: false, deletedAt });
+  }
+}
+
 function updateAttachments(
   write: Write,
   parentType: ParentType,
@@ -38,7 +56,8 @@ function updateAttachments(
   for (const file of files) {
     // A team-only file that the same write removes from `parent` must not become readable to clients.
     if (file.visibility === 'team' && !linkedIds.includes(file.id)) continue;
-    updateMediaRow(write, file, { ...getInheritedAccess(parent, file), ...changedLabelIds });
+    if (file.isListed && !parent.isListed) removeAttachment(write, parentType, parent, file);
+    else updateMediaRow(write, file, { ...getInheritedAccess(parent, file), ...changedLabelIds });
   }
 }
 

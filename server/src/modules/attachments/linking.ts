@@ -5,13 +5,14 @@ import type { MediaRow, ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
 import { createValidationError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
-import { canRead } from '../../policy.js';
+import { canPerform, canRead } from '../../policy.js';
 import { updateMediaRow } from '../media/rows.js';
 import type { Member } from '../members/access.js';
 import { isRowDeleted } from '../sync/access.js';
 import { findRow, updateRow } from '../sync/rows.js';
 import { getInheritedFields } from './inheritance.js';
 import { getLinkedMediaIds, type ParentRow } from './parents.js';
+import { detachFile, isRetained } from './retention.js';
 import { ATTACHMENT_LIMIT_MESSAGE } from './schemas.js';
 
 function isLinkable(file: MediaRow, member: Member): boolean {
@@ -33,30 +34,40 @@ function loadLinkableFile(write: Write, member: Member, mediaId: string): MediaR
 }
 
 /** A file that was deleted or moved stays in `mediaIds`, and does not count. */
-function assertWithinLimits(write: Write, { projectId, mediaIds }: ParentRow): void {
-  const kinds = mediaIds
+export function isWithinLimits(
+  write: Write,
+  { projectId, mediaIds }: Pick<ParentRow, 'projectId' | 'mediaIds'>,
+): boolean {
+  const files = mediaIds
     .flatMap(mediaId => findRow(write, 'media', mediaId) ?? [])
-    .filter(file => file.projectId === projectId && !isRowDeleted(write, 'media', file))
-    .map(file => file.kind);
-  const photoCount = kinds.filter(kind => kind === 'photo').length;
-  const documentCount = kinds.filter(kind => kind === 'document').length;
-  if (photoCount > limits.attachedPhotoCount || documentCount > limits.attachedDocumentCount) {
+    .filter(file => file.projectId === projectId && !isRowDeleted(write, 'media', file));
+  const photoCount = files.filter(file => file.kind === 'photo').length;
+  return (
+    photoCount <= limits.attachedPhotoCount &&
+    files.length - photoCount <= limits.attachedDocumentCount
+  );
+}
+
+function assertWithinLimits(write: Write, parent: ParentRow): void {
+  if (!isWithinLimits(write, parent)) {
     throw createValidationError(
       'mediaIds',
-      `mediaIds contains ${photoCount} photos and ${documentCount} documents`,
+      `mediaIds contains more than ${limits.attachedPhotoCount} photos or ${limits.attachedDocumentCount} documents`,
       ATTACHMENT_LIMIT_MESSAGE,
     );
   }
 }
 
-/** Deletes a removed attachment, or drops the reference to a removed document. */
-function unlinkFile(write: Write, parentType: ParentType, parentId: string, mediaId: string): void {
+/**
+ * Drops the reference to a removed document. A removed attachment stays in Docs if it is retained or
+ * `member` may not delete it. Otherwise it is deleted, and keeps its parent to be restored to.
+ */
+function unlinkFile(write: Write, member: Member, parentId: string, mediaId: string): void {
   const file = findRow(write, 'media', mediaId);
-  if (file?.parentType === parentType && file.parentId === parentId) {
-    const deletion = file.isLocked
-      ? {}
-      : { isListed: false, deletedAt: file.deletedAt ?? write.now };
-    updateMediaRow(write, file, { parentType: null, parentId: null, ...deletion });
+  if (file?.parentId === parentId && file.deletedAt === null) {
+    const isDeletable = canPerform(member, 'manageItem', { ownerId: file.uploaderId });
+    if (isRetained(write, file) || !isDeletable) detachFile(write, file);
+    else updateMediaRow(write, file, { isListed: false, deletedAt: write.now });
   }
   write.database
     .delete(mediaReferences)
@@ -83,7 +94,7 @@ export function linkMedia<Type extends ParentType>(
   if (addedFiles.length > 0) assertWithinLimits(write, parent);
 
   for (const mediaId of previousIds.filter(id => !linkedIds.includes(id))) {
-    unlinkFile(write, parentType, parent.id, mediaId);
+    unlinkFile(write, member, parent.id, mediaId);
   }
   const teamMediaIds = parent.teamMediaIds.filter(mediaId => linkedIds.includes(mediaId));
   for (const file of addedFiles) {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { mediaReferences } from '../../database/tables/attachments.js';
 import { parentCollections } from '../../database/tables/collections.js';
-import { shareLinks, type MediaRow } from '../../database/tables/media.js';
+import { shareLinks, type MediaRow, type ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
 import { findRow, updateRow } from '../sync/rows.js';
 
@@ -21,6 +21,21 @@ function updateReferencingItems(write: Write, file: MediaRow): void {
       teamMediaIds: file.visibility === 'team' ? [...otherIds, file.id] : otherIds,
     });
   }
+}
+
+/** Records that an item lists `file` without owning it. */
+export function insertReference(
+  write: Write,
+  file: MediaRow,
+  parentType: ParentType,
+  parentId: string,
+): void {
+  write.database
+    .insert(mediaReferences)
+    .values({ mediaId: file.id, parentType, parentId })
+    .onConflictDoNothing()
+    .run();
+  if (file.visibility === 'team') updateReferencingItems(write, file);
 }
 
 /** Updates a file together with the references and share links that depend on its audience. */

@@ -1,32 +1,27 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import {
   collections,
   collectionTables,
-  parentCollections,
   type Collection,
   type CollectionTable,
   type Row,
 } from '../../database/tables/collections.js';
-import type { MediaRow } from '../../database/tables/media.js';
+import { media, type MediaRow } from '../../database/tables/media.js';
 import type { PostRow } from '../../database/tables/posts.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
+import { createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { canPerform, canRead } from '../../policy.js';
+import { authorize, canPerform, canRead } from '../../policy.js';
 import { truncateText } from '../../text.js';
-import { requireMember } from '../members/access.js';
+import { requireMember, type Member } from '../members/access.js';
+import { loadRowIncludingDeleted } from '../sync/access.js';
 import type { TrashEntry } from '../sync/definitions.js';
-import { findRow } from '../sync/rows.js';
+import { isDeletedWithItem } from './files.js';
 import { getExpiryTime, getRetentionCutoff } from './retention.js';
 import type { DeletedItem } from './schemas.js';
 
 const POST_TITLE_LENGTH = 140;
-
-export function findParent(context: Context, { parentType, parentId }: MediaRow) {
-  return parentType && parentId
-    ? findRow(context, parentCollections[parentType], parentId)
-    : undefined;
-}
 
 export function getPostEntry(post: PostRow): TrashEntry {
   return {
@@ -40,9 +35,9 @@ export function getTaskEntry(task: TaskRow): TrashEntry {
   return { type: 'task', title: task.title, ownerId: task.createdBy };
 }
 
-/** Omits an unclaimed attachment, and one whose parent is deleted. */
+/** Omits an unclaimed attachment, and one that returns with its deleted item. */
 export function getFileEntry(file: MediaRow, context: Context): TrashEntry | undefined {
-  if (file.isUnclaimed || findParent(context, file)?.isListed === false) return undefined;
+  if (file.isUnclaimed || isDeletedWithItem(context, file)) return undefined;
   return { type: file.kind, title: file.fileName, ownerId: file.uploaderId };
 }
 
@@ -50,7 +45,7 @@ function listDeletedRows<Name extends Collection>(
   context: Context,
   projectId: string,
   collection: Name,
-): DeletedItem[] {
+): Omit<DeletedItem, 'files'>[] {
   const { getTrashEntry } = context.collectionDefinitions[collection];
   if (!getTrashEntry) return [];
   const table: CollectionTable = collectionTables[collection];
@@ -73,6 +68,36 @@ function listDeletedRows<Name extends Collection>(
   });
 }
 
+/** Lists the deleted file `itemId`, or the attachments that were deleted with the item `itemId`. */
+function listFiles({ database }: Context, member: Member, itemId: string): DeletedItem['files'] {
+  const isAttachment = and(
+    eq(media.parentId, itemId),
+    eq(media.isListed, false),
+    isNull(media.deletedAt),
+  );
+  return database
+    .select()
+    .from(media)
+    .where(or(eq(media.id, itemId), isAttachment))
+    .orderBy(media.sequence)
+    .all()
+    .map(({ id, fileName, versionNumber, gridThumbnailKey, uploaderId }) => ({
+      id,
+      fileName,
+      versionNumber,
+      hasThumbnail:
+        gridThumbnailKey !== null && canPerform(member, 'manageItem', { ownerId: uploaderId }),
+    }));
+}
+
+/** Returns the blob key of a file's small thumbnail to a caller who could restore the file. */
+export function getDeletedThumbnailKey(context: Context, caller: Caller, mediaId: string): string {
+  const { row, member } = loadRowIncludingDeleted(context, caller.userId, 'media', mediaId);
+  authorize(member, 'manageItem', { ownerId: row.uploaderId });
+  if (!row.gridThumbnailKey) throw createNotFoundError('thumbnail', mediaId);
+  return row.gridThumbnailKey;
+}
+
 /** Lists the posts, tasks and files that the caller's role can restore, latest deletion first. */
 export function listDeletedItems(
   context: Context,
@@ -83,5 +108,6 @@ export function listDeletedItems(
   return collections
     .flatMap(collection => listDeletedRows(context, projectId, collection))
     .filter(item => canRead(member.role, item.visibility) && canPerform(member, 'manageItem', item))
+    .map(item => ({ ...item, files: listFiles(context, member, item.id) }))
     .sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
 }

@@ -9,8 +9,8 @@ import {
 import { comments } from '../../database/tables/comments.js';
 import { media, mediaVersions, shareLinks, type ParentType } from '../../database/tables/media.js';
 import { runWrite, type Write } from '../../database/write.js';
+import { detachFile, isRetained } from '../attachments/retention.js';
 import { listBlobKeys, removeBlobs } from '../media/blobs.js';
-import { updateMediaRow } from '../media/rows.js';
 import { getRetentionCutoff } from './retention.js';
 
 /** Deletes the matching files with their versions, and returns the keys of their blobs. */
@@ -29,13 +29,9 @@ export function purgeFiles({ database }: Write, condition: SQL | undefined): str
 
 function purgeAttachments(write: Write, parentType: ParentType, parentId: string): string[] {
   const isAttachment = and(eq(media.parentType, parentType), eq(media.parentId, parentId));
-  const lockedFiles = write.database
-    .select()
-    .from(media)
-    .where(and(isAttachment, eq(media.isLocked, true)))
-    .all();
-  // A decision keeps its photo, which stays in Docs without a parent.
-  for (const file of lockedFiles) updateMediaRow(write, file, { parentType: null, parentId: null });
+  // Kingpost 1.0.0 deleted an item together with the attachments that are retained today.
+  const files = write.database.select().from(media).where(isAttachment).all();
+  for (const file of files) if (isRetained(write, file)) detachFile(write, file);
   return purgeFiles(write, isAttachment);
 }
 

@@ -3,7 +3,6 @@ import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
-import { updateMediaRow } from '../media/rows.js';
 import { serializeMedia, type Media } from '../media/schemas.js';
 import { assertNotArchived, type Member } from '../members/access.js';
 import { serializePost, type Post } from '../posts/schemas.js';
@@ -11,7 +10,7 @@ import { updatePostRow } from '../posts/service.js';
 import { loadRowIncludingDeleted } from '../sync/access.js';
 import { updateTaskRow } from '../tasks/rows.js';
 import { serializeTask, type Task } from '../tasks/schemas.js';
-import { findParent } from './listing.js';
+import { isDeletedWithItem, restoreFileRow } from './files.js';
 import { getRetentionCutoff } from './retention.js';
 
 function authorizeRestore(
@@ -49,14 +48,13 @@ export function restoreMedia(context: Context, caller: Caller, mediaId: string):
   return runWrite(context, caller, write => {
     const { row, member } = loadRowIncludingDeleted(write, caller.userId, 'media', mediaId);
     authorizeRestore(write, member, row, row.uploaderId);
-    if (findParent(write, row)?.isListed === false) {
+    if (isDeletedWithItem(write, row)) {
       throw createConflictError(
         'parent_deleted',
         `File "${mediaId}" is attached to the deleted ${row.parentType} "${row.parentId}"`,
         `The ${row.parentType} that this file is attached to was deleted.`,
       );
     }
-    const file = updateMediaRow(write, row, { isListed: !row.isUnclaimed, deletedAt: null });
-    return serializeMedia(file);
+    return serializeMedia(restoreFileRow(write, row));
   });
 }

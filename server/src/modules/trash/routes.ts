@@ -1,9 +1,10 @@
 import { createListSchema, idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
+import { sendBlob } from '../media/delivery.js';
 import { mediaSchema } from '../media/schemas.js';
 import { postSchema } from '../posts/schemas.js';
 import { taskSchema } from '../tasks/schemas.js';
-import { listDeletedItems } from './listing.js';
+import { getDeletedThumbnailKey, listDeletedItems } from './listing.js';
 import { restoreMedia, restorePost, restoreTask } from './restore.js';
 import { deletedItemSchema } from './schemas.js';
 
@@ -17,6 +18,15 @@ export const trashRoutes = [
     handle: ({ context, caller, params }) => ({
       items: listDeletedItems(context, caller, params.id),
     }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/media/:id/deleted-thumbnail',
+    summary: 'Download the small thumbnail of a file in Recently deleted',
+    params: idParams,
+    replyType: 'image/jpeg',
+    handle: ({ context, caller, params, response }) =>
+      sendBlob(context, response, getDeletedThumbnailKey(context, caller, params.id), 'image/jpeg'),
   }),
   defineRoute({
     method: 'post',
@@ -37,7 +47,7 @@ export const trashRoutes = [
   defineRoute({
     method: 'post',
     path: '/media/:id/restore',
-    summary: 'Restore a deleted file with its versions',
+    summary: 'Restore a deleted file with its versions, to its item if that exists',
     params: idParams,
     reply: mediaSchema,
     handle: ({ context, caller, params }) => restoreMedia(context, caller, params.id),

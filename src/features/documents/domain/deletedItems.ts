@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../shared/api/types';
-import { formatCount } from '../../../shared/format/text';
+import { formatCount, formatList } from '../../../shared/format/text';
 
 const DAY_MS = 86_400_000;
 
@@ -7,6 +7,12 @@ export type DeletedItem = Schemas['DeletedItem'];
 
 export function getDeletedItemTitle({ title }: DeletedItem): string {
   return title || 'Post with attachments';
+}
+
+/** Formats "With plan.pdf and tile.jpg" for a post or task that has attachments. */
+export function formatAttachmentNames({ id, files }: DeletedItem): string | undefined {
+  const names = files.filter(file => file.id !== id).map(file => file.fileName);
+  return names.length > 0 ? `With ${formatList(names)}` : undefined;
 }
 
 /** Formats "12 days left", counting a started day as a whole one. */

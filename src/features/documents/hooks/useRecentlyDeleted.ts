@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { unwrapReply } from '../../../shared/api/client';
 import { getUserMessage } from '../../../shared/api/errors';
+import type { Media, Post, Task } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import { getHandler } from '../../../shared/sync/changes';
 import { queryKeys } from '../../../shared/sync/keys';
@@ -16,12 +17,12 @@ const restoreRoutes = {
   document: '/media/{id}/restore',
 } as const;
 
-const restoredMessages = {
-  post: 'Restored to Posts',
-  task: 'Restored to Tasks',
-  photo: 'Restored to Docs',
-  document: 'Restored to Docs',
-};
+function formatRestoration(type: DeletedItem['type'], row: Post | Task | Media): string {
+  if (type === 'post') return 'Restored to Posts';
+  if (type === 'task') return 'Restored to Tasks';
+  const isAttachment = 'isAttachment' in row && row.isAttachment;
+  return isAttachment ? 'Restored to where it was attached' : 'Restored to Docs';
+}
 
 export function useRecentlyDeleted(projectId: string) {
   const { api, puller, outbox } = useSync();
@@ -39,10 +40,13 @@ export function useRecentlyDeleted(projectId: string) {
 
   const restoration = useMutation({
     async mutationFn({ type, id }: DeletedItem) {
-      await unwrapReply<unknown>(api.POST(restoreRoutes[type], { params: { path: { id } } }));
+      const row = await unwrapReply<Post | Task | Media>(
+        api.POST(restoreRoutes[type], { params: { path: { id } } }),
+      );
       await Promise.all([puller.pullProject(projectId), refetch()]);
+      return row;
     },
-    onSuccess: (_result, { type }) => showToast(restoredMessages[type]),
+    onSuccess: (row, { type }) => showToast(formatRestoration(type, row)),
     onError: failure => showToast(getUserMessage(failure)),
   });
 

@@ -3616,6 +3616,53 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/media/{id}/deleted-thumbnail": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download the small thumbnail of a file in Recently deleted */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "image/jpeg": unknown;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/posts/{id}/restore": {
         parameters: {
             query?: never;
@@ -3723,7 +3770,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Restore a deleted file with its versions */
+        /** Restore a deleted file with its versions, to its item if that exists */
         post: {
             parameters: {
                 query?: never;
@@ -4860,6 +4907,14 @@ export interface components {
             /** Format: uuid */
             ownerId: string;
             visibility: components["schemas"]["Visibility"];
+            /** @description The deleted file, or the attachments that return with the post or task */
+            files: {
+                /** Format: uuid */
+                id: string;
+                fileName: string;
+                versionNumber: number;
+                hasThumbnail: boolean;
+            }[];
             /** Format: date-time */
             deletedAt: string;
             /**
