@@ -1,4 +1,4 @@
-import { fillField, findButton, pressButton } from './support/actions';
+import { fillField, findButton, findText, openTab, pressButton } from './support/actions';
 import {
   chooseLabels,
   createDailyPosts,
@@ -52,6 +52,22 @@ test('a post that arrives does not move a feed that is scrolled down', async ({
   await team.createPost(project, { text: 'Drywall starts' });
   await pressButton(page, 'Filter');
   await pressButton(page, 'Show 21 posts');
+
+  expect(await findArticle(page, 'Day 16').boundingBox()).toEqual(boxBefore);
+});
+
+test('the feed keeps its scroll position behind another tab', async ({ workspace, openPhone }) => {
+  const { pro, project } = workspace;
+  await createDailyPosts(pro, project, 20);
+  const page = await openFeed(openPhone, pro, project);
+  await findArticle(page, 'Day 20').hover();
+  await page.mouse.wheel(0, 300);
+  await expect(findArticle(page, 'Day 20')).not.toBeInViewport();
+  const boxBefore = await findArticle(page, 'Day 16').boundingBox();
+
+  await openTab(page, 'Tasks');
+  await expect(findText(page, 'No tasks yet')).toBeVisible();
+  await openTab(page, 'Posts');
 
   expect(await findArticle(page, 'Day 16').boundingBox()).toEqual(boxBefore);
 });

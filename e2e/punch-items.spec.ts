@@ -12,10 +12,8 @@ import { CAMERA_GRANTED, takePhoto } from './support/photos';
 import { createStaffedProject } from './support/projects';
 import { chooseAssignee, findTaskRow, loadTask, openTaskList } from './support/tasks';
 
-test('"Save and add next" keeps the room and assignee, and each item gets a number', async ({
-  createUser,
-  openPhone,
-}) => {
+/** Saves two punch items, the second in the form that "Save and add next" leaves. */
+async function saveTwoItems({ createUser, openPhone }) {
   const { project, pro, team } = await createStaffedProject(createUser);
   const page = await openTaskList(openPhone, pro, project);
   await pressButton(page, 'New task');
@@ -29,14 +27,23 @@ test('"Save and add next" keeps the room and assignee, and each item gets a numb
   await expect(findField(page, 'Title')).toHaveValue('');
   await fillField(page, 'Title', 'Adjust the drawer');
   await pressButton(page, 'Save');
+  return { page, project, pro, team };
+}
 
+test('each punch item gets a number', async ({ createUser, openPhone }) => {
+  const { page } = await saveTwoItems({ createUser, openPhone });
   await expect(findTaskRow(page, 'Touch up the paint')).toContainText('Punch #1');
   await expect(findTaskRow(page, 'Adjust the drawer')).toContainText('Punch #2');
-  expect(await loadTask(pro, project, 'Adjust the drawer')).toMatchObject({
-    assigneeId: team.id,
-    roomId: project.rooms[0].id,
-    notes: null,
-  });
+});
+
+test('"Save and add next" keeps only the room and the assignee', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { project, pro, team } = await saveTwoItems({ createUser, openPhone });
+  await expect
+    .poll(() => loadTask(pro, project, 'Adjust the drawer'))
+    .toMatchObject({ assigneeId: team.id, roomId: project.rooms[0].id, notes: null });
 });
 
 test('a walk-through starts each punch item from the camera', async ({ createUser, openPhone }) => {

@@ -42,14 +42,12 @@ body,
 }
 
 /*
- * As on a phone, a covered screen or hidden view keeps its layout and is not drawn. Without a layout,
- * FlashList would mount every row. With constant pointer events, a switch of views inside a
- * covered screen restyles none of their descendants.
+ * As on a phone, a covered screen or inactive tab keeps its layout and is not drawn. Without a layout,
+ * FlashList would mount every row.
  */
 #root [aria-hidden='true']:is([style*='display: none;'], .invisible) {
   display: flex !important;
   visibility: hidden;
-  pointer-events: auto !important;
 }
 
 /* As on a phone, a drawing is laid out and stacked like any other view. */

@@ -16,7 +16,7 @@ export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { TeamOnlyBadge } from './components/TeamOnlyBadge';
 export { getAbsenceText } from './domain/absence';
-export { describeAudience, listReaders } from './domain/audience';
+export { formatAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';

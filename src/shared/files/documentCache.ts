@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { logRejection } from '../logging/logError';
 import { readJson, writeJson } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
 import { storagePaths } from '../sync/keys';
@@ -34,7 +35,7 @@ export class DocumentCache {
     // An unreadable index starts empty, like every other corrupt cache value.
     this.loading = readJson<CacheIndex>(services.storage, this.storageKey).then(
       index => index && this.index.setState(index),
-      () => undefined,
+      logRejection('documentIndex.load'),
     );
   }
 

@@ -23,7 +23,7 @@ export function createUploadChanges(projectId: string, attachments: DraftAttachm
   );
 }
 
-/** Describes a file that is not queued yet as a row, so that it is shown like any other file. */
+/** Maps a file that is not queued yet to a media row, so that it is shown like any other file. */
 export function createPreviewRow(
   { mediaId, file }: Required<DraftAttachment>,
   owner: Pick<MediaRow, 'projectId' | 'uploaderId'>,

@@ -34,7 +34,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
   const { photos, documents, unavailableIds } = useAttachedFiles(project.id, attachments);
   const counts = { photo: photos.length, document: documents.length };
 
-  // A picker resolves many renders after its tap, and the list can change in between.
+  // A picker resolves asynchronously, so its callback reads the latest attachments from this ref.
   const latest = useRef({ attachments, counts, onChange });
   useLayoutEffect(() => {
     latest.current = { attachments, counts, onChange };

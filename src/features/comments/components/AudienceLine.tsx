@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import type { Visibility } from '../../../shared/api/types';
 import { Icon, Text } from '../../../shared/ui';
-import { describeAudience, type ProjectView } from '../../projects';
+import { formatAudience, type ProjectView } from '../../projects';
 
 interface AudienceLineProps {
   project: ProjectView;
@@ -14,7 +14,7 @@ interface AudienceLineProps {
 export function AudienceLine({ project, visibility }: AudienceLineProps) {
   const isTeamOnly = visibility === 'team';
   const color = isTeamOnly ? 'warning' : 'mutedText';
-  const description = `${isTeamOnly ? 'Team only' : 'Everyone'} · ${describeAudience(visibility, project.clients)}`;
+  const description = `${isTeamOnly ? 'Team only' : 'Everyone'} · ${formatAudience(visibility, project.clients)}`;
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon icon={isTeamOnly ? Lock : Users} color={color} size={13} />

@@ -80,7 +80,7 @@ export function findMentionedNames(text: string, names: string[]): string[] {
     .map(segment => segment.text.slice(1));
 }
 
-/** The text keeps the name that a renamed member had, which only its form can identify. */
+/** `text` may mention a member by a former name, which only the "@Name" pattern can match. */
 function inferFormerNames(text: string, currentNames: string[]): string[] {
   const presentNames = currentNames.filter(name => text.includes(`@${name}`));
   if (presentNames.length === currentNames.length) return [];

@@ -8,7 +8,7 @@ interface DetailsFieldsProps {
   onChange: (details: FileDetails) => void;
 }
 
-/** The audience comes first, so that it is read before an upload on a small phone too. */
+/** The audience field is first, so that a small screen shows it without scrolling. */
 export function DetailsFields({
   project,
   value,

@@ -6,7 +6,7 @@ import { Button, EmptyState, Illustration, Text, TextField } from '../../../shar
 import { PositionBadge } from './PositionBadge';
 
 interface PasswordPromptProps {
-  /** The password that the file refused, if one was tried. */
+  /** The last incorrect password, if any was submitted. */
   wrongPassword: string | undefined;
   onSubmit: (password: string) => void;
 }

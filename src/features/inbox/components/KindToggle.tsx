@@ -8,7 +8,7 @@ import { kindStyles } from './kindStyles';
 const THUMB_TRAVEL = 20;
 const THUMB_DURATION_MS = 150;
 
-/** The picture of a switch. The whole row is the control, so that a thumb cannot miss it. */
+/** A non-interactive switch indicator. The enclosing row handles the press. */
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const targetOffset = isOn ? THUMB_TRAVEL : 0;
   const offset = useSharedValue(targetOffset);

@@ -10,7 +10,7 @@ function formatDayAndTime(date: Date, now: Date): string {
   return `${day} at ${formatTime(date)}`;
 }
 
-/** Words the reminder that the server computed. */
+/** Formats the recipient and the send time of `reminder`. */
 export function formatNextReminder(reminder: Reminder, recipientName: string, now: Date): string {
   const sendAt = new Date(reminder.sendAt);
   const subject = reminder.kind === 'overdue' ? 'Overdue reminder' : 'Reminder';

@@ -15,7 +15,7 @@ export class Alerts {
     private readonly localState: LocalState,
   ) {}
 
-  /** Brings the system in line with a pulled Inbox. The items of a session's first pull never alert. */
+  /** Updates the system notifications and the badge from a pulled Inbox. The items of a session's first pull never alert. */
   async reconcilePage({ items, unreadCount }: InboxPage): Promise<void> {
     if (!(await this.localState.read()).alertedSet) await this.suppressItems(items);
     if (this.isStopped) return;

@@ -24,7 +24,7 @@ function createPhone() {
   return { ...createMemoryServices(server.url), systemNotifications };
 }
 
-/** A new services object over the same storage stands for a new process. */
+/** Simulates a new process with a new services object over the same storage. */
 function launchApp(phone) {
   const services = { ...phone };
   launchedServices.push(services);

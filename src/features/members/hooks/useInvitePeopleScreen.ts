@@ -28,7 +28,7 @@ export function useInvitePeopleScreen(project: ProjectView) {
   const { shareInvite } = useInviteActions(project);
   const params = { path: { id: project.id } };
   const [text, setText] = useState('');
-  // The role that sees least is the default, so that an oversight reveals nothing.
+  // The least privileged role is the default, so that an unchanged picker grants no extra access.
   const [role, setRole] = useState<Role>('client');
   const [pickedAddresses, setPickedAddresses] = useState<string[]>([]);
   const [chosenRoles, setChosenRoles] = useState<Record<string, Role>>({});

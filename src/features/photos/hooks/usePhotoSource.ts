@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import type { RefusalHandler } from '../../../shared/files/useFileImport';
+import { logRejection } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
@@ -19,11 +20,14 @@ export function usePhotoSource(onRefuse?: RefusalHandler) {
   const originals = usePhotoOriginals();
   const writer = usePhotoWriter(onRefuse);
 
-  useEffect(() => void originals.removeUnused().catch(console.warn), [originals]);
+  useEffect(
+    () => void originals.removeUnused().catch(logRejection('photoOriginals.remove')),
+    [originals],
+  );
 
   function prepareRequest(): void {
     Keyboard.dismiss();
-    originals.removeUnused().catch(console.warn);
+    originals.removeUnused().catch(logRejection('photoOriginals.remove'));
   }
 
   return {

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { PostRow } from '../../../shared/sync/collections';
 import { showToast, withErrorToast, type SheetAction } from '../../../shared/ui';
-import { confirmSharingWithClients, describeAudience, type ProjectView } from '../../projects';
+import { confirmSharingWithClients, formatAudience, type ProjectView } from '../../projects';
 
 /** Returns the actions that the user may take on a post. */
 export function usePostActions(project: ProjectView, post: PostRow): SheetAction[] {
@@ -48,7 +48,7 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
     !hasFailed &&
       project.can('setVisibility', ownership) && {
         label: isTeamOnly ? 'Show to everyone' : 'Make team only',
-        detail: describeAudience(otherVisibility, project.clients),
+        detail: formatAudience(otherVisibility, project.clients),
         icon: isTeamOnly ? Users : Lock,
         onPress: withErrorToast(toggleVisibility),
       },

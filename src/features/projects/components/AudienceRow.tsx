@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { Member, Visibility } from '../../../shared/api/types';
 import { ActionSheet, Button, Card, Icon, ListRow } from '../../../shared/ui';
-import { describeAudience } from '../domain/audience';
+import { formatAudience } from '../domain/audience';
 
 interface AudienceRowProps {
   value: Visibility;
@@ -20,7 +20,7 @@ export function AudienceRow({ value, clients, onChange, isClient = false }: Audi
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const createAction = (visibility: Visibility, label: string) => ({
     label,
-    detail: describeAudience(visibility, clients),
+    detail: formatAudience(visibility, clients),
     icon: visibility === 'team' ? Lock : Users,
     trailing: visibility === value && <Icon icon={Check} color="link" />,
     onPress: () => onChange?.(visibility),
@@ -30,7 +30,7 @@ export function AudienceRow({ value, clients, onChange, isClient = false }: Audi
       <ListRow
         icon={value === 'team' ? Lock : Users}
         title={value === 'team' ? 'Team only' : 'Everyone can see this'}
-        subtitle={isClient ? 'Everyone in this project' : describeAudience(value, clients)}
+        subtitle={isClient ? 'Everyone in this project' : formatAudience(value, clients)}
         trailing={
           onChange && (
             <Button

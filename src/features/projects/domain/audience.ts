@@ -6,7 +6,7 @@ export function listReaders(members: Member[], visibility: Visibility): Member[]
   return members.filter(member => visibility === 'everyone' || member.role !== 'client');
 }
 
-export function describeAudience(visibility: Visibility, clients: Pick<Member, 'name'>[]): string {
+export function formatAudience(visibility: Visibility, clients: Pick<Member, 'name'>[]): string {
   const names = formatList(clients.map(client => client.name));
   if (visibility === 'team')
     return names ? `Hidden from ${names}` : 'Hidden from any client you invite';

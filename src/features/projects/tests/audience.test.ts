@@ -1,4 +1,4 @@
-import { describeAudience, listReaders } from '../domain/audience';
+import { formatAudience, listReaders } from '../domain/audience';
 
 const marco = { name: 'Marco', role: 'team' };
 const priya = { name: 'Priya', role: 'client' };
@@ -18,5 +18,5 @@ test.each([
   ['team', [priya], 'Hidden from Priya'],
   ['team', [], 'Hidden from any client you invite'],
 ])('visibility %s with clients %j reads "%s"', (visibility, clients, expectedText) => {
-  expect(describeAudience(visibility, clients)).toBe(expectedText);
+  expect(formatAudience(visibility, clients)).toBe(expectedText);
 });

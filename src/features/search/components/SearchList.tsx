@@ -1,24 +1,20 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
 import { List, useListPadding } from '../../../shared/ui';
 import type { SearchListItem } from '../domain/listItems';
+import type { SearchKind } from '../domain/search';
 import { SearchListRow, type SearchListRowProps } from './SearchListRow';
 
 interface SearchListProps extends Omit<SearchListRowProps, 'item'> {
   items: SearchListItem[];
+  /** The kind at whose heading the list opens. */
+  initialKind?: SearchKind;
 }
 
-export function SearchList({ items, ...rowProps }: SearchListProps) {
-  const listRef = useRef<FlashListRef<SearchListItem>>(null);
-  useEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [rowProps.terms],
-  );
+export function SearchList({ items, initialKind, ...rowProps }: SearchListProps) {
   return (
     <List
-      ref={listRef}
       shape="rows"
       data={items}
+      initialScrollIndex={initialKind && items.findIndex(item => item.kind === initialKind)}
       keyExtractor={item => `${item.kind}/${item.type === 'match' ? item.match.row.id : item.type}`}
       getItemType={item => item.type}
       renderItem={({ item }) => <SearchListRow {...rowProps} item={item} />}

@@ -37,6 +37,7 @@ export function useSearchScreen(projectId: string) {
     changeQuery,
     terms,
     items,
+    firstExpandedKind: expandedKinds.find(kind => items.some(item => item.kind === kind)),
     expandKind: (kind: SearchKind) => setExpandedKinds(kinds => [...kinds, kind]),
     /** False while the phone lacks some rows, so that a match may be missing. */
     isComplete: !incompleteCollection,

@@ -6,8 +6,17 @@ import { SearchList } from '../components/SearchList';
 import { useSearchScreen } from '../hooks/useSearchScreen';
 
 function ProjectSearch({ project }: { project: ProjectView }) {
-  const { query, changeQuery, terms, items, expandKind, isComplete, error, retry } =
-    useSearchScreen(project.id);
+  const {
+    query,
+    changeQuery,
+    terms,
+    items,
+    firstExpandedKind,
+    expandKind,
+    isComplete,
+    error,
+    retry,
+  } = useSearchScreen(project.id);
 
   function renderResults() {
     if (terms.length === 0) {
@@ -20,7 +29,16 @@ function ProjectSearch({ project }: { project: ProjectView }) {
       );
     }
     if (items.length > 0)
-      return <SearchList project={project} items={items} terms={terms} onExpand={expandKind} />;
+      return (
+        <SearchList
+          key={`${terms.join(' ')}/${firstExpandedKind}`}
+          initialKind={firstExpandedKind}
+          project={project}
+          items={items}
+          terms={terms}
+          onExpand={expandKind}
+        />
+      );
     if (!isComplete) return <LoadingState shape="rows" error={error} onRetry={retry} />;
     return (
       <EmptyState
