@@ -10,6 +10,7 @@ import { mediaRoutes } from './modules/media/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
+import { privacyRoutes } from './modules/privacy/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
 import { reminderRoutes } from './modules/reminders/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
@@ -20,6 +21,7 @@ import { trashRoutes } from './modules/trash/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
+  ...privacyRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...projectRoutes,

@@ -14,6 +14,11 @@ export interface PageContent {
   footnote?: string;
 }
 
+interface Section {
+  heading: string;
+  paragraphs: string[];
+}
+
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
 /** Mail clients that drop SVG still show the name beside it. */
@@ -39,6 +44,15 @@ function renderLink({ label, url, detail = '' }: Link & { detail?: string }): st
 <span class="muted" style="font-size:13px;color:#556378">${escapeHtml(detail)}</span></p>`;
 }
 
+function renderParagraphs(paragraphs: string[]): string {
+  return paragraphs.map(text => `<p style="margin:0 0 12px">${escapeHtml(text)}</p>`).join('\n');
+}
+
+function renderSection({ heading, paragraphs }: Section): string {
+  return `<h2 style="margin:24px 0 6px;font-size:17px;line-height:1.3">${escapeHtml(heading)}</h2>
+${renderParagraphs(paragraphs)}`;
+}
+
 function renderButton({ label, url }: Link): string {
   return `<a href="${escapeHtml(url)}" style="display:block;margin-top:20px;padding:14px;border-radius:14px;background:#2563EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
 }
@@ -50,7 +64,8 @@ export function renderHtml({
   links = [],
   button,
   footnote = '',
-}: PageContent): string {
+  sections = [],
+}: PageContent & { sections?: Section[] }): string {
   return `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title>${DARK_THEME}</head>
@@ -59,7 +74,8 @@ export function renderHtml({
 <div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">${LOGO}Kingpost</div>
 <div class="card" style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
-${paragraphs.map(paragraph => `<p style="margin:0 0 12px">${escapeHtml(paragraph)}</p>`).join('\n')}
+${renderParagraphs(paragraphs)}
+${sections.map(renderSection).join('\n')}
 ${links.map(renderLink).join('\n')}
 ${button ? renderButton(button) : ''}
 </div>

@@ -5,6 +5,7 @@ import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
 export { ForgotPasswordLink } from './components/ForgotPasswordLink';
+export { useOpenPrivacyPolicy } from './hooks/useOpenPrivacyPolicy';
 export {
   createNextKeyProps,
   currentPasswordFieldProps,

@@ -16,7 +16,7 @@ import {
 } from '../../../shared/ui';
 import { NotificationSettings } from '../../inbox';
 import { SyncBanner } from '../../outbox';
-import { DiagnosticLogSection } from '../components/DiagnosticLogSection';
+import { HelpSection } from '../components/HelpSection';
 import { ProfileCard } from '../components/ProfileCard';
 import { useAccountScreen } from '../hooks/useAccountScreen';
 
@@ -44,7 +44,7 @@ export function AccountScreen() {
           />
         </CardGroup>
         <NotificationSettings />
-        <DiagnosticLogSection />
+        <HelpSection />
         <View className="mt-6">
           <CardGroup>
             <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOut} />

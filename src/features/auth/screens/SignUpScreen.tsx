@@ -9,10 +9,12 @@ import {
   nameFieldProps,
   newPasswordFieldProps,
 } from '../components/fieldProps';
+import { useOpenPrivacyPolicy } from '../hooks/useOpenPrivacyPolicy';
 import { useSignUpScreen } from '../hooks/useSignUpScreen';
 
 export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const { form, submit, openSignIn } = useSignUpScreen(route.params?.email);
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   return (
     <AuthLayout>
       <FormField
@@ -40,7 +42,10 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       </View>
       <View className="mt-1 gap-2.5">
         <Button label="Create account" isBusy={form.formState.isSubmitting} onPress={submit} />
+        <View className="items-center">
         <AuthPrompt question="Already have an account?" linkLabel="Sign in" onPress={openSignIn} />
+        <Button label="Privacy policy" variant="link" size="compact" onPress={openPrivacyPolicy} />
+        </View>
       </View>
     </AuthLayout>
   );

@@ -1,11 +1,14 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Platform } from 'react-native';
 import { version } from '../../../../package.json';
 import { useServices } from '../../../shared/ports/services';
 import { CardGroup, ListRow, SectionLabel, withErrorToast } from '../../../shared/ui';
+import { useOpenPrivacyPolicy } from '../../auth';
 
-export function DiagnosticLogSection() {
+export function HelpSection() {
   const { logger, fileSharer } = useServices();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   async function shareLog() {
     const log = (await logger.readLog()) || 'No errors recorded.';
@@ -23,6 +26,7 @@ export function DiagnosticLogSection() {
           trailing={null}
           onPress={withErrorToast(shareLog)}
         />
+        <ListRow icon={ShieldCheck} title="Privacy policy" onPress={openPrivacyPolicy} />
       </CardGroup>
     </>
   );
