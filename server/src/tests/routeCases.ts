@@ -255,6 +255,7 @@ export const personalRoutes = [
 /** Routes that need no access token. Those that return user data require a token of their own. */
 export const publicRoutes = [
   'GET /health',
+  'GET /privacy',
   'POST /auth/signup',
   'POST /auth/login',
   'POST /auth/refresh',

@@ -55,7 +55,9 @@ export function renderPrivacyPage({ publicUrl, mailFrom }: Config): string {
       ...SECTIONS,
       {
         heading: 'Questions',
-        paragraphs: [`To ask about your data, or to have it corrected or erased, write to ${mailFrom}.`],
+        paragraphs: [
+          `To ask about your data, or to have it corrected or erased, write to ${mailFrom}.`,
+        ],
       },
     ],
   });

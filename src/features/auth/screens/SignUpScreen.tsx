@@ -43,8 +43,17 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
       <View className="mt-1 gap-2.5">
         <Button label="Create account" isBusy={form.formState.isSubmitting} onPress={submit} />
         <View className="items-center">
-        <AuthPrompt question="Already have an account?" linkLabel="Sign in" onPress={openSignIn} />
-        <Button label="Privacy policy" variant="link" size="compact" onPress={openPrivacyPolicy} />
+          <AuthPrompt
+            question="Already have an account?"
+            linkLabel="Sign in"
+            onPress={openSignIn}
+          />
+          <Button
+            label="Privacy policy"
+            variant="link"
+            size="compact"
+            onPress={openPrivacyPolicy}
+          />
         </View>
       </View>
     </AuthLayout>
