@@ -37,16 +37,21 @@ test('a project without posts offers no filter', async ({ workspace, openPhone }
   await expect(findButton(page, 'Filter')).toHaveCount(0);
 });
 
-test('a post that arrives does not move a feed that is scrolled down', async ({
-  workspace,
-  openPhone,
-}) => {
-  const { pro, team, project } = workspace;
+async function openScrolledFeed(openPhone, { pro, project }) {
   await createDailyPosts(pro, project, 20);
   const page = await openFeed(openPhone, pro, project);
   await findArticle(page, 'Day 20').hover();
   await page.mouse.wheel(0, 300);
   await expect(findArticle(page, 'Day 20')).not.toBeInViewport();
+  return page;
+}
+
+test('a post that arrives does not move a feed that is scrolled down', async ({
+  workspace,
+  openPhone,
+}) => {
+  const { team, project } = workspace;
+  const page = await openScrolledFeed(openPhone, workspace);
   const boxBefore = await findArticle(page, 'Day 16').boundingBox();
 
   await team.createPost(project, { text: 'Drywall starts' });
@@ -57,12 +62,7 @@ test('a post that arrives does not move a feed that is scrolled down', async ({
 });
 
 test('the feed keeps its scroll position behind another tab', async ({ workspace, openPhone }) => {
-  const { pro, project } = workspace;
-  await createDailyPosts(pro, project, 20);
-  const page = await openFeed(openPhone, pro, project);
-  await findArticle(page, 'Day 20').hover();
-  await page.mouse.wheel(0, 300);
-  await expect(findArticle(page, 'Day 20')).not.toBeInViewport();
+  const page = await openScrolledFeed(openPhone, workspace);
   const boxBefore = await findArticle(page, 'Day 16').boundingBox();
 
   await openTab(page, 'Tasks');
