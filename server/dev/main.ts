@@ -4,6 +4,7 @@ import { parseConfig } from '../src/config.js';
 import { createContext } from '../src/createContext.js';
 import { scheduleJobs } from '../src/jobs/scheduler.js';
 import { startServer, stopOnSignals } from '../src/server.js';
+import { lockDirectory } from '../src/storage/directoryLock.js';
 import { acceptAnyAuthenticator } from './acceptAnyAuthenticator.js';
 import { FakePushGateway } from './fakePushGateway.js';
 import { startMailCatcher } from './mailCatcher.js';
@@ -28,6 +29,7 @@ const config = parseConfig({
 // Links open the preview, unless PUBLIC_URL is set for a phone.
 if (config.publicUrl === previewUrl) config.appLinkPrefix = `${previewUrl}/app/#`;
 
+lockDirectory(config.dataDirectory, 'server');
 const context = createContext(config, { logger: pino({ level: LOG_LEVEL }) });
 context.pushGateway = new FakePushGateway(
   context.pushGateway,

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { HOUR_MS, type Context } from './context.js';
 import { acceptConnections } from './realtime/connections.js';
+import { removeOrphanBlobs } from './storage/orphanBlobs.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Allows a 50 MB upload on a weak signal; Node's default is 5 minutes. */
@@ -22,6 +23,7 @@ interface RunningServer extends Stoppable {
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
+  await removeOrphanBlobs(context);
   const httpServer = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createApp(context),

@@ -7,10 +7,19 @@ import { createStorageFullError, HttpError } from './errors.js';
 
 /** The shape of the 4xx errors that Express and its body parser raise. */
 const requestErrorSchema = z.object({ status: z.number().min(400).max(499), message: z.string() });
+/** How `sendFile` reports a missing blob. Its message holds the server's path. */
+const missingBlobErrorSchema = z.object({ status: z.literal(404), code: z.literal('ENOENT') });
 const diskFullErrorSchema = z.object({ code: z.enum(['ENOSPC', 'EDQUOT', 'SQLITE_FULL']) });
 
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
+  if (missingBlobErrorSchema.safeParse(error).success) {
+    return new HttpError(404, {
+      code: 'blob_missing',
+      message: "The file's content is missing from DATA_DIRECTORY",
+      userMessage: 'This file is missing from the server. Tell the person who runs it.',
+    });
+  }
   const requestError = requestErrorSchema.safeParse(error).data;
   if (requestError?.status === 413) {
     return new HttpError(413, {
@@ -43,6 +52,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (error instanceof RepeatedRequestError) return void response.status(204).end();
     const { status, details } = toHttpError(error);
     if (status >= 500) logger.error({ err: error, requestId: request.id }, 'Request failed');
+    if (details.code === 'blob_missing') logger.warn({ err: error }, 'A blob is missing');
     response.removeHeader('Content-Disposition');
     response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: details });
   };

@@ -1,4 +1,5 @@
 import { Cron } from 'croner';
+import { backupLinkJob } from '../backup/links.js';
 import type { Context } from '../context.js';
 import { mailJobs } from '../mail/jobs.js';
 import { accountJobs } from '../modules/account/jobs.js';
@@ -17,6 +18,7 @@ const jobs: Job[] = [
   ...trashJobs,
   ...accountJobs,
   thumbnailJob,
+  backupLinkJob,
 ];
 
 /** Runs a job, unless its previous run is still going. */

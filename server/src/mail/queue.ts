@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, gt, lte, notInArray, or } from 'drizzle-orm';
 import { getTimestamp, HOUR_MS, MINUTE_MS, type Context } from '../context.js';
 import type { Database } from '../database/database.js';
@@ -14,8 +15,10 @@ type DeliveryStatus = (typeof deliveryStatuses)[number];
 
 type QueuedMessage = typeof queuedMail.$inferSelect;
 
-/** The sequence numbers of the messages that are being sent. */
-const sendingSequences = new WeakMap<Database, Set<number>>();
+/** The running deliveries, by the sequence number of their message. */
+type Deliveries = Map<number, { isUrgent: boolean; completion: Promise<void> }>;
+
+const deliveriesByDatabase = new WeakMap<Database, Deliveries>();
 
 function scheduleRetry(context: Context, { sequence, attemptCount }: QueuedMessage): void {
   const nextAttemptAt = getTimestamp(
@@ -49,42 +52,49 @@ async function sendMessage(context: Context, message: QueuedMessage): Promise<vo
   }
 }
 
-function findDueMessage(context: Context, isUrgent: boolean, excludedSequences: Set<number>) {
+/** Lists as many due messages of one urgency as can start now. */
+function listDueMessages(context: Context, isUrgent: boolean, deliveries: Deliveries) {
+  const runningCount = [...deliveries.values()].filter(entry => entry.isUrgent === isUrgent).length;
   const isDue = or(
     lte(queuedMail.nextAttemptAt, getTimestamp(context)),
     // Such a time was written while the clock was ahead.
     gt(queuedMail.nextAttemptAt, getTimestamp(context, MAX_RETRY_DELAY_MS)),
   );
-  const isIdle = notInArray(queuedMail.sequence, [...excludedSequences]);
+  const isIdle = notInArray(queuedMail.sequence, [...deliveries.keys()]);
   return context.database
     .select()
     .from(queuedMail)
     .where(and(eq(queuedMail.isUrgent, isUrgent), isDue, isIdle))
     .orderBy(queuedMail.nextAttemptAt, queuedMail.sequence)
-    .limit(1)
-    .get();
+    .limit(MAIL_CONCURRENCY - runningCount)
+    .all();
 }
 
-async function sendDueMail(context: Context, isUrgent: boolean): Promise<void> {
-  const sequences = sendingSequences.get(context.database) ?? new Set();
-  sendingSequences.set(context.database, sequences);
-  while (!context.backgroundTasks.shutdownSignal.aborted) {
-    const message = findDueMessage(context, isUrgent, sequences);
-    if (!message) return;
-    sequences.add(message.sequence);
-    await sendMessage(context, message).finally(() => sequences.delete(message.sequence));
+/** Urgent messages start first, and do not share their concurrency limit with the others. */
+function startDeliveries(context: Context, deliveries: Deliveries): void {
+  if (context.backgroundTasks.shutdownSignal.aborted) return;
+  const messages = [true, false].flatMap(isUrgent =>
+    listDueMessages(context, isUrgent, deliveries),
+  );
+  for (const message of messages) {
+    const completion = context.backgroundTasks.run(`mail/${randomUUID()}`, async () => {
+      await sendMessage(context, message).finally(() => deliveries.delete(message.sequence));
+      startDeliveries(context, deliveries);
+    });
+    deliveries.set(message.sequence, { isUrgent: message.isUrgent, completion });
   }
 }
 
-/** Sends the messages that are due. Urgent ones have their own workers, which start first. */
+/** Sends the messages that are due, and resolves when no delivery is running. */
 export async function flushMailQueue(context: Context): Promise<void> {
-  const startWorkers = (isUrgent: boolean) =>
-    Array.from({ length: MAIL_CONCURRENCY }, (_, index) =>
-      context.backgroundTasks.run(`mail/${isUrgent ? 'urgent' : 'ordinary'}/${index}`, () =>
-        sendDueMail(context, isUrgent),
-      ),
-    );
-  await Promise.all([...startWorkers(true), ...startWorkers(false)]);
+  const deliveries = deliveriesByDatabase.get(context.database) ?? (new Map() as Deliveries);
+  deliveriesByDatabase.set(context.database, deliveries);
+  await context.backgroundTasks.run(`mail/${randomUUID()}`, async () => {
+    startDeliveries(context, deliveries);
+    while (deliveries.size > 0) {
+      await Promise.all([...deliveries.values()].map(delivery => delivery.completion));
+    }
+  });
 }
 
 function clearFailure({ database }: Write, referenceId: string): void {

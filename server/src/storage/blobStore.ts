@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, rmSync, statSync } from 'node:fs';
 import { link, mkdir, open, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 
 export const BLOB_DIRECTORY_NAME = 'blobs';
+
+/** Postpones the removal of blobs that a long reader, such as an export, has yet to open. */
+export interface BlobLease {
+  /** Returns the blob's size in bytes, or undefined when it is missing. */
+  add(key: string): number | undefined;
+  release(): Promise<void>;
+}
 
 /** Immutable files, addressed by a random key. */
 export interface BlobStore {
@@ -15,6 +22,7 @@ export interface BlobStore {
   copy(key: string): Promise<string>;
   getPath(key: string): string;
   remove(key: string): Promise<void>;
+  createLease(): BlobLease;
   getDiskSpace(): Promise<{ totalBytes: number; freeBytes: number }>;
 }
 
@@ -34,6 +42,9 @@ export async function flushToDisk(filePath: string): Promise<void> {
 export class DiskBlobStore implements BlobStore {
   private readonly blobDirectory: string;
   private readonly temporaryDirectory: string;
+  private readonly leases = new Set<Set<string>>();
+  /** Blobs whose removal is running, or is waiting for a lease. */
+  private readonly removedKeys = new Set<string>();
 
   constructor(dataDirectory: string) {
     this.blobDirectory = path.resolve(dataDirectory, BLOB_DIRECTORY_NAME);
@@ -61,8 +72,26 @@ export class DiskBlobStore implements BlobStore {
     return getBlobPath(this.blobDirectory, key);
   }
 
-  remove(key: string): Promise<void> {
-    return rm(this.getPath(key), { force: true });
+  async remove(key: string): Promise<void> {
+    this.removedKeys.add(key);
+    if ([...this.leases].some(leasedKeys => leasedKeys.has(key))) return;
+    await rm(this.getPath(key), { force: true }).finally(() => this.removedKeys.delete(key));
+  }
+
+  createLease(): BlobLease {
+    const leasedKeys = new Set<string>();
+    this.leases.add(leasedKeys);
+    return {
+      add: key => {
+        if (this.removedKeys.has(key)) return undefined;
+        leasedKeys.add(key);
+        return statSync(this.getPath(key), { throwIfNoEntry: false })?.size;
+      },
+      release: async () => {
+        this.leases.delete(leasedKeys);
+        for (const key of leasedKeys) if (this.removedKeys.has(key)) await this.remove(key);
+      },
+    };
   }
 
   async getDiskSpace() {

@@ -6,6 +6,7 @@ import { accessTokens, sessions, type UserRow } from '../../database/tables/auth
 import { runWrite, type Write } from '../../database/write.js';
 import { createUnauthorizedError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { applyConfirmedTime } from '../../jobs/confirmedTime.js';
 import { generateToken, hashToken } from '../../tokens.js';
 import { createWrongCredentialsError } from './errors.js';
 import { getUser, serializeUser } from './users.js';
@@ -85,11 +86,15 @@ export function refreshSession(context: Context, refreshToken: string) {
   return runWrite(context, null, write => {
     const [session] = write.database
       .update(sessions)
-      .set({ lastUsedAt: write.now })
+      // Neither a clock that is behind nor one that is ahead shortens a session.
+      .set({ lastUsedAt: sql`max(${sessions.lastUsedAt}, ${write.now})` })
       .where(
         and(
           eq(sessions.refreshTokenHash, hashToken(refreshToken)),
-          gt(sessions.lastUsedAt, getTimestamp(write, -SESSION_IDLE_TIMEOUT_MS)),
+          gt(
+            sessions.lastUsedAt,
+            getTimestamp(applyConfirmedTime(write), -SESSION_IDLE_TIMEOUT_MS),
+          ),
         ),
       )
       .returning()

@@ -66,7 +66,9 @@ function createStorage(context: Context, filePath: string): multer.StorageEngine
   }
   return {
     _handleFile(_request, file, callback) {
-      pipeline(file.stream, checkFreeSpace, createWriteStream(filePath)).then(
+      // Multer would report a destroyed part in place of the error that stopped the write.
+      const chunks = file.stream.iterator({ destroyOnReturn: false });
+      pipeline(checkFreeSpace(chunks), createWriteStream(filePath)).then(
         () => callback(null, {}),
         callback,
       );

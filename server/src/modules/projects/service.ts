@@ -8,6 +8,7 @@ import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { insertLabel } from '../labels/rows.js';
 import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
+import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { rescheduleTasks } from '../tasks/rows.js';
 import { addMember } from './addMember.js';
@@ -92,7 +93,7 @@ export function updateProject(
   });
 }
 
-/** Advances `lastReadAt` to `readAt`, or to the current time. It never passes the current time. */
+/** Advances `lastReadAt` to `readAt`, or past everything that has arrived, which is its maximum. */
 export function markProjectRead(
   context: Context,
   caller: Caller,
@@ -101,7 +102,8 @@ export function markProjectRead(
 ): void {
   runWrite(context, caller, write => {
     const member = requireMember(write, projectId, caller.userId);
-    const readAtMs = Math.min(Date.parse(readAt ?? write.now), Date.parse(write.now));
+    const latestMs = getLatestReadTimeMs(write, projectId);
+    const readAtMs = readAt ? Math.min(Date.parse(readAt), latestMs) : latestMs;
     if (readAtMs <= Date.parse(member.lastReadAt)) return;
     write.database
       .update(memberships)

@@ -10,6 +10,7 @@ import {
 import { tombstones } from '../../database/tables/sync.js';
 import type { Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
+import { getArrivalTime } from './arrivalTime.js';
 import { getRowAudiences, type Audience } from '../../policy.js';
 import { getWriteVersion } from './revisions.js';
 
@@ -84,7 +85,7 @@ export function insertRow<Name extends Collection>(
   const version = getWriteVersion(write, values.projectId);
   const row = write.database
     .insert(table)
-    .values({ ...values, version, createdAt: write.now })
+    .values({ ...values, version, createdAt: getArrivalTime(write, collection, values.projectId) })
     .returning()
     .get() as Row<Name>;
   recordAudienceChange(write, collection, row, [], getRowAudiences(row));

@@ -1,36 +1,18 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../../context.js';
 import { queuedMail } from '../../../mail/tables.js';
-import { createSmtpTransport } from '../../../mail/transport.js';
+import { createSmtpError, startSmtpServer } from '../../../testing/smtpServer.js';
 import { createTestUser } from '../../../testing/testUser.js';
 import { getToken, setUpInvites } from './setUpInvites.js';
 
 /** Sends through a local SMTP server. `smtp.outageCode` and `smtp.rejectionCode` make it fail. */
 async function setUpSmtp() {
-  const smtp = { messages: [], outageCode: undefined, rejectionCode: undefined };
-  const createError = responseCode =>
-    responseCode && Object.assign(new Error('Refused by the test'), { responseCode });
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
+  const createError = code => code && createSmtpError(`${code} Refused by the test`);
+  const smtp = await startSmtpServer({
     onConnect: (_session, callback) => callback(createError(smtp.outageCode)),
     onRcptTo: (_address, _session, callback) => callback(createError(smtp.rejectionCode)),
-    async onData(stream, _session, callback) {
-      smtp.messages.push(await simpleParser(stream));
-      callback();
-    },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
-  const mailTransport = createSmtpTransport({
-    smtpUrl: `smtp://127.0.0.1:${listener.address().port}`,
-    mailFrom: 'kingpost@example.com',
-  });
-  const fixture = await setUpInvites({ mailTransport });
+  const fixture = await setUpInvites({ mailTransport: smtp.mailTransport });
   async function getDeliveryStatus() {
     await fixture.flushMail();
     return (await fixture.listInvites())[0].deliveryStatus;

@@ -8,10 +8,10 @@ import { listInbox, setUpNotifications } from './setUp.js';
 async function setUpDigests() {
   const setup = await setUpNotifications();
   const { server, pro, client, createPost, setClock } = setup;
-  const smtp = { isAvailable: true };
+  const smtp = { isAvailable: true, error: new Error('connect ECONNREFUSED') };
   server.context.mailTransport = {
     async send(message) {
-      if (!smtp.isAvailable) throw new Error('connect ECONNREFUSED');
+      if (!smtp.isAvailable) throw smtp.error;
       server.sentMail.push(message);
     },
   };
@@ -133,6 +133,23 @@ describe('the digest', () => {
 
     expect(sentMail).toMatchObject([{ subject: 'Dana Reyes mentioned you: “Stop by later?”' }]);
     expect(sentMail[0].text).not.toContain('margin');
+  });
+
+  test.each([
+    ['a refused recipient ends the attempts', '550 5.1.1 No such user', 10, 0],
+    ["a sender's fault is retried", '554 5.7.1 Relay access denied', 23 * 60, 1],
+    ["a sender's fault ends the attempts after a day", '554 5.7.1 Relay access denied', 25 * 60, 0],
+  ])('%s', async (_, response, minuteCount, expectedCount) => {
+    const { smtp, sentMail, mentionClient, runDigestJobAfter } = await setUpDigests();
+    await mentionClient('Stop by later?');
+    smtp.isAvailable = false;
+    smtp.error = { command: 'RCPT TO', responseCode: parseInt(response), response };
+    await runDigestJobAfter(minuteCount);
+
+    smtp.isAvailable = true;
+    await runDigestJobAfter(61);
+
+    expect(sentMail).toHaveLength(expectedCount);
   });
 
   test('overlapping runs send one e-mail', async () => {
