@@ -19,6 +19,7 @@ const moduleOrder = [
   'labels',
   'notifications',
   'images',
+  'sheets',
   'media',
   'attachments',
   // Features

@@ -36,6 +36,7 @@ const permissions = {
   reopenSelection: { pro: 'any', team: 'any', client: 'none' },
   /** Delete, restore, rename, relabel, add a version, copy and move. */
   manageItem: { pro: 'any', team: 'own', client: 'own' },
+  correctSheet: { pro: 'any', team: 'none', client: 'none' },
   readVersionHistory: { pro: 'any', team: 'any', client: 'none' },
   /** Settings, rooms, categories, archive, invites, roles, member removal and export. */
   manageProject: { pro: 'any', team: 'none', client: 'none' },
@@ -50,9 +51,9 @@ export function canRead(role: Role, visibility: Visibility): boolean {
   return role !== 'client' || visibility === 'everyone';
 }
 
-/** `canRead` as an SQL condition on the rows of `table`. */
+/** `canRead` as an SQL condition on the rows of `table`. `audience` can be a column of roles. */
 export function matchReadable(
-  audience: Audience | Placeholder,
+  audience: Audience | Placeholder | Column,
   table: { visibility: Column },
 ): SQL {
   return sql`(${audience} <> 'client' or ${table.visibility} = 'everyone')`;

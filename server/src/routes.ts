@@ -9,6 +9,7 @@ import { labelRoutes } from './modules/labels/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
+import { planRoutes } from './modules/plans/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
 import { privacyRoutes } from './modules/privacy/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
@@ -33,6 +34,7 @@ export const routes: Route[] = [
   ...taskRoutes,
   ...commentRoutes,
   ...mediaRoutes,
+  ...planRoutes,
   ...createSyncRoutes(collectionDefinitions),
   ...trashRoutes,
   ...notificationRoutes,

@@ -53,6 +53,18 @@ export const projectCases = [
   }),
   { route: 'GET /media/{id}/thumbnail', item: 'photo', permitted: EVERYONE },
   { route: 'GET /media/{id}/versions', item: 'file', permitted: STAFF },
+  ...createEmptyCases(
+    ['GET /media/{id}/sheets', 'GET /media/{id}/sheets/{sheetId}/image'],
+    EVERYONE,
+    { item: 'plan' },
+  ),
+  { route: 'GET /media/{id}/sheets/{sheetId}/comparison', item: 'revisedPlan', permitted: STAFF },
+  {
+    route: 'PATCH /media/{id}/sheets/{sheetId}',
+    item: 'plan',
+    body: { number: 'A-1' },
+    permitted: PRO,
+  },
   { route: 'GET /tasks/{id}/next-reminder', item: 'task', permitted: EVERYONE },
 
   // Post, comment, upload, create a task
@@ -243,6 +255,7 @@ export const personalRoutes = [
   'PUT /me/device',
   'GET /users/{id}/avatar/{key}',
   'GET /notifications',
+  'GET /search/documents',
   'POST /notifications/read',
   'GET /projects',
   'POST /projects',

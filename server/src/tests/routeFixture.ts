@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { addPlan, revisePlan } from '../testing/plans.js';
 import { createTestProject, setUpProject } from '../testing/testProject.js';
 import { createTestUser } from '../testing/testUser.js';
 
@@ -41,6 +42,12 @@ const itemFactories = {
       .toBuffer();
     return uploadFile(owner, fields, bytes, 'site.jpg');
   },
+  plan: addPlan,
+  async revisedPlan(fixture, owner, fields) {
+    const plan = await addPlan(fixture, owner, fields);
+    await revisePlan(fixture, plan, [{ id: plan.sheet.id }]);
+    return plan;
+  },
   invite: async ({ pro, projectPath }) =>
     (
       await pro
@@ -66,6 +73,7 @@ export async function arrangeCase(fixture, routeCase, actor, itemFields = {}) {
   const item = itemType && (await itemFactories[itemType](fixture, owner, fields));
   const path = template
     .replace('{id}', template.startsWith('/projects') ? fixture.project.id : item?.id)
+    .replace('{sheetId}', item?.sheet?.id)
     .replace('{labelId}', fixture.labelIds.roomId)
     .replace('{userId}', fixture.other.id);
   if (isDeleted) await owner.delete(path.replace('/restore', '')).expect(204);

@@ -14,3 +14,6 @@ export type Post = Schemas['Post'];
 export type Task = Schemas['Task'];
 export type Comment = Schemas['Comment'];
 export type Media = Schemas['Media'];
+export type Pin = Schemas['Pin'];
+export type Sheet = Schemas['Sheet'];
+export type SheetSet = Schemas['SheetSet'];

@@ -2,6 +2,7 @@ import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
 import { createAudienceLockColumn, createSyncedColumns } from './columns.js';
+import { createPinColumn, type SheetSet } from './sheetColumns.js';
 
 export const parentTypes = ['post', 'task', 'comment'] as const;
 export type ParentType = (typeof parentTypes)[number];
@@ -37,6 +38,13 @@ export const media = sqliteTable(
     /** Who uploaded the current version, and when. Null for the first version. */
     revisedBy: text().references(() => users.id),
     revisedAt: text(),
+    /** What the current version changed, in its uploader's words. */
+    versionNote: text(),
+    /** Whether someone chose to use the file as a plan, or not to. Null leaves it to detection. */
+    planChoice: integer({ mode: 'boolean' }),
+    /** Null unless the file is a plan. */
+    sheetSet: text({ mode: 'json' }).$type<SheetSet>(),
+    pin: createPinColumn(),
     /** True for an attachment that no post, task or comment has claimed. */
     isUnclaimed: integer({ mode: 'boolean' }).notNull().default(false),
     /** True for a file that a decision keeps, which is never deleted, moved or hidden. */
@@ -71,6 +79,7 @@ export const mediaVersions = sqliteTable(
       .notNull()
       .references(() => media.id, { onDelete: 'cascade' }),
     versionNumber: integer().notNull(),
+    versionNote: text(),
     fileName: text().notNull(),
     uploaderId: text()
       .notNull()

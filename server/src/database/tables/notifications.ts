@@ -36,6 +36,8 @@ export const notifications = sqliteTable(
     actorId: text().references(() => users.id),
     /** For `due_soon`, when the task was due as of `createdAt`, such as "tomorrow at 9:00 AM". */
     dueText: text(),
+    /** The actor's words about the change, such as what a new version changed. */
+    note: text(),
     read: integer({ mode: 'boolean' }).notNull().default(false),
     /** When the digest job next examines the notification. Null once no e-mail can follow. */
     emailCheckAt: text(),

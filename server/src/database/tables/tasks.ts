@@ -8,6 +8,7 @@ import {
   createStringListColumn,
   createSyncedColumns,
 } from './columns.js';
+import { createPinColumn } from './sheetColumns.js';
 
 export const taskTypes = ['task', 'selection', 'punch'] as const;
 export const taskStatuses = ['open', 'in_progress', 'done'] as const;
@@ -71,6 +72,7 @@ export const tasks = sqliteTable(
     dueAt: text(),
     tags: createStringListColumn(),
     roomId: text(),
+    pin: createPinColumn(),
     options: text({ mode: 'json' }).$type<SelectionOption[]>().notNull(),
     decisions: text({ mode: 'json' }).$type<Decision[]>().notNull(),
     reopenings: text({ mode: 'json' }).$type<Reopening[]>().notNull().default([]),

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { MINUTE_MS, type Context } from '../../context.js';
+import { createDisconnectSignal } from '../../http/disconnection.js';
 import { createValidationError, HttpError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
 import { assertFreeSpace } from '../../storage/freeSpace.js';
@@ -84,8 +85,7 @@ export async function withReceivedFile<Result>(
   use: (file: ReceivedFile, fields: unknown) => Promise<Result>,
 ): Promise<Result> {
   await checkContentLength(request, response);
-  const disconnection = new AbortController();
-  response.once('close', () => disconnection.abort());
+  const signal = createDisconnectSignal(response);
   const temporaryPath = context.blobStore.createTemporaryPath();
   const readBody = multer({
     storage: createStorage(context, temporaryPath),
@@ -102,7 +102,7 @@ export async function withReceivedFile<Result>(
     if (!request.file)
       throw createValidationError('file', 'The "file" part is missing', 'Choose a file to upload.');
     const originalName = request.file.originalname;
-    return await use({ temporaryPath, originalName, signal: disconnection.signal }, request.body);
+    return await use({ temporaryPath, originalName, signal }, request.body);
   } finally {
     await removeTemporaryFile(temporaryPath);
   }

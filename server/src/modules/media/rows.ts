@@ -3,6 +3,7 @@ import { mediaReferences } from '../../database/tables/attachments.js';
 import { parentCollections } from '../../database/tables/collections.js';
 import { shareLinks, type MediaRow, type ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
+import { updatePinAudiences } from '../sheets/pins.js';
 import { findRow, updateRow } from '../sync/rows.js';
 
 /** Hides or shows the file in clients' copies of the items that reference it. */
@@ -38,12 +39,15 @@ export function insertReference(
   if (file.visibility === 'team') updateReferencingItems(write, file);
 }
 
-/** Updates a file together with the references and share links that depend on its audience. */
+/** Updates a file together with the references, pins and share links that depend on its audience. */
 export function updateMediaRow(write: Write, row: MediaRow, changes: Partial<MediaRow>): MediaRow {
   const file = updateRow(write, 'media', row, changes);
   const isMoved = file.projectId !== row.projectId;
   const hasVisibilityChanged = file.visibility !== row.visibility;
-  if (isMoved || hasVisibilityChanged) updateReferencingItems(write, file);
+  if (isMoved || hasVisibilityChanged) {
+    updateReferencingItems(write, file);
+    updatePinAudiences(write, file, row.projectId);
+  }
   if (isMoved || !file.isListed || (hasVisibilityChanged && file.visibility === 'team')) {
     write.database.delete(shareLinks).where(eq(shareLinks.mediaId, file.id)).run();
   }

@@ -2,11 +2,20 @@ import { z } from 'zod';
 import { mediaKinds, type MediaRow } from '../../database/tables/media.js';
 import {
   createRequiredTextSchema,
+  createTextSchema,
   idSchema,
   timestampSchema,
   visibilitySchema,
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
+import type { Role } from '../../policy.js';
+import {
+  pinFieldSchema,
+  pinSchema,
+  serializePin,
+  serializeSheetSet,
+  sheetSetSchema,
+} from '../sheets/schemas.js';
 import { FORBIDDEN_NAME_CHARACTERS } from './fileNames.js';
 
 export const mediaSchema = z
@@ -24,6 +33,10 @@ export const mediaSchema = z
     categoryId: idSchema.nullable(),
     visibility: visibilitySchema,
     versionNumber: z.int(),
+    versionNote: z.string().nullable().describe('What the version changed'),
+    revisedAt: timestampSchema.nullable().describe('When a version after the first was added'),
+    sheetSet: sheetSetSchema.nullable().describe('Null unless the file is a plan'),
+    pin: pinSchema.nullable(),
     hasThumbnail: z.boolean(),
     isAttachment: z.boolean().describe('Whether the file follows a post, task or comment'),
     isLocked: z.boolean().describe('Whether a decision keeps the file'),
@@ -39,9 +52,13 @@ export const uploadFieldsSchema = z.object({
   categoryId: idSchema.optional(),
   visibility: visibilitySchema.optional(),
   isAttachment: z.stringbool().optional(),
+  pin: pinFieldSchema.optional(),
 });
 
-export const versionFieldsSchema = uploadFieldsSchema.pick({ fileName: true });
+export const versionFieldsSchema = uploadFieldsSchema.pick({ fileName: true }).extend({
+  newName: z.string().trim().optional().describe("The document's name from now on"),
+  versionNote: createTextSchema('The note', limits.versionNoteLength).optional(),
+});
 
 export const updateMediaSchema = z
   .object({
@@ -52,6 +69,8 @@ export const updateMediaSchema = z
     roomId: idSchema.nullable(),
     categoryId: idSchema.nullable(),
     visibility: visibilitySchema,
+    pin: pinSchema.nullable(),
+    isPlan: z.boolean().describe('Whether a PDF opens as sheets, whatever was detected'),
   })
   .partial()
   .meta({ id: 'UpdateMedia' });
@@ -67,6 +86,7 @@ export const shareLinkSchema = z
 export const mediaVersionSchema = mediaSchema
   .pick({
     versionNumber: true,
+    versionNote: true,
     fileName: true,
     mime: true,
     sizeBytes: true,
@@ -83,7 +103,7 @@ export type TransferMediaInput = z.infer<typeof transferMediaSchema>;
 export type ShareLink = z.infer<typeof shareLinkSchema>;
 export type MediaVersion = z.infer<typeof mediaVersionSchema>;
 
-export function serializeMedia(row: MediaRow): Media {
+export function serializeMedia(row: MediaRow, role: Role): Media {
   return {
     id: row.id,
     projectId: row.projectId,
@@ -98,6 +118,10 @@ export function serializeMedia(row: MediaRow): Media {
     categoryId: row.categoryId,
     visibility: row.visibility,
     versionNumber: row.versionNumber,
+    versionNote: row.versionNote,
+    revisedAt: row.revisedAt,
+    sheetSet: row.sheetSet && serializeSheetSet(row.sheetSet, role),
+    pin: serializePin(row.pin, role),
     hasThumbnail: row.gridThumbnailKey !== null,
     isAttachment: row.isUnclaimed || row.parentId !== null,
     isLocked: row.isLocked,

@@ -5,6 +5,8 @@ import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { assertLabelsExist } from '../labels/rows.js';
+import { resolvePin } from '../sheets/pins.js';
+import { applyPlanChoice } from '../sheets/planChoice.js';
 import { loadWritableRow } from '../sync/access.js';
 import { resolveAudienceLock } from '../writes/audience.js';
 import { preserveExtension } from './fileNames.js';
@@ -50,9 +52,15 @@ export function updateMedia(
     if (visibility === 'team' && row.visibility === 'everyone') assertNotLocked(row);
     const isAudienceLocked = resolveAudienceLock(member, row, input);
     const fileName = input.fileName && preserveExtension(row.fileName, input.fileName);
-    return serializeMedia(
-      updateMediaRow(write, row, { fileName, roomId, categoryId, visibility, isAudienceLocked }),
-    );
+    const file = updateMediaRow(write, row, {
+      fileName,
+      roomId,
+      categoryId,
+      visibility,
+      isAudienceLocked,
+      pin: resolvePin(write, member, input.pin, row.pin),
+    });
+    return serializeMedia(applyPlanChoice(write, file, input.isPlan), member.role);
   });
 }
 

@@ -14,6 +14,7 @@ import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canPerform } from '../../policy.js';
 import { findLabelByName, listLabels } from '../labels/rows.js';
 import { assertNotArchived, requireActiveMember, type Member } from '../members/access.js';
+import { queueIndexing } from '../sheets/indexing/indexer.js';
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch, listBlobKeys, removeBlobs } from './blobs.js';
@@ -84,14 +85,15 @@ function getTargetFields(context: Context, row: MediaRow, transfer: Transfer) {
     isUnclaimed: false,
     parentType: null,
     parentId: null,
+    pin: null,
   };
 }
 
 type TargetFields = ReturnType<typeof getTargetFields> & BlobKeys;
 
 function insertCopy(write: Write, caller: Caller, row: MediaRow, fields: TargetFields): MediaRow {
-  const { fileName, kind, mime, sizeBytes, width, height } = row;
-  const description = { fileName, kind, mime, sizeBytes, width, height };
+  const { fileName, kind, mime, sizeBytes, width, height, planChoice } = row;
+  const description = { fileName, kind, mime, sizeBytes, width, height, planChoice };
   return insertRow(write, 'media', {
     ...description,
     ...fields,
@@ -134,9 +136,10 @@ export async function transferMedia(
           ? insertCopy(write, caller, row, fields)
           : moveRow(write, row, fields);
       queueThumbnails(write, file);
-      return file;
+      const { role } = requireActiveMember(write, file.projectId, caller.userId);
+      return serializeMedia(transfer.mode === 'copy' ? queueIndexing(write, file) : file, role);
     });
   });
   if (transfer.mode === 'move') await removeBlobs(context, listBlobKeys(source));
-  return serializeMedia(target);
+  return target;
 }

@@ -6,7 +6,9 @@ import type { Caller } from '../../http/route.js';
 import { authorizeNewItem } from '../../policy.js';
 import { processFile } from '../images/processing.js';
 import { assertLabelsExist } from '../labels/rows.js';
-import { requireActiveMember } from '../members/access.js';
+import { requireActiveMember, type Member } from '../members/access.js';
+import { queueIndexing } from '../sheets/indexing/indexer.js';
+import { resolvePin } from '../sheets/pins.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
@@ -19,12 +21,11 @@ export function getMediaKind(mime: string): MediaRow['kind'] {
   return mime.startsWith('image/') ? 'photo' : 'document';
 }
 
-function authorizeUpload(context: Context, caller: Caller, fields: UploadFields): void {
-  authorizeNewItem(
-    requireActiveMember(context, fields.projectId, caller.userId),
-    fields.visibility ?? 'everyone',
-  );
+function authorizeUpload(context: Context, caller: Caller, fields: UploadFields): Member {
+  const member = requireActiveMember(context, fields.projectId, caller.userId);
+  authorizeNewItem(member, fields.visibility ?? 'everyone');
   assertLabelsExist(context, fields.projectId, fields);
+  return member;
 }
 
 export async function uploadMedia(
@@ -52,7 +53,7 @@ export async function uploadMedia(
     const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
       // The membership can change while the file is processed.
-      authorizeUpload(write, caller, fields);
+      const member = authorizeUpload(write, caller, fields);
       const row = insertRow(write, 'media', {
         ...content,
         id,
@@ -63,11 +64,12 @@ export async function uploadMedia(
         roomId,
         categoryId,
         visibility,
+        pin: resolvePin(write, member, fields.pin),
         isUnclaimed: isAttachment,
         isListed: !isAttachment,
       });
       queueThumbnails(write, row);
-      return serializeMedia(row);
+      return serializeMedia(queueIndexing(write, row), member.role);
     });
   });
 }

@@ -12,6 +12,7 @@ import { authorize } from '../../policy.js';
 import { processFile } from '../images/processing.js';
 import { listMembers } from '../members/directory.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { queueIndexing } from '../sheets/indexing/indexer.js';
 import { loadReadableRow, loadWritableRow } from '../sync/access.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
@@ -38,7 +39,7 @@ function getCurrentVersion(row: MediaRow): MediaVersionRow {
   };
 }
 
-function authorizeNewVersion(context: Context, caller: Caller, mediaId: string): MediaRow {
+function authorizeNewVersion(context: Context, caller: Caller, mediaId: string) {
   const { row, member } = loadWritableRow(context, caller.userId, 'media', mediaId);
   authorize(member, 'manageItem', { ownerId: row.uploaderId });
   if (row.kind !== 'document') {
@@ -48,10 +49,10 @@ function authorizeNewVersion(context: Context, caller: Caller, mediaId: string):
       'Only documents have versions. Add this as a new photo instead.',
     );
   }
-  return row;
+  return { row, member };
 }
 
-/** Makes `file` the current version. The document keeps its name, with the new type's extension. */
+/** Makes `file` the current version. The document's name takes the new type's extension. */
 export async function addVersion(
   context: Context,
   caller: Caller,
@@ -76,12 +77,13 @@ export async function addVersion(
     const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
       // The document and the membership can change while the file is processed.
-      const row = authorizeNewVersion(write, caller, mediaId);
+      const { row, member } = authorizeNewVersion(write, caller, mediaId);
       write.database.insert(mediaVersions).values(getCurrentVersion(row)).run();
       const document = updateMediaRow(write, row, {
         ...content,
-        fileName: createStoredName(row.fileName, processedFile.extension),
+        fileName: createStoredName(fields.newName || row.fileName, processedFile.extension),
         versionNumber: row.versionNumber + 1,
+        versionNote: fields.versionNote || null,
         revisedBy: caller.userId,
         revisedAt: write.now,
       });
@@ -90,9 +92,9 @@ export async function addVersion(
       notifyUsers(
         write,
         readers.map(reader => reader.userId),
-        { kind: 'document_version', refType: 'media', item: document },
+        { kind: 'document_version', refType: 'media', item: document, note: document.versionNote },
       );
-      return serializeMedia(document);
+      return serializeMedia(queueIndexing(write, document), member.role);
     });
   });
 }

@@ -28,6 +28,7 @@ export interface Notice {
   item: { id: string; projectId: string; visibility: Visibility };
   commentId?: string;
   dueText?: string;
+  note?: string | null;
 }
 
 /** A failed push is logged and not repeated: the Inbox item and the e-mail do not depend on it. */
@@ -44,7 +45,7 @@ async function sendPush(context: Context, userId: string, notificationId: string
  * notifies a person at most once, so the most specific kind must be sent first.
  */
 export function notifyUsers(write: Write, recipientIds: (string | null)[], notice: Notice): void {
-  const { kind, refType, item, commentId, dueText } = notice;
+  const { kind, refType, item, commentId, dueText, note } = notice;
   for (const userId of recipientIds) {
     if (!userId || userId === write.actorId || write.notifiedUserIds.has(userId)) continue;
     const member = findMember(write, item.projectId, userId);
@@ -65,6 +66,7 @@ export function notifyUsers(write: Write, recipientIds: (string | null)[], notic
         sourceId: commentId ?? item.id,
         actorId: write.actorId,
         dueText,
+        note,
         emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
         createdAt: write.now,
       })

@@ -31,7 +31,7 @@ function createExcerpt(text: string): string {
   return ellipsizeText(text.replace(/\s+/g, ' ').trim(), EXCERPT_LENGTH);
 }
 
-function formatQuote(text: string | undefined): string {
+function formatQuote(text: string | null | undefined): string {
   return text ? `: “${createExcerpt(text)}”` : '';
 }
 
@@ -68,7 +68,7 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
     case 'completed':
       return [actor, ' completed ', itemName];
     case 'document_version':
-      return [actor, ' added a new version of ', itemName];
+      return [actor, ' added a new version of ', itemName, formatQuote(row.note)];
   }
 }
 

@@ -18,6 +18,7 @@ import type { Role } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
+import { pinSchema, serializePin } from '../sheets/schemas.js';
 import { performedAtSchema } from '../writes/performedAt.js';
 
 const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
@@ -80,6 +81,7 @@ export const taskSchema = z
     dueAt: timestampSchema.nullable(),
     tags: z.array(z.string()),
     roomId: idSchema.nullable(),
+    pin: pinSchema.nullable(),
     mediaIds: z.array(idSchema),
     options: z.array(optionSchema),
     decisions: z.array(decisionSchema),
@@ -126,6 +128,7 @@ const taskFieldsSchema = z.object({
     .max(limits.tagCount, TAG_LIMIT_MESSAGE)
     .overwrite(removeRepeatedTags),
   roomId: idSchema.nullable(),
+  pin: pinSchema.nullable(),
   mediaIds: mediaIdsSchema,
   options: z
     .array(optionInputSchema)
@@ -205,6 +208,7 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     dueAt: row.dueAt,
     tags: row.tags,
     roomId: row.roomId,
+    pin: serializePin(row.pin, role),
     mediaIds: getReadableMediaIds(row, role),
     options: row.options.map(omitHiddenPhoto),
     decisions: row.decisions.map(omitHiddenFiles),

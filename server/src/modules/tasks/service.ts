@@ -14,6 +14,7 @@ import { findMember, requireActiveMember, type Member } from '../members/access.
 import { assertUsersCanRead } from '../members/mentions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
+import { resolvePin } from '../sheets/pins.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { resolveAudienceLock } from '../writes/audience.js';
@@ -93,6 +94,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
     reminderCheckAt: dueDate && write.now,
     tags: input.tags ?? [],
+    pin: resolvePin(write, member, input.pin),
     mediaIds: input.mediaIds ?? [],
     teamMediaIds: [],
     options: resolveOptions(input.options ?? [], []),
@@ -163,6 +165,7 @@ export function applyTaskUpdate(
     ...content,
     ...(status !== row.status && getCompletion(write, status, performedAt)),
     assigneeId: resolveAssigneeId(write, row, fields),
+    pin: resolvePin(write, member, fields.pin, row.pin),
     dueTime,
     dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
     isAudienceLocked: resolveAudienceLock(member, row, {

@@ -8,13 +8,16 @@ import {
 } from '../../database/tables/collections.js';
 import { comments } from '../../database/tables/comments.js';
 import { media, mediaVersions, shareLinks, type ParentType } from '../../database/tables/media.js';
+import { sheets } from '../../database/tables/sheets.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { detachFile, isRetained } from '../attachments/retention.js';
 import { listBlobKeys, removeBlobs } from '../media/blobs.js';
+import { deleteSheets } from '../sheets/rows.js';
 import { getRetentionCutoff } from './retention.js';
 
 /** Deletes the matching files with their versions, and returns the keys of their blobs. */
-export function purgeFiles({ database }: Write, condition: SQL | undefined): string[] {
+export function purgeFiles(write: Write, condition: SQL | undefined): string[] {
+  const { database } = write;
   const files = database.select().from(media).where(condition).all();
   return files.flatMap(file => {
     const versions = database
@@ -22,8 +25,9 @@ export function purgeFiles({ database }: Write, condition: SQL | undefined): str
       .where(eq(mediaVersions.mediaId, file.id))
       .returning()
       .all();
+    const sheetKeys = deleteSheets(write, eq(sheets.mediaId, file.id));
     database.delete(media).where(eq(media.id, file.id)).run();
-    return [file, ...versions].flatMap(listBlobKeys);
+    return [...[file, ...versions].flatMap(listBlobKeys), ...sheetKeys];
   });
 }
 

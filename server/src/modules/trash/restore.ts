@@ -55,6 +55,6 @@ export function restoreMedia(context: Context, caller: Caller, mediaId: string):
         `The ${row.parentType} that this file is attached to was deleted.`,
       );
     }
-    return serializeMedia(restoreFileRow(write, row));
+    return serializeMedia(restoreFileRow(write, row), member.role);
   });
 }

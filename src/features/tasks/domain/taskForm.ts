@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
-import type { Task, Visibility } from '../../../shared/api/types';
+import type { Pin, Task, Visibility } from '../../../shared/api/types';
 import type { DraftAttachment } from '../../attachments';
 import { appendTags, findTagError } from './tags';
 
@@ -36,6 +36,7 @@ const fieldsSchema = z.object({
   /** Text in the tag field that is not a chip yet. Saving adds it to `tags`. */
   tagText: z.string(),
   roomId: z.string().nullable(),
+  pin: z.custom<Pin>().nullable(),
   attachments: z.array(z.custom<DraftAttachment>()),
   options: z.array(optionSchema),
   visibility: z.custom<Visibility>(),

@@ -14,6 +14,7 @@ export const EMPTY_TASK_VALUES: TaskValues = {
   tags: [],
   tagText: '',
   roomId: null,
+  pin: null,
   attachments: [],
   options: [],
   visibility: 'everyone',
@@ -31,6 +32,7 @@ export function createTaskValues(task: Task): TaskValues {
     tags: task.tags,
     tagText: '',
     roomId: task.roomId,
+    pin: task.pin,
     attachments: task.mediaIds.map(mediaId => ({ mediaId })),
     options: task.options.map(({ id, name, detail, mediaId }) => ({
       optionId: id,

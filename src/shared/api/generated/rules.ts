@@ -22,6 +22,12 @@ export const limits = {
   "attachedPhotoCount": 10,
   "attachedDocumentCount": 10,
   "fileNameLength": 120,
+  "versionNoteLength": 500,
+  "sheetCount": 500,
+  "sheetNumberLength": 40,
+  "sheetTitleLength": 120,
+  "searchedPageCount": 5000,
+  "searchQueryLength": 200,
   "fileBytes": 52428800,
   "imagePixels": 250000000,
   "jsonBodyBytes": 262144
@@ -71,6 +77,11 @@ export const permissions = {
     "pro": "any",
     "team": "own",
     "client": "own"
+  },
+  "correctSheet": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
   },
   "readVersionHistory": {
     "pro": "any",

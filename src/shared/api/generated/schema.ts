@@ -2995,6 +2995,8 @@ export interface paths {
                         categoryId?: string;
                         visibility?: components["schemas"]["Visibility"];
                         isAttachment?: string;
+                        /** @description A Pin as JSON */
+                        pin?: string;
                         /** Format: binary */
                         file: string;
                     };
@@ -3267,6 +3269,9 @@ export interface paths {
                 content: {
                     "multipart/form-data": {
                         fileName?: string;
+                        /** @description The document's name from now on */
+                        newName?: string;
+                        versionNote?: string;
                         /** Format: binary */
                         file: string;
                     };
@@ -3480,6 +3485,266 @@ export interface paths {
                     };
                     content: {
                         "application/octet-stream": unknown;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}/sheets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a plan's sheets. A PDF that is not a plan has none */
+        get: {
+            parameters: {
+                query?: {
+                    /** @description The current version by default */
+                    version?: number;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["SheetSet"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}/sheets/{sheetId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Correct a sheet's number or title */
+        patch: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                    sheetId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["CorrectSheet"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Sheet"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        trace?: never;
+    };
+    "/media/{id}/sheets/{sheetId}/image": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a sheet as an image */
+        get: {
+            parameters: {
+                query?: {
+                    /** @description The current version by default */
+                    version?: number;
+                    size?: "full" | "thumbnail";
+                };
+                header?: never;
+                path: {
+                    id: string;
+                    sheetId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "image/webp": unknown;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{id}/sheets/{sheetId}/comparison": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download an overlay of two versions of a sheet: removed lines red, added lines blue */
+        get: {
+            parameters: {
+                query?: {
+                    /** @description The current version by default */
+                    version?: number;
+                    /** @description By default, the last earlier one with this sheet */
+                    earlierVersion?: number;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                    sheetId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "image/webp": unknown;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/search/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find words in the PDFs of the caller's projects */
+        get: {
+            parameters: {
+                query: {
+                    query: string;
+                    projectId?: string;
+                    mediaId?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["DocumentMatch"][];
+                        };
                     };
                 };
                 /** @description Error */
@@ -4430,6 +4695,7 @@ export interface components {
             dueTime?: string | null;
             tags?: string[];
             roomId?: string | null;
+            pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
             options?: {
                 /** Format: uuid */
@@ -4451,6 +4717,15 @@ export interface components {
         TaskType: "task" | "selection" | "punch";
         /** @enum {string} */
         TaskStatus: "open" | "in_progress" | "done";
+        /** @description A point on the upright sheet, from its top left corner */
+        Pin: {
+            /** Format: uuid */
+            mediaId: string;
+            /** Format: uuid */
+            sheetId: string;
+            x: number;
+            y: number;
+        };
         UpdateTask: {
             title?: string;
             notes?: string | null;
@@ -4461,6 +4736,7 @@ export interface components {
             dueTime?: string | null;
             tags?: string[];
             roomId?: string | null;
+            pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
             options?: {
                 /** Format: uuid */
@@ -4542,11 +4818,18 @@ export interface components {
             roomId?: string | null;
             categoryId?: string | null;
             visibility?: components["schemas"]["Visibility"];
+            pin?: components["schemas"]["Pin"] | null;
+            /** @description Whether a PDF opens as sheets, whatever was detected */
+            isPlan?: boolean;
         };
         TransferMedia: {
             /** Format: uuid */
             targetProjectId: string;
             visibility?: components["schemas"]["Visibility"];
+        };
+        CorrectSheet: {
+            number?: string | null;
+            title?: string | null;
         };
         Error: {
             error: {
@@ -4816,6 +5099,7 @@ export interface components {
             dueAt: string | null;
             tags: string[];
             roomId: string | null;
+            pin: components["schemas"]["PinOutput"] | null;
             mediaIds: string[];
             options: components["schemas"]["SelectionOption"][];
             decisions: components["schemas"]["Decision"][];
@@ -4918,6 +5202,13 @@ export interface components {
             categoryId: string | null;
             visibility: components["schemas"]["Visibility"];
             versionNumber: number;
+            /** @description What the version changed */
+            versionNote: string | null;
+            /** @description When a version after the first was added */
+            revisedAt: string | null;
+            /** @description Null unless the file is a plan */
+            sheetSet: components["schemas"]["SheetSet"] | null;
+            pin: components["schemas"]["PinOutput"] | null;
             hasThumbnail: boolean;
             /** @description Whether the file follows a post, task or comment */
             isAttachment: boolean;
@@ -4926,8 +5217,34 @@ export interface components {
             /** Format: date-time */
             createdAt: string;
         };
+        SheetSet: {
+            /** @enum {string} */
+            status: "pending" | "ready" | "failed";
+            failure: ("locked" | "damaged" | "too_complex" | "too_many_pages" | "not_pdf") | null;
+            items: components["schemas"]["Sheet"][];
+            /** @description The last version of each sheet that is not among `items`. Empty for a client */
+            earlierItems: components["schemas"]["Sheet"][];
+        };
+        Sheet: {
+            /**
+             * Format: uuid
+             * @description The same for one sheet in every version of the plan
+             */
+            id: string;
+            versionNumber: number;
+            pageNumber: number;
+            number: string | null;
+            title: string | null;
+            /** @description Against the previous version with sheets */
+            change: ("new" | "changed" | "same") | null;
+            /** @description Of the image, in pixels */
+            width: number;
+            height: number;
+        };
         MediaVersion: {
             versionNumber: number;
+            /** @description What the version changed */
+            versionNote: string | null;
             fileName: string;
             mime: string;
             sizeBytes: number;
@@ -4941,6 +5258,14 @@ export interface components {
             url: string;
             /** Format: date-time */
             expiresAt: string;
+        };
+        DocumentMatch: {
+            /** Format: uuid */
+            mediaId: string;
+            /** Format: uuid */
+            projectId: string;
+            pageNumber: number;
+            excerpt: string;
         };
         DeletedItem: {
             /** @enum {string} */
@@ -5017,6 +5342,15 @@ export interface components {
              * @description A past time means within the next minute
              */
             sendAt: string;
+        };
+        /** @description A point on the upright sheet, from its top left corner */
+        PinOutput: {
+            /** Format: uuid */
+            mediaId: string;
+            /** Format: uuid */
+            sheetId: string;
+            x: number;
+            y: number;
         };
     };
     responses: never;

@@ -12,12 +12,19 @@ export interface MediaChangeBodies {
     categoryId?: string;
     visibility?: Visibility;
     isAttachment?: boolean;
+    pin?: Schemas['Pin'];
   };
   'media.update': Schemas['UpdateMedia'];
   'media.delete': null;
-  'media.addVersion': { file: LocalFile };
+  'media.addVersion': { file: LocalFile; newName?: string; versionNote?: string };
   'media.copy': Schemas['TransferMedia'];
   'media.move': Schemas['TransferMedia'];
+}
+
+function applyPlanChoice(sheetSet: Schemas['SheetSet'] | null, isPlan: boolean | undefined) {
+  if (isPlan === false) return null;
+  if (!isPlan || sheetSet?.status === 'ready') return sheetSet;
+  return { items: [], earlierItems: [], ...sheetSet, status: 'pending' as const, failure: null };
 }
 
 export const mediaChangeHandlers: {
@@ -30,7 +37,10 @@ export const mediaChangeHandlers: {
     getTitle: () => 'New file',
     send({ file, ...options }, { transport, projectId, rowId, headers, signal, onProgress }) {
       const optionFields = Object.fromEntries(
-        Object.entries(options).map(([name, value]) => [name, String(value)]),
+        Object.entries(options).map(([name, value]) => [
+          name,
+          typeof value === 'string' ? value : JSON.stringify(value),
+        ]),
       );
       const fields = { projectId, id: rowId, fileName: file.name, ...optionFields };
       return transport.upload({
@@ -58,6 +68,10 @@ export const mediaChangeHandlers: {
         categoryId: null,
         visibility: 'everyone',
         versionNumber: 1,
+        versionNote: null,
+        revisedAt: null,
+        sheetSet: null,
+        pin: null,
         hasThumbnail: false,
         isAttachment: false,
         isLocked: false,
@@ -74,10 +88,11 @@ export const mediaChangeHandlers: {
     listTypedTexts: body => [body.fileName],
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/media/{id}', { ...createRowRequest(context), body })),
-    apply: (row, { fileName, ...fields }) =>
+    apply: (row, { fileName, isPlan, ...fields }) =>
       row && {
         ...row,
         ...fields,
+        sheetSet: applyPlanChoice(row.sheetSet, isPlan),
         fileName: fileName ? preserveExtension(row.fileName, fileName) : row.fileName,
       },
   },
@@ -95,11 +110,12 @@ export const mediaChangeHandlers: {
     effect: 'update',
     relatedCollections: [],
     getTitle: () => 'New file version',
-    send: ({ file }, { transport, rowId, headers, signal, onProgress }) =>
+    listTypedTexts: body => [body.versionNote],
+    send: ({ file, ...fields }, { transport, rowId, headers, signal, onProgress }) =>
       transport.upload({
         route: `/media/${rowId}/versions`,
         path: file.path,
-        fields: { fileName: file.name },
+        fields: { ...fields, fileName: file.name },
         headers,
         signal,
         onProgress,

@@ -42,6 +42,7 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     dueAt: null,
     tags: [],
     roomId: null,
+    pin: null,
     mediaIds: [],
     options: [],
     decisions: [],
