@@ -67,8 +67,10 @@ export function createBrowserServices(): Services {
     passkeys: browserPasskeys,
     PdfView: BrowserPdfView,
     photoPicker: {
-      pickPhotos: async limit =>
-        (await chooseFiles({ accept: 'image/*,.heic', multiple: limit > 1 })).slice(0, limit),
+      pickPhotos: async limit => {
+        const files = await chooseFiles({ accept: 'image/*,.heic', multiple: limit > 1 });
+        return { photos: files.slice(0, limit), unavailableCount: 0 };
+      },
     },
     secrets,
     storage,

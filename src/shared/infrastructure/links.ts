@@ -1,11 +1,12 @@
 import { Linking } from 'react-native';
+import { logRejection } from '../logging/logError';
 import type { Links } from '../ports/links';
 
 const listeners = new Set<(url: string) => void>();
 let sceneLaunchUrl: string | undefined;
 
 async function getLaunchUrl(): Promise<string | null> {
-  return sceneLaunchUrl ?? (await Linking.getInitialURL()) ?? null;
+  return sceneLaunchUrl ?? (await Linking.getInitialURL().catch(logRejection('links.launch'))) ?? null;
 }
 
 /**

@@ -5,9 +5,15 @@ export interface PickedFile {
   mime: string;
 }
 
-/** Both pickers resolve an empty array when the user cancels. */
+export interface PhotoSelection {
+  photos: PickedFile[];
+  /** The selected photos that the system could not supply, such as those only in iCloud. */
+  unavailableCount: number;
+}
+
+/** Both pickers resolve no files when the user cancels. */
 export interface PhotoPicker {
-  pickPhotos(limit: number): Promise<PickedFile[]>;
+  pickPhotos(limit: number): Promise<PhotoSelection>;
 }
 
 export interface DocumentPicker {

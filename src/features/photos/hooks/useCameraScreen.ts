@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { formatPhotoName } from '../../../shared/files/fileNames';
 import { formatCount } from '../../../shared/format/text';
 import type { PhotoRoutes } from '../../../shared/navigation/photoRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -65,7 +65,7 @@ export function useCameraScreen({ requestId, limit, lockedRatio }: PhotoRoutes['
 
     addShot: (uri: string) => {
       trackFile(uri);
-      const name = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg`;
+      const name = `${formatPhotoName(new Date())}.jpg`;
       setShots(current => [...current, { uri, name, mime: 'image/jpeg', isTemporary: true }]);
       if (!isSeries || shots.length + 1 >= limit) setIsEditing(true);
     },

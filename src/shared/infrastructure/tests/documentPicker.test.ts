@@ -1,24 +1,13 @@
-import { writeFile } from '@dr.pogodin/react-native-fs';
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { createNativeError, documentPickerModule, fileSystemModule } from './nativeModules';
 import { nativeDocumentPicker } from '../documentPicker';
-
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  CachesDirectoryPath: '/caches',
-  writeFile: jest.fn(),
-}));
-jest.mock('@react-native-documents/picker', () => ({
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: error => 'code' in error,
-  keepLocalCopy: jest.fn(),
-  pick: jest.fn(),
-}));
-jest.mock('react-native-blob-util', () => ({}));
 
 const FAILED_COPY = { status: 'error', copyError: 'No data was copied to the destination file' };
 
 function pickDocument(document, copy) {
-  pick.mockResolvedValue([{ uri: 'content://1', name: 'notes.txt', type: null, ...document }]);
-  keepLocalCopy.mockResolvedValue([copy]);
+  documentPickerModule.pick.mockResolvedValue([
+    { uri: 'content://1', name: 'notes.txt', type: null, ...document },
+  ]);
+  documentPickerModule.keepLocalCopy.mockResolvedValue([copy]);
   return nativeDocumentPicker.pickDocuments({ isMultiple: true });
 }
 
@@ -30,7 +19,8 @@ test('a picked document is a local copy with its display name', async () => {
 
 test('an empty document, which Android fails to copy, becomes an empty file', async () => {
   const [{ uri }] = await pickDocument({ size: 0 }, FAILED_COPY);
-  expect(writeFile).toHaveBeenCalledWith(uri.replace('file://', ''), '');
+  const [path, content] = fileSystemModule.writeFile.mock.lastCall;
+  expect([`file://${path}`, content]).toEqual([uri, '']);
 });
 
 test('an unreadable document is named in the error', async () => {
@@ -40,6 +30,13 @@ test('an unreadable document is named in the error', async () => {
 });
 
 test('cancelling picks nothing', async () => {
-  pick.mockRejectedValue(Object.assign(new Error('cancelled'), { code: 'OPERATION_CANCELED' }));
+  documentPickerModule.pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
   expect(await nativeDocumentPicker.pickDocuments({ isMultiple: false })).toEqual([]);
+});
+
+test('a failure to present the picker is passed on', async () => {
+  documentPickerModule.pick.mockRejectedValue(createNativeError('NULL_PRESENTER'));
+  await expect(nativeDocumentPicker.pickDocuments({ isMultiple: false })).rejects.toThrow(
+    'NULL_PRESENTER',
+  );
 });

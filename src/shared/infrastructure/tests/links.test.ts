@@ -1,9 +1,15 @@
-import { Linking } from 'react-native';
+import { linkingModule } from './nativeModules';
+import { DeviceEventEmitter } from 'react-native';
 import { reportLaunch, systemLinks } from '../links';
+
+// React Native's Jest preset replaces the whole module.
+jest.mock('react-native/Libraries/Linking/Linking', () =>
+  jest.requireActual('react-native/Libraries/Linking/Linking'),
+);
 
 const INVITE_URL = 'kingpost://invite/token';
 
-beforeEach(() => Linking.getInitialURL.mockResolvedValue(null));
+beforeEach(() => linkingModule.getInitialURL.mockResolvedValue(null));
 
 test('the initial URL on iOS is the link of the scene', async () => {
   await reportLaunch(INVITE_URL);
@@ -11,7 +17,7 @@ test('the initial URL on iOS is the link of the scene', async () => {
 });
 
 test('the initial URL on Android is the link of the activity', async () => {
-  Linking.getInitialURL.mockResolvedValue(INVITE_URL);
+  linkingModule.getInitialURL.mockResolvedValue(INVITE_URL);
   await reportLaunch(undefined);
   expect(await systemLinks.getInitialUrl()).toBe(INVITE_URL);
 });
@@ -19,7 +25,7 @@ test('the initial URL on Android is the link of the activity', async () => {
 test('a listener receives the link of a url event', () => {
   const listener = jest.fn();
   const unsubscribe = systemLinks.subscribe(listener);
-  Linking.addEventListener.mock.lastCall[1]({ url: INVITE_URL });
+  DeviceEventEmitter.emit('url', { url: INVITE_URL });
   unsubscribe();
   expect(listener.mock.calls).toEqual([[INVITE_URL]]);
 });
@@ -39,4 +45,15 @@ test('a listener that subscribes during a launch does not receive its link as an
   await launch;
   unsubscribe();
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('a launch without a link has no initial URL', async () => {
+  await reportLaunch(undefined);
+  expect(await systemLinks.getInitialUrl()).toBeNull();
+});
+
+test("an unreadable intent counts as no link, so that a stored link still opens", async () => {
+  linkingModule.getInitialURL.mockRejectedValue(new Error('Could not get the initial URL'));
+  await reportLaunch(undefined);
+  expect(await systemLinks.getInitialUrl()).toBeNull();
 });

@@ -1,25 +1,26 @@
-import { Passkey } from 'react-native-passkey';
+import { createNativeError, isAndroid, passkeyModule } from './nativeModules';
+import { Platform } from 'react-native';
 import { nativePasskeys } from '../passkeys';
-
-jest.mock('react-native-passkey', () => ({
-  Passkey: { isSupported: jest.fn(), createPlatformKey: jest.fn(), getPlatformKey: jest.fn() },
-}));
 
 const options = { challenge: 'Y2hhbGxlbmdl' };
 const credential = { id: 'aWQ', rawId: 'aWQ', response: { clientDataJSON: 'e30' } };
 
+const setSystemVersion = version => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+beforeEach(() => setSystemVersion(isAndroid ? 36 : '18.0'));
+
 describe.each([
-  ['createCredential', Passkey.createPlatformKey],
-  ['getAssertion', Passkey.getPlatformKey],
-])('%s', (methodName, libraryMethod) => {
+  ['createCredential', passkeyModule.create],
+  ['getAssertion', passkeyModule.get],
+])('%s', (methodName, nativeMethod) => {
   test("resolves the platform's result for the server's options", async () => {
-    libraryMethod.mockResolvedValue(credential);
+    nativeMethod.mockResolvedValue(isAndroid ? JSON.stringify(credential) : credential);
     expect(await nativePasskeys[methodName](options)).toEqual(credential);
-    expect(libraryMethod).toHaveBeenLastCalledWith(options);
+    expect(JSON.parse(nativeMethod.mock.lastCall[0])).toEqual(options);
   });
 
   test('resolves undefined when the user cancels', async () => {
-    libraryMethod.mockRejectedValue({ error: 'UserCancelled', message: 'Cancelled' });
+    nativeMethod.mockRejectedValue(createNativeError('UserCancelled'));
     expect(await nativePasskeys[methodName](options)).toBeUndefined();
   });
 
@@ -28,14 +29,14 @@ describe.each([
     ['NoCredentials', 'noCredential'],
     ['NoCreateOption', 'noProvider'],
     ['BadConfiguration', 'failed'],
-    ['Native error', 'failed'],
+    ['EUNSPECIFIED', 'failed'],
   ])('reports %s as %s', async (code, failure) => {
-    libraryMethod.mockRejectedValue({ error: code, message: 'Details' });
+    nativeMethod.mockRejectedValue(createNativeError(code));
     await expect(nativePasskeys[methodName](options)).rejects.toMatchObject({ failure });
   });
 });
 
 test('isSupported is false on a system without passkeys', () => {
-  Passkey.isSupported.mockReturnValue(false);
+  setSystemVersion(isAndroid ? 27 : '14.8');
   expect(nativePasskeys.isSupported()).toBe(false);
 });

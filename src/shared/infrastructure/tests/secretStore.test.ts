@@ -1,51 +1,44 @@
-import {
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-} from 'react-native-keychain';
+import { createNativeError, keychainModule } from './nativeModules';
 import { keychainSecretStore } from '../secretStore';
-
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
-  STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
-  getGenericPassword: jest.fn(),
-  setGenericPassword: jest.fn(),
-  resetGenericPassword: jest.fn(),
-}));
 
 const service = 'app.kingpost.session';
 
 test('read resolves the stored password', async () => {
-  getGenericPassword.mockResolvedValue({ service, username: 'session', password: 'secret' });
+  keychainModule.getGenericPasswordForOptions.mockResolvedValue({ service, password: 'secret' });
   expect(await keychainSecretStore.read()).toBe('secret');
 });
 
 test('read resolves null for an empty keychain', async () => {
-  getGenericPassword.mockResolvedValue(false);
+  keychainModule.getGenericPasswordForOptions.mockResolvedValue(false);
   expect(await keychainSecretStore.read()).toBeNull();
 });
 
 test('read rejects when the keychain is unavailable', async () => {
-  getGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
+  keychainModule.getGenericPasswordForOptions.mockRejectedValue(
+    createNativeError('-25308', 'User interaction is not allowed.'),
+  );
   await expect(keychainSecretStore.read()).rejects.toThrow('not allowed');
 });
 
 test('write stores the secret for this device only, without a biometric prompt', async () => {
-  setGenericPassword.mockResolvedValue({ service, storage: 'keychain' });
+  keychainModule.setGenericPasswordForOptions.mockResolvedValue({ service, storage: 'keychain' });
   await keychainSecretStore.write('secret');
-  expect(setGenericPassword).toHaveBeenLastCalledWith('session', 'secret', {
+  const [options, , password] = keychainModule.setGenericPasswordForOptions.mock.lastCall;
+  expect(password).toBe('secret');
+  expect(options).toMatchObject({
     service,
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',
   });
+  expect(options.accessControl).toBeUndefined();
 });
 
-test('write rejects when the library resolves false', async () => {
-  setGenericPassword.mockResolvedValue(false);
+test('write rejects when the keychain resolves false', async () => {
+  keychainModule.setGenericPasswordForOptions.mockResolvedValue(false);
   await expect(keychainSecretStore.write('secret')).rejects.toThrow(service);
 });
 
 test("clear resets the app's service", async () => {
   await keychainSecretStore.clear();
-  expect(resetGenericPassword).toHaveBeenCalledWith({ service });
+  expect(keychainModule.resetGenericPasswordForOptions).toHaveBeenCalledWith({ service });
 });

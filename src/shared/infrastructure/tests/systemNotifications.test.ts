@@ -1,8 +1,12 @@
-import { Platform } from 'react-native';
-import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
-import { NativeSystemNotifications } from '../systemNotifications';
+import { flushPromises, isAndroid, notificationModule } from './nativeModules';
+import { AppRegistry, DeviceEventEmitter } from 'react-native';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+// The library registers its headless tasks at import.
+const { AuthorizationStatus, EventType } = require('react-native-notify-kit');
+const { NativeSystemNotifications } = require('../systemNotifications');
+
+const EVENT_NAME = 'app.notifee.notification-event';
 
 const target = { id: 'notification-1', projectId: 'project-1', refType: 'task', refId: 'task-1' };
 const notification = { id: target.id, data: target };
@@ -11,8 +15,9 @@ const pressEvent = { type: EventType.PRESS, detail: { notification } };
 let adapter;
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  notifee.getInitialNotification.mockResolvedValue(null);
+  notificationModule.getInitialNotification.mockResolvedValue(null);
+  notificationModule.createChannel.mockResolvedValue(undefined);
+  notificationModule.displayNotification.mockResolvedValue(undefined);
   adapter = new NativeSystemNotifications();
   adapter.registerEventHandlers();
 });
@@ -21,8 +26,14 @@ beforeEach(() => {
 async function collectPresses() {
   const targets = [];
   adapter.subscribeToPresses(pressedTarget => targets.push(pressedTarget));
-  await notifee.getInitialNotification.mock.results.at(-1).value;
+  await flushPromises();
   return targets;
+}
+
+function emitBackgroundEvent(event) {
+  if (!isAndroid) return DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event);
+  const [, getTask] = registerHeadlessTask.mock.calls.find(([name]) => name === EVENT_NAME);
+  return getTask()(event);
 }
 
 test.each([
@@ -31,57 +42,60 @@ test.each([
   [AuthorizationStatus.AUTHORIZED, 'granted'],
   [AuthorizationStatus.PROVISIONAL, 'granted'],
 ])('authorizationStatus %i is %s', async (authorizationStatus, permission) => {
-  notifee.requestPermission.mockResolvedValue({ authorizationStatus });
+  notificationModule.requestPermission.mockResolvedValue({ authorizationStatus });
   expect(await adapter.requestPermission()).toBe(permission);
 });
 
-test.each([
-  ['android', 'Gap &lt; 1" &amp; level'],
-  ['ios', 'Gap < 1" & level'],
-])('on %s, displays the text literally under the Inbox id', async (platform, expectedBody) => {
-  jest.replaceProperty(Platform, 'OS', platform);
+test('displays the text literally under the Inbox id, escaped for the HTML of Android', async () => {
   await adapter.display({ title: 'Oak St', body: 'Gap < 1" & level', target });
-  expect(notifee.displayNotification.mock.calls[0][0]).toMatchObject({
+  expect(notificationModule.displayNotification.mock.calls[0][0]).toMatchObject({
     id: target.id,
-    body: expectedBody,
+    body: isAndroid ? 'Gap &lt; 1" &amp; level' : 'Gap < 1" & level',
     data: target,
-    android: { pressAction: { id: 'default' } },
+    ...(isAndroid && { android: { pressAction: { id: 'default' } } }),
   });
 });
 
+test('a notification that the system refuses rejects', async () => {
+  notificationModule.displayNotification.mockRejectedValue(new Error('Not allowed'));
+  await expect(adapter.display({ title: 'Oak St', body: 'Gap', target })).rejects.toThrow('Not allowed');
+});
+
 test('dismisses the displayed notifications that are not listed', async () => {
-  notifee.getDisplayedNotifications.mockResolvedValue([{ id: 'a' }, { id: 'b' }]);
+  notificationModule.getDisplayedNotifications.mockResolvedValue([{ id: 'a' }, { id: 'b' }]);
   await adapter.dismissAllExcept(['a']);
-  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith(['b']);
+  const nativeMethod = isAndroid
+    ? notificationModule.cancelAllNotificationsWithIds
+    : notificationModule.cancelDisplayedNotificationsWithIds;
+  expect(nativeMethod.mock.lastCall[0]).toEqual(['b']);
 });
 
 test('reports a press in the foreground, but not a dismissal', async () => {
   const targets = await collectPresses();
-  const [handleEvent] = notifee.onForegroundEvent.mock.calls[0];
 
-  handleEvent({ ...pressEvent, type: EventType.DISMISSED });
+  DeviceEventEmitter.emit(EVENT_NAME, { ...pressEvent, type: EventType.DISMISSED });
   expect(targets).toEqual([]);
-  handleEvent(pressEvent);
+  DeviceEventEmitter.emit(EVENT_NAME, pressEvent);
   expect(targets).toEqual([target]);
 });
 
 test('keeps a background press until the screens subscribe', async () => {
-  await notifee.onBackgroundEvent.mock.calls[0][0](pressEvent);
+  await emitBackgroundEvent(pressEvent);
   expect(await collectPresses()).toEqual([target]);
 });
 
 test('reports the notification that launched the app', async () => {
-  notifee.getInitialNotification.mockResolvedValue({ notification });
+  notificationModule.getInitialNotification.mockResolvedValue({ notification });
   expect(await collectPresses()).toEqual([target]);
 });
 
 test('reports a cold start once when it also arrives as an event', async () => {
-  notifee.getInitialNotification.mockResolvedValue({ notification });
-  await notifee.onBackgroundEvent.mock.calls[0][0](pressEvent);
+  notificationModule.getInitialNotification.mockResolvedValue({ notification });
+  await emitBackgroundEvent(pressEvent);
   expect(await collectPresses()).toEqual([target]);
 });
 
 test('ignores a notification without a target', async () => {
-  notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'other' } });
+  notificationModule.getInitialNotification.mockResolvedValue({ notification: { id: 'other' } });
   expect(await collectPresses()).toEqual([]);
 });
