@@ -6,7 +6,9 @@ const listeners = new Set<(url: string) => void>();
 let sceneLaunchUrl: string | undefined;
 
 async function getLaunchUrl(): Promise<string | null> {
-  return sceneLaunchUrl ?? (await Linking.getInitialURL().catch(logRejection('links.launch'))) ?? null;
+  return (
+    sceneLaunchUrl ?? (await Linking.getInitialURL().catch(logRejection('links.launch'))) ?? null
+  );
 }
 
 /**

@@ -1,16 +1,22 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import type { RefusalHandler } from '../../../shared/files/useFileImport';
+import { formatCount } from '../../../shared/format/text';
 import { logRejection } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useServices } from '../../../shared/ports/services';
+import { showToast } from '../../../shared/ui';
 import { importProgressStore } from '../domain/importProgress';
 import { requestPhotos } from '../domain/photoRequests';
 import { usePhotoOriginals, usePhotoWriter } from './usePhotoWriter';
 
 interface EditOptions {
   lockedRatio?: '1:1';
+}
+
+function formatUnavailableNotice(photoCount: number): string {
+  return `Couldn't get ${formatCount(photoCount, 'photo')} from iCloud. Try again with a signal.`;
 }
 
 /** Ways to get photos as files in durable storage. Each resolves nothing when the user cancels. */
@@ -33,7 +39,8 @@ export function usePhotoSource(onRefuse?: RefusalHandler) {
   return {
     pickPhotos: async (limit: number): Promise<LocalFile[]> => {
       prepareRequest();
-      const pickedFiles = await photoPicker.pickPhotos(limit);
+      const { photos: pickedFiles, unavailableCount } = await photoPicker.pickPhotos(limit);
+      if (unavailableCount > 0) showToast(formatUnavailableNotice(unavailableCount));
       importProgressStore.setState({ completedCount: 0, totalCount: pickedFiles.length });
       try {
         return await writer.writePhotos(

@@ -52,7 +52,7 @@ test('a launch without a link has no initial URL', async () => {
   expect(await systemLinks.getInitialUrl()).toBeNull();
 });
 
-test("an unreadable intent counts as no link, so that a stored link still opens", async () => {
+test('an unreadable intent counts as no link, so that a stored link still opens', async () => {
   linkingModule.getInitialURL.mockRejectedValue(new Error('Could not get the initial URL'));
   await reportLaunch(undefined);
   expect(await systemLinks.getInitialUrl()).toBeNull();

@@ -58,7 +58,9 @@ test('displays the text literally under the Inbox id, escaped for the HTML of An
 
 test('a notification that the system refuses rejects', async () => {
   notificationModule.displayNotification.mockRejectedValue(new Error('Not allowed'));
-  await expect(adapter.display({ title: 'Oak St', body: 'Gap', target })).rejects.toThrow('Not allowed');
+  await expect(adapter.display({ title: 'Oak St', body: 'Gap', target })).rejects.toThrow(
+    'Not allowed',
+  );
 });
 
 test('dismisses the displayed notifications that are not listed', async () => {
