@@ -3,6 +3,7 @@ import {
   fillField,
   findButton,
   findCheckbox,
+  findField,
   findRadio,
   findText,
   openTab,
@@ -132,7 +133,7 @@ test('a refused offline approval can be made again', async ({ createUser, openPh
   await expect(findText(page, 'Not sent')).toHaveCount(0);
 });
 
-test('the options of an approved selection are locked in the editor', async ({
+test('the wording and the options of an approved selection are locked in the editor', async ({
   createUser,
   openPhone,
 }) => {
@@ -140,7 +141,8 @@ test('the options of an approved selection are locked in the editor', async ({
 
   await pressButton(page, 'Edit');
 
-  await expect(findText(page, 'Reopen this selection to change its options.')).toBeVisible();
+  await expect(findText(page, /^This was approved. Reopen it/)).toBeVisible();
+  await expect(findField(page, 'Title')).toHaveCount(0);
   await expect(findButton(page, 'Add option')).toHaveCount(0);
 });
 

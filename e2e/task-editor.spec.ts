@@ -125,7 +125,13 @@ test("an edit sends only its changed fields and keeps another member's change", 
   await expect
     .poll(() => loadTask(pro, project, title))
     .toMatchObject({ notes: 'Brushed brass', status: 'in_progress' });
-  expect(updates).toEqual([{ notes: 'Brushed brass' }]);
+  expect(updates).toEqual([
+    {
+      notes: 'Brushed brass',
+      base: { notes: null, visibility: 'everyone' },
+      performedAt: expect.any(String),
+    },
+  ]);
   await expect(findButton(page, 'Mark as done')).toBeVisible();
 });
 

@@ -6,8 +6,13 @@ import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 
 export { AbsentItemState } from './components/AbsentItemState';
 export { ArchivedNotice } from './components/ArchivedNotice';
+export { AudienceBar } from './components/AudienceBar';
 export { AudienceRow } from './components/AudienceRow';
-export { confirmDiscarding, confirmSharingWithClients } from './components/confirmations';
+export {
+  confirmDiscarding,
+  confirmSendingToEveryone,
+  confirmSharingWithClients,
+} from './components/confirmations';
 export { LabelPicker } from './components/LabelPicker';
 export { ManagerGate } from './components/ManagerGate';
 export { MissingItem } from './components/MissingItem';
@@ -15,13 +20,19 @@ export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { TeamOnlyBadge } from './components/TeamOnlyBadge';
+export { WidenedAudienceNotice } from './components/WidenedAudienceNotice';
 export { getAbsenceText } from './domain/absence';
-export { formatAudience, listReaders } from './domain/audience';
+export { canChangeAudience, canRead, formatAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';
 export { getPhoneTimeZone, getZoneCity } from './domain/timeZones';
 export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
+export {
+  useEditorAudience,
+  type EditorAudience,
+  type SavedAudience,
+} from './hooks/useEditorAudience';
 export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';

@@ -17,3 +17,13 @@ export function hasDifferences<Values extends object>(
 ): boolean {
   return Object.keys(diffFields(values, savedValues)).length > 0;
 }
+
+/** Returns the fields of `values` that `changes` names, which are the base of those changes. */
+export function pickChangedFields<Values extends object>(
+  values: Values,
+  changes: object,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name]) => name in changes),
+  ) as Partial<Values>;
+}

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Draft } from '../../../shared/sync/useDraft';
 import { Button, FieldError, IconButton, Text } from '../../../shared/ui';
-import { AttachmentMenu, AttachmentTray } from '../../attachments';
-import type { MessageDraft } from '../domain/message';
+import { AttachmentMenu, AttachmentTray, HiddenFilesNotice } from '../../attachments';
+import { WidenedAudienceNotice } from '../../projects';
 import { useCommentComposer, type CommentComposerOptions } from '../hooks/useCommentComposer';
-import { useCommentDraft } from '../hooks/useCommentDraft';
+import { useCommentDraft, type CommentDraft } from '../hooks/useCommentDraft';
 import { AudienceLine } from './AudienceLine';
 import { MentionPicker } from './MentionPicker';
 import { MessageInput } from './MessageInput';
@@ -18,12 +18,14 @@ const MAX_WINDOW_FRACTION = 0.17;
 function ComposerFields({
   draft,
   ...options
-}: CommentComposerOptions & { draft: Draft<MessageDraft> }) {
+}: CommentComposerOptions & { draft: Draft<CommentDraft> }) {
   const {
     inputProps,
     pickerProps,
     attachmentEditor,
     error,
+    isWidened,
+    hiddenFilesWarning,
     isEmpty,
     isSubmittable,
     submit,
@@ -44,6 +46,8 @@ function ComposerFields({
           <Button label="Cancel" variant="link" size="compact" onPress={cancelEdit} />
         </View>
       )}
+      {isWidened && <WidenedAudienceNotice project={project} />}
+      <HiddenFilesNotice warning={hiddenFilesWarning} />
       {(parent.visibility === 'team' || !isEmpty) && (
         <AudienceLine project={project} visibility={parent.visibility} />
       )}

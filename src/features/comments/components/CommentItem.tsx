@@ -20,7 +20,7 @@ export const CommentItem = memo(function CommentItem({
   onOpenMenu,
 }: CommentItemProps) {
   const author = project.getPerson(comment.authorId);
-  const time = useRelativeTime(comment.createdAt);
+  const time = useRelativeTime(comment.performedAt);
   const hasMenu = project.can('manageItem', { ownerId: comment.authorId });
   return (
     <View role="article" className="flex-row gap-2.5 px-4 py-2.5">

@@ -7,8 +7,12 @@ import type { Change } from '../../../shared/sync/changes';
 import type { CommentRow } from '../../../shared/sync/collections';
 import type { Draft } from '../../../shared/sync/useDraft';
 import { withErrorToast } from '../../../shared/ui';
-import { createUploadChanges, useAttachmentEditor } from '../../attachments';
-import { confirmDiscarding } from '../../projects';
+import {
+  createUploadChanges,
+  findHiddenFilesWarning,
+  useAttachmentEditor,
+} from '../../attachments';
+import { confirmDiscarding, confirmSendingToEveryone } from '../../projects';
 import {
   createMessageContent,
   createMessageDraft,
@@ -17,6 +21,7 @@ import {
   hasContent,
   type MessageDraft,
 } from '../domain/message';
+import type { CommentDraft } from './useCommentDraft';
 import { useMentionInput } from './useMentionInput';
 import type { Thread } from './useThread';
 
@@ -32,15 +37,19 @@ export interface CommentComposerOptions {
 
 export function useCommentComposer(
   { thread: { project, parentType, parent }, editedComment, onFinish }: CommentComposerOptions,
-  draft: Draft<MessageDraft>,
+  draft: Draft<CommentDraft>,
 ) {
   const sync = useSync();
-  const [message, setMessage] = useState(
+  const [message, setMessage] = useState<CommentDraft>(
     draft.initialValue ?? (editedComment ? createMessageDraft(editedComment) : EMPTY_MESSAGE),
   );
+  const baseMediaIds = message.baseMediaIds ?? editedComment?.mediaIds;
+  const isWidened =
+    hasContent(message) && message.isWrittenForTeam === true && parent.visibility === 'everyone';
 
   function updateMessage(fields: Partial<MessageDraft>) {
-    const nextMessage = { ...message, ...fields };
+    const isWrittenForTeam = parent.visibility === 'team' || isWidened;
+    const nextMessage = { ...message, ...fields, isWrittenForTeam, baseMediaIds };
     setMessage(nextMessage);
     withErrorToast(() =>
       hasContent(nextMessage) ? draft.saveDraft(nextMessage) : draft.clearDraft(),
@@ -58,6 +67,10 @@ export function useCommentComposer(
     value: message,
     onChange: updateMessage,
   });
+  const hiddenFilesWarning = findHiddenFilesWarning(attachmentEditor, {
+    visibility: parent.visibility,
+    hasText: message.text.trim() !== '',
+  });
   const error = textSchema.safeParse(message.text).error?.issues[0]?.message;
   const submittedMessage = editedComment
     ? message
@@ -65,17 +78,21 @@ export function useCommentComposer(
 
   function createChanges(): Change[] {
     const projectId = project.id;
-    const content = createMessageContent(submittedMessage, project.members, parent.visibility);
+    const { visibility } = parent;
+    const content = createMessageContent(submittedMessage, project.members, visibility);
     if (!editedComment) {
-      const body = { ...content, parentType, parentId: parent.id };
+      const body = { ...content, parentType, parentId: parent.id, base: { visibility } };
       return [{ type: 'comment.create', projectId, rowId: generateUuid(), body }];
     }
-    const body = diffMessageContent(editedComment, content);
-    if (Object.keys(body).length === 0) return [];
+    const seenContent = { ...editedComment, mediaIds: baseMediaIds ?? [] };
+    const changes = diffMessageContent(seenContent, content);
+    if (Object.keys(changes).length === 0) return [];
+    const body = { ...changes, base: { visibility, mediaIds: seenContent.mediaIds } };
     return [{ type: 'comment.update', projectId, rowId: editedComment.id, body }];
   }
 
   async function submit() {
+    if (isWidened && !(await confirmSendingToEveryone(project))) return;
     // The field empties at once, so that a second tap sends nothing. The stored draft stays until
     // the outbox has the comment.
     setMessage(EMPTY_MESSAGE);
@@ -106,8 +123,14 @@ export function useCommentComposer(
     ...mentionInput,
     attachmentEditor,
     error,
+    isWidened,
+    hiddenFilesWarning,
     isEmpty: !hasContent(message),
-    isSubmittable: hasContent(submittedMessage) && !error && !attachmentEditor.limitError,
+    isSubmittable:
+      hasContent(submittedMessage) &&
+      !error &&
+      !attachmentEditor.limitError &&
+      !hiddenFilesWarning?.isBlocking,
     submit: withErrorToast(submit),
     cancelEdit: withErrorToast(cancelEdit),
   };

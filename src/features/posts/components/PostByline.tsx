@@ -15,10 +15,10 @@ interface PostBylineProps {
 /** A post's author, time and badges. The badges wrap under a name that needs the width. */
 export function PostByline({ project, post, isTimeExact = false }: PostBylineProps) {
   const author = project.getPerson(post.authorId);
-  const relativeTime = useRelativeTime(post.createdAt);
+  const relativeTime = useRelativeTime(post.performedAt);
   const details = [
     author.role && roleLabels[author.role],
-    isTimeExact ? formatDateTime(post.createdAt) : relativeTime,
+    isTimeExact ? formatDateTime(post.performedAt) : relativeTime,
     post.editedAt && 'Edited',
   ];
   return (

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import { Avatar, FieldError, ScrollScreen } from '../../../shared/ui';
-import { AttachmentButtons, AttachmentTray } from '../../attachments';
+import { AttachmentButtons, AttachmentTray, HiddenFilesNotice } from '../../attachments';
 import { MentionPicker, MessageInput } from '../../comments';
-import { AudienceRow, LabelPicker, type ProjectView } from '../../projects';
+import { AudienceBar, LabelPicker, type ProjectView } from '../../projects';
 import type { PostFormState } from '../hooks/usePostForm';
 
 /** Without attachments the field is taller, which makes it an easier target. */
@@ -21,7 +21,6 @@ interface PostEditorProps {
 export function PostEditor({ project, state, header, notice }: PostEditorProps) {
   const { values, errors, updateValues, attachmentEditor, mentionInput } = state;
   const user = useCurrentUser();
-  const isClient = project.role === 'client';
   const hasAttachments = values.attachments.length > 0;
   const isMentioning = mentionInput.pickerProps.members.length > 0;
   return (
@@ -30,6 +29,12 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
       footer={
         <>
           <FieldError message={errors.root?.message} />
+          <HiddenFilesNotice warning={state.hiddenFilesWarning} />
+          <AudienceBar
+            project={project}
+            audience={state.audience}
+            onChange={visibility => updateValues({ visibility })}
+          />
           {isMentioning ? (
             <MentionPicker {...mentionInput.pickerProps} />
           ) : (
@@ -70,16 +75,6 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
         value={values.categoryId}
         onChange={categoryId => updateValues({ categoryId: categoryId ?? '' })}
         error={errors.categoryId?.message}
-      />
-      <AudienceRow
-        value={values.visibility}
-        clients={project.clients}
-        isClient={isClient}
-        onChange={
-          project.can('setVisibility', { ownerId: user.id })
-            ? visibility => updateValues({ visibility })
-            : undefined
-        }
       />
     </ScrollScreen>
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
 import type { Label, Member, Post, Schemas, Visibility } from '../../../shared/api/types';
+import { pickChangedFields } from '../../../shared/sync/diffFields';
 import type { DraftAttachment } from '../../attachments';
 import {
   createMessageContent,
@@ -59,15 +60,26 @@ export function createPostBody(form: PostForm, members: Member[]) {
   return { ...createMessageContent(form, members, visibility), roomId, categoryId, visibility };
 }
 
-/** Returns only the fields that differ from `post`, so that the last write wins per field. */
-export function diffPost(post: Post, form: PostForm, members: Member[]): Schemas['UpdatePost'] {
+/** Returns only the fields that differ from `baseForm`, so that the last write wins per field. */
+export function diffPost(
+  baseForm: PostForm,
+  form: PostForm,
+  members: Member[],
+): Schemas['UpdatePost'] {
   const { roomId, categoryId, visibility } = form;
   return {
-    ...diffMessageContent(post, createMessageContent(form, members, visibility)),
-    ...(roomId !== post.roomId && { roomId }),
-    ...(categoryId !== post.categoryId && { categoryId }),
-    ...(visibility !== post.visibility && { visibility }),
+    ...diffMessageContent(createPostBody(baseForm, members), createPostBody(form, members)),
+    ...(roomId !== baseForm.roomId && { roomId }),
+    ...(categoryId !== baseForm.categoryId && { categoryId }),
+    ...(visibility !== baseForm.visibility && { visibility }),
   };
+}
+
+/** Returns what the author of `changes` saw. */
+export function createPostBase(baseForm: PostForm, changes: object): Schemas['MessageBase'] {
+  const { text, attachments, visibility } = baseForm;
+  const mediaIds = attachments.map(attachment => attachment.mediaId);
+  return { ...pickChangedFields({ text, mediaIds }, changes), visibility };
 }
 
 export interface DraftAddition {

@@ -48,7 +48,6 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
         filteredIds: filter.selection.category ?? [],
         lastUsedId: lastPost?.categoryId,
       }),
-      visibility: project.role === 'client' ? 'everyone' : values.visibility,
     };
   }
 
@@ -94,7 +93,7 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
     );
     if (!isConfirmed) return;
     setIsDraftRestored(false);
-    state.updateValues(EMPTY_MESSAGE);
+    state.updateValues({ ...EMPTY_MESSAGE, visibility: state.audience.visibility });
     await state.attachmentEditor.deleteLocalFiles();
   }
 

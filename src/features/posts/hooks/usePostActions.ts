@@ -8,7 +8,12 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { PostRow } from '../../../shared/sync/collections';
 import { showToast, withErrorToast, type SheetAction } from '../../../shared/ui';
-import { confirmSharingWithClients, formatAudience, type ProjectView } from '../../projects';
+import {
+  canChangeAudience,
+  confirmSharingWithClients,
+  formatAudience,
+  type ProjectView,
+} from '../../projects';
 
 /** Returns the actions that the user may take on a post. */
 export function usePostActions(project: ProjectView, post: PostRow): SheetAction[] {
@@ -46,7 +51,7 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
       onPress: () => navigation.navigate('Compose', { projectId: project.id, postId: post.id }),
     },
     !hasFailed &&
-      project.can('setVisibility', ownership) && {
+      canChangeAudience(project, post, post.authorId) && {
         label: isTeamOnly ? 'Show to everyone' : 'Make team only',
         detail: formatAudience(otherVisibility, project.clients),
         icon: isTeamOnly ? Users : Lock,

@@ -4,9 +4,13 @@ import { UserFacingError } from '../../../shared/api/errors';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
 import { createSubmitHandler, showToast } from '../../../shared/ui';
-import { createUploadChanges, useAttachmentEditor } from '../../attachments';
+import {
+  createUploadChanges,
+  findHiddenFilesWarning,
+  useAttachmentEditor,
+} from '../../attachments';
 import { useMentionInput } from '../../comments';
-import type { ProjectView } from '../../projects';
+import { useEditorAudience, type ProjectView, type SavedAudience } from '../../projects';
 import { postFormSchema, type PostForm } from '../domain/postForm';
 
 export type PostFormState = ReturnType<typeof usePostForm>;
@@ -16,6 +20,7 @@ export function usePostForm(
   project: ProjectView,
   defaultValues: PostForm,
   onChange?: (values: PostForm) => void,
+  savedAudience?: SavedAudience,
 ) {
   const sync = useSync();
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues });
@@ -39,9 +44,14 @@ export function usePostForm(
     attachments: values.attachments,
     onChange: attachments => updateValues({ attachments }),
   });
+  const audience = useEditorAudience(project, values.visibility, savedAudience);
+  const hiddenFilesWarning = findHiddenFilesWarning(attachmentEditor, {
+    visibility: audience.visibility,
+    hasText: values.text.trim() !== '',
+  });
   const mentionInput = useMentionInput({
     members: project.members,
-    visibility: values.visibility,
+    visibility: audience.visibility,
     value: values,
     onChange: updateValues,
   });
@@ -65,20 +75,25 @@ export function usePostForm(
 
   /** Validates the form and calls `save`. A toast points to the labels, which the keyboard can hide. */
   function submitForm(save: (validValues: PostForm) => Promise<void>) {
-    if (isSubmitting) return;
+    if (isSubmitting || hiddenFilesWarning?.isBlocking) return;
     // A Pro can delete the chosen room or category while the editor is open.
     const missingLabels = (['roomId', 'categoryId'] as const).filter(
       name => project.getLabelName(values[name]) === undefined,
     );
     for (const name of missingLabels) form.setValue(name, '');
     if (missingLabels.length > 0) showToast('A post needs a room and a category.');
-    createSubmitHandler(form, save)();
+    createSubmitHandler(form, async validValues => {
+      if (await audience.confirmAudience())
+        await save({ ...validValues, visibility: audience.visibility });
+    })();
   }
 
   return {
     values,
     errors,
     updateValues,
+    audience,
+    hiddenFilesWarning,
     attachmentEditor,
     mentionInput,
     enqueuePost,

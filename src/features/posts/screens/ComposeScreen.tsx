@@ -1,9 +1,9 @@
+import { useEditDraft } from '../../../shared/items/useEditDraft';
 import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useDraft } from '../../../shared/sync/useDraft';
-import { useEditDraft } from '../../../shared/sync/useEditDraft';
 import { Screen } from '../../../shared/ui';
-import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
+import { canRead, MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { NewPostEditor } from '../components/NewPostEditor';
 import { SavedPostEditor } from '../components/SavedPostEditor';
 import { UnsentCommentFooter } from '../components/UnsentCommentFooter';
@@ -21,14 +21,19 @@ function NewPostLoader({ project }: { project: ProjectView }) {
 }
 
 function SavedPostLoader({ project, postId }: { project: ProjectView; postId: string }) {
-  const { firstSeenItem: post, lookup } = useItem(project.id, 'posts', postId);
+  const { item, firstSeenItem: post, lookup } = useItem(project.id, 'posts', postId);
   const savedValues = post ? createPostForm(post) : EMPTY_POST_FORM;
   const draft = useEditDraft(project.id, `${POST_DRAFT_NAME}/${postId}`, savedValues);
-  if (!post)
+  if (!post || !canRead(project.role, post.visibility))
     return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   if (!draft.isLoaded) return <Screen>{null}</Screen>;
   return (
-    <SavedPostEditor project={project} post={post} draft={draft} isDeleted={lookup.isDeleted} />
+    <SavedPostEditor
+      project={project}
+      post={item ?? post}
+      draft={draft}
+      isDeleted={lookup.isDeleted}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import {
   appendToForm,
+  createPostBase,
   createPostForm,
   diffPost,
   EMPTY_POST_FORM,
@@ -27,12 +28,19 @@ test.each([
 });
 
 test('an untouched form has no changes', () => {
-  expect(diffPost(post, createPostForm(post), [])).toEqual({});
+  expect(diffPost(createPostForm(post), createPostForm(post), [])).toEqual({});
 });
 
 test('an edit sends only the changed fields', () => {
   const form = { ...createPostForm(post), roomId: 'bath', visibility: 'team' };
-  expect(diffPost(post, form, [])).toEqual({ roomId: 'bath', visibility: 'team' });
+  expect(diffPost(createPostForm(post), form, [])).toEqual({ roomId: 'bath', visibility: 'team' });
+});
+
+test('the base of an edit has the audience and the earlier value of each changed field', () => {
+  expect(createPostBase(createPostForm(post), { mediaIds: [] })).toEqual({
+    mediaIds: ['photo'],
+    visibility: 'everyone',
+  });
 });
 
 test("an addition follows the draft's text and attachments", () => {

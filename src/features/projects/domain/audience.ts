@@ -1,9 +1,14 @@
-import type { Member, Visibility } from '../../../shared/api/types';
+import type { Member, Role, Visibility } from '../../../shared/api/types';
 import { formatList } from '../../../shared/format/text';
+import type { ProjectView } from './projectView';
+
+export function canRead(role: Role, visibility: Visibility): boolean {
+  return visibility === 'everyone' || role !== 'client';
+}
 
 /** Lists the members who can read an item, and so can be mentioned in it or assigned to it. */
 export function listReaders(members: Member[], visibility: Visibility): Member[] {
-  return members.filter(member => visibility === 'everyone' || member.role !== 'client');
+  return members.filter(member => canRead(member.role, visibility));
 }
 
 export function formatAudience(visibility: Visibility, clients: Pick<Member, 'name'>[]): string {
@@ -12,4 +17,13 @@ export function formatAudience(visibility: Visibility, clients: Pick<Member, 'na
     return names ? `Hidden from ${names}` : 'Hidden from any client you invite';
   if (!names) return 'Including any client you invite';
   return `Including your ${clients.length === 1 ? 'client' : 'clients'}, ${names}`;
+}
+
+/** Whether the user may change the audience of a saved item that `ownerId` created. */
+export function canChangeAudience(
+  project: Pick<ProjectView, 'can'>,
+  { isAudienceLocked }: { isAudienceLocked: boolean },
+  ownerId: string,
+): boolean {
+  return project.can(isAudienceLocked ? 'widenLockedAudience' : 'setVisibility', { ownerId });
 }

@@ -1,5 +1,6 @@
 import type { Schemas, Task } from '../../../shared/api/types';
-import type { ProjectView } from '../../projects';
+import type { StatusBase } from '../../../shared/sync/changes/base';
+import { canChangeAudience, type ProjectView } from '../../projects';
 
 type Status = Task['status'];
 
@@ -18,10 +19,20 @@ export function listReachableStatuses(currentStatus: Status): Status[] {
   return currentStatus === 'done' ? ['open', 'done'] : ['open', 'in_progress', 'done'];
 }
 
-/** Returns the statuses to send in order, passing through `open` where that is required. */
-export function listStatusSteps(currentStatus: Status, targetStatus: Status): Status[] {
-  const isReachable = listReachableStatuses(currentStatus).includes(targetStatus);
-  return isReachable ? [targetStatus] : ['open', targetStatus];
+/** Returns the edits to send in order, passing through `open` where that is required. */
+export function createStatusEdits(base: StatusBase, status: Status) {
+  if (listReachableStatuses(base.status).includes(status)) return [{ status, base }];
+  const reopenedBase: StatusBase = { ...base, status: 'open', completedBy: null };
+  return [
+    { status: reopenedBase.status, base },
+    { status, base: reopenedBase },
+  ];
+}
+
+/** A decision stays visible to the person who made it. */
+export function canChangeTaskAudience(project: Pick<ProjectView, 'can'>, task: Task): boolean {
+  const isDecisionVisible = task.decisions.length > 0 && task.visibility === 'everyone';
+  return !isDecisionVisible && canChangeAudience(project, task, task.createdBy);
 }
 
 export type TaskPermissions = ReturnType<typeof getTaskPermissions>;

@@ -1,7 +1,8 @@
 import { v4 as generateUuid } from 'uuid';
-import type { Schemas } from '../../../shared/api/types';
+import type { Schemas, Task } from '../../../shared/api/types';
+import { createStatusBase } from '../../../shared/sync/changes/base';
 import type { TaskFields } from '../../../shared/sync/changes/taskChanges';
-import { diffFields, hasDifferences } from '../../../shared/sync/diffFields';
+import { diffFields, hasDifferences, pickChangedFields } from '../../../shared/sync/diffFields';
 import { appendTags } from './tags';
 import { listSavedOptions, type OptionValues, type TaskValues } from './taskForm';
 
@@ -32,4 +33,21 @@ function createFields(values: TaskValues, savedValues: TaskValues): Required<Tas
 /** Returns only the fields that differ from `savedValues`, so that the last write wins per field. */
 export function getChangedFields(values: TaskValues, savedValues: TaskValues): TaskFields {
   return diffFields(createFields(values, savedValues), createFields(savedValues, savedValues));
+}
+
+/** Returns what the author of `changes` saw: `savedValues`, and the completion of `task`. */
+export function createTaskBase(
+  task: Task,
+  savedValues: TaskValues,
+  changes: TaskFields,
+): Schemas['TaskBase'] {
+  const { title, notes, status, tags, roomId, mediaIds, options, visibility } = createFields(
+    savedValues,
+    savedValues,
+  );
+  return {
+    ...(changes.status && createStatusBase(task)),
+    ...pickChangedFields({ title, notes, status, tags, roomId, mediaIds, options }, changes),
+    visibility,
+  };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { createSubmitHandler, showToast, withErrorToast } from '../../../shared/ui';
+import { showToast, withErrorToast } from '../../../shared/ui';
 import { confirmDiscarding, type ProjectView } from '../../projects';
 import type { TaskValues } from '../domain/taskForm';
 import { createNextPunchValues, EMPTY_TASK_VALUES, hasContent } from '../domain/taskValues';
@@ -25,19 +25,20 @@ export interface NewTaskEditorProps {
 export function useNewTaskEditor(props: NewTaskEditorProps) {
   const { project, setup, saveDraft, clearDraft, onRestart } = props;
   const navigation = useAppNavigation();
-  const { form, attachmentEditor, createTask, discardFiles } = useTaskForm({
-    project,
-    initialValues: setup.values,
-    onChange: values => (hasContent(values) ? saveDraft(values) : clearDraft()),
-  });
+  const { form, attachmentEditor, audience, createSaveHandler, createTask, discardFiles } =
+    useTaskForm({
+      project,
+      initialValues: setup.values,
+      onChange: values => (hasContent(values) ? saveDraft(values) : clearDraft()),
+    });
 
   const openCamera = useEffectEvent(() => attachmentEditor.addCameraPhotos());
   useEffect(() => {
     if (setup.isCameraFirst) openCamera();
   }, [setup.isCameraFirst]);
 
-  function createSaveHandler(onSaved: (values: TaskValues) => void) {
-    return createSubmitHandler(form, async values => {
+  function createCreationHandler(onSaved: (values: TaskValues) => void) {
+    return createSaveHandler(async values => {
       await createTask(values);
       await clearDraft();
       onSaved(values);
@@ -45,7 +46,7 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
   }
 
   function createAddNextHandler(isCameraFirst: boolean) {
-    return createSaveHandler(values => {
+    return createCreationHandler(values => {
       showToast(`Saved “${values.title}”`);
       onRestart({ values: createNextPunchValues(values), isCameraFirst });
     });
@@ -54,7 +55,8 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
   return {
     form,
     attachmentEditor,
-    save: createSaveHandler(() => navigation.goBack()),
+    audience,
+    save: createCreationHandler(() => navigation.goBack()),
     saveAndAddNext: createAddNextHandler(false),
     saveAndPhotographNext: createAddNextHandler(true),
     cancel: () => {

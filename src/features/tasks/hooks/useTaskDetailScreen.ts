@@ -5,8 +5,10 @@ import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
+import { useRowsById } from '../../../shared/sync/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
+import { createDecisionBase } from '../domain/decisions';
 import { typeLabels } from '../domain/labels';
 import { getCurrentDecision, getTaskPermissions } from '../domain/status';
 import { useTaskStatus } from './useTaskStatus';
@@ -19,6 +21,7 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
   const failedOperation = useFailedOperation(task.id);
   // An option that someone edits gets a new id, which clears the choice.
   const chosenOption = task.options.find(option => option.id === chosenOptionId);
+  const filesById = useRowsById(project.id, 'media', task.mediaIds);
   const target = { projectId: project.id, rowId: task.id };
 
   async function approveOption() {
@@ -33,7 +36,8 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
     // The new approval replaces a refused one.
     if (failedOperation?.change.type === 'task.decide')
       await sync.discardOperation(failedOperation.id);
-    await sync.enqueue({ ...target, type: 'task.decide', body: { id: generateUuid(), optionId } });
+    const body = { id: generateUuid(), optionId, base: createDecisionBase(task, filesById) };
+    await sync.enqueue({ ...target, type: 'task.decide', body });
     chooseOption(undefined);
   }
 
@@ -43,7 +47,7 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
       !decision ||
       (await requestConfirmation({
         title: 'Reopen this selection?',
-        message: `The approval of ${decision.name} stays in the record, and the selection will need a new one.`,
+        message: `The approval of ${decision.name} stays in the record, and the selection will need a new one. ${decision.decidedBy === sync.userId ? 'The Pros' : project.getPerson(decision.decidedBy).name} will be told.`,
         confirmLabel: 'Reopen selection',
       }));
     if (isConfirmed) setStatus('open');

@@ -2,15 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
+import type { Task } from '../../../shared/api/types';
 import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
-import { withErrorToast } from '../../../shared/ui';
+import { createSubmitHandler, withErrorToast } from '../../../shared/ui';
 import { createUploadChanges, useAttachmentEditor, type DraftAttachment } from '../../attachments';
-import type { ProjectView } from '../../projects';
+import { useEditorAudience, type ProjectView, type SavedAudience } from '../../projects';
 import { createTaskSchema, listSavedOptions, type TaskValues } from '../domain/taskForm';
 import { EMPTY_TASK_VALUES, listFormFiles, removeStaleReferences } from '../domain/taskValues';
-import { getChangedFields } from '../domain/taskWrites';
+import { createTaskBase, getChangedFields } from '../domain/taskWrites';
 
 export type TaskForm = UseFormReturn<TaskValues, unknown, TaskValues>;
 
@@ -19,6 +20,7 @@ interface TaskFormOptions {
   initialValues: TaskValues;
   /** The values of the task that is edited. */
   savedValues?: TaskValues;
+  savedAudience?: SavedAudience;
   /** Receives the values after every edit. */
   onChange: (values: TaskValues) => Promise<void>;
 }
@@ -37,6 +39,8 @@ export function useTaskForm(options: TaskFormOptions) {
     attachments: useWatch({ control: form.control, name: 'attachments' }),
     onChange: attachments => form.setValue('attachments', attachments),
   });
+  const chosenVisibility = useWatch({ control: form.control, name: 'visibility' });
+  const audience = useEditorAudience(project, chosenVisibility, options.savedAudience);
 
   const reportChange = useEffectEvent(withErrorToast(onChange));
   useEffect(() => {
@@ -76,14 +80,16 @@ export function useTaskForm(options: TaskFormOptions) {
     });
   }
 
-  async function updateTask(taskId: string, values: TaskValues) {
-    const body = getChangedFields(values, savedValues);
-    if (Object.keys(body).length === 0) return discardFiles();
+  async function updateTask(task: Task, values: TaskValues) {
+    // The editor shows the current audience, so that is the one which the author saw.
+    const seenValues = { ...savedValues, visibility: task.visibility };
+    const changes = getChangedFields(values, seenValues);
+    if (Object.keys(changes).length === 0) return discardFiles();
     await enqueueWithUploads(values, {
       type: 'task.update',
       projectId: project.id,
-      rowId: taskId,
-      body,
+      rowId: task.id,
+      body: { ...changes, base: createTaskBase(task, seenValues, changes) },
     });
   }
 
@@ -91,5 +97,21 @@ export function useTaskForm(options: TaskFormOptions) {
     return removeLocalFiles(listFormFiles(form.getValues()));
   }
 
-  return { form, attachmentEditor, createTask, updateTask, discardFiles };
+  /** Returns a handler that validates the form, settles its audience and calls `save`. */
+  function createSaveHandler(save: (values: TaskValues) => Promise<void>) {
+    return createSubmitHandler(form, async values => {
+      if (await audience.confirmAudience())
+        await save({ ...values, visibility: audience.visibility });
+    });
+  }
+
+  return {
+    form,
+    attachmentEditor,
+    audience,
+    createSaveHandler,
+    createTask,
+    updateTask,
+    discardFiles,
+  };
 }

@@ -1,39 +1,43 @@
 import type { Task } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
+import { createStatusBase, type StatusBase } from '../../../shared/sync/changes/base';
 import { showToast, withErrorToast } from '../../../shared/ui';
-import { listStatusSteps } from '../domain/status';
+import { createStatusEdits } from '../domain/status';
 import { showToggledStatus } from './useCompletion';
 
 /** The actions that change a task's status through the outbox. */
 export function useTaskStatus(task: Task) {
   const sync = useSync();
+  const base = createStatusBase(task);
 
-  function enqueueStatus(currentStatus: Task['status'], targetStatus: Task['status']) {
-    const changes = listStatusSteps(currentStatus, targetStatus).map(status => ({
+  function enqueueStatus(seen: StatusBase, targetStatus: Task['status']) {
+    const changes = createStatusEdits(seen, targetStatus).map(body => ({
       type: 'task.update' as const,
       projectId: task.projectId,
       rowId: task.id,
-      body: { status },
+      body,
     }));
     return sync.enqueue(...changes);
   }
 
   function toggleStatus(status: Task['status']) {
-    const write = enqueueStatus(task.status, status);
+    const write = enqueueStatus(base, status);
     void showToggledStatus(task.id, status, write);
     return write;
   }
 
   return {
     setStatus: withErrorToast(async (status: Task['status']) => {
-      if (status !== task.status) await enqueueStatus(task.status, status);
+      if (status !== task.status) await enqueueStatus(base, status);
     }),
     reopenTask: withErrorToast(() => toggleStatus('open')),
     completeTask: withErrorToast(async () => {
       await toggleStatus('done');
       showToast(`Marked “${task.title}” as done`, {
         label: 'Undo',
-        onPress: withErrorToast(() => enqueueStatus('done', task.status)),
+        onPress: withErrorToast(() =>
+          enqueueStatus({ ...base, status: 'done', completedBy: sync.userId }, task.status),
+        ),
       });
     }),
   };

@@ -17,7 +17,7 @@ import { StatusSection } from '../components/StatusSection';
 import { TaskMenu } from '../components/TaskMenu';
 import { TaskSummary } from '../components/TaskSummary';
 import { appendTaskNumber, typeLabels } from '../domain/labels';
-import { getCurrentDecision, isApprovalRequired } from '../domain/status';
+import { isApprovalRequired } from '../domain/status';
 import { useTaskDetailScreen } from '../hooks/useTaskDetailScreen';
 
 function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) {
@@ -75,10 +75,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
           />
         )}
       </LayoutAnimationConfig>
-      <EarlierDecisions
-        project={project}
-        decisions={task.decisions.filter(decision => decision !== getCurrentDecision(task))}
-      />
+      <EarlierDecisions project={project} task={task} />
       {task.mediaIds.length > 0 && (
         <>
           <SectionLabel label="Attachments" count={task.mediaIds.length} />
@@ -88,7 +85,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
       <View className="mt-4 gap-3">
         <NextReminder project={project} task={task} />
         <Text variant="secondary" color="mutedText" className="px-0.5">
-          {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.createdAt)}`}
+          {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.performedAt)}`}
         </Text>
       </View>
     </ThreadLayout>

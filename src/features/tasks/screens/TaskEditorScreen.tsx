@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { useEditDraft } from '../../../shared/items/useEditDraft';
 import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useDraft } from '../../../shared/sync/useDraft';
-import { useEditDraft } from '../../../shared/sync/useEditDraft';
 import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
 import { UnsentCommentFooter } from '../../posts';
-import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
+import { canRead, MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { NewTaskEditor } from '../components/editor/NewTaskEditor';
 import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
 import { getTaskPermissions } from '../domain/status';
@@ -53,7 +53,14 @@ function NewTaskLoader({
   if (!isLoaded) return <Screen>{null}</Screen>;
 
   const firstSetup: NewTaskSetup = initialValue
-    ? { values: removeStaleReferences(initialValue, project), isRestoredDraft: true }
+    ? {
+        // The draft keeps its audience, so that the editor can warn if that no longer applies.
+        values: {
+          ...removeStaleReferences(initialValue, project),
+          visibility: initialValue.visibility,
+        },
+        isRestoredDraft: true,
+      }
     : {
         values: { ...EMPTY_TASK_VALUES, type: params.type ?? 'task' },
         isCameraFirst: params.isCameraFirst,
@@ -71,15 +78,21 @@ function NewTaskLoader({
 }
 
 function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
-  const { firstSeenItem: task, lookup } = useItem(project.id, 'tasks', taskId);
+  const { item, firstSeenItem: task, lookup } = useItem(project.id, 'tasks', taskId);
   const savedValues = task ? createTaskValues(task) : EMPTY_TASK_VALUES;
   const draft = useEditDraft(project.id, `${TASK_DRAFT_NAME}/${taskId}`, savedValues);
-  if (!task)
+  if (!task || !canRead(project.role, task.visibility))
     return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   if (!getTaskPermissions(project, task).canEdit) return <ReadOnlyState project={project} />;
   if (!draft.isLoaded) return <Screen>{null}</Screen>;
   return (
-    <SavedTaskEditor project={project} task={task} draft={draft} isDeleted={lookup.isDeleted} />
+    <SavedTaskEditor
+      project={project}
+      task={task}
+      currentTask={item ?? task}
+      draft={draft}
+      isDeleted={lookup.isDeleted}
+    />
   );
 }
 

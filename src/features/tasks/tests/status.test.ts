@@ -1,4 +1,9 @@
-import { getCurrentDecision, getTaskPermissions, listStatusSteps } from '../domain/status';
+import {
+  canChangeTaskAudience,
+  createStatusEdits,
+  getCurrentDecision,
+  getTaskPermissions,
+} from '../domain/status';
 import { createProject, createSelection, createTask } from './fixtures';
 
 const approvedSelection = createSelection({
@@ -7,11 +12,14 @@ const approvedSelection = createSelection({
 });
 
 test('a done task returns to in progress through open', () => {
-  expect(listStatusSteps('done', 'in_progress')).toEqual(['open', 'in_progress']);
+  expect(createStatusEdits({ status: 'done', completedBy: 'team' }, 'in_progress')).toEqual([
+    { status: 'open', base: { status: 'done', completedBy: 'team' } },
+    { status: 'in_progress', base: { status: 'open', completedBy: null } },
+  ]);
 });
 
 test('an open task completes in one step', () => {
-  expect(listStatusSteps('open', 'done')).toEqual(['done']);
+  expect(createStatusEdits({ status: 'open' }, 'done')).toMatchObject([{ status: 'done' }]);
 });
 
 test('the latest decision of an approved selection is current', () => {
@@ -42,4 +50,13 @@ test('an archived project permits nothing', () => {
     createSelection(),
   );
   expect(Object.values(permissions)).not.toContain(true);
+});
+
+test.each([
+  ['team', 'their own team-only task', true, { createdBy: 'team', visibility: 'team' }],
+  ['team', 'their own locked task', false, { createdBy: 'team', isAudienceLocked: true }],
+  ['pro', 'a locked task', true, { isAudienceLocked: true }],
+  ['pro', 'a task with a decision', false, { decisions: [{ id: 'first' }] }],
+])('whether a %s can change the audience of %s is %s', (role, _name, isExpected, fields) => {
+  expect(canChangeTaskAudience(createProject(role), createTask(fields))).toBe(isExpected);
 });

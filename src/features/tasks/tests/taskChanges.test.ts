@@ -43,3 +43,25 @@ test('an approval that a pull already delivered is not applied to the reopened s
     selection,
   );
 });
+
+test('a queued edit shows the photo and the tag that someone else added', () => {
+  const task = createTask({ tags: ['tile', 'urgent'], mediaIds: ['theirs'] });
+  const edit = { tags: ['grout'], mediaIds: ['mine'], base: { tags: ['tile'], mediaIds: [] } };
+  expect(applyChange('task.update', task, edit)).toEqual({
+    ...task,
+    tags: ['grout', 'urgent'],
+    mediaIds: ['mine', 'theirs'],
+  });
+});
+
+test('a queued edit of options that have changed since shows the current ones', () => {
+  const selection = createSelection();
+  const edit = { options: [], base: { options: [{ id: 'granite' }] } };
+  expect(applyChange('task.update', selection, edit).options).toEqual(selection.options);
+});
+
+test("a queued undo does not reopen someone else's completion", () => {
+  const task = createTask({ status: 'done', completedBy: 'pro' });
+  const undo = { status: 'open', base: { status: 'done', completedBy: 'client' } };
+  expect(applyChange('task.update', task, undo)).toEqual(task);
+});

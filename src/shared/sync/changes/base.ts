@@ -11,7 +11,9 @@ export function mergeList(current: string[], edited = current, base = current): 
   ];
 }
 
-type StatusBase = Required<Pick<Schemas['TaskBase'], 'status' | 'completedBy' | 'decisionId'>>;
+export type StatusBase = Required<
+  Pick<Schemas['TaskBase'], 'status' | 'completedBy' | 'decisionId'>
+>;
 
 /** Identifies the completion or approval that the author of a status change sees. */
 export function createStatusBase({ status, completedBy, decisions }: Task): StatusBase {

@@ -1,23 +1,23 @@
-import { useWatch } from 'react-hook-form';
 import type { Task, Visibility } from '../../../../shared/api/types';
-import { useCurrentUser } from '../../../../shared/session/hooks';
 import { showToast, withErrorToast } from '../../../../shared/ui';
-import { AudienceRow, confirmSharingWithClients, type ProjectView } from '../../../projects';
+import {
+  AudienceBar,
+  confirmSharingWithClients,
+  type EditorAudience,
+  type ProjectView,
+} from '../../../projects';
 import type { TaskForm } from '../../hooks/useTaskForm';
 
 interface AudienceFieldProps {
   project: ProjectView;
   form: TaskForm;
+  audience: EditorAudience;
   savedTask?: Task;
 }
 
-export function AudienceField({ project, form, savedTask }: AudienceFieldProps) {
-  const userId = useCurrentUser().id;
-  const visibility = useWatch({ control: form.control, name: 'visibility' });
-  const isChangeable = project.can('setVisibility', { ownerId: savedTask?.createdBy ?? userId });
-
+export function AudienceField({ project, form, audience, savedTask }: AudienceFieldProps) {
   async function changeVisibility(nextVisibility: Visibility) {
-    if (nextVisibility === visibility) return;
+    if (nextVisibility === audience.visibility) return;
     const isWidening = savedTask?.visibility === 'team' && nextVisibility === 'everyone';
     if (isWidening && !(await confirmSharingWithClients(project.clients))) return;
 
@@ -32,11 +32,10 @@ export function AudienceField({ project, form, savedTask }: AudienceFieldProps) 
   }
 
   return (
-    <AudienceRow
-      value={visibility}
-      clients={project.clients}
-      isClient={project.role === 'client'}
-      onChange={isChangeable ? withErrorToast(changeVisibility) : undefined}
+    <AudienceBar
+      project={project}
+      audience={audience}
+      onChange={withErrorToast(changeVisibility)}
     />
   );
 }

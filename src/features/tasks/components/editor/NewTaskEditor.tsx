@@ -6,6 +6,7 @@ import { RestoredDraftNotice } from '../../../../shared/ui/RestoredDraftNotice';
 import { AttachmentButtons } from '../../../attachments';
 import { typeLabels } from '../../domain/labels';
 import { useNewTaskEditor, type NewTaskEditorProps } from '../../hooks/useNewTaskEditor';
+import { AudienceField } from './AudienceField';
 import { TaskFormFields } from './TaskFormFields';
 
 export function NewTaskEditor(props: NewTaskEditorProps) {
@@ -27,6 +28,7 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
       }
       footer={
         <>
+          <AudienceField project={project} form={form} audience={editor.audience} />
           <AttachmentButtons editor={attachmentEditor} />
           {type === 'punch' && (
             <View className="flex-row items-center gap-2">

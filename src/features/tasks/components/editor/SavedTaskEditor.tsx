@@ -5,12 +5,14 @@ import { RestoredDraftNotice } from '../../../../shared/ui/RestoredDraftNotice';
 import { AttachmentButtons } from '../../../attachments';
 import { getAbsenceText } from '../../../projects';
 import { typeLabels } from '../../domain/labels';
+import { getCurrentDecision } from '../../domain/status';
 import { useSavedTaskEditor, type SavedTaskEditorProps } from '../../hooks/useSavedTaskEditor';
+import { AudienceField } from './AudienceField';
 import { TaskFormFields } from './TaskFormFields';
 
 export function SavedTaskEditor(props: SavedTaskEditorProps) {
-  const { project, task, draft, isDeleted } = props;
-  const { form, attachmentEditor, save } = useSavedTaskEditor(props);
+  const { project, task, currentTask, draft, isDeleted } = props;
+  const { form, attachmentEditor, audience, save } = useSavedTaskEditor(props);
   return (
     <ScrollScreen
       header={
@@ -21,7 +23,17 @@ export function SavedTaskEditor(props: SavedTaskEditorProps) {
           onSubmit={save}
         />
       }
-      footer={<AttachmentButtons editor={attachmentEditor} />}
+      footer={
+        <>
+          <AudienceField
+            project={project}
+            form={form}
+            audience={audience}
+            savedTask={currentTask}
+          />
+          {!getCurrentDecision(task) && <AttachmentButtons editor={attachmentEditor} />}
+        </>
+      }
     >
       {draft.initialValue && <RestoredDraftNotice />}
       {isDeleted && (

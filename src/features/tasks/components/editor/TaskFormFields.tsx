@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Task } from '../../../../shared/api/types';
-import { CardGroup, FieldError, FormField, SegmentedRow } from '../../../../shared/ui';
+import { CardGroup, FieldError, FormField, SegmentedRow, Text } from '../../../../shared/ui';
 import { Notice } from '../../../../shared/ui/Notice';
 import { AttachmentTray, type AttachmentEditor } from '../../../attachments';
 import { LabelPicker, type ProjectView } from '../../../projects';
@@ -11,7 +11,6 @@ import { typeLabels } from '../../domain/labels';
 import { getCurrentDecision } from '../../domain/status';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { AssigneeField } from './AssigneeField';
-import { AudienceField } from './AudienceField';
 import { DueFields } from './DueFields';
 import { OptionsField } from './OptionsField';
 import { StatusField } from './StatusField';
@@ -46,9 +45,32 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
   const isTypeLocked = savedTask !== undefined && savedTask.decisions.length > 0;
   const areOptionsLocked = savedTask?.status === 'done' && status === 'done';
   const areOptionsDropped = type !== 'selection' && Boolean(savedTask?.options.length);
-  const isStatusEditable =
-    project.can('changeTaskStatus', { assigneeId: savedTask?.assigneeId }) &&
-    !(savedTask && getCurrentDecision(savedTask));
+  const isStatusEditable = project.can('changeTaskStatus', { assigneeId: savedTask?.assigneeId });
+  const scheduleFields = (
+    <View className="mt-3">
+      <CardGroup>
+        {project.can('assignTask') && <AssigneeField project={project} form={form} />}
+        <DueFields timeZone={project.timeZone} form={form} />
+      </CardGroup>
+    </View>
+  );
+  if (savedTask && getCurrentDecision(savedTask)) {
+    return (
+      <>
+        <Text role="heading" variant="heading">
+          {savedTask.title}
+        </Text>
+        <Notice
+          icon={Lock}
+          message="This was approved. Reopen it to change its title, notes, room, attachments or options."
+          className="mt-3"
+        />
+        <FieldError message={errors.root?.message} />
+        {scheduleFields}
+        <TagsField projectId={project.id} form={form} />
+      </>
+    );
+  }
   return (
     <>
       <FormField
@@ -78,12 +100,7 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
         />
       )}
       <AttachmentTray editor={attachmentEditor} />
-      <View className="mt-3">
-        <CardGroup>
-          {project.can('assignTask') && <AssigneeField project={project} form={form} />}
-          <DueFields timeZone={project.timeZone} form={form} />
-        </CardGroup>
-      </View>
+      {scheduleFields}
       {type === 'selection' && areOptionsLocked && (
         <Notice
           icon={Lock}
@@ -112,7 +129,6 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
       </View>
       <TagsField projectId={project.id} form={form} />
       {isStatusEditable && <StatusField form={form} savedStatus={savedTask?.status ?? 'open'} />}
-      <AudienceField project={project} form={form} savedTask={savedTask} />
     </>
   );
 }
