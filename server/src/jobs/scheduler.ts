@@ -6,6 +6,7 @@ import { accountJobs } from '../modules/account/jobs.js';
 import { thumbnailJob } from '../modules/media/pdfThumbnails.js';
 import { notificationJobs } from '../modules/notifications/jobs.js';
 import { reminderJobs } from '../modules/reminders/jobs.js';
+import { indexingJob } from '../modules/sheets/indexing/indexer.js';
 import { trashJobs } from '../modules/trash/jobs.js';
 import type { Stoppable } from '../server.js';
 import { applyConfirmedTime, createConfirmedTimeJob } from './confirmedTime.js';
@@ -18,6 +19,7 @@ const jobs: Job[] = [
   ...trashJobs,
   ...accountJobs,
   thumbnailJob,
+  indexingJob,
   backupLinkJob,
 ];
 

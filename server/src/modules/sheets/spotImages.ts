@@ -1,4 +1,5 @@
-import sharp from 'sharp';
+import { LRUCache } from 'lru-cache';
+import sharp, { type OutputInfo } from 'sharp';
 import type { Context } from '../../context.js';
 import type { MediaRow } from '../../database/tables/media.js';
 import type { SheetRow } from '../../database/tables/sheets.js';
@@ -23,7 +24,19 @@ export const SPOT_IMAGE_SIZE = { width: 600, height: 400 };
 const VISIBLE_FRACTION = 0.3;
 const MEMORY_BYTES = 100 * MEGABYTE;
 
-export function formatSheetName({ number, title, pageNumber }: SheetRow): string {
+interface DecodedSheet {
+  data: Buffer;
+  info: OutputInfo;
+}
+
+/** By image key. A report draws many spots of few sheets, and decoding takes most of a spot's time. */
+const decodedSheets = new LRUCache<string, DecodedSheet>({
+  max: 3,
+  ttl: 10_000,
+  ttlAutopurge: true,
+});
+
+function formatSheetName({ number, title, pageNumber }: SheetRow): string {
   return [number ?? `Page ${pageNumber}`, title].filter(Boolean).join(' · ');
 }
 
@@ -50,6 +63,21 @@ function drawMarker(x: number, y: number): Buffer {
   );
 }
 
+/** Decodes a sheet at the scale of its spots, which is large enough to fill a spot's image. */
+function decodeSheet({ blobStore }: Context, sheet: SheetRow): Promise<DecodedSheet> {
+  const { width, height } = SPOT_IMAGE_SIZE;
+  const side = width / VISIBLE_FRACTION;
+  const scale = side / Math.max(sheet.width, sheet.height);
+  return sharp(blobStore.getPath(sheet.imageKey!))
+    .resize(
+      Math.max(width, Math.round(sheet.width * scale)),
+      Math.max(height, Math.round(sheet.height * scale)),
+      { fit: 'fill' },
+    )
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+}
+
 /** Draws the part of the sheet around the pin, with a marker, as a JPEG of `SPOT_IMAGE_SIZE`. */
 export function drawSpot(
   context: Context,
@@ -57,24 +85,23 @@ export function drawSpot(
   request: { userId: string; signal?: AbortSignal },
 ): Promise<Buffer> {
   const { width, height } = SPOT_IMAGE_SIZE;
-  const scale = Math.max(
-    width / (Math.max(sheet.width, sheet.height) * VISIBLE_FRACTION),
-    width / sheet.width,
-    height / sheet.height,
-  );
-  const [sheetWidth, sheetHeight] = [
-    Math.ceil(sheet.width * scale),
-    Math.ceil(sheet.height * scale),
-  ];
-  const [x, y] = [pin.x * sheetWidth, pin.y * sheetHeight];
-  const left = Math.round(Math.max(0, Math.min(sheetWidth - width, x - width / 2)));
-  const top = Math.round(Math.max(0, Math.min(sheetHeight - height, y - height / 2)));
-  return runDecodingJob({ ...request, priority: 'interactive', memoryBytes: MEMORY_BYTES }, () =>
-    sharp(context.blobStore.getPath(sheet.imageKey!))
-      .resize(sheetWidth, sheetHeight, { fit: 'fill' })
-      .extract({ left, top, width, height })
-      .composite([{ input: drawMarker(x - left, y - top) }])
-      .jpeg({ quality: 70 })
-      .toBuffer(),
+  return runDecodingJob(
+    { ...request, priority: 'interactive', memoryBytes: MEMORY_BYTES },
+    async () => {
+      const decodedSheet =
+        decodedSheets.get(sheet.imageKey!) ?? (await decodeSheet(context, sheet));
+      decodedSheets.set(sheet.imageKey!, decodedSheet);
+      const { data, info } = decodedSheet;
+      const [x, y] = [pin.x * info.width, pin.y * info.height];
+      const left = Math.round(Math.max(0, Math.min(info.width - width, x - width / 2)));
+      const top = Math.round(Math.max(0, Math.min(info.height - height, y - height / 2)));
+      return sharp(data, {
+        raw: { width: info.width, height: info.height, channels: info.channels },
+      })
+        .extract({ left, top, width, height })
+        .composite([{ input: drawMarker(x - left, y - top) }])
+        .jpeg({ quality: 70 })
+        .toBuffer();
+    },
   );
 }
