@@ -1,14 +1,15 @@
-import { and, count, desc, eq, gt, inArray, max, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, max, ne, sql, type Placeholder } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
+import { cacheStatement, type Database } from '../../database/database.js';
 import type { CollectionTable } from '../../database/tables/collections.js';
 import { comments } from '../../database/tables/comments.js';
 import { media } from '../../database/tables/media.js';
 import { posts } from '../../database/tables/posts.js';
 import { projects } from '../../database/tables/projects.js';
 import { tasks } from '../../database/tables/tasks.js';
-import { getAudience, matchReadable } from '../../policy.js';
+import { getAudience, matchReadable, type Audience } from '../../policy.js';
 import { listLabels } from '../labels/rows.js';
 import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
@@ -27,27 +28,27 @@ export function createOverviewCache(): OverviewCache {
   return new LRUCache({ max: 5000 });
 }
 
-function matchListedRows({ projectId, role }: Member, table: CollectionTable) {
+function matchListedRows(
+  table: CollectionTable,
+  projectId: string | Placeholder,
+  audience: Audience | Placeholder,
+) {
   return and(
     eq(table.projectId, projectId),
     eq(table.isListed, true),
-    matchReadable(getAudience(role), table),
+    matchReadable(audience, table),
   );
 }
 
-function countUnreadRows(
-  { database }: Context,
-  member: Member,
-  table: typeof posts | typeof comments,
-) {
+function prepareUnreadCount(database: Database, table: typeof posts | typeof comments) {
   const unreadRows = database
     .select({ createdAt: table.createdAt })
     .from(table)
     .where(
       and(
-        matchListedRows(member, table),
-        gt(table.createdAt, member.lastReadAt),
-        ne(table.authorId, member.userId),
+        matchListedRows(table, sql.placeholder('projectId'), sql.placeholder('audience')),
+        gt(table.createdAt, sql.placeholder('lastReadAt')),
+        ne(table.authorId, sql.placeholder('userId')),
       ),
     )
     .orderBy(desc(table.createdAt))
@@ -56,25 +57,36 @@ function countUnreadRows(
   return database
     .select({ count: count(), newestAt: max(unreadRows.createdAt) })
     .from(unreadRows)
-    .get()!;
+    .prepare();
 }
 
-function countOpenTasks({ database }: Context, member: Member, today: string) {
+/** These differ per member, so every read of the projects list runs them for each project. */
+const getUnreadCountSelects = cacheStatement(database => ({
+  posts: prepareUnreadCount(database, posts),
+  comments: prepareUnreadCount(database, comments),
+}));
+
+function countOpenTasks({ database }: Context, { projectId, role }: Member, today: string) {
   return database
     .select({
       openTaskCount: count(),
       overdueTaskCount: count(sql`case when ${tasks.dueDate} < ${today} then 1 end`),
     })
     .from(tasks)
-    .where(and(matchListedRows(member, tasks), inArray(tasks.status, ['open', 'in_progress'])))
+    .where(
+      and(
+        matchListedRows(tasks, projectId, getAudience(role)),
+        inArray(tasks.status, ['open', 'in_progress']),
+      ),
+    )
     .get()!;
 }
 
-function findCover({ database }: Context, member: Member) {
+function findCover({ database }: Context, { projectId, role }: Member) {
   return database
     .select({ id: media.id, versionNumber: media.versionNumber })
     .from(media)
-    .where(and(matchListedRows(member, media), eq(media.kind, 'photo')))
+    .where(and(matchListedRows(media, projectId, getAudience(role)), eq(media.kind, 'photo')))
     .orderBy(desc(media.sequence))
     .get();
 }
@@ -118,8 +130,10 @@ function getOverview(context: Context, member: Member): Overview {
 }
 
 function summarizeProject(context: Context, member: Member): ProjectSummary {
-  const unreadPosts = countUnreadRows(context, member, posts);
-  const unreadComments = countUnreadRows(context, member, comments);
+  const selects = getUnreadCountSelects(context.database);
+  const parameters = { ...member, audience: getAudience(member.role) };
+  const unreadPosts = selects.posts.get(parameters)!;
+  const unreadComments = selects.comments.get(parameters)!;
   return {
     ...getOverview(context, member),
     role: member.role,
