@@ -8,7 +8,7 @@ import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
 import { PhotoImportProgress, photoScreens } from '../features/photos';
 import { postScreens } from '../features/posts';
-import { projectScreens, ReadMarkSender } from '../features/projects';
+import { projectScreens, ReadMarkSender, TeamOnlyEditEraser } from '../features/projects';
 import { reportScreens } from '../features/reports';
 import { searchScreens } from '../features/search';
 import { taskScreens } from '../features/tasks';
@@ -50,6 +50,7 @@ export function SignedInApp({ session }: { session: { user: User; sync: SyncClie
         <StackNavigation screens={screens}>
           <LinkHandler isSignedIn />
           <ReadMarkSender />
+          <TeamOnlyEditEraser />
           <NotificationHandler />
           <OutboxNotices />
           <KeptFileDownloads />

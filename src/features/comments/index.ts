@@ -1,3 +1,4 @@
+export { BlankMessageNote } from './components/BlankMessageNote';
 export { MentionPicker } from './components/MentionPicker';
 export { MessageInput } from './components/MessageInput';
 export { MessageText } from './components/MessageText';

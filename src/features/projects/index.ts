@@ -20,6 +20,7 @@ export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
 export { TeamOnlyBadge } from './components/TeamOnlyBadge';
+export { TeamOnlyEditEraser } from './components/TeamOnlyEditEraser';
 export { WidenedAudienceNotice } from './components/WidenedAudienceNotice';
 export { getAbsenceText } from './domain/absence';
 export { canChangeAudience, canRead, formatAudience, listReaders } from './domain/audience';

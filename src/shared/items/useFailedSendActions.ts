@@ -3,6 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useSync } from '../session/hooks';
 import type { PendingState } from '../sync/collections';
 import { requestConfirmation, withErrorToast, type SheetAction } from '../ui';
+import { retryWithConfirmation } from './retryWithConfirmation';
 
 /** Returns the sheet actions of a post or comment whose change failed, and none for any other. */
 export function useFailedSendActions(pending: PendingState | undefined): SheetAction[] {
@@ -25,7 +26,7 @@ export function useFailedSendActions(pending: PendingState | undefined): SheetAc
       label: 'Try again',
       detail: sync.outbox.operations.find(({ id }) => id === operationId)?.userMessage,
       icon: RotateCw,
-      onPress: withErrorToast(() => sync.retryOperation(operationId)),
+      onPress: withErrorToast(() => retryWithConfirmation(sync, operationId)),
     },
     { label: 'Discard unsent change', icon: Undo2, onPress: withErrorToast(discardChange) },
   ];

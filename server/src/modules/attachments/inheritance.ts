@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { comments } from '../../database/tables/comments.js';
 import { media, type MediaRow, type ParentType } from '../../database/tables/media.js';
 import type { Write } from '../../database/write.js';
+import { createConflictError } from '../../http/errors.js';
 import { insertReference, updateMediaRow } from '../media/rows.js';
 import { updateRow } from '../sync/rows.js';
 import { getLabelIds, getLinkedMediaIds, type LabelIds, type ParentRow } from './parents.js';
@@ -41,6 +42,16 @@ function removeAttachment(
   }
 }
 
+function assertDecisionFileStaysVisible(parent: ParentRow, file: MediaRow): void {
+  if (file.isLocked && file.visibility === 'everyone' && parent.visibility === 'team') {
+    throw createConflictError(
+      'file_locked',
+      `visibility cannot be "team", because attachment "${file.id}" belongs to a decision`,
+      "A file here is part of an approved selection, so this can't become team only.",
+    );
+  }
+}
+
 function updateAttachments(
   write: Write,
   parentType: ParentType,
@@ -56,6 +67,7 @@ function updateAttachments(
   for (const file of files) {
     // A team-only file that the same write removes from `parent` must not become readable to clients.
     if (file.visibility === 'team' && !linkedIds.includes(file.id)) continue;
+    assertDecisionFileStaysVisible(parent, file);
     if (file.isListed && !parent.isListed) removeAttachment(write, parentType, parent, file);
     else updateMediaRow(write, file, { ...getInheritedAccess(parent, file), ...changedLabelIds });
   }

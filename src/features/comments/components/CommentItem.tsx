@@ -6,6 +6,7 @@ import type { CommentRow } from '../../../shared/sync/collections';
 import { Avatar, IconButton, PendingBadge, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import type { ProjectView } from '../../projects';
+import { BlankMessageNote } from './BlankMessageNote';
 import { MessageText } from './MessageText';
 
 interface CommentItemProps {
@@ -35,6 +36,7 @@ export const CommentItem = memo(function CommentItem({
               {comment.editedAt ? `${time} · Edited` : time}
             </Text>
           </View>
+          <BlankMessageNote message={comment} />
           <MessageText
             project={project}
             text={comment.text}

@@ -87,7 +87,8 @@ export function useCommentComposer(
     const seenContent = { ...editedComment, mediaIds: baseMediaIds ?? [] };
     const changes = diffMessageContent(seenContent, content);
     if (Object.keys(changes).length === 0) return [];
-    const body = { ...changes, base: { visibility, mediaIds: seenContent.mediaIds } };
+    const { text, mediaIds } = seenContent;
+    const body = { ...changes, base: { visibility, text, mediaIds } };
     return [{ type: 'comment.update', projectId, rowId: editedComment.id, body }];
   }
 

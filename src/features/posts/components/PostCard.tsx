@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
 import { Icon, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
-import { MessageText } from '../../comments';
+import { BlankMessageNote, MessageText } from '../../comments';
 import type { ProjectView } from '../../projects';
 import { CLAMPED_LINE_COUNT, isLongText } from '../domain/feed';
 import { PostByline } from './PostByline';
@@ -45,6 +45,7 @@ export const PostCard = memo(function PostCard({ project, post, commentCount }: 
           Read more
         </Text>
       )}
+      <BlankMessageNote message={post} />
       <AttachmentList projectId={project.id} mediaIds={post.mediaIds} isPreview />
       <View className="flex-row items-center justify-between gap-2">
         <PostLabels project={project} post={post} />

@@ -3,7 +3,7 @@ import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Header } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
-import { MessageText, ThreadLayout } from '../../comments';
+import { BlankMessageNote, MessageText, ThreadLayout } from '../../comments';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { PostByline } from '../components/PostByline';
 import { PostLabels } from '../components/PostLabels';
@@ -29,6 +29,7 @@ function PostDetail({ project, postId }: { project: ProjectView; postId: string 
           mentionedUserIds={post.mentionedUserIds}
           isSelectable
         />
+        <BlankMessageNote message={post} />
         <AttachmentList projectId={project.id} mediaIds={post.mediaIds} />
         <PostLabels project={project} post={post} />
       </View>

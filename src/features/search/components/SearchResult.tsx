@@ -65,7 +65,7 @@ function joinDetails(details: Detail[]): string {
 
 function getMatchDescription({ kind, row }: SearchMatch, project: ProjectView): MatchDescription {
   const audience = 'visibility' in row && row.visibility === 'team' && 'Team only';
-  const time = formatRelativeTime(row.createdAt);
+  const time = formatRelativeTime(kind === 'files' ? row.createdAt : row.performedAt);
   switch (kind) {
     case 'tasks':
       return {

@@ -107,3 +107,11 @@ test('the last write of any other field wins', async () => {
   const { body } = await team.patch(taskPath, { notes: 'Third', base: { notes: 'First' } });
   expect(body.notes).toBe('Third');
 });
+
+test('a removed attachment stays in Docs when the caller may not delete it', async () => {
+  const { pro, team, taskPath, uploadFile, listItems } = await setUpTask();
+  const { id } = await uploadFile(pro, { isAttachment: 'true' });
+  await pro.patch(taskPath, { mediaIds: [id] }).expect(200);
+  await team.patch(taskPath, { mediaIds: [] }).expect(200);
+  expect(await listItems(pro, 'media')).toMatchObject([{ id, isAttachment: false }]);
+});

@@ -126,6 +126,12 @@ describe('an approved selection', () => {
     expect(body.error.code).toBe('has_decisions');
   });
 
+  test('keeps the post that supplied its photo from becoming team-only', async () => {
+    const { pro, post } = await setUpApproval();
+    const { body } = await pro.patch(`/posts/${post.id}`, { visibility: 'team' }).expect(409);
+    expect(body.error.code).toBe('file_locked');
+  });
+
   test('keeps its attachment from being deleted', async () => {
     const { pro, plan } = await setUpApproval();
     expect((await pro.delete(`/media/${plan.id}`)).status).toBe(409);
