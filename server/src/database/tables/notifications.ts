@@ -34,7 +34,7 @@ export const notifications = sqliteTable(
     /** The comment that caused the notification, or else `refId`. */
     sourceId: text().notNull(),
     actorId: text().references(() => users.id),
-    /** For `due_soon`, when the task was due as of `createdAt`, such as "tomorrow at 9:00 AM". */
+    /** Written by 1.0.0 only. A reminder is worded from its task when it is read. */
     dueText: text(),
     /** The actor's words about the change, such as what a new version changed. */
     note: text(),

@@ -27,7 +27,6 @@ export interface Notice {
   refType: NotificationRow['refType'];
   item: { id: string; projectId: string; visibility: Visibility };
   commentId?: string;
-  dueText?: string;
   note?: string | null;
 }
 
@@ -45,7 +44,7 @@ async function sendPush(context: Context, userId: string, notificationId: string
  * notifies a person at most once, so the most specific kind must be sent first.
  */
 export function notifyUsers(write: Write, recipientIds: (string | null)[], notice: Notice): void {
-  const { kind, refType, item, commentId, dueText, note } = notice;
+  const { kind, refType, item, commentId, note } = notice;
   for (const userId of recipientIds) {
     if (!userId || userId === write.actorId || write.notifiedUserIds.has(userId)) continue;
     const member = findMember(write, item.projectId, userId);
@@ -65,7 +64,6 @@ export function notifyUsers(write: Write, recipientIds: (string | null)[], notic
         refId: item.id,
         sourceId: commentId ?? item.id,
         actorId: write.actorId,
-        dueText,
         note,
         emailCheckAt: isEmailed ? getTimestamp(write, EMAIL_DELAY_MS) : null,
         createdAt: write.now,

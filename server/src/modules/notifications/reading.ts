@@ -1,4 +1,5 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
+import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { notifications, type NotificationRow } from '../../database/tables/notifications.js';
@@ -9,7 +10,7 @@ import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
 import { getRecipientId, listSentKinds } from './reminderMarkers.js';
 import type { Notification, Preferences } from './schemas.js';
-import { formatNotification, type Item } from './wording.js';
+import { formatNotification, type Item, type Subject } from './wording.js';
 
 const itemCollections = { post: 'posts', task: 'tasks', media: 'media' } as const;
 
@@ -54,6 +55,18 @@ function isObsolete(
   );
 }
 
+function createWording(row: NotificationRow, subject: Subject) {
+  const segments = formatNotification(row, subject);
+  return { text: segments.map(segment => segment.text).join(''), segments };
+}
+
+function createDatedWording(row: NotificationRow, subject: Subject): Notification['datedWording'] {
+  if (row.kind !== 'due_soon') return undefined;
+  const nextDay = subject.now.plus({ days: 1 }).startOf('day');
+  const wording = createWording(row, { ...subject, now: nextDay, isDated: true });
+  return { startsAt: nextDay.toJSDate().toISOString(), ...wording };
+}
+
 function serializeIfReadable(
   context: Context,
   { row, projectName, actorName }: JoinedRow,
@@ -66,7 +79,14 @@ function serializeIfReadable(
   if (!member || item?.row.projectId !== projectId) return undefined;
   if (!(comment ?? item.row).isListed || !canRead(member.role, item.row.visibility))
     return undefined;
-  const segments = formatNotification(row, { item, comment, actorName });
+  const subject: Subject = {
+    item,
+    comment,
+    actorName,
+    isObsolete: isObsolete(context, row, item, member),
+    now: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }),
+    isDated: false,
+  };
   return {
     id,
     userId,
@@ -75,10 +95,10 @@ function serializeIfReadable(
     projectName,
     refType,
     refId,
-    text: segments.map(segment => segment.text).join(''),
-    segments,
+    ...createWording(row, subject),
+    datedWording: createDatedWording(row, subject),
     read,
-    shouldAlert: !read && preferences[kind] && !isObsolete(context, row, item, member),
+    shouldAlert: !read && preferences[kind] && !subject.isObsolete,
     createdAt,
   };
 }

@@ -2,6 +2,7 @@ import { and, eq, exists, inArray, not, or, type SQL } from 'drizzle-orm';
 import { collectionTables, type CollectionTable } from '../../database/tables/collections.js';
 import { memberships } from '../../database/tables/members.js';
 import { notifications } from '../../database/tables/notifications.js';
+import type { ReminderKind } from '../../database/tables/reminders.js';
 import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, roles, type Audience, type Role } from '../../policy.js';
 
@@ -40,6 +41,22 @@ export function removeCompletedNotifications(write: Write, taskId: string): void
     and(
       eq(notifications.sourceId, taskId),
       eq(notifications.kind, 'completed'),
+      eq(notifications.read, false),
+    ),
+  );
+}
+
+/** Removes a task's unread reminders of `kinds`, which no longer apply. */
+export function removeUnreadReminders(
+  write: Write,
+  taskId: string,
+  kinds: readonly ReminderKind[],
+): void {
+  deleteNotifications(
+    write,
+    and(
+      eq(notifications.sourceId, taskId),
+      inArray(notifications.kind, kinds),
       eq(notifications.read, false),
     ),
   );

@@ -6,6 +6,8 @@ const MAX_PAGE_SIZE = 500;
 
 const notificationKindSchema = z.enum(notificationKinds).meta({ id: 'NotificationKind' });
 
+const segmentsSchema = z.array(z.object({ text: z.string(), isEmphasized: z.boolean() }));
+
 const notificationSchema = z
   .object({
     id: idSchema,
@@ -16,9 +18,11 @@ const notificationSchema = z
     refType: z.enum(['post', 'task', 'media']),
     refId: idSchema,
     text: z.string().describe('The wording of the Inbox, the system notification and the e-mail'),
-    segments: z
-      .array(z.object({ text: z.string(), isEmphasized: z.boolean() }))
-      .describe('`text` split into plain and emphasized parts'),
+    segments: segmentsSchema.describe('`text` split into plain and emphasized parts'),
+    datedWording: z
+      .object({ startsAt: timestampSchema, text: z.string(), segments: segmentsSchema })
+      .optional()
+      .describe('Replaces a stored "today" or "tomorrow" once the day has ended'),
     read: z.boolean(),
     shouldAlert: z
       .boolean()

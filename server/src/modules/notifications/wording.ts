@@ -4,6 +4,7 @@ import type { NotificationRow } from '../../database/tables/notifications.js';
 import type { PostRow } from '../../database/tables/posts.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { ellipsizeText } from '../../text.js';
+import { formatDuePhrase, type DueContext } from './dueWording.js';
 import type { Notification } from './schemas.js';
 
 const EXCERPT_LENGTH = 100;
@@ -17,10 +18,12 @@ export type Item =
   | { type: 'media'; row: MediaRow };
 
 /** The records that a notification is about, in their current state. */
-export interface Subject {
+export interface Subject extends DueContext {
   item: Item;
   comment: CommentRow | undefined;
   actorName: string | null;
+  /** Whether an assignment or reminder has stopped applying. */
+  isObsolete: boolean;
 }
 
 function emphasize(text: string): Segment {
@@ -41,7 +44,8 @@ function getItemName({ type, row }: Item, recipientId: string): Segment | string
   return row.authorId === recipientId ? 'your post' : 'a post';
 }
 
-function listParts(row: NotificationRow, { item, comment, actorName }: Subject) {
+function listParts(row: NotificationRow, subject: Subject) {
+  const { item, comment, actorName, isObsolete } = subject;
   const actor = emphasize(actorName ?? 'Someone');
   const itemName = getItemName(item, row.userId);
   switch (row.kind) {
@@ -54,9 +58,9 @@ function listParts(row: NotificationRow, { item, comment, actorName }: Subject) 
     case 'assigned':
       return [actor, ' assigned you ', itemName];
     case 'due_soon':
-      return [itemName, ` is due ${row.dueText ?? 'soon'}`];
+      return [itemName, item.type === 'task' ? ` ${formatDuePhrase(item.row, subject)}` : ''];
     case 'overdue':
-      return [itemName, ' is overdue'];
+      return [itemName, isObsolete ? ' was overdue' : ' is overdue'];
     case 'decision': {
       const task = item.type === 'task' ? item.row : undefined;
       const decision = task?.decisions.findLast(({ receivedAt }) => receivedAt <= row.createdAt);

@@ -39,15 +39,3 @@ export function computeNextReminder(
   const sendAt = followingDay.set({ hour: OVERDUE_HOUR }).toJSDate().toISOString();
   return { kind: 'overdue', userId, sendAt };
 }
-
-/** Formats "today", "tomorrow" or "on Mar 15", with the due time if the task has one. */
-export function formatDueText(task: TaskRow, timeZone: string, now: string): string {
-  const options = { zone: timeZone, locale: 'en-US' };
-  const today = DateTime.fromISO(now, options);
-  const due = DateTime.fromISO(task.dueAt!, options);
-  const time = task.dueTime ? ` at ${due.toFormat('h:mm a')}` : '';
-  if (due.hasSame(today, 'day')) return `today${time}`;
-  if (due.hasSame(today.plus({ days: 1 }), 'day')) return `tomorrow${time}`;
-  // Across a clock change, 24 hours can span two calendar days.
-  return `on ${due.toFormat('MMM d')}${time}`;
-}

@@ -10,7 +10,7 @@ import { notifyUsers } from '../notifications/notify.js';
 import { getRecipientId, listSentKinds } from '../notifications/reminderMarkers.js';
 import { loadReadableRow } from '../sync/access.js';
 import { updateRow } from '../sync/rows.js';
-import { computeNextReminder, formatDueText, type Reminder } from './schedule.js';
+import { computeNextReminder, type Reminder } from './schedule.js';
 
 /** Tasks per transaction. Requests are served between batches. */
 const BATCH_SIZE = 100;
@@ -29,7 +29,7 @@ function findNextReminder(context: Context, task: TaskRow, recipient: Member, no
   return computeNextReminder(task, { timeZone, isArchived, sentKinds, now });
 }
 
-function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder, timeZone: string) {
+function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder) {
   write.database.insert(reminderMarkers).values({ taskId: task.id, userId, kind }).run();
   updateRow(write, 'tasks', task, { reminderSentAt: write.now });
   // Each reminder is its own action, although a batch shares one transaction.
@@ -37,7 +37,6 @@ function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder, t
     kind,
     refType: 'task',
     item: task,
-    dueText: kind === 'due_soon' ? formatDueText(task, timeZone, write.now) : undefined,
   });
 }
 
@@ -51,7 +50,7 @@ function processTask(write: Write, task: TaskRow): string | null {
   const reminder = findNextReminder(write, task, recipient, write.now);
   if (!reminder) return null;
   if (Date.parse(reminder.sendAt) > Date.parse(write.now)) return reminder.sendAt;
-  sendReminder(write, task, reminder, recipient.timeZone);
+  sendReminder(write, task, reminder);
   return findNextReminder(write, task, recipient, write.now)?.sendAt ?? null;
 }
 

@@ -1,11 +1,11 @@
 import { and, eq, isNotNull, ne, not } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import { reminderMarkers } from '../../database/tables/reminders.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, type Role } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { updateRow } from '../sync/rows.js';
+import { resetReminders } from './reminderResets.js';
 
 const DEFAULT_DUE_TIME = '17:00';
 
@@ -25,14 +25,12 @@ export function computeDueAt(
 export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskRow>): TaskRow {
   const { dueDate = row.dueDate } = changes;
   const hasDueDateChanged = dueDate !== row.dueDate;
-  if (hasDueDateChanged) {
-    write.database.delete(reminderMarkers).where(eq(reminderMarkers.taskId, row.id)).run();
-  }
   const task = updateRow(write, 'tasks', row, {
     ...changes,
     reminderSentAt: hasDueDateChanged ? null : undefined,
     reminderCheckAt: dueDate && write.now,
   });
+  resetReminders(write, row, task);
   propagateToChildren(write, 'task', row, task);
   return task;
 }

@@ -16,6 +16,13 @@ function formatDayLabel(date: Date, now: Date): string {
   return elapsedDays < DAYS_IN_WEEK ? format(date, 'EEEE') : formatDay(date, now);
 }
 
+/** A stored item can outlive the day on which its "today" or "tomorrow" was true. */
+function applyDatedWording(item: InboxItem, now: Date): InboxItem {
+  const { datedWording } = item;
+  if (!datedWording || Date.parse(datedWording.startsAt) > now.getTime()) return item;
+  return { ...item, text: datedWording.text, segments: datedWording.segments };
+}
+
 /** Groups the items by the phone's calendar day, newest first, as the rows of one list. */
 export function createInboxRows(items: InboxItem[], now: Date): InboxRow[] {
   const itemsByDay = new Map<string, InboxItem[]>();
@@ -33,7 +40,7 @@ export function createInboxRows(items: InboxItem[], now: Date): InboxRow[] {
     ...dayItems.map((item, index) => ({
       type: 'item' as const,
       key: item.id,
-      item,
+      item: applyDatedWording(item, now),
       isFirst: index === 0,
       isLast: index === dayItems.length - 1,
     })),

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
@@ -23,9 +23,9 @@ export function useInboxScreen() {
     return () => inbox.setScreenVisible(false);
   }, [inbox, isVisible]);
 
-  const todayMs = startOfDay(new Date()).getTime();
+  const nowMs = startOfMinute(new Date()).getTime();
   const items = page?.items;
-  const rows = useMemo(() => items && createInboxRows(items, new Date(todayMs)), [items, todayMs]);
+  const rows = useMemo(() => items && createInboxRows(items, new Date(nowMs)), [items, nowMs]);
 
   function refresh() {
     setIsRefreshing(true);

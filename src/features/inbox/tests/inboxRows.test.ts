@@ -27,3 +27,12 @@ test("a day's items form one card, newest first", () => {
     { key: 'item-0', isFirst: false, isLast: true },
   ]);
 });
+
+test.each([
+  [new Date(2027, 2, 12), 'is due on Mar 12'],
+  [new Date(2027, 2, 13), 'is due tomorrow'],
+])('a stored reminder whose day ends at %s reads "%s"', (dayEnd, text) => {
+  const datedWording = { startsAt: dayEnd.toISOString(), text: 'is due on Mar 12' };
+  const item = createItem('reminder', now.toISOString(), { text: 'is due tomorrow', datedWording });
+  expect(createInboxRows([item], now)[1].item.text).toBe(text);
+});

@@ -5318,6 +5318,16 @@ export interface components {
                 text: string;
                 isEmphasized: boolean;
             }[];
+            /** @description Replaces a stored "today" or "tomorrow" once the day has ended */
+            datedWording?: {
+                /** Format: date-time */
+                startsAt: string;
+                text: string;
+                segments: {
+                    text: string;
+                    isEmphasized: boolean;
+                }[];
+            };
             read: boolean;
             /** @description False when it is read, its kind is turned off, or it no longer applies */
             shouldAlert: boolean;
