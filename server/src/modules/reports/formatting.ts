@@ -18,12 +18,20 @@ export function createProjectFormatter(context: Context, project: Project) {
   ]);
   const parseTime = (text: string) =>
     DateTime.fromISO(text, { zone: project.timeZone, locale: 'en-US' });
+  // Luxon builds an Intl formatter for each zone name, which costs more than the rest of an export.
+  const zoneNames = new Map<string, string>();
+  function formatDateTime(timestamp: string): string {
+    const time = parseTime(timestamp);
+    const key = `${time.toISODate()} ${time.offset}`;
+    const zoneName = zoneNames.get(key) ?? time.toFormat('ZZZZ');
+    zoneNames.set(key, zoneName);
+    return `${time.toFormat("MMM d, yyyy 'at' h:mm a")} ${zoneName}`;
+  }
   return {
     /** Returns the name of a person, room or category. */
     getName: (id: string | null) => namesById.get(id),
     formatDate: (text: string) => parseTime(text).toFormat('MMM d, yyyy'),
-    formatDateTime: (timestamp: string) =>
-      parseTime(timestamp).toFormat("MMM d, yyyy 'at' h:mm a ZZZZ"),
+    formatDateTime,
     formatSortableTime: (timestamp: string) => parseTime(timestamp).toFormat('yyyy-MM-dd HH:mm'),
     isOverdue: ({ status, dueDate }: TaskRow) =>
       status !== 'done' &&

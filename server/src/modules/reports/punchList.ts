@@ -1,4 +1,5 @@
 import type { TaskRow } from '../../database/tables/tasks.js';
+import { mapInSlices } from '../../jobs/timeSlices.js';
 import { ellipsizeText } from '../../text.js';
 import { statusLabels } from './formatting.js';
 import type { ReportData } from './reportData.js';
@@ -56,9 +57,10 @@ export async function drawPunchList(
     ...namedGroups,
     { id: null, name: groupBy === 'room' ? 'No room' : 'Unassigned' },
   ]) {
+    const groupTasks = tasks.filter(task => getGroupId(task) === id);
     await document.drawGroup(
       name,
-      tasks.filter(task => getGroupId(task) === id).map(task => createPunchRow(data, task)),
+      await mapInSlices(groupTasks, task => createPunchRow(data, task)),
     );
   }
   if (tasks.length === 0) document.drawNotice('No punch items match.');

@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { readFile } from 'node:fs/promises';
+import { eq } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { canRead, type Visibility } from '../../policy.js';
@@ -7,6 +8,7 @@ import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { findRow } from '../sync/rows.js';
 import { createProjectFormatter, statusLabels, type ProjectFormatter } from './formatting.js';
+import { loadListedRows } from './listedRows.js';
 import type { ReportQuery } from './schemas.js';
 
 export interface ReportData {
@@ -20,6 +22,8 @@ export interface ReportData {
   filterNames: string[];
   /** Returns the thumbnail path of the first photo that the report may show. */
   findPhotoPath(mediaIds: (string | null)[]): string | undefined;
+  /** Resolves with undefined when the photo's blob is missing. */
+  readPhoto(photoPath: string): Promise<Buffer | undefined>;
 }
 
 const UNASSIGNED_ID = 'unassigned';
@@ -39,24 +43,20 @@ function matchesFilter(task: TaskRow, query: ReportQuery): boolean {
   );
 }
 
-export function loadReportData(
+export async function loadReportData(
   context: Context,
   userId: string,
   projectId: string,
   type: TaskRow['type'],
   query: ReportQuery,
-): ReportData {
+): Promise<ReportData> {
   const project = getProject(context, projectId, userId);
   const formatter = createProjectFormatter(context, project);
   const includesTeamOnly = query.includeTeamOnly && canRead(project.role, 'team');
   const isIncluded = (item: { visibility: Visibility }) =>
     canRead(includesTeamOnly ? 'team' : 'client', item.visibility);
-  const listedTasks = context.database
-    .select()
-    .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), eq(tasks.isListed, true), eq(tasks.type, type)))
-    .orderBy(tasks.number)
-    .all();
+  const listedTasks = await loadListedRows(context, 'tasks', projectId, eq(tasks.type, type));
+  listedTasks.sort((first, second) => first.number - second.number);
   return {
     project,
     formatter,
@@ -83,5 +83,10 @@ export function loadReportData(
         ? context.blobStore.getPath(photo.gridThumbnailKey)
         : undefined;
     },
+    readPhoto: photoPath =>
+      readFile(photoPath).catch((error: unknown) => {
+        context.logger.warn({ err: error }, 'A blob is missing');
+        return undefined;
+      }),
   };
 }

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PdfDocument from 'pdfkit';
 import type { ReportData } from './reportData.js';
@@ -80,7 +79,7 @@ export class ReportDocument {
       const hasPageBreak = this.reserveHeight(height + (index === 0 ? GROUP_HEADING_HEIGHT : 0));
       if (index === 0) this.drawGroupHeading(`${heading} · ${rows.length}`);
       else if (hasPageBreak) this.drawGroupHeading(`${heading} (continued)`);
-      if (row.photoPath) this.drawRowPhoto(await readFile(row.photoPath));
+      if (row.photoPath) this.drawRowPhoto(await this.data.readPhoto(row.photoPath));
       this.drawRowText(blocks, row.status);
       this.cursorY += height;
       this.drawRule(colors.line);
@@ -116,7 +115,7 @@ export class ReportDocument {
   }
 
   /** Writes the footers and ends the stream. */
-  finish(): void {
+  async finish(): Promise<void> {
     const pageCount = this.pdf.bufferedPageRange().count;
     const footer = [
       this.title,
@@ -134,6 +133,7 @@ export class ReportDocument {
         width: PAGE.width,
         align: 'right',
       });
+      await yieldToEventLoop();
     }
     this.pdf.end();
   }
@@ -193,9 +193,13 @@ export class ReportDocument {
     ];
   }
 
-  private drawRowPhoto(photo: Buffer): void {
+  private drawRowPhoto(photo: Buffer | undefined): void {
     const top = this.cursorY + ROW_PADDING;
     this.pdf.roundedRect(PAGE.left, top, PHOTO.width, PHOTO.height, 4).fill(colors.fill);
+    if (!photo) {
+      const box = { left: PAGE.left + 10, top: top + 8, width: PHOTO.width - 20 };
+      return void this.writer.drawText('Photo missing from the server', textStyles.detail, box);
+    }
     // The whole photo is shown, because its markup can be at any edge.
     this.pdf.image(photo, PAGE.left, top, {
       fit: [PHOTO.width, PHOTO.height],

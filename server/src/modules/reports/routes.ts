@@ -19,7 +19,7 @@ async function sendReport(
 ): Promise<void> {
   const document = new ReportDocument(title, data);
   await draw(document);
-  document.finish();
+  await document.finish();
   await pipeline(document.pdf, response.attachment(`${title}.pdf`));
 }
 
@@ -31,8 +31,8 @@ export const reportRoutes = [
     params: idParams,
     query: punchListQuerySchema,
     replyType: 'application/pdf',
-    handle({ context, caller, params, query, response }) {
-      const data = loadReportData(context, caller.userId, params.id, 'punch', query);
+    async handle({ context, caller, params, query, response }) {
+      const data = await loadReportData(context, caller.userId, params.id, 'punch', query);
       return sendReport(response, 'Punch list', data, document =>
         drawPunchList(document, data, query.groupBy),
       );
@@ -45,8 +45,8 @@ export const reportRoutes = [
     params: idParams,
     query: reportQuerySchema,
     replyType: 'application/pdf',
-    handle({ context, caller, params, query, response }) {
-      const data = loadReportData(context, caller.userId, params.id, 'selection', query);
+    async handle({ context, caller, params, query, response }) {
+      const data = await loadReportData(context, caller.userId, params.id, 'selection', query);
       return sendReport(response, 'Selections', data, document => drawSelections(document, data));
     },
   }),

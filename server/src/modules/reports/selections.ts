@@ -1,4 +1,5 @@
 import type { Decision, TaskRow } from '../../database/tables/tasks.js';
+import { mapInSlices } from '../../jobs/timeSlices.js';
 import { isApproved } from '../tasks/selections.js';
 import { formatApproval, formatReopening } from './decisionText.js';
 import type { ReportData } from './reportData.js';
@@ -57,9 +58,11 @@ function createOpenSelectionRow({ formatter }: ReportData, task: TaskRow): Repor
 export async function drawSelections(document: ReportDocument, data: ReportData): Promise<void> {
   const { tasks } = data;
   const openTasks = tasks.filter(task => task.status !== 'done');
-  const decisionRows = tasks.flatMap(task =>
-    task.decisions.map(decision => createDecisionRow(data, task, decision)),
-  );
+  const decisionRows = (
+    await mapInSlices(tasks, task =>
+      task.decisions.map(decision => createDecisionRow(data, task, decision)),
+    )
+  ).flat();
   document.drawHeader([
     ['Selections', tasks.length],
     ['Approved', tasks.filter(isApproved).length],
@@ -68,7 +71,7 @@ export async function drawSelections(document: ReportDocument, data: ReportData)
   await document.drawGroup('Decisions', decisionRows);
   await document.drawGroup(
     'Waiting for a decision',
-    openTasks.map(task => createOpenSelectionRow(data, task)),
+    await mapInSlices(openTasks, task => createOpenSelectionRow(data, task)),
   );
   if (decisionRows.length + openTasks.length === 0) document.drawNotice('No decisions match.');
 }

@@ -1,69 +1,65 @@
-import { createReadStream, type ReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
-import { ZipFile } from 'yazl';
 import { getTimestamp, type Context } from '../../../context.js';
+import { mapInSlices } from '../../../jobs/timeSlices.js';
 import type { Project } from '../../projects/schemas.js';
 import { createPathAllocator } from './archivePaths.js';
+import { ArchiveWriter } from './archiveWriter.js';
 import { renderRecordPage } from './recordPage.js';
-import { loadProjectRecords } from './records.js';
+import { loadProjectRecords, type ProjectRecords } from './records.js';
 import { renderTaskTable } from './taskTable.js';
 
+const MISSING_FILES_HEADING = 'These files are missing from the server, so this export lacks them:';
+
 interface StoredFile {
+  fileName: string;
   storageKey: string;
-  sizeBytes: number;
   createdAt: string;
 }
 
-/** Streams a project as a ZIP. Entries are uncompressed, so the total size is known for progress. */
+/** Adds the files and a list of the missing ones, and returns the path of each file by its id. */
+async function addFiles(archive: ArchiveWriter, records: ProjectRecords) {
+  const allocatePath = createPathAllocator();
+  const archivePaths = new Map<string, string>();
+  const missingPaths: string[] = [];
+
+  function addFile(directories: string[], { fileName, storageKey, createdAt }: StoredFile) {
+    const archivePath = allocatePath(directories, fileName);
+    if (archive.addBlob(archivePath, storageKey, createdAt)) return archivePath;
+    missingPaths.push(archivePath);
+  }
+
+  await mapInSlices(records.media, file => {
+    const archivePath = addFile(
+      ['Files', records.formatter.getName(file.roomId) ?? 'No room'],
+      file,
+    );
+    if (archivePath) archivePaths.set(file.id, archivePath);
+  });
+  await mapInSlices(records.earlierVersions, version =>
+    addFile(['Earlier versions', `Version ${version.versionNumber}`], version),
+  );
+  if (missingPaths.length > 0) {
+    const lines = [MISSING_FILES_HEADING, '', ...missingPaths].map(line => `${line}\r\n`);
+    await archive.addText('Missing files.txt', lines);
+  }
+  return archivePaths;
+}
+
+/** Streams a project as a ZIP. */
 export async function streamProjectArchive(
   context: Context,
   project: Project,
   response: Response,
 ): Promise<void> {
-  const records = loadProjectRecords(context, project);
-  const zip = new ZipFile();
-  const allocatePath = createPathAllocator();
-  const archivePaths = new Map<string, string>();
-  let openFile: ReadStream | undefined;
-
-  function addStoredFile(archivePath: string, { storageKey, sizeBytes, createdAt }: StoredFile) {
-    const options = { size: sizeBytes, mtime: new Date(createdAt), compress: false };
-    zip.addReadStreamLazy(archivePath, options, provideStream => {
-      openFile = createReadStream(context.blobStore.getPath(storageKey));
-      provideStream(
-        null,
-        openFile.on('error', error => zip.emit('error', error)),
-      );
-    });
-  }
-
-  for (const file of records.media) {
-    const archivePath = allocatePath(
-      ['Files', records.formatter.getName(file.roomId) ?? 'No room'],
-      file.fileName,
-    );
-    archivePaths.set(file.id, archivePath);
-    addStoredFile(archivePath, file);
-  }
-  for (const version of records.earlierVersions) {
-    addStoredFile(
-      allocatePath(['Earlier versions', `Version ${version.versionNumber}`], version.fileName),
-      version,
-    );
-  }
-  const recordPage = renderRecordPage(records, archivePaths, getTimestamp(context));
-  zip.addBuffer(Buffer.from(recordPage), 'Project record.html', { compress: false });
-  zip.addBuffer(Buffer.from(renderTaskTable(records)), 'Tasks.csv', { compress: false });
-
-  zip.on('error', (error: Error) => response.destroy(error));
-  // Without ZIP64, yazl predicts 76 bytes too many once the central directory exceeds 64 KB.
-  zip.end({ forceZip64Format: true, comment: '' }, (totalBytes?: number) =>
-    response.setHeader('Content-Length', String(totalBytes)),
-  );
+  const records = await loadProjectRecords(context, project);
+  const archive = new ArchiveWriter(context);
   try {
-    await pipeline(zip.outputStream, response);
+    const archivePaths = await addFiles(archive, records);
+    const recordPage = await renderRecordPage(records, archivePaths, getTimestamp(context));
+    await archive.addText('Project record.html', recordPage);
+    await archive.addText('Tasks.csv', await renderTaskTable(records));
+    await archive.send(response);
   } finally {
-    openFile?.destroy();
+    await archive.close();
   }
 }

@@ -2,6 +2,7 @@ import escapeHtml from 'escape-html';
 import type { CommentRow } from '../../../database/tables/comments.js';
 import type { PostRow } from '../../../database/tables/posts.js';
 import type { Decision, TaskRow } from '../../../database/tables/tasks.js';
+import { mapInSlices } from '../../../jobs/timeSlices.js';
 import type { Visibility } from '../../../policy.js';
 import { isApproved } from '../../tasks/selections.js';
 import { formatApproval, formatReopening } from '../decisionText.js';
@@ -25,12 +26,12 @@ function renderText(text: string | null): string {
   return text ? `<p class="text">${escapeHtml(text)}</p>` : '';
 }
 
-/** Renders the project's decisions, posts and tasks. `archivePaths` maps media ids to ZIP entries. */
-export function renderRecordPage(
+/** Renders the project's decisions, posts and tasks, in parts. `archivePaths` maps media ids to ZIP entries. */
+export async function renderRecordPage(
   records: ProjectRecords,
   archivePaths: Map<string, string>,
   exportedAt: string,
-): string {
+): Promise<string[]> {
   const { project, formatter } = records;
   const filesById = new Map(records.media.map(file => [file.id, file]));
   const threads = new Map<string, CommentRow[]>(
@@ -40,9 +41,10 @@ export function renderRecordPage(
 
   function renderFile(mediaId: string): string {
     const [file, archivePath] = [filesById.get(mediaId), archivePaths.get(mediaId)];
-    if (!file || !archivePath) return '<span class="details">File no longer available</span>';
-    const url = escapeHtml(archivePath.split('/').map(encodeURIComponent).join('/'));
+    if (!file) return '<span class="details">File no longer available</span>';
     const name = escapeHtml(file.fileName);
+    if (!archivePath) return `<span class="details">${name} is missing from the server</span>`;
+    const url = escapeHtml(archivePath.split('/').map(encodeURIComponent).join('/'));
     return `<a href="${url}">${file.kind === 'photo' ? `<img src="${url}" alt="${name}" loading="lazy">` : name}</a>`;
   }
 
@@ -93,20 +95,24 @@ ${renderFiles([...task.mediaIds, ...task.options.flatMap(option => option.mediaI
   }
 
   const sections = Object.entries({
-    Decisions: records.tasks.flatMap(task =>
-      task.decisions.map(decision => renderDecision(task, decision)),
-    ),
-    Posts: records.posts.map(renderPost),
-    Tasks: records.tasks.map(renderTask),
+    Decisions: (
+      await mapInSlices(records.tasks, task =>
+        task.decisions.map(decision => renderDecision(task, decision)),
+      )
+    ).flat(),
+    Posts: await mapInSlices(records.posts, renderPost),
+    Tasks: await mapInSlices(records.tasks, renderTask),
   });
-  return `<!doctype html>
+  const header = `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${escapeHtml(project.name)}</title><style>${STYLE}</style></head>
 <body><h1>${escapeHtml(project.name)}</h1>
 ${renderDetails([project.siteLabel, `Exported from Kingpost on ${formatter.formatDateTime(exportedAt)}`, 'Includes team-only items'])}
-<nav>${sections.map(([title, articles]) => `<a href="#${title}">${title} (${articles.length})</a>`).join('')}</nav>
-${sections.map(([title, articles]) => `<h2 id="${title}">${title}</h2>\n${articles.join('\n') || '<p class="details">None.</p>'}`).join('\n')}
-</body>
-</html>`;
+<nav>${sections.map(([title, articles]) => `<a href="#${title}">${title} (${articles.length})</a>`).join('')}</nav>`;
+  const body = sections.flatMap(([title, articles]) => [
+    `\n<h2 id="${title}">${title}</h2>\n`,
+    ...(articles.length > 0 ? articles : ['<p class="details">None.</p>']),
+  ]);
+  return [header, ...body, '\n</body>\n</html>'];
 }

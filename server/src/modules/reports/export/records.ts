@@ -1,34 +1,20 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
-import {
-  collectionTables,
-  type Collection,
-  type CollectionTable,
-  type Row,
-} from '../../../database/tables/collections.js';
+import type { Collection } from '../../../database/tables/collections.js';
 import { media, mediaVersions } from '../../../database/tables/media.js';
 import type { Project } from '../../projects/schemas.js';
 import { createProjectFormatter } from '../formatting.js';
+import { loadListedRows } from '../listedRows.js';
 
-export type ProjectRecords = ReturnType<typeof loadProjectRecords>;
+export type ProjectRecords = Awaited<ReturnType<typeof loadProjectRecords>>;
 
 /** Reads everything that a project lists, oldest first. */
-export function loadProjectRecords(context: Context, project: Project) {
-  function listRows<Name extends Collection>(collection: Name) {
-    const table: CollectionTable = collectionTables[collection];
-    const isListed = and(eq(table.projectId, project.id), eq(table.isListed, true));
-    return context.database
-      .select()
-      .from(table)
-      .where(isListed)
-      .orderBy(table.sequence)
-      .all() as Row<Name>[];
-  }
+export async function loadProjectRecords(context: Context, project: Project) {
   const rows = {
-    posts: listRows('posts'),
-    tasks: listRows('tasks'),
-    comments: listRows('comments'),
-    media: listRows('media'),
+    posts: await loadListedRows(context, 'posts', project.id),
+    tasks: await loadListedRows(context, 'tasks', project.id),
+    comments: await loadListedRows(context, 'comments', project.id),
+    media: await loadListedRows(context, 'media', project.id),
   } satisfies Record<Collection, unknown>;
   return {
     project,

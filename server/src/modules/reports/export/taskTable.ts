@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { mapInSlices } from '../../../jobs/timeSlices.js';
 import { isApproved } from '../../tasks/selections.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
@@ -22,8 +23,9 @@ const COLUMNS = [
   'Notes',
 ];
 
-export function renderTaskTable({ tasks, formatter }: ProjectRecords): string {
-  const rows = tasks.map(task => [
+/** Returns the lines of the CSV file. */
+export async function renderTaskTable({ tasks, formatter }: ProjectRecords): Promise<string[]> {
+  const rows = await mapInSlices(tasks, task => [
     task.number,
     task.title,
     typeLabels[task.type],
@@ -42,10 +44,12 @@ export function renderTaskTable({ tasks, formatter }: ProjectRecords): string {
     task.notes,
   ]);
   // Excel needs the byte order mark to read UTF-8. Quoting keeps a semicolon from splitting a cell.
-  return stringify([COLUMNS, ...rows], {
-    bom: true,
-    escape_formulas: true,
-    quoted_string: true,
-    record_delimiter: 'windows',
-  });
+  return mapInSlices([COLUMNS, ...rows], row =>
+    stringify([row], {
+      bom: row === COLUMNS,
+      escape_formulas: true,
+      quoted_string: true,
+      record_delimiter: 'windows',
+    }),
+  );
 }
