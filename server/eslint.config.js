@@ -30,6 +30,7 @@ const moduleOrder = [
   'projects',
   'invites',
   'roles',
+  'account',
 ];
 const modules = readdirSync(`${import.meta.dirname}/src/modules`);
 

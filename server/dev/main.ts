@@ -23,6 +23,7 @@ const config = parseConfig({
   DATA_DIRECTORY: '.data',
   PUBLIC_URL: previewUrl,
   MAIL_FROM: 'Kingpost <kingpost@example.com>',
+  SIGN_UP_LIMIT_PER_HOUR: '10000',
   ...process.env,
   SMTP_URL: smtpUrl,
 });

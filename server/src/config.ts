@@ -23,6 +23,9 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+  SIGN_UP_LIMIT_PER_HOUR: z.coerce.number().int().positive().default(20),
+  SIGN_UP_INVITE_ONLY: z.stringbool().default(false),
+  STORAGE_LIMIT_MB: z.coerce.number().int().positive().optional(),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'Expected 10 upper-case letters or digits')
@@ -47,6 +50,10 @@ export function parseConfig(environment: Record<string, string | undefined>) {
     mailFrom: variables.MAIL_FROM,
     trustedProxyCount: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    signUpLimitPerHour: variables.SIGN_UP_LIMIT_PER_HOUR,
+    isSignUpInviteOnly: variables.SIGN_UP_INVITE_ONLY,
+    /** For each account. */
+    storageLimitMegabytes: variables.STORAGE_LIMIT_MB,
     appleTeamId: variables.APPLE_TEAM_ID,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     /** Prefix of the links that open the app. */

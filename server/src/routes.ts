@@ -13,17 +13,20 @@ import { planRoutes } from './modules/plans/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
 import { privacyRoutes } from './modules/privacy/routes.js';
 import { projectRoutes } from './modules/projects/routes.js';
+import { registrationRoutes } from './modules/registration/routes.js';
 import { reminderRoutes } from './modules/reminders/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { roleRoutes } from './modules/roles/routes.js';
 import { createSyncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
+import { deletedProjectRoutes } from './modules/trash/projectRoutes.js';
 import { trashRoutes } from './modules/trash/routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...privacyRoutes,
   ...authRoutes,
+  ...registrationRoutes,
   ...accountRoutes,
   ...projectRoutes,
   ...labelRoutes,
@@ -37,6 +40,7 @@ export const routes: Route[] = [
   ...planRoutes,
   ...createSyncRoutes(collectionDefinitions),
   ...trashRoutes,
+  ...deletedProjectRoutes,
   ...notificationRoutes,
   ...reminderRoutes,
   ...reportRoutes,

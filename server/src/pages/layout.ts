@@ -11,6 +11,8 @@ export interface PageContent {
   paragraphs: string[];
   links?: (Link & { detail?: string })[];
   button?: Link;
+  /** On a web page, the label of a button that posts to the page's own URL. */
+  submitLabel?: string;
   footnote?: string;
 }
 
@@ -53,8 +55,15 @@ function renderSection({ heading, paragraphs }: Section): string {
 ${renderParagraphs(paragraphs)}`;
 }
 
+const BUTTON_STYLE =
+  'display:block;margin-top:20px;padding:14px;border-radius:14px;background:#2563EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none';
+
 function renderButton({ label, url }: Link): string {
-  return `<a href="${escapeHtml(url)}" style="display:block;margin-top:20px;padding:14px;border-radius:14px;background:#2563EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
+  return `<a href="${escapeHtml(url)}" style="${BUTTON_STYLE}">${escapeHtml(label)}</a>`;
+}
+
+function renderForm(submitLabel: string): string {
+  return `<form method="post"><button style="width:100%;border:0;font:inherit;${BUTTON_STYLE}">${escapeHtml(submitLabel)}</button></form>`;
 }
 
 /** Renders content in Kingpost's look. Styles are inline, because some mail clients drop style sheets. */
@@ -63,6 +72,7 @@ export function renderHtml({
   paragraphs,
   links = [],
   button,
+  submitLabel,
   footnote = '',
   sections = [],
 }: PageContent & { sections?: Section[] }): string {
@@ -78,6 +88,7 @@ ${renderParagraphs(paragraphs)}
 ${sections.map(renderSection).join('\n')}
 ${links.map(renderLink).join('\n')}
 ${button ? renderButton(button) : ''}
+${submitLabel ? renderForm(submitLabel) : ''}
 </div>
 <p class="muted" style="margin:16px 24px;font-size:13px;color:#556378;text-align:center">${escapeHtml(footnote)}</p>
 </main>

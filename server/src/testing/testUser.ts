@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
-import { users } from '../database/tables/auth.js';
 import { startSession } from '../modules/auth/sessions.js';
-import { getUser } from '../modules/auth/users.js';
+import { getUser, insertUser } from '../modules/auth/users.js';
 
 /** A signed-in API caller. The request methods return supertest requests. */
 export class TestUser {
@@ -65,12 +64,6 @@ export class TestUser {
 
 /** Creates a signed-in user without a password, which skips the cost of hashing. */
 export function createTestUser(server, name, email = `${randomUUID()}@example.com`) {
-  const values = {
-    id: randomUUID(),
-    email,
-    name,
-    createdAt: new Date(server.clock.now()).toISOString(),
-  };
-  const user = server.context.database.insert(users).values(values).returning().get();
+  const user = insertUser(server.context, { email, name, isEmailConfirmed: true });
   return new TestUser(server, startSession(server.context, user));
 }

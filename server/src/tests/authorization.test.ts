@@ -3,7 +3,7 @@ import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 import { roles } from '../policy.js';
 import { startTestServer } from '../testing/testServer.js';
-import { personalRoutes, projectCases, publicRoutes } from './routeCases.js';
+import { personalRoutes, projectCases, projectDeletionRoutes, publicRoutes } from './routeCases.js';
 import { arrangeCase, operations, sendRequest, setUpRoutes } from './routeFixture.js';
 
 function formatCaseName({ route, item, relation = 'of another member', body, targetRole }) {
@@ -20,6 +20,7 @@ const nameCases = cases => cases.map(routeCase => [formatCaseName(routeCase), ro
 test('every route in openapi.json has an authorization case', () => {
   const coveredRoutes = new Set([
     ...projectCases.map(({ route }) => route),
+    ...projectDeletionRoutes,
     ...personalRoutes,
     ...publicRoutes,
   ]);

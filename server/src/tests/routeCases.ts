@@ -237,12 +237,17 @@ export const projectCases = [
   ),
 ];
 
+/** Routes that need an archived or deleted project. `trash/tests/projects.test.ts` checks their roles. */
+export const projectDeletionRoutes = ['DELETE /projects/{id}', 'POST /projects/{id}/restore'];
+
 /** Routes that need an access token and concern the caller alone, not a project's content. */
 export const personalRoutes = [
   'GET /me',
   'PATCH /me',
   'DELETE /me',
   'POST /me/password',
+  'POST /me/confirmation-link',
+  'GET /deleted-projects',
   'POST /me/avatar',
   'DELETE /me/avatar',
   'GET /me/passkeys',
@@ -276,6 +281,10 @@ export const publicRoutes = [
   'POST /auth/forgot-password',
   'POST /auth/reset-password',
   'POST /auth/reset-password/check',
+  'POST /auth/take-over',
+  'POST /auth/verify-email',
+  'GET /verify-email/{token}',
+  'POST /verify-email/{token}',
   'POST /auth/passkey',
   'POST /auth/passkey/options',
   'POST /invites/preview',

@@ -47,6 +47,10 @@ describe('a data directory of 1.0.0', () => {
     });
   });
 
+  test('counts its accounts as confirmed', async () => {
+    expect((await signIn()).session.user.isEmailConfirmed).toBe(true);
+  });
+
   test('keeps the Inbox', async () => {
     const { body } = await (await signIn()).get('/notifications').expect(200);
     expect(body.items).toMatchObject(proReplies.notifications);

@@ -1,4 +1,5 @@
 import { defineScreen } from '../../shared/navigation/routes';
+import { DeletedProjectsScreen } from './screens/DeletedProjectsScreen';
 import { DocumentViewerScreen } from './screens/DocumentViewerScreen';
 import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
 import { VersionHistoryScreen } from './screens/VersionHistoryScreen';
@@ -15,5 +16,6 @@ export const documentScreens = [
     fullScreenGestureEnabled: false,
   }),
   defineScreen('VersionHistory', VersionHistoryScreen),
+  defineScreen('DeletedProjects', DeletedProjectsScreen),
   defineScreen('RecentlyDeleted', RecentlyDeletedScreen),
 ];

@@ -1,4 +1,5 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { DeleteProjectScreen } from './screens/DeleteProjectScreen';
 import { EditProjectScreen } from './screens/EditProjectScreen';
 import { LabelsScreen } from './screens/LabelsScreen';
 import { NewProjectScreen } from './screens/NewProjectScreen';
@@ -37,11 +38,13 @@ export {
 export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';
+export { useRestoreProject } from './hooks/useRestoreProject';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 
 export const projectScreens = [
   defineScreen('NewProject', NewProjectScreen, editorOptions),
   defineScreen('ProjectSettings', ProjectSettingsScreen),
   defineScreen('EditProject', EditProjectScreen, editorOptions),
+  defineScreen('DeleteProject', DeleteProjectScreen),
   defineScreen('Labels', LabelsScreen),
 ];

@@ -7,6 +7,8 @@ export type ProjectRoutes = {
   NewProject: undefined;
   ProjectSettings: { projectId: string };
   EditProject: { projectId: string };
+  DeleteProject: { projectId: string };
+  DeletedProjects: undefined;
   Labels: { projectId: string; kind: Schemas['LabelKind'] };
   InvitePeople: { projectId: string };
   /** Takes a pasted invite link, signed in or not. */

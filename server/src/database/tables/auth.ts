@@ -4,6 +4,8 @@ export const users = sqliteTable('users', {
   id: text().primaryKey(),
   /** Trimmed and in lower case. Null after account deletion. */
   email: text().unique(),
+  /** Whether the user has opened a link that was mailed to `email`. */
+  isEmailConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
   name: text().notNull(),
   passwordHash: text(),
   avatarKey: text(),
@@ -37,16 +39,24 @@ export const accessTokens = sqliteTable(
   table => [index('access_tokens_by_session').on(table.sessionId)],
 );
 
-export const passwordResets = sqliteTable(
-  'password_resets',
-  {
+function createMailedLinkColumns() {
+  return {
     tokenHash: text().primaryKey(),
     userId: text()
       .notNull()
       .references(() => users.id),
     expiresAt: text().notNull(),
-  },
-  table => [index('password_resets_by_user').on(table.userId)],
+  };
+}
+
+export const passwordResets = sqliteTable('password_resets', createMailedLinkColumns(), table => [
+  index('password_resets_by_user').on(table.userId),
+]);
+
+export const emailConfirmations = sqliteTable(
+  'email_confirmations',
+  createMailedLinkColumns(),
+  table => [index('email_confirmations_by_user').on(table.userId)],
 );
 
 export const passkeys = sqliteTable(

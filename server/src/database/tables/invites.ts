@@ -20,7 +20,10 @@ export const invites = sqliteTable(
       .notNull()
       .references(() => users.id),
   },
-  table => [index('invites_by_project').on(table.projectId, table.email)],
+  table => [
+    index('invites_by_project').on(table.projectId, table.email),
+    index('invites_by_email').on(table.email),
+  ],
 );
 
 export type InviteRow = typeof invites.$inferSelect;

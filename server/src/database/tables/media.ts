@@ -62,6 +62,8 @@ export const media = sqliteTable(
       .where(isNotNull(table.deletedAt)),
     index('media_by_kind').on(table.projectId, table.kind),
     index('media_by_parent').on(table.parentId),
+    index('media_by_uploader').on(table.uploaderId),
+    index('media_by_reviser').on(table.revisedBy),
   ],
 );
 
@@ -86,7 +88,10 @@ export const mediaVersions = sqliteTable(
       .references(() => users.id),
     createdAt: text().notNull(),
   },
-  table => [primaryKey({ columns: [table.mediaId, table.versionNumber] })],
+  table => [
+    primaryKey({ columns: [table.mediaId, table.versionNumber] }),
+    index('media_versions_by_uploader').on(table.uploaderId),
+  ],
 );
 
 export type MediaVersionRow = typeof mediaVersions.$inferSelect;

@@ -13,6 +13,8 @@ export const projects = sqliteTable('projects', {
   lastTaskNumber: integer().notNull().default(0),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+  /** While it is set, the project's memberships grant no access. */
+  deletedAt: text(),
 });
 
 export const labelKinds = ['room', 'category'] as const;

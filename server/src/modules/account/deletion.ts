@@ -9,7 +9,7 @@ import { queuedMail } from '../../mail/tables.js';
 import { revokeCredentials } from '../auth/revocation.js';
 import { assertSessionActive } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
-import { listMembershipsOfUser } from '../members/access.js';
+import { listMembershipsInDeletedProjects, listMembershipsOfUser } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { getProject } from '../projects/summary.js';
 import { isOnlyPro, setMemberRole } from '../roles/service.js';
@@ -45,23 +45,31 @@ function deleteRowsAddressedTo({ database }: Write, email: string): void {
   database.delete(invites).where(eq(invites.email, email)).run();
 }
 
-/** Erases the caller's personal data. The user row stays, as the author of what they wrote. */
+/** Erases the user's personal data. The user row stays, as the author of what they wrote. */
+export function eraseAccount(write: Write, userId: string): void {
+  const members = [
+    ...listMembershipsOfUser(write, userId),
+    ...listMembershipsInDeletedProjects(write, userId),
+  ];
+  for (const member of members) setMemberRole(write, member, null);
+  revokeCredentials(write, userId);
+  write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
+  const { email, isEmailConfirmed } = getUser(write, userId);
+  // The invites to an unconfirmed address may be meant for someone else.
+  if (email && isEmailConfirmed) deleteRowsAddressedTo(write, email);
+  updateUser(write, userId, {
+    name: DELETED_USER_NAME,
+    email: null,
+    passwordHash: null,
+    avatarKey: null,
+  });
+}
+
 export async function deleteAccount(context: Context, caller: Caller, password: string) {
-  const { userId } = caller;
   await verifyCallerPassword(context, caller, 'password', password);
   runWrite(context, caller, write => {
     assertSessionActive(write, caller);
-    assertNotSolePro(write, userId);
-    for (const member of listMembershipsOfUser(write, userId)) setMemberRole(write, member, null);
-    revokeCredentials(write, userId);
-    write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
-    const { email } = getUser(write, userId);
-    if (email) deleteRowsAddressedTo(write, email);
-    updateUser(write, userId, {
-      name: DELETED_USER_NAME,
-      email: null,
-      passwordHash: null,
-      avatarKey: null,
-    });
+    assertNotSolePro(write, caller.userId);
+    eraseAccount(write, caller.userId);
   });
 }

@@ -1,9 +1,13 @@
 import { lte } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { passkeyChallenges, passwordResets } from '../../database/tables/auth.js';
+import {
+  emailConfirmations,
+  passkeyChallenges,
+  passwordResets,
+} from '../../database/tables/auth.js';
 import { runWrite } from '../../database/write.js';
 import type { Job } from '../../jobs/job.js';
-import { revokeResetLinks } from '../auth/revocation.js';
+import { revokeMailedLinks } from '../auth/revocation.js';
 import { deleteExpiredSessions } from '../auth/sessions.js';
 
 export function deleteExpiredCredentials(context: Context): void {
@@ -11,7 +15,8 @@ export function deleteExpiredCredentials(context: Context): void {
     const { database, now } = write;
     deleteExpiredSessions(write);
     database.delete(passkeyChallenges).where(lte(passkeyChallenges.expiresAt, now)).run();
-    revokeResetLinks(write, lte(passwordResets.expiresAt, now));
+    for (const table of [passwordResets, emailConfirmations])
+      revokeMailedLinks(write, table, lte(table.expiresAt, now));
   });
 }
 

@@ -5,7 +5,7 @@ import { passwordResets, sessions, users } from '../../database/tables/auth.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { createWrongPasswordError } from '../auth/errors.js';
-import { revokeResetLinks } from '../auth/revocation.js';
+import { revokeMailedLinks } from '../auth/revocation.js';
 import { assertSessionActive, endSessions } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
 import type { ChangePasswordInput } from './schemas.js';
@@ -35,7 +35,7 @@ export async function changePassword(
   runWrite(context, caller, write => {
     assertSessionActive(write, caller);
     write.database.update(users).set({ passwordHash }).where(eq(users.id, userId)).run();
-    revokeResetLinks(write, eq(passwordResets.userId, userId));
+    revokeMailedLinks(write, passwordResets, eq(passwordResets.userId, userId));
     endSessions(write, sql`${eq(sessions.userId, userId)} and ${ne(sessions.id, sessionId)}`);
   });
 }

@@ -8,7 +8,8 @@ import { emailAddressSchema } from './schemas.js';
 /** Many users can share one IP address, so its limit is a fifth of RATE_LIMIT_PER_MINUTE. */
 const ADDRESS_LIMIT_DIVISOR = 5;
 const MIN_ADDRESS_LIMIT = 20;
-const RESET_REQUESTS_PER_HOUR = 5;
+export const RESET_REQUESTS_PER_HOUR = 5;
+const CONFIRMATION_REQUESTS_PER_HOUR = 3;
 const FAILED_PASSWORD_LIMIT = 10;
 
 /** A request counts while it runs, so that concurrent attempts cannot exceed the limit. */
@@ -41,6 +42,15 @@ export function createFailedSignInLimiter(): RequestHandler {
     ...failedPasswordOptions,
     keyGenerator: request => `${getRequestEmail(request)} ${ipKeyGenerator(request.ip ?? '')}`,
     userMessage: `Too many wrong passwords (the limit is ${FAILED_PASSWORD_LIMIT}). Try again in 15 minutes, or reset your password.`,
+  });
+}
+
+export function createConfirmationRequestLimiter(): RequestHandler {
+  return createRateLimiter({
+    windowMs: HOUR_MS,
+    limit: CONFIRMATION_REQUESTS_PER_HOUR,
+    keyGenerator: (_request, response) => getCaller(response).userId,
+    userMessage: `You can ask for ${CONFIRMATION_REQUESTS_PER_HOUR} links an hour. Use one that we sent, or try again later.`,
   });
 }
 

@@ -1,5 +1,6 @@
 import { eq, type SQL } from 'drizzle-orm';
 import {
+  emailConfirmations,
   passkeyChallenges,
   passkeys,
   passwordResets,
@@ -9,16 +10,22 @@ import type { Write } from '../../database/write.js';
 import { cancelMail } from '../../mail/queue.js';
 import { endSessions } from './sessions.js';
 
-/** Deletes the reset links that match `condition` and their unsent e-mails, which hold the tokens. */
-export function revokeResetLinks(write: Write, condition: SQL): void {
-  const resets = write.database.delete(passwordResets).where(condition).returning().all();
-  for (const { tokenHash } of resets) cancelMail(write, tokenHash);
+/** Deletes the links that match `condition` and their unsent e-mails, which hold the tokens. */
+export function revokeMailedLinks(
+  write: Write,
+  table: typeof passwordResets | typeof emailConfirmations,
+  condition: SQL,
+): void {
+  const links = write.database.delete(table).where(condition).returning().all();
+  for (const { tokenHash } of links) cancelMail(write, tokenHash);
 }
 
-/** Revokes the user's sessions, passkeys and reset links: every credential except the password. */
+/** Revokes the user's sessions, passkeys and mailed links: every credential except the password. */
 export function revokeCredentials(write: Write, userId: string): void {
   endSessions(write, eq(sessions.userId, userId));
-  revokeResetLinks(write, eq(passwordResets.userId, userId));
+  for (const table of [passwordResets, emailConfirmations]) {
+    revokeMailedLinks(write, table, eq(table.userId, userId));
+  }
   for (const table of [passkeys, passkeyChallenges]) {
     write.database.delete(table).where(eq(table.userId, userId)).run();
   }

@@ -1,30 +1,14 @@
 import { definePublicRoute } from '../../http/route.js';
 import { associationRoutes } from './associationRoutes.js';
+import { confirmationRoutes } from './confirmation/routes.js';
 import { createWrongCredentialsError } from './errors.js';
 import { passkeyRoutes } from './passkeys/routes.js';
 import { passwordResetRoutes } from './passwordReset/routes.js';
 import { createAddressLimiter, createFailedSignInLimiter } from './rateLimits.js';
-import {
-  loginSchema,
-  refreshTokenSchema,
-  sessionSchema,
-  signUpSchema,
-  tokenPairSchema,
-} from './schemas.js';
+import { loginSchema, refreshTokenSchema, sessionSchema, tokenPairSchema } from './schemas.js';
 import { endSession, refreshSession, startSession } from './sessions.js';
-import { createUser } from './users.js';
 
 export const authRoutes = [
-  definePublicRoute({
-    method: 'post',
-    path: '/auth/signup',
-    summary: 'Create an account and start a session',
-    body: signUpSchema,
-    reply: sessionSchema,
-    status: 201,
-    createMiddleware: context => [createAddressLimiter(context)],
-    handle: async ({ context, body }) => startSession(context, await createUser(context, body)),
-  }),
   definePublicRoute({
     method: 'post',
     path: '/auth/login',
@@ -53,6 +37,7 @@ export const authRoutes = [
     body: refreshTokenSchema,
     handle: ({ context, body }) => endSession(context, body.refreshToken),
   }),
+  ...confirmationRoutes,
   ...passwordResetRoutes,
   ...passkeyRoutes,
   ...associationRoutes,

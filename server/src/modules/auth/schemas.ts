@@ -25,6 +25,7 @@ export const userSchema = z
   .object({
     id: idSchema,
     email: z.string(),
+    isEmailConfirmed: z.boolean(),
     name: z.string(),
     avatarUrl: z.string().nullable().describe('A path on this server'),
     createdAt: timestampSchema,
@@ -37,12 +38,14 @@ export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   name: userNameSchema,
+  inviteToken: z.string().max(200).optional().describe('A mailed invite confirms the address'),
 });
 export const loginSchema = z.object({ email: emailSchema, password: passwordSchema });
 export const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
 export const emailAddressSchema = z.object({ email: emailSchema });
-export const resetTokenSchema = z.object({ token: z.string().max(200) });
-export const resetPasswordSchema = resetTokenSchema.extend({ password: newPasswordSchema });
+export const linkTokenSchema = z.object({ token: z.string().max(200) });
+export const resetPasswordSchema = linkTokenSchema.extend({ password: newPasswordSchema });
+export const takeoverSchema = resetPasswordSchema.extend({ name: userNameSchema });
 
 export type ResetPasswordInput = z.infer<typeof resetPasswordSchema>;
 export type SignUpInput = z.infer<typeof signUpSchema>;

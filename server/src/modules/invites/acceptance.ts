@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import { runWrite } from '../../database/write.js';
 import { HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { markEmailConfirmed } from '../auth/confirmation/service.js';
 import { getUser } from '../auth/users.js';
 import { findMember } from '../members/access.js';
 import { addMember } from '../projects/addMember.js';
@@ -22,7 +23,7 @@ export function acceptInvite(context: Context, caller: Caller, token: string): P
         userMessage: NEW_INVITE_ADVICE,
       });
     }
-    const { invite } = findInviteByToken(write, token)!;
+    const { invite, channel } = findInviteByToken(write, token)!;
     if (invite.email !== getUser(write, caller.userId).email) {
       throw new HttpError(403, {
         code: 'invite_wrong_address',
@@ -30,6 +31,7 @@ export function acceptInvite(context: Context, caller: Caller, token: string): P
         userMessage: `This invite is for ${preview.maskedEmail}. Sign in with that address to join.`,
       });
     }
+    if (channel === 'email') markEmailConfirmed(write, caller.userId);
     closeInvite(write, invite, 'accepted');
     if (!findMember(write, invite.projectId, caller.userId))
       addMember(write, invite.projectId, caller.userId, invite.role);

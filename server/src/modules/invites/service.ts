@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, type Context } from '../../context.js';
-import { invites, type InviteRow } from '../../database/tables/invites.js';
+import { invites, type InviteRow, type InviteTokenRow } from '../../database/tables/invites.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError, HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -69,14 +69,13 @@ function sendInvite(write: Write, inviterId: string, invitation: Invitation): In
     .run();
   invalidateTokens(write, invite.id);
   cancelMail(write, invite.id);
-  const url = issueInviteUrl(write, {
-    inviteId: invite.id,
-    channel: 'email',
-    createdBy: inviterId,
-  });
-  queueMail(write, invite.id, createInviteMail(getInviteSummary(write, invite), invite.email, url));
+  const issueUrl = (channel: InviteTokenRow['channel']) =>
+    issueInviteUrl(write, { inviteId: invite.id, channel, createdBy: inviterId });
+  // The mailed link confirms the address, so the inviter receives another one.
+  const mail = createInviteMail(getInviteSummary(write, invite), invite.email, issueUrl('email'));
+  queueMail(write, invite.id, mail);
   publishInviteChange(write, invite.projectId);
-  return { ...serializeInvite(write, invite), url };
+  return { ...serializeInvite(write, invite), url: issueUrl('share') };
 }
 
 /** Returns an open invite and the membership of a caller who may manage it. */

@@ -3,9 +3,9 @@ import { DAY_MS, getTimestamp, type Context } from '../../context.js';
 import { invites, inviteTokens, type InviteTokenRow } from '../../database/tables/invites.js';
 import type { Write } from '../../database/write.js';
 import { HttpError } from '../../http/errors.js';
+import { limits } from '../../limits.js';
 import { generateToken, hashToken } from '../../tokens.js';
-
-const DAILY_INVITE_LIMIT = 200;
+import { getUser } from '../auth/users.js';
 
 /** Stores a new token of the invite and returns its link. */
 export function issueInviteUrl(
@@ -56,11 +56,15 @@ export function assertBelowDailyLimit(context: Context, userId: string): void {
       ),
     )
     .get()!;
-  if (sentCount >= DAILY_INVITE_LIMIT) {
+  const { isEmailConfirmed } = getUser(context, userId);
+  const limit = isEmailConfirmed ? limits.dailyInviteCount : limits.unconfirmedDailyInviteCount;
+  if (sentCount >= limit) {
     throw new HttpError(429, {
       code: 'rate_limited',
       message: `User "${userId}" sent ${sentCount} invites in the last 24 hours`,
-      userMessage: `You can send up to ${DAILY_INVITE_LIMIT} invites a day. Try again tomorrow.`,
+      userMessage: isEmailConfirmed
+        ? `You can send up to ${limit} invites a day. Try again tomorrow.`
+        : `You can send ${limit} invites a day until you confirm your e-mail. Open the link that we sent, or get a new one in Account.`,
     });
   }
 }

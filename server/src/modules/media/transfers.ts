@@ -22,6 +22,7 @@ import { queueThumbnails } from './pdfThumbnails.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
 import { assertNotLocked } from './service.js';
+import { assertStorageAvailable } from './storageLimit.js';
 
 interface Transfer extends TransferMediaInput {
   mode: 'copy' | 'move';
@@ -93,6 +94,7 @@ type TargetFields = ReturnType<typeof getTargetFields> & BlobKeys;
 
 function insertCopy(write: Write, caller: Caller, row: MediaRow, fields: TargetFields): MediaRow {
   const { fileName, kind, mime, sizeBytes, width, height, planChoice } = row;
+  assertStorageAvailable(write, caller.userId, sizeBytes);
   const description = { fileName, kind, mime, sizeBytes, width, height, planChoice };
   return insertRow(write, 'media', {
     ...description,

@@ -16,6 +16,7 @@ import { detectFileType } from './fileTypes.js';
 import type { ReceivedFile } from './multipart.js';
 import { queueThumbnails } from './pdfThumbnails.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
+import { assertStorageAvailable } from './storageLimit.js';
 
 export function getMediaKind(mime: string): MediaRow['kind'] {
   return mime.startsWith('image/') ? 'photo' : 'document';
@@ -54,6 +55,7 @@ export async function uploadMedia(
     return runWrite(context, caller, write => {
       // The membership can change while the file is processed.
       const member = authorizeUpload(write, caller, fields);
+      assertStorageAvailable(write, caller.userId, content.sizeBytes);
       const row = insertRow(write, 'media', {
         ...content,
         id,

@@ -28,6 +28,7 @@ import {
   type MediaVersion,
   type VersionFields,
 } from './schemas.js';
+import { assertStorageAvailable } from './storageLimit.js';
 import { getMediaKind } from './upload.js';
 
 function getCurrentVersion(row: MediaRow): MediaVersionRow {
@@ -78,6 +79,7 @@ export async function addVersion(
     return runWrite(context, caller, write => {
       // The document and the membership can change while the file is processed.
       const { row, member } = authorizeNewVersion(write, caller, mediaId);
+      assertStorageAvailable(write, caller.userId, content.sizeBytes);
       write.database.insert(mediaVersions).values(getCurrentVersion(row)).run();
       const document = updateMediaRow(write, row, {
         ...content,

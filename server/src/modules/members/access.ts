@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { cacheStatement, type Database } from '../../database/database.js';
 import { memberships } from '../../database/tables/members.js';
@@ -28,12 +28,13 @@ function selectMembers(database: Database) {
       lastReadAt,
       isArchived: projects.archived,
       timeZone: projects.timeZone,
+      deletedAt: projects.deletedAt,
     })
     .from(memberships)
     .innerJoin(projects, eq(projects.id, memberships.projectId));
 }
 
-const isUser = eq(memberships.userId, sql.placeholder('userId'));
+const isUser = and(eq(memberships.userId, sql.placeholder('userId')), isNull(projects.deletedAt));
 
 const selectMember = cacheStatement(database =>
   selectMembers(database)
@@ -55,6 +56,14 @@ export function findMember(
 
 export function listMembershipsOfUser({ database }: Context, userId: string): Member[] {
   return selectMembershipsOfUser(database).all({ userId });
+}
+
+export function listMembershipsInDeletedProjects({ database }: Context, userId: string) {
+  return selectMembers(database)
+    .where(and(eq(memberships.userId, userId), isNotNull(projects.deletedAt)))
+    .orderBy(desc(projects.deletedAt))
+    .all()
+    .map(member => ({ ...member, deletedAt: member.deletedAt! }));
 }
 
 /** Returns the user's membership. A non-member gets the same 404 as for an unknown project. */

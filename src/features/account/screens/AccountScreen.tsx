@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { ScrollView, View } from 'react-native';
 import { version } from '../../../../package.json';
@@ -17,6 +18,7 @@ import {
 import { NotificationSettings } from '../../inbox';
 import { SyncBanner } from '../../outbox';
 import { HelpSection } from '../components/HelpSection';
+import { EmailConfirmationNotice } from '../components/EmailConfirmationNotice';
 import { ProfileCard } from '../components/ProfileCard';
 import { useAccountScreen } from '../hooks/useAccountScreen';
 
@@ -29,6 +31,7 @@ export function AccountScreen() {
       <SyncBanner />
       <ScrollView contentContainerClassName="px-4 pb-6">
         <ProfileCard user={user} onEditName={() => navigation.navigate('EditName')} />
+        <EmailConfirmationNotice />
         <SectionLabel label="Signing in" />
         <CardGroup>
           <ListRow
@@ -47,6 +50,11 @@ export function AccountScreen() {
         <HelpSection />
         <View className="mt-6">
           <CardGroup>
+            <ListRow
+              icon={Trash2}
+              title="Deleted projects"
+              onPress={() => navigation.navigate('DeletedProjects')}
+            />
             <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOut} />
             <ListRow
               icon={UserX}

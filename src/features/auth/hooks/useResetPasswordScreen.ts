@@ -19,6 +19,7 @@ export function useResetPasswordScreen(token: string) {
     state.status === 'signedIn' ? state.user.email : undefined,
   );
   const [refusedToken, setRefusedToken] = useState<string>();
+  const [isOwnAccount, setIsOwnAccount] = useState<boolean>();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { password: '' },
@@ -48,6 +49,9 @@ export function useResetPasswordScreen(token: string) {
     form,
     submit,
     email,
+    unconfirmedAccount: check.data?.unconfirmedAccount,
+    isOwnAccount,
+    setIsOwnAccount,
     isExpired: refusedToken === token || hasStatus(check.error, 410),
     /** The account on this phone, when the link belongs to another one. */
     replacedEmail: email && signedInEmail !== email ? signedInEmail : undefined,

@@ -1,13 +1,23 @@
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Button, FieldError, FormField, Text } from '../../../shared/ui';
+import { AccountOwnerQuestion } from '../components/AccountOwnerQuestion';
 import { newPasswordFieldProps } from '../components/fieldProps';
 import { ResetFormLayout, ResetStatusLayout } from '../components/ResetLayouts';
+import { TakeoverForm } from '../components/TakeoverForm';
 import { useResetPasswordScreen } from '../hooks/useResetPasswordScreen';
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
-  const { form, submit, email, isExpired, replacedEmail } = useResetPasswordScreen(
-    route.params.token,
-  );
+  const { token } = route.params;
+  const {
+    form,
+    submit,
+    email,
+    isExpired,
+    replacedEmail,
+    unconfirmedAccount,
+    isOwnAccount,
+    setIsOwnAccount,
+  } = useResetPasswordScreen(token);
   if (isExpired) {
     return (
       <ResetStatusLayout
@@ -20,6 +30,12 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
         />
       </ResetStatusLayout>
     );
+  }
+  if (unconfirmedAccount && isOwnAccount === undefined) {
+    return <AccountOwnerQuestion account={unconfirmedAccount} onAnswer={setIsOwnAccount} />;
+  }
+  if (email && isOwnAccount === false) {
+    return <TakeoverForm token={token} email={email} onCancel={() => setIsOwnAccount(true)} />;
   }
   return (
     <ResetFormLayout

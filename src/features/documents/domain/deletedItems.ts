@@ -16,7 +16,10 @@ export function formatAttachmentNames({ id, files }: DeletedItem): string | unde
 }
 
 /** Formats "12 days left", counting a started day as a whole one. */
-export function formatTimeLeft({ deletedAt, expiresAt }: DeletedItem, now = new Date()): string {
+export function formatTimeLeft(
+  { deletedAt, expiresAt }: Pick<DeletedItem, 'deletedAt' | 'expiresAt'>,
+  now = new Date(),
+): string {
   // A phone clock that is behind the server's must not add a day.
   const startMs = Math.max(now.getTime(), Date.parse(deletedAt));
   const dayCount = Math.max(1, Math.ceil((Date.parse(expiresAt) - startMs) / DAY_MS));

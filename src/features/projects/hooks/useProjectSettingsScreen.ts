@@ -35,6 +35,7 @@ export function useProjectSettingsScreen(project: ProjectView) {
     openDetails: () => navigation.navigate('EditProject', { projectId }),
     openLabels: (kind: LabelKind) => navigation.navigate('Labels', { projectId, kind }),
     openRecentlyDeleted: () => navigation.navigate('RecentlyDeleted', { projectId }),
+    openDeletion: () => navigation.navigate('DeleteProject', { projectId }),
     openExport: () => navigation.navigate('Export', { projectId }),
   };
 }

@@ -85,6 +85,14 @@ function ProjectSettings({ project }: { project: ProjectView }) {
           trailing={null}
           onPress={actions.leave}
         />
+        {project.archived && (
+          <ListRow
+            icon={Trash2}
+            title="Delete project"
+            isDestructive
+            onPress={actions.openDeletion}
+          />
+        )}
       </CardGroup>
     </ScrollScreen>
   );

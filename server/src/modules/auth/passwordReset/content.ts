@@ -24,6 +24,29 @@ export function createResetMail(
   };
 }
 
+/** For a sign-up with an address that an unconfirmed account holds. */
+export function createTakeoverMail(
+  { publicUrl }: Config,
+  email: string,
+  token: string,
+): MailMessage {
+  const content: PageContent = {
+    heading: 'Finish creating your account',
+    paragraphs: [
+      'A Kingpost account uses this address, but has never confirmed it.',
+      "Open this link on your phone. If the account is yours, you can choose a new password. If it isn't, you can take the address over and start fresh. The link works once, for one hour.",
+    ],
+    button: { label: 'Continue', url: `${publicUrl}/reset-password/${token}` },
+    footnote: "Didn't try to sign up? You can ignore this e-mail.",
+  };
+  return {
+    to: email,
+    subject: 'Finish creating your Kingpost account',
+    text: renderText(content),
+    html: renderHtml(content),
+  };
+}
+
 export function renderResetPage({ appLinkPrefix }: Config, token: string): string {
   return renderHtml({
     heading: 'Reset your password',

@@ -1,19 +1,9 @@
 import { z } from 'zod';
 import { definePublicRoute } from '../../../http/route.js';
 import { createAddressLimiter, createResetRequestLimiter } from '../rateLimits.js';
-import {
-  emailAddressSchema,
-  resetPasswordSchema,
-  resetTokenSchema,
-  sessionSchema,
-} from '../schemas.js';
+import { emailAddressSchema, resetPasswordSchema, sessionSchema } from '../schemas.js';
 import { renderExpiredResetPage, renderResetPage } from './content.js';
-import {
-  findUserByResetToken,
-  requestPasswordReset,
-  requireUserByResetToken,
-  resetPassword,
-} from './service.js';
+import { findUserByResetToken, requestPasswordReset, resetPassword } from './service.js';
 
 export const passwordResetRoutes = [
   definePublicRoute({
@@ -23,17 +13,6 @@ export const passwordResetRoutes = [
     body: emailAddressSchema,
     createMiddleware: context => [createAddressLimiter(context), createResetRequestLimiter()],
     handle: ({ context, body }) => requestPasswordReset(context, body.email),
-  }),
-  definePublicRoute({
-    method: 'post',
-    path: '/auth/reset-password/check',
-    summary: "Get the address of a reset token's account, without consuming the token",
-    body: resetTokenSchema,
-    reply: z.object({ email: z.string() }),
-    createMiddleware: context => [createAddressLimiter(context)],
-    handle: ({ context, body }) => ({
-      email: requireUserByResetToken(context, body.token).email ?? '',
-    }),
   }),
   definePublicRoute({
     method: 'post',
