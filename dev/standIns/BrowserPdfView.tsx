@@ -1,5 +1,12 @@
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
-import { useEffect, useEffectEvent, useRef, useState, type UIEvent } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type UIEvent,
+} from 'react';
 import type { PdfViewProps } from '../../src/shared/ports/pdfView';
 
 const PAGE_WIDTH_PIXELS = 1400;
@@ -33,9 +40,22 @@ async function* renderPages(url: string, password: string | undefined) {
 
 /** Shows a PDF with pdf.js. A double click zooms, in place of the phone's pinch. */
 export function BrowserPdfView(props: PdfViewProps) {
-  const { uri, password, onLoad, onPageChange, onPasswordRequired, onError } = props;
+  const {
+    ref,
+    initialPageNumber,
+    uri,
+    password,
+    onLoad,
+    onPageChange,
+    onPasswordRequired,
+    onError,
+  } = props;
   const pageList = useRef<HTMLDivElement>(null);
   const [scale, setScale] = useState(1);
+
+  const showPage = (pageNumber: number) =>
+    pageList.current?.children[pageNumber - 1]?.scrollIntoView();
+  useImperativeHandle(ref, () => ({ showPage }));
 
   const showPages = useEffectEvent(async (signal: AbortSignal) => {
     try {
@@ -43,8 +63,10 @@ export function BrowserPdfView(props: PdfViewProps) {
       for await (const { image, pageCount } of renderPages(uri, password)) {
         if (signal.aborted) return;
         if (!pageList.current?.hasChildNodes()) onLoad(pageCount);
-        pageList.current?.append(image);
+        await image.decode();
+        if (!signal.aborted) pageList.current?.append(image);
       }
+      if (initialPageNumber) showPage(initialPageNumber);
     } catch (error) {
       if (signal.aborted) return;
       const isLocked = error instanceof Error && error.name === 'PasswordException';
@@ -60,8 +82,9 @@ export function BrowserPdfView(props: PdfViewProps) {
   }, [uri, password]);
 
   function reportPage({ currentTarget: { scrollTop, scrollHeight, clientHeight } }: UIEvent) {
-    const fraction = scrollTop / Math.max(1, scrollHeight - clientHeight);
-    onPageChange?.(1 + Math.round(fraction * ((pageList.current?.childElementCount ?? 1) - 1)));
+    const pageCount = pageList.current?.childElementCount ?? 1;
+    const isAtEnd = scrollTop + clientHeight >= scrollHeight - 1;
+    onPageChange?.(isAtEnd ? pageCount : 1 + Math.round((scrollTop / scrollHeight) * pageCount));
   }
 
   return (

@@ -26,6 +26,7 @@ function useLastError(path: string, error: Error | null): Error | null {
 }
 
 interface FileQueryOptions {
+  /** Replaces the download of the location's route. */
   fetchContent?: () => Promise<unknown>;
   /** Gives the download its own query, so that opening the file does not wait in its queue. */
   isInBackground?: boolean;
@@ -69,8 +70,8 @@ function useFileQuery(
 }
 
 /** Returns the local URI of a file, downloading it once. It then stays readable offline. */
-export function useCachedFile(location: FileLocation | undefined) {
-  return useFileQuery(location);
+export function useCachedFile(location: FileLocation | undefined, options?: FileQueryOptions) {
+  return useFileQuery(location, options);
 }
 
 /** Like `useCachedFile`, for a thumbnail or for content, which the bounded cache holds. */

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef, type ComponentRef } from 'react';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../ports/pdfView';
 
@@ -6,6 +7,8 @@ const MAX_SCALE = 12;
 const FIT_WIDTH = 0;
 
 export function NativePdfView({
+  ref,
+  initialPageNumber,
   uri,
   password,
   onLoad,
@@ -13,8 +16,12 @@ export function NativePdfView({
   onPasswordRequired,
   onError,
 }: PdfViewProps) {
+  const pdf = useRef<ComponentRef<typeof Pdf>>(null);
+  useImperativeHandle(ref, () => ({ showPage: pageNumber => pdf.current?.setPage(pageNumber) }));
   return (
     <Pdf
+      ref={pdf}
+      page={initialPageNumber}
       source={{ uri }}
       password={password}
       trustAllCerts={false}

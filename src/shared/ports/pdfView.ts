@@ -1,4 +1,12 @@
+import type { Ref } from 'react';
+
+export interface PdfViewHandle {
+  showPage(pageNumber: number): void;
+}
+
 export interface PdfViewProps {
+  ref?: Ref<PdfViewHandle>;
+  initialPageNumber?: number;
   uri: string;
   password?: string;
   onLoad: (pageCount: number) => void;

@@ -32,6 +32,8 @@ export interface ZoomableImageHandle {
 interface ZoomableImageProps extends ZoomOptions {
   ref?: Ref<ZoomableImageHandle>;
   uri: string;
+  /** A small version of an opaque image, which shows while `uri` is decoded. */
+  placeholderUri?: string;
   /** The accessible name. */
   label: string;
   /** The upright size of the original. Without it, the image is decoded at the viewport's size. */
@@ -60,6 +62,7 @@ function MarkerFrame({ marker: { x, y, content }, transform, layout }: MarkerFra
 function ZoomViewport({
   ref,
   uri,
+  placeholderUri,
   label,
   viewport,
   pixelSize: { width, height } = viewport,
@@ -92,6 +95,14 @@ function ZoomViewport({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.zoomLayer, zoomStyle]}>
+          {placeholderUri && (
+            <Image
+              aria-hidden
+              source={{ uri: placeholderUri }}
+              fadeDuration={0}
+              style={[styles.placeholder, layout.image]}
+            />
+          )}
           <Image
             accessible
             accessibilityLabel={label}
@@ -127,6 +138,7 @@ export function ZoomableImage(props: ZoomableImageProps) {
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   zoomLayer: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: { position: 'absolute' },
   marker: {
     position: 'absolute',
     left: -MARKER_SIZE / 2,

@@ -30,12 +30,14 @@ export interface ZoomOptions {
   onZoomChange?: (isZoomed: boolean) => void;
   /** Receives the position on the image, from 0 to 1. */
   onLongPress?: (imagePoint: Point) => void;
+  /** Like `onLongPress`. Each tap of a double tap is reported too. */
+  onTap?: (imagePoint: Point) => void;
 }
 
 /** Zooms by pinch or double tap, and pans while zoomed. */
 export function useZoomGestures(
   layout: ZoomLayout,
-  { maxScale = DEFAULT_MAX_SCALE, initialFocus, onZoomChange, onLongPress }: ZoomOptions,
+  { maxScale = DEFAULT_MAX_SCALE, initialFocus, onZoomChange, onLongPress, onTap }: ZoomOptions,
 ) {
   const [isZoomed, setIsZoomed] = useState(initialFocus !== undefined);
   const transform = useSharedValue(
@@ -55,6 +57,10 @@ export function useZoomGestures(
 
   function reportLongPress(viewportPoint: Point) {
     onLongPress?.(toImagePoint(viewportPoint, transform.get(), layout));
+  }
+
+  function reportTap(viewportPoint: Point) {
+    onTap?.(toImagePoint(viewportPoint, transform.get(), layout));
   }
 
   const pinch = usePinchGesture({
@@ -87,6 +93,14 @@ export function useZoomGestures(
       scheduleOnRN(reportZoom, scale > 1);
     },
   });
+  const tap = useTapGesture({
+    enabled: onTap !== undefined,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(reportTap, { x, y });
+    },
+  });
   const longPress = useLongPressGesture({
     enabled: onLongPress !== undefined,
     onActivate: ({ x, y }) => {
@@ -95,5 +109,5 @@ export function useZoomGestures(
     },
   });
 
-  return { transform, gesture: useSimultaneousGestures(pinch, pan, doubleTap, longPress) };
+  return { transform, gesture: useSimultaneousGestures(pinch, pan, doubleTap, tap, longPress) };
 }

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { PdfViewHandle } from '../../../shared/ports/pdfView';
 import { useServices } from '../../../shared/ports/services';
 import { Button, EmptyState, Illustration, Text, TextField } from '../../../shared/ui';
-import { PositionBadge } from './PositionBadge';
+import { PageJump } from './PageJump';
 
 interface PasswordPromptProps {
   /** The last incorrect password, if any was submitted. */
@@ -41,12 +42,19 @@ function PasswordPrompt({ wrongPassword, onSubmit }: PasswordPromptProps) {
   );
 }
 
-export function PdfReader({ uri, onOpenInApp }: { uri: string; onOpenInApp: () => void }) {
+interface PdfReaderProps {
+  uri: string;
+  initialPageNumber?: number;
+  onOpenInApp: () => void;
+}
+
+export function PdfReader({ uri, initialPageNumber, onOpenInApp }: PdfReaderProps) {
+  const view = useRef<PdfViewHandle>(null);
   const { PdfView } = useServices();
   const [state, setState] = useState<'readable' | 'locked' | 'damaged'>('readable');
   const [password, setPassword] = useState<string>();
   const [pageCount, setPageCount] = useState<number>();
-  const [pageNumber, setPageNumber] = useState(1);
+  const [pageNumber, setPageNumber] = useState(initialPageNumber ?? 1);
 
   function unlock(newPassword: string) {
     setPassword(newPassword);
@@ -68,14 +76,22 @@ export function PdfReader({ uri, onOpenInApp }: { uri: string; onOpenInApp: () =
   return (
     <View className="flex-1 bg-muted">
       <PdfView
+        ref={view}
         uri={uri}
+        initialPageNumber={initialPageNumber}
         password={password}
         onLoad={setPageCount}
         onPageChange={setPageNumber}
         onPasswordRequired={() => setState('locked')}
         onError={() => setState('damaged')}
       />
-      {pageCount !== undefined && <PositionBadge position={pageNumber} count={pageCount} />}
+      {pageCount !== undefined && (
+        <PageJump
+          pageNumber={pageNumber}
+          pageCount={pageCount}
+          onJump={target => view.current?.showPage(target)}
+        />
+      )}
     </View>
   );
 }

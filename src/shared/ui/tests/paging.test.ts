@@ -1,4 +1,4 @@
-import { getPageAfterSwipe } from '../domain/paging';
+import { getPageAfterSwipe } from '../paging';
 
 test.each([
   ['a short, slow drag stays on the page', 1, -0.1, 0, 1],
