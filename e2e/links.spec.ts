@@ -14,6 +14,7 @@ import {
   acceptInvite,
   createAddress,
   createInvite,
+  createMailedInvite,
   expireInvite,
   findProjectHeading,
   openAppLink,
@@ -28,8 +29,8 @@ const test = base.extend({
   pro: async ({ createUser }, use) => use(await createUser('Dana Reyes')),
   project: async ({ pro }, use) => use(await pro.createProject()),
   invitee: async ({ createUser }, use) => use(await createUser('Pat Lee', createAddress())),
-  invite: async ({ pro, project, invitee }, use) =>
-    use(await createInvite(pro, project, invitee.email)),
+  invite: async ({ stack, pro, project, invitee }, use) =>
+    use(await createMailedInvite(stack, pro, project, invitee.email)),
   /** Opens `invite` on a new phone, signed in as `user` if one is given. */
   openInvite: ({ invite, openPhone }, use) =>
     use(async user => {
@@ -50,9 +51,9 @@ async function signInFromWelcome(page, { password }) {
   await pressButton(page, 'Sign in');
 }
 
-test('an invite survives a restart before sign-up', async ({ pro, project, openPhone }) => {
+test('an invite survives a restart before sign-up', async ({ stack, pro, project, openPhone }) => {
   const page = await openPhone();
-  await openInviteLink(page, await createInvite(pro, project, createAddress()));
+  await openInviteLink(page, await createMailedInvite(stack, pro, project, createAddress()));
   await expect(findText(page, 'Dana Reyes invited you to')).toBeVisible();
   await page.reload();
   await signUpFromWelcome(page, 'Pat Lee');
@@ -67,8 +68,8 @@ test('a pasted link joins the project', async ({ project, invitee, invite, openP
   await expect(findButton(page, 'New project')).toBeVisible();
 });
 
-test('a link pasted from Sign in leads to sign-up', async ({ pro, project, openPhone }) => {
-  const invite = await createInvite(pro, project, createAddress());
+test('a link pasted from Sign in leads to sign-up', async ({ stack, pro, project, openPhone }) => {
+  const invite = await createMailedInvite(stack, pro, project, createAddress());
   const page = await openPhone();
   await pasteInviteLink(page, invite.url);
   await signUpFromWelcome(page, 'Pat Lee');

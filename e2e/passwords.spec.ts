@@ -82,7 +82,9 @@ test('a name with markup and line breaks stays text in the reset e-mail', async 
 }) => {
   const user = await createUser('<b>Priya</b>\r\nBcc: sam@example.com');
   await requestResetUrl(stack, user);
-  const [message] = await stack.server.listMail(user.email);
+  const message = (await stack.server.listMail(user.email)).find(({ subject }) =>
+    subject.startsWith('Reset'),
+  );
   const page = await openPhone();
 
   await page.goto('about:blank');

@@ -25,12 +25,17 @@ export function expectSignInScreen(page) {
   return expect(findButton(page, 'Create an account')).toBeVisible();
 }
 
-/** Waits for the reset e-mail to pass through SMTP, and returns its link. */
-export async function waitForResetUrl(server, email) {
+/** Waits for an e-mail to pass through SMTP, and returns its link under `pathName`. */
+export async function waitForMailedUrl(server, email, pathName) {
+  const pattern = new RegExp(`http\\S+/${pathName}/\\S+`);
   const findUrl = async () =>
-    (await server.listMail(email)).at(-1)?.text.match(/http\S+\/reset-password\/\S+/)?.[0];
+    (await server.listMail(email)).flatMap(({ text }) => text.match(pattern) ?? []).at(-1);
   await expect.poll(findUrl).toBeDefined();
   return findUrl();
+}
+
+export function waitForResetUrl(server, email) {
+  return waitForMailedUrl(server, email, 'reset-password');
 }
 
 export async function openResetUrl(page, resetUrl) {

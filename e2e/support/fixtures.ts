@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { ApiUser } from '../../dev/testing/apiUser';
 import { signIn } from './actions';
+import { runStatement } from './database';
 import { startStack } from './stack';
 
 export { expect };
@@ -17,9 +18,13 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** Creates an account through the API. */
+  /** Creates an account through the API, with its address confirmed. */
   createUser: ({ stack }, use) =>
-    use((name, email) => ApiUser.signUp(stack.server.url, name, email)),
+    use(async (name, email) => {
+      const user = await ApiUser.signUp(stack.server.url, name, email);
+      runStatement(stack, 'UPDATE users SET is_email_confirmed = true WHERE id = ?', user.id);
+      return user;
+    }),
 
   /**
    * Opens the app on a new phone, signed in as `user` if one is given. An uncaught error on any

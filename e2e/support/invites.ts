@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '../../dev/testing/apiUser';
+import { waitForMailedUrl } from './accounts';
 import { fillField, findHeading, pressButton } from './actions';
 import { runStatement } from './database';
 import { expect } from './fixtures';
@@ -10,6 +11,12 @@ export function createAddress(name = 'pat') {
 
 export function createInvite(pro, project, email, role = 'client') {
   return pro.request('POST', `/projects/${project.id}/invites`, { email, role });
+}
+
+/** Returns an invite with the link from its e-mail, which fills in the address at sign-up. */
+export async function createMailedInvite(stack, pro, project, email) {
+  const invite = await createInvite(pro, project, email);
+  return { ...invite, url: await waitForMailedUrl(stack.server, email, 'invite') };
 }
 
 /** Opens `kingpost://<linkPath>` in the running app. */

@@ -11,6 +11,9 @@ export async function setUpAccount({ name = 'Dana Reyes', ...serverOptions } = {
   const get = path => supertest(server.url).get(path);
   const post = (path, body) => supertest(server.url).post(path).send(body);
   const { body: session } = await post('/auth/signup', { ...credentials, name }).expect(201);
+  await flushMailQueue(server.context);
+  // Drops the confirmation e-mail.
+  server.sentMail.length = 0;
   return {
     server,
     get,

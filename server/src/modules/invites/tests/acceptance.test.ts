@@ -101,10 +101,11 @@ test('opening the page and the preview does not consume the invite', async () =>
 });
 
 test('the preview gives the full address for the e-mailed link only', async () => {
-  const { pro, createInvite, previewInvite } = await setUpInvites();
-  const invite = await createInvite('pat.lee@example.com');
-  const sharedInvite = (await pro.post(`/invites/${invite.id}/share`)).body;
-  expect((await previewInvite(invite)).email).toBe('pat.lee@example.com');
+  const { server, createInvite, previewInvite, flushMail } = await setUpInvites();
+  const sharedInvite = await createInvite('pat.lee@example.com');
+  await flushMail();
+  const [url] = server.sentMail[0].text.match(/https\S+/);
+  expect((await previewInvite({ url })).email).toBe('pat.lee@example.com');
   expect((await previewInvite(sharedInvite)).email).toBeNull();
 });
 

@@ -11,7 +11,7 @@ test('the database holds no invite token', async () => {
   const { server, createInvite } = await setUpInvites();
   const token = getToken(await createInvite());
   const rows = server.context.database.select().from(inviteTokens).all();
-  expect(rows).toHaveLength(1);
+  expect(rows).toHaveLength(2);
   expect(JSON.stringify(rows)).not.toContain(token);
 });
 
