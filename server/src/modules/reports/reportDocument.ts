@@ -41,6 +41,10 @@ export class ReportDocument {
     this.writer = new TextWriter(this.pdf);
   }
 
+  loadFonts(): Promise<void> {
+    return this.writer.loadFonts();
+  }
+
   drawHeader(counts: [label: string, count: number][]): void {
     const { project, formatter, createdAt, filterNames, includesTeamOnly } = this.data;
     this.drawLogo();

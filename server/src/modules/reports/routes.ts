@@ -18,6 +18,7 @@ async function sendReport(
   draw: (document: ReportDocument) => Promise<void>,
 ): Promise<void> {
   const document = new ReportDocument(title, data);
+  await document.loadFonts();
   await draw(document);
   await document.finish();
   await pipeline(document.pdf, response.attachment(`${title}.pdf`));

@@ -1,10 +1,12 @@
-import { and, eq, lte, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { getTimestamp, type Context } from '../../context.js';
 import { mediaReferences } from '../../database/tables/attachments.js';
 import {
   collections,
   collectionTables,
   parentCollections,
+  type Collection,
 } from '../../database/tables/collections.js';
 import { comments } from '../../database/tables/comments.js';
 import { media, mediaVersions, shareLinks, type ParentType } from '../../database/tables/media.js';
@@ -14,6 +16,9 @@ import { detachFile, isRetained } from '../attachments/retention.js';
 import { listBlobKeys, removeBlobs } from '../media/blobs.js';
 import { deleteSheets } from '../sheets/rows.js';
 import { getRetentionCutoff } from './retention.js';
+
+/** Rows per transaction. Each takes its comments and files along. */
+const BATCH_SIZE = 10;
 
 /** Deletes the matching files with their versions, and returns the keys of their blobs. */
 export function purgeFiles(write: Write, condition: SQL | undefined): string[] {
@@ -55,20 +60,37 @@ export function purgeItems(write: Write, type: ParentType, condition: SQL | unde
   });
 }
 
+/** Purges the rows that match `condition`, and serves requests between the batches. */
+async function purgeCollection(context: Context, collection: Collection, condition: SQL) {
+  const { purgeRows } = context.collectionDefinitions[collection];
+  if (!purgeRows) return;
+  const table = collectionTables[collection];
+  const rows = context.database.select({ id: table.id }).from(table).where(condition).all();
+  while (rows.length > 0 && !context.backgroundTasks.shutdownSignal.aborted) {
+    const ids = rows.splice(0, BATCH_SIZE).map(row => row.id);
+    // The condition is checked again, because a row can be restored or claimed between batches.
+    const isInBatch = and(inArray(table.id, ids), condition)!;
+    await removeBlobs(
+      context,
+      runWrite(context, null, write => purgeRows(write, isInBatch)),
+    );
+    await yieldToEventLoop();
+  }
+}
+
 /**
  * Removes what was deleted, or left unclaimed, 30 days ago, and expired share links. Tombstones stay,
  * so that a phone that was offline for longer still pulls the deletions.
  */
 export async function purgeExpiredItems(context: Context): Promise<void> {
   const cutoff = getRetentionCutoff(context);
-  const blobKeys = runWrite(context, null, write => {
-    write.database.delete(shareLinks).where(lte(shareLinks.expiresAt, write.now)).run();
-    const isAbandoned = and(eq(media.isUnclaimed, true), lte(media.createdAt, cutoff));
-    const deletedRowKeys = collections.flatMap(name => {
-      const isExpired = lte(collectionTables[name].deletedAt, cutoff);
-      return write.collectionDefinitions[name].purgeRows?.(write, isExpired) ?? [];
-    });
-    return [...deletedRowKeys, ...purgeFiles(write, isAbandoned)];
-  });
-  await removeBlobs(context, blobKeys);
+  context.database
+    .delete(shareLinks)
+    .where(lte(shareLinks.expiresAt, getTimestamp(context)))
+    .run();
+  for (const name of collections) {
+    await purgeCollection(context, name, lte(collectionTables[name].deletedAt, cutoff));
+  }
+  const isAbandoned = and(eq(media.isUnclaimed, true), lte(media.createdAt, cutoff))!;
+  await purgeCollection(context, 'media', isAbandoned);
 }

@@ -1,4 +1,5 @@
-import type { FontWeight } from './fonts.js';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { getDefaultFontPath, type FontWeight } from './fonts.js';
 import { detectDirection, splitRuns, type TextRun } from './runs.js';
 import { wrapText } from './wrapping.js';
 
@@ -28,6 +29,15 @@ export interface TextBlock {
 /** Lays out and draws paragraphs with font fallback and bidirectional text, which pdfkit lacks. */
 export class TextWriter {
   constructor(private readonly pdf: PDFKit.PDFDocument) {}
+
+  /** A font's first use takes tens of milliseconds, so requests are served between the weights. */
+  async loadFonts(): Promise<void> {
+    for (const weight of [400, 600, 700] as const) {
+      await yieldToEventLoop();
+      this.pdf.font(getDefaultFontPath(weight)).widthOfString('Aa');
+    }
+    await yieldToEventLoop();
+  }
 
   /** Lays out `text` as one paragraph. Text beyond `maxLineCount` lines ends in an ellipsis. */
   layOutBlock(text: string, style: TextStyle, box: TextBox): TextBlock {
