@@ -62,6 +62,11 @@ async function seedSelections(demo: DemoProject, { dana, priya }: People): Promi
       { name: 'White subway', detail: 'Included' },
     ],
   });
+  approveOption(demo.context, priya, tile.id, { optionId: tile.options[1]!.id });
+  updateTask(demo.context, dana, tile.id, {
+    status: 'open',
+    notes: 'Walls and niche, to the ceiling.',
+  });
   approveOption(demo.context, priya, tile.id, { optionId: tile.options[0]!.id });
 
   demo.setTime(3);

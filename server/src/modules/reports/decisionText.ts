@@ -18,3 +18,10 @@ export function formatReopening(formatter: ProjectFormatter, task: TaskRow, deci
     `later reopened by ${reopening.reopenedByName} on ${formatter.formatDate(reopening.reopenedAt)}`
   );
 }
+
+/** Names the approved version of each attached document. */
+export function formatDocuments({ documents }: Decision): string {
+  return documents
+    .map(({ fileName, versionNumber }) => `${fileName}, version ${versionNumber}`)
+    .join(' · ');
+}

@@ -5,10 +5,7 @@ import { statusLabels } from './formatting.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
 import type { PunchListQuery } from './schemas.js';
-import { colors } from './styles.js';
-
-/** Keeps a row shorter than a page. */
-const MAX_NOTES_LENGTH = 600;
+import { colors, MAX_NOTES_LENGTH } from './styles.js';
 
 const statusColors = { open: colors.muted, in_progress: colors.brand, done: colors.success };
 

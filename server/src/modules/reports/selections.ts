@@ -1,10 +1,11 @@
 import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import { mapInSlices } from '../../jobs/timeSlices.js';
+import { ellipsizeText } from '../../text.js';
 import { isApproved } from '../tasks/selections.js';
-import { formatApproval, formatReopening } from './decisionText.js';
+import { formatApproval, formatDocuments, formatReopening } from './decisionText.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
-import { colors } from './styles.js';
+import { colors, MAX_NOTES_LENGTH } from './styles.js';
 
 function formatTitle(task: TaskRow, title = task.title): string {
   return `#${task.number} ${title}${task.visibility === 'team' ? ' (team only)' : ''}`;
@@ -13,6 +14,7 @@ function formatTitle(task: TaskRow, title = task.title): string {
 function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
   const { formatter } = data;
   const isLatest = decision === task.decisions.at(-1);
+  const offerTexts = [decision.notes ?? '', formatDocuments(decision)].filter(Boolean);
   const facts = [
     decision.roomName,
     formatApproval(formatter, decision),
@@ -22,7 +24,10 @@ function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision):
     title: formatTitle(task, decision.title),
     lines: [
       { text: [decision.name, decision.detail].filter(Boolean).join(' · '), style: 'body' },
-      ...(decision.notes ? [{ text: decision.notes, style: 'detail' as const }] : []),
+      ...offerTexts.map(text => ({
+        text: ellipsizeText(text, MAX_NOTES_LENGTH),
+        style: 'detail' as const,
+      })),
       { text: facts.filter(Boolean).join(' · '), style: 'detail' },
     ],
     status:

@@ -19,3 +19,6 @@ export const textStyles = {
   detail: { weight: 400, size: 9, color: colors.muted },
   label: { weight: 600, size: 9, color: colors.muted },
 } satisfies Record<string, TextStyle>;
+
+/** Keeps a row shorter than a page. */
+export const MAX_NOTES_LENGTH = 600;

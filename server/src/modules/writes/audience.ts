@@ -25,7 +25,7 @@ export function assertAudienceNotWidened(
     throw createConflictError(
       'audience_widened',
       `base.visibility is "team", but the visibility of "${item.id}" is "everyone"`,
-      'You wrote this for the team, but everyone can see it now. Review it before you send it.',
+      'You wrote this for the team, but everyone would see it now. Review it before you send it.',
     );
   }
 }

@@ -11,7 +11,9 @@ interface WidenedAudienceNoticeProps {
 /** Warns that everyone would read text that the user wrote under "Team only". */
 export function WidenedAudienceNotice({ project, onHide }: WidenedAudienceNoticeProps) {
   const change =
-    project.role === 'client' ? 'A client can only write to everyone.' : 'Everyone can see it now.';
+    project.role === 'client'
+      ? 'A client can only write to everyone.'
+      : 'Everyone would see it now.';
   return (
     <Notice
       icon={TriangleAlert}

@@ -5,7 +5,7 @@ import type { Decision, TaskRow } from '../../../database/tables/tasks.js';
 import { mapInSlices } from '../../../jobs/timeSlices.js';
 import type { Visibility } from '../../../policy.js';
 import { isApproved } from '../../tasks/selections.js';
-import { formatApproval, formatReopening } from '../decisionText.js';
+import { formatApproval, formatDocuments, formatReopening } from '../decisionText.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
 
@@ -79,7 +79,7 @@ ${renderText(message.text)}${renderFiles(message.mediaIds)}`;
       : (formatReopening(formatter, task, decision) ?? 'later reopened');
     return `<article><h3>${escapeHtml(`#${task.number} ${decision.title}: ${decision.name}`)}</h3>
 ${renderDetails([decision.roomName, formatApproval(formatter, decision), reopening], task.visibility)}
-${renderText(decision.detail)}${renderText(decision.notes)}
+${renderText(decision.detail)}${renderText(decision.notes)}${renderText(formatDocuments(decision))}
 ${renderFiles([...(decision.mediaId ? [decision.mediaId] : []), ...decision.mediaIds])}</article>`;
   }
 

@@ -115,3 +115,19 @@ test('the selections report keeps a replaced decision, with who and when', async
     /Quartz Approved by Priya Shah on Mar 1, 2027 at 10:00 AM PST · later reopened by Dana Reyes on Mar 1, 2027 Replaced.*Soapstone.*Approved/,
   );
 });
+
+test('the selections report prints the offer as it was approved, and a later arrival', async () => {
+  const { pro, createTask, uploadFile, readText } = await setUpReports();
+  const { id, options } = await createTask(pro, {
+    title: 'Countertop',
+    notes: 'Island only',
+    mediaIds: [(await uploadFile(pro)).id],
+    options: [{ name: 'Quartz' }],
+  });
+  const approval = { optionId: options[0].id, performedAt: '2027-02-26T16:00:00Z' };
+  await pro.post(`/tasks/${id}/decisions`, approval).expect(201);
+  await pro.patch(`/tasks/${id}`, { status: 'open', title: 'Backsplash', notes: null }).expect(200);
+  expect(await readText(pro, 'selections')).toContain(
+    'Countertop Quartz Island only plan.pdf, version 1 Approved by Dana Reyes on Feb 26, 2027 at 8:00 AM PST, received Mar 1, 2027',
+  );
+});
