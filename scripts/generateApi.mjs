@@ -1,4 +1,4 @@
-// Generates the app's API types, limits and permission table from server/openapi.json.
+// Generates the app's API types, limits, file types and permission table from server/openapi.json.
 import { readFileSync, writeFileSync } from 'node:fs';
 import openapiTypescript, { astToString } from 'openapi-typescript';
 
@@ -14,6 +14,7 @@ writeFileSync(`${OUTPUT_DIRECTORY}/schema.ts`, HEADER + astToString(types));
 writeFileSync(
   `${OUTPUT_DIRECTORY}/rules.ts`,
   HEADER +
+    declareConstant('fileTypes', document['x-file-types']) +
     declareConstant('limits', document['x-limits']) +
     declareConstant('permissions', document['x-permissions']),
 );

@@ -4,6 +4,7 @@ import {
   type ZodOpenApiOperationObject,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
+import { acceptedFileTypes } from '../acceptedFileTypes.js';
 import { limits } from '../limits.js';
 import { permissionTable } from '../policy.js';
 import { errorSchema } from './errors.js';
@@ -61,6 +62,7 @@ export function createOpenApiDocument(routes: Route[]) {
     },
     components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     paths,
+    'x-file-types': acceptedFileTypes,
     'x-limits': limits,
     'x-permissions': permissionTable,
   });

@@ -1,25 +1,6 @@
-import { limits } from '../api/generated/rules';
+import { fileTypes, limits } from '../api/generated/rules';
 import type { LocalFile } from '../ports/fileStore';
 import { splitFileName } from './fileNames';
-
-const fileTypes: Record<string, string> = {
-  pdf: 'application/pdf',
-  jpg: 'image/jpeg',
-  jpeg: 'image/jpeg',
-  png: 'image/png',
-  webp: 'image/webp',
-  gif: 'image/gif',
-  heic: 'image/heic',
-  heif: 'image/heic',
-  doc: 'application/msword',
-  xls: 'application/vnd.ms-excel',
-  ppt: 'application/vnd.ms-powerpoint',
-  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  pptx: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
-  txt: 'text/plain',
-  csv: 'text/csv',
-};
 
 /** A picked file that the server would not accept. `reason` is in the user's words. */
 export interface FileRefusal {

@@ -1,6 +1,7 @@
 import type { Media } from '../api/types';
 
-export type FileVersion = Pick<Media, 'versionNumber' | 'fileName' | 'mime' | 'sizeBytes'>;
+export type FileVersion = Pick<Media, 'versionNumber' | 'fileName' | 'mime' | 'sizeBytes'> &
+  Partial<Pick<Media, 'uploaderId' | 'createdAt'>>;
 
 export type DocumentRoutes = {
   DocumentViewer: {

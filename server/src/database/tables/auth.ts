@@ -27,6 +27,12 @@ export const sessions = sqliteTable(
   table => [index('sessions_by_user').on(table.userId)],
 );
 
+/** Lets the phones of a deleted account learn why their session ended. It identifies no user. */
+export const deletedAccountSessions = sqliteTable('deleted_account_sessions', {
+  refreshTokenHash: text().primaryKey(),
+  lastUsedAt: text().notNull(),
+});
+
 export const accessTokens = sqliteTable(
   'access_tokens',
   {

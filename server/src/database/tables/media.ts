@@ -45,6 +45,8 @@ export const media = sqliteTable(
     /** Null unless the file is a plan. */
     sheetSet: text({ mode: 'json' }).$type<SheetSet>(),
     pin: createPinColumn(),
+    /** True once someone other than the uploader has added a version. */
+    hasOthersVersions: integer({ mode: 'boolean' }).notNull().default(false),
     /** True for an attachment that no post, task or comment has claimed. */
     isUnclaimed: integer({ mode: 'boolean' }).notNull().default(false),
     /** True for a file that a decision keeps, which is never deleted, moved or hidden. */

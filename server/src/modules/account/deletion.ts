@@ -7,7 +7,7 @@ import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { queuedMail } from '../../mail/tables.js';
 import { revokeCredentials } from '../auth/revocation.js';
-import { assertSessionActive } from '../auth/sessions.js';
+import { assertSessionActive, recordDeletedAccountSessions } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
 import { listMembershipsInDeletedProjects, listMembershipsOfUser } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
@@ -52,6 +52,7 @@ export function eraseAccount(write: Write, userId: string): void {
     ...listMembershipsInDeletedProjects(write, userId),
   ];
   for (const member of members) setMemberRole(write, member, null);
+  recordDeletedAccountSessions(write, userId);
   revokeCredentials(write, userId);
   write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
   const { email, isEmailConfirmed } = getUser(write, userId);

@@ -10,17 +10,21 @@ import { assertSessionActive, endSessions } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
 import type { ChangePasswordInput } from './schemas.js';
 
+async function isCallerPassword(context: Context, { userId }: Caller, password: string) {
+  const { email } = getUser(context, userId);
+  return Boolean(
+    email && (await context.authenticator.verifyCredentials(context, { email, password })),
+  );
+}
+
 /** Throws 401 unless `password` is the caller's. `field` names the input. */
 export async function verifyCallerPassword(
   context: Context,
-  { userId }: Caller,
+  caller: Caller,
   field: string,
   password: string,
 ): Promise<void> {
-  const { email } = getUser(context, userId);
-  const user =
-    email && (await context.authenticator.verifyCredentials(context, { email, password }));
-  if (!user) throw createWrongPasswordError(field);
+  if (!(await isCallerPassword(context, caller, password))) throw createWrongPasswordError(field);
 }
 
 /** Sets a new password, and revokes the reset links and every session except the caller's. */
@@ -30,7 +34,10 @@ export async function changePassword(
   { currentPassword, newPassword }: ChangePasswordInput,
 ): Promise<void> {
   const { userId, sessionId = '' } = caller;
-  await verifyCallerPassword(context, caller, 'currentPassword', currentPassword);
+  if (!(await isCallerPassword(context, caller, currentPassword))) {
+    // A repetition after a lost reply finds the new password in effect, and has nothing to do.
+    return verifyCallerPassword(context, caller, 'currentPassword', newPassword);
+  }
   const passwordHash = await hash(newPassword);
   runWrite(context, caller, write => {
     assertSessionActive(write, caller);

@@ -20,5 +20,7 @@ export function detachFile(write: Write, file: MediaRow): MediaRow {
     parentId: null,
     isListed: true,
     deletedAt: null,
+    // A Pro may have hidden the item, so its uploader must not be free to show the file.
+    isAudienceLocked: file.visibility === 'team',
   });
 }

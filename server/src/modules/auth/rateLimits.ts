@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS, type Context } from '../../context.js';
 import { createRateLimiter } from '../../http/rateLimiter.js';
 import { getCaller } from '../../http/router.js';
 import { emailAddressSchema } from './schemas.js';
+import { findUserByEmail, getUser } from './users.js';
 
 /** Many users can share one IP address, so its limit is a fifth of RATE_LIMIT_PER_MINUTE. */
 const ADDRESS_LIMIT_DIVISOR = 5;
@@ -36,11 +37,18 @@ export function createAddressLimiter({ config }: Context): RequestHandler {
   });
 }
 
-/** The key includes the IP address, so that failures from another address do not lock the account. */
-export function createFailedSignInLimiter(): RequestHandler {
+/**
+ * The key includes the IP address, so that failures from another address do not lock the account,
+ * and the password's hash, so that a reset lifts the lock.
+ */
+export function createFailedSignInLimiter(context: Context): RequestHandler {
   return createRateLimiter({
     ...failedPasswordOptions,
-    keyGenerator: request => `${getRequestEmail(request)} ${ipKeyGenerator(request.ip ?? '')}`,
+    keyGenerator(request) {
+      const email = getRequestEmail(request) ?? '';
+      const passwordHash = findUserByEmail(context, email)?.passwordHash;
+      return `${email} ${ipKeyGenerator(request.ip ?? '')} ${passwordHash}`;
+    },
     userMessage: `Too many wrong passwords (the limit is ${FAILED_PASSWORD_LIMIT}). Try again in 15 minutes, or reset your password.`,
   });
 }
@@ -73,7 +81,10 @@ export function getPasswordCheckLimiter(context: Context): RequestHandler {
     passwordCheckLimiters.get(context) ??
     createRateLimiter({
       ...failedPasswordOptions,
-      keyGenerator: (_request, response) => getCaller(response).userId,
+      keyGenerator(_request, response) {
+        const { id, passwordHash } = getUser(context, getCaller(response).userId);
+        return `${id} ${passwordHash}`;
+      },
       userMessage: `Too many wrong passwords (the limit is ${FAILED_PASSWORD_LIMIT}). Try again in 15 minutes.`,
     });
   passwordCheckLimiters.set(context, limiter);

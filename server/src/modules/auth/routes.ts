@@ -15,7 +15,10 @@ export const authRoutes = [
     summary: 'Start a session with an e-mail address and a password',
     body: loginSchema,
     reply: sessionSchema,
-    createMiddleware: context => [createAddressLimiter(context), createFailedSignInLimiter()],
+    createMiddleware: context => [
+      createAddressLimiter(context),
+      createFailedSignInLimiter(context),
+    ],
     async handle({ context, body }) {
       const user = await context.authenticator.verifyCredentials(context, body);
       if (!user) throw createWrongCredentialsError();

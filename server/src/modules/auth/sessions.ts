@@ -2,9 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { DAY_MS, getTimestamp, MINUTE_MS, type Context } from '../../context.js';
 import { cacheStatement } from '../../database/database.js';
-import { accessTokens, sessions, type UserRow } from '../../database/tables/auth.js';
+import {
+  accessTokens,
+  deletedAccountSessions,
+  sessions,
+  type UserRow,
+} from '../../database/tables/auth.js';
 import { runWrite, type Write } from '../../database/write.js';
-import { createUnauthorizedError } from '../../http/errors.js';
+import { createUnauthorizedError, HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { applyConfirmedTime } from '../../jobs/confirmedTime.js';
 import { generateToken, hashToken } from '../../tokens.js';
@@ -81,6 +86,18 @@ export function startSession(context: Context, verifiedUser: UserRow) {
   });
 }
 
+function createRefreshError({ database }: Context, refreshToken: string): HttpError {
+  const hasToken = eq(deletedAccountSessions.refreshTokenHash, hashToken(refreshToken));
+  if (!database.select().from(deletedAccountSessions).where(hasToken).get()) {
+    return createUnauthorizedError('refreshToken is unknown or expired');
+  }
+  return new HttpError(401, {
+    code: 'account_deleted',
+    message: 'refreshToken belongs to a deleted account',
+    userMessage: 'This account was deleted.',
+  });
+}
+
 /** Issues a new access token. The refresh token does not rotate, so a lost reply is harmless. */
 export function refreshSession(context: Context, refreshToken: string) {
   return runWrite(context, null, write => {
@@ -99,7 +116,7 @@ export function refreshSession(context: Context, refreshToken: string) {
       )
       .returning()
       .all();
-    if (!session) throw createUnauthorizedError('refreshToken is unknown or expired');
+    if (!session) throw createRefreshError(write, refreshToken);
     write.database
       .delete(accessTokens)
       .where(and(eq(accessTokens.sessionId, session.id), lte(accessTokens.expiresAt, write.now)))
@@ -121,7 +138,21 @@ export function endSession(context: Context, refreshToken: string): void {
   );
 }
 
+/** Records the user's sessions as those of a deleted account. Call it before they are ended. */
+export function recordDeletedAccountSessions({ database }: Write, userId: string): void {
+  const columns = { refreshTokenHash: sessions.refreshTokenHash, lastUsedAt: sessions.lastUsedAt };
+  database
+    .insert(deletedAccountSessions)
+    .select(database.select(columns).from(sessions).where(eq(sessions.userId, userId)))
+    .run();
+}
+
 export function deleteExpiredSessions(write: Write): void {
-  endSessions(write, lte(sessions.lastUsedAt, getTimestamp(write, -SESSION_IDLE_TIMEOUT_MS)));
+  const cutoff = getTimestamp(write, -SESSION_IDLE_TIMEOUT_MS);
+  endSessions(write, lte(sessions.lastUsedAt, cutoff));
+  write.database
+    .delete(deletedAccountSessions)
+    .where(lte(deletedAccountSessions.lastUsedAt, cutoff))
+    .run();
   write.database.delete(accessTokens).where(lte(accessTokens.expiresAt, write.now)).run();
 }

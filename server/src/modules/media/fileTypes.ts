@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { buffer as readStream } from 'node:stream/consumers';
 import { fileTypeFromFile } from 'file-type';
+import { extensionAliases, mimesByExtension } from '../../acceptedFileTypes.js';
 import { HttpError } from '../../http/errors.js';
 import type { FileType } from '../images/processing.js';
 
@@ -11,29 +12,6 @@ const PDF_HEADER_RANGE_BYTES = 1024;
 
 const ACCEPTED_TYPES_MESSAGE =
   'Kingpost takes PDFs, photos (JPEG, PNG, WebP, GIF, HEIC), Office files (doc, docx, xls, xlsx, ppt, pptx) and text (txt, csv).';
-
-const mimesByExtension = new Map([
-  ['pdf', 'application/pdf'],
-  ['jpg', 'image/jpeg'],
-  ['png', 'image/png'],
-  ['webp', 'image/webp'],
-  ['gif', 'image/gif'],
-  ['heic', 'image/heic'],
-  ['doc', 'application/msword'],
-  ['xls', 'application/vnd.ms-excel'],
-  ['ppt', 'application/vnd.ms-powerpoint'],
-  ['docx', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document'],
-  ['xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
-  ['pptx', 'application/vnd.openxmlformats-officedocument.presentationml.presentation'],
-  ['txt', 'text/plain'],
-  ['csv', 'text/csv'],
-]);
-
-const extensionAliases = new Map([
-  ['jpeg', 'jpg'],
-  ['apng', 'png'],
-  ['heif', 'heic'],
-]);
 
 const TEXT_EXTENSIONS = ['txt', 'csv'];
 /** Legacy Office files and password-protected current ones are Compound File Binary containers. */

@@ -7,6 +7,7 @@ import {
   timestampSchema,
   visibilitySchema,
 } from '../../http/fields.js';
+import { createJsonFieldSchema } from '../../http/jsonField.js';
 import { limits } from '../../limits.js';
 import type { Role } from '../../policy.js';
 import {
@@ -37,6 +38,11 @@ export const mediaSchema = z
     revisedAt: timestampSchema.nullable().describe('When a version after the first was added'),
     sheetSet: sheetSetSchema.nullable().describe('Null unless the file is a plan'),
     pin: pinSchema.nullable(),
+    revisedBy: idSchema.nullable().describe('Who added the current version; null for the first'),
+    hasOthersVersions: z
+      .boolean()
+      .describe('Whether someone other than the uploader added a version'),
+    isAudienceLocked: z.boolean().describe('Whether only a Pro can show the file to everyone'),
     hasThumbnail: z.boolean(),
     isAttachment: z.boolean().describe('Whether the file follows a post, task or comment'),
     isLocked: z.boolean().describe('Whether a decision keeps the file'),
@@ -55,9 +61,15 @@ export const uploadFieldsSchema = z.object({
   pin: pinFieldSchema.optional(),
 });
 
+const mediaBaseSchema = z
+  .object({ visibility: visibilitySchema, versionNumber: z.int().positive() })
+  .partial()
+  .meta({ id: 'MediaBase', description: 'The values that the author saw' });
+
 export const versionFieldsSchema = uploadFieldsSchema.pick({ fileName: true }).extend({
   newName: z.string().trim().optional().describe("The document's name from now on"),
   versionNote: createTextSchema('The note', limits.versionNoteLength).optional(),
+  base: createJsonFieldSchema(mediaBaseSchema).describe('A MediaBase as JSON').optional(),
 });
 
 export const updateMediaSchema = z
@@ -71,6 +83,7 @@ export const updateMediaSchema = z
     visibility: visibilitySchema,
     pin: pinSchema.nullable(),
     isPlan: z.boolean().describe('Whether a PDF opens as sheets, whatever was detected'),
+    base: mediaBaseSchema,
   })
   .partial()
   .meta({ id: 'UpdateMedia' });
@@ -122,6 +135,9 @@ export function serializeMedia(row: MediaRow, role: Role): Media {
     revisedAt: row.revisedAt,
     sheetSet: row.sheetSet && serializeSheetSet(row.sheetSet, role),
     pin: serializePin(row.pin, role),
+    revisedBy: row.revisedBy,
+    hasOthersVersions: row.hasOthersVersions,
+    isAudienceLocked: row.isAudienceLocked,
     hasThumbnail: row.gridThumbnailKey !== null,
     isAttachment: row.isUnclaimed || row.parentId !== null,
     isLocked: row.isLocked,

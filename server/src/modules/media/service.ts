@@ -3,12 +3,13 @@ import type { MediaRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { authorize } from '../../policy.js';
+import { authorize, canPerform } from '../../policy.js';
 import { assertLabelsExist } from '../labels/rows.js';
 import { resolvePin } from '../sheets/pins.js';
 import { applyPlanChoice } from '../sheets/planChoice.js';
+import type { Member } from '../members/access.js';
 import { loadWritableRow } from '../sync/access.js';
-import { resolveAudienceLock } from '../writes/audience.js';
+import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
 import { preserveExtension } from './fileNames.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type UpdateMediaInput } from './schemas.js';
@@ -19,6 +20,18 @@ export function assertNotLocked({ id, isLocked }: MediaRow): void {
       'file_locked',
       `File "${id}" belongs to a decision`,
       'This file is part of an approved selection, so it stays as it is.',
+    );
+  }
+}
+
+/** Moving or deleting a file takes its whole history along, which only a Pro may do to others. */
+export function assertRemovable(member: Member, row: MediaRow): void {
+  assertNotLocked(row);
+  if (row.hasOthersVersions && !canPerform(member, 'manageItem')) {
+    throw createConflictError(
+      'history_restricted',
+      `File "${row.id}" has a version of another member, which role "${member.role}" cannot remove`,
+      'Someone else added a version of this file, so only a Pro can move or delete it.',
     );
   }
 }
@@ -43,6 +56,7 @@ export function updateMedia(
     const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
     const { roomId = row.roomId, categoryId = row.categoryId, visibility = row.visibility } = input;
     authorize(member, 'manageItem', { ownerId: row.uploaderId });
+    if (input.fileName) assertAudienceNotWidened(row, input);
     if (input.visibility) authorize(member, 'setVisibility', { ownerId: row.uploaderId });
     assertLabelsExist(write, row.projectId, input);
     if (roomId !== row.roomId || categoryId !== row.categoryId || visibility !== row.visibility) {
@@ -68,7 +82,7 @@ export function deleteMedia(context: Context, caller: Caller, mediaId: string): 
   runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
     authorize(member, 'manageItem', { ownerId: row.uploaderId });
-    assertNotLocked(row);
+    assertRemovable(member, row);
     updateMediaRow(write, row, { isListed: false, deletedAt: write.now });
   });
 }

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { mediaReferences } from '../../database/tables/attachments.js';
-import { mediaVersions, type BlobKeys, type MediaRow } from '../../database/tables/media.js';
+import type { BlobKeys, MediaRow } from '../../database/tables/media.js';
 import type { LabelKind } from '../../database/tables/projects.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
@@ -13,15 +11,15 @@ import {
 import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canPerform } from '../../policy.js';
 import { findLabelByName, listLabels } from '../labels/rows.js';
-import { assertNotArchived, requireActiveMember, type Member } from '../members/access.js';
+import { assertNotArchived, requireActiveMember } from '../members/access.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
 import { isRowDeleted, loadRowIncludingDeleted } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch, listBlobKeys, removeBlobs } from './blobs.js';
+import { copyEarlierVersions, insertDeletedCopy, moveRow } from './moves.js';
 import { queueThumbnails } from './pdfThumbnails.js';
-import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
-import { assertNotLocked } from './service.js';
+import { assertRemovable } from './service.js';
 import { assertStorageAvailable } from './storageLimit.js';
 
 interface Transfer extends TransferMediaInput {
@@ -29,32 +27,15 @@ interface Transfer extends TransferMediaInput {
   mediaId: string;
 }
 
-/** A move takes the history along, and a client could open it in a project where they are a Pro. */
-function assertHistoryMovable({ database }: Context, member: Member, row: MediaRow): void {
-  if (canPerform(member, 'readVersionHistory')) return;
-  const isFromOtherMember = and(
-    eq(mediaVersions.mediaId, row.id),
-    ne(mediaVersions.uploaderId, member.userId),
-  );
-  if (database.select().from(mediaVersions).where(isFromOtherMember).get()) {
-    throw createConflictError(
-      'history_restricted',
-      `File "${row.id}" has earlier versions that role "${member.role}" cannot read`,
-      'This file has earlier versions from the team, so it stays here. Copy it instead.',
-    );
-  }
-}
-
 /** Loads the source file if the caller is a Pro in both projects, or its uploader and in both. */
-function authorizeTransfer(context: Context, { userId }: Caller, transfer: Transfer): MediaRow {
+function authorizeTransfer(context: Context, { userId }: Caller, transfer: Transfer) {
   const { mode, mediaId, targetProjectId } = transfer;
   const { row, member } = loadRowIncludingDeleted(context, userId, 'media', mediaId);
   if (isRowDeleted(context, 'media', row)) throw createDeletedError('file', mediaId);
   authorize(member, 'manageItem', { ownerId: row.uploaderId });
   if (mode === 'move') {
     assertNotArchived(member);
-    assertNotLocked(row);
-    assertHistoryMovable(context, member, row);
+    assertRemovable(member, row);
   }
   if (targetProjectId === row.projectId) {
     throw createValidationError(
@@ -66,7 +47,9 @@ function authorizeTransfer(context: Context, { userId }: Caller, transfer: Trans
   const targetMember = requireActiveMember(context, targetProjectId, userId);
   authorize(targetMember, 'manageItem', { ownerId: row.uploaderId });
   authorizeNewItem(targetMember, transfer.visibility ?? row.visibility);
-  return row;
+  // A Pro of the source must be able to undo what another role takes out of the project.
+  const isCopyLeft = mode === 'move' && !row.isUnclaimed && !canPerform(member, 'manageItem');
+  return { row, isCopyLeft };
 }
 
 /** Returns the file's fields in the target project: labels of the same name, or none. */
@@ -84,6 +67,7 @@ function getTargetFields(context: Context, row: MediaRow, transfer: Transfer) {
     visibility: transfer.visibility ?? row.visibility,
     isListed: true,
     isUnclaimed: false,
+    isAudienceLocked: false,
     parentType: null,
     parentId: null,
     pin: null,
@@ -104,27 +88,19 @@ function insertCopy(write: Write, caller: Caller, row: MediaRow, fields: TargetF
   });
 }
 
-function moveRow(write: Write, row: MediaRow, fields: TargetFields): MediaRow {
-  const { id: mediaId, parentType, parentId } = row;
-  // The parent still lists the id, and must follow the file's visibility if it is moved back.
-  if (parentType && parentId) {
-    write.database.insert(mediaReferences).values({ mediaId, parentType, parentId }).run();
-  }
-  return updateMediaRow(write, row, fields);
-}
-
 /** Copies or moves a file to another project. Either way it gets new blobs there. */
 export async function transferMedia(
   context: Context,
   caller: Caller,
   transfer: Transfer,
 ): Promise<Media> {
-  const source = authorizeTransfer(context, caller, transfer);
+  const { row: source, isCopyLeft } = authorizeTransfer(context, caller, transfer);
   const target = await BlobBatch.run(context, async batch => {
     const keys = await batch.copyBlobs(source);
+    const leftVersions = isCopyLeft ? await copyEarlierVersions(context, batch, source.id) : [];
     return runWrite(context, caller, write => {
       // The file and the memberships can change while the blobs are copied.
-      const row = authorizeTransfer(write, caller, transfer);
+      const { row } = authorizeTransfer(write, caller, transfer);
       if (row.storageKey !== source.storageKey) {
         throw createConflictError(
           'file_changed',
@@ -137,11 +113,12 @@ export async function transferMedia(
         transfer.mode === 'copy'
           ? insertCopy(write, caller, row, fields)
           : moveRow(write, row, fields);
+      if (isCopyLeft) insertDeletedCopy(write, row, leftVersions);
       queueThumbnails(write, file);
       const { role } = requireActiveMember(write, file.projectId, caller.userId);
       return serializeMedia(transfer.mode === 'copy' ? queueIndexing(write, file) : file, role);
     });
   });
-  if (transfer.mode === 'move') await removeBlobs(context, listBlobKeys(source));
+  if (transfer.mode === 'move' && !isCopyLeft) await removeBlobs(context, listBlobKeys(source));
   return target;
 }

@@ -9,11 +9,13 @@ import {
 } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
+import { getUser } from '../auth/users.js';
 import { processFile } from '../images/processing.js';
 import { listMembers } from '../members/directory.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
 import { loadReadableRow, loadWritableRow } from '../sync/access.js';
+import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
 import { detectFileType } from './fileTypes.js';
@@ -40,7 +42,23 @@ function getCurrentVersion(row: MediaRow): MediaVersionRow {
   };
 }
 
-function authorizeNewVersion(context: Context, caller: Caller, mediaId: string) {
+/** `base` can be ahead of `row`, when the author gave up an earlier version that was queued. */
+function assertVersionUnchanged(context: Context, row: MediaRow, { base }: VersionFields): void {
+  if (base?.versionNumber === undefined || base.versionNumber >= row.versionNumber) return;
+  const { name } = getUser(context, getCurrentVersion(row).uploaderId);
+  throw createConflictError(
+    'version_changed',
+    `base.versionNumber is ${base.versionNumber}, but file "${row.id}" has version ${row.versionNumber}`,
+    `${name} added version ${row.versionNumber} after you chose this file. Check it before you replace it.`,
+  );
+}
+
+function authorizeNewVersion(
+  context: Context,
+  caller: Caller,
+  mediaId: string,
+  fields: VersionFields,
+) {
   const { row, member } = loadWritableRow(context, caller.userId, 'media', mediaId);
   authorize(member, 'manageItem', { ownerId: row.uploaderId });
   if (row.kind !== 'document') {
@@ -50,6 +68,8 @@ function authorizeNewVersion(context: Context, caller: Caller, mediaId: string) 
       'Only documents have versions. Add this as a new photo instead.',
     );
   }
+  assertAudienceNotWidened(row, fields);
+  assertVersionUnchanged(context, row, fields);
   return { row, member };
 }
 
@@ -61,7 +81,7 @@ export async function addVersion(
   fields: VersionFields,
   file: ReceivedFile,
 ): Promise<Media> {
-  authorizeNewVersion(context, caller, mediaId);
+  authorizeNewVersion(context, caller, mediaId, fields);
   const type = await detectFileType(file.temporaryPath, fields.fileName ?? file.originalName);
   if (getMediaKind(type.mime) !== 'document') {
     throw createValidationError(
@@ -78,7 +98,8 @@ export async function addVersion(
     const content = await batch.storeContent(processedFile);
     return runWrite(context, caller, write => {
       // The document and the membership can change while the file is processed.
-      const { row, member } = authorizeNewVersion(write, caller, mediaId);
+      const { row, member } = authorizeNewVersion(write, caller, mediaId, fields);
+      const hasForeignContent = caller.userId !== row.uploaderId;
       assertStorageAvailable(write, caller.userId, content.sizeBytes);
       write.database.insert(mediaVersions).values(getCurrentVersion(row)).run();
       const document = updateMediaRow(write, row, {
@@ -88,6 +109,8 @@ export async function addVersion(
         versionNote: fields.versionNote || null,
         revisedBy: caller.userId,
         revisedAt: write.now,
+        hasOthersVersions: row.hasOthersVersions || hasForeignContent,
+        isAudienceLocked: resolveAudienceLock(member, row, { hasForeignContent }),
       });
       queueThumbnails(write, document);
       const readers = document.isListed ? listMembers(write, document.projectId) : [];

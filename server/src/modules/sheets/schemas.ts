@@ -7,6 +7,7 @@ import {
   type StoredPin,
 } from '../../database/tables/sheetColumns.js';
 import { idSchema } from '../../http/fields.js';
+import { createJsonFieldSchema } from '../../http/jsonField.js';
 import { canPerform, canRead, type Role } from '../../policy.js';
 
 export const sheetSchema = z
@@ -39,18 +40,7 @@ export const pinSchema = z
   .object({ mediaId: idSchema, sheetId: idSchema, x: fractionSchema, y: fractionSchema })
   .meta({ id: 'Pin', description: 'A point on the upright sheet, from its top left corner' });
 
-/** A pin as the JSON text of a multipart field. */
-export const pinFieldSchema = z
-  .string()
-  .transform((text): unknown => {
-    try {
-      return JSON.parse(text);
-    } catch {
-      return text;
-    }
-  })
-  .pipe(pinSchema)
-  .describe('A Pin as JSON');
+export const pinFieldSchema = createJsonFieldSchema(pinSchema).describe('A Pin as JSON');
 
 export type Pin = z.infer<typeof pinSchema>;
 

@@ -50,7 +50,7 @@ function attachFile(write: Write, file: MediaRow, parent: Parent): MediaRow {
     insertReference(write, file, type, row.id);
     return file;
   }
-  const link = { parentType: type, parentId: row.id };
+  const link = { parentType: type, parentId: row.id, isAudienceLocked: false };
   return updateMediaRow(write, file, { ...link, ...getInheritedFields(write, type, row, file) });
 }
 

@@ -1,8 +1,8 @@
 import { v4 as generateUuid } from 'uuid';
+import { createLocalMediaRow } from '../../../shared/files/localMediaRow';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import type { Change } from '../../../shared/sync/changes';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { getFileKind } from './attachmentLimits';
 
 /** A file in an editor. Without `file` it already belongs to the project. */
 export interface DraftAttachment {
@@ -29,26 +29,7 @@ export function createPreviewRow(
   owner: Pick<MediaRow, 'projectId' | 'uploaderId'>,
 ): MediaRow {
   return {
-    ...owner,
-    id: mediaId,
-    createdAt: '',
-    fileName: file.name,
-    mime: file.mime,
-    sizeBytes: file.sizeBytes,
-    kind: getFileKind(file),
-    width: file.width ?? null,
-    height: file.height ?? null,
-    roomId: null,
-    categoryId: null,
-    visibility: 'everyone',
-    versionNumber: 1,
-    versionNote: null,
-    revisedAt: null,
-    sheetSet: null,
-    pin: null,
-    hasThumbnail: false,
+    ...createLocalMediaRow(file, { ...owner, id: mediaId, createdAt: '' }),
     isAttachment: true,
-    isLocked: false,
-    localFile: file,
   };
 }

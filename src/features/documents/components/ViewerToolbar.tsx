@@ -9,6 +9,7 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import { Footer, Icon, Pill, Text, type ColorName, type IconComponent } from '../../../shared/ui';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { formatFileDetails } from '../domain/fileDetails';
+import type { VersionCredit } from '../domain/versions';
 import type { FileActions } from '../hooks/useFileActions';
 import { useFileStatus } from '../hooks/useFileStatus';
 import { useKeptState } from '../hooks/useKeptState';
@@ -47,12 +48,19 @@ function Tool({ icon, label, color = 'foreground', ...props }: ToolProps) {
   );
 }
 
-function FileCaption({ project, file }: { project: ProjectView; file: MediaRow }) {
-  const { name } = project.getPerson(file.uploaderId);
+interface FileCaptionProps {
+  project: ProjectView;
+  file: MediaRow;
+  credit: VersionCredit | undefined;
+}
+
+function FileCaption({ project, file, credit }: FileCaptionProps) {
   return (
     <>
       <Text variant="secondary" weight="medium" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-        {`Added by ${name} · ${formatDay(new Date(file.createdAt))}`}
+        {credit
+          ? `Added by ${project.getPerson(credit.authorId).name} · ${formatDay(new Date(credit.addedAt))}`
+          : `Version ${file.versionNumber}`}
       </Text>
       <Text variant="secondary" color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {formatFileDetails(project, file)}
@@ -63,11 +71,12 @@ function FileCaption({ project, file }: { project: ProjectView; file: MediaRow }
 
 interface ViewerToolbarProps {
   file: MediaRow;
+  credit: VersionCredit | undefined;
   actions: FileActions;
   isEarlierVersion: boolean;
 }
 
-export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbarProps) {
+export function ViewerToolbar({ file, credit, actions, isEarlierVersion }: ViewerToolbarProps) {
   const keptState = useKeptState(file);
   const isMarked = keptState !== 'none';
   const status = useFileStatus(file.id);
@@ -78,7 +87,7 @@ export function ViewerToolbar({ file, actions, isEarlierVersion }: ViewerToolbar
           {status ? (
             <FileStatusText status={status} />
           ) : (
-            <FileCaption project={actions.project} file={file} />
+            <FileCaption project={actions.project} file={file} credit={credit} />
           )}
         </View>
         {file.versionNumber > 1 && <Pill label={`v${file.versionNumber}`} tone="info" />}

@@ -10,13 +10,16 @@ export function getFilePermissions(
   const actor = { userId, role: project.role };
   const ownership = { ownerId: file.uploaderId };
   const isManageable = project.can('manageItem', ownership);
-  const isRemovable = isManageable && !file.isLocked;
+  const isRemovable =
+    isManageable && !file.isLocked && (!file.hasOthersVersions || project.can('manageItem'));
   return {
     isRenamable: isManageable,
     isRelabelable: isManageable && !file.isAttachment,
     isAudienceEditable:
-      project.can('setVisibility', ownership) && !(file.isLocked && file.visibility === 'everyone'),
-    isReplaceable: isRemovable && file.kind === 'document',
+      project.can('setVisibility', ownership) &&
+      (!file.isAudienceLocked || project.can('widenLockedAudience')) &&
+      !(file.isLocked && file.visibility === 'everyone'),
+    isReplaceable: isManageable && file.kind === 'document',
     // Copying and reading the history change nothing, so an archived project allows both.
     isCopyable: isPermitted(actor, 'manageItem', ownership),
     hasReadableHistory: file.versionNumber > 1 && isPermitted(actor, 'readVersionHistory'),

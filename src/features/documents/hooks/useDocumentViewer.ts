@@ -7,6 +7,7 @@ import { useSync } from '../../../shared/session/hooks';
 import { useCachedSource, useRow } from '../../../shared/sync/hooks';
 import { useIsAbsenceConfirmed } from '../../../shared/sync/useIsAbsenceConfirmed';
 import type { ProjectView } from '../../projects';
+import { getVersionCredit } from '../domain/versions';
 import { useFileActions } from './useFileActions';
 
 export function useDocumentViewer(
@@ -33,6 +34,7 @@ export function useDocumentViewer(
 
   return {
     file,
+    credit: currentFile && getVersionCredit(currentFile, isEarlierVersion ? version : undefined),
     isEarlierVersion,
     fallbackVersion: getFallbackVersion(),
     photoIds: photoIds ?? [mediaId],

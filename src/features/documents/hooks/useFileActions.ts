@@ -10,6 +10,7 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import { useRow } from '../../../shared/sync/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { confirmSharingWithClients, type ProjectView } from '../../projects';
+import { createVersionBase } from '../domain/versions';
 import { useFileExport } from './useFileExport';
 
 export type TransferMode = 'copy' | 'move';
@@ -42,17 +43,23 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     setVisibleSheet(sheet);
   }, []);
 
-  async function updateFile(file: MediaRow, body: Schemas['UpdateMedia']) {
-    if (body.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients))) {
+  async function updateFile(file: MediaRow, changes: Schemas['UpdateMedia']) {
+    if (changes.visibility === 'everyone' && !(await confirmSharingWithClients(project.clients))) {
       return;
     }
+    const body = { ...changes, base: { visibility: file.visibility } };
     await sync.enqueue({ type: 'media.update', ...getTarget(file), body });
   }
 
   async function addVersion(file: MediaRow) {
     const [newFile] = await importFiles(await documentPicker.pickDocuments({ isMultiple: false }));
     if (!newFile) return;
-    await sync.enqueue({ type: 'media.addVersion', ...getTarget(file), body: { file: newFile } });
+    const base = createVersionBase(file, sync.outbox.store.getState().operations);
+    await sync.enqueue({
+      type: 'media.addVersion',
+      ...getTarget(file),
+      body: { file: newFile, base },
+    });
   }
 
   async function transferFile(

@@ -68,7 +68,12 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
       </View>
       {/* In landscape the sheet needs the height, and the menu has the same actions. */}
       {height > width && (
-        <ViewerToolbar file={file} actions={actions} isEarlierVersion={isEarlierVersion} />
+        <ViewerToolbar
+          file={file}
+          credit={viewer.credit}
+          actions={actions}
+          isEarlierVersion={isEarlierVersion}
+        />
       )}
       <FileSheets actions={actions} />
     </Screen>

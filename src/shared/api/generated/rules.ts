@@ -1,5 +1,24 @@
 // Generated from server/openapi.json by `npm run generate`.
 
+export const fileTypes = {
+  "pdf": "application/pdf",
+  "jpg": "image/jpeg",
+  "png": "image/png",
+  "webp": "image/webp",
+  "gif": "image/gif",
+  "heic": "image/heic",
+  "doc": "application/msword",
+  "xls": "application/vnd.ms-excel",
+  "ppt": "application/vnd.ms-powerpoint",
+  "docx": "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+  "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "pptx": "application/vnd.openxmlformats-officedocument.presentationml.presentation",
+  "txt": "text/plain",
+  "csv": "text/csv",
+  "jpeg": "image/jpeg",
+  "apng": "image/png",
+  "heif": "image/heic"
+} as const;
 export const limits = {
   "userNameLength": 80,
   "emailLength": 254,

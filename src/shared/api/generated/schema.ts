@@ -3542,6 +3542,8 @@ export interface paths {
                         /** @description The document's name from now on */
                         newName?: string;
                         versionNote?: string;
+                        /** @description A MediaBase as JSON */
+                        base?: string;
                         /** Format: binary */
                         file: string;
                     };
@@ -5187,6 +5189,12 @@ export interface components {
             pin?: components["schemas"]["Pin"] | null;
             /** @description Whether a PDF opens as sheets, whatever was detected */
             isPlan?: boolean;
+            base?: components["schemas"]["MediaBase"];
+        };
+        /** @description The values that the author saw */
+        MediaBase: {
+            visibility?: components["schemas"]["Visibility"];
+            versionNumber?: number;
         };
         TransferMedia: {
             /** Format: uuid */
@@ -5576,6 +5584,12 @@ export interface components {
             /** @description Null unless the file is a plan */
             sheetSet: components["schemas"]["SheetSet"] | null;
             pin: components["schemas"]["PinOutput"] | null;
+            /** @description Who added the current version; null for the first */
+            revisedBy: string | null;
+            /** @description Whether someone other than the uploader added a version */
+            hasOthersVersions: boolean;
+            /** @description Whether only a Pro can show the file to everyone */
+            isAudienceLocked: boolean;
             hasThumbnail: boolean;
             /** @description Whether the file follows a post, task or comment */
             isAttachment: boolean;

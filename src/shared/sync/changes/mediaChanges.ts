@@ -1,7 +1,7 @@
 import { unwrapReply } from '../../api/client';
 import type { Schemas, Visibility } from '../../api/types';
-import { isPhotoFile } from '../../files/fileKinds';
 import { preserveExtension } from '../../files/fileNames';
+import { createLocalMediaRow } from '../../files/localMediaRow';
 import type { LocalFile } from '../../ports/fileStore';
 import { createRowRequest, type ChangeHandler } from './handler';
 
@@ -16,7 +16,12 @@ export interface MediaChangeBodies {
   };
   'media.update': Schemas['UpdateMedia'];
   'media.delete': null;
-  'media.addVersion': { file: LocalFile; newName?: string; versionNote?: string };
+  'media.addVersion': {
+    file: LocalFile;
+    newName?: string;
+    versionNote?: string;
+    base?: Schemas['MediaBase'];
+  };
   'media.copy': Schemas['TransferMedia'];
   'media.move': Schemas['TransferMedia'];
 }
@@ -54,28 +59,7 @@ export const mediaChangeHandlers: {
     },
     apply: (row, { file, ...options }, { rowId, projectId, userId, createdAt }) =>
       row ?? {
-        id: rowId,
-        projectId,
-        uploaderId: userId,
-        createdAt,
-        fileName: file.name,
-        mime: file.mime,
-        sizeBytes: file.sizeBytes,
-        kind: isPhotoFile(file) ? 'photo' : 'document',
-        width: file.width ?? null,
-        height: file.height ?? null,
-        roomId: null,
-        categoryId: null,
-        visibility: 'everyone',
-        versionNumber: 1,
-        versionNote: null,
-        revisedAt: null,
-        sheetSet: null,
-        pin: null,
-        hasThumbnail: false,
-        isAttachment: false,
-        isLocked: false,
-        localFile: file,
+        ...createLocalMediaRow(file, { id: rowId, projectId, uploaderId: userId, createdAt }),
         ...options,
       },
     getLocalFile: body => body.file,
@@ -88,7 +72,7 @@ export const mediaChangeHandlers: {
     listTypedTexts: body => [body.fileName],
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/media/{id}', { ...createRowRequest(context), body })),
-    apply: (row, { fileName, isPlan, ...fields }) =>
+    apply: (row, { fileName, isPlan, base: _base, ...fields }) =>
       row && {
         ...row,
         ...fields,
@@ -111,11 +95,11 @@ export const mediaChangeHandlers: {
     relatedCollections: [],
     getTitle: () => 'New file version',
     listTypedTexts: body => [body.versionNote],
-    send: ({ file, ...fields }, { transport, rowId, headers, signal, onProgress }) =>
+    send: ({ file, base, ...fields }, { transport, rowId, headers, signal, onProgress }) =>
       transport.upload({
         route: `/media/${rowId}/versions`,
         path: file.path,
-        fields: { ...fields, fileName: file.name },
+        fields: { ...fields, fileName: file.name, ...(base && { base: JSON.stringify(base) }) },
         headers,
         signal,
         onProgress,

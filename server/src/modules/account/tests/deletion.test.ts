@@ -127,3 +127,11 @@ test("an archived project stays readable after its only Pro's deletion", async (
   await deleteAccount(user).expect(204);
   expect((await team.get(projectPath)).status).toBe(200);
 });
+
+test("the account's other phones learn that it was deleted", async () => {
+  const { user, post, logIn } = await setUpAccount();
+  const { refreshToken } = (await logIn()).body;
+  await deleteAccount(user).expect(204);
+  const { body } = await post('/auth/refresh', { refreshToken }).expect(401);
+  expect(body.error.code).toBe('account_deleted');
+});

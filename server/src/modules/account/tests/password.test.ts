@@ -10,6 +10,12 @@ test('a change replaces the password', async () => {
   expect([(await logIn()).status, (await logIn(change.newPassword)).status]).toEqual([401, 200]);
 });
 
+test('a change that is repeated after a lost reply succeeds', async () => {
+  const { user } = await setUpAccount();
+  await user.post('/me/password', change).expect(204);
+  expect((await user.post('/me/password', change)).status).toBe(204);
+});
+
 test('a wrong current password is refused beside its field', async () => {
   const { user } = await setUpAccount();
   const response = await user.post('/me/password', { ...change, currentPassword: 'wrong horse' });

@@ -27,6 +27,13 @@ test('the sign-in limit ends after 15 minutes', async () => {
   expect((await logIn()).status).toBe(200);
 });
 
+test('a password reset lifts the sign-in limit', async () => {
+  const { post, logIn, requestResetToken } = await setUpLockedAccount();
+  const password = 'battery staple';
+  await post('/auth/reset-password', { token: await requestResetToken(), password }).expect(200);
+  expect((await logIn(password)).status).toBe(200);
+});
+
 test('the sign-in limit ignores the case of the e-mail address', async () => {
   const { post } = await setUpLockedAccount();
   const response = await post('/auth/login', { ...credentials, email: ' DANA@example.com' });

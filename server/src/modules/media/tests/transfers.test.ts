@@ -29,6 +29,51 @@ test('a copy stays readable after its original is deleted', async () => {
   expect(await readContent(pro, copy)).toEqual(PDF_BYTES);
 });
 
+async function moveAsTeamMember() {
+  const fixture = await setUpTwoProjects();
+  const { pro, team, target, uploadFile, createPost, transfer, listItems } = fixture;
+  target.addMember(team, 'pro');
+  const file = await uploadFile(team, { isAttachment: 'true' });
+  await createPost(team, { mediaIds: [file.id] });
+  await uploadVersion(team, file, createPdfBytes('second')).expect(201);
+  await transfer(team, 'move', file).expect(200);
+  const [copy] = await listItems(pro, 'trash');
+  await pro.post(`/media/${copy.id}/restore`).expect(200);
+  return { ...fixture, file, copy };
+}
+
+test('a Pro restores, with its history, the file that a team member moved away', async () => {
+  const { pro, copy } = await moveAsTeamMember();
+  expect(await readContent(pro, copy)).toEqual(createPdfBytes('second'));
+  expect(await readContent(pro, copy, { version: 1 })).toEqual(PDF_BYTES);
+});
+
+test('the restored copy of a moved attachment is on its post', async () => {
+  const { pro, copy, listItems } = await moveAsTeamMember();
+  expect((await listItems(pro, 'posts'))[0].mediaIds).toContain(copy.id);
+});
+
+test("a Pro's move leaves nothing in Recently deleted", async () => {
+  const { pro, uploadFile, transfer, listItems } = await setUpTwoProjects();
+  await transfer(pro, 'move', await uploadFile(pro)).expect(200);
+  expect(await listItems(pro, 'trash')).toEqual([]);
+});
+
+test('the target project can name the uploader of a moved file', async () => {
+  const { pro, team, target, uploadFile, transfer } = await setUpTwoProjects();
+  await transfer(pro, 'move', await uploadFile(team)).expect(200);
+  const { formerMembers } = (await pro.get(`${target.projectPath}/members`)).body;
+  expect(formerMembers).toMatchObject([{ userId: team.id, name: 'Marco Ortiz' }]);
+});
+
+test("a team member cannot move their file once it holds a Pro's version", async () => {
+  const { pro, team, target, uploadFile, transfer } = await setUpTwoProjects();
+  target.addMember(team, 'pro');
+  const file = await uploadFile(team);
+  await uploadVersion(pro, file, createPdfBytes('stamped')).expect(201);
+  expect((await transfer(team, 'move', file)).body.error.code).toBe('history_restricted');
+});
+
 test('a client cannot move a file whose history holds a version from the team', async () => {
   const { pro, client, target, uploadFile, transfer } = await setUpTwoProjects();
   target.addMember(client, 'pro');

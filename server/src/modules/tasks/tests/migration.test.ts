@@ -1,31 +1,15 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../../database/database.js';
+import { expect, test } from 'vitest';
 import { media } from '../../../database/tables/media.js';
 import { posts } from '../../../database/tables/posts.js';
 import { tasks } from '../../../database/tables/tasks.js';
-
-const FIXTURE_URL = new URL('../../../tests/fixtures/1.0.0/data/kingpost.db', import.meta.url);
+import { migrateReleasedDatabase } from '../../../testing/releasedDatabase.js';
 
 /** Attaches Plan.pdf to the approved selection of the 1.0.0 database, then migrates it. */
 function migrateFixture() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'kingpost-migration-'));
-  const filePath = path.join(directory, 'kingpost.db');
-  copyFileSync(FIXTURE_URL, filePath);
-  new Sqlite(filePath)
-    .exec(
-      `UPDATE tasks SET notes = '["Island only"]', media_ids =
-        (SELECT json_array(id) FROM media WHERE file_name = 'Plan.pdf') WHERE decisions <> '[]'`,
-    )
-    .close();
-  const database = openDatabase(filePath);
-  onTestFinished(() => {
-    database.$client.close();
-    rmSync(directory, { recursive: true });
-  });
+  const database = migrateReleasedDatabase(
+    `UPDATE tasks SET notes = '["Island only"]', media_ids =
+      (SELECT json_array(id) FROM media WHERE file_name = 'Plan.pdf') WHERE decisions <> '[]'`,
+  );
   const listRows = table => database.select().from(table).all();
   return {
     posts: listRows(posts),

@@ -1,0 +1,34 @@
+import type { LocalFile } from '../ports/fileStore';
+import type { MediaRow } from '../sync/collections';
+import { isPhotoFile } from './fileKinds';
+
+/** Describes a file that the server does not have yet, so that it is shown like any other file. */
+export function createLocalMediaRow(
+  file: LocalFile,
+  identity: Pick<MediaRow, 'id' | 'projectId' | 'uploaderId' | 'createdAt'>,
+): MediaRow {
+  return {
+    ...identity,
+    fileName: file.name,
+    mime: file.mime,
+    sizeBytes: file.sizeBytes,
+    kind: isPhotoFile(file) ? 'photo' : 'document',
+    width: file.width ?? null,
+    height: file.height ?? null,
+    roomId: null,
+    categoryId: null,
+    visibility: 'everyone',
+    versionNumber: 1,
+    versionNote: null,
+    sheetSet: null,
+    pin: null,
+    revisedBy: null,
+    revisedAt: null,
+    hasOthersVersions: false,
+    hasThumbnail: false,
+    isAttachment: false,
+    isAudienceLocked: false,
+    isLocked: false,
+    localFile: file,
+  };
+}
