@@ -216,8 +216,13 @@ test('versions, locked files and deleted items', async ({ createUser, openPhone 
   await captureScreen(page, 'docs-recently-deleted-empty');
   await pressButton(page, 'Back');
 
-  const photo = await pro.uploadFile(project, createPhoto('wall-framing'), { isAttachment: 'true' });
-  const post = await pro.createPost(project, { text: 'Drywall arrives Thursday at 8.', mediaIds: [photo.id] });
+  const photo = await pro.uploadFile(project, createPhoto('wall-framing'), {
+    isAttachment: 'true',
+  });
+  const post = await pro.createPost(project, {
+    text: 'Drywall arrives Thursday at 8.',
+    mediaIds: [photo.id],
+  });
   const task = await pro.createTask(project, { title: 'Order the valve', visibility: 'team' });
   for (const path of [`/posts/${post.id}`, `/tasks/${task.id}`, `/media/${plan.id}`]) {
     await pro.request('DELETE', path);

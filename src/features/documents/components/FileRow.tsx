@@ -5,12 +5,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import { useSync } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { Icon, IconButton, IconTile, Pill, Text, withErrorToast } from '../../../shared/ui';
+import { Icon, IconButton, IconTile, Pill, Text } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
 import { formatFileDetails } from '../domain/fileDetails';
 import type { FileStatus } from '../domain/fileStatus';
+import { useFileRetry } from '../hooks/useFileRetry';
 import { useFileStatus } from '../hooks/useFileStatus';
 import { FileStatusText } from './FileStatusText';
 import { FileThumbnail, THUMBNAIL_CLASS_NAME } from './FileThumbnail';
@@ -55,7 +55,7 @@ export const FileRow = memo(function FileRow({
   onOpen,
   onShowActions,
 }: FileRowProps) {
-  const sync = useSync();
+  const retryOperation = useFileRetry();
   const status = useFileStatus(file.id);
   return (
     <View className="flex-row items-center">
@@ -86,7 +86,7 @@ export const FileRow = memo(function FileRow({
           label={`Retry ${file.fileName}`}
           color="link"
           size={18}
-          onPress={withErrorToast(() => sync.retryOperation(status.operationId))}
+          onPress={() => retryOperation(status.operationId)}
         />
       )}
       <IconButton

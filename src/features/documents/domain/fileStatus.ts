@@ -1,5 +1,12 @@
 import type { Operation } from '../../../shared/sync/operations';
 
+/** The refusals that a retry would only repeat, since the user must confirm the change first. */
+const REVIEWED_ERROR_CODES = ['version_changed', 'audience_widened'];
+
+export function isReviewRequired({ errorCode = '' }: Operation): boolean {
+  return REVIEWED_ERROR_CODES.includes(errorCode);
+}
+
 /** The unsent change that a file's row reports. */
 export interface FileStatus {
   operationId: string;
@@ -25,7 +32,11 @@ export function getFileStatus(operation: Operation, fraction: number | undefined
   const status = { operationId, isUpload, isFailed: state === 'failed' };
   if (status.isFailed) {
     const label = isUpload ? 'Upload failed – retry' : 'Change failed – retry';
-    return { ...status, label, reason: userMessage };
+    return {
+      ...status,
+      label: isReviewRequired(operation) ? 'Needs your review' : label,
+      reason: userMessage,
+    };
   }
   if (fraction === undefined) return { ...status, label: 'Waiting to send' };
   return { ...status, label: `Uploading · ${Math.round(fraction * 100)}%`, fraction };

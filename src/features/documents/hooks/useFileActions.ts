@@ -12,6 +12,7 @@ import { requestConfirmation, showToast, withErrorToast } from '../../../shared/
 import { confirmSharingWithClients, type ProjectView } from '../../projects';
 import { createVersionBase } from '../domain/versions';
 import { useFileExport } from './useFileExport';
+import { useFileRetry } from './useFileRetry';
 
 export type TransferMode = 'copy' | 'move';
 export type FileSheet = 'menu' | 'share' | 'rename' | 'details' | TransferMode;
@@ -118,7 +119,7 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     setKept: withErrorToast((file: MediaRow, isKept: boolean) =>
       documentCache.setKept(file, isKept),
     ),
-    retry: withErrorToast((operationId: string) => sync.retryOperation(operationId)),
+    retry: useFileRetry(),
     discard: withErrorToast((operationId: string) => sync.discardOperation(operationId)),
   };
 }

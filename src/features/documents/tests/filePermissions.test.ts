@@ -36,6 +36,14 @@ test("a decision's photo is not removable", () => {
   expect(listPermissions({ role: 'pro' }, { isLocked: true })).not.toContain('isRemovable');
 });
 
+test.each([
+  ['team', false],
+  ['pro', true],
+])("whether role %s removes their file with another's version is %s", (role, isRemovable) => {
+  const permissions = listPermissions({ role }, { uploaderId: 'user', hasOthersVersions: true });
+  expect(permissions.includes('isRemovable')).toBe(isRemovable);
+});
+
 describe('transfer targets', () => {
   const projects = [
     { id: 'oak', role: 'pro', archived: false },

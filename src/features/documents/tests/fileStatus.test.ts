@@ -23,3 +23,12 @@ test('a failure is reported before an earlier waiting change', () => {
 test('an acknowledged change is not reported', () => {
   expect(findUnsentOperation([createOperation('acknowledged')], 'plan')).toBeUndefined();
 });
+
+test('a version that was overtaken asks for a review instead of a retry', () => {
+  const change = { type: 'media.addVersion' };
+  const status = getFileStatus(
+    { change, state: 'failed', errorCode: 'version_changed' },
+    undefined,
+  );
+  expect(status.label).toBe('Needs your review');
+});
