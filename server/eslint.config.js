@@ -30,6 +30,7 @@ const moduleOrder = [
   'projects',
   'invites',
   'roles',
+  'trash',
   'account',
 ];
 const modules = readdirSync(`${import.meta.dirname}/src/modules`);

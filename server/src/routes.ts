@@ -2,6 +2,7 @@ import { collectionDefinitions } from './collections.js';
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/account/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { batchRoutes } from './modules/batches/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
@@ -35,6 +36,7 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...postRoutes,
   ...taskRoutes,
+  ...batchRoutes,
   ...commentRoutes,
   ...mediaRoutes,
   ...planRoutes,

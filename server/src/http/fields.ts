@@ -35,6 +35,13 @@ export const emailSchema = z
   .max(limits.emailLength, 'Enter a valid e-mail address.')
   .check(z.email('Enter a valid e-mail address.'));
 
+/** `noun` names the date in the error messages. */
+export function createDateSchema(noun: string) {
+  return z.iso
+    .date(`Choose a valid ${noun}.`)
+    .refine(date => date >= '1970' && date < '3000', `Choose a ${noun} between 1970 and 2999.`);
+}
+
 export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema) });
 }

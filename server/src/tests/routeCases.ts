@@ -80,6 +80,11 @@ export const projectCases = [
   },
   { route: 'POST /projects/{id}/tasks', body: { title: 'Sweep' }, permitted: EVERYONE },
   {
+    route: 'POST /projects/{id}/tasks/batch',
+    body: { creations: [{ title: 'Sweep', visibility: 'team' }] },
+    permitted: STAFF,
+  },
+  {
     route: 'POST /projects/{id}/tasks',
     body: { title: 'Sweep', visibility: 'team' },
     permitted: STAFF,

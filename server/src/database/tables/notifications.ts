@@ -6,6 +6,7 @@ import { projects } from './projects.js';
 export const notificationKinds = [
   'mention',
   'assigned',
+  'starts_soon',
   'due_soon',
   'overdue',
   'comment',

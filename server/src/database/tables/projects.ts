@@ -9,6 +9,9 @@ export const projects = sqliteTable('projects', {
   name: text().notNull(),
   siteLabel: text(),
   timeZone: text().notNull(),
+  /** ISO weekdays, from 1 for Monday to 7 for Sunday. */
+  workingDays: text({ mode: 'json' }).$type<number[]>().notNull().default([1, 2, 3, 4, 5]),
+  daysOff: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   archived: integer({ mode: 'boolean' }).notNull().default(false),
   lastTaskNumber: integer().notNull().default(0),
   createdAt: text().notNull(),

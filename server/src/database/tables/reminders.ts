@@ -1,10 +1,10 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { tasks } from './tasks.js';
 
-export const reminderKinds = ['due_soon', 'overdue'] as const;
+export const reminderKinds = ['starts_soon', 'due_soon', 'overdue'] as const;
 export type ReminderKind = (typeof reminderKinds)[number];
 
-/** The notices already sent for a task's current due date. */
+/** The notices already sent for a task's current dates. */
 export const reminderMarkers = sqliteTable(
   'reminder_markers',
   {

@@ -67,6 +67,7 @@ export const tasks = sqliteTable(
     type: text({ enum: taskTypes }).notNull(),
     status: text({ enum: taskStatuses }).notNull(),
     assigneeId: text().references(() => users.id),
+    startDate: text(),
     dueDate: text(),
     dueTime: text(),
     dueAt: text(),

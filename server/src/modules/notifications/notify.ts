@@ -16,6 +16,7 @@ export const EMAIL_DELAY_MS = 10 * MINUTE_MS;
 const EMAILED_KINDS: NotificationKind[] = [
   'mention',
   'assigned',
+  'starts_soon',
   'due_soon',
   'overdue',
   'decision',

@@ -45,12 +45,12 @@ function isObsolete(
 ): boolean {
   if (type !== 'task') return false;
   if (kind === 'assigned') return task.status === 'done' || task.assigneeId !== userId;
-  if (kind !== 'due_soon' && kind !== 'overdue') return false;
+  if (kind !== 'starts_soon' && kind !== 'due_soon' && kind !== 'overdue') return false;
   return (
     member.isArchived ||
     task.status === 'done' ||
     getRecipientId(task) !== userId ||
-    // A change of the due date clears the markers.
+    // A change of a date clears its markers.
     !listSentKinds(context, task.id, userId).includes(kind)
   );
 }
@@ -61,7 +61,7 @@ function createWording(row: NotificationRow, subject: Subject) {
 }
 
 function createDatedWording(row: NotificationRow, subject: Subject): Notification['datedWording'] {
-  if (row.kind !== 'due_soon') return undefined;
+  if (row.kind !== 'starts_soon' && row.kind !== 'due_soon') return undefined;
   const nextDay = subject.now.plus({ days: 1 }).startOf('day');
   const wording = createWording(row, { ...subject, now: nextDay, isDated: true });
   return { startsAt: nextDay.toJSDate().toISOString(), ...wording };

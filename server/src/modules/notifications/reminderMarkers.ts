@@ -8,7 +8,7 @@ export function getRecipientId(task: Pick<TaskRow, 'assigneeId' | 'createdBy'>):
   return task.assigneeId ?? task.createdBy;
 }
 
-/** Lists the kinds that a user has received for the task's current due date. */
+/** Lists the kinds that a user has received for the task's current dates. */
 export function listSentKinds(
   { database }: Context,
   taskId: string,

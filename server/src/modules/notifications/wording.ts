@@ -4,7 +4,7 @@ import type { NotificationRow } from '../../database/tables/notifications.js';
 import type { PostRow } from '../../database/tables/posts.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { ellipsizeText } from '../../text.js';
-import { formatDuePhrase, type DueContext } from './dueWording.js';
+import { formatDuePhrase, formatStartPhrase, type DueContext } from './dueWording.js';
 import type { Notification } from './schemas.js';
 
 const EXCERPT_LENGTH = 100;
@@ -57,6 +57,8 @@ function listParts(row: NotificationRow, subject: Subject) {
       return [actor, ' commented on ', itemName, formatQuote(comment?.text)];
     case 'assigned':
       return [actor, ' assigned you ', itemName];
+    case 'starts_soon':
+      return [itemName, item.type === 'task' ? ` ${formatStartPhrase(item.row, subject)}` : ''];
     case 'due_soon':
       return [itemName, item.type === 'task' ? ` ${formatDuePhrase(item.row, subject)}` : ''];
     case 'overdue':

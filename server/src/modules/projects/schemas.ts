@@ -1,6 +1,7 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import {
+  createDateSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -21,6 +22,8 @@ export const projectSummarySchema = z
     name: z.string(),
     siteLabel: z.string().nullable(),
     timeZone: z.string(),
+    workingDays: z.array(z.int()).describe('ISO weekdays, from 1 for Monday to 7 for Sunday'),
+    daysOff: z.array(z.iso.date()),
     archived: z.boolean(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
@@ -52,6 +55,10 @@ function createLabelNamesSchema(plural: string) {
     .max(limits.labelCount, `A project can have up to ${limits.labelCount} ${plural}.`);
 }
 
+function sortUnique<Value>(values: Value[]): Value[] {
+  return [...new Set(values)].sort();
+}
+
 const settingsSchema = z.object({
   name: createRequiredTextSchema('The project name', limits.projectNameLength),
   siteLabel: createTextSchema('The site label', limits.siteLabelLength).nullish(),
@@ -59,6 +66,17 @@ const settingsSchema = z.object({
     .string()
     .max(64)
     .refine(zone => IANAZone.isValidZone(zone), 'Choose a time zone from the list.'),
+  workingDays: z
+    .array(z.int().min(1).max(7))
+    .min(1, 'Choose at least one working day.')
+    .max(7)
+    .overwrite(sortUnique)
+    .optional(),
+  daysOff: z
+    .array(createDateSchema('day off'))
+    .max(limits.dayOffCount, `A project can have up to ${limits.dayOffCount} days off.`)
+    .overwrite(sortUnique)
+    .optional(),
 });
 
 export const createProjectSchema = settingsSchema.extend({

@@ -36,7 +36,7 @@ export function createProject(
   caller: Caller,
   input: CreateProjectInput,
 ): Project {
-  const { id = randomUUID(), name, siteLabel, timeZone } = input;
+  const { id = randomUUID(), name, siteLabel, timeZone, workingDays, daysOff } = input;
   return runWrite(context, caller, write => {
     const { changes } = write.database
       .insert(projects)
@@ -46,6 +46,8 @@ export function createProject(
         name,
         siteLabel: siteLabel || null,
         timeZone,
+        workingDays,
+        daysOff,
         createdAt: write.now,
         updatedAt: write.now,
       })

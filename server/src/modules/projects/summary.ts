@@ -92,8 +92,18 @@ function findCover({ database }: Context, { projectId, role }: Member) {
 }
 
 function queryOverview(context: Context, member: Member, today: string): Overview {
-  const { id, ownerId, name, siteLabel, timeZone, archived, createdAt, updatedAt } =
-    context.database.select().from(projects).where(eq(projects.id, member.projectId)).get()!;
+  const {
+    id,
+    ownerId,
+    name,
+    siteLabel,
+    timeZone,
+    workingDays,
+    daysOff,
+    archived,
+    createdAt,
+    updatedAt,
+  } = context.database.select().from(projects).where(eq(projects.id, member.projectId)).get()!;
   const members = listMembers(context, id);
   return {
     id,
@@ -101,6 +111,8 @@ function queryOverview(context: Context, member: Member, today: string): Overvie
     name,
     siteLabel,
     timeZone,
+    workingDays,
+    daysOff,
     archived,
     createdAt,
     updatedAt,

@@ -4,7 +4,8 @@ import type { ReminderKind } from '../../database/tables/reminders.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { getRecipientId } from '../notifications/reminderMarkers.js';
 
-const OVERDUE_HOUR = 9;
+/** The local hour of the reminders that depend on a date alone. */
+const MORNING_HOUR = 9;
 
 export interface Reminder {
   kind: ReminderKind;
@@ -16,18 +17,33 @@ export interface Reminder {
 interface ScheduleState {
   timeZone: string;
   isArchived: boolean;
-  /** The kinds that the recipient has received for the current due date. */
+  /** The kinds that the recipient has received for the current dates. */
   sentKinds: ReminderKind[];
   now: string;
 }
 
-/** The reminder rule. Returns the task's next reminder, or null when none can follow. */
-export function computeNextReminder(
+function getMorningTimestamp(day: DateTime): string {
+  return day.set({ hour: MORNING_HOUR }).toJSDate().toISOString();
+}
+
+function computeStartReminder(
+  { startDate, assigneeId, status }: TaskRow,
+  { timeZone, sentKinds, now }: ScheduleState,
+): Reminder | null {
+  if (!startDate || !assigneeId || status !== 'open' || sentKinds.includes('starts_soon'))
+    return null;
+  const startDay = DateTime.fromISO(startDate, { zone: timeZone });
+  if (Date.parse(now) > startDay.endOf('day').toMillis()) return null;
+  const sendAt = getMorningTimestamp(startDay.minus({ days: 1 }));
+  return { kind: 'starts_soon', userId: assigneeId, sendAt };
+}
+
+function computeDueReminder(
   task: TaskRow,
-  { timeZone, isArchived, sentKinds, now }: ScheduleState,
+  { timeZone, sentKinds, now }: ScheduleState,
 ): Reminder | null {
   const { dueDate, dueAt } = task;
-  if (!dueDate || !dueAt || task.status === 'done' || !task.isListed || isArchived) return null;
+  if (!dueDate || !dueAt) return null;
   const userId = getRecipientId(task);
   const followingDay = DateTime.fromISO(dueDate, { zone: timeZone })
     .plus({ days: 1 })
@@ -36,6 +52,13 @@ export function computeNextReminder(
     return { kind: 'due_soon', userId, sendAt: new Date(Date.parse(dueAt) - DAY_MS).toISOString() };
   }
   if (sentKinds.includes('overdue')) return null;
-  const sendAt = followingDay.set({ hour: OVERDUE_HOUR }).toJSDate().toISOString();
-  return { kind: 'overdue', userId, sendAt };
+  return { kind: 'overdue', userId, sendAt: getMorningTimestamp(followingDay) };
+}
+
+/** The reminder rule. Returns the task's next reminder, or null when none can follow. */
+export function computeNextReminder(task: TaskRow, state: ScheduleState): Reminder | null {
+  if (task.status === 'done' || !task.isListed || state.isArchived) return null;
+  const start = computeStartReminder(task, state);
+  const due = computeDueReminder(task, state);
+  return start && due && due.sendAt < start.sendAt ? due : (start ?? due);
 }

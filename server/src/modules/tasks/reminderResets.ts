@@ -10,9 +10,14 @@ import { getRecipientId } from '../notifications/reminderMarkers.js';
 import { removeUnreadReminders } from '../notifications/removal.js';
 
 /** Lists the reminders that stated a time which the task no longer has. */
-function listOutdatedKinds(previous: TaskRow, task: TaskRow): readonly ReminderKind[] {
-  if (task.dueDate !== previous.dueDate) return reminderKinds;
-  return task.dueTime === previous.dueTime ? [] : ['due_soon'];
+function listOutdatedKinds(previous: TaskRow, task: TaskRow): ReminderKind[] {
+  const hasDueDateChanged = task.dueDate !== previous.dueDate;
+  const isOutdated: Record<ReminderKind, boolean> = {
+    starts_soon: task.startDate !== previous.startDate,
+    due_soon: hasDueDateChanged || task.dueTime !== previous.dueTime,
+    overdue: hasDueDateChanged,
+  };
+  return reminderKinds.filter(kind => isOutdated[kind]);
 }
 
 /** Withdraws the unread reminders that an edit outdates, and lets those of a moved task go out again. */

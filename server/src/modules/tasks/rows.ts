@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, not } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, not, or } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
@@ -23,12 +23,12 @@ export function computeDueAt(
 
 /** Updates a task with its comments and attachments, and has the reminder job examine it. */
 export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskRow>): TaskRow {
-  const { dueDate = row.dueDate } = changes;
+  const { startDate = row.startDate, dueDate = row.dueDate } = changes;
   const hasDueDateChanged = dueDate !== row.dueDate;
   const task = updateRow(write, 'tasks', row, {
     ...changes,
     reminderSentAt: hasDueDateChanged ? null : undefined,
-    reminderCheckAt: dueDate && write.now,
+    reminderCheckAt: dueDate || startDate ? write.now : null,
   });
   resetReminders(write, row, task);
   propagateToChildren(write, 'task', row, task);
@@ -40,7 +40,9 @@ export function rescheduleTasks(write: Write, projectId: string, timeZone: strin
   const datedTasks = write.database
     .select()
     .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), isNotNull(tasks.dueDate)))
+    .where(
+      and(eq(tasks.projectId, projectId), or(isNotNull(tasks.startDate), isNotNull(tasks.dueDate))),
+    )
     .all();
   for (const task of datedTasks)
     updateTaskRow(write, task, { dueAt: computeDueAt(task, timeZone) });

@@ -39,6 +39,13 @@ function assertDecisionsHold(task: TaskRow, previous: TaskRow): void {
 
 /** Throws when the fields of `task`, or its transition from `previous`, break a product rule. */
 export function assertValidTask(task: TaskRow, previous?: TaskRow): void {
+  if (task.startDate && task.dueDate && task.startDate > task.dueDate) {
+    throw createValidationError(
+      'startDate',
+      `startDate "${task.startDate}" is after dueDate "${task.dueDate}"`,
+      'Choose a start date on or before the due date.',
+    );
+  }
   if (task.dueTime && !task.dueDate) {
     throw createValidationError(
       'dueTime',

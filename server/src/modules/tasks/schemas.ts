@@ -7,6 +7,7 @@ import {
   type TaskRow,
 } from '../../database/tables/tasks.js';
 import {
+  createDateSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -76,6 +77,7 @@ export const taskSchema = z
     type: taskTypeSchema,
     status: taskStatusSchema,
     assigneeId: idSchema.nullable(),
+    startDate: z.iso.date().nullable(),
     dueDate: z.iso.date().nullable(),
     dueTime: z.string().nullable(),
     dueAt: timestampSchema.nullable(),
@@ -118,10 +120,8 @@ const taskFieldsSchema = z.object({
   type: taskTypeSchema,
   status: taskStatusSchema,
   assigneeId: idSchema.nullable(),
-  dueDate: z.iso
-    .date('Choose a valid due date.')
-    .refine(date => date >= '1970' && date < '3000', 'Choose a due date between 1970 and 2999.')
-    .nullable(),
+  startDate: createDateSchema('start date').nullable(),
+  dueDate: createDateSchema('due date').nullable(),
   dueTime: z.iso.time({ precision: -1, error: 'Choose a valid due time.' }).nullable(),
   tags: z
     .array(createRequiredTextSchema('A tag', limits.tagLength))
@@ -203,6 +203,7 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     type: row.type,
     status: row.status,
     assigneeId: row.assigneeId,
+    startDate: row.startDate,
     dueDate: row.dueDate,
     dueTime: row.dueTime,
     dueAt: row.dueAt,

@@ -92,7 +92,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     notes: input.notes || null,
     status,
     dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
-    reminderCheckAt: dueDate && write.now,
+    reminderCheckAt: dueDate || input.startDate ? write.now : null,
     tags: input.tags ?? [],
     pin: resolvePin(write, member, input.pin),
     mediaIds: input.mediaIds ?? [],
@@ -189,17 +189,22 @@ export function updateTask(
   });
 }
 
+/** Authorizes and deletes `row` inside `write`. */
+export function applyTaskDeletion(write: Write, member: Member, row: TaskRow): void {
+  authorize(member, 'manageItem', { ownerId: row.createdBy });
+  if (row.decisions.length > 0) {
+    throw createConflictError(
+      'has_decisions',
+      `Task "${row.id}" has decisions and cannot be deleted`,
+      "A selection with a decision is a permanent record and can't be deleted.",
+    );
+  }
+  updateTaskRow(write, row, { isListed: false, deletedAt: write.now });
+}
+
 export function deleteTask(context: Context, caller: Caller, taskId: string): void {
   runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'tasks', taskId);
-    authorize(member, 'manageItem', { ownerId: row.createdBy });
-    if (row.decisions.length > 0) {
-      throw createConflictError(
-        'has_decisions',
-        `Task "${taskId}" has decisions and cannot be deleted`,
-        "A selection with a decision is a permanent record and can't be deleted.",
-      );
-    }
-    updateTaskRow(write, row, { isListed: false, deletedAt: write.now });
+    applyTaskDeletion(write, member, row);
   });
 }

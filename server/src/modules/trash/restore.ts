@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -35,12 +36,16 @@ export function restorePost(context: Context, caller: Caller, postId: string): P
   });
 }
 
+/** Authorizes and restores `row` inside `write`. */
+export function applyTaskRestoration(write: Write, member: Member, row: TaskRow): TaskRow {
+  authorizeRestore(write, member, row, row.createdBy);
+  return updateTaskRow(write, row, { isListed: true, deletedAt: null });
+}
+
 export function restoreTask(context: Context, caller: Caller, taskId: string): Task {
   return runWrite(context, caller, write => {
     const { row, member } = loadRowIncludingDeleted(write, caller.userId, 'tasks', taskId);
-    authorizeRestore(write, member, row, row.createdBy);
-    const task = updateTaskRow(write, row, { isListed: true, deletedAt: null });
-    return serializeTask(task, member.role);
+    return serializeTask(applyTaskRestoration(write, member, row), member.role);
   });
 }
 

@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
@@ -23,6 +24,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   mention: { icon: AtSign, tone: 'info', label: 'Mentions' },
   comment: { icon: MessageCircle, tone: 'info', label: 'Comments' },
   assigned: { icon: UserRoundCheck, tone: 'success', label: 'Assigned to you' },
+  starts_soon: { icon: CalendarClock, tone: 'info', label: 'Starts soon' },
   due_soon: { icon: Clock, tone: 'warning', label: 'Due soon' },
   overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
   decision: { icon: SwatchBook, tone: 'selection', label: 'Approved selections' },

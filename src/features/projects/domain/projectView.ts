@@ -4,7 +4,16 @@ import { isPermitted, type Action, type Ownership } from './permissions';
 /** A project as the signed-in user sees it. It omits the counts, which change with every write. */
 export interface ProjectView extends Pick<
   Project,
-  'id' | 'name' | 'siteLabel' | 'timeZone' | 'archived' | 'role' | 'rooms' | 'categories'
+  | 'id'
+  | 'name'
+  | 'siteLabel'
+  | 'timeZone'
+  | 'workingDays'
+  | 'daysOff'
+  | 'archived'
+  | 'role'
+  | 'rooms'
+  | 'categories'
 > {
   members: Member[];
   clients: Member[];
@@ -26,12 +35,14 @@ export function selectSettings({
   name,
   siteLabel,
   timeZone,
+  workingDays,
+  daysOff,
   archived,
   role,
   rooms,
   categories,
 }: Project): ProjectSettings {
-  return { id, name, siteLabel, timeZone, archived, role, rooms, categories };
+  return { id, name, siteLabel, timeZone, workingDays, daysOff, archived, role, rooms, categories };
 }
 
 export function createProjectView(

@@ -5,6 +5,8 @@ import type { Pin, Task, Visibility } from '../../../shared/api/types';
 import type { DraftAttachment } from '../../attachments';
 import { appendTags, findTagError } from './tags';
 
+export const START_AFTER_DUE_MESSAGE = 'Choose a start date on or before the due date.';
+
 const optionSchema = z.object({
   optionId: z.string(),
   name: z.string().trim(),
@@ -30,6 +32,7 @@ const fieldsSchema = z.object({
   type: z.custom<Task['type']>(),
   status: z.custom<Task['status']>(),
   assigneeId: z.string().nullable(),
+  startDate: z.string().nullable(),
   dueDate: z.string().nullable(),
   dueTime: z.string().nullable(),
   tags: z.array(z.string()),
@@ -55,6 +58,8 @@ export function createTaskSchema(savedValues: TaskValues) {
   return fieldsSchema.superRefine((values, context) => {
     const addIssue = (path: PropertyKey[], message: string) =>
       context.addIssue({ code: 'custom', path, message });
+    if (values.startDate && values.dueDate && values.startDate > values.dueDate)
+      addIssue(['startDate'], START_AFTER_DUE_MESSAGE);
     const tagError = findTagError(appendTags(values.tags, values.tagText));
     if (tagError) addIssue(['tagText'], tagError);
 

@@ -9,6 +9,7 @@ export const EMPTY_TASK_VALUES: TaskValues = {
   type: 'task',
   status: 'open',
   assigneeId: null,
+  startDate: null,
   dueDate: null,
   dueTime: null,
   tags: [],
@@ -27,6 +28,7 @@ export function createTaskValues(task: Task): TaskValues {
     type: task.type,
     status: task.status,
     assigneeId: task.assigneeId,
+    startDate: task.startDate,
     dueDate: task.dueDate,
     dueTime: task.dueTime,
     tags: task.tags,
@@ -67,6 +69,8 @@ export function removeStaleReferences(values: TaskValues, project: ProjectView):
     project.can('assignTask') &&
     listReaders(project.members, visibility).some(member => member.userId === values.assigneeId);
   return {
+    // A draft lacks the fields that were added after it was stored.
+    ...EMPTY_TASK_VALUES,
     ...values,
     visibility,
     status: isClient ? 'open' : values.status,

@@ -32,7 +32,14 @@ function createFields(values: TaskValues, savedValues: TaskValues): Required<Tas
 
 /** Returns only the fields that differ from `savedValues`, so that the last write wins per field. */
 export function getChangedFields(values: TaskValues, savedValues: TaskValues): TaskFields {
-  return diffFields(createFields(values, savedValues), createFields(savedValues, savedValues));
+  const changes = diffFields(
+    createFields(values, savedValues),
+    createFields(savedValues, savedValues),
+  );
+  // One date of this edit and the other of a concurrent edit could be in the wrong order.
+  const isRangeChanged = 'startDate' in changes || 'dueDate' in changes;
+  const { startDate, dueDate } = values;
+  return isRangeChanged && startDate && dueDate ? { ...changes, startDate, dueDate } : changes;
 }
 
 /** Returns what the author of `changes` saw: `savedValues`, and the completion of `task`. */

@@ -1,3 +1,4 @@
+import { DEFAULT_CALENDAR } from '../../../shared/calendar/workingDays';
 import { createProjectView } from '../../projects/domain/projectView';
 
 const members = [
@@ -10,7 +11,16 @@ const members = [
 export function createProject(role = 'pro', settings = {}) {
   const rooms = [{ id: 'kitchen', name: 'Kitchen' }];
   return createProjectView(
-    { id: 'oak', name: 'Oak St', archived: false, role, rooms, categories: [], ...settings },
+    {
+      id: 'oak',
+      name: 'Oak St',
+      archived: false,
+      role,
+      rooms,
+      categories: [],
+      ...DEFAULT_CALENDAR,
+      ...settings,
+    },
     { items: members, formerMembers: [] },
     role,
   );
@@ -25,6 +35,7 @@ export function createTask(fields = {}) {
     type: 'task',
     status: 'open',
     assigneeId: null,
+    startDate: null,
     dueDate: null,
     dueTime: null,
     tags: [],

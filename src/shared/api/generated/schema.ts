@@ -1504,6 +1504,8 @@ export interface paths {
                         name: string;
                         siteLabel?: string | null;
                         timeZone: string;
+                        workingDays?: number[];
+                        daysOff?: string[];
                         /** Format: uuid */
                         id?: string;
                         rooms?: string[];
@@ -1638,6 +1640,8 @@ export interface paths {
                         name?: string;
                         siteLabel?: string | null;
                         timeZone?: string;
+                        workingDays?: number[];
+                        daysOff?: string[];
                         archived?: boolean;
                     };
                 };
@@ -3033,6 +3037,61 @@ export interface paths {
                     };
                     content: {
                         "application/json": components["schemas"]["Task"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/projects/{id}/tasks/batch": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create, restore, change and delete tasks in one transaction */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["TaskBatch"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["Task"][];
+                        };
                     };
                 };
                 /** @description Error */
@@ -5059,6 +5118,7 @@ export interface components {
             type?: components["schemas"]["TaskType"];
             status?: components["schemas"]["TaskStatus"];
             assigneeId?: string | null;
+            startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
             tags?: string[];
@@ -5100,6 +5160,7 @@ export interface components {
             type?: components["schemas"]["TaskType"];
             status?: components["schemas"]["TaskStatus"];
             assigneeId?: string | null;
+            startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
             tags?: string[];
@@ -5152,6 +5213,47 @@ export interface components {
             performedAt?: string;
             /** Format: uuid */
             optionId: string;
+        };
+        TaskBatch: {
+            creations?: components["schemas"]["CreateTask"][];
+            updates?: {
+                title?: string;
+                notes?: string | null;
+                type?: components["schemas"]["TaskType"];
+                status?: components["schemas"]["TaskStatus"];
+                assigneeId?: string | null;
+                startDate?: string | null;
+                dueDate?: string | null;
+                dueTime?: string | null;
+                tags?: string[];
+                roomId?: string | null;
+                pin?: components["schemas"]["Pin"] | null;
+                mediaIds?: string[];
+                options?: {
+                    /** Format: uuid */
+                    id?: string;
+                    name: string;
+                    detail?: string | null;
+                    mediaId?: string | null;
+                }[];
+                visibility?: components["schemas"]["Visibility"];
+                base?: components["schemas"]["TaskBase"];
+                /**
+                 * Format: date-time
+                 * @description When the user acted. It is limited to the 30 days before the request arrives
+                 */
+                performedAt?: string;
+                /** Format: uuid */
+                id: string;
+            }[];
+            deletions?: string[];
+            restorations?: string[];
+            reason?: string | null;
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
         };
         CreateComment: {
             text: string;
@@ -5304,6 +5406,9 @@ export interface components {
             name: string;
             siteLabel: string | null;
             timeZone: string;
+            /** @description ISO weekdays, from 1 for Monday to 7 for Sunday */
+            workingDays: number[];
+            daysOff: string[];
             archived: boolean;
             /** Format: date-time */
             createdAt: string;
@@ -5341,6 +5446,9 @@ export interface components {
             name: string;
             siteLabel: string | null;
             timeZone: string;
+            /** @description ISO weekdays, from 1 for Monday to 7 for Sunday */
+            workingDays: number[];
+            daysOff: string[];
             archived: boolean;
             /** Format: date-time */
             createdAt: string;
@@ -5469,6 +5577,7 @@ export interface components {
             type: components["schemas"]["TaskType"];
             status: components["schemas"]["TaskStatus"];
             assigneeId: string | null;
+            startDate: string | null;
             dueDate: string | null;
             dueTime: string | null;
             dueAt: string | null;
@@ -5725,13 +5834,13 @@ export interface components {
             createdAt: string;
         };
         /** @enum {string} */
-        NotificationKind: "mention" | "assigned" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "completed" | "document_version";
+        NotificationKind: "mention" | "assigned" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "completed" | "document_version";
         NotificationPreferences: {
             [key: string]: boolean;
         };
         Reminder: {
             /** @enum {string} */
-            kind: "due_soon" | "overdue";
+            kind: "starts_soon" | "due_soon" | "overdue";
             /**
              * Format: uuid
              * @description The recipient

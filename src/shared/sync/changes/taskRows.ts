@@ -37,6 +37,7 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     type: 'task',
     status: 'open',
     assigneeId: null,
+    startDate: null,
     dueDate: null,
     dueTime: null,
     dueAt: null,
@@ -64,8 +65,14 @@ function resolveStatus(task: TaskRow, { status = task.status, options, base }: T
   return isApprovalRequired || hasUnseenCompletion(task, base) ? task.status : status;
 }
 
+/** A move in a batch does not apply to a task that was completed after `base`. */
+function isMoveObsolete(task: TaskRow, { status, base }: TaskEdit): boolean {
+  return !status && task.status === 'done' && (base?.status ?? 'done') !== 'done';
+}
+
 /** Returns `task` as the server will have it after `edit`. */
 export function applyTaskEdit(task: TaskRow, edit: TaskEdit, context: ApplyContext): TaskRow {
+  if (isMoveObsolete(task, edit)) return task;
   const { base, options = task.options, ...fields } = edit;
   const rebasedFields = {
     ...fields,
