@@ -2,11 +2,12 @@ import { blob, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 export const users = sqliteTable('users', {
   id: text().primaryKey(),
-  /** Trimmed and in lower case. Null after account deletion. */
+  /** Trimmed and in lower case. Null for a contact, and after account deletion. */
   email: text().unique(),
   /** Whether the user has opened a link that was mailed to `email`. */
   isEmailConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
   name: text().notNull(),
+  phone: text(),
   passwordHash: text(),
   avatarKey: text(),
   createdAt: text().notNull(),

@@ -52,6 +52,8 @@ export const media = sqliteTable(
     /** True for a file that a decision keeps, which is never deleted, moved or hidden. */
     isLocked: integer({ mode: 'boolean' }).notNull().default(false),
     isAudienceLocked: createAudienceLockColumn(),
+    /** Whether every job link of the project lists the file. */
+    isSharedWithTrades: integer({ mode: 'boolean' }).notNull().default(false),
     /** The item that claimed the attachment. */
     parentType: text({ enum: parentTypes }),
     parentId: text(),

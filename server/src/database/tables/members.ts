@@ -23,6 +23,9 @@ export const memberships = sqliteTable(
     version: integer().notNull(),
     joinedAt: text().notNull(),
     lastReadAt: text().notNull(),
+    /** What the project knew of the member while they were a contact. */
+    trade: text(),
+    contactPhone: text(),
   },
   table => [
     primaryKey({ columns: [table.projectId, table.userId] }),

@@ -8,6 +8,8 @@ export const projects = sqliteTable('projects', {
     .references(() => users.id),
   name: text().notNull(),
   siteLabel: text(),
+  /** Team-only, such as the lockbox code. */
+  siteNotes: text(),
   timeZone: text().notNull(),
   /** ISO weekdays, from 1 for Monday to 7 for Sunday. */
   workingDays: text({ mode: 'json' }).$type<number[]>().notNull().default([1, 2, 3, 4, 5]),

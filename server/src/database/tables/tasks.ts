@@ -56,6 +56,24 @@ export interface Reopening {
   reopenedAt: string;
 }
 
+export const confirmationAnswers = ['confirmed', 'declined'] as const;
+
+/** The assignee's answer to the current dates. */
+export interface Confirmation {
+  answer: (typeof confirmationAnswers)[number];
+  note: string | null;
+  /** Whether a client's copy omits `note`, which a trade or the crew wrote for the builder. */
+  isNoteTeamOnly: boolean;
+  answeredBy: string;
+  answeredAt: string;
+}
+
+export interface TaskDates {
+  startDate: string | null;
+  dueDate: string | null;
+  dueTime: string | null;
+}
+
 export const tasks = sqliteTable(
   'tasks',
   {
@@ -67,6 +85,11 @@ export const tasks = sqliteTable(
     type: text({ enum: taskTypes }).notNull(),
     status: text({ enum: taskStatuses }).notNull(),
     assigneeId: text().references(() => users.id),
+    /** Who chose the assignee. Null for a task that 1.0.0 assigned. */
+    assignedBy: text().references(() => users.id),
+    confirmation: text({ mode: 'json' }).$type<Confirmation>(),
+    /** The dates before the last move, until the assignee answers or changes. */
+    movedFrom: text({ mode: 'json' }).$type<TaskDates>(),
     startDate: text(),
     dueDate: text(),
     dueTime: text(),
@@ -103,6 +126,7 @@ export const tasks = sqliteTable(
       table.visibility,
       table.dueDate,
     ),
+    index('tasks_by_assignee').on(table.assigneeId, table.projectId),
     index('tasks_by_reminder_check')
       .on(table.reminderCheckAt)
       .where(isNotNull(table.reminderCheckAt)),
