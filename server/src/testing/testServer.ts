@@ -8,6 +8,9 @@ import { createContext } from '../createContext.js';
 import { openDatabase } from '../database/database.js';
 import { startServer } from '../server.js';
 
+/** Copying a migrated database is much faster than migrating one for each test. */
+const emptyDatabaseBytes = openDatabase(':memory:').$client.serialize();
+
 class TestClock {
   constructor(private timeMs) {}
 
@@ -41,7 +44,7 @@ export async function startTestServer({ environment = {}, ...overrides } = {}) {
   const context = createContext(config, {
     clock,
     logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
-    database: openDatabase(':memory:'),
+    database: openDatabase(emptyDatabaseBytes),
     mailTransport: { send: async message => void sentMail.push(message) },
     ...overrides,
   });

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import type { UserRow } from '../../database/tables/auth.js';
 import { invites } from '../../database/tables/invites.js';
 import { mutedKinds } from '../../database/tables/notifications.js';
 import { runWrite, type Write } from '../../database/write.js';
@@ -40,9 +41,15 @@ function assertNotSolePro(context: Context, userId: string): void {
   }
 }
 
-function deleteRowsAddressedTo({ database }: Write, email: string): void {
-  database.delete(queuedMail).where(eq(queuedMail.to, email)).run();
-  database.delete(invites).where(eq(invites.email, email)).run();
+/** The pending invites to an unconfirmed address stay, because they may be for someone else. */
+function deleteRowsAddressedTo({ database }: Write, { email, isEmailConfirmed }: UserRow): void {
+  if (!email) return;
+  if (isEmailConfirmed) database.delete(queuedMail).where(eq(queuedMail.to, email)).run();
+  const isDeletable = isEmailConfirmed ? undefined : ne(invites.status, 'pending');
+  database
+    .delete(invites)
+    .where(and(eq(invites.email, email), isDeletable))
+    .run();
 }
 
 /** Erases the user's personal data. The user row stays, as the author of what they wrote. */
@@ -55,9 +62,7 @@ export function eraseAccount(write: Write, userId: string): void {
   recordDeletedAccountSessions(write, userId);
   revokeCredentials(write, userId);
   write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
-  const { email, isEmailConfirmed } = getUser(write, userId);
-  // The invites to an unconfirmed address may be meant for someone else.
-  if (email && isEmailConfirmed) deleteRowsAddressedTo(write, email);
+  deleteRowsAddressedTo(write, getUser(write, userId));
   updateUser(write, userId, {
     name: DELETED_USER_NAME,
     email: null,

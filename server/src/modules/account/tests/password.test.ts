@@ -45,7 +45,12 @@ test('a change revokes the reset links', async () => {
 test('a change cancels the unsent e-mail of a reset link', async () => {
   const mailTransport = { send: () => Promise.reject(new Error('SMTP is unavailable')) };
   const { server, user, post } = await setUpAccount({ mailTransport });
-  const listQueuedMail = () => server.context.database.select().from(queuedMail).all();
+  const listQueuedMail = () =>
+    server.context.database
+      .select()
+      .from(queuedMail)
+      .all()
+      .filter(({ subject }) => subject.startsWith('Reset'));
   await post('/auth/forgot-password', { email: credentials.email }).expect(204);
   expect(listQueuedMail()).toHaveLength(1);
 

@@ -71,7 +71,8 @@ test('a refused password does not consume the token', async () => {
 test('opening the page and checking the token do not consume it', async () => {
   const { get, post, token, reset } = await setUpReset();
   await get(`/reset-password/${token}`).expect(200);
-  await post('/auth/reset-password/check', { token }).expect(200, { email: credentials.email });
+  const { body } = await post('/auth/reset-password/check', { token }).expect(200);
+  expect(body.email).toBe(credentials.email);
   expect((await reset()).status).toBe(200);
 });
 

@@ -65,7 +65,9 @@ test('concurrent sign-ins check at most 10 passwords', async () => {
 });
 
 test('sign-ups from one IP address are limited to a fifth of RATE_LIMIT_PER_MINUTE', async () => {
-  const { post } = await setUpAccount({ environment: { RATE_LIMIT_PER_MINUTE: '110' } });
+  const { post } = await setUpAccount({
+    environment: { RATE_LIMIT_PER_MINUTE: '110', SIGN_UP_LIMIT_PER_HOUR: '100' },
+  });
   const signUp = index =>
     post('/auth/signup', { ...credentials, email: `${index}@example.com`, name: 'Sam Lee' });
   await repeatRequest(21, signUp, 201);
