@@ -39,9 +39,10 @@ export const browserFileStore: FileStore = {
     await delMany(paths, store);
   },
 
-  async download({ url, headers, path, signal, onProgress }) {
+  async download({ url, headers, path, signal, onProgress, verifyContent }) {
     const response = await fetch(url, { headers, signal });
-    if (response.status !== 200) return { status: response.status, body: await response.text() };
+    const reply = { status: response.status, body: '', getHeader: (name: string) => response.headers.get(name) };
+    if (reply.status !== 200) return { ...reply, body: await response.text() };
     const totalBytes = Number(response.headers.get('Content-Length') ?? Infinity);
     let receivedBytes = 0;
     const progress = new TransformStream<Uint8Array, Uint8Array>({
@@ -51,11 +52,10 @@ export const browserFileStore: FileStore = {
         controller.enqueue(chunk);
       },
     });
-    await writeBlob(
-      path,
-      await new Response(response.body?.pipeThrough(progress), response).blob(),
-    );
-    return { status: 200, body: '' };
+    const blob = await new Response(response.body?.pipeThrough(progress), response).blob();
+    verifyContent(reply, blob.size);
+    await writeBlob(path, blob);
+    return reply;
   },
 
   async upload(request) {

@@ -41,7 +41,11 @@ export class MemorySecretStore {
   }
 }
 
-/** Keeps files as buffers, and transfers them with the global `fetch`. */
+function createReply(response, body) {
+  return { status: response.status, body, getHeader: name => response.headers.get(name) };
+}
+
+/** Stores files as buffers, and transfers them with the global `fetch`. */
 export class MemoryFileStore {
   files = new Map();
   /** Picked files by URI, as the system holds them before `importFile`. */
@@ -63,11 +67,13 @@ export class MemoryFileStore {
     }
   }
 
-  async download({ url, headers, path, signal }) {
+  async download({ url, headers, path, signal, verifyContent }) {
     const response = await fetch(url, { headers, signal });
-    if (response.status !== 200) return { status: response.status, body: await response.text() };
-    this.files.set(path, Buffer.from(await response.arrayBuffer()));
-    return { status: 200, body: '' };
+    if (response.status !== 200) return createReply(response, await response.text());
+    const content = Buffer.from(await response.arrayBuffer());
+    verifyContent(createReply(response, ''), content.length);
+    this.files.set(path, content);
+    return createReply(response, '');
   }
 
   async upload({ url, headers, path, fields, signal }) {
@@ -75,7 +81,7 @@ export class MemoryFileStore {
     for (const [name, value] of Object.entries(fields)) body.append(name, value);
     body.append('file', new Blob([this.files.get(path)]), 'file');
     const response = await fetch(url, { method: 'POST', headers, body, signal });
-    return { status: response.status, body: await response.text() };
+    return createReply(response, await response.text());
   }
 }
 

@@ -1,3 +1,4 @@
+import { SERVER_HEADERS } from '../../dev/testing/serverReplies';
 import { fillField, findCheckbox, openProject, pressButton, pressRow } from '../support/actions';
 import {
   acceptInvite,
@@ -66,7 +67,7 @@ test('states of the invite list', async ({ createUser, openPhone }) => {
       { status: 'expired' },
     ];
     const items = json.items.map((invite, index) => ({ ...invite, ...states[index] }));
-    await route.fulfill({ json: { items } });
+    await route.fulfill({ headers: SERVER_HEADERS, json: { items } });
   });
   for (const localPart of ['alexandra.vandenberg-castellanos', 'lee', 'sam'])
     await createInvite(pro, project, `${localPart}@example.com`);

@@ -7,6 +7,7 @@ import {
   openProject,
   pressButton,
 } from '../support/actions';
+import { SERVER_HEADERS } from '../../dev/testing/serverReplies';
 import { createPdf, createPhoto } from '../support/files';
 import { goOffline, goOnline } from '../support/network';
 import {
@@ -196,7 +197,7 @@ test('running and failed upload', async ({ createUser, openPhone }) => {
   await pressButton(page, 'Post');
   await expect.poll(() => heldRoutes.length).toBe(1);
   await captureScreen(page, 'posts-uploading');
-  await heldRoutes[0].fulfill({ status: 400 });
+  await heldRoutes[0].fulfill({ headers: SERVER_HEADERS, status: 400 });
   await expect(findButton(page, 'Upload failed – retry')).toBeVisible();
   await captureScreen(page, 'posts-upload-failed');
 });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { SERVER_HEADERS } from '../../dev/testing/serverReplies';
 import { chooseFiles, findButton, findText, openProject, pressButton } from './actions';
 import { test as base } from './fixtures';
 import { createStaffedProject } from './projects';
@@ -67,5 +68,5 @@ export async function listFileNames(user, project) {
 export function failRequests(page, urlPattern, status) {
   const userMessage = 'Something went wrong. Please try again.';
   const json = { error: { code: 'injected', message: `Injected status ${status}`, userMessage } };
-  return page.route(urlPattern, route => route.fulfill({ status, json }));
+  return page.route(urlPattern, route => route.fulfill({ headers: SERVER_HEADERS, status, json }));
 }

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { SERVER_HEADERS } from '../../dev/testing/serverReplies';
 import { findText } from './actions';
 
 /**
@@ -8,7 +9,7 @@ import { findText } from './actions';
 export async function provokeRenderError(page) {
   await page.route('**/projects', async route => {
     const { items } = await (await route.fetch()).json();
-    await route.fulfill({ json: { items: items.map(item => ({ ...item, firstMembers: null })) } });
+    await route.fulfill({ headers: SERVER_HEADERS, json: { items: items.map(item => ({ ...item, firstMembers: null })) } });
   });
   await page.reload();
   await expect(findText(page, 'Something went wrong')).toBeVisible();

@@ -6,6 +6,7 @@ import { createErrorHandler } from './http/errorHandler.js';
 import { createNotFoundError } from './http/errors.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
+import { addVersionHeader } from './http/version.js';
 import { authenticateAccessToken } from './modules/auth/sessions.js';
 import { routes } from './routes.js';
 
@@ -18,6 +19,7 @@ export function createApp(context: Context): Express {
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
+  app.use(addVersionHeader);
   app.use(helmet());
   // Files are excluded: their Content-Length drives the app's progress bars and Range requests.
   app.use(compression({ filter: (_request, response) => isJsonReply(response) }));

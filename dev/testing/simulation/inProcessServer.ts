@@ -75,8 +75,8 @@ export class InProcessServer {
     process.once('exit', () => rmSync(this.dataDirectory, { recursive: true, force: true }));
   }
 
-  /** `headers` has lower-case names. Resolves `{ status, body }` with the body as text. */
-  handleRequest({ method, url, headers, body = '' }): Promise<{ status: number; body: string }> {
+  /** `headers` has lower-case names. Resolves `{ status, headers, body }` with the body as text. */
+  handleRequest({ method, url, headers, body = '' }) {
     const socket = Object.assign(new EventEmitter(), {
       readable: true,
       remoteAddress: '127.0.0.1',
@@ -87,7 +87,7 @@ export class InProcessServer {
     request.push(null);
     const response = new ServerResponse(request);
     return new Promise(resolve => {
-      response.end = chunk => resolve({ status: response.statusCode, body: String(chunk ?? '') });
+      response.end = chunk => resolve({ status: response.statusCode, headers: { ...response.getHeaders() }, body: String(chunk ?? '') });
       this.app(request, response);
     });
   }

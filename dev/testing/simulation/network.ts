@@ -1,4 +1,8 @@
-const PROXY_STATUSES = [500, 502, 503, 504, 429];
+import { SERVER_HEADERS } from '../serverReplies';
+
+const ERROR_STATUSES = [500, 503, 429];
+/** The statuses with which a Wi-Fi login page or a proxy answers in place of the server. */
+const FOREIGN_STATUSES = [200, 302, 401, 403, 502];
 const LATE_REQUEST_DELAY_MS = 40_000;
 
 /** What can happen to one request. A `stall` leaves the phone waiting instead of failing at once. */
@@ -11,6 +15,7 @@ export const faults = [
   'errorAfterCommit',
   'delayRequest',
   'delayReply',
+  'foreignReply',
 ] as const;
 
 /** Carries the phones' requests to the server in virtual time, and injects faults. */
@@ -42,11 +47,12 @@ export class Network {
     for (const phone of this.world.phones) phone.socket?.sever();
   }
 
-  sendRequest(phone, request, signal): Promise<{ status: number; body: string }> {
+  sendRequest(phone, request, signal) {
     const { scheduler } = this.world;
     const url = request.url.replace(/limit=\d+/, `limit=${this.pageSize}`);
     const name = `${request.method} ${url}`;
     const { fault, status } = this.drawFault(phone, name);
+    const errorReply = { status, headers: SERVER_HEADERS, body: '' };
     this.requests.push({ phone, name });
     return new Promise((resolve, reject) => {
       const fail = () => reject(new TypeError('Network request failed'));
@@ -56,7 +62,8 @@ export class Network {
       if (fault === 'stallRequest') return;
       const deliver = async () => {
         if (fault === 'dropRequest' || !this.isServerUp) return fail();
-        if (fault === 'errorBeforeCommit') return resolve({ status, body: '' });
+        if (fault === 'errorBeforeCommit') return resolve(errorReply);
+        if (fault === 'foreignReply') return resolve({ status, body: '<h1>Guest Wi-Fi</h1>' });
         const reply = await this.world.serveRequest(phone.user, { ...request, url });
         const { serverEpoch } = this;
         scheduler.setTimeout(
@@ -64,7 +71,7 @@ export class Network {
             if (fault === 'stallReply' || phone.linkState === 'stalled') return;
             const isLost = phone.linkState === 'down' || serverEpoch !== this.serverEpoch;
             if (fault === 'dropReply' || isLost) fail();
-            else resolve(fault === 'errorAfterCommit' ? { status, body: '' } : reply);
+            else resolve(fault === 'errorAfterCommit' ? errorReply : reply);
           },
           fault === 'delayReply' ? 3000 : this.drawLatency(),
         );
@@ -84,8 +91,9 @@ export class Network {
     if (index >= 0) return this.scriptedFaults.splice(index, 1)[0];
     // Writes are few and matter most, so they fail more often than reads.
     const probability = this.faultProbability * (name.startsWith('GET') ? 1 : 6);
-    return random.isChosen(probability)
-      ? { fault: random.pickItem([...faults]), status: random.pickItem(PROXY_STATUSES) }
-      : {};
+    if (!random.isChosen(probability)) return {};
+    const fault = random.pickItem([...faults]);
+    const statuses = fault === 'foreignReply' ? FOREIGN_STATUSES : ERROR_STATUSES;
+    return { fault, status: random.pickItem(statuses) };
   }
 }

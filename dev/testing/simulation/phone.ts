@@ -17,6 +17,8 @@ export class Phone {
   readonly files = new MemoryFileStore();
   /** `down` is airplane mode. `stalled` passes nothing while the system reports a connection. */
   linkState: 'up' | 'down' | 'stalled' = 'up';
+  /** The time that an upload spends in progress before it reaches the network. */
+  uploadDurationMs = 0;
   killCount = 0;
   sync: SyncClient;
   socket: SimulatedSocket;
@@ -112,7 +114,7 @@ export class Phone {
     };
   }
 
-  private uploadFile({ url, path, fields, headers, signal }) {
+  private async uploadFile({ url, path, fields, headers, signal, onProgress }) {
     const content = this.files.files.get(path);
     if (!content) this.world.auditor.report(`The queued file "${fields.fileName}" is missing`);
     const { body, contentType } = encodeMultipart(fields, content);
@@ -126,6 +128,12 @@ export class Phone {
       },
       body,
     };
-    return this.world.network.sendRequest(this, request, signal);
+    const { scheduler, network } = this.world;
+    for (let elapsedMs = 0; elapsedMs < this.uploadDurationMs; elapsedMs += 1000) {
+      onProgress(elapsedMs / this.uploadDurationMs);
+      await scheduler.sleep(1000);
+    }
+    const reply = await network.sendRequest(this, request, signal);
+    return { ...reply, getHeader: name => new Headers(reply.headers).get(name) };
   }
 }

@@ -1,5 +1,6 @@
 // React Native's own implementation of the fetch classes.
 import { Headers, Request, Response } from 'whatwg-fetch';
+import { FetchXmlHttpRequest } from '../fetchXmlHttpRequest';
 import { Auditor } from './auditor';
 import { Network } from './network';
 import { Phone } from './phone';
@@ -37,7 +38,7 @@ export class World {
   /** Starts the phones and runs `scenario` with virtual timers, seeded jitter and this network. */
   async run(scenario: () => Promise<void>): Promise<void> {
     const { setTimeout, clearTimeout } = this.scheduler;
-    const globals = { setTimeout, clearTimeout, fetch: this.fetch, Headers, Request, Response };
+    const globals = { setTimeout, clearTimeout, fetch: this.fetch, Headers, Request, Response, XMLHttpRequest: FetchXmlHttpRequest };
     const originals = Object.keys(globals).map(name => [name, globalThis[name]]);
     const originalRandom = Math.random;
     Object.assign(globalThis, globals);
@@ -96,7 +97,7 @@ export class World {
 
   private readonly fetch = async (request, { signal }) => {
     const phone = this.phones.find(({ serverUrl }) => request.url.startsWith(`${serverUrl}/`));
-    const { status, body } = await this.network.sendRequest(
+    const { status, headers, body } = await this.network.sendRequest(
       phone,
       {
         method: request.method,
@@ -106,6 +107,6 @@ export class World {
       },
       signal,
     );
-    return new Response(body, { status });
+    return new Response(body, { status, headers });
   };
 }

@@ -1,10 +1,11 @@
 import * as polyfill from 'whatwg-fetch';
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
+import { SERVER_HEADERS } from '../../../dev/testing/serverReplies';
 import { unwrapReply } from '../../shared/api/client';
 import { AccessTokens } from '../../shared/api/accessTokens';
 import { Transport } from '../../shared/sync/transport';
 
-// React Native's fetch is this polyfill over XMLHttpRequest. Node's and the browser's differ from it.
+// React Native's fetch classes are this polyfill. Node's and the browser's differ from it.
 const { fetch, Headers, Request, Response } = polyfill;
 Object.assign(global, { fetch, Headers, Request, Response });
 
@@ -15,7 +16,7 @@ function mockXmlHttpRequest(...replies) {
     headers = {};
     open() {}
     abort() {}
-    getAllResponseHeaders = () => '';
+    getResponseHeader = name => SERVER_HEADERS[name];
     setRequestHeader(name, value) {
       this.headers[name.toLowerCase()] = value;
     }

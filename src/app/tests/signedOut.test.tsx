@@ -1,5 +1,6 @@
 import { launchApp, WAIT_OPTIONS } from './launchApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createServerResponse } from '../../../dev/testing/serverReplies';
 import { colorScheme } from 'nativewind';
 import * as signInScreenHook from '../../features/auth/hooks/useSignInScreen';
 import { getSessionManager } from '../../shared/session/sessionManager';
@@ -51,7 +52,7 @@ test('signing in opens the projects, and signing out returns to Sign in', async 
   const session = { user, accessToken: 'access', refreshToken: 'refresh' };
   launchApp();
   const signInButton = await findButton('Sign in');
-  jest.spyOn(global, 'fetch').mockResolvedValueOnce(new Response(JSON.stringify(session)));
+  jest.spyOn(global, 'fetch').mockResolvedValueOnce(createServerResponse(session));
 
   fireEvent.changeText(screen.getByLabelText('E-mail'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');

@@ -1,5 +1,5 @@
 import { unwrapReply, type Api } from './client';
-import { hasStatus } from './errors';
+import { CredentialError, hasStatus } from './errors';
 
 interface AccessTokenOptions {
   publicApi: Api;
@@ -39,7 +39,10 @@ export class AccessTokens {
   private async refreshToken(): Promise<string> {
     const { publicApi, readRefreshToken, onSessionExpired } = this.options;
     try {
-      const body = { refreshToken: await readRefreshToken() };
+      const refreshToken = await readRefreshToken().catch((cause: unknown) => {
+        throw new CredentialError('Reading the refresh token failed', { cause });
+      });
+      const body = { refreshToken };
       this.token = (await unwrapReply(publicApi.POST('/auth/refresh', { body }))).accessToken;
       return this.token;
     } catch (error) {

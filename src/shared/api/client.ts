@@ -1,7 +1,9 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { ApiError } from './errors';
 import type { paths } from './generated/schema';
+import { assertServerReply } from './serverVersion';
 import { Timeout } from './timeout';
+import { sendXmlHttpRequest } from './xmlHttpRequest';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -13,18 +15,31 @@ interface RequestOptions {
   signals?: AbortSignal[];
 }
 
-/** Sends a request and reads its body. Throws NetworkError on a failure or after the timeout. */
+/**
+ * Sends a request and reads its body. Throws NetworkError on a failure, for a reply that is not the
+ * server's, or after `timeoutMs` without progress.
+ */
 export async function sendRequest(
   request: Request,
   { timeoutMs = REQUEST_TIMEOUT_MS, signals = [request.signal] }: RequestOptions = {},
 ): Promise<Response> {
+  const { method, url } = request;
   const timeout = new Timeout(timeoutMs, signals);
+  const headers: Record<string, string> = {};
+  request.headers.forEach((value: string, name: string) => (headers[name] = value));
   try {
-    const response = await fetch(request, { signal: timeout.signal });
-    const body = await response.text();
-    return new Response(body || null, { status: response.status });
+    const reply = await sendXmlHttpRequest({
+      method,
+      url,
+      headers,
+      body: (await request.text()) || null,
+      signal: timeout.signal,
+      onDownloadProgress: () => timeout.restart(timeoutMs),
+    });
+    assertServerReply(reply);
+    return new Response(reply.body || null, { status: reply.status });
   } catch (error) {
-    throw timeout.describeFailure(`${request.method} ${request.url}`, error);
+    throw timeout.createRequestError(`${method} ${url}`, error);
   } finally {
     timeout.dispose();
   }

@@ -12,19 +12,34 @@ export class UserFacingError extends Error {
   }
 }
 
-/** The server did not answer, or the connection stalled. */
+/** The server did not answer, the connection stalled, or something else answered in its place. */
 export class NetworkError extends UserFacingError {
-  constructor(message: string) {
-    super(message, 'This needs a connection. Check your signal and try again.');
+  constructor(
+    message: string,
+    userMessage = 'This needs a connection. Check your signal and try again.',
+  ) {
+    super(message, userMessage);
   }
 }
+
+/** The server's API is newer than this app supports. As without a connection, nothing is lost. */
+export class UpdateRequiredError extends NetworkError {
+  constructor(serverVersion: string) {
+    super(
+      `The app does not support server version ${serverVersion}`,
+      'Update Kingpost to continue. Your work is saved on this phone.',
+    );
+  }
+}
+
+/** The refresh token cannot be read for now, as while the phone is locked after a restart. */
+export class CredentialError extends Error {}
 
 /** The caller aborted the request. */
 export class CancellationError extends Error {}
 
 /** The server answered with an error status. */
 export class ApiError extends UserFacingError {
-  /** Undefined when a proxy answered instead of the server. */
   readonly code: string | undefined;
   readonly field: string | undefined;
 

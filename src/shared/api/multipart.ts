@@ -1,4 +1,5 @@
 import type { TransferReply, UploadRequest } from '../ports/fileStore';
+import { sendXmlHttpRequest } from './xmlHttpRequest';
 
 /** Posts `form` after adding the request's fields and then the file part. */
 export function postMultipart(
@@ -8,15 +9,5 @@ export function postMultipart(
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   appendFile(form);
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.open('POST', url);
-    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    request.upload.onprogress = event => onProgress(event.loaded / event.total);
-    request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = () => reject(new Error(`POST ${url} failed`));
-    request.onabort = () => reject(new Error(`POST ${url} was aborted`));
-    signal.addEventListener('abort', () => request.abort());
-    request.send(form);
-  });
+  return sendXmlHttpRequest({ method: 'POST', url, headers, body: form, signal, onUploadProgress: onProgress });
 }

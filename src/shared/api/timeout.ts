@@ -22,9 +22,10 @@ export class Timeout {
   }
 
   /** Returns the error to throw for a request that failed with `cause`. */
-  describeFailure(requestName: string, cause: unknown): Error {
-    return this.isCancelled()
-      ? new CancellationError(`${requestName} was cancelled`)
+  createRequestError(requestName: string, cause: unknown): Error {
+    if (this.isCancelled()) return new CancellationError(`${requestName} was cancelled`);
+    return cause instanceof NetworkError
+      ? cause
       : new NetworkError(`${requestName} failed: ${String(cause)}`);
   }
 

@@ -47,7 +47,7 @@ export const nativeFileStore: FileStore = {
 
   remove: path => removeIfPresent(resolvePath(path)),
 
-  async download({ url, headers, path, signal, onProgress }) {
+  async download({ url, headers, path, signal, onProgress, verifyContent }) {
     const targetPath = resolvePath(path);
     const partialPath = `${targetPath}.partial`;
     await createParentDirectory(targetPath);
@@ -58,11 +58,14 @@ export const nativeFileStore: FileStore = {
     );
     signal.addEventListener('abort', () => void task.cancel());
     try {
-      const { status } = (await task).info();
-      if (status !== 200) return { status, body: await readFile(partialPath) };
+      const info = (await task).info();
+      const replyHeaders = new Headers(info.headers as Record<string, string>);
+      const reply = { status: info.status, body: '', getHeader: (name: string) => replyHeaders.get(name) };
+      if (reply.status !== 200) return { ...reply, body: await readFile(partialPath) };
+      verifyContent(reply, (await stat(partialPath)).size);
       await removeIfPresent(targetPath);
       await moveFile(partialPath, targetPath);
-      return { status, body: '' };
+      return reply;
     } finally {
       await removeIfPresent(partialPath);
     }

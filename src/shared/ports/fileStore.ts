@@ -21,8 +21,15 @@ export interface UploadRequest extends TransferRequest {
   fields: Record<string, string>;
 }
 
+export interface DownloadRequest extends TransferRequest {
+  /** Throws if the `sizeBytes` received bytes of a reply with status 200 must not become the file. */
+  verifyContent: (reply: TransferReply, sizeBytes: number) => void;
+}
+
 export interface TransferReply {
   status: number;
+  /** `name` is case-insensitive. */
+  getHeader(name: string): string | null;
   /** Empty for a successful download. */
   body: string;
 }
@@ -35,7 +42,7 @@ export interface FileStore {
   getUri(path: string): Promise<string | null>;
   /** Removes a file, or a directory with its content. An absent path is not an error. */
   remove(path: string): Promise<void>;
-  /** Creates the file only for a complete reply with status 200. */
-  download(request: TransferRequest): Promise<TransferReply>;
+  /** Creates the file only for a complete reply with status 200 that passes `verifyContent`. */
+  download(request: DownloadRequest): Promise<TransferReply>;
   upload(request: UploadRequest): Promise<TransferReply>;
 }

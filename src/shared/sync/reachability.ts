@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createApi, sendRequest, type Api } from '../api/client';
+import { UpdateRequiredError } from '../api/errors';
+import { logError } from '../logging/logError';
 import { RetryTimer } from './retryTimer';
 
 const PROBE_TIMEOUT_MS = 8000;
@@ -9,7 +11,7 @@ const PROBE_TIMEOUT_MS = 8000;
  * so that one bad request among good ones does not toggle the state.
  */
 export class Reachability {
-  readonly store = createStore(() => ({ isOffline: false }));
+  readonly store = createStore(() => ({ isOffline: false, isUpdateRequired: false }));
   private readonly api: Api;
   private readonly retryTimer = new RetryTimer(() => void this.probe());
   private activeProbe: Promise<boolean> | undefined;
@@ -32,7 +34,7 @@ export class Reachability {
   recordReply(): void {
     this.replyCount++;
     this.retryTimer.reset();
-    if (this.isOffline) this.store.setState({ isOffline: false });
+    if (this.isOffline) this.store.setState({ isOffline: false, isUpdateRequired: false });
   }
 
   /** Goes offline, and probes with backoff until the server replies. */
@@ -50,7 +52,10 @@ export class Reachability {
 
   private async sendProbe(): Promise<boolean> {
     const previousReplyCount = this.replyCount;
-    const reply = await this.api.GET('/health').catch(() => undefined);
+    const reply = await this.api.GET('/health').catch((error: unknown) => {
+      if (error instanceof UpdateRequiredError) this.store.setState({ isOffline: true, isUpdateRequired: true });
+      logError('reachability.probe', error);
+    });
     this.activeProbe = undefined;
     if (reply?.response.ok) this.recordReply();
     // A reply to another request is newer evidence than this failure.

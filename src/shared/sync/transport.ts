@@ -1,6 +1,7 @@
 import type { AccessTokens } from '../api/accessTokens';
 import { createApi, REQUEST_TIMEOUT_MS, sendRequest, type Api } from '../api/client';
-import { ApiError, CancellationError } from '../api/errors';
+import { ApiError, CancellationError, NetworkError } from '../api/errors';
+import { assertServerReply } from '../api/serverVersion';
 import { Timeout } from '../api/timeout';
 import type { TransferReply, TransferRequest } from '../ports/fileStore';
 import type { CoreServices } from '../ports/services';
@@ -23,11 +24,16 @@ export interface TransferOptions {
 }
 
 function parseErrorBody(body: string): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    return undefined;
-  }
+  return body ? JSON.parse(body) : undefined;
+}
+
+/** A connection that closes early can end a download without an error. */
+function verifyContent(reply: TransferReply, sizeBytes: number): void {
+  assertServerReply(reply);
+  // The Content-Length of a reply that a proxy compressed is not the size of the file.
+  const expectedSize = !reply.getHeader('Content-Encoding') && reply.getHeader('Content-Length');
+  if (expectedSize && Number(expectedSize) !== sizeBytes)
+    throw new NetworkError(`The download has ${sizeBytes} bytes instead of ${expectedSize}`);
 }
 
 /** A wrong password also answers 401, and a repeat would count against the limit of attempts. */
@@ -60,7 +66,7 @@ export class Transport {
   }
 
   download(options: TransferOptions): Promise<void> {
-    return this.transfer(options, request => this.services.files.download(request));
+    return this.transfer(options, request => this.services.files.download({ ...request, verifyContent }));
   }
 
   upload(options: TransferOptions & { fields: Record<string, string> }): Promise<void> {
@@ -89,12 +95,11 @@ export class Transport {
     if (this.lifetime.signal.aborted) throw new CancellationError('The transport is stopped');
     try {
       const reply = await this.tokens.sendAuthorized(sendAttempt, isTokenRejected);
-      // A proxy answers with a 5xx status for a server that it cannot reach.
       if (reply.status < 500) this.reachability.recordReply();
       else void this.reachability.probe();
       return reply;
     } catch (error) {
-      if (!(error instanceof CancellationError)) void this.reachability.probe();
+      if (error instanceof NetworkError) void this.reachability.probe();
       throw error;
     }
   }
@@ -120,7 +125,7 @@ export class Transport {
     ]);
     try {
       if (timeout.signal.aborted) throw new Error('The signal was aborted before the transfer');
-      return await run({
+      const reply = await run({
         url: this.services.serverUrl + route,
         path,
         headers: { ...headers, Authorization: authorization },
@@ -130,8 +135,10 @@ export class Transport {
           onProgress?.(fraction);
         },
       });
+      assertServerReply(reply);
+      return reply;
     } catch (error) {
-      throw timeout.describeFailure(`The transfer of "${path}"`, error);
+      throw timeout.createRequestError(`The transfer of "${path}"`, error);
     } finally {
       timeout.dispose();
     }
