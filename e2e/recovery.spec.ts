@@ -1,6 +1,6 @@
 import { findButton, pressButton, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { provokeRenderError } from './support/recovery';
+import { triggerRenderError } from './support/recovery';
 
 test('signing out from the recovery screen erases the data that fails to render', async ({
   createUser,
@@ -9,7 +9,7 @@ test('signing out from the recovery screen erases the data that fails to render'
   const pro = await createUser('Dana Reyes');
   await pro.createProject('Oak St Remodel');
   const page = await openPhone(pro);
-  await provokeRenderError(page);
+  await triggerRenderError(page);
 
   await pressButton(page, 'Still stuck? Sign out');
   await signIn(page, pro);

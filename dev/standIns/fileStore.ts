@@ -41,7 +41,11 @@ export const browserFileStore: FileStore = {
 
   async download({ url, headers, path, signal, onProgress, verifyContent }) {
     const response = await fetch(url, { headers, signal });
-    const reply = { status: response.status, body: '', getHeader: (name: string) => response.headers.get(name) };
+    const reply = {
+      status: response.status,
+      body: '',
+      getHeader: (name: string) => response.headers.get(name),
+    };
     if (reply.status !== 200) return { ...reply, body: await response.text() };
     const totalBytes = Number(response.headers.get('Content-Length') ?? Infinity);
     let receivedBytes = 0;

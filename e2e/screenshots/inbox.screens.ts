@@ -63,7 +63,9 @@ test('empty inbox and the longest names', async ({ createUser, openPhone }) => {
 
 test('inbox that fails to load', async ({ createUser, openPhone }) => {
   const page = await openPhone();
-  await page.route('**/notifications?*', route => route.fulfill({ headers: SERVER_HEADERS, status: 500 }));
+  await page.route('**/notifications?*', route =>
+    route.fulfill({ headers: SERVER_HEADERS, status: 500 }),
+  );
   await signIn(page, await createUser('Sam Lee'));
   await openInbox(page);
   await expect(findText(page, "Couldn't load this")).toBeVisible();

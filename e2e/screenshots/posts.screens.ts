@@ -188,16 +188,16 @@ test('refused post and archived thread', async ({ createUser, openPhone }) => {
 test('running and failed upload', async ({ createUser, openPhone }) => {
   const { project, team } = await createStaffedProject(createUser);
   const page = await openFeed(openPhone, team, project);
-  const heldRoutes = [];
-  await page.route('**/media', route => heldRoutes.push(route));
+  const stalledRoutes = [];
+  await page.route('**/media', route => stalledRoutes.push(route));
   await pressButton(page, 'New post');
   await chooseFiles(page, () => pressButton(page, 'Library'), [createPhoto('bath-tile')]);
   await expect(findText(page, '1 of 10')).toBeVisible();
   await chooseLabels(page, 'Bath', 'Plumbing');
   await pressButton(page, 'Post');
-  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expect.poll(() => stalledRoutes.length).toBe(1);
   await captureScreen(page, 'posts-uploading');
-  await heldRoutes[0].fulfill({ headers: SERVER_HEADERS, status: 400 });
+  await stalledRoutes[0].fulfill({ headers: SERVER_HEADERS, status: 400 });
   await expect(findButton(page, 'Upload failed – retry')).toBeVisible();
   await captureScreen(page, 'posts-upload-failed');
 });

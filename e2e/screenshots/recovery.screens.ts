@@ -1,10 +1,10 @@
 // React logs the render error, which the screenshots' own `test` would count as a failure.
 import { test } from '../support/fixtures';
-import { provokeRenderError } from '../support/recovery';
+import { triggerRenderError } from '../support/recovery';
 import { captureScreen, demoUsers } from './capture';
 
 test('recovery from a render error', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
-  await provokeRenderError(page);
+  await triggerRenderError(page);
   await captureScreen(page, 'recovery');
 });

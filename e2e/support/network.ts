@@ -26,13 +26,13 @@ export async function goOnline(page) {
  * function that ends the stall, which fails the held requests.
  */
 export async function stallRequests(page) {
-  const heldRoutes = [];
+  const stalledRoutes = [];
   let isStalled = true;
   await page
     .context()
-    .route(isApiRequest, route => (isStalled ? heldRoutes.push(route) : route.fallback()));
+    .route(isApiRequest, route => (isStalled ? stalledRoutes.push(route) : route.fallback()));
   return async function endStall() {
     isStalled = false;
-    await Promise.allSettled(heldRoutes.map(route => route.abort()));
+    await Promise.allSettled(stalledRoutes.map(route => route.abort()));
   };
 }

@@ -1,4 +1,5 @@
-import { isAttachmentUpload } from '../../../src/shared/sync/operations';
+import { getParentId, isAttachmentUpload } from '../../../src/shared/sync/operations';
+import { findBlockedIds } from '../../../src/shared/sync/sendOrder';
 
 const TABLES = ['posts', 'tasks', 'comments', 'media'];
 const SELECT_SHARED_IDS = TABLES.map(
@@ -29,12 +30,20 @@ export class Auditor {
 
   watchOutbox(phone): void {
     phone.sync.outbox.store.subscribe(({ operations }) => {
+      const blockedIds = findBlockedIds(operations);
       for (const operation of operations) {
+        const { type, projectId, rowId } = operation.change;
         const record = this.operationRecords.get(operation.id) ?? {
           index: this.operationRecords.size,
           isOrdered: !isAttachmentUpload(operation),
+          // The sequences within which the order must hold: a thread, and a project's posts.
+          sequenceIds: [
+            getParentId(operation) ?? rowId,
+            ...(type === 'post.create' ? [projectId] : []),
+          ],
         };
-        // The queue continues past a failed or discarded operation.
+        // The queue continues past a failed, discarded or blocked operation.
+        if (blockedIds.has(operation.id)) record.isOrdered = false;
         if (!['waiting', 'acknowledged'].includes(operation.state)) record.isOrdered = false;
         this.operationRecords.set(operation.id, record);
       }

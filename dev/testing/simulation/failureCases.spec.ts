@@ -11,7 +11,7 @@ testScenario('a retry after a lost reply makes one post and one notification', a
   given.network.scriptFault(POST_CREATION, 'dropReply');
 
   await crew.enqueue(post);
-  await given.settle();
+  await given.runUntilIdle();
 
   const inbox = (await world.callServer(pro.user, 'GET', '/notifications')).body.items;
   assert.equal(given.listRequests(crew, POST_CREATION).length, 2);
@@ -48,7 +48,7 @@ testScenario('a comment on a deleted post does not hold up the post behind it', 
   await given.callAsOwner('DELETE', `/posts/${parent.id}`);
 
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual(
     crew.operations.map(({ state, userMessage, change }) => [state, userMessage, change.body.text]),
@@ -65,7 +65,7 @@ testScenario("a task's completion waits behind its creation, which gets one 503"
   await crew.enqueue(given.createChange('task.create', taskId, { title: 'Order the valve' }));
   await given.scheduler.advance(300);
   await crew.enqueue(given.createChange('task.update', taskId, { status: 'done' }));
-  await given.settle();
+  await given.runUntilIdle();
 
   const writes = given.listRequests(crew, /^(POST|PATCH) .*\/tasks/);
   assert.deepEqual(
@@ -88,7 +88,7 @@ testScenario('a post and its photo arrive once after temporary files are cleared
   crew.files.temporaryFiles.clear();
   await crew.restartApp();
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   const posts = await given.findServerRows('posts', post.rowId);
   const files = await given.findServerRows('media', photo.rowId);
@@ -101,13 +101,13 @@ testScenario('a post and its photo arrive once after temporary files are cleared
 testScenario('a post deleted while a phone is offline stays gone after a restart', async given => {
   const { crew } = given;
   const post = await given.createServerPost('Old plan');
-  await given.settle();
+  await given.runUntilIdle();
   crew.setLinkState('down');
   await given.callAsOwner('DELETE', `/posts/${post.id}`);
   assert.equal((await given.findPhoneRows(crew, 'posts', post.id)).length, 1);
 
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
   assert.deepEqual(await given.findPhoneRows(crew, 'posts', post.id), []);
 
   crew.setLinkState('down');
@@ -124,7 +124,7 @@ testScenario("an offline status change keeps another person's due date", async g
   await given.scheduler.advance(5000);
 
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   for (const phone of [crew, pro]) {
     const [{ status, dueDate }] = await given.findPhoneRows(phone, 'tasks', task.id);
@@ -142,7 +142,7 @@ testScenario('six large projects load around a read limit and a corrupt value', 
     projectIds.push(project.id);
     crew.sync.puller.openProject(project.id);
   }
-  await given.settle();
+  await given.runUntilIdle();
   crew.setLinkState('down');
   const post = given.createPostChange('Queued');
   await crew.enqueue(post);
@@ -157,9 +157,9 @@ testScenario('six large projects load around a read limit and a corrupt value', 
     [post],
   );
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
   for (const projectId of projectIds) await crew.listRows(projectId, 'posts');
-  await given.settle();
+  await given.runUntilIdle();
 
   for (const projectId of projectIds)
     assert.equal((await crew.listRows(projectId, 'posts')).length, 1000);
@@ -170,10 +170,10 @@ testScenario('the socket rejoins after its token expires and the server restarts
   const { crew, world } = given;
   world.expireAccessTokens();
   world.restartServer(5000);
-  await given.settle();
+  await given.runUntilIdle();
 
   const post = await given.createServerPost('Drywall arrives at 8');
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.equal((await given.findPhoneRows(crew, 'posts', post.id)).length, 1);
 });

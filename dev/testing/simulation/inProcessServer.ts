@@ -13,7 +13,7 @@ import { insertRow } from '../../../server/src/modules/sync/rows';
 import { acceptConnections } from '../../../server/src/realtime/connections';
 import { DiskBlobStore } from '../../../server/src/storage/blobStore';
 
-const START_TIME_MS = Date.parse('2027-03-01T18:00:00Z');
+export const START_TIME_MS = Date.parse('2027-03-01T18:00:00Z');
 
 /** Defers removals, so that the blobs of every backup stay available. */
 class BackedUpBlobStore extends DiskBlobStore {
@@ -79,6 +79,7 @@ export class InProcessServer {
   handleRequest({ method, url, headers, body = '' }) {
     const socket = Object.assign(new EventEmitter(), {
       readable: true,
+      setTimeout() {},
       remoteAddress: '127.0.0.1',
     });
     const request = Object.assign(new IncomingMessage(socket), { method, url, complete: true });
@@ -87,7 +88,12 @@ export class InProcessServer {
     request.push(null);
     const response = new ServerResponse(request);
     return new Promise(resolve => {
-      response.end = chunk => resolve({ status: response.statusCode, headers: { ...response.getHeaders() }, body: String(chunk ?? '') });
+      response.end = chunk =>
+        resolve({
+          status: response.statusCode,
+          headers: { ...response.getHeaders() },
+          body: String(chunk ?? ''),
+        });
       this.app(request, response);
     });
   }
@@ -120,7 +126,7 @@ export class InProcessServer {
     };
     runWrite(this.context, null, write => {
       for (let index = 0; index < postCount; index++)
-        insertRow(write, 'posts', { ...fields, id: randomUUID() });
+        insertRow(write, 'posts', { ...fields, id: randomUUID(), performedAt: write.now });
     });
   }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { collections } from '../../../src/shared/sync/collectionDefinitions';
 import { storagePaths } from '../../../src/shared/sync/keys';
 import { isRejected } from '../../../src/shared/sync/operations';
+import { findBlockedIds } from '../../../src/shared/sync/sendOrder';
 import { MARKER_PATTERN } from './intents';
 
 function assertUnique(values: string[], description: string): void {
@@ -20,39 +21,49 @@ export function assertExactlyOnce({ auditor, phones }, intents): void {
     currentWrites.flatMap(write => [...new Set(write.body.match(MARKER_PATTERN))]),
     'texts',
   );
-  const keptText = JSON.stringify([
+  const remainingText = JSON.stringify([
     auditor.appliedWrites.map(write => write.body),
     phones.map(phone => phone.operations),
   ]);
-  const lostMarkers = intents.listExpectedMarkers().filter(marker => !keptText.includes(marker));
+  const lostMarkers = intents
+    .listExpectedMarkers()
+    .filter(marker => !remainingText.includes(marker));
   assert.deepEqual(lostMarkers, [], `These texts are lost: ${lostMarkers}`);
 }
 
-/** The server first applied each phone's operations in the order in which they were saved. */
+/** The server first applied a phone's posts, and its changes to one thread, in the saved order. */
 export function assertInOrder({ auditor, phones }): void {
   for (const { user } of phones) {
     const keys = auditor.appliedWrites.filter(write => write.user === user).map(({ key }) => key);
-    const indexes = [...new Set(keys)]
+    const records = [...new Set(keys)]
       .map(key => auditor.operationRecords.get(key))
-      .flatMap(record => (record?.isOrdered ? [record.index] : []));
-    const expectedIndexes = indexes.toSorted((first, second) => first - second);
-    assert.deepEqual(indexes, expectedIndexes, `The writes of ${user.name} arrived out of order`);
+      .filter(record => record?.isOrdered);
+    for (const sequenceId of new Set(records.flatMap(record => record.sequenceIds))) {
+      const indexes = records
+        .filter(record => record.sequenceIds.includes(sequenceId))
+        .map(record => record.index);
+      const expectedIndexes = indexes.toSorted((first, second) => first - second);
+      assert.deepEqual(indexes, expectedIndexes, `The writes of ${user.name} arrived out of order`);
+    }
   }
 }
 
 export function assertNothingWaits({ user, operations, sync }): void {
-  const waiting = operations.filter(({ state }) => state === 'waiting' || state === 'discarded');
+  const blockedIds = findBlockedIds(operations);
+  const waiting = operations.filter(
+    ({ id, state }) => (state === 'waiting' && !blockedIds.has(id)) || state === 'discarded',
+  );
   assert.deepEqual(waiting, [], `The outbox of ${user.name} is stuck`);
   if (!operations.some(isRejected))
     assert.deepEqual(operations, [], `The outbox of ${user.name} is not empty`);
   assert.equal(sync.transport.reachability.isOffline, false, `${user.name} is still offline`);
 }
 
-/** Returns what the phone must hold: the server's answers for every project that it keeps. */
+/** Returns what the phone must hold: the server's answers for every project that it caches. */
 export async function readServerView(phone) {
   const { world, user, storage } = phone;
   const projects = (await world.callServer(user, 'GET', '/projects')).body.items;
-  const keptProjects = [];
+  const cachedProjects = [];
   for (const { id } of world.projects) {
     const prefix = storagePaths.projectCache(user.id, id);
     const isStored = [...storage.entries.keys()].some(key => key.startsWith(prefix));
@@ -62,17 +73,17 @@ export async function readServerView(phone) {
     const rows = {};
     for (const name of collections) rows[name] = await world.listServerRows(user, id, name);
     const members = (await world.callServer(user, 'GET', `/projects/${id}/members`)).body;
-    keptProjects.push({ id, role, members, rows });
+    cachedProjects.push({ id, role, members, rows });
   }
-  return { projects, keptProjects };
+  return { projects, cachedProjects };
 }
 
-export async function assertPhoneShows(phone, { projects, keptProjects }): Promise<void> {
+export async function assertPhoneShows(phone, { projects, cachedProjects }): Promise<void> {
   const { cache } = phone.sync;
   const readValue = async source => (await phone.world.scheduler.waitFor(source.load())).value;
   const sortRows = rows => rows.toSorted((first, second) => first.id.localeCompare(second.id));
   assert.deepEqual(await readValue(cache.projects), projects);
-  for (const { id, role, members, rows } of keptProjects) {
+  for (const { id, role, members, rows } of cachedProjects) {
     const sources = cache.getProjectSources(id);
     assert.equal((await readValue(sources.project))?.role, role);
     assert.deepEqual(await readValue(sources.members), members);

@@ -44,7 +44,7 @@ export class Network {
   stopServer(): void {
     this.isServerUp = false;
     this.serverEpoch++;
-    for (const phone of this.world.phones) phone.socket?.sever();
+    for (const phone of this.world.phones) phone.socket?.dropConnection();
   }
 
   sendRequest(phone, request, signal) {

@@ -10,11 +10,11 @@ testScenario('an edit of a refused post replaces it and sends it again', async g
   const post = given.createPostChange('Budget', { visibility: 'team' });
   const comment = given.createCommentChange(post.rowId, 'And one more thing');
   await client.enqueue(post, comment);
-  await given.settle();
+  await given.runUntilIdle();
   assert.deepEqual(getStates(client), ['failed', 'failed']);
 
   await client.enqueue(given.createChange('post.update', post.rowId, { visibility: 'everyone' }));
-  await given.settle();
+  await given.runUntilIdle();
 
   const [{ text, commentCount }] = await given.findServerRows('posts', post.rowId);
   assert.deepEqual([text, commentCount, client.operations], ['Budget', 1, []]);
@@ -29,7 +29,7 @@ testScenario('a post made team-only before it is sent never reaches a client', a
   const requestCount = given.listRequests(client, /./).length;
 
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.equal((await given.findServerRows('posts', post.rowId))[0].visibility, 'team');
   assert.equal(given.listRequests(client, /./).length, requestCount);
@@ -44,7 +44,7 @@ testScenario('deleting an unsent post cancels it with its comment and file', asy
 
   await crew.enqueue(given.createChange('post.delete', post.rowId, null));
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual([given.listRequests(crew, WRITE), crew.files.files.size], [[], 0]);
 });
@@ -59,7 +59,7 @@ testScenario('discarding a post that was committed deletes it', async given => {
 
   await given.scheduler.waitFor(crew.sync.discardOperation(crew.operations[0].id));
   assert.deepEqual(await given.findPhoneRows(crew, 'posts', post.rowId), []);
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual([await given.findServerRows('posts', post.rowId), crew.operations], [[], []]);
 });
@@ -71,7 +71,7 @@ testScenario('a request that arrives after its discard applies nothing', async g
   await given.scheduler.advance(1000);
 
   await given.scheduler.waitFor(crew.sync.discardOperation(crew.operations[0].id));
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.equal(given.listRequests(crew, POST_CREATION).length, 1);
   assert.deepEqual([world.auditor.appliedWrites, crew.operations], [[], []]);
@@ -84,11 +84,11 @@ testScenario('discarding a refused attachment sends its post without it', async 
   );
   const post = given.createPostChange('See attached', { mediaIds: [file.rowId] });
   await crew.enqueue(file, post);
-  await given.settle();
+  await given.runUntilIdle();
   assert.deepEqual(getStates(crew), ['failed', 'failed']);
 
   await given.scheduler.waitFor(crew.sync.discardOperation(crew.operations[0].id));
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual((await given.findServerRows('posts', post.rowId))[0].mediaIds, []);
 });
@@ -103,12 +103,12 @@ testScenario(
     for (let index = 0; index < 3; index++)
       given.network.scriptFault(/^POST \/media/, 'dropRequest');
     await crew.enqueue(file, post, laterPost);
-    await given.settle();
+    await given.runUntilIdle();
     assert.deepEqual(getStates(crew), ['failed', 'failed']);
     assert.equal((await given.findServerRows('posts', laterPost.rowId)).length, 1);
 
     await given.scheduler.waitFor(crew.sync.retryOperation(crew.operations[1].id));
-    await given.settle();
+    await given.runUntilIdle();
 
     assert.deepEqual((await given.findServerRows('posts', post.rowId))[0].mediaIds, [file.rowId]);
   },
@@ -134,9 +134,9 @@ testScenario('a comment on a deleted post keeps its file for a draft', async giv
     file,
     given.createCommentChange(parent.id, 'Late', { mediaIds: [file.rowId] }),
   );
-  await given.settle();
+  await given.runUntilIdle();
 
-  const discard = crew.sync.discardOperation(crew.operations[1].id, { isFileKept: true });
+  const discard = crew.sync.discardOperation(crew.operations[1].id, { shouldRetainFiles: true });
   await given.scheduler.waitFor(discard);
 
   assert.deepEqual([crew.operations, [...crew.files.files.keys()]], [[], [file.body.file.path]]);
@@ -148,7 +148,7 @@ testScenario("a queued deletion hides the post's comments and attachments", asyn
   const post = given.createPostChange('See attached', { mediaIds: [file.rowId] });
   const comment = given.createCommentChange(post.rowId, 'Also');
   await crew.enqueue(file, post, comment);
-  await given.settle();
+  await given.runUntilIdle();
   crew.setLinkState('down');
 
   await crew.enqueue(given.createChange('post.delete', post.rowId, null));
@@ -167,7 +167,7 @@ testScenario('an unreadable outbox entry is kept and the others are sent', async
 
   await crew.restartApp();
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.equal((await given.findServerRows('posts', post.rowId)).length, 1);
   assert.equal(crew.sync.outbox.store.getState().unreadableCount, 1);
@@ -182,7 +182,7 @@ testScenario('500 operations arrive in order', async given => {
   for (const phone of [given.pro, given.client]) phone.killApp();
 
   crew.setLinkState('up');
-  await given.settle();
+  await given.runUntilIdle();
 
   const posts = await world.listServerRows(crew.user, project.id, 'posts');
   assert.deepEqual(

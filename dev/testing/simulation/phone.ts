@@ -61,7 +61,7 @@ export class Phone {
   setLinkState(linkState: Phone['linkState']): void {
     const isChangeReported = linkState === 'down' || this.linkState === 'down';
     this.linkState = linkState;
-    if (linkState !== 'up') this.socket.sever(HEARTBEAT_TIMEOUT_MS);
+    if (linkState !== 'up') this.socket.dropConnection(HEARTBEAT_TIMEOUT_MS);
     if (isChangeReported) this.connectivityListener?.(linkState !== 'down');
   }
 

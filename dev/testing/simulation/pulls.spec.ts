@@ -14,7 +14,7 @@ testScenario('a start without changes loads no rows into memory', async given =>
   const { crew, project } = given;
 
   await crew.restartApp();
-  await given.settle();
+  await given.runUntilIdle();
 
   const { query } = crew.sync.cache.getProjectSources(project.id).collections.posts;
   assert.ok(given.listRequests(crew, /\/posts\?since/).length > 0);
@@ -26,11 +26,11 @@ testScenario('one new post among 20,000 rewrites one chunk and the manifest', as
   for (const phone of [given.pro, given.client]) phone.killApp();
   const fullProject = await given.callAsOwner('GET', `/projects/${project.id}`);
   world.server.insertPosts(fullProject, crew.user, 20_000, 'Framing is done');
-  await given.settle();
+  await given.runUntilIdle();
   const previousEntries = new Map(crew.storage.entries);
 
   await given.createServerPost('One more');
-  await given.settle();
+  await given.runUntilIdle();
 
   const changedKeys = listKeys(crew, '/posts/').filter(
     key => crew.storage.entries.get(key) !== previousEntries.get(key),
@@ -48,7 +48,7 @@ testScenario('a burst of events pulls the project list twice', async given => {
     await given.createServerPost(`Entry ${index}`);
     await given.scheduler.advance(50);
   }
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.equal(countListPulls() - initialCount, 2);
 });
@@ -65,7 +65,7 @@ testScenario(
 
     await given.scheduler.waitFor(crew.sync.puller.pullProject(id));
     const partialEntry = await loadEntry();
-    await given.settle();
+    await given.runUntilIdle();
 
     const entry = await loadEntry();
     assert.deepEqual([partialEntry.value.length, partialEntry.isComplete], [2, false]);
@@ -94,7 +94,7 @@ testScenario("a removal erases the project's rows, drafts and draft files", asyn
   crew.storage.entries.set(`drafts/${crew.user.id}/${project.id}/post`, JSON.stringify(draft));
 
   await given.callAsOwner('DELETE', `/projects/${project.id}/members/${crew.user.id}`);
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual(await crew.listRows(project.id, 'posts'), []);
   assert.deepEqual([listKeys(crew, project.id), crew.files.files.size], [[], 0]);
@@ -113,7 +113,7 @@ testScenario(
     assert.deepEqual(states, [true]);
     await given.scheduler.advance(120_000);
     crew.setLinkState('up');
-    await given.settle();
+    await given.runUntilIdle();
 
     assert.deepEqual(states, [true, false]);
     assert.equal((await given.findServerRows('posts', post.rowId)).length, 1);
@@ -127,7 +127,7 @@ testScenario('failed requests to a reachable server do not show as offline', asy
     given.network.scriptFault(/^POST .*\/posts$/, fault);
 
   await crew.enqueue(given.createPostChange('Third time lucky'));
-  await given.settle();
+  await given.runUntilIdle();
 
   assert.deepEqual([states, crew.operations], [[], []]);
 });

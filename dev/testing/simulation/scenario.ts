@@ -26,7 +26,7 @@ function createHelpers(world: World) {
     client: world.phones[2],
     createChange,
     callAsOwner,
-    settle: () => world.scheduler.runUntilIdle(),
+    runUntilIdle: () => world.scheduler.runUntilIdle(),
     createPostChange: (text: string, fields = {}) =>
       createChange('post.create', randomUUID(), { ...project.labels, text, ...fields }),
     createCommentChange: (parentId: string, text: string, fields = {}) =>

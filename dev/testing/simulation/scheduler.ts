@@ -1,6 +1,6 @@
 import { setImmediate as drainMicrotasks } from 'node:timers/promises';
 
-const SETTLE_TIMEOUT_MS = 15 * 60_000;
+const IDLE_TIMEOUT_MS = 15 * 60_000;
 
 /** Virtual time. Timers run one at a time, and time stands still while an async timer runs. */
 export class Scheduler {
@@ -32,12 +32,12 @@ export class Scheduler {
   }
 
   async runUntil(isDone: () => boolean): Promise<void> {
-    const deadlineMs = this.nowMs + SETTLE_TIMEOUT_MS;
+    const deadlineMs = this.nowMs + IDLE_TIMEOUT_MS;
     await drainMicrotasks();
     while (!isDone()) {
       if (this.timers.length === 0) throw new Error(`No timer is left, and ${isDone} is false`);
       if (this.nowMs > deadlineMs)
-        throw new Error(`${isDone} is false after ${SETTLE_TIMEOUT_MS} ms`);
+        throw new Error(`${isDone} is false after ${IDLE_TIMEOUT_MS} ms`);
       await this.runNextTimer();
     }
   }

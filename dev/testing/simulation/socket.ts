@@ -31,7 +31,7 @@ export class SimulatedSocket extends EventEmitter {
     scheduler.setTimeout(() => {
       if (this.connection !== connection) return;
       if (!network.isServerUp || this.phone.linkState !== 'up')
-        return this.sever(this.phone.linkState === 'stalled' ? HANDSHAKE_TIMEOUT_MS : 0);
+        return this.dropConnection(this.phone.linkState === 'stalled' ? HANDSHAKE_TIMEOUT_MS : 0);
       this.phone.world.server.acceptSocket(connection);
       this.options.auth(auth =>
         connection.emit('data', packetTypes.connect + JSON.stringify(auth)),
@@ -48,7 +48,7 @@ export class SimulatedSocket extends EventEmitter {
   }
 
   /** Ends the connection. The phone notices after `delayMs`, and loses the events until then. */
-  sever(delayMs = 0): void {
+  dropConnection(delayMs = 0): void {
     const { connection } = this;
     if (connection?.readyState !== 'open') return;
     connection.close();

@@ -2,6 +2,7 @@
 import { Headers, Request, Response } from 'whatwg-fetch';
 import { FetchXmlHttpRequest } from '../fetchXmlHttpRequest';
 import { Auditor } from './auditor';
+import { START_TIME_MS } from './inProcessServer';
 import { Network } from './network';
 import { Phone } from './phone';
 import { Random } from './random';
@@ -38,11 +39,21 @@ export class World {
   /** Starts the phones and runs `scenario` with virtual timers, seeded jitter and this network. */
   async run(scenario: () => Promise<void>): Promise<void> {
     const { setTimeout, clearTimeout } = this.scheduler;
-    const globals = { setTimeout, clearTimeout, fetch: this.fetch, Headers, Request, Response, XMLHttpRequest: FetchXmlHttpRequest };
+    const globals = {
+      setTimeout,
+      clearTimeout,
+      fetch: this.fetch,
+      Headers,
+      Request,
+      Response,
+      XMLHttpRequest: FetchXmlHttpRequest,
+    };
     const originals = Object.keys(globals).map(name => [name, globalThis[name]]);
     const originalRandom = Math.random;
+    const originalNow = Date.now;
     Object.assign(globalThis, globals);
     Math.random = this.random.nextFraction;
+    Date.now = () => START_TIME_MS + this.scheduler.nowMs;
     try {
       for (const phone of this.phones) await phone.startApp();
       await scenario();
@@ -51,6 +62,7 @@ export class World {
       await this.scheduler.advance(0);
       Object.assign(globalThis, Object.fromEntries(originals));
       Math.random = originalRandom;
+      Date.now = originalNow;
     }
   }
 

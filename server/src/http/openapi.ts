@@ -10,7 +10,6 @@ import { permissionTable } from '../policy.js';
 import { errorSchema } from './errors.js';
 import type { Route } from './route.js';
 import { idempotencyKeySchema } from './router.js';
-import { API_VERSION } from './version.js';
 
 function buildRequestBody({ body, multipartBody }: Route) {
   if (body) return { required: true, content: { 'application/json': { schema: body } } };
@@ -58,7 +57,7 @@ export function createOpenApiDocument(routes: Route[]) {
     openapi: '3.1.0',
     info: {
       title: 'Kingpost API',
-      version: API_VERSION,
+      version: '1.0.0',
       description: 'A write that repeats an Idempotency-Key answers 204 and applies nothing.',
     },
     components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },

@@ -40,7 +40,7 @@ export class AccessTokens {
     const { publicApi, readRefreshToken, onSessionExpired } = this.options;
     try {
       const refreshToken = await readRefreshToken().catch((cause: unknown) => {
-        throw new CredentialError('Reading the refresh token failed', { cause });
+        throw new CredentialError(`Reading the refresh token failed: ${String(cause)}`);
       });
       const body = { refreshToken };
       this.token = (await unwrapReply(publicApi.POST('/auth/refresh', { body }))).accessToken;

@@ -9,5 +9,12 @@ export function postMultipart(
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   appendFile(form);
-  return sendXmlHttpRequest({ method: 'POST', url, headers, body: form, signal, onUploadProgress: onProgress });
+  return sendXmlHttpRequest({
+    method: 'POST',
+    url,
+    headers,
+    body: form,
+    signal,
+    onUploadProgress: onProgress,
+  });
 }

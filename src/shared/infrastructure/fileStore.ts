@@ -60,7 +60,11 @@ export const nativeFileStore: FileStore = {
     try {
       const info = (await task).info();
       const replyHeaders = new Headers(info.headers as Record<string, string>);
-      const reply = { status: info.status, body: '', getHeader: (name: string) => replyHeaders.get(name) };
+      const reply = {
+        status: info.status,
+        body: '',
+        getHeader: (name: string) => replyHeaders.get(name),
+      };
       if (reply.status !== 200) return { ...reply, body: await readFile(partialPath) };
       verifyContent(reply, (await stat(partialPath)).size);
       await removeIfPresent(targetPath);

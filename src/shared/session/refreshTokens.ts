@@ -1,7 +1,8 @@
+import pLimit from 'p-limit';
 import { unwrapReply, type Api } from '../api/client';
+import { logError, logRejection } from '../logging/logError';
 import type { CoreServices } from '../ports/services';
 import { createSingleFlight } from '../sync/singleFlight';
-import { Mutex } from './mutex';
 
 interface StoredTokens {
   activeToken?: string;
@@ -11,11 +12,11 @@ interface StoredTokens {
 
 const NO_TOKENS: StoredTokens = { retiredTokens: [] };
 
-/** Keeps refresh tokens in secure storage until the server confirms their revocation. */
+/** Holds refresh tokens in secure storage until the server confirms their revocation. */
 export class RefreshTokens {
   /** Never rejects. After a failure it runs again when the network returns. */
   readonly revokeRetiredTokens = createSingleFlight(() => this.sendRevocations());
-  private readonly mutex = new Mutex();
+  private readonly runExclusively = pLimit(1);
   private unsubscribeFromConnectivity: (() => void) | undefined;
 
   constructor(
@@ -29,9 +30,10 @@ export class RefreshTokens {
 
   /** Stores the token of a new session, and retires the previous one. */
   activateToken(token: string): Promise<void> {
-    return this.mutex.runExclusively(async () => {
+    return this.runExclusively(async () => {
       // An entry that can no longer be decrypted must not prevent signing in.
-      const { activeToken, retiredTokens } = await this.readTokens().catch(() => NO_TOKENS);
+      const { activeToken, retiredTokens } =
+        (await this.readTokens().catch(logRejection('session.readTokens'))) ?? NO_TOKENS;
       await this.writeTokens({
         activeToken: token,
         retiredTokens: [...retiredTokens, activeToken].filter(
@@ -42,14 +44,14 @@ export class RefreshTokens {
   }
 
   retireActiveToken(): Promise<void> {
-    return this.mutex.runExclusively(async () => {
+    return this.runExclusively(async () => {
       const { activeToken, retiredTokens } = await this.readTokens();
       if (activeToken) await this.writeTokens({ retiredTokens: [...retiredTokens, activeToken] });
     });
   }
 
   private removeRetiredToken(token: string): Promise<void> {
-    return this.mutex.runExclusively(async () => {
+    return this.runExclusively(async () => {
       const { activeToken, retiredTokens } = await this.readTokens();
       await this.writeTokens({
         activeToken,
@@ -66,7 +68,8 @@ export class RefreshTokens {
       }
       this.unsubscribeFromConnectivity?.();
       this.unsubscribeFromConnectivity = undefined;
-    } catch {
+    } catch (error) {
+      logError('session.revoke', error);
       this.unsubscribeFromConnectivity ??= this.services.connectivity.subscribe(isConnected => {
         if (isConnected) void this.revokeRetiredTokens();
       });

@@ -1,13 +1,14 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { AccessTokens } from '../api/accessTokens';
 import { createApi, type Api } from '../api/client';
 import type { Schemas, User } from '../api/types';
+import { logRejection } from '../logging/logError';
 import { readJson, removeByPrefix, writeJson } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
 import { storagePaths } from '../sync/keys';
 import { SyncClient } from '../sync/syncClient';
-import { Mutex } from './mutex';
 import { RefreshTokens } from './refreshTokens';
 
 const USER_KEY = 'session/user';
@@ -25,7 +26,7 @@ export class SessionManager {
   /** For the routes that need no access token. */
   readonly publicApi: Api;
   private readonly refreshTokens: RefreshTokens;
-  private readonly mutex = new Mutex();
+  private readonly runExclusively = pLimit(1);
   private activeSync: SyncClient | undefined;
   private restoration: Promise<void> | undefined;
 
@@ -57,7 +58,7 @@ export class SessionManager {
   }
 
   updateUser(user: User): Promise<void> {
-    return this.mutex.runExclusively(async () => {
+    return this.runExclusively(async () => {
       const state = this.store.getState();
       if (state.status !== 'signedIn' || state.user.id !== user.id) return;
       // Every screen reads the session, so a new object with equal fields would render them all.
@@ -88,7 +89,7 @@ export class SessionManager {
 
   /** Runs `transition`, and shows the signed-out state unless it leaves a session running. */
   private runTransition(transition: () => Promise<void>): Promise<void> {
-    return this.mutex.runExclusively(async () => {
+    return this.runExclusively(async () => {
       try {
         await transition();
       } finally {
@@ -103,7 +104,7 @@ export class SessionManager {
 
   /** An unreadable value counts as absent, so that it leads to Sign in and not to a stuck start. */
   private readStoredValue<Value>(key: string): Promise<Value | undefined> {
-    return readJson<Value>(this.services.storage, key).catch(() => undefined);
+    return readJson<Value>(this.services.storage, key).catch(logRejection('session.read'));
   }
 
   private async startSession(user: User, initialToken?: string): Promise<void> {
@@ -153,7 +154,7 @@ export class SessionManager {
   private async clearStoredSession(): Promise<void> {
     await this.services.storage.removeMany([USER_KEY]);
     // A token that stays in a failing keychain is retired at the next start or sign-in.
-    await this.refreshTokens.retireActiveToken().catch(() => undefined);
+    await this.refreshTokens.retireActiveToken().catch(logRejection('session.retireToken'));
   }
 }
 

@@ -98,12 +98,12 @@ export class Cache {
   }
 
   /**
-   * Cancels the project's pulls and erases its rows, files, drafts and sync tokens. Its sources
+   * Cancels the project's pulls and erases its rows, files and sync tokens. Its sources
    * stay, so that mounted hooks show a 404 now and the data again after a new invite.
    */
   async eraseProject(projectId: string): Promise<void> {
     const path = storagePaths.projectCache(this.userId, projectId);
-    const erasure = this.eraseDrafts(projectId).then(() => this.eraseStorage(path));
+    const erasure = this.eraseStorage(path);
     const sources = listSources(this.getProjectSources(projectId));
     for (const source of sources) source.clear(new ApiError(404, undefined), erasure);
     await erasure;
@@ -133,16 +133,6 @@ export class Cache {
   private async eraseStorage(path: string): Promise<void> {
     await this.services.files.remove(path);
     await removeByPrefix(this.services.storage, `${path}/`);
-  }
-
-  private async eraseDrafts(projectId: string): Promise<void> {
-    const { storage, files } = this.services;
-    const keys = await listKeys(storage, `${storagePaths.drafts(this.userId)}/${projectId}/`);
-    // Each editor defines the shape of its draft, so the files are found by their directory.
-    const filePathPattern = new RegExp(`${storagePaths.uploads(this.userId)}/[\\w.-]+`, 'g');
-    const drafts = Object.values(await storage.getMany(keys)).join();
-    for (const path of drafts.match(filePathPattern) ?? []) await files.remove(path);
-    await storage.removeMany(keys);
   }
 
   private async eraseMediaFiles(projectId: string, mediaIds: string[]): Promise<void> {

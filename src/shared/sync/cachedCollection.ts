@@ -1,8 +1,15 @@
 import { hasStatus } from '../api/errors';
+import { logError, logRejection } from '../logging/logError';
 import { readJson, removeByPrefix } from '../ports/keyValueStore';
-import { CachedSource, type Guard, type SourceOptions } from './cachedSource';
+import { CachedSource, type StepAwaiter, type SourceOptions } from './cachedSource';
 import { repackChunks } from './chunks';
-import { compareNewestFirst, mergeRows, type Collection, type Rows } from './collections';
+import {
+  CACHE_SCHEMA_VERSION,
+  compareNewestFirst,
+  mergeRows,
+  type Collection,
+  type Rows,
+} from './collections';
 
 const SMALL_PAGE_SIZE = 200;
 const LARGE_PAGE_SIZE = 1000;
@@ -30,6 +37,8 @@ interface CollectionOptions<Row> extends SourceOptions {
 }
 
 interface Manifest {
+  /** Absent in a cache of version 1.0.0. */
+  schemaVersion?: number;
   syncToken: string;
   chunkCount: number;
 }
@@ -51,55 +60,60 @@ export class CachedCollection<Row extends Rows[Collection]> extends CachedSource
 
   override clear(error: unknown, erasure: Promise<unknown>): void {
     super.clear(error, erasure);
-    this.forgetStoredState();
+    this.resetStoredState();
   }
 
   protected async readStoredValue(): Promise<Row[] | undefined> {
     const manifest = await this.getManifest();
-    if (!manifest) return undefined;
+    if (manifest?.schemaVersion !== CACHE_SCHEMA_VERSION) return undefined;
     try {
-      const keys = Array.from({ length: manifest.chunkCount }, (_, index) => this.getKey(index));
-      const values = await this.options.storage.getMany(keys);
-      // A missing chunk fails to parse.
-      this.chunks = keys.map(key => JSON.parse(values[key] ?? '') as Row[]);
+      this.chunks = await this.readChunks(manifest);
       return this.chunks.flat().sort(compareNewestFirst);
-    } catch {
+    } catch (error) {
+      logError('cache.read', error);
       this.isUnreadable = true;
       this.options.onUnreadable();
       return undefined;
     }
   }
 
-  protected async fetchAndStore(guard: Guard): Promise<void> {
+  protected async fetchAndStore(awaitStep: StepAwaiter): Promise<void> {
     // An interrupted pull continues at its cursor. It started before this call, so another follows.
-    if (this.partialPull) await this.pullPages(guard, SMALL_PAGE_SIZE);
-    await this.pullPages(guard, LARGE_PAGE_SIZE);
+    if (this.partialPull) await this.pullPages(awaitStep, SMALL_PAGE_SIZE);
+    await this.pullPages(awaitStep, LARGE_PAGE_SIZE);
   }
 
-  private async pullPages(guard: Guard, pageSize: number): Promise<void> {
+  private async pullPages(awaitStep: StepAwaiter, pageSize: number): Promise<void> {
     if (this.isUnreadable) {
-      await guard(removeByPrefix(this.options.storage, `${this.options.storageKey}/`));
-      this.forgetStoredState();
+      await awaitStep(removeByPrefix(this.options.storage, `${this.options.storageKey}/`));
+      this.resetStoredState();
     }
-    const manifest = await guard(this.getManifest());
-    const delta = await this.fetchAllPages(guard, manifest?.syncToken, pageSize);
+    const storedManifest = await awaitStep(this.getManifest());
+    const manifest =
+      storedManifest?.schemaVersion === CACHE_SCHEMA_VERSION ? storedManifest : undefined;
+    const delta = await this.fetchAllPages(awaitStep, manifest?.syncToken, pageSize);
     const { items, deletedIds, syncToken } = delta;
     const isWholeList = delta.isReset || !manifest;
     if (!isWholeList && items.length === 0 && deletedIds.length === 0) {
-      if (syncToken !== manifest.syncToken) await this.store(guard, { ...manifest, syncToken }, {});
+      if (syncToken !== manifest.syncToken)
+        await this.store(awaitStep, { ...manifest, syncToken }, {});
       return;
     }
 
-    const { value: rows = [] } = await guard(this.load());
-    if (this.isUnreadable) return this.pullPages(guard, pageSize);
-    const removedIds = isWholeList ? listIdsAbsentFrom(rows, items) : deletedIds;
+    const { value: rows = [] } = await awaitStep(this.load());
+    if (this.isUnreadable) return this.pullPages(awaitStep, pageSize);
+    const outdatedRows =
+      storedManifest && !manifest ? await awaitStep(this.removeOutdatedRows(storedManifest)) : [];
+    const removedIds = isWholeList
+      ? listIdsAbsentFrom([...rows, ...outdatedRows], items)
+      : deletedIds;
     if (removedIds.length > 0 && this.options.onRowsRemoved)
-      await guard(this.options.onRowsRemoved(removedIds));
+      await awaitStep(this.options.onRowsRemoved(removedIds));
     const previousChunks = manifest ? this.chunks : [];
     const { chunks, changedIndexes } = repackChunks(previousChunks, items, removedIds);
     await this.store(
-      guard,
-      { syncToken, chunkCount: chunks.length },
+      awaitStep,
+      { schemaVersion: CACHE_SCHEMA_VERSION, syncToken, chunkCount: chunks.length },
       Object.fromEntries(
         changedIndexes.map(index => [this.getKey(index), JSON.stringify(chunks[index])]),
       ),
@@ -109,27 +123,27 @@ export class CachedCollection<Row extends Rows[Collection]> extends CachedSource
   }
 
   private async fetchAllPages(
-    guard: Guard,
+    awaitStep: StepAwaiter,
     since: string | undefined,
     pageSize: number,
   ): Promise<Page<Row>> {
     const { fetchPage } = this.options;
-    let pull = this.partialPull ?? (await guard(fetchPage({ since, limit: SMALL_PAGE_SIZE })));
+    let pull = this.partialPull ?? (await awaitStep(fetchPage({ since, limit: SMALL_PAGE_SIZE })));
     while (pull.nextCursor) {
       this.partialPull = pull;
       if (!since) {
         // The first pull paints the newest rows while the older pages load.
-        await guard(this.load());
+        await awaitStep(this.load());
         this.publish({ value: pull.items });
       }
       try {
-        const page = await guard(fetchPage({ cursor: pull.nextCursor, limit: pageSize }));
+        const page = await awaitStep(fetchPage({ cursor: pull.nextCursor, limit: pageSize }));
         const { nextCursor, syncToken } = page;
         pull = { ...pull, items: pull.items.concat(page.items), nextCursor, syncToken };
       } catch (error) {
         if (!hasStatus(error, 409)) throw error;
         this.partialPull = undefined;
-        return this.fetchAllPages(guard, since, pageSize);
+        return this.fetchAllPages(awaitStep, since, pageSize);
       }
     }
     this.partialPull = undefined;
@@ -137,22 +151,40 @@ export class CachedCollection<Row extends Rows[Collection]> extends CachedSource
   }
 
   /** Stores the rows and their token in one call, so that neither is ever ahead of the other. */
-  private async store(guard: Guard, manifest: Manifest, chunkEntries: Record<string, string>) {
+  private async store(
+    awaitStep: StepAwaiter,
+    manifest: Manifest,
+    chunkEntries: Record<string, string>,
+  ) {
     const entries = { ...chunkEntries, [this.getKey('manifest')]: JSON.stringify(manifest) };
-    await guard(this.options.storage.setMany(entries));
+    await awaitStep(this.options.storage.setMany(entries));
     this.manifest = Promise.resolve(manifest);
+  }
+
+  private async readChunks({ chunkCount }: Manifest): Promise<Row[][]> {
+    const keys = Array.from({ length: chunkCount }, (_, index) => this.getKey(index));
+    const values = await this.options.storage.getMany(keys);
+    // A missing chunk fails to parse.
+    return keys.map(key => JSON.parse(values[key] ?? '') as Row[]);
+  }
+
+  /** Removes the rows of another schema version from storage, and returns them for their ids. */
+  private async removeOutdatedRows(manifest: Manifest): Promise<{ id: string }[]> {
+    const chunks = await this.readChunks(manifest).catch(logRejection('cache.read'));
+    await removeByPrefix(this.options.storage, `${this.options.storageKey}/`);
+    return chunks?.flat() ?? [];
   }
 
   /** An unreadable manifest counts as absent, and the next pull fetches everything. */
   private getManifest(): Promise<Manifest | undefined> {
     this.manifest ??= readJson<Manifest>(this.options.storage, this.getKey('manifest')).then(
       manifest => (manifest?.syncToken ? manifest : undefined),
-      () => undefined,
+      logRejection('cache.read'),
     );
     return this.manifest;
   }
 
-  private forgetStoredState(): void {
+  private resetStoredState(): void {
     this.manifest = Promise.resolve(undefined);
     this.chunks = [];
     this.isUnreadable = false;

@@ -5,7 +5,9 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { CancellationError } from '../api/errors';
+import { logRejection } from '../logging/logError';
 import { readJson, writeJson, type KeyValueStore } from '../ports/keyValueStore';
+import { CACHE_SCHEMA_VERSION } from './collections';
 import { createSingleFlight } from './singleFlight';
 
 export interface CacheEntry<Value> {
@@ -25,7 +27,7 @@ export interface SourceOptions {
 }
 
 /** Awaits a step of a pull, and throws if the source was erased or disposed in the meantime. */
-export type Guard = <Result>(step: Promise<Result>) => Promise<Result>;
+export type StepAwaiter = <Result>(step: Promise<Result>) => Promise<Result>;
 
 /** Server data that one TanStack query reads from storage, and that only `pull` writes. */
 export abstract class CachedSource<Value> {
@@ -34,17 +36,17 @@ export abstract class CachedSource<Value> {
   private erasure: Promise<unknown> = Promise.resolve();
   private isDisposed = false;
 
-  /** Settles with a pull that started after the call. */
+  /** Resolves or rejects with a pull that started after the call. */
   readonly pull = createSingleFlight(async () => {
     const { erasure } = this;
-    const guard: Guard = step =>
+    const awaitStep: StepAwaiter = step =>
       step.finally(() => {
         if (this.isDisposed || this.erasure !== erasure)
           throw new CancellationError(`The pull of "${this.options.storageKey}" was cancelled`);
       });
     try {
-      await guard(erasure);
-      await this.fetchAndStore(guard);
+      await awaitStep(erasure);
+      await this.fetchAndStore(awaitStep);
       await this.setError(null);
     } catch (error) {
       if (!(error instanceof CancellationError)) await this.setError(error);
@@ -75,7 +77,7 @@ export abstract class CachedSource<Value> {
 
   /** Cancels the running pull and shows `error` instead of the value. Pulls wait for `erasure`. */
   clear(error: unknown, erasure: Promise<unknown>): void {
-    this.erasure = erasure.catch(() => undefined);
+    this.erasure = erasure.catch(logRejection('cache.erase'));
     this.error = error;
     this.publish({ value: undefined, isComplete: false, error });
   }
@@ -87,7 +89,7 @@ export abstract class CachedSource<Value> {
 
   protected abstract readStoredValue(): Promise<Value | undefined>;
 
-  protected abstract fetchAndStore(guard: Guard): Promise<void>;
+  protected abstract fetchAndStore(awaitStep: StepAwaiter): Promise<void>;
 
   /** Updates the entry if it is in memory. */
   protected publish(changes: Partial<CacheEntry<Value>>): void {
@@ -123,18 +125,28 @@ export class CachedResource<Value> extends CachedSource<Value> {
     super(options);
   }
 
-  protected readStoredValue(): Promise<Value | undefined> {
-    // The next pull overwrites an unreadable value.
-    return readJson<Value>(this.options.storage, this.options.storageKey).catch(() => undefined);
+  protected async readStoredValue(): Promise<Value | undefined> {
+    const { storage, storageKey } = this.options;
+    // The next pull overwrites a value that is unreadable or has another schema version.
+    const stored = await readJson<{ schemaVersion?: number; value: Value }>(
+      storage,
+      storageKey,
+    ).catch(logRejection('cache.read'));
+    return stored?.schemaVersion === CACHE_SCHEMA_VERSION ? stored.value : undefined;
   }
 
-  protected async fetchAndStore(guard: Guard): Promise<void> {
-    const fetchedValue = await guard(this.fetchValue());
-    const previousValue = (await guard(this.load())).value;
-    // Unchanged parts keep their identity, so the components that show them do not render again.
+  protected async fetchAndStore(awaitStep: StepAwaiter): Promise<void> {
+    const fetchedValue = await awaitStep(this.fetchValue());
+    const previousValue = (await awaitStep(this.load())).value;
+    // Unchanged parts retain their identity, so the components that show them do not render again.
     const value = replaceEqualDeep(previousValue, fetchedValue);
     if (value === previousValue) return;
-    await guard(writeJson(this.options.storage, this.options.storageKey, value));
+    await awaitStep(
+      writeJson(this.options.storage, this.options.storageKey, {
+        schemaVersion: CACHE_SCHEMA_VERSION,
+        value,
+      }),
+    );
     this.publish({ value, isComplete: true });
   }
 }

@@ -17,13 +17,13 @@ export function repackChunks<Row extends { id: string }>(
   const changedIndexes = chunks.flatMap((chunk, index) =>
     index === chunks.length - 1 || chunk.some(row => replacedIds.has(row.id)) ? [index] : [],
   );
-  const keptRows = changedIndexes.flatMap(index =>
+  const unchangedRows = changedIndexes.flatMap(index =>
     chunks[index]!.filter(row => !replacedIds.has(row.id)),
   );
 
   const packedChunks: Row[][] = [];
   let chunkLength = Infinity;
-  for (const row of [...keptRows, ...changedRows]) {
+  for (const row of [...unchangedRows, ...changedRows]) {
     const rowLength = JSON.stringify(row).length;
     if (chunkLength + rowLength > MAX_CHUNK_LENGTH) {
       packedChunks.push([]);

@@ -1,6 +1,12 @@
 import type { Comment, Media, Post, Task } from '../api/types';
 import type { LocalFile } from '../ports/fileStore';
 
+/**
+ * Raise this when a cached row or resource gains, loses or changes a field. The phone then fetches
+ * them again. Files, read marks, drafts and the outbox are not affected.
+ */
+export const CACHE_SCHEMA_VERSION = 2;
+
 /** The unsent operation that a row shows. */
 export interface PendingState {
   state: 'waiting' | 'failed';

@@ -19,11 +19,11 @@ export function useCachedSource<Value>(source: CachedSource<Value>): CacheEntry<
   const entry = useQuery(source.query).data;
   const isMissing = entry !== undefined && entry.value === undefined && !entry.error;
   // Offline, no pull is about to deliver the value, so a skeleton would stay forever.
-  const isUnobtainable = useStore(
+  const isMissingOffline = useStore(
     useSync().transport.connection,
     ({ isOffline }) => isOffline && isMissing,
   );
-  return isUnobtainable ? OFFLINE_ENTRY : (entry ?? EMPTY_ENTRY);
+  return isMissingOffline ? OFFLINE_ENTRY : (entry ?? EMPTY_ENTRY);
 }
 
 function useOperations(projectId: string, collection: Collection, rowIds?: string[]) {
@@ -113,7 +113,7 @@ export function useIsOffline(): boolean {
 /** Returns the progress of an upload from 0 to 1, or undefined while it is not running. */
 export function useUploadProgress(operationId: string | undefined): number | undefined {
   return useStore(useSync().sender.progress, state =>
-    operationId && state.operationId === operationId ? state.fraction : undefined,
+    operationId ? state[operationId] : undefined,
   );
 }
 

@@ -1,3 +1,4 @@
+import type { LocalFile } from '../ports/fileStore';
 import { getHandler, type Change } from './changes';
 import { indexRows, type Collection, type Rows } from './collections';
 
@@ -15,7 +16,7 @@ export interface Operation {
    * - `waiting`: not yet accepted by the server. It is not sent after a rejected change to its item.
    * - `acknowledged`: accepted, and shown until a later pull is stored.
    * - `failed`: refused, or in need of a row whose creation failed.
-   * - `obsolete`: its item was deleted on the server.
+   * - `obsolete`: its item was deleted on the server, or it holds a draft.
    * - `discarded`: given up while in doubt, and waiting to be revoked on the server.
    */
   state: 'waiting' | 'acknowledged' | 'failed' | 'obsolete' | 'discarded';
@@ -28,6 +29,10 @@ export interface Operation {
   errorCode?: string;
   /** The post or task that the changed row belongs to, as the cache had it. */
   parentId?: string;
+  /** Set once the user has lost the project, whose name the cache then no longer has. */
+  projectName?: string;
+  /** Holds the content of a draft of a lost project. */
+  isDraft?: boolean;
   /** For a deletion, the comments and attachments that the server deletes with the row. */
   cascadedIds?: string[];
 }
@@ -43,6 +48,10 @@ export function isAttachmentUpload({ change }: Operation): boolean {
 /** Whether the operation waits for a decision of the user. */
 export function isRejected({ state }: Operation): boolean {
   return state === 'failed' || state === 'obsolete';
+}
+
+export function getLocalFile(change: Change): LocalFile | undefined {
+  return getHandler(change).getLocalFile?.(change.body);
 }
 
 export function getParentId({ change, parentId }: Operation): string | undefined {

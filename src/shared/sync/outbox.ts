@@ -1,10 +1,12 @@
+import pLimit from 'p-limit';
 import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
+import { logRejection } from '../logging/logError';
 import type { CoreServices } from '../ports/services';
-import { getHandler, type Change } from './changes';
-import { OUTBOX_FORMAT_VERSION, type Operation } from './operations';
+import type { Change } from './changes';
+import { getLocalFile, OUTBOX_FORMAT_VERSION, type Operation } from './operations';
 import { OutboxStorage } from './outboxStorage';
-import { appendOperation } from './queueEdits';
+import { appendOperation, replaceOperation } from './queueEdits';
 
 export interface OutboxState {
   operations: Operation[];
@@ -12,7 +14,8 @@ export interface OutboxState {
   unreadableCount: number;
 }
 
-export type NewOperation = Pick<Operation, 'change' | 'parentId' | 'cascadedIds'>;
+export type NewOperation = Pick<Operation, 'change' | 'parentId' | 'cascadedIds' | 'isDraft'> &
+  Partial<Pick<Operation, 'state'>>;
 
 /** Makes the sequence numbers follow the order of the array. */
 function renumberOperations(operations: Operation[]): Operation[] {
@@ -24,21 +27,19 @@ function renumberOperations(operations: Operation[]): Operation[] {
 }
 
 function listFilePaths(operations: Operation[]): string[] {
-  return operations.flatMap(
-    ({ change }) => getHandler(change).getLocalFile?.(change.body).path ?? [],
-  );
+  return operations.flatMap(({ change }) => getLocalFile(change)?.path ?? []);
 }
 
 /** One user's persisted queue of writes. Every mutation is stored before it becomes visible. */
 export class Outbox {
   readonly store = createStore<OutboxState>(() => ({ operations: [], unreadableCount: 0 }));
   private readonly storage: OutboxStorage;
-  private latestMutation: Promise<unknown> = Promise.resolve();
+  private readonly runExclusively = pLimit(1);
   private isLoaded = false;
 
   constructor(
     private readonly services: CoreServices,
-    private readonly userId: string,
+    readonly userId: string,
   ) {
     this.storage = new OutboxStorage(services.storage, userId);
   }
@@ -63,19 +64,27 @@ export class Outbox {
     );
   }
 
+  /** Replaces a failed operation in one transaction. */
+  replace(operationId: string, newOperations: NewOperation[]): Promise<void> {
+    return this.mutate(operations => {
+      // Renumbering gives each replacement the next sequence number after its predecessor.
+      const replacements = newOperations.map(fields => this.createOperation([], fields));
+      return renumberOperations(replaceOperation(operations, operationId, replacements));
+    });
+  }
+
   /** Removes the operations that have not changed since the caller read them. */
-  async remove(targets: Operation[], { isFileKept = false } = {}): Promise<void> {
+  async remove(targets: Operation[]): Promise<void> {
     if (targets.length === 0) return;
     const statesById = new Map(targets.map(({ id, state }) => [id, state]));
-    await this.mutate(
-      operations => operations.filter(({ id, state }) => statesById.get(id) !== state),
-      { isFileKept },
+    await this.mutate(operations =>
+      operations.filter(({ id, state }) => statesById.get(id) !== state),
     );
   }
 
   /** Replaces the queue with the result of `edit`, and removes the files that it no longer needs. */
-  mutate(edit: (operations: Operation[]) => Operation[], { isFileKept = false } = {}) {
-    const mutation = this.latestMutation.then(async () => {
+  mutate(edit: (operations: Operation[]) => Operation[], { shouldRetainFiles = false } = {}) {
+    return this.runExclusively(async () => {
       if (!this.isLoaded) this.store.setState(await this.storage.read());
       this.isLoaded = true;
       const previous = this.operations;
@@ -83,10 +92,8 @@ export class Outbox {
       if (operations === previous) return;
       await this.persistDifference(previous, operations);
       this.store.setState({ operations });
-      if (!isFileKept) await this.removeUnusedFiles(previous, operations);
+      if (!shouldRetainFiles) await this.removeUnusedFiles(previous, operations);
     });
-    this.latestMutation = mutation.catch(() => undefined);
-    return mutation;
   }
 
   private persistDifference(previous: Operation[], operations: Operation[]): Promise<void> {
@@ -102,12 +109,14 @@ export class Outbox {
     const usedPaths = new Set(listFilePaths(operations));
     for (const path of listFilePaths(previous)) {
       // The mutation is already stored, so a file that remains must not make it fail.
-      if (!usedPaths.has(path)) await this.services.files.remove(path).catch(() => undefined);
+      if (!usedPaths.has(path))
+        await this.services.files.remove(path).catch(logRejection('outbox.removeFile'));
     }
   }
 
   private createOperation(queue: Operation[], fields: NewOperation): Operation {
     return {
+      state: 'waiting',
       ...fields,
       formatVersion: OUTBOX_FORMAT_VERSION,
       id: generateUuid(),
@@ -116,7 +125,6 @@ export class Outbox {
       createdAt: new Date().toISOString(),
       // The JSON copy drops undefined fields, so the change reads the same after a restart.
       change: JSON.parse(JSON.stringify(fields.change)) as Change,
-      state: 'waiting',
       failureCount: 0,
     };
   }

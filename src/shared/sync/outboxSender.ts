@@ -1,17 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import { unwrapReply } from '../api/client';
-import { ApiError, getUserMessage, hasStatus, NetworkError } from '../api/errors';
-import { createDeletion, getHandler } from './changes';
 import {
-  collectDependents,
-  isCreation,
-  isRejected,
-  listRequiredIds,
-  type Operation,
-} from './operations';
+  ApiError,
+  CancellationError,
+  CredentialError,
+  getUserMessage,
+  NetworkError,
+} from '../api/errors';
+import { logError } from '../logging/logError';
+import { createDeletion, getHandler } from './changes';
+import { getLocalFile, isCreation, type Operation } from './operations';
 import type { Outbox } from './outbox';
-import { updateOperations } from './queueEdits';
+import { rejectOperation, updateOperations, type Rejection } from './queueEdits';
 import { RetryTimer } from './retryTimer';
+import {
+  findRejectedCreation,
+  getLane,
+  lanes,
+  listSendableOperations,
+  type Lane,
+} from './sendOrder';
 import { createSingleFlight } from './singleFlight';
 import type { Transport } from './transport';
 
@@ -23,63 +31,86 @@ function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
-function findNextOperation(operations: Operation[]): Operation | undefined {
-  return operations.find(({ state }) => state === 'waiting' || state === 'discarded');
+/** Whether every other request would fail with the same error now. */
+function affectsAllRequests(error: unknown): boolean {
+  if (error instanceof ApiError) return error.status === 401 || error.status === 429;
+  return error instanceof CredentialError || error instanceof CancellationError;
 }
 
-function findBlocker(operations: Operation[], operation: Operation): Operation | undefined {
-  const requiredIds = listRequiredIds(operation);
-  return operations.find(
-    other => isRejected(other) && isCreation(other) && requiredIds.includes(other.change.rowId),
-  );
+/** Finds the operation in the queue, unless the user discarded it during its request. */
+function findUnchanged(operations: Operation[], operation: Operation): Operation | undefined {
+  return operations.find(({ id, state }) => id === operation.id && state === operation.state);
 }
 
-/** Sends the outbox's operations in order. */
+/** Sends the outbox's operations, one at a time in each lane. `sendOrder.ts` decides their order. */
 export class OutboxSender {
-  /** The operation that is being sent, and the progress of its upload from 0 to 1. */
-  readonly progress = createStore<{ operationId?: string; fraction: number }>(() => ({
-    fraction: 0,
-  }));
+  /** The progress from 0 to 1 of each operation that is being sent, by id. */
+  readonly progress = createStore<Record<string, number>>(() => ({}));
   private readonly retryTimer = new RetryTimer(() => void this.flush());
+  private readonly laneDrains = lanes.map(lane => createSingleFlight(() => this.drainLane(lane)));
+  /** The operations that wait for `retryTimer`, while unrelated ones are sent. */
+  private readonly deferredIds = new Set<string>();
+  /** True while all operations wait for `retryTimer`. */
+  private isPaused = false;
   private isStopped = false;
-
-  /** Resolves when nothing is waiting, or when a retry is scheduled. */
-  readonly flush = createSingleFlight(async () => {
-    const { reachability } = this.transport;
-    try {
-      await this.outbox.load();
-      while (!this.isStopped && findNextOperation(this.outbox.operations)) {
-        // An operation that was never sent can still be edited or cancelled on the phone alone.
-        if (reachability.isOffline) return;
-        const operation = await this.claimNextOperation();
-        if (operation) await this.processOperation(operation);
-        this.retryTimer.reset();
-      }
-    } catch {
-      if (!this.isStopped) this.retryTimer.schedule();
-    }
-  });
 
   constructor(
     private readonly outbox: Outbox,
     private readonly transport: Transport,
-    private readonly onSettled: (projectId: string) => void,
+    private readonly onProcessed: (projectId: string) => void,
   ) {}
+
+  /** Resolves when no more operations can be sent now. It never rejects. */
+  async flush(): Promise<void> {
+    this.deferredIds.clear();
+    this.isPaused = false;
+    do await this.drainLanes();
+    while (lanes.some(lane => this.findNextOperation(this.outbox.operations, lane)));
+  }
 
   stop(): void {
     this.isStopped = true;
     this.retryTimer.reset();
   }
 
-  /** Stores that the next operation is in doubt and returns it, or fails it if it is blocked. */
-  private async claimNextOperation(): Promise<Operation | undefined> {
+  private drainLanes(): Promise<unknown> {
+    return Promise.all(this.laneDrains.map(drain => drain()));
+  }
+
+  private async drainLane(lane: Lane): Promise<void> {
+    try {
+      await this.outbox.load();
+      while (this.findNextOperation(this.outbox.operations, lane)) {
+        const operation = await this.claimNextOperation(lane);
+        if (operation) await this.processOperation(operation);
+        if (this.deferredIds.size === 0 && !this.isPaused) this.retryTimer.reset();
+        // An operation in another lane may have waited for this one.
+        void this.drainLanes();
+      }
+    } catch (error) {
+      logError('outbox.flush', error);
+      this.isPaused = true;
+      if (!this.isStopped) this.retryTimer.schedule();
+    }
+  }
+
+  private findNextOperation(operations: Operation[], lane: Lane): Operation | undefined {
+    // An operation that was never sent can still be edited or cancelled on the phone alone.
+    if (this.isStopped || this.isPaused || this.transport.reachability.isOffline) return undefined;
+    return listSendableOperations(operations).find(
+      operation => getLane(operation) === lane && !this.deferredIds.has(operation.id),
+    );
+  }
+
+  /** Stores that the next operation is in doubt and returns it, or fails it if it lacks a row. */
+  private async claimNextOperation(lane: Lane): Promise<Operation | undefined> {
     let claimed: Operation | undefined;
     await this.outbox.mutate(operations => {
-      const next = findNextOperation(operations);
+      const next = this.findNextOperation(operations, lane);
       if (!next) return operations;
-      const blocker = next.state === 'waiting' && findBlocker(operations, next);
-      if (blocker) {
-        const { state, userMessage } = blocker;
+      const creation = next.state === 'waiting' && findRejectedCreation(operations, next);
+      if (creation) {
+        const { state, userMessage } = creation;
         return updateOperations(operations, [next], { state, userMessage });
       }
       claimed = next;
@@ -93,19 +124,19 @@ export class OutboxSender {
   private async processOperation(operation: Operation): Promise<void> {
     const controller = new AbortController();
     const abortIfDiscarded = () => {
-      if (!this.findUnchanged(this.outbox.operations, operation)) controller.abort();
+      if (!findUnchanged(this.outbox.operations, operation)) controller.abort();
     };
     const unsubscribe = this.outbox.store.subscribe(abortIfDiscarded);
     abortIfDiscarded();
-    this.progress.setState({ operationId: operation.id, fraction: 0 });
+    this.progress.setState({ [operation.id]: 0 });
     try {
       if (operation.state === 'discarded') await this.revokeOperation(operation, controller.signal);
       else await this.sendOperation(operation, controller.signal);
     } finally {
       unsubscribe();
-      this.progress.setState({ operationId: undefined, fraction: 0 });
+      this.progress.setState(({ [operation.id]: _fraction, ...others }) => others, true);
     }
-    this.onSettled(operation.change.projectId);
+    if (!this.deferredIds.has(operation.id)) this.onProcessed(operation.change.projectId);
   }
 
   private async sendOperation(operation: Operation, signal: AbortSignal): Promise<void> {
@@ -115,7 +146,7 @@ export class OutboxSender {
       if (signal.aborted) return;
       return this.handleFailure(operation, error);
     }
-    await this.settle(operation, { state: 'acknowledged' });
+    await this.updateOperation(operation, { state: 'acknowledged' });
   }
 
   /**
@@ -128,21 +159,16 @@ export class OutboxSender {
       this.transport.api.PUT('/idempotency-keys/{key}', { params: { path: { key: id } }, signal }),
     );
     if (!isRecorded) return this.outbox.remove([operation]);
-    if (!isCreation(operation)) return this.settle(operation, { state: 'acknowledged' });
-    const deletion = createDeletion(change);
-    await this.sendChange({ ...operation, change: deletion }, `${id}/deletion`, signal).catch(
-      (error: unknown) => {
-        if (!isRefusal(error)) throw error;
-      },
-    );
-    await this.settle(operation, { state: 'acknowledged', change: deletion });
+    if (!isCreation(operation)) return this.updateOperation(operation, { state: 'acknowledged' });
+    const deletion = { ...operation, change: createDeletion(change) };
+    await this.sendChange(deletion, `${id}/deletion`, signal).catch((error: unknown) => {
+      if (!isRefusal(error)) throw error;
+    });
+    await this.updateOperation(operation, { state: 'acknowledged', change: deletion.change });
   }
 
-  private sendChange(
-    { change, createdAt }: Operation,
-    key: string,
-    signal: AbortSignal,
-  ): Promise<unknown> {
+  private sendChange(operation: Operation, key: string, signal: AbortSignal): Promise<unknown> {
+    const { id, change, createdAt } = operation;
     return getHandler(change).send(change.body, {
       projectId: change.projectId,
       rowId: change.rowId,
@@ -151,54 +177,60 @@ export class OutboxSender {
       transport: this.transport,
       headers: { 'Idempotency-Key': key },
       signal,
-      onProgress: fraction => this.progress.setState({ fraction }),
+      onProgress: fraction => this.progress.setState({ [id]: fraction }),
     });
   }
 
-  /** Moves the operation out of the `waiting` state, or rethrows an error that is worth a retry. */
+  /** Rejects or defers the operation, or rethrows an error that must pause every lane. */
   private async handleFailure(operation: Operation, error: unknown): Promise<void> {
-    const handler = getHandler(operation.change);
-    if (isRefusal(error)) {
-      const isGone = error.status === 410 || error.code === 'not_found';
-      if (isGone && handler.effect === 'delete')
-        return this.settle(operation, { state: 'acknowledged' });
-      const state = error.status === 410 ? 'obsolete' : 'failed';
-      return this.reject(operation, { state, userMessage: error.userMessage, isInDoubt: false });
-    }
-    const isUploadFault = handler.getLocalFile && !hasStatus(error, 429);
-    if (isUploadFault && (await this.transport.reachability.probe())) {
+    if (affectsAllRequests(error)) throw error;
+    if (isRefusal(error)) return this.handleRefusal(operation, error);
+    logError('outbox.send', error);
+    if (error instanceof NetworkError || error instanceof ApiError)
+      return this.handleInterruption(operation, error);
+    // A fault in the app's own code would repeat on every attempt.
+    await this.rejectOperation(operation, { state: 'failed', userMessage: getUserMessage(error) });
+  }
+
+  private handleRefusal(operation: Operation, { status, code, userMessage }: ApiError) {
+    const isGone = status === 410 || code === 'not_found';
+    if (isGone && getHandler(operation.change).effect === 'delete')
+      return this.updateOperation(operation, { state: 'acknowledged' });
+    const state = status === 410 ? 'obsolete' : 'failed';
+    return this.rejectOperation(operation, {
+      state,
+      userMessage,
+      errorCode: code,
+      isInDoubt: false,
+    });
+  }
+
+  private async handleInterruption(operation: Operation, error: NetworkError | ApiError) {
+    const isReachable = await this.transport.reachability.probe();
+    if (isReachable && getLocalFile(operation.change)) {
       const failureCount = operation.failureCount + 1;
       const userMessage =
-        error instanceof NetworkError ? INTERRUPTED_UPLOAD_MESSAGE : getUserMessage(error);
+        error instanceof ApiError ? error.userMessage : INTERRUPTED_UPLOAD_MESSAGE;
       if (failureCount >= MAX_UPLOAD_FAILURE_COUNT)
-        return this.reject(operation, { state: 'failed', userMessage });
-      await this.settle(operation, { failureCount });
+        return this.rejectOperation(operation, { state: 'failed', userMessage });
+      await this.updateOperation(operation, { failureCount });
     }
-    throw error;
+    this.deferredIds.add(operation.id);
+    if (!this.isStopped) this.retryTimer.schedule();
   }
 
-  /** Finds the operation in the queue, unless the user discarded it during its request. */
-  private findUnchanged(operations: Operation[], operation: Operation): Operation | undefined {
-    return operations.find(({ id, state }) => id === operation.id && state === operation.state);
-  }
-
-  private settle(operation: Operation, changes: Partial<Operation>): Promise<void> {
+  private updateOperation(operation: Operation, changes: Partial<Operation>): Promise<void> {
     return this.outbox.mutate(operations =>
-      this.findUnchanged(operations, operation)
+      findUnchanged(operations, operation)
         ? updateOperations(operations, [operation], changes)
         : operations,
     );
   }
 
-  /** Applies `changes` to the operation, and its state and message to its dependents. */
-  private reject(operation: Operation, changes: Partial<Operation>): Promise<void> {
-    const { state, userMessage } = changes;
+  private rejectOperation(operation: Operation, rejection: Rejection): Promise<void> {
     return this.outbox.mutate(operations => {
-      const current = this.findUnchanged(operations, operation);
-      if (!current) return operations;
-      const group = collectDependents(operations, current);
-      const rejected = updateOperations(operations, group, { state, userMessage });
-      return updateOperations(rejected, [current], changes);
+      const current = findUnchanged(operations, operation);
+      return current ? rejectOperation(operations, current, rejection) : operations;
     });
   }
 }

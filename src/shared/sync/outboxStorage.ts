@@ -1,3 +1,4 @@
+import { logError, logRejection } from '../logging/logError';
 import { listKeys, type KeyValueStore } from '../ports/keyValueStore';
 import { getHandler } from './changes';
 import { storagePaths } from './keys';
@@ -10,12 +11,13 @@ function parseOperation(text: string | null | undefined): Operation[] {
       operation.formatVersion === OUTBOX_FORMAT_VERSION &&
       getHandler(operation.change) !== undefined;
     return isSupported ? [operation] : [];
-  } catch {
+  } catch (error) {
+    logError('outbox.parse', error);
     return [];
   }
 }
 
-/** Keeps each operation under its own key, so that a change rewrites and a fault loses only one. */
+/** Stores each operation under its own key, so that a change rewrites and a fault loses only one. */
 export class OutboxStorage {
   private readonly prefix: string;
 
@@ -29,7 +31,10 @@ export class OutboxStorage {
   /** Unreadable entries are counted and stay in storage, where a later version may read them. */
   async read(): Promise<{ operations: Operation[]; unreadableCount: number }> {
     const keys = await listKeys(this.storage, this.prefix);
-    const values = await this.storage.getMany(keys).catch(() => this.readSeparately(keys));
+    const values = await this.storage.getMany(keys).catch((error: unknown) => {
+      logError('outbox.read', error);
+      return this.readSeparately(keys);
+    });
     const operations = keys.flatMap(key => parseOperation(values[key]));
     operations.sort((first, second) => first.sequence - second.sequence);
     return { operations, unreadableCount: keys.length - operations.length };
@@ -47,7 +52,7 @@ export class OutboxStorage {
   private async readSeparately(keys: string[]): Promise<Record<string, string | null>> {
     const values = {};
     for (const key of keys)
-      Object.assign(values, await this.storage.getMany([key]).catch(() => undefined));
+      Object.assign(values, await this.storage.getMany([key]).catch(logRejection('outbox.read')));
     return values;
   }
 

@@ -1,4 +1,6 @@
+import { throttle } from 'throttle-debounce';
 import { hasStatus } from '../api/errors';
+import { logError } from '../logging/logError';
 import type { Cache } from './cache';
 import { getHandler } from './changes';
 import { collections } from './collectionDefinitions';
@@ -7,7 +9,6 @@ import type { Outbox } from './outbox';
 import type { Resource } from './realtime';
 import { RetryTimer } from './retryTimer';
 import { createSingleFlight } from './singleFlight';
-import { Throttle } from './throttle';
 
 const ALL_RESOURCES: Resource[] = ['project', ...collections];
 
@@ -17,24 +18,24 @@ const LIST_PULL_INTERVAL_MS = 2000;
 /** Brings the cache up to date. Its methods never reject: a failure schedules a retry. */
 export class Puller {
   private readonly retryTimer = new RetryTimer(() => void this.pullAll());
-  private readonly listThrottle = new Throttle(
-    () => void this.pullProjectList(),
+  private readonly requestListPull = throttle(
     LIST_PULL_INTERVAL_MS,
+    () => void this.pullProjectList(),
   );
   private readonly openedProjectIds = new Set<string>();
   /** The projects that the user lost, until a pull of them starts again. */
   private readonly erasedProjectIds = new Set<string>();
-  private readonly keptProjectIds = new Set<string>();
+  private readonly cachedProjectIds = new Set<string>();
   private hasListedStoredProjects = false;
   private isStopped = false;
 
-  /** Pulls the project list and every project that is kept on this phone. */
+  /** Pulls the project list and every project that is cached. */
   readonly pullAll = createSingleFlight(async () => {
     const isSuccessful = await this.runPull(async () => {
       await this.refreshProjectList();
       const projectIds = new Set([
-        ...(await this.listKeptProjectIds()),
-        ...this.selectFinished(this.listAcknowledged()).map(({ change }) => change.projectId),
+        ...(await this.listCachedProjectIds()),
+        ...this.selectRemovable(this.listAcknowledged()).map(({ change }) => change.projectId),
       ]);
       await Promise.all([...projectIds].map(id => this.refreshProject(id, ALL_RESOURCES)));
     });
@@ -44,15 +45,16 @@ export class Puller {
   constructor(
     private readonly cache: Cache,
     private readonly outbox: Outbox,
+    private readonly eraseProject: (projectId: string) => Promise<void>,
   ) {}
 
   stop(): void {
     this.isStopped = true;
     this.retryTimer.reset();
-    this.listThrottle.cancel();
+    this.requestListPull.cancel();
   }
 
-  /** Starts keeping a project on this phone. */
+  /** Starts caching a project, and pulling it from now on. */
   openProject(projectId: string): void {
     if (this.openedProjectIds.has(projectId)) return;
     this.openedProjectIds.add(projectId);
@@ -64,14 +66,14 @@ export class Puller {
     return this.runPull(() => this.refreshProjectList());
   }
 
-  /** Pulls the list, and the changed resources of a project that is kept on this phone. */
+  /** Pulls the list, and the changed resources of a project that is cached. */
   async handleProjectEvent(projectId: string, resources?: Resource[]): Promise<void> {
     // An event without resources reports a change of the user's own membership.
-    if (resources) this.listThrottle.request();
+    if (resources) this.requestListPull();
     else void this.pullProjectList();
     await this.runPull(async () => {
-      const isKept = (await this.listKeptProjectIds()).includes(projectId);
-      if (isKept) await this.refreshProject(projectId, resources ?? ALL_RESOURCES);
+      const isCached = (await this.listCachedProjectIds()).includes(projectId);
+      if (isCached) await this.refreshProject(projectId, resources ?? ALL_RESOURCES);
     });
   }
 
@@ -94,7 +96,7 @@ export class Puller {
       if (this.erasedProjectIds.has(projectId)) void this.pullProject(projectId);
     }
     for (const projectId of knownIds) {
-      if (!listedIds.has(projectId)) await this.forgetProject(projectId);
+      if (!listedIds.has(projectId)) await this.eraseLostProject(projectId);
     }
   }
 
@@ -109,10 +111,10 @@ export class Puller {
         ...getHandler(change).relatedCollections,
       ]);
     // A project is on the phone whole or not at all.
-    const isKept = this.keptProjectIds.has(projectId);
-    const names = new Set(isKept ? [...resources, ...changedCollections] : ALL_RESOURCES);
+    const isCached = this.cachedProjectIds.has(projectId);
+    const names = new Set(isCached ? [...resources, ...changedCollections] : ALL_RESOURCES);
     const sources = this.cache.getProjectSources(projectId);
-    this.keptProjectIds.add(projectId);
+    this.cachedProjectIds.add(projectId);
     this.erasedProjectIds.delete(projectId);
     const pulls = [...names].flatMap(resource =>
       resource === 'project'
@@ -126,7 +128,7 @@ export class Puller {
       await this.refreshProjectList();
       if (!this.erasedProjectIds.has(projectId)) throw error;
     }
-    await this.outbox.remove(this.selectFinished(acknowledged));
+    await this.outbox.remove(this.selectRemovable(acknowledged));
   }
 
   private listAcknowledged(): Operation[] {
@@ -134,7 +136,7 @@ export class Puller {
   }
 
   /** The server lists an attachment only after its item claims it, so the upload stays until then. */
-  private selectFinished(acknowledged: Operation[]): Operation[] {
+  private selectRemovable(acknowledged: Operation[]): Operation[] {
     if (!acknowledged.some(isAttachmentUpload)) return acknowledged;
     const acknowledgedIds = new Set(acknowledged.map(operation => operation.id));
     const neededIds = new Set(
@@ -147,19 +149,19 @@ export class Puller {
     );
   }
 
-  private async listKeptProjectIds(): Promise<string[]> {
+  private async listCachedProjectIds(): Promise<string[]> {
     if (!this.hasListedStoredProjects) {
-      for (const id of await this.cache.listStoredProjectIds()) this.keptProjectIds.add(id);
+      for (const id of await this.cache.listStoredProjectIds()) this.cachedProjectIds.add(id);
       this.hasListedStoredProjects = true;
     }
-    return [...this.keptProjectIds].filter(projectId => !this.erasedProjectIds.has(projectId));
+    return [...this.cachedProjectIds].filter(projectId => !this.erasedProjectIds.has(projectId));
   }
 
-  private async forgetProject(projectId: string): Promise<void> {
+  private async eraseLostProject(projectId: string): Promise<void> {
     if (this.erasedProjectIds.has(projectId)) return;
     this.erasedProjectIds.add(projectId);
-    this.keptProjectIds.delete(projectId);
-    await this.cache.eraseProject(projectId).catch((error: unknown) => {
+    this.cachedProjectIds.delete(projectId);
+    await this.eraseProject(projectId).catch((error: unknown) => {
       this.erasedProjectIds.delete(projectId);
       throw error;
     });
@@ -170,7 +172,8 @@ export class Puller {
     try {
       await pull();
       return true;
-    } catch {
+    } catch (error) {
+      logError('sync.pull', error);
       // The failed source holds the error, which its screen shows.
       if (!this.isStopped) this.retryTimer.schedule();
       return false;

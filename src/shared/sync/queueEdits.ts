@@ -29,6 +29,23 @@ export function updateOperations(
   );
 }
 
+export type Rejection = Pick<Operation, 'state' | 'userMessage' | 'errorCode' | 'isInDoubt'>;
+
+/** Applies `rejection` to `target`, and its state and message to the operations that need its row. */
+export function rejectOperation(
+  operations: Operation[],
+  target: Operation,
+  rejection: Rejection,
+): Operation[] {
+  const { state, userMessage } = rejection;
+  const group = collectDependents(operations, target);
+  return updateOperations(
+    updateOperations(operations, group, { state, userMessage }),
+    [target],
+    rejection,
+  );
+}
+
 export function mergeBody(operation: Operation, fields: object | null): Operation {
   const body = { ...operation.change.body, ...fields };
   return { ...operation, change: { ...operation.change, body } as Change };
@@ -115,17 +132,15 @@ export function findUnsentCreation(operations: Operation[], rowId: string): Oper
   );
 }
 
-/** An edit's `base` refers to a row of the server, so it does not apply to a creation. */
-function omitBase(body: Change['body']): object {
-  return Object.fromEntries(Object.entries(body ?? {}).filter(([name]) => name !== 'base'));
+/** A creation has a `base` only if it depends on another row, as a comment does on its parent. */
+function mergeUpdate(creation: Operation, { change }: Operation): Operation {
+  const { base: _base, ...fields }: Record<string, unknown> = { ...change.body };
+  return mergeBody(creation, getParentId(creation) ? change.body : fields);
 }
 
 /** Replaces `creation` and its updates with one creation, after the uploads that it now lists. */
 function mergeUpdates(operations: Operation[], creation: Operation, updates: Operation[]) {
-  const merged = updates.reduce(
-    (result, { change }) => mergeBody(result, omitBase(change.body)),
-    creation,
-  );
+  const merged = updates.reduce(mergeUpdate, creation);
   const referencedIds = listReferencedIds(merged);
   const index = operations.indexOf(creation);
   const later = operations.slice(index + 1).filter(operation => !updates.includes(operation));
@@ -163,4 +178,24 @@ export function appendOperation(operations: Operation[], operation: Operation): 
   const requeued = requeueOperation(appended, creation.id);
   const getCurrent = (previous: Operation) => requeued[appended.indexOf(previous)]!;
   return mergeUpdates(requeued, getCurrent(creation), updates.map(getCurrent));
+}
+
+/**
+ * Puts `replacements` at the index of a failed edit, so that the operations that waited for it
+ * follow them. The edit's failed uploads are sent again if a replacement lists them.
+ */
+export function replaceOperation(
+  operations: Operation[],
+  operationId: string,
+  replacements: Operation[],
+): Operation[] {
+  const index = operations.findIndex(({ id, state }) => id === operationId && state === 'failed');
+  if (index < 0) return [...operations, ...replacements];
+  const replaced = [...operations.slice(0, index), ...replacements, ...operations.slice(index + 1)];
+  const referencedIds = replacements.flatMap(listReferencedIds);
+  const failedUploads = operations.filter(
+    ({ change, state }) =>
+      state === 'failed' && change.type === 'media.upload' && referencedIds.includes(change.rowId),
+  );
+  return removeOrphanedUploads(operations, updateOperations(replaced, failedUploads, REQUEUED));
 }

@@ -53,7 +53,8 @@ export class Reachability {
   private async sendProbe(): Promise<boolean> {
     const previousReplyCount = this.replyCount;
     const reply = await this.api.GET('/health').catch((error: unknown) => {
-      if (error instanceof UpdateRequiredError) this.store.setState({ isOffline: true, isUpdateRequired: true });
+      if (error instanceof UpdateRequiredError)
+        this.store.setState({ isOffline: true, isUpdateRequired: true });
       logError('reachability.probe', error);
     });
     this.activeProbe = undefined;

@@ -1,5 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
 import type { AccessTokens } from '../api/accessTokens';
+import { logError } from '../logging/logError';
 import type { Collection } from './collections';
 import { RetryTimer } from './retryTimer';
 
@@ -65,7 +66,8 @@ export class RealtimeConnection {
     try {
       this.token = await this.tokens.getToken(this.rejectedToken);
       if (!this.isStopped) this.socket.connect();
-    } catch {
+    } catch (error) {
+      logError('realtime.connect', error);
       this.handleConnectionLoss();
     }
   }

@@ -20,7 +20,7 @@ export class RetryTimer {
     );
   }
 
-  /** Makes the next delay the shortest one, and keeps a retry that is already scheduled. */
+  /** Makes the next delay the shortest one, without cancelling a retry that is already scheduled. */
   resetDelay(): void {
     this.attemptCount = 0;
   }

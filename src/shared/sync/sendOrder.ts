@@ -1,5 +1,36 @@
 import { getHandler } from './changes';
-import { getParentId, isRejected, listRequiredIds, type Operation } from './operations';
+import {
+  getLocalFile,
+  getParentId,
+  isCreation,
+  isRejected,
+  listRequiredIds,
+  type Operation,
+} from './operations';
+
+/** A resized photo is smaller, so it does not wait for a plan set. */
+const LARGE_UPLOAD_BYTES = 2 * 1024 * 1024;
+
+/** The lanes send at the same time, so that a slow upload delays only what needs it. */
+export const lanes = ['request', 'smallUpload', 'largeUpload'] as const;
+export type Lane = (typeof lanes)[number];
+
+export function getLane({ change }: Operation): Lane {
+  const file = getLocalFile(change);
+  if (!file) return 'request';
+  return file.sizeBytes > LARGE_UPLOAD_BYTES ? 'largeUpload' : 'smallUpload';
+}
+
+/** Finds the rejected creation of a row that `operation` needs. */
+export function findRejectedCreation(
+  operations: Operation[],
+  operation: Operation,
+): Operation | undefined {
+  const requiredIds = listRequiredIds(operation);
+  return operations.find(
+    other => isRejected(other) && isCreation(other) && requiredIds.includes(other.change.rowId),
+  );
+}
 
 /** Lists the rows whose earlier changes `operation` depends on: its own and its parent. */
 function listSubjectIds(operation: Operation): string[] {

@@ -1,6 +1,6 @@
 /**
  * Returns a function that runs `task` one at a time. Calls during a run share one further run, so
- * every call settles with a run that started after it.
+ * every call resolves or rejects with a run that started after it.
  */
 export function createSingleFlight(task: () => Promise<void>): () => Promise<void> {
   let activeRun: Promise<void> | undefined;

@@ -1,9 +1,12 @@
+import pLimit from 'p-limit';
 import type { AccessTokens } from '../api/accessTokens';
 import type { Api } from '../api/client';
+import { logRejection } from '../logging/logError';
 import type { CoreServices } from '../ports/services';
 import { Cache } from './cache';
 import { listCascadedIds, readParentId } from './cascades';
 import type { Change } from './changes';
+import { preserveUnsentWork } from './lostProjects';
 import { Outbox, type NewOperation } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { Puller } from './puller';
@@ -22,7 +25,8 @@ export class SyncClient {
   readonly sender: OutboxSender;
   readonly puller: Puller;
   readonly realtime: RealtimeConnection;
-  private latestAppend = Promise.resolve();
+  /** An operation is prepared from the cache, and a later one must not overtake it meanwhile. */
+  private readonly runInOrder = pLimit(1);
   private unsubscribeFromConnectivity: (() => void) | undefined;
 
   constructor(
@@ -41,7 +45,7 @@ export class SyncClient {
       (projectId, name) => void this.puller.pullProject(projectId, [name]),
     );
     this.outbox = new Outbox(services, userId);
-    this.puller = new Puller(this.cache, this.outbox);
+    this.puller = new Puller(this.cache, this.outbox, projectId => this.eraseProject(projectId));
     this.sender = new OutboxSender(
       this.outbox,
       this.transport,
@@ -68,7 +72,7 @@ export class SyncClient {
   /** Loads the outbox, then connects in the background. */
   async start(): Promise<void> {
     // The sender repeats a load that failed, so a storage fault does not block the app.
-    await this.outbox.load().catch(() => undefined);
+    await this.outbox.load().catch(logRejection('outbox.load'));
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(isConnected => {
       if (isConnected) void this.resume();
       else this.transport.reachability.recordOutage();
@@ -90,19 +94,7 @@ export class SyncClient {
 
   /** Resolves once the changes are stored on the phone. They are sent in the background. */
   async enqueue(...changes: Change[]): Promise<void> {
-    const { cache, outbox } = this;
-    const append = async () => {
-      const newOperations: NewOperation[] = [];
-      for (const change of changes) {
-        const cascadedIds = await listCascadedIds(cache, outbox.operations, change);
-        const parentId = await readParentId(cache, outbox.operations, change);
-        newOperations.push({ change, parentId, cascadedIds });
-      }
-      await outbox.append(newOperations);
-    };
-    // A deletion reads the cache first, and a later call must not overtake it.
-    this.latestAppend = this.latestAppend.then(append, append);
-    await this.latestAppend;
+    await this.runInOrder(async () => this.outbox.append(await this.prepareOperations(changes)));
     void this.sender.flush();
   }
 
@@ -119,9 +111,20 @@ export class SyncClient {
     void this.sender.flush();
   }
 
-  /** With `isFileKept`, the caller takes over the files of the operation's attachments. */
-  async discardOperation(operationId: string, options?: { isFileKept: boolean }): Promise<void> {
+  /** With `shouldRetainFiles`, the caller takes over the files of the operation's attachments. */
+  async discardOperation(
+    operationId: string,
+    options?: { shouldRetainFiles: boolean },
+  ): Promise<void> {
     await this.outbox.mutate(operations => discardOperation(operations, operationId), options);
+    void this.sender.flush();
+  }
+
+  /** Sends `changes` instead of a failed edit, ahead of the operations that wait for that edit. */
+  async replaceOperation(operationId: string, ...changes: Change[]): Promise<void> {
+    await this.runInOrder(async () =>
+      this.outbox.replace(operationId, await this.prepareOperations(changes)),
+    );
     void this.sender.flush();
   }
 
@@ -132,5 +135,22 @@ export class SyncClient {
     this.puller.stop();
     this.cache.dispose();
     this.transport.stop();
+  }
+
+  private async prepareOperations(changes: Change[]): Promise<NewOperation[]> {
+    const { cache, outbox } = this;
+    const newOperations: NewOperation[] = [];
+    for (const change of changes) {
+      const parentId = await readParentId(cache, outbox.operations, change);
+      const cascadedIds = await listCascadedIds(cache, outbox.operations, change);
+      newOperations.push({ change, parentId, cascadedIds });
+    }
+    return newOperations;
+  }
+
+  private async eraseProject(id: string): Promise<void> {
+    const { value: project } = await this.cache.getProjectSources(id).project.load();
+    await preserveUnsentWork(this.services.storage, this.outbox, { id, name: project?.name });
+    await this.cache.eraseProject(id);
   }
 }

@@ -66,7 +66,9 @@ export class Transport {
   }
 
   download(options: TransferOptions): Promise<void> {
-    return this.transfer(options, request => this.services.files.download({ ...request, verifyContent }));
+    return this.transfer(options, request =>
+      this.services.files.download({ ...request, verifyContent }),
+    );
   }
 
   upload(options: TransferOptions & { fields: Record<string, string> }): Promise<void> {

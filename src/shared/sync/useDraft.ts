@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { useId, useMemo } from 'react';
+import { logRejection } from '../logging/logError';
 import { readJson, writeJson, type KeyValueStore } from '../ports/keyValueStore';
 import { useServices } from '../ports/services';
 import { useSync } from '../session/hooks';
@@ -12,14 +14,8 @@ interface StoredDraft<Value> {
   value: Value;
 }
 
-let latestAccess: Promise<unknown> = Promise.resolve();
-
 /** Runs storage calls in call order, so that a slow save cannot undo the clear that follows it. */
-function runInOrder<Result>(access: () => Promise<Result>): Promise<Result> {
-  const result = latestAccess.then(access);
-  latestAccess = result.catch(() => undefined);
-  return result;
-}
+const runInOrder = pLimit(1);
 
 /** Returns the accessors of one draft, for code that runs outside its editor. */
 export function createDraftStore<Value>(
@@ -33,7 +29,7 @@ export function createDraftStore<Value>(
     /** Resolves undefined when the draft is absent, corrupt or in another format. */
     async readDraft(): Promise<Value | undefined> {
       const draft = await runInOrder(() => readJson<StoredDraft<Value>>(storage, key)).catch(
-        () => undefined,
+        logRejection('draft.read'),
       );
       return draft?.formatVersion === DRAFT_FORMAT_VERSION ? draft.value : undefined;
     },

@@ -9,11 +9,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatRelativeTime } from '../../../shared/format/dates';
 import { getHandler } from '../../../shared/sync/changes';
-import { isRejected, type Operation } from '../../../shared/sync/operations';
+import { getLocalFile, isRejected, type Operation } from '../../../shared/sync/operations';
 import type { UnsentChange } from '../../../shared/sync/unsentChanges';
 import { Button, Card, IconButton, IconTile, Text } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
-import { getChangeTitle, getLocalFile } from '../domain/descriptions';
+import { getChangeTitle } from '../domain/descriptions';
 import { useUnsentChange } from '../hooks/useUnsentChange';
 import { UploadRow } from './UploadRow';
 

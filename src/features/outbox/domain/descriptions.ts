@@ -1,16 +1,11 @@
 import { formatCount } from '../../../shared/format/text';
-import type { LocalFile } from '../../../shared/ports/fileStore';
 import { getHandler, type Change } from '../../../shared/sync/changes';
 import { getDefinition } from '../../../shared/sync/collectionDefinitions';
 import type { Collection, Rows } from '../../../shared/sync/collections';
-import type { Operation } from '../../../shared/sync/operations';
+import { getLocalFile, type Operation } from '../../../shared/sync/operations';
 
 export function getChangeTitle(change: Change): string {
   return getHandler(change).getTitle(change.body);
-}
-
-export function getLocalFile(change: Change): LocalFile | undefined {
-  return getHandler(change).getLocalFile?.(change.body);
 }
 
 /** Returns everything that the user typed for the change, or an empty string. */
@@ -25,7 +20,7 @@ export function getChangeSummary(change: Change, row: Rows[Collection] | undefin
 }
 
 /** Says what a discard of `group`, an operation followed by its dependents, loses. */
-export function describeDiscard([operation, ...dependents]: Operation[]): string {
+export function formatDiscardWarning([operation, ...dependents]: Operation[]): string {
   const isNew = operation !== undefined && getHandler(operation.change).effect === 'create';
   return [
     "It will be removed from this phone and won't be sent.",

@@ -1,8 +1,8 @@
 import type { LocalFile } from '../../../shared/ports/fileStore';
-import type { Operation } from '../../../shared/sync/operations';
+import { getLocalFile, type Operation } from '../../../shared/sync/operations';
 import { listDiscardedOperations } from '../../../shared/sync/queueEdits';
 import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
-import { getLocalFile, getTypedText } from './descriptions';
+import { getTypedText } from './descriptions';
 
 interface RecoverableContent {
   text: string;

@@ -29,7 +29,7 @@ export function useDraftRecovery() {
         attachments: content.files.map(createDraftAttachment),
         visibility: isClient ? 'everyone' : visibility,
       });
-      await sync.discardOperation(operationId, { isFileKept: true });
+      await sync.discardOperation(operationId, { shouldRetainFiles: true });
       showToast('Saved as a draft post', {
         label: 'Open',
         onPress: () => navigation.navigate('Compose', { projectId }),

@@ -4,17 +4,12 @@ import type { CachedSource } from '../../../shared/sync/cachedSource';
 import { getHandler } from '../../../shared/sync/changes';
 import { indexRows, type Collection, type Rows } from '../../../shared/sync/collections';
 import { useCachedSource, useRow } from '../../../shared/sync/hooks';
-import type { Operation } from '../../../shared/sync/operations';
+import { getLocalFile, type Operation } from '../../../shared/sync/operations';
 import { listDiscardedOperations } from '../../../shared/sync/queueEdits';
 import type { UnsentChange } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { useProjectList } from '../../projects';
-import {
-  describeDiscard,
-  getChangeSummary,
-  getLocalFile,
-  getTypedText,
-} from '../domain/descriptions';
+import { formatDiscardWarning, getChangeSummary, getTypedText } from '../domain/descriptions';
 import { listEditableFields } from '../domain/editableFields';
 import { useDraftRecovery } from './useDraftRecovery';
 
@@ -72,7 +67,7 @@ export function useUnsentChange(
     discardChange: withErrorToast(() =>
       confirmDiscard(operation, {
         title: 'Discard this change?',
-        message: describeDiscard(listDiscardedOperations(sync.outbox.operations, operation)),
+        message: formatDiscardWarning(listDiscardedOperations(sync.outbox.operations, operation)),
       }),
     ),
     discardUpload: withErrorToast((upload: Operation) =>

@@ -32,10 +32,13 @@ test("the request's signal fails it with CancellationError", async () => {
   await expect(reply).rejects.toBeInstanceOf(CancellationError);
 });
 
-test.each([200, 302, 401, 403, 502])('a page with status %i counts as no connection', async status => {
-  fetch.mockResolvedValue(new Response('<h1>Guest Wi-Fi</h1>', { status }));
-  await expect(sendRequest(new Request(URL))).rejects.toBeInstanceOf(NetworkError);
-});
+test.each([200, 302, 401, 403, 502])(
+  'a page with status %i counts as no connection',
+  async status => {
+    fetch.mockResolvedValue(new Response('<h1>Guest Wi-Fi</h1>', { status }));
+    await expect(sendRequest(new Request(URL))).rejects.toBeInstanceOf(NetworkError);
+  },
+);
 
 test('a server with a later major version requires an update', async () => {
   fetch.mockResolvedValue(new Response('{}', { headers: { 'Kingpost-Version': '2.0.0' } }));

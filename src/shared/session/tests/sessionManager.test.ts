@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { ApiUser } from '../../../../dev/testing/apiUser';
 import { createMemoryServices } from '../../../../dev/testing/memoryServices';
+import { createServerResponse } from '../../../../dev/testing/serverReplies';
 import { ServerProcess } from '../../../../dev/testing/serverProcess';
 import { CancellationError } from '../../api/errors';
 import { storagePaths } from '../../sync/keys';
@@ -66,7 +67,7 @@ function waitForRevocation(user) {
 
 function rejectInitialToken(user, request) {
   const isInitialToken = request.headers.get('Authorization')?.endsWith(user.session.accessToken);
-  return isInitialToken ? new Response(null, { status: 401 }) : undefined;
+  return isInitialToken ? createServerResponse({}, 401) : undefined;
 }
 
 async function storeUnsentWork({ storage, files }, userId) {
