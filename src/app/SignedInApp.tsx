@@ -7,6 +7,7 @@ import { NotificationHandler } from '../features/inbox';
 import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
 import { PhotoImportProgress, photoScreens } from '../features/photos';
+import { planScreens } from '../features/plans';
 import { postScreens } from '../features/posts';
 import { projectScreens, ReadMarkSender, TeamOnlyEditEraser } from '../features/projects';
 import { reportScreens } from '../features/reports';
@@ -16,6 +17,7 @@ import type { User } from '../shared/api/types';
 import { defineScreen } from '../shared/navigation/routes';
 import { SessionContext } from '../shared/session/hooks';
 import type { SyncClient } from '../shared/sync/syncClient';
+import { fileScreen } from './FileScreen';
 import { LinkHandler } from './LinkHandler';
 import { ProjectScreen } from './ProjectScreen';
 import { StackNavigation } from './StackNavigation';
@@ -28,7 +30,9 @@ const screens = [
   ...memberScreens,
   ...postScreens,
   ...taskScreens,
+  fileScreen,
   ...documentScreens,
+  ...planScreens,
   ...photoScreens,
   ...accountScreens,
   ...outboxScreens,

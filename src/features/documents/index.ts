@@ -1,20 +1,21 @@
 import { defineScreen } from '../../shared/navigation/routes';
 import { DeletedProjectsScreen } from './screens/DeletedProjectsScreen';
-import { DocumentViewerScreen } from './screens/DocumentViewerScreen';
 import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
 import { VersionHistoryScreen } from './screens/VersionHistoryScreen';
 
+export { FileSheets } from './components/FileSheets';
+export { FileStatusText } from './components/FileStatusText';
 export { FileThumbnail } from './components/FileThumbnail';
+export { FormSheet } from './components/FormSheet';
 export { KeptFileDownloads } from './components/KeptFileDownloads';
 export { PhotoPager } from './components/PhotoPager';
+export { useFileActions } from './hooks/useFileActions';
+export { useFileStatus } from './hooks/useFileStatus';
+export { useKeptState } from './hooks/useKeptState';
 export { DocumentsScreen } from './screens/DocumentsScreen';
+export { DocumentViewerScreen } from './screens/DocumentViewerScreen';
 
 export const documentScreens = [
-  defineScreen('DocumentViewer', DocumentViewerScreen, {
-    orientation: 'default',
-    // A drag to the right pans a zoomed file or shows the previous photo.
-    fullScreenGestureEnabled: false,
-  }),
   defineScreen('VersionHistory', VersionHistoryScreen),
   defineScreen('DeletedProjects', DeletedProjectsScreen),
   defineScreen('RecentlyDeleted', RecentlyDeletedScreen),

@@ -2,8 +2,10 @@ import { defineScreen, editorOptions } from '../../shared/navigation/routes';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
 
+export { formatDueSentence, isOverdue } from './domain/dueDates';
 export { createTaskFilters } from './domain/filters';
-export { statusLabels } from './domain/labels';
+export { formatTaskTitle, statusLabels } from './domain/labels';
+export { useToday } from './hooks/useToday';
 export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';
 

@@ -9,6 +9,8 @@ export type DocumentRoutes = {
     mediaId: string;
     /** An earlier version to show instead of the current one. */
     version?: FileVersion;
+    /** Opens a PDF at this page, even if it is a plan, which otherwise opens as its sheets. */
+    pageNumber?: number;
     /** The photos to swipe through, which include `mediaId`. */
     photoIds?: string[];
   };

@@ -8,6 +8,7 @@ import type { AccountRoutes } from './accountRoutes';
 import type { DocumentRoutes } from './documentRoutes';
 import type { OutboxRoutes } from './outboxRoutes';
 import type { PhotoRoutes } from './photoRoutes';
+import type { PlanRoutes } from './planRoutes';
 import type { PostRoutes } from './postRoutes';
 import type { ProjectRoutes } from './projectRoutes';
 import type { ReportRoutes } from './reportRoutes';
@@ -26,6 +27,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   TaskRoutes &
   DocumentRoutes &
   PhotoRoutes &
+  PlanRoutes &
   OutboxRoutes &
   ReportRoutes;
 
@@ -50,4 +52,10 @@ export function defineScreen<Name extends keyof RootRoutes>(
 export const editorOptions: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
+};
+
+/** A viewer rotates, and a drag to the right pans its content or shows the previous page. */
+export const viewerOptions: NativeStackNavigationOptions = {
+  orientation: 'default',
+  fullScreenGestureEnabled: false,
 };

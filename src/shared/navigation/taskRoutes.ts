@@ -1,4 +1,5 @@
-import type { Task } from '../api/types';
+import type { Pin, Task, Visibility } from '../api/types';
+import type { LocalFile } from '../ports/fileStore';
 
 export type TaskRoutes = {
   TaskEditor: {
@@ -9,6 +10,10 @@ export type TaskRoutes = {
     type?: Task['type'];
     /** Opens the camera before the form. */
     isCameraFirst?: boolean;
+    /** The pin of a new task that was started on a sheet. */
+    pin?: Pin;
+    /** A marked-up part of a sheet to attach to a new task, with its plan's audience. */
+    markup?: { file: LocalFile; visibility: Visibility };
   };
   TaskDetail: { projectId: string; taskId: string };
 };

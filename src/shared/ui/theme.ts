@@ -44,3 +44,14 @@ export const avatarColors = [
 ];
 
 export const floatingShadow = { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.22)' };
+
+/** Pins stand on a white sheet in both themes. Each has a contrast of at least 4.5 with white. */
+export const pinColors = {
+  open: '#B45309',
+  overdue: '#B91C1C',
+  done: '#15703A',
+  photo: '#475569',
+  selected: '#2563EB',
+};
+
+export const pinShadow = { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.4)' };

@@ -46,6 +46,7 @@ interface DocumentContentProps {
   file: MediaRow;
   /** An earlier version that is on the phone. */
   fallbackVersion: FileVersion | undefined;
+  initialPageNumber: number | undefined;
   onShowVersion: (version: FileVersion) => void;
   onOpenInApp: (file: MediaRow) => void;
 }
@@ -53,6 +54,7 @@ interface DocumentContentProps {
 export function DocumentContent({
   file,
   fallbackVersion,
+  initialPageNumber,
   onShowVersion,
   onOpenInApp,
 }: DocumentContentProps) {
@@ -66,7 +68,14 @@ export function DocumentContent({
   if (getFileFormat(file.fileName) !== 'pdf') {
     if (hasBeenReady) return <SystemViewerLauncher onOpen={openInApp} />;
   } else if (uri) {
-    return <PdfReader key={uri} uri={uri} onOpenInApp={openInApp} />;
+    return (
+      <PdfReader
+        key={uri}
+        uri={uri}
+        initialPageNumber={initialPageNumber}
+        onOpenInApp={openInApp}
+      />
+    );
   }
   if (!error || percent !== undefined) return <DownloadProgress file={file} percent={percent} />;
   if (error instanceof NetworkError && fallbackVersion) {

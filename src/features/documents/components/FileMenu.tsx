@@ -20,6 +20,7 @@ import { getFilePermissions } from '../domain/filePermissions';
 import type { FileStatus } from '../domain/fileStatus';
 import type { FileActions } from '../hooks/useFileActions';
 import { useFileStatus } from '../hooks/useFileStatus';
+import { usePlanMenuEntries } from '../hooks/usePlanMenuEntries';
 
 type MenuEntries = (SheetAction | false)[];
 
@@ -53,7 +54,7 @@ function listStatusEntries(file: MediaRow, status: FileStatus, actions: FileActi
 function listStoredFileEntries(
   file: MediaRow,
   actions: FileActions,
-  { userId, isKept }: { userId: string; isKept: boolean },
+  { userId, isKept, planEntries }: { userId: string; isKept: boolean; planEntries: MenuEntries },
 ): MenuEntries {
   const permissions = getFilePermissions(actions.project, file, userId);
   return [
@@ -82,6 +83,7 @@ function listStoredFileEntries(
       icon: History,
       onPress: () => actions.openHistory(file),
     },
+    ...planEntries,
     permissions.isCopyable && {
       label: 'Copy to project',
       icon: Copy,
@@ -111,6 +113,7 @@ export function FileMenu({ file, actions, onOpen }: FileMenuProps) {
   const userId = useCurrentUser().id;
   const isKept = useIsKept(file);
   const status = useFileStatus(file.id);
+  const planEntries = usePlanMenuEntries(file, actions);
   return (
     <ActionSheet
       title={file.fileName}
@@ -121,7 +124,9 @@ export function FileMenu({ file, actions, onOpen }: FileMenuProps) {
         onOpen !== undefined && { label: 'Open', icon: Eye, onPress: () => onOpen(file) },
         { label: 'Share', icon: Share, onPress: () => actions.showSheet('share') },
         { label: 'Download', icon: Download, onPress: () => actions.download(file) },
-        ...(file.localFile ? [] : listStoredFileEntries(file, actions, { userId, isKept })),
+        ...(file.localFile
+          ? []
+          : listStoredFileEntries(file, actions, { userId, isKept, planEntries })),
       ]}
     />
   );

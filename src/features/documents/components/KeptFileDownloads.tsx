@@ -1,11 +1,14 @@
 import { useStore } from 'zustand';
 import { useKeptFileDownload } from '../../../shared/files/useCachedFile';
 import { useDocumentCache } from '../../../shared/files/useDocumentCache';
+import { useKeptSheets } from '../../../shared/sheets/useSheetImages';
 import { useRow } from '../../../shared/sync/hooks';
 import { useProjectList } from '../../projects';
 
 function KeptFileDownload({ projectId, mediaId }: { projectId: string; mediaId: string }) {
-  useKeptFileDownload(useRow(projectId, 'media', mediaId));
+  const file = useRow(projectId, 'media', mediaId);
+  useKeptFileDownload(file);
+  useKeptSheets(file);
   return null;
 }
 

@@ -14,12 +14,13 @@ export function getChangedDetails(file: FileDetails, details: FileDetails): Sche
   };
 }
 
-/** Formats "Kitchen · Cabinets · 1.8 MB". */
+/** Formats "Kitchen · Cabinets · 1.8 MB", or "… · 5 sheets" for a plan. */
 export function formatFileDetails(project: Pick<ProjectView, 'getLabelName'>, file: Media): string {
+  const sheetCount = file.sheetSet?.items.length;
   return [
     project.getLabelName(file.roomId),
     project.getLabelName(file.categoryId),
-    formatFileSize(file.sizeBytes),
+    sheetCount ? formatCount(sheetCount, 'sheet') : formatFileSize(file.sizeBytes),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -2,10 +2,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Header, IconButton, LoadingState, Screen } from '../../../shared/ui';
+import { SpotCard } from '../../pins';
 import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { DocumentContent } from '../components/DocumentContent';
 import { EarlierVersionBanner } from '../components/EarlierVersionBanner';
 import { FileSheets } from '../components/FileSheets';
+import { NoSheetsNotice } from '../components/NoSheetsNotice';
 import { PhotoContent } from '../components/PhotoContent';
 import { ViewerToolbar } from '../components/ViewerToolbar';
 import { useDocumentViewer } from '../hooks/useDocumentViewer';
@@ -48,6 +50,7 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
           onShowCurrent={() => viewer.showVersion()}
         />
       )}
+      {!isEarlierVersion && <NoSheetsNotice file={file} />}
       <View className="flex-1">
         {file.kind === 'photo' ? (
           <PhotoContent
@@ -61,10 +64,12 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
             key={`${file.id}/${file.versionNumber}`}
             file={file}
             fallbackVersion={viewer.fallbackVersion}
+            initialPageNumber={screenProps.route.params.pageNumber}
             onShowVersion={viewer.showVersion}
             onOpenInApp={actions.openInApp}
           />
         )}
+        {height > width && <SpotCard item={file} className="absolute inset-x-4 bottom-3" />}
       </View>
       {/* In landscape the sheet needs the height, and the menu has the same actions. */}
       {height > width && (

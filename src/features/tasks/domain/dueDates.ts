@@ -75,3 +75,7 @@ export function formatDueSentence({ dueDate, dueTime }: Due, today: string): str
 export function formatForeignZone(timeZone: string): string | undefined {
   return timeZone === getPhoneTimeZone() ? undefined : `${getZoneCity(timeZone)} time`;
 }
+
+export function isOverdue({ status, dueDate }: Pick<Task, 'status' | 'dueDate'>, today: string) {
+  return status !== 'done' && dueDate !== null && dueDate < today;
+}

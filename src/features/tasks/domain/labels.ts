@@ -16,3 +16,8 @@ export const statusLabels: Record<Task['status'], string> = {
 export function appendTaskNumber(label: string, { number }: Pick<Task, 'number'>): string {
   return number > 0 ? `${label} #${number}` : label;
 }
+
+/** Formats "#12 Caulk the niche". */
+export function formatTaskTitle({ number, title }: Pick<Task, 'number' | 'title'>): string {
+  return number > 0 ? `#${number} ${title}` : title;
+}

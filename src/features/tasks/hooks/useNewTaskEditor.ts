@@ -2,16 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import { confirmDiscarding, type ProjectView } from '../../projects';
+import { continuePinWalk, endPinWalk, type NewTaskSetup } from '../domain/newTaskSetup';
 import type { TaskValues } from '../domain/taskForm';
 import { createNextPunchValues, EMPTY_TASK_VALUES, hasContent } from '../domain/taskValues';
 import { useTaskForm } from './useTaskForm';
-
-/** How a form for a new task begins. */
-export interface NewTaskSetup {
-  values: TaskValues;
-  isCameraFirst?: boolean;
-  isRestoredDraft?: boolean;
-}
 
 export interface NewTaskEditorProps {
   project: ProjectView;
@@ -56,19 +50,35 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
     form,
     attachmentEditor,
     audience,
-    save: createCreationHandler(() => navigation.goBack()),
+    save: createCreationHandler(() => {
+      endPinWalk(project.id);
+      navigation.goBack();
+    }),
+    saveAndPinNext: createCreationHandler(values => {
+      continuePinWalk(project.id, values);
+      navigation.goBack();
+    }),
     saveAndAddNext: createAddNextHandler(false),
     saveAndPhotographNext: createAddNextHandler(true),
-    cancel: () => {
-      if (hasContent(form.getValues())) showToast('Draft saved');
+    cancel: withErrorToast(async () => {
+      // The form can begin with content that no edit has saved yet, such as a sheet's markup.
+      if (hasContent(form.getValues())) {
+        await saveDraft(form.getValues());
+        showToast('Draft saved');
+      }
       navigation.goBack();
-    },
+    }),
     discardDraft: withErrorToast(async () => {
       if (!(await confirmDiscarding('this draft', 'Its text and attachments will be removed.')))
         return;
       await clearDraft();
       await discardFiles();
-      onRestart({ values: { ...EMPTY_TASK_VALUES, type: form.getValues('type') } });
+      const { isOnPinWalk } = setup;
+      const { type, pin } = form.getValues();
+      onRestart({
+        values: { ...EMPTY_TASK_VALUES, type, pin: isOnPinWalk ? pin : null },
+        isOnPinWalk,
+      });
     }),
   };
 }

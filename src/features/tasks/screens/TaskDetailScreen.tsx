@@ -9,6 +9,7 @@ import { Button, Header, SectionLabel, Text } from '../../../shared/ui';
 import { AttachmentList } from '../../attachments';
 import { ThreadLayout } from '../../comments';
 import { NextReminder } from '../../inbox';
+import { SpotCard } from '../../pins';
 import { UnsentCommentFooter } from '../../posts';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { EarlierDecisions } from '../components/DecisionRecord';
@@ -76,6 +77,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
         )}
       </LayoutAnimationConfig>
       <EarlierDecisions project={project} task={task} />
+      <SpotCard item={task} className="mt-4" />
       {task.mediaIds.length > 0 && (
         <>
           <SectionLabel label="Attachments" count={task.mediaIds.length} />

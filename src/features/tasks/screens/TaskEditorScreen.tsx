@@ -10,12 +10,14 @@ import { UnsentCommentFooter } from '../../posts';
 import { canRead, MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { NewTaskEditor } from '../components/editor/NewTaskEditor';
 import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
+import { createFirstSetup, type NewTaskSetup } from '../domain/newTaskSetup';
 import { getTaskPermissions } from '../domain/status';
 import type { TaskValues } from '../domain/taskForm';
-import { createTaskValues, EMPTY_TASK_VALUES, removeStaleReferences } from '../domain/taskValues';
-import type { NewTaskSetup } from '../hooks/useNewTaskEditor';
+import { createTaskValues, EMPTY_TASK_VALUES } from '../domain/taskValues';
 
 const TASK_DRAFT_NAME = 'task';
+/** A task that starts on a sheet has its own draft, so that an unrelated one stays as it is. */
+const SHEET_TASK_DRAFT_NAME = 'sheetTask';
 
 function ReadOnlyState({ project }: { project: ProjectView }) {
   const navigation = useAppNavigation();
@@ -46,30 +48,17 @@ function NewTaskLoader({
 }) {
   const { isLoaded, initialValue, saveDraft, clearDraft } = useDraft<TaskValues>(
     project.id,
-    TASK_DRAFT_NAME,
+    params.pin || params.markup ? SHEET_TASK_DRAFT_NAME : TASK_DRAFT_NAME,
   );
   const [restart, setRestart] = useState<{ count: number; setup?: NewTaskSetup }>({ count: 0 });
   if (project.archived) return <ReadOnlyState project={project} />;
   if (!isLoaded) return <Screen>{null}</Screen>;
 
-  const firstSetup: NewTaskSetup = initialValue
-    ? {
-        // The draft keeps its audience, so that the editor can warn if that no longer applies.
-        values: {
-          ...removeStaleReferences(initialValue, project),
-          visibility: initialValue.visibility,
-        },
-        isRestoredDraft: true,
-      }
-    : {
-        values: { ...EMPTY_TASK_VALUES, type: params.type ?? 'task' },
-        isCameraFirst: params.isCameraFirst,
-      };
   return (
     <NewTaskEditor
       key={restart.count}
       project={project}
-      setup={restart.setup ?? firstSetup}
+      setup={restart.setup ?? createFirstSetup(project, params, initialValue)}
       saveDraft={saveDraft}
       clearDraft={clearDraft}
       onRestart={setup => setRestart({ count: restart.count + 1, setup })}

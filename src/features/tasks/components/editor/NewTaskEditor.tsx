@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, EditorHeader, IconButton, ScrollScreen } from '../../../../shared/ui';
@@ -30,7 +31,16 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
         <>
           <AudienceField project={project} form={form} audience={editor.audience} />
           <AttachmentButtons editor={attachmentEditor} />
-          {type === 'punch' && (
+          {type === 'punch' && setup.isOnPinWalk && (
+            <Button
+              label="Save and pin next"
+              icon={MapPinPlus}
+              size="compact"
+              isDisabled={isSubmitting}
+              onPress={editor.saveAndPinNext}
+            />
+          )}
+          {type === 'punch' && !setup.isOnPinWalk && (
             <View className="flex-row items-center gap-2">
               <Button
                 label="Save and add next"

@@ -13,6 +13,7 @@ import type { TaskForm } from '../../hooks/useTaskForm';
 import { AssigneeField } from './AssigneeField';
 import { DueFields } from './DueFields';
 import { OptionsField } from './OptionsField';
+import { PinField } from './PinField';
 import { StatusField } from './StatusField';
 import { TagsField } from './TagsField';
 
@@ -111,6 +112,7 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
       {type === 'selection' && !areOptionsLocked && (
         <OptionsField projectId={project.id} form={form} />
       )}
+      <PinField projectId={project.id} form={form} />
       <LabelPicker
         title="Room"
         labels={project.rooms}

@@ -1,0 +1,42 @@
+import type { Media, Schemas, Sheet } from '../../../shared/api/types';
+import { formatDay } from '../../../shared/format/dates';
+
+export interface PlanSheet {
+  plan: Media;
+  sheet: Sheet;
+}
+
+/** A row of a virtualized grid of sheets. */
+export type PlanRow = { key: string } & (
+  | { type: 'heading'; label: string }
+  | { type: 'sheets'; sheets: PlanSheet[] }
+  | { type: 'match'; match: Schemas['DocumentMatch']; sheet: Sheet | undefined }
+);
+
+export function createHeadingRow(label: string, key = label): PlanRow {
+  return { key, type: 'heading', label };
+}
+
+export function createSheetRows(plan: Media, sheets: Sheet[], columnCount: number): PlanRow[] {
+  return Array.from({ length: Math.ceil(sheets.length / columnCount) }, (_row, index) => {
+    const rowSheets = sheets.slice(index * columnCount, (index + 1) * columnCount);
+    return {
+      key: rowSheets[0]!.id,
+      type: 'sheets',
+      sheets: rowSheets.map(sheet => ({ plan, sheet })),
+    };
+  });
+}
+
+/** Formats "Version 3 · Jan 7 · “Island moved 6 in.”". */
+export function formatVersionLine({
+  versionNumber,
+  versionNote,
+  revisedAt,
+  createdAt,
+}: Media): string {
+  const day = formatDay(new Date(revisedAt ?? createdAt));
+  return [`Version ${versionNumber}`, day, versionNote && `“${versionNote}”`]
+    .filter(Boolean)
+    .join(' · ');
+}
