@@ -1,11 +1,11 @@
 import { unwrapReply, type Api } from './client';
-import { CredentialError, hasStatus } from './errors';
+import { CredentialError, hasStatus, type ApiError } from './errors';
 
 interface AccessTokenOptions {
   publicApi: Api;
   initialToken?: string;
   readRefreshToken: () => Promise<string>;
-  onSessionExpired: () => void;
+  onSessionExpired: (error: ApiError) => void;
 }
 
 /** Holds the access token in memory and refreshes it once for all concurrent requests. */
@@ -46,7 +46,7 @@ export class AccessTokens {
       this.token = (await unwrapReply(publicApi.POST('/auth/refresh', { body }))).accessToken;
       return this.token;
     } catch (error) {
-      if (hasStatus(error, 401)) onSessionExpired();
+      if (hasStatus(error, 401)) onSessionExpired(error);
       throw error;
     }
   }

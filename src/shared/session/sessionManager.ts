@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { AccessTokens } from '../api/accessTokens';
 import { createApi, type Api } from '../api/client';
+import type { ApiError } from '../api/errors';
 import type { Schemas, User } from '../api/types';
 import { logRejection } from '../logging/logError';
 import { readJson, removeByPrefix, writeJson } from '../ports/keyValueStore';
@@ -17,7 +18,7 @@ const EXPIRED_EMAIL_KEY = 'session/expiredEmail';
 export type SessionState =
   | { status: 'loading' }
   /** `expiredEmail` is the address of the user whose session the server ended. */
-  | { status: 'signedOut'; expiredEmail?: string }
+  | { status: 'signedOut'; expiredEmail?: string; isAccountDeleted?: true }
   | { status: 'signedIn'; user: User; sync: SyncClient };
 
 /** Starts and ends the session of the phone's one signed-in user. Transitions run one at a time. */
@@ -28,6 +29,8 @@ export class SessionManager {
   private readonly refreshTokens: RefreshTokens;
   private readonly runExclusively = pLimit(1);
   private activeSync: SyncClient | undefined;
+  /** Set when the server ended the latest session because its account is deleted. */
+  private isAccountDeleted: true | undefined;
   private restoration: Promise<void> | undefined;
 
   constructor(private readonly services: CoreServices) {
@@ -75,15 +78,9 @@ export class SessionManager {
 
   /** Signs out after an account deletion, and also erases the user's unsent work. */
   eraseAccount(userId: string): Promise<void> {
-    const { storage, files } = this.services;
     return this.runTransition(async () => {
       await this.endSession();
-      // The deletion disconnects the socket, which can expire the session before the reply arrives.
-      await storage.removeMany([EXPIRED_EMAIL_KEY]);
-      for (const getPath of [storagePaths.outbox, storagePaths.drafts, storagePaths.uploads]) {
-        await removeByPrefix(storage, `${getPath(userId)}/`);
-        await files.remove(getPath(userId));
-      }
+      await this.eraseUnsentWork(userId);
     });
   }
 
@@ -95,7 +92,10 @@ export class SessionManager {
       } finally {
         if (!this.activeSync) {
           const expiredEmail = await this.readStoredValue<string>(EXPIRED_EMAIL_KEY);
-          this.store.setState({ status: 'signedOut', expiredEmail }, true);
+          this.store.setState(
+            { status: 'signedOut', expiredEmail, isAccountDeleted: this.isAccountDeleted },
+            true,
+          );
         }
         void this.refreshTokens.revokeRetiredTokens();
       }
@@ -112,10 +112,11 @@ export class SessionManager {
       publicApi: this.publicApi,
       initialToken,
       readRefreshToken: () => this.readRefreshToken(sync),
-      onSessionExpired: () => void this.expireSession(sync, user),
+      onSessionExpired: error => void this.expireSession(sync, user, error),
     });
     const sync: SyncClient = new SyncClient(this.services, user.id, tokens);
     this.activeSync = sync;
+    this.isAccountDeleted = undefined;
     try {
       await sync.start();
     } catch (error) {
@@ -132,12 +133,25 @@ export class SessionManager {
     return refreshToken ?? '';
   }
 
-  private expireSession(sync: SyncClient, { email }: User): Promise<void> {
+  private expireSession(sync: SyncClient, { id, email }: User, error: ApiError): Promise<void> {
     return this.runTransition(async () => {
       if (sync !== this.activeSync) return;
+      if (error.code === 'account_deleted') {
+        await this.endSession();
+        this.isAccountDeleted = true;
+        return this.eraseUnsentWork(id);
+      }
       await writeJson(this.services.storage, EXPIRED_EMAIL_KEY, email);
       await this.endSession();
     });
+  }
+
+  private async eraseUnsentWork(userId: string): Promise<void> {
+    const { storage, files } = this.services;
+    for (const getPath of [storagePaths.outbox, storagePaths.drafts, storagePaths.uploads]) {
+      await removeByPrefix(storage, `${getPath(userId)}/`);
+      await files.remove(getPath(userId));
+    }
   }
 
   /** Erases the cache. The outbox and the drafts wait for the user's next sign-in. */

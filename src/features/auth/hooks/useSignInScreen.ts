@@ -22,6 +22,10 @@ export function useSignInScreen(initialEmail: string | undefined) {
   const expiredEmail = useStore(sessionManager.store, state =>
     state.status === 'signedOut' ? state.expiredEmail : undefined,
   );
+  const isAccountDeleted = useStore(
+    sessionManager.store,
+    state => state.status === 'signedOut' && state.isAccountDeleted === true,
+  );
   const [isPasskeyPending, setIsPasskeyPending] = useState(false);
   // `values` also fills the field when an invite returns to this screen with an address.
   const form = useForm({
@@ -53,6 +57,7 @@ export function useSignInScreen(initialEmail: string | undefined) {
     form,
     submit,
     isSessionExpired: expiredEmail !== undefined,
+    isAccountDeleted,
     isPasskeySupported: passkeys.isSupported(),
     isPasskeyPending,
     signInWithPasskey: () => void signInWithPasskey(),

@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import UserX from 'lucide-react-native/icons/user-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -23,6 +24,12 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
           icon={Clock}
           tone="warning"
           message="You were signed out. Anything unsent will send once you sign in again."
+        />
+      )}
+      {screen.isAccountDeleted && (
+        <Notice
+          icon={UserX}
+          message="The account on this phone was deleted, along with its drafts and anything unsent."
         />
       )}
       <FormField

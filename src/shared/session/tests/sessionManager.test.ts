@@ -205,3 +205,17 @@ test("an unchanged profile does not notify the session's subscribers", async () 
   await manager.updateUser(await user.request('GET', '/me'));
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('a deletion of the account on another phone erases the unsent work', async () => {
+  const { user, services, manager, sync } = await setUpPhone();
+  await storeUnsentWork(services, user.id);
+  await user.request('DELETE', '/me', { password: user.password });
+
+  await sync.api.GET('/me').catch(() => undefined);
+
+  await waitFor(
+    () => expect(manager.store.getState()).toEqual({ status: 'signedOut', isAccountDeleted: true }),
+    WAIT_OPTIONS,
+  );
+  expect(listStoredPaths(services)).toEqual([]);
+});
