@@ -1,11 +1,11 @@
 import type { Visibility } from '../api/types';
-import type { LocalFile } from '../ports/fileStore';
 import { listKeys, readJson } from '../ports/keyValueStore';
 import type { CoreServices } from '../ports/services';
+import { extractDraftContent } from '../sync/draftContent';
 import { storagePaths } from '../sync/keys';
 import type { StoredEdit } from './useEditDraft';
 
-type Edit = StoredEdit<{ visibility: Visibility; attachments: { file?: LocalFile }[] }>;
+type Edit = StoredEdit<{ visibility: Visibility }>;
 
 function isTeamOnlyEdit({ base, visibility }: Edit): boolean {
   return base !== undefined && [base.visibility, visibility].includes('team');
@@ -21,6 +21,6 @@ export async function eraseTeamOnlyEdits(
     const draft = await readJson<{ value: Edit }>(storage, key);
     if (!draft || !isTeamOnlyEdit(draft.value)) continue;
     await storage.removeMany([key]);
-    for (const { file } of draft.value.attachments ?? []) if (file) await files.remove(file.path);
+    for (const file of extractDraftContent(draft).files) await files.remove(file.path);
   }
 }
