@@ -27,6 +27,7 @@ const moduleOrder = [
   'tasks',
   'comments',
   'reminders',
+  'contacts',
   'projects',
   'invites',
   'roles',

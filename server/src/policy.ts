@@ -37,6 +37,10 @@ const permissions = {
   /** Delete, restore, rename, relabel, add a version, copy and move. */
   manageItem: { pro: 'any', team: 'own', client: 'own' },
   correctSheet: { pro: 'any', team: 'none', client: 'none' },
+  /** The phones and addresses of trades, and the site notes. */
+  readContactDetails: { pro: 'any', team: 'any', client: 'none' },
+  answerDates: { pro: 'assigned', team: 'assigned', client: 'assigned' },
+  shareWithTrades: { pro: 'any', team: 'none', client: 'none' },
   readVersionHistory: { pro: 'any', team: 'any', client: 'none' },
   /** Settings, rooms, categories, archive, invites, roles, member removal and export. */
   manageProject: { pro: 'any', team: 'none', client: 'none' },

@@ -4,6 +4,7 @@ import { accountRoutes } from './modules/account/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { batchRoutes } from './modules/batches/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
+import { contactRoutes } from './modules/contacts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { labelRoutes } from './modules/labels/routes.js';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...memberRoutes,
   ...roleRoutes,
   ...inviteRoutes,
+  ...contactRoutes,
   ...postRoutes,
   ...taskRoutes,
   ...batchRoutes,

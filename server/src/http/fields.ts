@@ -42,6 +42,12 @@ export function createDateSchema(noun: string) {
     .refine(date => date >= '1970' && date < '3000', `Choose a ${noun} between 1970 and 2999.`);
 }
 
+/** A phone number as people write it, with any punctuation or extension. It can be empty. */
+export const phoneSchema = createTextSchema('The phone number', limits.phoneLength).refine(
+  phone => phone === '' || /^\P{L}*\d\P{L}*\d\P{L}*\d/u.test(phone),
+  'Enter a phone number, such as (555) 010-0142.',
+);
+
 export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema) });
 }

@@ -37,6 +37,7 @@ export const projectCases = [
     [
       '',
       '/members',
+      '/contacts',
       '/posts',
       '/tasks',
       '/comments',
@@ -223,6 +224,9 @@ export const projectCases = [
     body: () => ({ email: `${randomUUID()}@example.com`, role: 'team' }),
     permitted: PRO,
   },
+  { route: 'POST /projects/{id}/contacts', body: { name: 'Sam Okafor' }, permitted: PRO },
+  { route: 'PATCH /contacts/{id}', item: 'contact', body: { trade: 'Tile' }, permitted: PRO },
+  { route: 'DELETE /contacts/{id}', item: 'contact', permitted: PRO },
   { route: 'PATCH /projects/{id}/members/{userId}', body: { role: 'client' }, permitted: PRO },
   ...createEmptyCases(
     [
@@ -231,6 +235,7 @@ export const projectCases = [
       'DELETE /projects/{id}/members/{userId}',
       'GET /projects/{id}/invites',
       'GET /projects/{id}/invite-suggestions',
+      'GET /projects/{id}/contact-suggestions',
       'GET /projects/{id}/export',
     ],
     PRO,

@@ -48,6 +48,8 @@ const itemFactories = {
     await revisePlan(fixture, plan, [{ id: plan.sheet.id }]);
     return plan;
   },
+  contact: async ({ pro, projectPath }) =>
+    (await pro.post(`${projectPath}/contacts`, { name: 'Sam Okafor' }).expect(201)).body,
   invite: async ({ pro, projectPath }) =>
     (
       await pro

@@ -24,6 +24,7 @@ export { TeamOnlyBadge } from './components/TeamOnlyBadge';
 export { TeamOnlyEditEraser } from './components/TeamOnlyEditEraser';
 export { WidenedAudienceNotice } from './components/WidenedAudienceNotice';
 export { getAbsenceText } from './domain/absence';
+export type { Assignee } from './domain/assignees';
 export { canChangeAudience, canRead, formatAudience, listReaders } from './domain/audience';
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';

@@ -22,6 +22,12 @@ export const emailSchema = z
   .toLowerCase()
   .check(z.email('Enter a valid e-mail address.'));
 
+/** A phone number as people write it. It can be empty. */
+export const phoneSchema = createTextSchema(limits.phoneLength).refine(
+  phone => phone === '' || /^\P{L}*\d\P{L}*\d\P{L}*\d/u.test(phone),
+  'Enter a phone number, such as (555) 010-0142.',
+);
+
 export const passwordSchema = z
   .string()
   .refine(

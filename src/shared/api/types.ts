@@ -7,6 +7,7 @@ export type Role = Schemas['Role'];
 export type Visibility = Schemas['Visibility'];
 export type Person = Schemas['Person'];
 export type Member = Schemas['Member'];
+export type Contact = Schemas['Contact'];
 export type Label = Schemas['Label'];
 export type ProjectSummary = Schemas['ProjectSummary'];
 export type Project = Schemas['Project'];

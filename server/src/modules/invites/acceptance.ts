@@ -4,6 +4,7 @@ import { HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { markEmailConfirmed } from '../auth/confirmation/service.js';
 import { getUser } from '../auth/users.js';
+import { mergeContactIntoMember } from '../contacts/invitees.js';
 import { findMember } from '../members/access.js';
 import { addMember } from '../projects/addMember.js';
 import type { Project } from '../projects/schemas.js';
@@ -35,6 +36,7 @@ export function acceptInvite(context: Context, caller: Caller, token: string): P
     closeInvite(write, invite, 'accepted');
     if (!findMember(write, invite.projectId, caller.userId))
       addMember(write, invite.projectId, caller.userId, invite.role);
+    mergeContactIntoMember(write, invite, caller.userId);
     return getProject(write, invite.projectId, caller.userId);
   });
 }

@@ -4,6 +4,7 @@ import { invites, type InviteRow } from '../../database/tables/invites.js';
 import type { Write } from '../../database/write.js';
 import { cancelMail, getDeliveryStatus } from '../../mail/queue.js';
 import { canPerform } from '../../policy.js';
+import { removeInvitee } from '../contacts/invitees.js';
 import { listMembers } from '../members/directory.js';
 import type { Invite } from './schemas.js';
 
@@ -44,5 +45,6 @@ export function publishInviteChange(write: Write, projectId: string): void {
 export function closeInvite(write: Write, invite: InviteRow, status: 'accepted' | 'revoked'): void {
   write.database.update(invites).set({ status }).where(eq(invites.id, invite.id)).run();
   cancelMail(write, invite.id);
+  if (status === 'revoked') removeInvitee(write, invite);
   publishInviteChange(write, invite.projectId);
 }

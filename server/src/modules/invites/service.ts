@@ -8,6 +8,7 @@ import type { Caller } from '../../http/route.js';
 import { limits } from '../../limits.js';
 import { cancelMail, queueMail } from '../../mail/queue.js';
 import { authorize } from '../../policy.js';
+import { addInvitee } from '../contacts/invitees.js';
 import {
   assertNotArchived,
   findMember,
@@ -69,6 +70,7 @@ function sendInvite(write: Write, inviterId: string, invitation: Invitation): In
     .run();
   invalidateTokens(write, invite.id);
   cancelMail(write, invite.id);
+  addInvitee(write, invite);
   const issueUrl = (channel: InviteTokenRow['channel']) =>
     issueInviteUrl(write, { inviteId: invite.id, channel, createdBy: inviterId });
   // The mailed link confirms the address, so the inviter receives another one.

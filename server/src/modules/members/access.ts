@@ -54,6 +54,10 @@ export function findMember(
   return selectMember(database).get({ projectId, userId });
 }
 
+export function getProjectRow({ database }: Context, projectId: string) {
+  return database.select().from(projects).where(eq(projects.id, projectId)).get()!;
+}
+
 export function listMembershipsOfUser({ database }: Context, userId: string): Member[] {
   return selectMembershipsOfUser(database).all({ userId });
 }

@@ -2,7 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { formerMembers, memberships } from '../../database/tables/members.js';
+import { canPerform } from '../../policy.js';
 import { getAvatarUrl } from '../auth/users.js';
+import type { Member } from './access.js';
+import { listContacts, listFormerContacts, type NamedContact } from './contacts.js';
 
 const userColumns = { id: users.id, name: users.name, avatarKey: users.avatarKey };
 
@@ -18,6 +21,8 @@ export function listMembers({ database }: Context, projectId: string) {
       email: users.email,
       role: memberships.role,
       joinedAt: memberships.joinedAt,
+      trade: memberships.trade,
+      phone: sql<string | null>`coalesce(${users.phone}, ${memberships.contactPhone})`,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
@@ -29,15 +34,40 @@ export function listMembers({ database }: Context, projectId: string) {
       email: row.email ?? '',
       role: row.role,
       joinedAt: row.joinedAt,
+      trade: row.trade,
+      phone: row.phone,
     }));
 }
 
-export function listFormerMembers({ database }: Context, projectId: string) {
-  return database
+function serializeContactAsPerson({ id, name }: NamedContact) {
+  return serializePerson({ id, name, avatarKey: null });
+}
+
+/** Lists the members who left and the contacts that were removed, whose work keeps their name. */
+export function listFormerMembers(context: Context, projectId: string) {
+  const leavers = context.database
     .select(userColumns)
     .from(formerMembers)
     .innerJoin(users, eq(users.id, formerMembers.userId))
     .where(eq(formerMembers.projectId, projectId))
     .all()
     .map(serializePerson);
+  return [...leavers, ...listFormerContacts(context, projectId).map(serializeContactAsPerson)];
+}
+
+/** Lists everyone whose name a project's items can show. */
+export function listPeople(context: Context, projectId: string) {
+  return [
+    ...listMembers(context, projectId),
+    ...listContacts(context, projectId).map(serializeContactAsPerson),
+    ...listFormerMembers(context, projectId),
+  ];
+}
+
+/** Lists the members as `reader` sees them: a client does not receive the team's phones. */
+export function listMembersFor(context: Context, reader: Member) {
+  const isDetailed = canPerform(reader, 'readContactDetails');
+  return listMembers(context, reader.projectId).map(member =>
+    member.role === 'team' && !isDetailed ? { ...member, phone: null } : member,
+  );
 }

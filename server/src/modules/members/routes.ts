@@ -1,21 +1,23 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { requireMember } from './access.js';
-import { listFormerMembers, listMembers } from './directory.js';
+import { listContacts, serializeContact } from './contacts.js';
+import { listFormerMembers, listMembersFor } from './directory.js';
 import { memberListSchema } from './schemas.js';
 
 export const memberRoutes = [
   defineRoute({
     method: 'get',
     path: '/projects/:id/members',
-    summary: "List a project's members and former members",
+    summary: "List a project's members, former members and contacts",
     params: idParams,
     reply: memberListSchema,
     handle({ context, caller, params }) {
-      requireMember(context, params.id, caller.userId);
+      const member = requireMember(context, params.id, caller.userId);
       return {
-        items: listMembers(context, params.id),
+        items: listMembersFor(context, member),
         formerMembers: listFormerMembers(context, params.id),
+        contacts: listContacts(context, params.id).map(row => serializeContact(row, member)),
       };
     },
   }),

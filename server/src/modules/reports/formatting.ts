@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
-import { listFormerMembers, listMembers } from '../members/directory.js';
+import { listPeople } from '../members/directory.js';
 import type { Project } from '../projects/schemas.js';
 
 export const statusLabels = { open: 'Open', in_progress: 'In progress', done: 'Done' };
@@ -11,7 +11,7 @@ export type ProjectFormatter = ReturnType<typeof createProjectFormatter>;
 
 /** Turns a project's ids and timestamps into the text that reports and exports print. */
 export function createProjectFormatter(context: Context, project: Project) {
-  const people = [...listMembers(context, project.id), ...listFormerMembers(context, project.id)];
+  const people = listPeople(context, project.id);
   const namesById = new Map<string | null, string>([
     ...people.map(person => [person.userId, person.name] as const),
     ...[...project.rooms, ...project.categories].map(label => [label.id, label.name] as const),

@@ -5,6 +5,7 @@ import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, type Role } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { updateRow } from '../sync/rows.js';
+import { getAssignmentChanges } from './assignment.js';
 import { resetReminders } from './reminderResets.js';
 
 const DEFAULT_DUE_TIME = '17:00';
@@ -27,6 +28,7 @@ export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskR
   const hasDueDateChanged = dueDate !== row.dueDate;
   const task = updateRow(write, 'tasks', row, {
     ...changes,
+    ...getAssignmentChanges(write, row, changes),
     reminderSentAt: hasDueDateChanged ? null : undefined,
     reminderCheckAt: dueDate || startDate ? write.now : null,
   });

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
+  confirmationAnswers,
   taskStatuses,
   taskTypes,
+  type Confirmation,
   type Decision,
   type SelectionOption,
   type TaskRow,
@@ -67,6 +69,23 @@ const reopeningSchema = z
   })
   .meta({ id: 'Reopening' });
 
+export const taskDatesSchema = z
+  .object({
+    startDate: z.iso.date().nullable(),
+    dueDate: z.iso.date().nullable(),
+    dueTime: z.string().nullable(),
+  })
+  .meta({ id: 'TaskDates' });
+
+const confirmationSchema = z
+  .object({
+    answer: z.enum(confirmationAnswers),
+    note: z.string().nullable().describe("A client receives only a client's note"),
+    answeredBy: idSchema,
+    answeredAt: timestampSchema,
+  })
+  .meta({ id: 'Confirmation' });
+
 export const taskSchema = z
   .object({
     id: idSchema,
@@ -96,6 +115,8 @@ export const taskSchema = z
     createdAt: timestampSchema,
     completedAt: timestampSchema.nullable(),
     completedBy: idSchema.nullable(),
+    confirmation: confirmationSchema.nullable().describe("The assignee's answer to the dates"),
+    movedFrom: taskDatesSchema.nullable().describe('The dates before an unanswered move'),
     reminderSentAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Task' });
@@ -184,6 +205,10 @@ export type OptionInput = z.infer<typeof optionInputSchema>;
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 
+function serializeConfirmation({ isNoteTeamOnly, ...confirmation }: Confirmation, role: Role) {
+  return isNoteTeamOnly && role === 'client' ? { ...confirmation, note: null } : confirmation;
+}
+
 export function serializeTask(row: TaskRow, role: Role): Task {
   const omitHiddenPhoto = <Choice extends SelectionOption>(choice: Choice): Choice =>
     choice.mediaId && isMediaHidden(row, choice.mediaId, role)
@@ -222,6 +247,8 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     createdAt: row.createdAt,
     completedAt: row.completedAt,
     completedBy: row.completedBy,
+    confirmation: row.confirmation && serializeConfirmation(row.confirmation, role),
+    movedFrom: row.movedFrom,
     reminderSentAt: row.reminderSentAt,
   };
 }

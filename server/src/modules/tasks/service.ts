@@ -10,8 +10,8 @@ import { authorize, authorizeNewItem, canRead } from '../../policy.js';
 import { linkMedia } from '../attachments/linking.js';
 import { hasEdits } from '../attachments/parents.js';
 import { assertLabelsExist } from '../labels/rows.js';
-import { findMember, requireActiveMember, type Member } from '../members/access.js';
-import { assertUsersCanRead } from '../members/mentions.js';
+import { requireActiveMember, type Member } from '../members/access.js';
+import { findAssigneeRole, requireAssigneeId } from '../members/assignees.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
 import { resolvePin } from '../sheets/pins.js';
@@ -19,6 +19,7 @@ import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { resolveAudienceLock } from '../writes/audience.js';
 import { resolvePerformedAt } from '../writes/performedAt.js';
+import { queueAssignmentNotices } from './assignment.js';
 import { rebaseTaskInput } from './base.js';
 import { recordReopening } from './decisions.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
@@ -57,7 +58,8 @@ function completeTaskWrite(
 ): TaskRow {
   assertValidTask(task, previous);
   if (task.status === 'done' && previous?.status !== 'done') {
-    notifyUsers(write, [task.createdBy], { kind: 'completed', refType: 'task', item: task });
+    const recipientIds = [task.createdBy, task.assignedBy];
+    notifyUsers(write, recipientIds, { kind: 'completed', refType: 'task', item: task });
   }
   if (task.status !== 'done' && previous?.status === 'done') {
     removeCompletedNotifications(write, task.id);
@@ -65,6 +67,7 @@ function completeTaskWrite(
   if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
     notifyUsers(write, [task.assigneeId], { kind: 'assigned', refType: 'task', item: task });
   }
+  queueAssignmentNotices(write, task, previous);
   const linkedTask = linkMedia(write, member, 'task', task, previous);
   assertOptionFilesArePhotos(write, linkedTask);
   return linkedTask;
@@ -75,10 +78,9 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
   const { projectId } = member;
   const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
   authorizeNewItem(member, visibility);
-  if (input.assigneeId) {
-    authorize(member, 'assignTask');
-    assertUsersCanRead(write, { projectId, visibility }, 'assigneeId', [input.assigneeId]);
-  }
+  if (input.assigneeId) authorize(member, 'assignTask');
+  const assigneeId =
+    input.assigneeId && requireAssigneeId(write, { projectId, visibility }, input.assigneeId);
   if (status !== 'open') authorize(member, 'changeTaskStatus', input);
   assertLabelsExist(write, projectId, input);
   const performedAt = resolvePerformedAt(write, input.performedAt);
@@ -99,6 +101,8 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     teamMediaIds: [],
     options: resolveOptions(input.options ?? [], []),
     decisions: [],
+    assigneeId,
+    assignedBy: assigneeId && member.userId,
     createdBy: member.userId,
     performedAt,
     visibility,
@@ -126,14 +130,12 @@ export function createTask(
 function resolveAssigneeId(write: Write, row: TaskRow, input: TaskFields): string | null {
   const { assigneeId = row.assigneeId, visibility = row.visibility, status = row.status } = input;
   if (!assigneeId) return null;
-  if (assigneeId !== row.assigneeId) {
-    assertUsersCanRead(write, { ...row, visibility }, 'assigneeId', [assigneeId]);
-    return assigneeId;
-  }
-  const assignee = findMember(write, row.projectId, assigneeId);
+  if (assigneeId !== row.assigneeId)
+    return requireAssigneeId(write, { ...row, visibility }, assigneeId);
+  const role = findAssigneeRole(write, row.projectId, assigneeId);
   // A done task keeps the name of an assignee who has left.
-  if (!assignee) return status === 'done' ? assigneeId : null;
-  return canRead(assignee.role, visibility) ? assigneeId : null;
+  if (!role) return status === 'done' ? assigneeId : null;
+  return canRead(role, visibility) ? assigneeId : null;
 }
 
 /** Authorizes and applies one edit of `row` inside `write`. */

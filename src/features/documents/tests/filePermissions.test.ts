@@ -14,7 +14,7 @@ const plan = {
 function listPermissions(settings, fileFields = {}) {
   const project = createProjectView(
     { rooms: [], categories: [], archived: false, ...settings },
-    { items: [], formerMembers: [] },
+    { items: [], formerMembers: [], contacts: [] },
     'user',
   );
   const permissions = getFilePermissions(project, { ...plan, ...fileFields }, 'user');

@@ -6,9 +6,12 @@ export function canRead(role: Role, visibility: Visibility): boolean {
   return visibility === 'everyone' || role !== 'client';
 }
 
-/** Lists the members who can read an item, and so can be mentioned in it or assigned to it. */
-export function listReaders(members: Member[], visibility: Visibility): Member[] {
-  return members.filter(member => canRead(member.role, visibility));
+/** Lists the people who can read an item, and so can be mentioned in it or assigned to it. */
+export function listReaders<Reader extends { role: Role }>(
+  people: Reader[],
+  visibility: Visibility,
+): Reader[] {
+  return people.filter(person => canRead(person.role, visibility));
 }
 
 export function formatAudience(visibility: Visibility, clients: Pick<Member, 'name'>[]): string {

@@ -1,4 +1,5 @@
-import type { Member, Person, Project, Role, Schemas } from '../../../shared/api/types';
+import type { Contact, Member, Person, Project, Role, Schemas } from '../../../shared/api/types';
+import { createAssignees, type Assignee } from './assignees';
 import { isPermitted, type Action, type Ownership } from './permissions';
 
 /** A project as the signed-in user sees it. It omits the counts, which change with every write. */
@@ -17,7 +18,11 @@ export interface ProjectView extends Pick<
 > {
   members: Member[];
   clients: Member[];
-  /** Returns a member or former member. `role` is undefined for the latter. */
+  /** The people without an account: trades, and those with an open invite. */
+  contacts: Contact[];
+  /** The members and contacts, whose `userId` is a valid `assigneeId`. */
+  assignees: Assignee[];
+  /** Returns a current or former member or contact. Only a current member has a `role`. */
   getPerson: (userId: string) => Person & { role?: Role };
   /** Returns the name of a room or category. */
   getLabelName: (labelId: string | null) => string | undefined;
@@ -27,7 +32,7 @@ export interface ProjectView extends Pick<
 
 export type ProjectSettings = Omit<
   ProjectView,
-  'members' | 'clients' | 'getPerson' | 'getLabelName' | 'can'
+  'members' | 'clients' | 'contacts' | 'assignees' | 'getPerson' | 'getLabelName' | 'can'
 >;
 
 export function selectSettings({
@@ -50,16 +55,20 @@ export function createProjectView(
   memberList: Schemas['MemberList'],
   userId: string,
 ): ProjectView {
+  const { items: members, formerMembers, contacts } = memberList;
+  const contactPeople = contacts.map(({ id, name }) => ({ userId: id, name, avatarUrl: null }));
   const people = new Map(
-    [...memberList.formerMembers, ...memberList.items].map(person => [person.userId, person]),
+    [...formerMembers, ...contactPeople, ...members].map(person => [person.userId, person]),
   );
   const labelNames = new Map<string | null, string>(
     [...settings.rooms, ...settings.categories].map(label => [label.id, label.name]),
   );
   return {
     ...settings,
-    members: memberList.items,
-    clients: memberList.items.filter(member => member.role === 'client'),
+    members,
+    contacts,
+    assignees: createAssignees(members, contacts),
+    clients: members.filter(member => member.role === 'client'),
     getPerson: personId =>
       people.get(personId) ?? { userId: personId, name: 'Former member', avatarUrl: null },
     getLabelName: labelId => labelNames.get(labelId),

@@ -21,7 +21,7 @@ export function createTaskFilters(project: ProjectView, tasks: TaskRow[]): Filte
       name: 'assignee',
       label: 'Assignee',
       options: [
-        ...project.members.map(({ userId, name }) => ({ id: userId, name })),
+        ...project.assignees.map(({ userId, name }) => ({ id: userId, name })),
         { id: UNASSIGNED_ID, name: 'Unassigned' },
       ],
       getOptionIds: task => [task.assigneeId ?? UNASSIGNED_ID],

@@ -67,7 +67,7 @@ export function removeStaleReferences(values: TaskValues, project: ProjectView):
   const visibility = isClient ? 'everyone' : values.visibility;
   const isAssigneeValid =
     project.can('assignTask') &&
-    listReaders(project.members, visibility).some(member => member.userId === values.assigneeId);
+    listReaders(project.assignees, visibility).some(person => person.userId === values.assigneeId);
   return {
     // A draft lacks the fields that were added after it was stored.
     ...EMPTY_TASK_VALUES,

@@ -21,7 +21,7 @@ export function createProject(role = 'pro', settings = {}) {
       ...DEFAULT_CALENDAR,
       ...settings,
     },
-    { items: members, formerMembers: [] },
+    { items: members, formerMembers: [], contacts: [] },
     role,
   );
 }

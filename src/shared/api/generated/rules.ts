@@ -29,6 +29,11 @@ export const limits = {
   "labelNameLength": 40,
   "labelCount": 100,
   "memberCount": 200,
+  "contactCount": 200,
+  "tradeLength": 40,
+  "phoneLength": 40,
+  "siteNotesLength": 2000,
+  "answerNoteLength": 500,
   "dailyInviteCount": 200,
   "unconfirmedDailyInviteCount": 10,
   "unconfirmedStorageMegabytes": 500,
@@ -104,6 +109,21 @@ export const permissions = {
     "client": "own"
   },
   "correctSheet": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
+  },
+  "readContactDetails": {
+    "pro": "any",
+    "team": "any",
+    "client": "none"
+  },
+  "answerDates": {
+    "pro": "assigned",
+    "team": "assigned",
+    "client": "assigned"
+  },
+  "shareWithTrades": {
     "pro": "any",
     "team": "none",
     "client": "none"

@@ -2023,7 +2023,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List a project's members and former members */
+        /** List a project's members, former members and contacts */
         get: {
             parameters: {
                 query?: never;
@@ -2641,6 +2641,225 @@ export interface paths {
         options?: never;
         head?: never;
         patch?: never;
+        trace?: never;
+    };
+    "/projects/{id}/contacts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a project's contacts and invited people */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["Contact"][];
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Add a person who has no account, whose id is a valid assigneeId */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["CreateContact"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Contact"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/projects/{id}/contact-suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List contacts from the other projects in which the caller is a Pro */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["ContactSuggestion"][];
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/contacts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Remove a contact, end its job link and unassign its open tasks */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        /** Change the given fields of a contact */
+        patch: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["UpdateContact"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Contact"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
         trace?: never;
     };
     "/projects/{id}/posts": {
@@ -5072,6 +5291,20 @@ export interface components {
         LabelKind: "room" | "category";
         /** @enum {string} */
         Role: "pro" | "team" | "client";
+        CreateContact: {
+            name: string;
+            trade?: string | null;
+            phone?: string | null;
+            email?: (string) | null;
+            /** Format: uuid */
+            id?: string;
+        };
+        UpdateContact: {
+            name?: string;
+            trade?: string | null;
+            phone?: string | null;
+            email?: (string) | null;
+        };
         CreatePost: {
             text?: string;
             /** Format: uuid */
@@ -5397,6 +5630,9 @@ export interface components {
             role: components["schemas"]["Role"];
             /** Format: date-time */
             joinedAt: string;
+            trade: string | null;
+            /** @description A client does not receive the team's */
+            phone: string | null;
         };
         ProjectSummary: {
             /** Format: uuid */
@@ -5494,7 +5730,31 @@ export interface components {
         };
         MemberList: {
             items: components["schemas"]["Member"][];
+            /** @description Includes removed contacts */
             formerMembers: components["schemas"]["Person"][];
+            contacts: components["schemas"]["Contact"][];
+        };
+        /** @description A client receives null or false in the fields after isInvitee */
+        Contact: {
+            /**
+             * Format: uuid
+             * @description A valid assigneeId
+             */
+            id: string;
+            /** Format: uuid */
+            projectId: string;
+            name: string;
+            trade: string | null;
+            /** @description Whether the contact only represents an open invite */
+            isInvitee: boolean;
+            phone: string | null;
+            email: string | null;
+            /** @description The role of the open invite to `email` */
+            invitedRole: components["schemas"]["Role"] | null;
+            /** @description When a Pro last issued the job link */
+            linkIssuedAt: string | null;
+            /** @description Whether assignments, moves and reminders are e-mailed */
+            receivesMail: boolean;
         };
         Invite: {
             /** Format: uuid */
@@ -5541,6 +5801,18 @@ export interface components {
         } | {
             /** @enum {string} */
             status: "expired" | "revoked" | "replaced" | "unknown";
+        };
+        ContactSuggestion: {
+            /**
+             * Format: uuid
+             * @description A valid assigneeId
+             */
+            id: string;
+            name: string;
+            trade: string | null;
+            phone: string | null;
+            email: string | null;
+            projectName: string;
         };
         Post: {
             /** Format: uuid */
@@ -5600,6 +5872,10 @@ export interface components {
             createdAt: string;
             completedAt: string | null;
             completedBy: string | null;
+            /** @description The assignee's answer to the dates */
+            confirmation: components["schemas"]["Confirmation"] | null;
+            /** @description The dates before an unanswered move */
+            movedFrom: components["schemas"]["TaskDates"] | null;
             reminderSentAt: string | null;
         };
         SelectionOption: {
@@ -5647,6 +5923,21 @@ export interface components {
             reopenedByName: string;
             /** Format: date-time */
             reopenedAt: string;
+        };
+        Confirmation: {
+            /** @enum {string} */
+            answer: "confirmed" | "declined";
+            /** @description A client receives only a client's note */
+            note: string | null;
+            /** Format: uuid */
+            answeredBy: string;
+            /** Format: date-time */
+            answeredAt: string;
+        };
+        TaskDates: {
+            startDate: string | null;
+            dueDate: string | null;
+            dueTime: string | null;
         };
         Comment: {
             /** Format: uuid */

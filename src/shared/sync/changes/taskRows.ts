@@ -10,6 +10,16 @@ export type TaskFields = Omit<Schemas['UpdateTask'], 'options' | 'base' | 'perfo
 
 export type TaskEdit = TaskFields & Pick<Schemas['UpdateTask'], 'base'>;
 
+type TaskDates = Schemas['TaskDates'];
+
+export function getTaskDates({ startDate, dueDate, dueTime }: TaskDates): TaskDates {
+  return { startDate, dueDate, dueTime };
+}
+
+export function haveSameDates(first: TaskDates, second: TaskDates): boolean {
+  return (['startDate', 'dueDate', 'dueTime'] as const).every(key => first[key] === second[key]);
+}
+
 function applyFields(
   task: TaskRow,
   fields: TaskFields,
@@ -20,6 +30,13 @@ function applyFields(
   // Only the server computes the due instant.
   if (row.dueDate !== task.dueDate || row.dueTime !== task.dueTime) row.dueAt = null;
   if (row.dueDate !== task.dueDate) row.reminderSentAt = null;
+  if (row.assigneeId !== task.assigneeId) {
+    row.confirmation = null;
+    row.movedFrom = null;
+  } else if (row.assigneeId && !haveSameDates(row, task)) {
+    row.confirmation = null;
+    row.movedFrom = task.startDate || task.dueDate ? getTaskDates(task) : null;
+  }
   if (row.status !== task.status) {
     row.completedAt = row.status === 'done' ? createdAt : null;
     row.completedBy = row.status === 'done' ? userId : null;
@@ -56,6 +73,8 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     createdAt,
     completedAt: null,
     completedBy: null,
+    confirmation: null,
+    movedFrom: null,
     reminderSentAt: null,
   };
 }

@@ -108,9 +108,9 @@ test('invite events reach Pros only', async () => {
   await createPost(pro);
   await vi.waitFor(() =>
     expect(connections.map(({ events }) => events.map(event => event.name))).toEqual([
-      ['invite:changed', 'invite:changed', 'post:new'],
-      ['post:new'],
-      ['post:new'],
+      ['invite:changed', 'project:changed', 'invite:changed', 'project:changed', 'post:new'],
+      ['project:changed', 'project:changed', 'post:new'],
+      ['project:changed', 'project:changed', 'post:new'],
     ]),
   );
 });

@@ -1,31 +1,20 @@
-import Check from 'lucide-react-native/icons/check';
 import UserRound from 'lucide-react-native/icons/user-round';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCurrentUser } from '../../../../shared/session/hooks';
-import { ActionSheet, Avatar, Icon, IconTile } from '../../../../shared/ui';
-import { listReaders, roleLabels, type ProjectView } from '../../../projects';
+import { Avatar, Text } from '../../../../shared/ui';
+import { PersonPicker } from '../../../contacts';
+import type { ProjectView } from '../../../projects';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { FieldRow } from './FieldRow';
 
 export function AssigneeField({ project, form }: { project: ProjectView; form: TaskForm }) {
-  const currentUserId = useCurrentUser().id;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [assigneeId, visibility] = useWatch({
+  const [assigneeId, visibility, type] = useWatch({
     control: form.control,
-    name: ['assigneeId', 'visibility'],
+    name: ['assigneeId', 'visibility', 'type'],
   });
   const assignee = assigneeId ? project.getPerson(assigneeId) : undefined;
-  const members = listReaders(project.members, visibility).sort(
-    (first, second) =>
-      Number(second.userId === currentUserId) - Number(first.userId === currentUserId) ||
-      first.name.localeCompare(second.name),
-  );
-  const createChoice = (userId: string | null) => ({
-    trailing: userId === assigneeId && <Icon icon={Check} color="link" />,
-    onPress: () => form.setValue('assigneeId', userId),
-  });
+  const contact = project.contacts.find(({ id, isInvitee }) => id === assigneeId && !isInvitee);
   return (
     <>
       <FieldRow
@@ -36,23 +25,21 @@ export function AssigneeField({ project, form }: { project: ProjectView; form: T
         valueAccessory={assignee && <Avatar person={assignee} size={24} />}
         onPress={() => setIsSheetVisible(true)}
       />
-      <ActionSheet
+      {contact && (
+        <Text variant="secondary" color="mutedText" className="-mt-1 pb-3 pl-12 pr-4">
+          {type === 'task' || type === 'punch'
+            ? `${contact.name} will see this task's notes and files on their job link, but not its comments.`
+            : `A job link shows only tasks and punch items, so ${contact.name} won't see this.`}
+        </Text>
+      )}
+      <PersonPicker
+        project={project}
         title="Assign to"
+        value={assigneeId}
+        visibility={visibility}
         isVisible={isSheetVisible}
+        onChange={personId => form.setValue('assigneeId', personId)}
         onClose={() => setIsSheetVisible(false)}
-        actions={[
-          ...members.map(member => ({
-            ...createChoice(member.userId),
-            label: member.userId === currentUserId ? `${member.name} (you)` : member.name,
-            detail: roleLabels[member.role],
-            leading: <Avatar person={member} />,
-          })),
-          {
-            ...createChoice(null),
-            label: 'Unassigned',
-            leading: <IconTile icon={UserRoundX} tone="neutral" className="h-9 w-9 rounded-full" />,
-          },
-        ]}
       />
     </>
   );

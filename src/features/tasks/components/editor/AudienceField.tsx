@@ -21,8 +21,8 @@ export function AudienceField({ project, form, audience, savedTask }: AudienceFi
     const isWidening = savedTask?.visibility === 'team' && nextVisibility === 'everyone';
     if (isWidening && !(await confirmSharingWithClients(project.clients))) return;
 
-    const assignedClient = project.clients.find(
-      client => client.userId === form.getValues('assigneeId'),
+    const assignedClient = project.assignees.find(
+      ({ userId, role }) => role === 'client' && userId === form.getValues('assigneeId'),
     );
     if (nextVisibility === 'team' && assignedClient) {
       form.setValue('assigneeId', null);

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { InviteRow } from '../../database/tables/invites.js';
+import { memberships } from '../../database/tables/members.js';
+import { tasks } from '../../database/tables/tasks.js';
+import type { Write } from '../../database/write.js';
+import { requireMember } from '../members/access.js';
+import { findContact } from '../members/contacts.js';
+import { recordProjectChange } from '../sync/revisions.js';
+import { updateRow } from '../sync/rows.js';
+import { unassignUnreadableTasks } from '../tasks/rows.js';
+import { findContactByEmail, insertContact, removeContactRow } from './rows.js';
+
+/** Makes an invited address assignable. A new contact takes the invite's id when that is free. */
+export function addInvitee(write: Write, invite: InviteRow): void {
+  const { projectId, email, role, invitedBy } = invite;
+  const contact = findContactByEmail(write, projectId, email);
+  if (contact) {
+    unassignUnreadableTasks(write, projectId, contact.id, role);
+    recordProjectChange(write, projectId);
+    return;
+  }
+  insertContact(write, {
+    id: findContact(write, invite.id) ? randomUUID() : invite.id,
+    projectId,
+    name: email.slice(0, email.indexOf('@')),
+    email,
+    isInvitee: true,
+    managedBy: invitedBy,
+  });
+}
+
+/** Removes the contact that only represented a revoked invite. */
+export function removeInvitee(write: Write, { projectId, email }: InviteRow): void {
+  const contact = findContactByEmail(write, projectId, email);
+  if (contact?.isInvitee) removeContactRow(write, contact);
+  else recordProjectChange(write, projectId);
+}
+
+/** Gives a new member the tasks, trade and phone of the contact with the invited address. */
+export function mergeContactIntoMember(write: Write, invite: InviteRow, userId: string): void {
+  const { projectId } = invite;
+  const contact = findContactByEmail(write, projectId, invite.email);
+  if (!contact) return;
+  const assignedTasks = write.database
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.assigneeId, contact.id), eq(tasks.projectId, projectId)))
+    .all();
+  // It is the same person, so this is no reassignment: answers stay and no one is notified.
+  for (const task of assignedTasks) {
+    updateRow(write, 'tasks', task, {
+      assigneeId: userId,
+      reminderCheckAt: task.dueDate && write.now,
+    });
+  }
+  write.database
+    .update(memberships)
+    .set({ trade: contact.trade, contactPhone: contact.phone })
+    .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, userId)))
+    .run();
+  removeContactRow(write, contact, userId);
+  unassignUnreadableTasks(write, projectId, userId, requireMember(write, projectId, userId).role);
+}

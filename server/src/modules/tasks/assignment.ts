@@ -1,0 +1,57 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Context } from '../../context.js';
+import type { TaskDates, TaskRow } from '../../database/tables/tasks.js';
+import type { Write } from '../../database/write.js';
+import { canRead } from '../../policy.js';
+import { findMember } from '../members/access.js';
+import { listMembers } from '../members/directory.js';
+import { queueContactNotice } from '../notifications/contactNotices.js';
+
+export function getTaskDates({ startDate, dueDate, dueTime }: TaskDates): TaskDates {
+  return { startDate, dueDate, dueTime };
+}
+
+export function hasDates({ startDate, dueDate }: TaskDates): boolean {
+  return startDate !== null || dueDate !== null;
+}
+
+export function haveSameDates(first: TaskDates, second: TaskDates): boolean {
+  return isDeepStrictEqual(getTaskDates(first), getTaskDates(second));
+}
+
+/** Returns what follows from `changes`: a move or a new assignee clears the confirmation. */
+export function getAssignmentChanges(
+  write: Write,
+  row: TaskRow,
+  changes: Partial<TaskRow>,
+): Partial<TaskRow> {
+  const { assigneeId = row.assigneeId } = changes;
+  const { startDate = row.startDate, dueDate = row.dueDate, dueTime = row.dueTime } = changes;
+  if (assigneeId !== row.assigneeId) {
+    return { assignedBy: assigneeId && write.actorId, confirmation: null, movedFrom: null };
+  }
+  if (!assigneeId || haveSameDates(row, { startDate, dueDate, dueTime })) return {};
+  return { confirmation: null, movedFrom: hasDates(row) ? getTaskDates(row) : null };
+}
+
+/** Adds a new assignment or a move to the next e-mail of an assignee who is a contact. */
+export function queueAssignmentNotices(write: Write, task: TaskRow, previous?: TaskRow): void {
+  if (task.assigneeId !== previous?.assigneeId) {
+    queueContactNotice(write, task, 'assigned');
+  } else if (!haveSameDates(task, previous)) {
+    const changedDates = (['startDate', 'dueDate'] as const)
+      .filter(field => task[field] !== previous[field])
+      .flatMap(field => [task[field], previous[field]]);
+    if (task.dueTime !== previous.dueTime) changedDates.push(task.dueDate);
+    queueContactNotice(write, task, 'moved', changedDates);
+  }
+}
+
+/** Returns who assigned the task, or the Pros when that person can no longer read it. */
+export function listAssignerIds(context: Context, task: TaskRow): string[] {
+  const assigner = findMember(context, task.projectId, task.assignedBy ?? task.createdBy);
+  if (assigner && canRead(assigner.role, task.visibility)) return [assigner.userId];
+  return listMembers(context, task.projectId)
+    .filter(member => member.role === 'pro')
+    .map(member => member.userId);
+}
