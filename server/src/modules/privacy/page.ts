@@ -39,7 +39,7 @@ const SECTIONS = [
   {
     heading: 'Deleting your data',
     paragraphs: [
-      'A deleted post, task or file can be restored for 30 days, and is then erased.',
+      'A deleted project, post, task or file can be restored for 30 days, and is then erased.',
       'To delete your account, open Account in the app and choose Delete account. That erases your e-mail address, name, password, profile photo, passkeys, sessions and Inbox, and removes you from your projects. What you added stays with each project under “Former member”. Your name stays on decisions and change orders that you answered, and wherever someone typed it. Backups keep erased data until they are deleted.',
     ],
   },
