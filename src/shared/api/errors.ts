@@ -35,6 +35,9 @@ export class UpdateRequiredError extends NetworkError {
 /** The refresh token cannot be read for now, as while the phone is locked after a restart. */
 export class CredentialError extends Error {}
 
+/** The system suspended the app during a transfer, which is no fault of the file or the server. */
+export class SuspensionError extends NetworkError {}
+
 /** The caller aborted the request. */
 export class CancellationError extends Error {}
 

@@ -7,9 +7,10 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import BlobUtil from 'react-native-blob-util';
 import { postMultipart } from '../api/multipart';
 import type { FileStore } from '../ports/fileStore';
+import { downloadToFile } from './download';
+import { detectSuspension } from './suspension';
 
 export function resolvePath(path: string): string {
   return `${DocumentDirectoryPath}/kingpost/${path}`;
@@ -47,18 +48,12 @@ export const nativeFileStore: FileStore = {
 
   remove: path => removeIfPresent(resolvePath(path)),
 
-  async download({ url, headers, path, signal, onProgress, verifyContent }) {
-    const targetPath = resolvePath(path);
+  async download(request) {
+    const targetPath = resolvePath(request.path);
     const partialPath = `${targetPath}.partial`;
     await createParentDirectory(targetPath);
-    if (signal.aborted) throw new Error(`GET ${url} was aborted before it started`);
-    const task = BlobUtil.config({ path: partialPath }).fetch('GET', url, headers);
-    void task.progress((receivedBytes, totalBytes) =>
-      onProgress(Math.max(0, receivedBytes / totalBytes)),
-    );
-    signal.addEventListener('abort', () => void task.cancel());
     try {
-      const info = (await task).info();
+      const info = await downloadToFile(request, partialPath);
       const replyHeaders = new Headers(info.headers as Record<string, string>);
       const reply = {
         status: info.status,
@@ -66,7 +61,7 @@ export const nativeFileStore: FileStore = {
         getHeader: (name: string) => replyHeaders.get(name),
       };
       if (reply.status !== 200) return { ...reply, body: await readFile(partialPath) };
-      verifyContent(reply, (await stat(partialPath)).size);
+      request.verifyContent(reply, (await stat(partialPath)).size);
       await removeIfPresent(targetPath);
       await moveFile(partialPath, targetPath);
       return reply;
@@ -76,11 +71,13 @@ export const nativeFileStore: FileStore = {
   },
 
   upload: request =>
-    postMultipart(request, form =>
-      form.append('file', {
-        uri: toFileUri(resolvePath(request.path)),
-        name: 'file',
-        type: 'application/octet-stream',
-      }),
+    detectSuspension(() =>
+      postMultipart(request, form =>
+        form.append('file', {
+          uri: toFileUri(resolvePath(request.path)),
+          name: 'file',
+          type: 'application/octet-stream',
+        }),
+      ),
     ),
 };

@@ -6,6 +6,7 @@ import {
   CredentialError,
   getUserMessage,
   NetworkError,
+  SuspensionError,
 } from '../api/errors';
 import { logError } from '../logging/logError';
 import { createDeletion, getHandler } from './changes';
@@ -207,7 +208,7 @@ export class OutboxSender {
 
   private async handleInterruption(operation: Operation, error: NetworkError | ApiError) {
     const isReachable = await this.transport.reachability.probe();
-    if (isReachable && getLocalFile(operation.change)) {
+    if (isReachable && getLocalFile(operation.change) && !(error instanceof SuspensionError)) {
       const failureCount = operation.failureCount + 1;
       const userMessage =
         error instanceof ApiError ? error.userMessage : INTERRUPTED_UPLOAD_MESSAGE;

@@ -14,7 +14,9 @@ function runTransfer(states, finish) {
 const failTransfer = () => Promise.reject(connectionError);
 
 test('a transfer that fails after a return from the background was suspended', async () => {
-  await expect(runTransfer(['background', 'active'], failTransfer)).rejects.toThrow(SuspensionError);
+  await expect(runTransfer(['background', 'active'], failTransfer)).rejects.toThrow(
+    SuspensionError,
+  );
 });
 
 test('a transfer that fails in the foreground keeps its error', async () => {
