@@ -25,10 +25,10 @@ const LONG_NAME = `${'Structural engineer’s letter on the kitchen beam, '.repe
 test('documents of the demo project', async ({ openPhone }) => {
   const page = await openPhone(demoUsers.dana);
   await openProject(page, 'Oak St Remodel', 'Docs');
-  await chooseFileAction(page, 'Floor plan.pdf', 'Keep on this phone');
+  await chooseFileAction(page, 'Kitchen layout.pdf', 'Keep on this phone');
   await expect(findButton(page, /Kept on this phone/)).toBeVisible();
   await captureScreen(page, 'docs-files');
-  await pressButton(page, 'Actions for Floor plan.pdf');
+  await pressButton(page, 'Actions for Kitchen layout.pdf');
   await captureScreen(page, 'docs-menu');
   await pressButton(page, 'Rename');
   await captureScreen(page, 'docs-rename');
@@ -36,15 +36,15 @@ test('documents of the demo project', async ({ openPhone }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'docs-rename-invalid');
   await pressButton(page, 'Cancel');
-  await chooseFileAction(page, 'Floor plan.pdf', 'Move to project');
+  await chooseFileAction(page, 'Kitchen layout.pdf', 'Move to project');
   await page.getByRole('radio', { name: /Harbor Lane/ }).click();
   await captureScreen(page, 'docs-move');
   await pressButton(page, 'Cancel');
-  await chooseFileAction(page, 'Floor plan.pdf', 'Edit details');
+  await chooseFileAction(page, 'Kitchen layout.pdf', 'Edit details');
   await captureScreen(page, 'docs-details');
   await pressButton(page, 'Cancel');
-  await chooseFileAction(page, 'Floor plan.pdf', 'Open');
-  await expectPageCount(page, 3);
+  await chooseFileAction(page, 'Kitchen layout.pdf', 'Open');
+  await expectPageCount(page, 1);
   await captureScreen(page, 'docs-pdf-landscape', { isLandscape: true });
   await captureScreen(page, 'docs-pdf');
   await pressButton(page, 'Share');
@@ -186,7 +186,12 @@ test('versions, locked files and deleted items', async ({ createUser, openPhone 
   await chooseFileAction(page, 'Floor plan.pdf', 'Version history');
   await captureScreen(page, 'docs-history');
   await failRequests(page, '**/versions', 400);
-  await chooseFiles(page, () => pressButton(page, 'Upload new version'), [await createPdf()]);
+  await chooseFiles(page, () => pressButton(page, 'Upload new version'), [
+    await createPdf('Floor plan rev D.pdf'),
+  ]);
+  await fillField(page, 'What changed', 'Pantry door swings out');
+  await captureScreen(page, 'docs-new-version');
+  await pressButton(page, 'Upload');
   await expect(findButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'docs-history-failed');
   await pressButton(page, /^Version 2/);

@@ -74,9 +74,10 @@ export class DemoProject {
     mediaId: string,
     fileName: string,
     bytes: Buffer,
+    versionNote?: string,
   ): Promise<void> {
     await this.withTemporaryFile(fileName, bytes, receivedFile =>
-      addVersion(this.context, uploader, mediaId, {}, receivedFile),
+      addVersion(this.context, uploader, mediaId, { newName: fileName, versionNote }, receivedFile),
     );
   }
 

@@ -5,15 +5,9 @@ import { approveOption } from '../../src/modules/tasks/selections.js';
 import { updateTask } from '../../src/modules/tasks/service.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
-import { drawPlan, type PlanRoom } from './plans.js';
-
-const FLOOR_PLAN: PlanRoom[] = [
-  ['Kitchen', 100, 70, 260, 210],
-  ['Living', 360, 70, 330, 280],
-  ['Pantry', 100, 280, 110, 200],
-  ['Bath', 210, 280, 150, 200],
-  ['Entry', 360, 350, 330, 130],
-];
+import { seedPlanPins } from './planPins.js';
+import { drawPlan } from './plans.js';
+import { drawPlanSet } from './planSet/planSet.js';
 
 const FINISH_SCHEDULE =
   'Room,Surface,Finish\r\nKitchen,Cabinets,Sage green satin\r\nBath,Shower,Green zellige\r\nLiving,Floor,White oak matte\r\n';
@@ -45,12 +39,7 @@ async function seedDocuments(demo: DemoProject, { dana, marco }: People): Promis
     kitchenPlan,
     demo.getLabelIds(['Kitchen', 'Cabinets']),
   );
-  return demo.uploadFile(
-    dana,
-    'Floor plan.pdf',
-    await drawPlan(name, ['Floor plan', 'Demolition plan', 'Electrical plan'], FLOOR_PLAN),
-    plans,
-  );
+  return demo.uploadFile(dana, 'Plan set rev B.pdf', await drawPlanSet('B'), plans);
 }
 
 async function seedSelections(demo: DemoProject, { dana, priya }: People): Promise<void> {
@@ -139,12 +128,12 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
   demo.addMember(lena, 'team');
   demo.addMember(jun, 'team');
 
-  const floorPlanId = await seedDocuments(demo, people);
+  const planSetId = await seedDocuments(demo, people);
   const welcome = await demo.addPost(
     dana,
     ['General', 'Plans'],
     'The permit is in hand and demolition starts Monday. Here is the approved plan.',
-    { photos: ['house-exterior'], mediaIds: [floorPlanId] },
+    { photos: ['house-exterior'], mediaIds: [planSetId] },
   );
   demo.addComment(priya, welcome, 'Wonderful! The side gate will be unlocked from 7.');
   demo.setTime(27);
@@ -154,12 +143,12 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
     'The wall between the kitchen and living room is out, and the new beam is in.',
     { photos: ['wall-framing'] },
   );
-  const revisedSheets = ['Floor plan, revision B', 'Demolition plan', 'Electrical plan'];
   await demo.addVersion(
     dana,
-    floorPlanId,
-    'Floor plan.pdf',
-    await drawPlan(demo.project.name, revisedSheets, FLOOR_PLAN),
+    planSetId,
+    'Plan set rev C.pdf',
+    await drawPlanSet('C'),
+    'Island moved 6 in., new bath window',
   );
   demo.setTime(20);
   await demo.addPost(
@@ -214,4 +203,5 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
   demo.addComment(dana, cabinets, 'Yes, we will mark the height together at 4.');
   demo.setTime(0, 0.1);
   demo.addComment(jun, cabinets, 'I will leave the boxes loose until then.');
+  void seedPlanPins(demo, dana, planSetId);
 }

@@ -44,7 +44,7 @@ export function drawPlan(
       .font('Helvetica-Bold')
       .fontSize(16)
       .text(title, 40, 542)
-      .text(`A1.${index + 1}`, 700, 550);
+      .text(`Sketch ${index + 1}`, 680, 550);
     sheet.font('Helvetica').fontSize(10).text(`${projectName} · Reyes Building Co.`, 40, 564);
   });
   document.end();

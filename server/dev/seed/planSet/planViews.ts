@@ -6,14 +6,24 @@ import {
   drawWalls,
   type Design,
 } from './house.js';
-import { drawNotes, drawViewTitle } from './titleBlock.js';
+import { drawNotes, drawViewTitle, SHEET_SIZE } from './titleBlock.js';
 import { HALFTONE, View, type Point } from './view.js';
 
 const CIRCUIT_COLOR = '#1D4ED8';
 
-/** The view of the whole floor, which every plan shares. */
-export function createFloorView(sheet: PDFKit.PDFDocument): View {
-  return new View(sheet, [290, 290], 36);
+const FLOOR_ORIGIN = 290;
+const POINTS_PER_FOOT = 36;
+
+function createFloorView(sheet: PDFKit.PDFDocument): View {
+  return new View(sheet, [FLOOR_ORIGIN, FLOOR_ORIGIN], POINTS_PER_FOOT);
+}
+
+/** Converts a point of the house to fractions of the floor plan's sheet. */
+export function locateOnFloorPlan([x, y]: Point) {
+  return {
+    x: (FLOOR_ORIGIN + x * POINTS_PER_FOOT) / SHEET_SIZE[0],
+    y: (FLOOR_ORIGIN + y * POINTS_PER_FOOT) / SHEET_SIZE[1],
+  };
 }
 
 function drawCallout(view: View, [x, y]: Point, sheetNumber: string): void {

@@ -19,6 +19,8 @@ function createPunchRow(data: ReportData, task: TaskRow): ReportRow {
     task.visibility === 'team' && 'Team only',
   ];
   const lines: ReportRow['lines'] = [{ text: facts.filter(Boolean).join(' · '), style: 'detail' }];
+  const spot = data.findSpot(task);
+  if (spot) lines.push({ text: `Pinned on ${spot.label}`, style: 'detail' });
   if (task.notes) lines.push({ text: ellipsizeText(task.notes, MAX_NOTES_LENGTH), style: 'body' });
   const isOverdue = formatter.isOverdue(task);
   return {
@@ -27,6 +29,7 @@ function createPunchRow(data: ReportData, task: TaskRow): ReportRow {
     status: isOverdue
       ? { label: `${statusLabels[task.status]}, overdue`, color: colors.danger }
       : { label: statusLabels[task.status], color: statusColors[task.status] },
+    spot,
     photoPath: data.findPhotoPath(task.mediaIds),
   };
 }

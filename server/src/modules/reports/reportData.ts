@@ -6,10 +6,17 @@ import { canRead, type Visibility } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
+import { drawSpot, findSpot } from '../sheets/spotImages.js';
 import { findRow } from '../sync/rows.js';
 import { createProjectFormatter, statusLabels, type ProjectFormatter } from './formatting.js';
 import { loadListedRows } from './listedRows.js';
 import type { ReportQuery } from './schemas.js';
+
+/** Where an item is pinned. `draw` resolves with undefined when the sheet's blob is missing. */
+export interface ReportSpot {
+  label: string;
+  draw(): Promise<Buffer | undefined>;
+}
 
 export interface ReportData {
   project: Project;
@@ -22,6 +29,8 @@ export interface ReportData {
   filterNames: string[];
   /** Returns the thumbnail path of the first photo that the report may show. */
   findPhotoPath(mediaIds: (string | null)[]): string | undefined;
+  /** Returns the task's spot if the report may show its sheet. */
+  findSpot(task: TaskRow): ReportSpot | undefined;
   /** Resolves with undefined when the photo's blob is missing. */
   readPhoto(photoPath: string): Promise<Buffer | undefined>;
 }
@@ -55,6 +64,8 @@ export async function loadReportData(
   const includesTeamOnly = query.includeTeamOnly && canRead(project.role, 'team');
   const isIncluded = (item: { visibility: Visibility }) =>
     canRead(includesTeamOnly ? 'team' : 'client', item.visibility);
+  const logMissingBlob = (error: unknown) =>
+    void context.logger.warn({ err: error }, 'A blob is missing');
   const listedTasks = await loadListedRows(context, 'tasks', projectId, eq(tasks.type, type));
   listedTasks.sort((first, second) => first.number - second.number);
   return {
@@ -83,10 +94,16 @@ export async function loadReportData(
         ? context.blobStore.getPath(photo.gridThumbnailKey)
         : undefined;
     },
-    readPhoto: photoPath =>
-      readFile(photoPath).catch((error: unknown) => {
-        context.logger.warn({ err: error }, 'A blob is missing');
+    findSpot(task) {
+      const spot = findSpot(context, task);
+      // Clients cannot read an earlier version.
+      if (!spot || !isIncluded(spot.plan) || !(spot.isCurrent || includesTeamOnly))
         return undefined;
-      }),
+      return {
+        label: spot.label,
+        draw: () => drawSpot(context, spot, { userId }).catch(logMissingBlob),
+      };
+    },
+    readPhoto: photoPath => readFile(photoPath).catch(logMissingBlob),
   };
 }

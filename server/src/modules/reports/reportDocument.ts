@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PdfDocument from 'pdfkit';
-import type { ReportData } from './reportData.js';
+import type { ReportData, ReportSpot } from './reportData.js';
 import { colors, textStyles } from './styles.js';
 import { TextWriter, type TextBlock, type TextStyle } from './text/textWriter.js';
 
@@ -9,6 +9,7 @@ const TRUSS_PATH = 'M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23';
 /** A US Letter page, in points. */
 const PAGE = { left: 48, right: 564, top: 48, bottom: 724, width: 516, footerTop: 746 };
 const PHOTO = { width: 104, height: 78 };
+const SPOT = { width: 117, height: 78 };
 const ROW_PADDING = 10;
 const STATUS_WIDTH = 84;
 const GROUP_HEADING_HEIGHT = 34;
@@ -19,6 +20,7 @@ export interface ReportRow {
   lines: { text: string; style: 'body' | 'detail' }[];
   status: { label: string; color: string };
   photoPath: string | undefined;
+  spot?: ReportSpot;
 }
 
 /** The layout that the punch list and the selections report share. No row spans two pages. */
@@ -79,11 +81,14 @@ export class ReportDocument {
     for (const [index, row] of rows.entries()) {
       const blocks = this.layOutRowText(row);
       const textHeight = blocks.reduce((sum, block) => sum + block.height + BLOCK_GAP, 0);
-      const height = Math.max(textHeight, row.photoPath ? PHOTO.height : 0) + 2 * ROW_PADDING;
+      const imageHeight = Math.max(row.photoPath ? PHOTO.height : 0, row.spot ? SPOT.height : 0);
+      const height = Math.max(textHeight, imageHeight) + 2 * ROW_PADDING;
       const hasPageBreak = this.reserveHeight(height + (index === 0 ? GROUP_HEADING_HEIGHT : 0));
       if (index === 0) this.drawGroupHeading(`${heading} · ${rows.length}`);
       else if (hasPageBreak) this.drawGroupHeading(`${heading} (continued)`);
       if (row.photoPath) this.drawRowPhoto(await this.data.readPhoto(row.photoPath));
+      const spotImage = await row.spot?.draw();
+      if (spotImage) this.drawRowSpot(spotImage);
       this.drawRowText(blocks, row.status);
       this.cursorY += height;
       this.drawRule(colors.line);
@@ -190,7 +195,8 @@ export class ReportDocument {
 
   private layOutRowText(row: ReportRow): TextBlock[] {
     const left = PAGE.left + (row.photoPath ? PHOTO.width + 14 : 0);
-    const box = { left, width: PAGE.right - STATUS_WIDTH - left };
+    const right = PAGE.right - STATUS_WIDTH - (row.spot ? SPOT.width + 10 : 0);
+    const box = { left, width: right - left };
     return [
       this.writer.layOutBlock(row.title, textStyles.heading, box),
       ...row.lines.map(({ text, style }) => this.writer.layOutBlock(text, textStyles[style], box)),
@@ -210,6 +216,12 @@ export class ReportDocument {
       align: 'center',
       valign: 'center',
     });
+  }
+
+  private drawRowSpot(image: Buffer): void {
+    const [left, top] = [PAGE.right - STATUS_WIDTH - SPOT.width, this.cursorY + ROW_PADDING];
+    this.pdf.image(image, left, top, SPOT);
+    this.pdf.rect(left, top, SPOT.width, SPOT.height).lineWidth(0.75).stroke(colors.line);
   }
 
   private drawRowText(blocks: TextBlock[], status: ReportRow['status']): void {

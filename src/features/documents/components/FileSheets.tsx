@@ -6,6 +6,7 @@ import { ActionSheet } from '../../../shared/ui';
 import type { FileActions } from '../hooks/useFileActions';
 import { DetailsSheet } from './DetailsSheet';
 import { FileMenu } from './FileMenu';
+import { NewVersionSheet } from './NewVersionSheet';
 import { RenameSheet } from './RenameSheet';
 import { TransferSheet } from './TransferSheet';
 
@@ -23,6 +24,7 @@ export function FileSheets({ actions, onOpen }: FileSheetsProps) {
     <Fragment key={key}>
       <FileMenu file={currentFile} actions={actions} onOpen={onOpen} />
       <RenameSheet file={file} actions={actions} />
+      <NewVersionSheet newVersion={actions.newVersion} />
       <DetailsSheet file={file} actions={actions} />
       <TransferSheet file={file} actions={actions} mode="copy" />
       <TransferSheet file={file} actions={actions} mode="move" />

@@ -1,18 +1,16 @@
 import { useCallback, useState } from 'react';
 import type { Schemas } from '../../../shared/api/types';
 import { useDocumentCache } from '../../../shared/files/useDocumentCache';
-import { useFileImport } from '../../../shared/files/useFileImport';
 import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
-import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { useRow } from '../../../shared/sync/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { confirmSharingWithClients, type ProjectView } from '../../projects';
-import { createVersionBase } from '../domain/versions';
 import { useFileExport } from './useFileExport';
 import { useFileRetry } from './useFileRetry';
+import { useNewVersion } from './useNewVersion';
 
 export type TransferMode = 'copy' | 'move';
 export type FileSheet = 'menu' | 'share' | 'rename' | 'details' | TransferMode;
@@ -30,9 +28,8 @@ interface Selection {
 export function useFileActions(project: ProjectView, onRemove?: () => void) {
   const navigation = useAppNavigation();
   const sync = useSync();
-  const { documentPicker } = useServices();
   const documentCache = useDocumentCache();
-  const importFiles = useFileImport();
+  const newVersion = useNewVersion();
   const [selection, setSelection] = useState<Selection>();
   const [visibleSheet, setVisibleSheet] = useState<FileSheet>();
   // A new version can arrive while a sheet is open. A removed file stays until its sheet closes.
@@ -50,17 +47,6 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     }
     const body = { ...changes, base: { visibility: file.visibility } };
     await sync.enqueue({ type: 'media.update', ...getTarget(file), body });
-  }
-
-  async function addVersion(file: MediaRow) {
-    const [newFile] = await importFiles(await documentPicker.pickDocuments({ isMultiple: false }));
-    if (!newFile) return;
-    const base = createVersionBase(file, sync.outbox.store.getState().operations);
-    await sync.enqueue({
-      type: 'media.addVersion',
-      ...getTarget(file),
-      body: { file: newFile, base },
-    });
   }
 
   async function transferFile(
@@ -112,7 +98,8 @@ export function useFileActions(project: ProjectView, onRemove?: () => void) {
     openHistory: (file: MediaRow) =>
       navigation.navigate('VersionHistory', { projectId: project.id, mediaId: file.id }),
     update: withErrorToast(updateFile),
-    addVersion: withErrorToast(addVersion),
+    newVersion,
+    addVersion: newVersion.pickFile,
     transfer: withErrorToast(transferFile),
     deleteFile: withErrorToast(deleteFile),
     cancelUpload: withErrorToast(cancelUpload),

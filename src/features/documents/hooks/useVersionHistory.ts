@@ -29,6 +29,7 @@ export function useVersionHistory(project: ProjectView, mediaId: string) {
     isDeleted: useIsAbsenceConfirmed(project.id, 'media', file ? [] : [mediaId]),
     error,
     refreshProps,
+    newVersion: actions.newVersion,
     retryOperation: actions.retry,
     addVersion: isReplaceable ? () => actions.addVersion(file) : undefined,
     openVersion: (version: FileVersion) =>

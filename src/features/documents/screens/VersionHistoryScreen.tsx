@@ -21,6 +21,7 @@ import {
 import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { FileStatusText } from '../components/FileStatusText';
 import { FileThumbnail } from '../components/FileThumbnail';
+import { NewVersionSheet } from '../components/NewVersionSheet';
 import { ServerListState } from '../components/ServerListState';
 import { useVersionHistory } from '../hooks/useVersionHistory';
 
@@ -65,7 +66,7 @@ function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: s
           <CardSegment isFirst={index === 0} isLast={index === versions.length - 1}>
             <ListRow
               title={`Version ${item.versionNumber}`}
-              subtitle={`${project.getPerson(item.uploaderId).name} · ${formatFileSize(item.sizeBytes)}\n${formatDateTime(item.createdAt)}`}
+              subtitle={`${project.getPerson(item.uploaderId).name} · ${formatFileSize(item.sizeBytes)}\n${formatDateTime(item.createdAt)}${item.versionNote ? `\n“${item.versionNote}”` : ''}`}
               trailing={index === 0 ? <Pill label="Current" tone="success" /> : undefined}
               onPress={() => history.openVersion(item)}
             />
@@ -92,6 +93,7 @@ function VersionHistory({ project, mediaId }: { project: ProjectView; mediaId: s
           <Button label="Upload new version" icon={FileUp} onPress={addVersion} />
         </Footer>
       )}
+      <NewVersionSheet newVersion={history.newVersion} />
     </>
   );
 }
