@@ -13,6 +13,7 @@ import { Puller } from './puller';
 import { createQueryClient } from './queryClient';
 import { discardOperation, mergeBody, requeueOperation } from './queueEdits';
 import { RealtimeConnection, type SocketFactory } from './realtime';
+import { addRevealedContent } from './revealedContent';
 import { Transport } from './transport';
 
 /** The cache, outbox and connection of one signed-in user. It does not depend on React. */
@@ -143,7 +144,11 @@ export class SyncClient {
     for (const change of changes) {
       const parentId = await readParentId(cache, outbox.operations, change);
       const cascadedIds = await listCascadedIds(cache, outbox.operations, change);
-      newOperations.push({ change, parentId, cascadedIds });
+      newOperations.push({
+        change: await addRevealedContent(cache, outbox.operations, change),
+        parentId,
+        cascadedIds,
+      });
     }
     return newOperations;
   }

@@ -17,6 +17,7 @@ import {
   serializeSheetSet,
   sheetSetSchema,
 } from '../sheets/schemas.js';
+import { revealedContentSchema } from '../writes/revealedContent.js';
 import { FORBIDDEN_NAME_CHARACTERS } from './fileNames.js';
 
 export const mediaSchema = z
@@ -62,7 +63,11 @@ export const uploadFieldsSchema = z.object({
 });
 
 const mediaBaseSchema = z
-  .object({ visibility: visibilitySchema, versionNumber: z.int().positive() })
+  .object({
+    visibility: visibilitySchema,
+    versionNumber: z.int().positive(),
+    revealed: revealedContentSchema,
+  })
   .partial()
   .meta({ id: 'MediaBase', description: 'The values that the author saw' });
 

@@ -10,6 +10,7 @@ import { applyPlanChoice } from '../sheets/planChoice.js';
 import type { Member } from '../members/access.js';
 import { loadWritableRow } from '../sync/access.js';
 import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
+import { assertRevealedContentSeen } from '../writes/revealedContent.js';
 import { preserveExtension } from './fileNames.js';
 import { updateMediaRow } from './rows.js';
 import { serializeMedia, type Media, type UpdateMediaInput } from './schemas.js';
@@ -65,6 +66,7 @@ export function updateMedia(
     // Hiding a decision's photo would take it from the client who approved it.
     if (visibility === 'team' && row.visibility === 'everyone') assertNotLocked(row);
     const isAudienceLocked = resolveAudienceLock(member, row, input);
+    assertRevealedContentSeen(write, row, [], input);
     const fileName = input.fileName && preserveExtension(row.fileName, input.fileName);
     const file = updateMediaRow(write, row, {
       fileName,

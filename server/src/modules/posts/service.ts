@@ -16,6 +16,7 @@ import { loadWritableRow } from '../sync/access.js';
 import { insertRow, updateRow } from '../sync/rows.js';
 import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
 import { resolvePerformedAt } from '../writes/performedAt.js';
+import { assertRevealedContentSeen } from '../writes/revealedContent.js';
 import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
 
 /** Validates a saved post, links its files and applies its mentions. */
@@ -95,6 +96,7 @@ export function updatePost(
     assertLabelsExist(write, row.projectId, content);
     assertAudienceNotWidened(row, input);
     const isAudienceLocked = resolveAudienceLock(member, row, input);
+    assertRevealedContentSeen(write, row, [row.text], input);
     const edits = { ...content, mediaIds: mergeMediaIds(row, input, member.role) };
     const editedAt = hasEdits(row, edits) ? resolvePerformedAt(write, performedAt) : undefined;
     const post = updatePostRow(write, row, { ...edits, visibility, isAudienceLocked, editedAt });

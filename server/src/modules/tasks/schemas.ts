@@ -23,6 +23,7 @@ import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
 import { pinSchema, serializePin } from '../sheets/schemas.js';
 import { performedAtSchema } from '../writes/performedAt.js';
+import { revealedContentSchema } from '../writes/revealedContent.js';
 
 const taskTypeSchema = z.enum(taskTypes).meta({ id: 'TaskType' });
 export const taskStatusSchema = z.enum(taskStatuses).meta({ id: 'TaskStatus' });
@@ -172,6 +173,7 @@ const taskBaseSchema = taskSchema
   .extend({
     options: z.array(z.object({ id: idSchema })),
     decisionId: idSchema.nullable().describe('The latest decision'),
+    revealed: revealedContentSchema,
     versionNumbers: z.record(z.string(), z.int()).describe('The version of each attached file'),
   })
   .partial()

@@ -19,6 +19,7 @@ import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
 import { resolveAudienceLock } from '../writes/audience.js';
 import { resolvePerformedAt } from '../writes/performedAt.js';
+import { assertRevealedContentSeen } from '../writes/revealedContent.js';
 import { queueAssignmentNotices } from './assignment.js';
 import { rebaseTaskInput } from './base.js';
 import { recordReopening } from './decisions.js';
@@ -138,6 +139,10 @@ function resolveAssigneeId(write: Write, row: TaskRow, input: TaskFields): strin
   return canRead(role, visibility) ? assigneeId : null;
 }
 
+function listTexts({ title, notes, tags, options }: TaskRow): (string | null)[] {
+  return [title, notes, ...tags, ...options.flatMap(({ name, detail }) => [name, detail])];
+}
+
 /** Authorizes and applies one edit of `row` inside `write`. */
 export function applyTaskUpdate(
   write: Write,
@@ -151,6 +156,8 @@ export function applyTaskUpdate(
   const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = fields;
   const isReopened = isApproved(row) && status === 'open';
   if (isReopened) authorize(member, 'reopenSelection');
+
+  assertRevealedContentSeen(write, row, listTexts(row), input);
 
   const performedAt = resolvePerformedAt(write, input.performedAt);
   const content = {

@@ -5344,6 +5344,23 @@ export interface components {
             visibility?: components["schemas"]["Visibility"];
             text?: string;
             mediaIds?: string[];
+            revealed?: components["schemas"]["RevealedContent"];
+        };
+        /** @description What the author saw of a team-only item when they showed it to everyone */
+        RevealedContent: {
+            /** @description The item's text, title, notes, tags and options */
+            texts: string[];
+            comments: {
+                /** Format: uuid */
+                id: string;
+                editedAt: string | null;
+            }[];
+            files: {
+                /** Format: uuid */
+                id: string;
+                fileName: string;
+                versionNumber: number;
+            }[];
         };
         CreateTask: {
             title: string;
@@ -5430,6 +5447,7 @@ export interface components {
             }[];
             /** @description The latest decision */
             decisionId?: string | null;
+            revealed?: components["schemas"]["RevealedContent"];
             /** @description The version of each attached file */
             versionNumbers?: {
                 [key: string]: number;
@@ -5530,6 +5548,7 @@ export interface components {
         MediaBase: {
             visibility?: components["schemas"]["Visibility"];
             versionNumber?: number;
+            revealed?: components["schemas"]["RevealedContent"];
         };
         TransferMedia: {
             /** Format: uuid */
