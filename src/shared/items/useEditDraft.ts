@@ -8,6 +8,8 @@ export type StoredEdit<Values> = Partial<Values> & { base?: Partial<Values> };
 export interface EditDraft<Values> extends Draft<Values> {
   /** The values that the author saw when the edit began, which can be before a restart. */
   baseValues: Values;
+  /** The refused edit that `initialValue` includes, and that saving replaces. */
+  failedOperationId?: string;
 }
 
 /**
@@ -18,6 +20,7 @@ export function useEditDraft<Values extends { visibility: Visibility }>(
   projectId: string,
   name: string,
   savedValues: Values,
+  failedEdit?: { operationId: string; values: Values },
 ): EditDraft<Values> {
   const draft = useDraft<StoredEdit<Values>>(projectId, name);
   const { base, ...storedChanges }: StoredEdit<Values> = draft.initialValue ?? {};
@@ -25,7 +28,10 @@ export function useEditDraft<Values extends { visibility: Visibility }>(
   return {
     ...draft,
     baseValues,
-    initialValue: draft.initialValue && { ...baseValues, ...storedChanges },
+    failedOperationId: failedEdit?.operationId,
+    initialValue: draft.initialValue
+      ? { ...(failedEdit?.values ?? baseValues), ...storedChanges }
+      : failedEdit?.values,
     saveDraft(values) {
       const changes = diffFields(values, baseValues);
       const { visibility } = baseValues;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { foldText } from '../../../shared/format/folding';
 import { formatCount } from '../../../shared/format/text';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { useCollection } from '../../../shared/sync/hooks';
+import { useProjectFiles } from '../../../shared/sync/useProjectFiles';
 import { BottomSheet, Text, TextField } from '../../../shared/ui';
 import type { AttachmentEditor } from '../hooks/useAttachmentEditor';
 import { FileRow } from './FileRow';
@@ -23,7 +23,7 @@ interface FileChoicesProps {
 }
 
 function FileChoices({ editor, onChoose }: FileChoicesProps) {
-  const { rows, isLoading } = useCollection(editor.project.id, 'media');
+  const { rows, isLoading } = useProjectFiles(editor.project.id);
   const [query, setQuery] = useState('');
   const attachedIds = new Set(editor.attachments.map(attachment => attachment.mediaId));
   const files = rows.filter(file => isSelectable(file) && !attachedIds.has(file.id));

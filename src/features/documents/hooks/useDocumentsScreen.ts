@@ -5,7 +5,8 @@ import { filterRows } from '../../../shared/filters/matching';
 import { useListFilter } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
+import { usePullToRefresh } from '../../../shared/sync/hooks';
+import { useProjectFiles } from '../../../shared/sync/useProjectFiles';
 import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
 import type { FileDetails } from '../domain/fileDetails';
 import { useFileActions } from './useFileActions';
@@ -18,7 +19,7 @@ function getOnlyId(ids: string[] = []): string | null {
 export function useDocumentsScreen(project: ProjectView) {
   const projectId = project.id;
   const navigation = useAppNavigation();
-  const { rows, isLoading, error } = useCollection(projectId, 'media');
+  const { rows, isLoading, error } = useProjectFiles(projectId);
   const [kind, setKind] = useState<Media['kind']>('document');
   const rowsOfKind = useMemo(() => rows.filter(row => row.kind === kind), [rows, kind]);
   const fields = useMemo(

@@ -27,7 +27,7 @@ export function OutboxNotices() {
       const knownIds = new Set(knownOperations.filter(isRejected).map(({ id }) => id));
       // The oldest comes last, so that its toast, which covers its dependents, stays.
       for (const operation of listRejected(operations).reverse()) {
-        if (knownIds.has(operation.id)) continue;
+        if (knownIds.has(operation.id) || operation.isDraft) continue;
         if (operation.state === 'failed') {
           const onPress = () => navigation.navigate('UnsentChanges');
           showToast(`Not sent. ${operation.userMessage}`, { label: 'Review', onPress });

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
@@ -9,7 +10,9 @@ import { Collapsible } from '../../../shared/ui/Collapsible';
 import { getBannerText, type SyncStatus } from '../domain/bannerText';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
-function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
+function Banner({ text, status }: { text: string; status: SyncStatus }) {
+  const hasFailure = status.failedCount > 0;
+  const connectionIcon = status.isOffline ? CloudOff : CloudUpload;
   const navigation = useAppNavigation();
   const color = hasFailure ? 'danger' : 'warning';
 
@@ -27,7 +30,7 @@ function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
         onPress={() => navigation.navigate('UnsentChanges')}
         className={`min-h-11 flex-row items-center gap-2 rounded-xl px-3 py-2 active:opacity-70 ${hasFailure ? 'bg-danger-tint' : 'bg-warning-tint'}`}
       >
-        <Icon icon={hasFailure ? TriangleAlert : CloudOff} color={color} size={17} />
+        <Icon icon={hasFailure ? TriangleAlert : connectionIcon} color={color} size={17} />
         <Text
           variant="secondary"
           weight="semibold"
@@ -45,11 +48,7 @@ function Banner({ text, hasFailure }: { text: string; hasFailure: boolean }) {
 
 const CollapsibleBanner = memo(function CollapsibleBanner({ status }: { status: SyncStatus }) {
   const text = getBannerText(status);
-  return (
-    <Collapsible>
-      {text ? <Banner text={text} hasFailure={status.failedCount > 0} /> : null}
-    </Collapsible>
-  );
+  return <Collapsible>{text ? <Banner text={text} status={status} /> : null}</Collapsible>;
 });
 
 /** Says that the phone is offline or that a change was not sent, and opens the unsent changes. */

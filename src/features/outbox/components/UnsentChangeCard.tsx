@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -11,21 +10,24 @@ import { formatRelativeTime } from '../../../shared/format/dates';
 import { getHandler } from '../../../shared/sync/changes';
 import { getLocalFile, isRejected, type Operation } from '../../../shared/sync/operations';
 import type { UnsentChange } from '../../../shared/sync/unsentChanges';
-import { Button, Card, IconButton, IconTile, Text } from '../../../shared/ui';
+import { Card, IconButton, IconTile, Text } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
 import { getChangeTitle } from '../domain/descriptions';
 import { useUnsentChange } from '../hooks/useUnsentChange';
+import { CardActions } from './CardActions';
 import { UploadRow } from './UploadRow';
 
 const icons = { posts: Newspaper, tasks: SquareCheckBig, comments: MessageCircle, media: FileText };
 
 interface UnsentChangeCardProps extends UnsentChange {
+  isBlocked: boolean;
   onEditText: (operation: Operation) => void;
 }
 
 function hasSameOperations(previous: UnsentChangeCardProps, next: UnsentChangeCardProps): boolean {
   return (
     previous.operation === next.operation &&
+    previous.isBlocked === next.isBlocked &&
     previous.onEditText === next.onEditText &&
     previous.uploads.length === next.uploads.length &&
     previous.uploads.every((upload, index) => upload === next.uploads[index])
@@ -33,24 +35,18 @@ function hasSameOperations(previous: UnsentChangeCardProps, next: UnsentChangeCa
 }
 
 export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChangeCardProps) {
-  const { operation, uploads, onEditText } = props;
-  const {
-    projectName,
-    summary,
-    retryChange,
-    editChange,
-    saveAsDraft,
-    discardChange,
-    discardUpload,
-  } = useUnsentChange(props, onEditText);
-  const { change, createdAt, userMessage } = operation;
-  const title = getChangeTitle(change);
+  const { operation, uploads, isBlocked, onEditText } = props;
+  const card = useUnsentChange(props, onEditText);
+  const { projectName, itemTitle, text, isReadOnly, message, discardChange, discardUpload } = card;
+  const { change, createdAt } = operation;
+  const title = operation.isDraft ? 'Draft' : getChangeTitle(change);
   const ownFile = getLocalFile(change);
   const hasError = isRejected(operation);
+  const tone = card.needsReview ? 'warning' : 'danger';
   return (
     <Card role="article" className="mb-3 gap-3 p-4">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={icons[getHandler(change).collection]} tone={hasError ? 'danger' : 'info'} />
+        <IconTile icon={icons[getHandler(change).collection]} tone={hasError ? tone : 'info'} />
         <View className="flex-1">
           <Text weight="semibold">{title}</Text>
           <Text variant="secondary" color="mutedText" numberOfLines={2}>
@@ -66,54 +62,45 @@ export const UnsentChangeCard = memo(function UnsentChangeCard(props: UnsentChan
           onPress={discardChange}
         />
       </View>
-      {ownFile && <UploadRow operation={operation} file={ownFile} />}
-      {!ownFile && summary !== '' && (
+      {itemTitle ? (
+        <Text
+          variant="secondary"
+          weight="medium"
+          numberOfLines={2}
+          className="border-l-2 border-border pl-3"
+        >
+          {itemTitle}
+        </Text>
+      ) : null}
+      {ownFile && <UploadRow operation={operation} file={ownFile} isReadOnly={isReadOnly} />}
+      {text !== '' && (
         // Refused text shows whole and can be copied, even when its project is gone.
         <Text selectable={hasError} numberOfLines={hasError ? undefined : 3}>
-          {summary}
+          {text}
         </Text>
       )}
       {uploads.map(upload => {
         const file = getLocalFile(upload.change);
         const onRemove = () => discardUpload(upload);
         return (
-          file && <UploadRow key={upload.id} operation={upload} file={file} onRemove={onRemove} />
+          file && (
+            <UploadRow
+              key={upload.id}
+              operation={upload}
+              file={file}
+              isReadOnly={isReadOnly}
+              onRemove={onRemove}
+            />
+          )
         );
       })}
-      {hasError && userMessage ? (
-        <Notice icon={TriangleAlert} tone="danger" message={userMessage} />
-      ) : null}
-      {(retryChange ?? saveAsDraft) && (
-        <View className="flex-row flex-wrap items-center gap-2">
-          {retryChange && (
-            <Button
-              label="Retry"
-              icon={RotateCw}
-              size="compact"
-              className="grow"
-              onPress={retryChange}
-            />
-          )}
-          {editChange && (
-            <Button
-              label="Edit"
-              variant="secondary"
-              size="compact"
-              className="grow"
-              onPress={editChange}
-            />
-          )}
-          {saveAsDraft && (
-            <Button
-              label="Save as draft"
-              variant={retryChange ? 'secondary' : 'primary'}
-              size="compact"
-              className="grow"
-              onPress={saveAsDraft}
-            />
-          )}
-        </View>
+      {message ? <Notice icon={TriangleAlert} tone={tone} message={message} /> : null}
+      {isBlocked && (
+        <Text variant="secondary" color="mutedText">
+          This waits until you resolve an earlier change to the same item.
+        </Text>
       )}
+      <CardActions actions={card.actions} />
     </Card>
   );
 }, hasSameOperations);

@@ -8,21 +8,24 @@ import type { LocalFile } from '../../../shared/ports/fileStore';
 import { useUploadProgress } from '../../../shared/sync/hooks';
 import type { Operation } from '../../../shared/sync/operations';
 import { Icon, IconButton, IconTile, ProgressBar, Text } from '../../../shared/ui';
+import { FileActions } from './FileActions';
 
 const THUMBNAIL_CLASS_NAME = 'h-12 w-12 rounded-lg';
 
 interface UploadRowProps {
   operation: Operation;
   file: LocalFile;
+  /** The project is archived or lost, so the file can only be saved or shared. */
+  isReadOnly: boolean;
   /** Offered once the upload has failed. */
   onRemove?: () => void;
 }
 
 /** A queued file with its size, and the progress or result of its upload. */
-export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
+export function UploadRow({ operation, file, isReadOnly, onRemove }: UploadRowProps) {
   const fraction = useUploadProgress(operation.id);
   const { projectId, rowId } = operation.change;
-  const isFailed = operation.state === 'failed';
+  const isFailed = operation.state === 'failed' && !isReadOnly;
   const size = formatFileSize(file.sizeBytes);
   const progressText = fraction === undefined ? size : `${Math.round(fraction * 100)}% of ${size}`;
   return (
@@ -47,7 +50,8 @@ export function UploadRow({ operation, file, onRemove }: UploadRowProps) {
           <ProgressBar fraction={fraction} label={`Uploading ${file.name}`} />
         )}
       </View>
-      {operation.state === 'acknowledged' && (
+      {isReadOnly && <FileActions file={file} />}
+      {operation.state === 'acknowledged' && !isReadOnly && (
         <View accessible role="img" aria-label="Uploaded">
           <Icon icon={CircleCheck} color="success" />
         </View>

@@ -1,8 +1,6 @@
 import { formatCount } from '../../../shared/format/text';
 import { getHandler, type Change } from '../../../shared/sync/changes';
-import { getDefinition } from '../../../shared/sync/collectionDefinitions';
-import type { Collection, Rows } from '../../../shared/sync/collections';
-import { getLocalFile, type Operation } from '../../../shared/sync/operations';
+import type { Operation } from '../../../shared/sync/operations';
 
 export function getChangeTitle(change: Change): string {
   return getHandler(change).getTitle(change.body);
@@ -13,10 +11,12 @@ export function getTypedText(change: Change): string {
   return (getHandler(change).listTypedTexts?.(change.body) ?? []).filter(Boolean).join('\n\n');
 }
 
-/** Returns the text that identifies a change: what was typed, or else the name of its row. */
-export function getChangeSummary(change: Change, row: Rows[Collection] | undefined): string {
-  const rowTitle = row && getDefinition(getHandler(change).collection).getTitle(row);
-  return getTypedText(change) || (getLocalFile(change)?.name ?? rowTitle ?? '');
+export function getRejectionMessage(operation: Operation, isProjectLost: boolean) {
+  if (!isProjectLost)
+    return operation.isDraft
+      ? 'You wrote this draft before you lost access.'
+      : operation.userMessage;
+  return `You're no longer a member of ${operation.projectName ?? 'this project'}, or it was deleted. Your text and files are still on this phone.`;
 }
 
 /** Says what a discard of `group`, an operation followed by its dependents, loses. */

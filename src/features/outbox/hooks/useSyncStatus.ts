@@ -1,13 +1,27 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSync } from '../../../shared/session/hooks';
-import { useIsOffline } from '../../../shared/sync/hooks';
 import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
 import type { SyncStatus } from '../domain/bannerText';
 
+const DELAY_THRESHOLD_MS = 4000;
+
+function useIsDelayed(isWaiting: boolean): boolean {
+  const [isDelayed, setIsDelayed] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setIsDelayed(true), DELAY_THRESHOLD_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsDelayed(false);
+    };
+  }, [isWaiting]);
+  return isWaiting && isDelayed;
+}
+
 export function useSyncStatus(): SyncStatus {
-  const isOffline = useIsOffline();
+  const connection = useStore(useSync().transport.connection);
   const counts = useStore(
     useSync().outbox.store,
     useShallow(({ operations }) => {
@@ -16,5 +30,6 @@ export function useSyncStatus(): SyncStatus {
       return { waitingCount, failedCount: changes.length - waitingCount };
     }),
   );
-  return useMemo(() => ({ isOffline, ...counts }), [isOffline, counts]);
+  const isDelayed = useIsDelayed(counts.waitingCount > 0 && !connection.isOffline);
+  return useMemo(() => ({ ...connection, isDelayed, ...counts }), [connection, isDelayed, counts]);
 }

@@ -1,49 +1,74 @@
+import { retryWithConfirmation } from '../../../shared/items/retryWithConfirmation';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useServices } from '../../../shared/ports/services';
 import { useSync } from '../../../shared/session/hooks';
-import type { CachedSource } from '../../../shared/sync/cachedSource';
-import { getHandler } from '../../../shared/sync/changes';
-import { indexRows, type Collection, type Rows } from '../../../shared/sync/collections';
-import { useCachedSource, useRow } from '../../../shared/sync/hooks';
-import { getLocalFile, type Operation } from '../../../shared/sync/operations';
+import { getLocalFile, isRejected, type Operation } from '../../../shared/sync/operations';
 import { listDiscardedOperations } from '../../../shared/sync/queueEdits';
 import type { UnsentChange } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { useProjectList } from '../../projects';
-import { formatDiscardWarning, getChangeSummary, getTypedText } from '../domain/descriptions';
+import { formatDiscardWarning, getRejectionMessage, getTypedText } from '../domain/descriptions';
 import { listEditableFields } from '../domain/editableFields';
+import { getReview, isRetryable } from '../domain/reviews';
+import { useChangedItem } from './useChangedItem';
 import { useDraftRecovery } from './useDraftRecovery';
 
-/** Returns the row of an operation, also while a queued deletion hides it from other screens. */
-function useTargetRow({ change }: Operation): Rows[Collection] | undefined {
-  const { collection } = getHandler(change);
-  const { collections } = useSync().cache.getProjectSources(change.projectId);
-  const source = collections[collection] as CachedSource<Rows[Collection][]>;
-  const { value: cachedRows } = useCachedSource(source);
-  const shownRow = useRow(change.projectId, collection, change.rowId);
-  return shownRow ?? (cachedRows && indexRows(cachedRows).get(change.rowId));
+export interface CardAction {
+  label: string;
+  onPress: () => void;
 }
 
-/** The details and actions of one card. An action that does not apply is undefined. */
+/** The details and actions of one card. */
 export function useUnsentChange(
   { operation, uploads }: UnsentChange,
   openTextEditor: (operation: Operation) => void,
 ) {
   const navigation = useAppNavigation();
+  const { fileSharer } = useServices();
   const sync = useSync();
   const saveAsDraft = useDraftRecovery();
   const { id, change, state } = operation;
   const { projectId, rowId } = change;
-  const project = useProjectList().value?.find(candidate => candidate.id === projectId);
-  const isWritable = project !== undefined && !project.archived;
-  const hasContent = Boolean(getTypedText(change) || uploads.length > 0 || getLocalFile(change));
+  const projects = useProjectList().value;
+  const project = projects?.find(candidate => candidate.id === projectId);
+  const isLost = projects !== undefined && !project;
+  const isReadOnly = isLost || project?.archived === true;
+  const { item, itemTitle } = useChangedItem(operation);
+  const review = isReadOnly ? undefined : getReview(operation, item);
+  const text = getTypedText(change);
 
   function getEditAction() {
-    if (state !== 'failed') return undefined;
-    if (isWritable && change.type === 'post.create')
+    if (change.type === 'post.create' || change.type === 'post.update')
       return () => navigation.navigate('Compose', { projectId, postId: rowId });
-    if (isWritable && change.type === 'task.create')
+    if (change.type === 'task.create' || change.type === 'task.update')
       return () => navigation.navigate('TaskEditor', { projectId, taskId: rowId });
     return listEditableFields(change).length > 0 ? () => openTextEditor(operation) : undefined;
+  }
+
+  /** The refused approval goes first, because a new one would wait behind it. */
+  async function reviewSelection() {
+    await sync.discardOperation(id);
+    navigation.navigate('TaskDetail', { projectId, taskId: rowId });
+  }
+
+  function listActions(): CardAction[] {
+    const actions: CardAction[] = [];
+    const addAction = (label: string, run: () => Promise<unknown>) =>
+      actions.push({ label, onPress: withErrorToast(run) });
+    const { confirmation } = review ?? {};
+    if (isReadOnly && text) addAction('Copy or share text', () => fileSharer.shareText(text));
+    if (confirmation)
+      addAction(confirmation.label, () => sync.retryOperation(id, confirmation.fields));
+    else if (review && change.type === 'task.decide') addAction('Review', reviewSelection);
+    else if (isRetryable(operation) && !isLost)
+      addAction('Retry', () => retryWithConfirmation(sync, id));
+    if (isReadOnly) return actions;
+    const editChange = state === 'failed' && getEditAction();
+    if (editChange) actions.push({ label: 'Edit', onPress: editChange });
+    const hasOwnFile = getLocalFile(change) !== undefined;
+    if (hasOwnFile ? state === 'obsolete' : text || uploads.length > 0)
+      addAction('Save as draft', () => saveAsDraft(id));
+    return actions;
   }
 
   async function confirmDiscard(target: Operation, dialog: { title: string; message: string }) {
@@ -54,16 +79,15 @@ export function useUnsentChange(
     else showToast('This was already sent.');
   }
 
-  const isDraftOffered =
-    isWritable &&
-    hasContent &&
-    (state === 'obsolete' || (state === 'failed' && !getLocalFile(change)));
+  const hasError = isRejected(operation);
   return {
-    projectName: project?.name ?? 'Former project',
-    summary: getChangeSummary(change, useTargetRow(operation)),
-    retryChange: state === 'failed' ? withErrorToast(() => sync.retryOperation(id)) : undefined,
-    editChange: getEditAction(),
-    saveAsDraft: isDraftOffered ? withErrorToast(() => saveAsDraft(id)) : undefined,
+    projectName: project?.name ?? operation.projectName ?? 'Former project',
+    itemTitle,
+    text,
+    isReadOnly,
+    needsReview: review !== undefined,
+    message: hasError ? (review?.message ?? getRejectionMessage(operation, isLost)) : undefined,
+    actions: hasError ? listActions() : [],
     discardChange: withErrorToast(() =>
       confirmDiscard(operation, {
         title: 'Discard this change?',

@@ -1,10 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { retryWithConfirmation } from '../../../shared/items/retryWithConfirmation';
 import { useSync } from '../../../shared/session/hooks';
-import { useIsOffline, usePullToRefresh } from '../../../shared/sync/hooks';
+import { usePullToRefresh } from '../../../shared/sync/hooks';
 import { isRejected, type Operation } from '../../../shared/sync/operations';
+import { findBlockedIds } from '../../../shared/sync/sendOrder';
 import { listUnsentChanges } from '../../../shared/sync/unsentChanges';
-import { showToast } from '../../../shared/ui';
+import { showToast, withErrorToast } from '../../../shared/ui';
+import { isRetryable } from '../domain/reviews';
 
 export function useUnsentChangesScreen() {
   const sync = useSync();
@@ -23,6 +26,14 @@ export function useUnsentChangesScreen() {
     [],
   );
 
+  const retryableIds = changes
+    .filter(({ operation }) => isRetryable(operation))
+    .map(({ operation }) => operation.id);
+
+  async function retryAll() {
+    for (const id of retryableIds) await retryWithConfirmation(sync, id);
+  }
+
   async function reconnect() {
     setIsConnecting(true);
     const isReachable = await sync.transport.reachability.probe();
@@ -34,7 +45,9 @@ export function useUnsentChangesScreen() {
     changes,
     rejectedCount,
     unreadableCount,
-    isOffline: useIsOffline(),
+    blockedIds: useMemo(() => findBlockedIds(operations), [operations]),
+    retryAll: retryableIds.length > 1 ? withErrorToast(retryAll) : undefined,
+    ...useStore(sync.transport.connection),
     isConnecting,
     reconnect: () => void reconnect(),
     refreshProps: usePullToRefresh(),

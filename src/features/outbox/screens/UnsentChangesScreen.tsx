@@ -41,7 +41,11 @@ export function UnsentChangesScreen({ navigation }: ScreenProps<'UnsentChanges'>
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 12 }}
           ListHeaderComponent={
             isOffline ? (
-              <OfflineCard isConnecting={screen.isConnecting} onReconnect={screen.reconnect} />
+              <OfflineCard
+                isUpdateRequired={screen.isUpdateRequired}
+                isConnecting={screen.isConnecting}
+                onReconnect={screen.reconnect}
+              />
             ) : null
           }
           renderItem={({ item, index }) => (
@@ -49,10 +53,22 @@ export function UnsentChangesScreen({ navigation }: ScreenProps<'UnsentChanges'>
               {index === 0 && rejectedCount > 0 && (
                 <SectionLabel label="Needs attention" count={rejectedCount} color="danger" />
               )}
+              {index === 0 && screen.retryAll && (
+                <Button
+                  label="Retry all"
+                  variant="secondary"
+                  className="mb-3"
+                  onPress={screen.retryAll}
+                />
+              )}
               {index === rejectedCount && (
                 <SectionLabel label="Waiting to send" count={changes.length - rejectedCount} />
               )}
-              <UnsentChangeCard {...item} onEditText={screen.openEditor} />
+              <UnsentChangeCard
+                {...item}
+                isBlocked={screen.blockedIds.has(item.operation.id)}
+                onEditText={screen.openEditor}
+              />
             </>
           )}
         />

@@ -10,3 +10,13 @@ test.each([
 ])('offline %s with %i waiting and %i failed', (isOffline, waitingCount, failedCount, text) => {
   expect(getBannerText({ isOffline, waitingCount, failedCount })).toBe(text);
 });
+
+test('a slow send shows while online', () => {
+  expect(getBannerText({ isDelayed: true, waitingCount: 2, failedCount: 0 })).toBe(
+    'Still sending 2 changes…',
+  );
+});
+
+test('an outdated app asks for an update instead of a signal', () => {
+  expect(getBannerText({ isOffline: true, isUpdateRequired: true })).toMatch(/^Update Kingpost/);
+});

@@ -67,7 +67,10 @@ export function useEditPost({ project, post, draft, isDeleted }: SavedPostEditor
     if (post.pending?.state === 'failed') {
       // A mention of someone who has left can be the cause, so the mentions are resolved again.
       const { mentionedUserIds } = createPostBody(values, project.members);
-      await state.enqueuePost({ ...change, body: { ...body, mentionedUserIds } });
+      await state.enqueuePost(
+        { ...change, body: { ...body, mentionedUserIds } },
+        draft.failedOperationId,
+      );
     } else if (Object.keys(changes).length > 0) {
       await state.enqueuePost({ ...change, body });
     }

@@ -57,7 +57,7 @@ export function usePostForm(
   });
 
   /** Queues the form's uploads, and then `change`. */
-  async function enqueuePost(change: Change) {
+  async function enqueuePost(change: Change, failedOperationId?: string) {
     if (project.archived) {
       throw new UserFacingError(
         `Project "${project.id}" is archived`,
@@ -70,7 +70,10 @@ export function usePostForm(
         attachmentEditor.limitError,
       );
     }
-    await sync.enqueue(...createUploadChanges(project.id, values.attachments), change);
+    const changes = [...createUploadChanges(project.id, values.attachments), change];
+    await (failedOperationId
+      ? sync.replaceOperation(failedOperationId, ...changes)
+      : sync.enqueue(...changes));
   }
 
   /** Validates the form and calls `save`. A toast points to the labels, which the keyboard can hide. */

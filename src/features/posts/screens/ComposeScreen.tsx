@@ -1,4 +1,5 @@
 import { useEditDraft } from '../../../shared/items/useEditDraft';
+import { useFailedEdit } from '../../../shared/items/useFailedEdit';
 import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useDraft } from '../../../shared/sync/useDraft';
@@ -23,7 +24,8 @@ function NewPostLoader({ project }: { project: ProjectView }) {
 function SavedPostLoader({ project, postId }: { project: ProjectView; postId: string }) {
   const { item, firstSeenItem: post, lookup } = useItem(project.id, 'posts', postId);
   const savedValues = post ? createPostForm(post) : EMPTY_POST_FORM;
-  const draft = useEditDraft(project.id, `${POST_DRAFT_NAME}/${postId}`, savedValues);
+  const failedEdit = useFailedEdit(postId, post, createPostForm);
+  const draft = useEditDraft(project.id, `${POST_DRAFT_NAME}/${postId}`, savedValues, failedEdit);
   if (!post || !canRead(project.role, post.visibility))
     return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   if (!draft.isLoaded) return <Screen>{null}</Screen>;

@@ -69,7 +69,11 @@ export function useSavedTaskEditor(props: SavedTaskEditorProps) {
       await createTask({ ...removeUploadedFiles(values), status: 'open' });
       showToast('Saved as a new task');
     } else {
-      await updateTask({ ...task, visibility: currentTask.visibility }, values);
+      await updateTask(
+        { ...task, visibility: currentTask.visibility },
+        values,
+        draft.failedOperationId,
+      );
     }
     await draft.clearDraft();
     allowLeaving();

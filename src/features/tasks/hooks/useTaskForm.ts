@@ -60,9 +60,16 @@ export function useTaskForm(options: TaskFormOptions) {
     for (const { file } of attachments) if (file) await files.remove(file.path);
   }
 
-  async function enqueueWithUploads(values: TaskValues, change: Change) {
+  async function enqueueWithUploads(
+    values: TaskValues,
+    change: Change,
+    failedOperationId?: string,
+  ) {
     const savedFiles = listFormFiles({ ...values, options: listSavedOptions(values) });
-    await sync.enqueue(...createUploadChanges(project.id, savedFiles), change);
+    const changes = [...createUploadChanges(project.id, savedFiles), change];
+    await (failedOperationId
+      ? sync.replaceOperation(failedOperationId, ...changes)
+      : sync.enqueue(...changes));
     await removeLocalFiles(listFormFiles(values).filter(file => !savedFiles.includes(file)));
   }
 
@@ -80,17 +87,21 @@ export function useTaskForm(options: TaskFormOptions) {
     });
   }
 
-  async function updateTask(task: Task, values: TaskValues) {
+  async function updateTask(task: Task, values: TaskValues, failedOperationId?: string) {
     // The editor shows the current audience, so that is the one which the author saw.
     const seenValues = { ...savedValues, visibility: task.visibility };
     const changes = getChangedFields(values, seenValues);
     if (Object.keys(changes).length === 0) return discardFiles();
-    await enqueueWithUploads(values, {
-      type: 'task.update',
-      projectId: project.id,
-      rowId: task.id,
-      body: { ...changes, base: createTaskBase(task, seenValues, changes) },
-    });
+    await enqueueWithUploads(
+      values,
+      {
+        type: 'task.update',
+        projectId: project.id,
+        rowId: task.id,
+        body: { ...changes, base: createTaskBase(task, seenValues, changes) },
+      },
+      failedOperationId,
+    );
   }
 
   function discardFiles() {

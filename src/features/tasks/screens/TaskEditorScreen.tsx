@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useEditDraft } from '../../../shared/items/useEditDraft';
+import { useFailedEdit } from '../../../shared/items/useFailedEdit';
 import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
@@ -69,7 +70,8 @@ function NewTaskLoader({
 function SavedTaskLoader({ project, taskId }: { project: ProjectView; taskId: string }) {
   const { item, firstSeenItem: task, lookup } = useItem(project.id, 'tasks', taskId);
   const savedValues = task ? createTaskValues(task) : EMPTY_TASK_VALUES;
-  const draft = useEditDraft(project.id, `${TASK_DRAFT_NAME}/${taskId}`, savedValues);
+  const failedEdit = useFailedEdit(taskId, task, createTaskValues);
+  const draft = useEditDraft(project.id, `${TASK_DRAFT_NAME}/${taskId}`, savedValues, failedEdit);
   if (!task || !canRead(project.role, task.visibility))
     return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   if (!getTaskPermissions(project, task).canEdit) return <ReadOnlyState project={project} />;
