@@ -1,7 +1,7 @@
 export const MEGABYTE = 1_000_000;
 
-/** The memory of all running jobs. With the server's own, the process stays under 900 MB. */
-export const DECODING_MEMORY_BYTES = 700 * MEGABYTE;
+/** The memory of all running jobs. The server's own, and what the allocator retains, adds up to 300 MB. */
+export const DECODING_MEMORY_BYTES = 600 * MEGABYTE;
 
 /**
  * sharp occupies one of libuv's four threads per operation, and file I/O needs the same threads.

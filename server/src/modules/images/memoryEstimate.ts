@@ -1,5 +1,6 @@
 import type { Metadata } from 'sharp';
 import { MEGABYTE } from './decodingQueue.js';
+import { STRIP_PIXEL_COUNT } from './stripRotation.js';
 
 /** The decoder's code, its worker thread and the thumbnails. */
 const FIXED_BYTES = 30 * MEGABYTE;
@@ -7,7 +8,9 @@ const FIXED_BYTES = 30 * MEGABYTE;
 const BUFFERED_ROW_COUNT = 640;
 
 /** Measured peaks of the decoders that hold a whole frame, in bytes per pixel. */
-const HEIC_PIXEL_BYTES = 12;
+const HEIC_PIXEL_BYTES = 10;
+/** With transparency or over 8 bits per channel. */
+const DEEP_HEIC_PIXEL_BYTES = 20;
 const GIF_PIXEL_BYTES = 16;
 const WEBP_DECODING_PIXEL_BYTES = 6;
 const WEBP_ENCODING_PIXEL_BYTES = 24;
@@ -23,7 +26,7 @@ function getFramePixelBytes(header: Metadata): number {
   const rotationBytes = orientation === 1 ? 0 : Math.max(3, getDecodedPixelBytes(header));
   switch (format) {
     case 'heif':
-      return depth === 'ushort' ? 2 * HEIC_PIXEL_BYTES : HEIC_PIXEL_BYTES;
+      return depth === 'ushort' || header.hasAlpha ? DEEP_HEIC_PIXEL_BYTES : HEIC_PIXEL_BYTES;
     case 'gif':
       return GIF_PIXEL_BYTES;
     case 'webp':
@@ -31,7 +34,8 @@ function getFramePixelBytes(header: Metadata): number {
     case 'jpeg': {
       // A progressive JPEG is held as one 2-byte coefficient per sample.
       const sampleCount = header.chromaSubsampling === '4:2:0' ? 1.5 : channels;
-      return rotationBytes + (isProgressive ? 2 * sampleCount : 0);
+      const stripFraction = Math.min(1, STRIP_PIXEL_COUNT / (header.width * header.height));
+      return rotationBytes * stripFraction + (isProgressive ? 2 * sampleCount : 0);
     }
     default:
       return rotationBytes + (isProgressive ? getDecodedPixelBytes(header) : 0);

@@ -5,6 +5,7 @@ import { DECODING_MEMORY_BYTES } from './decodingQueue.js';
 import { createMemoryLimitError, createPixelLimitError, throwDecodingError } from './errors.js';
 import { insertJpegProfile, stripJpegMetadata } from './jpegSegments.js';
 import { estimateMemoryBytes } from './memoryEstimate.js';
+import { rotateInStrips, STRIP_PIXEL_COUNT } from './stripRotation.js';
 import type { Bitmap } from './worker.js';
 import { openBitmap, resolveWorkerModule, runInWorker } from './workerThread.js';
 
@@ -55,7 +56,7 @@ async function convertHeic(source: ImageSource, outputPath: string, signal: Abor
   const task = {
     moduleUrl: resolveWorkerModule('worker', import.meta.url),
     name: 'decodeHeic',
-    input: { sourcePath },
+    input: { sourcePath, hasAlpha: header.hasAlpha },
     heapBytes: memoryBytes,
   };
   const bitmap = await runInWorker<Bitmap>(task, { signal, timeoutMs: HEIC_TIMEOUT_MS });
@@ -74,11 +75,16 @@ async function convertImage({ sourcePath, header }: ImageSource, outputPath: str
   const openFrames = () => openImage(sourcePath, { animated: pages > 1, autoOrient: pages === 1 });
   switch (format) {
     case 'jpeg': {
+      const stripCount = Math.ceil((header.width * header.height) / STRIP_PIXEL_COUNT);
+      const writeJpeg = (image: Sharp) => image.jpeg(JPEG_OPTIONS).toFile(outputPath);
+      if (orientation !== 1 && stripCount > 1) {
+        return rotateInStrips({ sourcePath, header }, stripCount, writeJpeg);
+      }
       const isDisplayable = orientation === 1 && space !== 'cmyk';
       const strippedJpeg = isDisplayable && stripJpegMetadata(await readFile(sourcePath));
       return strippedJpeg
         ? writeFile(outputPath, strippedJpeg)
-        : openImage(sourcePath).jpeg(JPEG_OPTIONS).toFile(outputPath);
+        : writeJpeg(openImage(sourcePath));
     }
     case 'gif':
       return (await readFile(sourcePath)).includes(GIF_XMP_IDENTIFIER)

@@ -56,6 +56,6 @@ export async function runInWorker<Result>(
   }
 }
 
-export function openBitmap({ pixels, width, height }: Bitmap): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: 4 }, limitInputPixels: false });
+export function openBitmap({ pixels, width, height, channels = 4 }: Bitmap): Sharp {
+  return sharp(pixels, { raw: { width, height, channels }, limitInputPixels: false });
 }
