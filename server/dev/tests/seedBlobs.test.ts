@@ -11,7 +11,9 @@ test('the columns named *_key refer to exactly the blobs of the demo data', asyn
   await seedDemoData(context);
   await context.backgroundTasks.stop();
 
-  const storedKeys = await listStoredKeys(path.join(context.config.dataDirectory, BLOB_DIRECTORY_NAME));
+  const storedKeys = await listStoredKeys(
+    path.join(context.config.dataDirectory, BLOB_DIRECTORY_NAME),
+  );
 
   expect(storedKeys).not.toEqual([]);
   expect(listReferencedKeys(context.database.$client)).toEqual(new Set(storedKeys));

@@ -82,9 +82,7 @@ async function convertImage({ sourcePath, header }: ImageSource, outputPath: str
       }
       const isDisplayable = orientation === 1 && space !== 'cmyk';
       const strippedJpeg = isDisplayable && stripJpegMetadata(await readFile(sourcePath));
-      return strippedJpeg
-        ? writeFile(outputPath, strippedJpeg)
-        : writeJpeg(openImage(sourcePath));
+      return strippedJpeg ? writeFile(outputPath, strippedJpeg) : writeJpeg(openImage(sourcePath));
     }
     case 'gif':
       return (await readFile(sourcePath)).includes(GIF_XMP_IDENTIFIER)

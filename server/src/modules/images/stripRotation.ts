@@ -25,7 +25,9 @@ const REVERSED_ORIENTATIONS = [3, 4, 7, 8];
 /** Opens `rowCount` rows of the upright image, from row `top`. */
 function openStrip(sourcePath: string, header: Metadata, top: number, rowCount: number): Sharp {
   const { width, height, orientation = 1, autoOrient } = header;
-  const offset = REVERSED_ORIENTATIONS.includes(orientation) ? autoOrient.height - top - rowCount : top;
+  const offset = REVERSED_ORIENTATIONS.includes(orientation)
+    ? autoOrient.height - top - rowCount
+    : top;
   const region =
     orientation < 5
       ? { left: 0, top: offset, width, height: rowCount }

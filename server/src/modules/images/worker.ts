@@ -33,7 +33,8 @@ interface HeifImage {
  */
 export async function decodeHeic({ sourcePath, hasAlpha }: HeicTask): Promise<Bitmap> {
   const libheif = createRequire(import.meta.url)('libheif-js/wasm-bundle.js') as MainModule;
-  const { heif_chroma_interleaved_RGB: rgb, heif_chroma_interleaved_RGBA: rgba } = libheif.heif_chroma;
+  const { heif_chroma_interleaved_RGB: rgb, heif_chroma_interleaved_RGBA: rgba } =
+    libheif.heif_chroma;
   const context = libheif.heif_context_alloc();
   libheif.heif_context_read_from_memory(context, await readFile(sourcePath));
   const image = libheif.heif_js_decode_image2(

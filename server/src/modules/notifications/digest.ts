@@ -1,13 +1,15 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import pLimit from 'p-limit';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
 import { notifications } from '../../database/tables/notifications.js';
+import { mapInSlices } from '../../jobs/timeSlices.js';
 import { deliverMail, MAIL_CONCURRENCY, RETRY_PERIOD_MS } from '../../mail/delivery.js';
 import type { MailMessage } from '../../mail/transport.js';
 import { renderHtml, renderText } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
-import { requireMember } from '../members/access.js';
+import { findMember } from '../members/access.js';
 import { getItemUrl } from './links.js';
 import { EMAIL_DELAY_MS } from './notify.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
@@ -19,7 +21,8 @@ const MAX_BATCH_SIZE = 5000;
 
 function createDigestLink(context: Context, notification: Notification) {
   const { projectId, projectName, userId, text, createdAt } = notification;
-  const { timeZone } = requireMember(context, projectId, userId);
+  // The user can be removed from the project while the digest is composed.
+  const timeZone = findMember(context, projectId, userId)?.timeZone;
   const sentAt = DateTime.fromISO(createdAt, { zone: timeZone, locale: 'en-US' });
   return {
     label: text,
@@ -61,19 +64,24 @@ function postponeNextDigest(context: Context, userId: string): void {
  * never holds an item that the recipient read or lost access to during an SMTP outage.
  */
 async function sendDigest(context: Context, userId: string): Promise<void> {
+  await yieldToEventLoop();
   if (context.backgroundTasks.shutdownSignal.aborted) return;
   const isDue = lte(notifications.emailCheckAt, getTimestamp(context));
   const rows = selectNotifications(context, and(eq(notifications.userId, userId), isDue))
     .limit(MAX_BATCH_SIZE)
     .all();
+  const oldestRow = rows.at(-1)?.row;
+  if (!oldestRow) return;
   const ids = rows.map(({ row }) => row.id);
-  const items = serializeNotifications(context, userId, rows).filter(item => item.shouldAlert);
+  // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
+  const oldestAgeMs = context.clock.now() - Date.parse(oldestRow.createdAt);
+  setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));
+
+  const items = (await mapInSlices(rows, row => serializeNotifications(context, userId, [row])))
+    .flat()
+    .filter(item => item.shouldAlert);
   const { email } = getUser(context, userId);
   if (!email || items.length === 0) return setEmailCheck(context, ids, null);
-
-  // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
-  const oldestAgeMs = context.clock.now() - Date.parse(items.at(-1)!.createdAt);
-  setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));
   if ((await deliverMail(context, composeDigest(context, email, items))) === 'failed') {
     const cutoff = getTimestamp(context, -EMAIL_DELAY_MS - RETRY_PERIOD_MS);
     const expiredIds = items.filter(item => item.createdAt <= cutoff).map(item => item.id);

@@ -13,7 +13,7 @@ import { updateRow } from '../sync/rows.js';
 import { computeNextReminder, type Reminder } from './schedule.js';
 
 /** Tasks per transaction. Requests are served between batches. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 10;
 /** A creator can regain access without a write to the task, so such a task is polled. */
 const NO_RECIPIENT_RECHECK_MS = HOUR_MS;
 
