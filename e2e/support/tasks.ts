@@ -62,20 +62,12 @@ export async function loadTask(user, project, title) {
   return (await user.listItems(project, 'tasks')).find(task => task.title === title);
 }
 
-/**
- * Returns the array that collects the bodies of the phone's task updates. It wraps `fetch`,
- * because Chromium does not report the body of a cloned request.
- */
+/** Returns the array that collects the bodies of the phone's task updates. */
 export async function recordTaskUpdates(page) {
   const bodies = [];
-  await page.exposeFunction('recordTaskUpdate', body => void bodies.push(body));
-  await page.evaluate(() => {
-    const originalFetch = globalThis.fetch;
-    globalThis.fetch = async (request, options) => {
-      if (request.method === 'PATCH' && request.url.includes('/tasks/'))
-        await globalThis.recordTaskUpdate(await request.clone().json());
-      return originalFetch(request, options);
-    };
+  await page.route('**/tasks/*', route => {
+    if (route.request().method() === 'PATCH') bodies.push(route.request().postDataJSON());
+    return route.fallback();
   });
   return bodies;
 }
