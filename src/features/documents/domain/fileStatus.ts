@@ -1,7 +1,7 @@
 import type { Operation } from '../../../shared/sync/operations';
 
 /** The refusals that a retry would only repeat, since the user must confirm the change first. */
-const REVIEWED_ERROR_CODES = ['version_changed', 'audience_widened'];
+const REVIEWED_ERROR_CODES = ['version_changed', 'audience_widened', 'content_unseen'];
 
 export function isReviewRequired({ errorCode = '' }: Operation): boolean {
   return REVIEWED_ERROR_CODES.includes(errorCode);
