@@ -120,10 +120,14 @@ test('a new version becomes current, and the history opens the earlier one', asy
   await chooseFiles(page, () => chooseFileAction(page, 'plan.pdf', 'Upload new version'), [
     revision,
   ]);
+  await fillField(page, 'What changed', 'Island moved');
+  await pressButton(page, 'Upload');
+  await expect(findText(page, 'scan 0142.pdf')).toBeVisible();
   await findText(page, 'v2').click();
   await expectPageCount(page, 3);
   await pressButton(page, 'File actions');
   await pressButton(page, 'Version history');
+  await expect(findButton(page, /^Version 2.*Island moved/)).toBeVisible();
   await pressButton(page, /^Version 1/);
 
   await expectPageCount(page, 2);
@@ -152,6 +156,7 @@ test('a failed new version is retried from the history', async ({ site }) => {
   await expect(findButton(page, /^Version 2/)).toBeVisible();
   await failRequests(page, '**/versions', 400);
   await chooseFiles(page, () => pressButton(page, 'Upload new version'), [await createPlan(3)]);
+  await pressButton(page, 'Upload');
   await expect(findText(page, 'Upload failed – retry')).toBeVisible();
   await page.unrouteAll();
 

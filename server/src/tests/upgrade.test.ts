@@ -4,6 +4,7 @@ import path from 'node:path';
 import supertest from 'supertest';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { DATABASE_FILE_NAME, openDatabase } from '../database/database.js';
+import { indexingJob } from '../modules/sheets/indexing/indexer.js';
 import { downloadBytes, readPdfPages } from '../testing/documents.js';
 import { startTestServer } from '../testing/testServer.js';
 import { TestUser } from '../testing/testUser.js';
@@ -67,6 +68,17 @@ describe('a data directory of 1.0.0', () => {
     const plan = proReplies.media.find(file => file.fileName === 'Plan.pdf');
     const bytes = await downloadBytes(pro.get(`/media/${plan.id}/content?version=1`));
     expect((await readPdfPages(bytes)).join()).toContain('Revision A');
+  });
+
+  test('has its PDFs read for search', { timeout: 60_000 }, async () => {
+    const pro = await signIn();
+    await indexingJob.run(pro.server.context);
+    await pro.server.context.backgroundTasks.waitUntilIdle();
+    const plan = proReplies.media.find(file => file.fileName === 'Plan.pdf');
+    const { body } = await pro.get('/search/documents?query=revision').expect(200);
+    expect(body.items).toMatchObject([
+      { mediaId: plan.id, excerpt: expect.stringContaining('Revision B') },
+    ]);
   });
 
   test('restores a deleted post with its file', async () => {
