@@ -4,6 +4,7 @@ import { EditProjectScreen } from './screens/EditProjectScreen';
 import { LabelsScreen } from './screens/LabelsScreen';
 import { NewProjectScreen } from './screens/NewProjectScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
+import { WorkingDaysScreen } from './screens/WorkingDaysScreen';
 
 export { AbsentItemState } from './components/AbsentItemState';
 export { ArchivedNotice } from './components/ArchivedNotice';
@@ -47,5 +48,6 @@ export const projectScreens = [
   defineScreen('ProjectSettings', ProjectSettingsScreen),
   defineScreen('EditProject', EditProjectScreen, editorOptions),
   defineScreen('DeleteProject', DeleteProjectScreen),
+  defineScreen('WorkingDays', WorkingDaysScreen, editorOptions),
   defineScreen('Labels', LabelsScreen),
 ];

@@ -6,6 +6,7 @@ export type ProjectRoutes = {
   Project: { projectId: string; tab?: ProjectTab };
   NewProject: undefined;
   ProjectSettings: { projectId: string };
+  WorkingDays: { projectId: string };
   EditProject: { projectId: string };
   DeleteProject: { projectId: string };
   DeletedProjects: undefined;

@@ -33,6 +33,7 @@ export function useProjectSettingsScreen(project: ProjectView) {
     unarchive: withErrorToast(() => setArchived(false)),
     leave: useLeaveProject(project),
     openDetails: () => navigation.navigate('EditProject', { projectId }),
+    openWorkingDays: () => navigation.navigate('WorkingDays', { projectId }),
     openLabels: (kind: LabelKind) => navigation.navigate('Labels', { projectId, kind }),
     openRecentlyDeleted: () => navigation.navigate('RecentlyDeleted', { projectId }),
     openDeletion: () => navigation.navigate('DeleteProject', { projectId }),

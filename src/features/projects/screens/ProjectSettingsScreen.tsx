@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
@@ -14,6 +15,7 @@ import { ArchivedNotice } from '../components/ArchivedNotice';
 import { ManagerGate } from '../components/ManagerGate';
 import type { ProjectView } from '../domain/projectView';
 import { getZoneCity } from '../domain/timeZones';
+import { formatWorkCalendar } from '../domain/workCalendar';
 import { useProjectSettingsScreen } from '../hooks/useProjectSettingsScreen';
 
 function ProjectSettings({ project }: { project: ProjectView }) {
@@ -35,6 +37,7 @@ function ProjectSettings({ project }: { project: ProjectView }) {
           subtitle={getZoneCity(project.timeZone)}
           onPress={openDetails}
         />
+        <ListRow icon={CalendarDays} title="Working days" subtitle={formatWorkCalendar(project)} onPress={project.archived ? undefined : actions.openWorkingDays} />
       </CardGroup>
 
       <SectionLabel label="Organize" />

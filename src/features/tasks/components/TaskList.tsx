@@ -1,7 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { Button, List, SectionLabel } from '../../../shared/ui';
+import { formatMonthDay } from '../../../shared/calendar/dateFormats';
+import { Button, List, SectionLabel, Text } from '../../../shared/ui';
 import { groupLabels, type TaskListItem } from '../domain/groups';
 import { useItemsBeforeCompletion } from '../hooks/useCompletion';
 import { TaskListRow } from './TaskListRow';
@@ -32,6 +33,19 @@ function GroupHeader({ group, count, isFirst, onOpenReport }: GroupHeaderProps) 
   );
 }
 
+function WeekHeading({ weekStart, today, isFirst }: Extract<TaskListItem, { kind: 'week' }> & { isFirst: boolean }) {
+  return (
+    <Text role="heading" variant="secondary" weight="semibold" className={`mb-2 px-0.5 ${isFirst ? 'mt-0' : 'mt-4'}`}>
+      {weekStart ? `Week of ${formatMonthDay(weekStart, today)}` : 'No due date'}
+    </Text>
+  );
+}
+
+function getItemKey(item: TaskListItem): string {
+  if (item.kind === 'task') return item.task.id;
+  return item.kind === 'header' ? item.group : `week/${item.weekStart}`;
+}
+
 interface TaskListProps {
   items: TaskListItem[];
   refreshProps: { refreshing: boolean; onRefresh: () => void };
@@ -51,18 +65,17 @@ export function TaskList(props: TaskListProps) {
       {...refreshProps}
       shape="rows"
       data={items}
-      keyExtractor={item => (item.kind === 'header' ? item.group : item.task.id)}
+      keyExtractor={getItemKey}
       getItemType={item => item.kind}
       // A completed row moves to Done, and the viewport must not follow it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       ListHeaderComponent={header}
-      renderItem={({ item }) =>
-        item.kind === 'header' ? (
-          <GroupHeader {...item} onOpenReport={onOpenReport} />
-        ) : (
-          <TaskListRow {...item} isProjectNamed={isProjectNamed} />
-        )
+      renderItem={({ item, index }) => {
+        if (item.kind === 'header') return <GroupHeader {...item} onOpenReport={onOpenReport} />;
+        if (item.kind === 'week') return <WeekHeading {...item} isFirst={items[index - 1]?.kind === 'header'} />;
+        return <TaskListRow {...item} isProjectNamed={isProjectNamed} />;
+      }
       }
     />
   );

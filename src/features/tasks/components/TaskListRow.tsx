@@ -3,6 +3,7 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
+import { addCalendarDays } from '../../../shared/calendar/calendarDates';
 import { formatDay } from '../../../shared/format/dates';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCurrentUser } from '../../../shared/session/hooks';
@@ -10,10 +11,11 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { Avatar, CardSegment, PendingBadge, Pill, Text, type ColorName } from '../../../shared/ui';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { formatTaskLabel } from '../domain/descriptions';
-import { addCalendarDays, formatDueLabel } from '../domain/dueDates';
-import { appendTaskNumber, statusLabels } from '../domain/labels';
+import { formatDueLabel } from '../domain/dueDates';
+import { appendTaskNumber } from '../domain/labels';
 import { getCurrentDecision } from '../domain/status';
 import { TaskCheckbox } from './TaskCheckbox';
+import { TaskStatusPills } from './TaskStatusPills';
 
 const VISIBLE_TAG_COUNT = 2;
 
@@ -50,7 +52,7 @@ function TaskBadges({ task, today }: { task: TaskRow; today: string }) {
           {dateLabel}
         </Text>
       ) : null}
-      {task.status === 'in_progress' && <Pill label={statusLabels.in_progress} tone="info" />}
+      <TaskStatusPills task={task} />
       <TypePill task={task} />
       <TeamOnlyBadge visibility={task.visibility} />
       {task.tags.slice(0, VISIBLE_TAG_COUNT).map(tag => (

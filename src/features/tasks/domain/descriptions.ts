@@ -1,6 +1,6 @@
 import type { TaskRow } from '../../../shared/sync/collections';
 import type { ProjectView } from '../../projects';
-import { formatDueSentence } from './dueDates';
+import { formatDueSentence, formatStartSentence } from './dueDates';
 import { appendTaskNumber, statusLabels, typeLabels } from './labels';
 
 const pendingLabels = { waiting: 'Waiting to send', failed: 'Not sent' };
@@ -11,6 +11,7 @@ export function formatTaskLabel(task: TaskRow, project: ProjectView, today: stri
     task.title,
     appendTaskNumber(typeLabels[task.type], task),
     statusLabels[task.status],
+    task.status !== 'done' && formatStartSentence(task, today),
     task.status !== 'done' && formatDueSentence(task, today),
     task.assigneeId && `Assigned to ${project.getPerson(task.assigneeId).name}`,
     task.visibility === 'team' && 'Team only',

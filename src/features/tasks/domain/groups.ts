@@ -1,6 +1,8 @@
+import { addCalendarDays, getWeekStart } from '../../../shared/calendar/calendarDates';
 import type { TaskRow } from '../../../shared/sync/collections';
 import type { ProjectView } from '../../projects';
-import { addCalendarDays, DEFAULT_DUE_TIME } from './dueDates';
+import { DEFAULT_DUE_TIME } from './dueDates';
+import { groupBy } from './groupBy';
 
 const DUE_SOON_DAY_COUNT = 7;
 
@@ -21,15 +23,19 @@ export interface ProjectTasks {
   tasks: TaskRow[];
 }
 
-interface TaskEntry {
+export interface TaskEntry {
   task: TaskRow;
   project: ProjectView;
   today: string;
 }
 
+export type TaskRowItem = { kind: 'task'; isFirst: boolean; isLast: boolean } & TaskEntry;
+
 export type TaskListItem =
   | { kind: 'header'; group: TaskGroup; count: number; isFirst: boolean }
-  | ({ kind: 'task'; isFirst: boolean; isLast: boolean } & TaskEntry);
+  /** A heading inside Later. `weekStart` is null for the tasks without a due date. */
+  | { kind: 'week'; weekStart: string | null; today: string }
+  | TaskRowItem;
 
 /** Returns a function that gives the group of a task on the calendar date `today`. */
 export function createGroupResolver(today: string) {
@@ -41,11 +47,11 @@ export function createGroupResolver(today: string) {
   };
 }
 
-function compareStrings(first: string, second: string): number {
+export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
-function compareByDue({ task: first }: TaskEntry, { task: second }: TaskEntry): number {
+export function compareByDue({ task: first }: TaskEntry, { task: second }: TaskEntry): number {
   return (
     Number(!first.dueDate) - Number(!second.dueDate) ||
     compareStrings(first.dueDate ?? '', second.dueDate ?? '') ||
@@ -58,6 +64,19 @@ function compareByCompletion(first: TaskEntry, second: TaskEntry): number {
   return compareStrings(second.task.completedAt ?? '', first.task.completedAt ?? '');
 }
 
+/** Returns the rows of one card. */
+export function createRowItems(entries: TaskEntry[]): TaskRowItem[] {
+  return entries.map((entry, index) => ({ kind: 'task', isFirst: index === 0, isLast: index === entries.length - 1, ...entry }));
+}
+
+/** Returns one card for each week, under its heading. `entries` must be sorted by due date. */
+function createWeekItems(entries: TaskEntry[]): TaskListItem[] {
+  if (!entries[0]?.task.dueDate) return createRowItems(entries);
+  const { today } = entries[0];
+  const weeks = groupBy(entries, ({ task }) => task.dueDate && getWeekStart(task.dueDate));
+  return [...weeks].flatMap(([weekStart, weekEntries]) => [{ kind: 'week', weekStart, today }, ...createRowItems(weekEntries)]);
+}
+
 /** Returns the headers and rows of a task list. Empty groups are omitted. */
 export function createTaskListItems(sources: ProjectTasks[]): TaskListItem[] {
   const groups: Record<TaskGroup, TaskEntry[]> = { overdue: [], dueSoon: [], later: [], done: [] };
@@ -68,12 +87,7 @@ export function createTaskListItems(sources: ProjectTasks[]): TaskListItem[] {
   const listedGroups = taskGroups.filter(group => groups[group].length > 0);
   return listedGroups.flatMap((group, groupIndex): TaskListItem[] => {
     const entries = groups[group].sort(group === 'done' ? compareByCompletion : compareByDue);
-    const rows = entries.map((entry, index) => ({
-      kind: 'task' as const,
-      isFirst: index === 0,
-      isLast: index === entries.length - 1,
-      ...entry,
-    }));
+    const rows = group === 'later' ? createWeekItems(entries) : createRowItems(entries);
     return [{ kind: 'header', group, count: entries.length, isFirst: groupIndex === 0 }, ...rows];
   });
 }

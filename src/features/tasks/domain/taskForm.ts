@@ -2,10 +2,14 @@ import { z } from 'zod';
 import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
 import type { Pin, Task, Visibility } from '../../../shared/api/types';
+import type { TaskDates } from '../../../shared/calendar/workingDays';
 import type { DraftAttachment } from '../../attachments';
 import { appendTags, findTagError } from './tags';
 
-export const START_AFTER_DUE_MESSAGE = 'Choose a start date on or before the due date.';
+export function findStartDateError({ startDate, dueDate }: TaskDates): string | undefined {
+  const isAfterDueDate = startDate && dueDate && startDate > dueDate;
+  return isAfterDueDate ? 'Choose a start date on or before the due date.' : undefined;
+}
 
 const optionSchema = z.object({
   optionId: z.string(),
@@ -58,8 +62,8 @@ export function createTaskSchema(savedValues: TaskValues) {
   return fieldsSchema.superRefine((values, context) => {
     const addIssue = (path: PropertyKey[], message: string) =>
       context.addIssue({ code: 'custom', path, message });
-    if (values.startDate && values.dueDate && values.startDate > values.dueDate)
-      addIssue(['startDate'], START_AFTER_DUE_MESSAGE);
+    const startDateError = findStartDateError(values);
+    if (startDateError) addIssue(['startDate'], startDateError);
     const tagError = findTagError(appendTags(values.tags, values.tagText));
     if (tagError) addIssue(['tagText'], tagError);
 

@@ -15,9 +15,10 @@ function createSource(taskFields, overrides = {}) {
 }
 
 function listKeys(sources) {
-  return createTaskListItems(sources).map(item =>
-    item.kind === 'header' ? `${item.group} ${item.count}` : item.task.id,
-  );
+  return createTaskListItems(sources).map(item => {
+    if (item.kind === 'week') return `week ${item.weekStart}`;
+    return item.kind === 'header' ? `${item.group} ${item.count}` : item.task.id;
+  });
 }
 
 test.each([
@@ -41,7 +42,7 @@ test('a task due March 12 in Los Angeles is not overdue at 02:00 UTC on March 13
   expect(createGroupResolver(today)(createTask({ dueDate: '2027-03-12' }))).toBe('dueSoon');
 });
 
-test('tasks are ordered by date and time, with undated ones last', () => {
+test('tasks are ordered by date and time under their week, with undated ones last', () => {
   const source = createSource([
     { id: 'undated' },
     { id: 'evening', dueDate: '2027-04-01', dueTime: '19:00' },
@@ -51,10 +52,12 @@ test('tasks are ordered by date and time, with undated ones last', () => {
   ]);
   expect(listKeys([source])).toEqual([
     'later 5',
+    'week 2027-03-29',
     'march',
     'morning',
     'untimed',
     'evening',
+    'week null',
     'undated',
   ]);
 });

@@ -51,7 +51,7 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
     <View className="mt-3">
       <CardGroup>
         {project.can('assignTask') && <AssigneeField project={project} form={form} />}
-        <DueFields timeZone={project.timeZone} form={form} />
+        <DueFields project={project} form={form} />
       </CardGroup>
     </View>
   );
