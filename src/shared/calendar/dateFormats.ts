@@ -34,6 +34,7 @@ export function formatFullDate(calendarDate: string, today: string): string {
 export function formatDateRange(firstDate: string, lastDate: string, today: string): string {
   const first = formatMonthDay(firstDate, today);
   if (firstDate === lastDate) return first;
-  const isShort = firstDate.slice(0, 7) === lastDate.slice(0, 7) && lastDate.slice(0, 4) === today.slice(0, 4);
+  const isShort =
+    firstDate.slice(0, 7) === lastDate.slice(0, 7) && lastDate.slice(0, 4) === today.slice(0, 4);
   return `${first} – ${isShort ? getDayOfMonth(lastDate) : formatMonthDay(lastDate, today)}`;
 }

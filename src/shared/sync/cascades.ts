@@ -1,5 +1,5 @@
 import type { Cache } from './cache';
-import { getHandler, type Change } from './changes';
+import { getHandler, listParts, type Change } from './changes';
 import type { CachedSource } from './cachedSource';
 import { collections, getDefinition } from './collectionDefinitions';
 import type { Collection, Rows } from './collections';
@@ -42,23 +42,25 @@ export async function readParentId(
   return row && getDefinition(collection).getParentId(row);
 }
 
-/** Lists the child rows and attachments that the server deletes together with the change's row. */
+/** Lists the child rows and attachments that the server deletes together with the change's rows. */
 export async function listCascadedIds(
   cache: Cache,
   operations: Operation[],
   change: Change,
 ): Promise<string[] | undefined> {
-  const { effect, relatedCollections } = getHandler(change);
-  if (effect !== 'delete' || relatedCollections.length === 0) return undefined;
+  const deletions = listParts(change).filter(part => getHandler(part).effect === 'delete');
+  if (deletions.length === 0 || getHandler(change).relatedCollections.length === 0)
+    return undefined;
+  const deletedIds = new Set<string | undefined>(deletions.map(part => part.rowId));
   const childIds: string[] = [];
   const deletedItemMediaIds = new Set<string>();
   const otherItemMediaIds = new Set<string>();
   for (const name of collections) {
     const definition = getDefinition(name);
     for (const row of await readRows(cache, operations, change.projectId, name)) {
-      const isChild = definition.getParentId(row) === change.rowId;
+      const isChild = deletedIds.has(definition.getParentId(row));
       if (isChild) childIds.push(row.id);
-      const mediaIds = isChild || row.id === change.rowId ? deletedItemMediaIds : otherItemMediaIds;
+      const mediaIds = isChild || deletedIds.has(row.id) ? deletedItemMediaIds : otherItemMediaIds;
       for (const id of definition.listMediaIds(row)) mediaIds.add(id);
     }
   }

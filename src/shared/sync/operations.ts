@@ -1,5 +1,5 @@
 import type { LocalFile } from '../ports/fileStore';
-import { getHandler, type Change } from './changes';
+import { getHandler, listCreatedIds, listParts, listRowIds, type Change } from './changes';
 import { indexRows, type Collection, type Rows } from './collections';
 
 export const OUTBOX_FORMAT_VERSION = 1;
@@ -45,6 +45,11 @@ export function isAttachmentUpload({ change }: Operation): boolean {
   return change.type === 'media.upload' && change.body.isAttachment === true;
 }
 
+/** Whether the server certainly has not applied the operation. */
+export function isUnsent({ state, isInDoubt }: Operation): boolean {
+  return state === 'failed' || (state === 'waiting' && !isInDoubt);
+}
+
 /** Whether the operation waits for a decision of the user. */
 export function isRejected({ state }: Operation): boolean {
   return state === 'failed' || state === 'obsolete';
@@ -64,7 +69,7 @@ export function listReferencedIds({ change }: Operation): string[] {
 
 /** Lists the rows that must exist on the server before the operation is sent. */
 export function listRequiredIds(operation: Operation): string[] {
-  return [operation.change.rowId, ...listReferencedIds(operation)];
+  return [...listRowIds(operation.change), ...listReferencedIds(operation)];
 }
 
 /** Returns `operation` and the unsent operations that need the row it creates, directly or not. */
@@ -74,13 +79,13 @@ export function collectDependents(
   listNeededIds = listRequiredIds,
 ): Operation[] {
   const group = [operation];
-  const createdIds = new Set(isCreation(operation) ? [operation.change.rowId] : []);
+  const createdIds = new Set(listCreatedIds(operation.change));
   for (const candidate of operations) {
     if (candidate.sequence <= operation.sequence) continue;
     if (candidate.state === 'acknowledged' || candidate.state === 'discarded') continue;
     if (!listNeededIds(candidate).some(id => createdIds.has(id))) continue;
     group.push(candidate);
-    if (isCreation(candidate)) createdIds.add(candidate.change.rowId);
+    for (const id of listCreatedIds(candidate.change)) createdIds.add(id);
   }
   return group;
 }
@@ -94,7 +99,8 @@ export function isShownIn(
 ): boolean {
   if (state === 'obsolete' || change.projectId !== projectId) return false;
   const handler = getHandler(change);
-  if (handler.collection === collection) return rowIds?.includes(change.rowId) ?? true;
+  if (handler.collection === collection)
+    return !rowIds || listParts(change).some(part => rowIds.includes(part.rowId));
   return cascadedIds !== undefined && handler.relatedCollections.includes(collection);
 }
 
@@ -129,6 +135,18 @@ const applyOperationMemoized: typeof applyOperation = (row, operation, isOnServe
   return nextRow;
 };
 
+const batchOperations = new WeakMap<Operation, Operation[]>();
+
+/** Returns one operation for each row of a batch, with stable identities for the memoization. */
+function splitOperation(operation: Operation): Operation[] {
+  if (operation.change.type !== 'task.batch') return [operation];
+  const parts =
+    batchOperations.get(operation) ??
+    listParts(operation.change).map(change => ({ ...operation, change }));
+  batchOperations.set(operation, parts);
+  return parts;
+}
+
 /** Returns `rows`, newest first, with the operations shown in their collection applied in order. */
 export function applyOperations<Name extends Collection>(
   collection: Name,
@@ -141,10 +159,13 @@ export function applyOperations<Name extends Collection>(
   for (const operation of operations) {
     const { change, state, cascadedIds = [] } = operation;
     if (getHandler(change).collection === collection) {
-      const cachedRow = cachedRows.get(change.rowId);
-      const row = changedRows.has(change.rowId) ? changedRows.get(change.rowId) : cachedRow;
-      const nextRow = applyOperationMemoized(row, operation, cachedRow !== undefined);
-      changedRows.set(change.rowId, nextRow as Rows[Name] | undefined);
+      for (const part of splitOperation(operation)) {
+        const { rowId } = part.change;
+        const cachedRow = cachedRows.get(rowId);
+        const row = changedRows.has(rowId) ? changedRows.get(rowId) : cachedRow;
+        const nextRow = applyOperationMemoized(row, part, cachedRow !== undefined);
+        changedRows.set(rowId, nextRow as Rows[Name] | undefined);
+      }
     } else if (state === 'waiting' || state === 'acknowledged') {
       for (const id of cascadedIds) changedRows.set(id, undefined);
     }

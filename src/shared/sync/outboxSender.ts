@@ -9,8 +9,8 @@ import {
   SuspensionError,
 } from '../api/errors';
 import { logError } from '../logging/logError';
-import { createDeletion, getHandler } from './changes';
-import { getLocalFile, isCreation, type Operation } from './operations';
+import { createDeletion, getHandler, listCreatedIds } from './changes';
+import { getLocalFile, type Operation } from './operations';
 import type { Outbox } from './outbox';
 import { rejectOperation, updateOperations, type Rejection } from './queueEdits';
 import { RetryTimer } from './retryTimer';
@@ -160,7 +160,8 @@ export class OutboxSender {
       this.transport.api.PUT('/idempotency-keys/{key}', { params: { path: { key: id } }, signal }),
     );
     if (!isRecorded) return this.outbox.remove([operation]);
-    if (!isCreation(operation)) return this.updateOperation(operation, { state: 'acknowledged' });
+    if (listCreatedIds(change).length === 0)
+      return this.updateOperation(operation, { state: 'acknowledged' });
     const deletion = { ...operation, change: createDeletion(change) };
     await this.sendChange(deletion, `${id}/deletion`, signal).catch((error: unknown) => {
       if (!isRefusal(error)) throw error;

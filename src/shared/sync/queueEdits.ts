@@ -1,9 +1,11 @@
-import { getHandler, type Change } from './changes';
+import { getHandler, listCreatedIds, listRowIds, type Change } from './changes';
+import { removeBatchTasks } from './changes/taskBatches';
 import {
   collectDependents,
   getParentId,
   isAttachmentUpload,
   isCreation,
+  isUnsent,
   listReferencedIds,
   listRequiredIds,
   type Operation,
@@ -77,7 +79,7 @@ export function requeueOperation(operations: Operation[], operationId: string): 
   const roots = [target];
   const requiredIds = new Set(listRequiredIds(target));
   for (const candidate of operations.slice(0, operations.indexOf(target)).reverse()) {
-    if (!isCreation(candidate) || !requiredIds.has(candidate.change.rowId)) continue;
+    if (!listCreatedIds(candidate.change).some(id => requiredIds.has(id))) continue;
     if (candidate.state !== 'failed') continue;
     roots.push(candidate);
     for (const id of listRequiredIds(candidate)) requiredIds.add(id);
@@ -91,6 +93,19 @@ function detachFile(operation: Operation, mediaId: string): Operation {
   if (state === 'acknowledged' || state === 'discarded') return operation;
   if (!listReferencedIds(operation).includes(mediaId)) return operation;
   return mergeBody(operation, getHandler(change).detachFile?.(change.body, mediaId) ?? null);
+}
+
+/** Takes the tasks that `creation` creates out of a later batch. An empty batch is removed. */
+function detachTasks(operation: Operation, creation: Operation): Operation[] {
+  const { change, sequence } = operation;
+  if (change.type !== 'task.batch' || sequence < creation.sequence) return [operation];
+  const edited = mergeBody(
+    operation,
+    removeBatchTasks(change.body, listCreatedIds(creation.change)),
+  );
+  const rowCount = listRowIds(edited.change).length;
+  if (rowCount === listRowIds(change).length) return [operation];
+  return rowCount > 0 ? [edited] : [];
 }
 
 function listOwnerIds(operation: Operation): string[] {
@@ -114,7 +129,10 @@ export function discardOperation(operations: Operation[], operationId: string): 
     target.state === 'failed' ? requeueDependents(operations, [target]) : operations;
   const remaining = unblocked.flatMap((operation, index): Operation[] => {
     if (!group.has(operations[index]!))
-      return [isCreation(target) ? detachFile(operation, target.change.rowId) : operation];
+      return detachTasks(
+        isCreation(target) ? detachFile(operation, target.change.rowId) : operation,
+        target,
+      );
     // No one sees an attachment that nothing claims, so it needs no revocation.
     const isRevoked = operation.isInDoubt && !isAttachmentUpload(operation);
     return isRevoked ? [{ ...operation, state: 'discarded' }] : [];
@@ -125,10 +143,7 @@ export function discardOperation(operations: Operation[], operationId: string): 
 /** Finds the creation of a row that the server certainly does not have. */
 export function findUnsentCreation(operations: Operation[], rowId: string): Operation | undefined {
   return operations.find(
-    operation =>
-      operation.change.rowId === rowId &&
-      isCreation(operation) &&
-      (operation.state === 'failed' || (operation.state === 'waiting' && !operation.isInDoubt)),
+    operation => operation.change.rowId === rowId && isCreation(operation) && isUnsent(operation),
   );
 }
 
@@ -165,7 +180,7 @@ export function appendOperation(operations: Operation[], operation: Operation): 
   const creation = isCreation(operation) ? undefined : findUnsentCreation(operations, change.rowId);
   if (!creation) return appended;
   const updates = appended.filter(
-    other => other.change.rowId === change.rowId && other.sequence > creation.sequence,
+    other => other.sequence > creation.sequence && listRowIds(other.change).includes(change.rowId),
   );
   if (getHandler(change).effect === 'delete') {
     // A copy in another project outlives the original, so it still needs the upload.

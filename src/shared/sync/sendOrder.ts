@@ -1,8 +1,7 @@
-import { getHandler } from './changes';
+import { getHandler, listCreatedIds, listRowIds } from './changes';
 import {
   getLocalFile,
   getParentId,
-  isCreation,
   isRejected,
   listRequiredIds,
   type Operation,
@@ -28,14 +27,15 @@ export function findRejectedCreation(
 ): Operation | undefined {
   const requiredIds = listRequiredIds(operation);
   return operations.find(
-    other => isRejected(other) && isCreation(other) && requiredIds.includes(other.change.rowId),
+    other => isRejected(other) && listCreatedIds(other.change).some(id => requiredIds.includes(id)),
   );
 }
 
 /** Lists the rows whose earlier changes `operation` depends on: its own and its parent. */
 function listSubjectIds(operation: Operation): string[] {
   const parentId = getParentId(operation);
-  return parentId ? [operation.change.rowId, parentId] : [operation.change.rowId];
+  const rowIds = listRowIds(operation.change);
+  return parentId ? [...rowIds, parentId] : rowIds;
 }
 
 /** Two operations that share one of these keys are sent in the order of the queue. */
@@ -59,7 +59,8 @@ export function findBlockedIds(operations: Operation[]): Set<string> {
       getHandler(operation.change).effect !== 'delete' &&
       listSubjectIds(operation).some(id => unresolvedRowIds.has(id));
     if (isBlocked) blockedIds.add(operation.id);
-    if (isBlocked || isRejected(operation)) unresolvedRowIds.add(operation.change.rowId);
+    if (isBlocked || isRejected(operation))
+      for (const id of listRowIds(operation.change)) unresolvedRowIds.add(id);
   }
   return blockedIds;
 }

@@ -4,11 +4,21 @@ import { formatCount, formatList } from '../../../shared/format/text';
 import type { WorkCalendar } from '../../../shared/calendar/workingDays';
 
 /** The index is the ISO weekday minus 1. */
-export const weekdayNames = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+export const weekdayNames = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 export const workCalendarSchema = z.object({
   workingDays: z.array(z.number()).min(1, 'Choose at least one working day.'),
-  daysOff: z.array(z.string()).max(limits.dayOffCount, `A project can have up to ${limits.dayOffCount} days off.`),
+  daysOff: z
+    .array(z.string())
+    .max(limits.dayOffCount, `A project can have up to ${limits.dayOffCount} days off.`),
 });
 
 /** Formats "Mon – Fri" or "Mon, Wed and Fri · 2 days off". `workingDays` must be sorted. */

@@ -18,15 +18,23 @@ export function useWorkingDaysScreen(project: ProjectView) {
   const { api, puller } = useSync();
   const [base] = useState({ workingDays: project.workingDays, daysOff: project.daysOff });
   const form = useForm({ resolver: zodResolver(workCalendarSchema), defaultValues: base });
-  const [workingDays, daysOff] = useWatch({ control: form.control, name: ['workingDays', 'daysOff'] });
+  const [workingDays, daysOff] = useWatch({
+    control: form.control,
+    name: ['workingDays', 'daysOff'],
+  });
   const { isDirty, isSubmitting, errors } = form.formState;
   const { allowLeaving } = useDiscardConfirmation(isDirty);
 
   const submit = createSubmitHandler(form, async values => {
     if (isDirty) {
       // Another Pro's changes since `base` are preserved.
-      const body = { ...diffFields(values, base), daysOff: mergeList(project.daysOff, values.daysOff, base.daysOff) };
-      await unwrapReply(api.PATCH('/projects/{id}', { params: { path: { id: project.id } }, body }));
+      const body = {
+        ...diffFields(values, base),
+        daysOff: mergeList(project.daysOff, values.daysOff, base.daysOff),
+      };
+      await unwrapReply(
+        api.PATCH('/projects/{id}', { params: { path: { id: project.id } }, body }),
+      );
       await puller.handleProjectEvent(project.id, ['project']);
     }
     allowLeaving();
@@ -46,7 +54,13 @@ export function useWorkingDaysScreen(project: ProjectView) {
     isSubmitting,
     submit,
     toggleWeekday,
-    addDayOff: (date: string) => form.setValue('daysOff', [...new Set([...daysOff, date])].sort(), CHANGE_OPTIONS),
-    removeDayOff: (date: string) => form.setValue('daysOff', daysOff.filter(day => day !== date), CHANGE_OPTIONS),
+    addDayOff: (date: string) =>
+      form.setValue('daysOff', [...new Set([...daysOff, date])].sort(), CHANGE_OPTIONS),
+    removeDayOff: (date: string) =>
+      form.setValue(
+        'daysOff',
+        daysOff.filter(day => day !== date),
+        CHANGE_OPTIONS,
+      ),
   };
 }

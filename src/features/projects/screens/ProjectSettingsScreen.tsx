@@ -37,7 +37,12 @@ function ProjectSettings({ project }: { project: ProjectView }) {
           subtitle={getZoneCity(project.timeZone)}
           onPress={openDetails}
         />
-        <ListRow icon={CalendarDays} title="Working days" subtitle={formatWorkCalendar(project)} onPress={project.archived ? undefined : actions.openWorkingDays} />
+        <ListRow
+          icon={CalendarDays}
+          title="Working days"
+          subtitle={formatWorkCalendar(project)}
+          onPress={project.archived ? undefined : actions.openWorkingDays}
+        />
       </CardGroup>
 
       <SectionLabel label="Organize" />

@@ -3,11 +3,26 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { formatFullDate, parseCalendarDate, serializeCalendarDate } from '../../../shared/calendar/dateFormats';
+import {
+  formatFullDate,
+  parseCalendarDate,
+  serializeCalendarDate,
+} from '../../../shared/calendar/dateFormats';
 import { getDateInZone } from '../../../shared/format/dates';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useServices } from '../../../shared/ports/services';
-import { CardGroup, Chip, ChipGroup, EditorHeader, FieldError, IconButton, ListRow, ScrollScreen, SectionLabel, Text } from '../../../shared/ui';
+import {
+  CardGroup,
+  Chip,
+  ChipGroup,
+  EditorHeader,
+  FieldError,
+  IconButton,
+  ListRow,
+  ScrollScreen,
+  SectionLabel,
+  Text,
+} from '../../../shared/ui';
 import { ManagerGate } from '../components/ManagerGate';
 import type { ProjectView } from '../domain/projectView';
 import { weekdayNames } from '../domain/workCalendar';
@@ -21,7 +36,14 @@ function WorkingDaysEditor({ project }: { project: ProjectView }) {
   const today = getDateInZone(new Date(), project.timeZone);
   return (
     <ScrollScreen
-      header={<EditorHeader title="Working days" submitLabel="Save" isBusy={screen.isSubmitting} onSubmit={screen.submit} />}
+      header={
+        <EditorHeader
+          title="Working days"
+          submitLabel="Save"
+          isBusy={screen.isSubmitting}
+          onSubmit={screen.submit}
+        />
+      }
     >
       <Text color="mutedText">
         When you move tasks, only these days count. Changing them leaves today’s schedule as it is.
@@ -44,14 +66,27 @@ function WorkingDaysEditor({ project }: { project: ProjectView }) {
       <FieldError message={errors.workingDays?.message} />
       <SectionLabel label="Days off" count={daysOff.length || undefined} />
       <CardGroup>
-        <ListRow icon={Plus} title="Add a day off" subtitle="A holiday, or a day the site is closed" trailing={null} onPress={() => setIsPickerVisible(true)} />
+        <ListRow
+          icon={Plus}
+          title="Add a day off"
+          subtitle="A holiday, or a day the site is closed"
+          trailing={null}
+          onPress={() => setIsPickerVisible(true)}
+        />
         {daysOff.map(date => (
           <ListRow
             key={date}
             icon={CalendarOff}
             title={formatFullDate(date, today)}
             trailing={
-              <IconButton icon={X} label={`Remove ${formatFullDate(date, today)}`} color="mutedText" size={18} className="-my-1.5 -mr-3" onPress={() => screen.removeDayOff(date)} />
+              <IconButton
+                icon={X}
+                label={`Remove ${formatFullDate(date, today)}`}
+                color="mutedText"
+                size={18}
+                className="-my-1.5 -mr-3"
+                onPress={() => screen.removeDayOff(date)}
+              />
             }
           />
         ))}
@@ -70,5 +105,9 @@ function WorkingDaysEditor({ project }: { project: ProjectView }) {
 }
 
 export function WorkingDaysScreen({ route }: ScreenProps<'WorkingDays'>) {
-  return <ManagerGate projectId={route.params.projectId}>{project => <WorkingDaysEditor project={project} />}</ManagerGate>;
+  return (
+    <ManagerGate projectId={route.params.projectId}>
+      {project => <WorkingDaysEditor project={project} />}
+    </ManagerGate>
+  );
 }

@@ -33,9 +33,18 @@ function GroupHeader({ group, count, isFirst, onOpenReport }: GroupHeaderProps) 
   );
 }
 
-function WeekHeading({ weekStart, today, isFirst }: Extract<TaskListItem, { kind: 'week' }> & { isFirst: boolean }) {
+function WeekHeading({
+  weekStart,
+  today,
+  isFirst,
+}: Extract<TaskListItem, { kind: 'week' }> & { isFirst: boolean }) {
   return (
-    <Text role="heading" variant="secondary" weight="semibold" className={`mb-2 px-0.5 ${isFirst ? 'mt-0' : 'mt-4'}`}>
+    <Text
+      role="heading"
+      variant="secondary"
+      weight="semibold"
+      className={`mb-2 px-0.5 ${isFirst ? 'mt-0' : 'mt-4'}`}
+    >
       {weekStart ? `Week of ${formatMonthDay(weekStart, today)}` : 'No due date'}
     </Text>
   );
@@ -73,10 +82,10 @@ export function TaskList(props: TaskListProps) {
       ListHeaderComponent={header}
       renderItem={({ item, index }) => {
         if (item.kind === 'header') return <GroupHeader {...item} onOpenReport={onOpenReport} />;
-        if (item.kind === 'week') return <WeekHeading {...item} isFirst={items[index - 1]?.kind === 'header'} />;
+        if (item.kind === 'week')
+          return <WeekHeading {...item} isFirst={items[index - 1]?.kind === 'header'} />;
         return <TaskListRow {...item} isProjectNamed={isProjectNamed} />;
-      }
-      }
+      }}
     />
   );
 }

@@ -31,7 +31,9 @@ function formatShortDate(date: string, today: string): string {
 }
 
 function formatDateInSentence(date: string, today: string): string {
-  return relativeDayNames[countCalendarDays(today, date)]?.toLowerCase() ?? formatFullDate(date, today);
+  return (
+    relativeDayNames[countCalendarDays(today, date)]?.toLowerCase() ?? formatFullDate(date, today)
+  );
 }
 
 type Dates = Pick<Task, 'startDate' | 'dueDate' | 'dueTime'>;

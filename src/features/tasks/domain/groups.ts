@@ -66,7 +66,12 @@ function compareByCompletion(first: TaskEntry, second: TaskEntry): number {
 
 /** Returns the rows of one card. */
 export function createRowItems(entries: TaskEntry[]): TaskRowItem[] {
-  return entries.map((entry, index) => ({ kind: 'task', isFirst: index === 0, isLast: index === entries.length - 1, ...entry }));
+  return entries.map((entry, index) => ({
+    kind: 'task',
+    isFirst: index === 0,
+    isLast: index === entries.length - 1,
+    ...entry,
+  }));
 }
 
 /** Returns one card for each week, under its heading. `entries` must be sorted by due date. */
@@ -74,7 +79,10 @@ function createWeekItems(entries: TaskEntry[]): TaskListItem[] {
   if (!entries[0]?.task.dueDate) return createRowItems(entries);
   const { today } = entries[0];
   const weeks = groupBy(entries, ({ task }) => task.dueDate && getWeekStart(task.dueDate));
-  return [...weeks].flatMap(([weekStart, weekEntries]) => [{ kind: 'week', weekStart, today }, ...createRowItems(weekEntries)]);
+  return [...weeks].flatMap(([weekStart, weekEntries]) => [
+    { kind: 'week', weekStart, today },
+    ...createRowItems(weekEntries),
+  ]);
 }
 
 /** Returns the headers and rows of a task list. Empty groups are omitted. */

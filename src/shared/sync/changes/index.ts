@@ -4,12 +4,13 @@ import { commentChangeHandlers, type CommentChangeBodies } from './commentChange
 import type { ChangeHandler, ChangeTarget } from './handler';
 import { mediaChangeHandlers, type MediaChangeBodies } from './mediaChanges';
 import { postChangeHandlers, type PostChangeBodies } from './postChanges';
+import { listBatchParts, taskBatchHandler, type TaskBatch } from './taskBatches';
 import { taskChangeHandlers, type TaskChangeBodies } from './taskChanges';
 
 export type ChangeBodies = PostChangeBodies &
   TaskChangeBodies &
   CommentChangeBodies &
-  MediaChangeBodies;
+  MediaChangeBodies & { 'task.batch': TaskBatch };
 
 /** A write that goes through the outbox. */
 export type Change = {
@@ -19,6 +20,7 @@ export type Change = {
 const handlers = {
   ...postChangeHandlers,
   ...taskChangeHandlers,
+  'task.batch': taskBatchHandler,
   ...commentChangeHandlers,
   ...mediaChangeHandlers,
 };
@@ -27,8 +29,31 @@ export function getHandler(change: Change): ChangeHandler<Collection, Change['bo
   return handlers[change.type];
 }
 
-/** Returns the change that deletes the row of `change`. */
+const batchParts = new WeakMap<Change, Change[]>();
+
+/** Lists the changes to single rows that `change` consists of. The result has a stable identity for a batch. */
+export function listParts(change: Change): Change[] {
+  if (change.type !== 'task.batch') return [change];
+  const parts = batchParts.get(change) ?? listBatchParts(change.projectId, change.body);
+  batchParts.set(change, parts);
+  return parts;
+}
+
+/** Lists the rows that `change` creates, modifies or deletes. */
+export function listRowIds(change: Change): string[] {
+  return listParts(change).map(part => part.rowId);
+}
+
+export function listCreatedIds(change: Change): string[] {
+  return listParts(change)
+    .filter(part => getHandler(part).effect === 'create')
+    .map(part => part.rowId);
+}
+
+/** Returns the change that deletes the rows which `change` creates. */
 export function createDeletion(change: Change): Change {
+  if (change.type === 'task.batch')
+    return { ...change, body: { deletions: listCreatedIds(change) } };
   const { collection } = getHandler(change);
   const { deletionType } = getDefinition(collection);
   if (!deletionType) throw new Error(`The collection "${collection}" has no deletionType`);

@@ -5,7 +5,11 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { addCalendarDays } from '../../../../shared/calendar/calendarDates';
-import { formatFullDate, parseCalendarDate, serializeCalendarDate } from '../../../../shared/calendar/dateFormats';
+import {
+  formatFullDate,
+  parseCalendarDate,
+  serializeCalendarDate,
+} from '../../../../shared/calendar/dateFormats';
 import { addWorkingDays } from '../../../../shared/calendar/workingDays';
 import { useServices } from '../../../../shared/ports/services';
 import { Chip, ChipGroup, FieldError, Text } from '../../../../shared/ui';
@@ -46,7 +50,10 @@ export function DueFields({ project, form }: { project: ProjectView; form: TaskF
   const { DateTimePicker } = useServices();
   const today = useToday(timeZone);
   const [openMode, setOpenMode] = useState<'start' | 'date' | 'time'>();
-  const [startDate, dueDate, dueTime] = useWatch({ control: form.control, name: ['startDate', 'dueDate', 'dueTime'] });
+  const [startDate, dueDate, dueTime] = useWatch({
+    control: form.control,
+    name: ['startDate', 'dueDate', 'dueTime'],
+  });
   const startDateError = findStartDateError({ startDate, dueDate });
   const zoneLabel = formatForeignZone(timeZone);
 
@@ -100,11 +107,7 @@ export function DueFields({ project, form }: { project: ProjectView; form: TaskF
         <View className="-mt-1 px-3 pb-2">
           <ChipGroup label="Due date shortcuts">
             {listDueShortcuts(project, startDate, today).map(({ label, date }) => (
-              <Chip
-                key={label}
-                label={label}
-                onPress={() => form.setValue('dueDate', date)}
-              />
+              <Chip key={label} label={label} onPress={() => form.setValue('dueDate', date)} />
             ))}
           </ChipGroup>
         </View>
