@@ -9,7 +9,6 @@ import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { labelRoutes } from './modules/labels/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
-import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { postRoutes } from './modules/posts/routes.js';
@@ -32,7 +31,6 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...projectRoutes,
   ...labelRoutes,
-  ...memberRoutes,
   ...roleRoutes,
   ...inviteRoutes,
   ...contactRoutes,

@@ -77,6 +77,12 @@ export class CachedCollection<Row extends Rows[Collection]> extends CachedSource
     }
   }
 
+  protected async readSyncToken(): Promise<string | undefined> {
+    const manifest = await this.getManifest();
+    const isUsable = manifest?.schemaVersion === CACHE_SCHEMA_VERSION && !this.isUnreadable;
+    return isUsable ? manifest.syncToken : undefined;
+  }
+
   protected async fetchAndStore(awaitStep: StepAwaiter): Promise<void> {
     // An interrupted pull continues at its cursor. It started before this call, so another follows.
     if (this.partialPull) await this.pullPages(awaitStep, SMALL_PAGE_SIZE);

@@ -75,6 +75,11 @@ export abstract class CachedSource<Value> {
     return this.options.queryClient.getQueryData(this.query.queryKey)?.value;
   }
 
+  /** Whether the latest pull succeeded, and stored the server's state at `syncToken`. */
+  async isAtSyncToken(syncToken: string | undefined): Promise<boolean> {
+    return !!syncToken && !this.error && (await this.readSyncToken()) === syncToken;
+  }
+
   /** Cancels the running pull and shows `error` instead of the value. Pulls wait for `erasure`. */
   clear(error: unknown, erasure: Promise<unknown>): void {
     this.erasure = erasure.catch(logRejection('cache.erase'));
@@ -88,6 +93,8 @@ export abstract class CachedSource<Value> {
   }
 
   protected abstract readStoredValue(): Promise<Value | undefined>;
+
+  protected abstract readSyncToken(): Promise<string | undefined>;
 
   protected abstract fetchAndStore(awaitStep: StepAwaiter): Promise<void>;
 
@@ -133,6 +140,11 @@ export class CachedResource<Value> extends CachedSource<Value> {
       storageKey,
     ).catch(logRejection('cache.read'));
     return stored?.schemaVersion === CACHE_SCHEMA_VERSION ? stored.value : undefined;
+  }
+
+  protected async readSyncToken(): Promise<string | undefined> {
+    const { value } = await this.load();
+    return (value as { syncToken?: string } | undefined)?.syncToken;
   }
 
   protected async fetchAndStore(awaitStep: StepAwaiter): Promise<void> {

@@ -29,7 +29,7 @@ export class Puller {
   private hasListedStoredProjects = false;
   private isStopped = false;
 
-  /** Pulls the project list and every project that is cached. */
+  /** Pulls the project list, and what it reports as changed in the projects that are cached. */
   readonly pullAll = createSingleFlight(async () => {
     const isSuccessful = await this.runPull(async () => {
       await this.refreshProjectList();
@@ -37,7 +37,11 @@ export class Puller {
         ...(await this.listCachedProjectIds()),
         ...this.selectRemovable(this.listAcknowledged()).map(({ change }) => change.projectId),
       ]);
-      await Promise.all([...projectIds].map(id => this.refreshProject(id, ALL_RESOURCES)));
+      await Promise.all(
+        [...projectIds].map(async id =>
+          this.refreshProject(id, await this.listOutdatedResources(id)),
+        ),
+      );
     });
     if (isSuccessful) this.retryTimer.resetDelay();
   });
@@ -100,6 +104,27 @@ export class Puller {
     }
   }
 
+  private async listOutdatedResources(projectId: string): Promise<Resource[]> {
+    const summary = this.cache.projects.getLoadedValue()?.find(({ id }) => id === projectId);
+    const areCurrent = await Promise.all(
+      ALL_RESOURCES.map(resource =>
+        Promise.all(
+          this.listSources(projectId, resource).map(source =>
+            source.isAtSyncToken(summary?.syncToken),
+          ),
+        ),
+      ),
+    );
+    return ALL_RESOURCES.filter((_resource, index) => areCurrent[index]?.includes(false));
+  }
+
+  private listSources(projectId: string, resource: Resource) {
+    const sources = this.cache.getProjectSources(projectId);
+    return resource === 'project'
+      ? [sources.project, sources.members]
+      : [sources.collections[resource]];
+  }
+
   private async refreshProject(projectId: string, resources: Resource[]): Promise<void> {
     const acknowledged = this.listAcknowledged().filter(
       ({ change }) => change.projectId === projectId,
@@ -113,13 +138,10 @@ export class Puller {
     // A project is on the phone whole or not at all.
     const isCached = this.cachedProjectIds.has(projectId);
     const names = new Set(isCached ? [...resources, ...changedCollections] : ALL_RESOURCES);
-    const sources = this.cache.getProjectSources(projectId);
     this.cachedProjectIds.add(projectId);
     this.erasedProjectIds.delete(projectId);
     const pulls = [...names].flatMap(resource =>
-      resource === 'project'
-        ? [sources.project.pull(), sources.members.pull()]
-        : [sources.collections[resource].pull()],
+      this.listSources(projectId, resource).map(source => source.pull()),
     );
     try {
       await Promise.all(pulls);

@@ -37,6 +37,7 @@ export const memberListSchema = z
     items: z.array(memberSchema),
     formerMembers: z.array(personSchema).describe('Includes removed contacts'),
     contacts: z.array(contactSchema),
+    syncToken: z.string(),
   })
   .meta({ id: 'MemberList' });
 

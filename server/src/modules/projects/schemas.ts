@@ -27,6 +27,7 @@ export const projectSummarySchema = z
     archived: z.boolean(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
+    syncToken: z.string().describe('Anything that was read with this syncToken is up to date'),
     role: roleSchema,
     unreadCount: z.int().describe(`Stops at ${MAX_UNREAD_COUNT}`),
     lastReadAt: timestampSchema,

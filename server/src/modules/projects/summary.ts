@@ -13,6 +13,7 @@ import { getAudience, matchReadable, type Audience } from '../../policy.js';
 import { listLabels } from '../labels/rows.js';
 import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
+import { getSyncToken } from '../sync/pages.js';
 import { getLatestRevision } from '../sync/revisions.js';
 import { MAX_UNREAD_COUNT, type Project, type ProjectSummary } from './schemas.js';
 
@@ -116,6 +117,7 @@ function queryOverview(context: Context, member: Member, today: string): Overvie
     archived,
     createdAt,
     updatedAt,
+    syncToken: getSyncToken(context, id),
     ...countOpenTasks(context, member, today),
     cover: findCover(context, member) ?? null,
     memberCount: members.length,

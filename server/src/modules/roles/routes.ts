@@ -1,11 +1,30 @@
 import { z } from 'zod';
-import { roleSchema } from '../../http/fields.js';
+import { idParams, roleSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { listMembers } from '../members/directory.js';
-import { memberParams, memberSchema } from '../members/schemas.js';
+import { requireMember } from '../members/access.js';
+import { listContacts, serializeContact } from '../members/contacts.js';
+import { listFormerMembers, listMembers, listMembersFor } from '../members/directory.js';
+import { memberListSchema, memberParams, memberSchema } from '../members/schemas.js';
+import { getSyncToken } from '../sync/pages.js';
 import { changeMembership } from './service.js';
 
 export const roleRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/projects/:id/members',
+    summary: "List a project's members, former members and contacts",
+    params: idParams,
+    reply: memberListSchema,
+    handle({ context, caller, params }) {
+      const member = requireMember(context, params.id, caller.userId);
+      return {
+        items: listMembersFor(context, member),
+        formerMembers: listFormerMembers(context, params.id),
+        contacts: listContacts(context, params.id).map(row => serializeContact(row, member)),
+        syncToken: getSyncToken(context, params.id),
+      };
+    },
+  }),
   defineRoute({
     method: 'patch',
     path: '/projects/:id/members/:userId',

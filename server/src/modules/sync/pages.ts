@@ -111,6 +111,13 @@ export function resolvePosition(
   return { position, isReset };
 }
 
+/** Returns the token that a pull of any of the project's collections would end with now. */
+export function getSyncToken(context: Context, projectId: string): string {
+  const revision = getLatestRevision(context, projectId);
+  const position = { startVersion: revision.version, revision, sinceVersion: 0, beforeSequence: 0 };
+  return encodePosition(position);
+}
+
 /** Reads one page of the rows that `member` can read, newest first. */
 export function readPage<Name extends Collection>(
   context: Context,

@@ -50,9 +50,16 @@ export function selectSettings({
   return { id, name, siteLabel, timeZone, workingDays, daysOff, archived, role, rooms, categories };
 }
 
+type MemberList = Omit<Schemas['MemberList'], 'syncToken'>;
+
+/** Omits the token, which changes with every write. */
+export function selectMemberList({ syncToken, ...memberList }: Schemas['MemberList']): MemberList {
+  return memberList;
+}
+
 export function createProjectView(
   settings: ProjectSettings,
-  memberList: Schemas['MemberList'],
+  memberList: MemberList,
   userId: string,
 ): ProjectView {
   const { items: members, formerMembers, contacts } = memberList;

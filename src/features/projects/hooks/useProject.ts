@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { hasStatus } from '../../../shared/api/errors';
-import type { Project } from '../../../shared/api/types';
+import type { Project, Schemas } from '../../../shared/api/types';
 import { useSync } from '../../../shared/session/hooks';
 import type { CacheEntry } from '../../../shared/sync/cachedSource';
 import { useCachedSource } from '../../../shared/sync/hooks';
-import { createProjectView, selectSettings } from '../domain/projectView';
+import { createProjectView, selectMemberList, selectSettings } from '../domain/projectView';
 
 /** The user's projects. `value` is undefined until the first pull. */
 export function useProjectList() {
@@ -29,7 +29,14 @@ export function useProject(projectId: string) {
     ...cache.projects.query,
     select: entry => entry.value?.some(({ id }) => id === projectId),
   });
-  const { value: memberList, error: membersError } = useCachedSource(sources.members);
+  const selectMembers = useShallow(
+    ({ value }: CacheEntry<Schemas['MemberList']>) => value && selectMemberList(value),
+  );
+  const { data: memberList } = useQuery({ ...sources.members.query, select: selectMembers });
+  const { data: membersError } = useQuery({
+    ...sources.members.query,
+    select: entry => entry.error,
+  });
 
   useEffect(() => puller.openProject(projectId), [puller, projectId, isListed]);
 

@@ -5669,6 +5669,8 @@ export interface components {
             createdAt: string;
             /** Format: date-time */
             updatedAt: string;
+            /** @description Anything that was read with this syncToken is up to date */
+            syncToken: string;
             role: components["schemas"]["Role"];
             /** @description Stops at 1000 */
             unreadCount: number;
@@ -5709,6 +5711,8 @@ export interface components {
             createdAt: string;
             /** Format: date-time */
             updatedAt: string;
+            /** @description Anything that was read with this syncToken is up to date */
+            syncToken: string;
             role: components["schemas"]["Role"];
             /** @description Stops at 1000 */
             unreadCount: number;
@@ -5752,6 +5756,7 @@ export interface components {
             /** @description Includes removed contacts */
             formerMembers: components["schemas"]["Person"][];
             contacts: components["schemas"]["Contact"][];
+            syncToken: string;
         };
         /** @description A client receives null or false in the fields after isInvitee */
         Contact: {
