@@ -1,3 +1,4 @@
+import { SERVER_HEADERS } from '../dev/testing/serverReplies';
 import { openAccountRow } from './support/accounts';
 import { findText } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -6,7 +7,9 @@ test('the shared diagnostic log lists a failed request', async ({ createUser, op
   const page = await openPhone(await createUser('Dana Reyes'), {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await page.route('**/me', route => route.fulfill({ status: 400, json: {} }));
+  await page.route('**/me', route =>
+    route.fulfill({ headers: SERVER_HEADERS, status: 400, json: {} }),
+  );
 
   await expect(async () => {
     await openAccountRow(page, 'Share diagnostic log');

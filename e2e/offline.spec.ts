@@ -104,10 +104,10 @@ test('a refused post is edited in its editor and sent', async ({ createUser, ope
   const { page, pro, project, listTexts } = await setUpPhone(createUser, openPhone);
   await goOffline(page);
   await writePost(page, 'Shower tile is up.');
-  const room = project.rooms.find(({ name }) => name === 'Bath');
-  await pro.request('DELETE', `/projects/${project.id}/labels/${room.id}`);
+  await pro.request('PATCH', `/projects/${project.id}`, { archived: true });
   await goOnline(page);
   await expect(findBanner(page, "1 change wasn't sent.")).toBeVisible();
+  await pro.request('PATCH', `/projects/${project.id}`, { archived: false });
 
   await openUnsentChanges(page);
   await pressButton(page, 'Edit');

@@ -47,8 +47,28 @@ test('offline and unsent changes', async ({ createUser, openPhone }) => {
 
   await pro.request('PATCH', `/projects/${project.id}`, { archived: true });
   await expect(page.getByRole('article').getByText('Save as draft')).toHaveCount(0);
-  await pressButton(page, 'Edit');
-  await captureScreen(page, 'unsent-edit');
+  await captureScreen(page, 'unsent-archived');
+});
+
+test('a review and a removal', async ({ createUser, openPhone }) => {
+  const { project, pro, team } = await createStaffedProject(createUser);
+  const post = await pro.createPost(project, { text: 'The tile quote is in.', visibility: 'team' });
+  const page = await openFeed(openPhone, team, project);
+  await waitForStoredProject(page, project);
+  await goOffline(page);
+  await openPost(page, 'The tile quote is in.');
+  await sendComment(page, 'We can get 10% off if we order by Friday.');
+  await pressButton(page, 'Back');
+  await writePost(page, 'The survey for the back fence.', { files: [UNSUPPORTED_FILE] });
+  await pro.request('PATCH', `/posts/${post.id}`, { visibility: 'everyone' });
+  await goOnline(page);
+  await expect(findBanner(page, "2 changes weren't sent.")).toBeVisible();
+  await openUnsentChanges(page);
+  await captureScreen(page, 'unsent-review');
+
+  await pro.request('DELETE', `/projects/${project.id}/members/${team.id}`);
+  await expect(page.getByText(/no longer a member of/).first()).toBeVisible();
+  await captureScreen(page, 'unsent-removed');
 });
 
 test('everything sent', async ({ createUser, openPhone }) => {

@@ -39,3 +39,13 @@ export const labels = sqliteTable(
   },
   table => [index('labels_by_project').on(table.projectId, table.kind)],
 );
+
+/** A write that was queued before its room or category was deleted still names that label. */
+export const deletedLabels = sqliteTable('deleted_labels', {
+  id: text().primaryKey(),
+  projectId: text()
+    .notNull()
+    .references(() => projects.id),
+  kind: text({ enum: labelKinds }).notNull(),
+  replacementId: text(),
+});

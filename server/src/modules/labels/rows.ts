@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { labels, type LabelKind } from '../../database/tables/projects.js';
+import { deletedLabels, labels, type LabelKind } from '../../database/tables/projects.js';
 import type { Write } from '../../database/write.js';
 import { createValidationError, HttpError } from '../../http/errors.js';
 import { foldCase } from '../../text.js';
@@ -42,22 +42,43 @@ export function insertLabel(write: Write, projectId: string, kind: LabelKind, na
   return { id, name };
 }
 
-/** Throws 400 unless each given id is a room or category of the project. */
-export function assertLabelsExist(
+/**
+ * Returns `id`, or for a deleted label its replacement or null. Throws 400 for an id that the
+ * project never had.
+ */
+export function resolveLabelId(
+  context: Context,
+  projectId: string,
+  kind: LabelKind,
+  id: string | null | undefined,
+): string | null | undefined {
+  if (!id || listLabels(context, projectId, kind).some(label => label.id === id)) return id;
+  const deletedLabel = context.database
+    .select()
+    .from(deletedLabels)
+    .where(eq(deletedLabels.id, id))
+    .get();
+  if (deletedLabel?.projectId === projectId && deletedLabel.kind === kind)
+    return resolveLabelId(context, projectId, kind, deletedLabel.replacementId);
+  throw createValidationError(
+    `${kind}Id`,
+    `${kind}Id "${id}" is not a ${kind} of project "${projectId}"`,
+    `That ${kind} no longer exists. Choose another.`,
+  );
+}
+
+export function resolveLabelIds(
   context: Context,
   projectId: string,
   { roomId, categoryId }: { roomId?: string | null; categoryId?: string | null },
-): void {
-  for (const [kind, id] of [
-    ['room', roomId],
-    ['category', categoryId],
-  ] as const) {
-    if (id && !listLabels(context, projectId, kind).some(label => label.id === id)) {
-      throw createValidationError(
-        `${kind}Id`,
-        `${kind}Id "${id}" is not a ${kind} of project "${projectId}"`,
-        `That ${kind} no longer exists. Choose another.`,
-      );
-    }
-  }
+) {
+  return {
+    roomId: resolveLabelId(context, projectId, 'room', roomId),
+    categoryId: resolveLabelId(context, projectId, 'category', categoryId),
+  };
+}
+
+/** A post needs both labels, so a new one falls back to the project's first. */
+export function getFirstLabelId(context: Context, projectId: string, kind: LabelKind): string {
+  return listLabels(context, projectId, kind)[0]!.id;
 }

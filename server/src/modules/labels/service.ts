@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { media } from '../../database/tables/media.js';
 import { posts } from '../../database/tables/posts.js';
-import { labels, type LabelKind } from '../../database/tables/projects.js';
+import { deletedLabels, labels, type LabelKind } from '../../database/tables/projects.js';
 import { tasks } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
@@ -141,6 +141,10 @@ export function deleteLabel(
       );
     }
     reassignRows(write, label, replacementId);
+    write.database
+      .insert(deletedLabels)
+      .values({ id: labelId, projectId, kind: label.kind, replacementId })
+      .run();
     write.database.delete(labels).where(eq(labels.id, labelId)).run();
     recordProjectChange(write, projectId);
   });

@@ -4,7 +4,7 @@ import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize, canPerform } from '../../policy.js';
-import { assertLabelsExist } from '../labels/rows.js';
+import { resolveLabelIds } from '../labels/rows.js';
 import { resolvePin } from '../sheets/pins.js';
 import { applyPlanChoice } from '../sheets/planChoice.js';
 import type { Member } from '../members/access.js';
@@ -55,11 +55,15 @@ export function updateMedia(
 ): Media {
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
-    const { roomId = row.roomId, categoryId = row.categoryId, visibility = row.visibility } = input;
+    const { visibility = row.visibility } = input;
     authorize(member, 'manageItem', { ownerId: row.uploaderId });
     if (input.fileName) assertAudienceNotWidened(row, input);
     if (input.visibility) authorize(member, 'setVisibility', { ownerId: row.uploaderId });
-    assertLabelsExist(write, row.projectId, input);
+    const { roomId = row.roomId, categoryId = row.categoryId } = resolveLabelIds(
+      write,
+      row.projectId,
+      input,
+    );
     if (roomId !== row.roomId || categoryId !== row.categoryId || visibility !== row.visibility) {
       assertNotAttachment(row);
     }

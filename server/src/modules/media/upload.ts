@@ -5,7 +5,7 @@ import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { authorizeNewItem } from '../../policy.js';
 import { processFile } from '../images/processing.js';
-import { assertLabelsExist } from '../labels/rows.js';
+import { resolveLabelIds } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
 import { resolvePin } from '../sheets/pins.js';
@@ -25,7 +25,6 @@ export function getMediaKind(mime: string): MediaRow['kind'] {
 function authorizeUpload(context: Context, caller: Caller, fields: UploadFields): Member {
   const member = requireActiveMember(context, fields.projectId, caller.userId);
   authorizeNewItem(member, fields.visibility ?? 'everyone');
-  assertLabelsExist(context, fields.projectId, fields);
   return member;
 }
 
@@ -39,8 +38,6 @@ export async function uploadMedia(
     id = randomUUID(),
     projectId,
     fileName = file.originalName,
-    roomId,
-    categoryId,
     visibility = 'everyone',
     isAttachment = false,
   } = fields;
@@ -63,8 +60,7 @@ export async function uploadMedia(
         uploaderId: caller.userId,
         fileName: createStoredName(fileName, processedFile.extension),
         kind: getMediaKind(content.mime),
-        roomId,
-        categoryId,
+        ...resolveLabelIds(write, projectId, fields),
         visibility,
         pin: resolvePin(write, member, fields.pin),
         isUnclaimed: isAttachment,

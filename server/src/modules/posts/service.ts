@@ -9,7 +9,7 @@ import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
 import { assertNotBlankForClients } from '../attachments/messages.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
-import { assertLabelsExist } from '../labels/rows.js';
+import { getFirstLabelId, resolveLabelIds } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { loadWritableRow } from '../sync/access.js';
@@ -62,14 +62,14 @@ export function createPost(
   return runWrite(context, caller, write => {
     const member = requireActiveMember(write, projectId, caller.userId);
     authorizeNewItem(member, visibility);
-    assertLabelsExist(write, projectId, input);
+    const { roomId, categoryId } = resolveLabelIds(write, projectId, input);
     const post = insertRow(write, 'posts', {
       id,
       projectId,
       authorId: caller.userId,
       text,
-      roomId: input.roomId,
-      categoryId: input.categoryId,
+      roomId: roomId ?? getFirstLabelId(write, projectId, 'room'),
+      categoryId: categoryId ?? getFirstLabelId(write, projectId, 'category'),
       mediaIds,
       teamMediaIds: [],
       mentionedUserIds,
@@ -93,11 +93,16 @@ export function updatePost(
     const hasContent = Object.keys(content).length > 0;
     if (hasContent || !visibility) authorize(member, 'editText', { ownerId: row.authorId });
     if (visibility) authorize(member, 'setVisibility', { ownerId: row.authorId });
-    assertLabelsExist(write, row.projectId, content);
+    const { roomId, categoryId } = resolveLabelIds(write, row.projectId, content);
     assertAudienceNotWidened(row, input);
     const isAudienceLocked = resolveAudienceLock(member, row, input);
     assertRevealedContentSeen(write, row, [row.text], input);
-    const edits = { ...content, mediaIds: mergeMediaIds(row, input, member.role) };
+    const edits = {
+      ...content,
+      roomId: roomId ?? undefined,
+      categoryId: categoryId ?? undefined,
+      mediaIds: mergeMediaIds(row, input, member.role),
+    };
     const editedAt = hasEdits(row, edits) ? resolvePerformedAt(write, performedAt) : undefined;
     const post = updatePostRow(write, row, { ...edits, visibility, isAudienceLocked, editedAt });
     return completePostWrite(write, member, post, row);

@@ -9,7 +9,7 @@ import type { Caller } from '../../http/route.js';
 import { authorize, authorizeNewItem, canRead } from '../../policy.js';
 import { linkMedia } from '../attachments/linking.js';
 import { hasEdits } from '../attachments/parents.js';
-import { assertLabelsExist } from '../labels/rows.js';
+import { resolveLabelId } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { findAssigneeRole, requireAssigneeId } from '../members/assignees.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -83,7 +83,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
   const assigneeId =
     input.assigneeId && requireAssigneeId(write, { projectId, visibility }, input.assigneeId);
   if (status !== 'open') authorize(member, 'changeTaskStatus', input);
-  assertLabelsExist(write, projectId, input);
+  const roomId = resolveLabelId(write, projectId, 'room', input.roomId);
   const performedAt = resolvePerformedAt(write, input.performedAt);
   const task = insertRow(write, 'tasks', {
     ...input,
@@ -93,6 +93,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     number: allocateTaskNumber(write, projectId),
     type: input.type ?? (input.options?.length ? 'selection' : 'task'),
     notes: input.notes || null,
+    roomId,
     status,
     dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
     reminderCheckAt: dueDate || input.startDate ? write.now : null,
@@ -151,8 +152,8 @@ export function applyTaskUpdate(
   input: UpdateTaskInput,
 ): TaskRow {
   authorizeTaskUpdate(member, row, input);
-  const fields = rebaseTaskInput(row, input, member.role);
-  assertLabelsExist(write, row.projectId, fields);
+  const roomId = resolveLabelId(write, row.projectId, 'room', input.roomId);
+  const fields = rebaseTaskInput(row, { ...input, roomId }, member.role);
   const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = fields;
   const isReopened = isApproved(row) && status === 'open';
   if (isReopened) authorize(member, 'reopenSelection');

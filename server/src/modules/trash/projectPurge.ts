@@ -6,7 +6,7 @@ import { invites } from '../../database/tables/invites.js';
 import { media } from '../../database/tables/media.js';
 import { formerMembers, memberships } from '../../database/tables/members.js';
 import { notifications } from '../../database/tables/notifications.js';
-import { labels, projects } from '../../database/tables/projects.js';
+import { deletedLabels, labels, projects } from '../../database/tables/projects.js';
 import { revisions, tombstones } from '../../database/tables/sync.js';
 import { runWrite } from '../../database/write.js';
 import { removeBlobs } from '../media/blobs.js';
@@ -24,6 +24,7 @@ export const projectTables = [
   tombstones,
   revisions,
   labels,
+  deletedLabels,
   formerMembers,
   memberships,
 ];

@@ -40,6 +40,7 @@ export function getReview(operation: Operation, item: Item | undefined): Review 
     const message = `Someone changed the options since your edit. They are now: ${names}.`;
     return createReview(message, 'Replace with mine', { options });
   }
+  if (errorCode === 'content_unseen') return { message: userMessage };
   const isOfferChanged = errorCode === 'options_changed' || errorCode === 'selection_changed';
   return isOfferChanged ? { message: userMessage } : undefined;
 }
@@ -48,6 +49,7 @@ export function getReview(operation: Operation, item: Item | undefined): Review 
 export function isRetryable({ state, errorCode = '' }: Operation): boolean {
   const reviewCodes = [
     'audience_widened',
+    'content_unseen',
     'options_changed',
     'selection_changed',
     'version_changed',

@@ -45,10 +45,18 @@ export function useUnsentChange(
     return listEditableFields(change).length > 0 ? () => openTextEditor(operation) : undefined;
   }
 
+  function openItem() {
+    if (item?.collection === 'posts')
+      navigation.navigate('PostDetail', { projectId, postId: rowId });
+    else if (item?.collection === 'tasks')
+      navigation.navigate('TaskDetail', { projectId, taskId: rowId });
+    else navigation.navigate('VersionHistory', { projectId, mediaId: rowId });
+  }
+
   /** The refused approval goes first, because a new one would wait behind it. */
   async function reviewSelection() {
     await sync.discardOperation(id);
-    navigation.navigate('TaskDetail', { projectId, taskId: rowId });
+    openItem();
   }
 
   function listActions(): CardAction[] {
@@ -63,6 +71,12 @@ export function useUnsentChange(
     else if (isRetryable(operation) && !isLost)
       addAction('Retry', () => retryWithConfirmation(sync, id));
     if (isReadOnly) return actions;
+    if (operation.errorCode === 'content_unseen') {
+      actions.push({ label: 'Open', onPress: openItem });
+      // A new operation records what the phone shows now as seen.
+      addAction('Show to everyone', () => sync.replaceOperation(id, change));
+      return actions;
+    }
     const editChange = state === 'failed' && getEditAction();
     if (editChange) actions.push({ label: 'Edit', onPress: editChange });
     const hasOwnFile = getLocalFile(change) !== undefined;

@@ -124,3 +124,25 @@ test("another project's label answers 404", async () => {
   const { project } = await createTestProject(nonMember);
   expect((await deleteLabel(project.rooms[0])).status).toBe(404);
 });
+
+test('a task that names a deleted room gets the last replacement', async () => {
+  const { pro, project, kitchen, living, createTask, deleteLabel } = await setUpLabels();
+  const bath = project.rooms[2];
+  await deleteLabel(kitchen, living).expect(204);
+  await deleteLabel(living, bath).expect(204);
+  expect((await createTask(pro, { roomId: kitchen.id })).roomId).toBe(bath.id);
+});
+
+test('a task edit that names a room deleted without a replacement gets none', async () => {
+  const { pro, kitchen, living, createTask, deleteLabel } = await setUpLabels();
+  const task = await createTask(pro, { roomId: living.id });
+  await deleteLabel(kitchen).expect(204);
+  const response = await pro.patch(`/tasks/${task.id}`).send({ roomId: kitchen.id }).expect(200);
+  expect(response.body.roomId).toBeNull();
+});
+
+test('a post that names a room deleted without a replacement gets the first room', async () => {
+  const { pro, kitchen, living, createPost, deleteLabel } = await setUpLabels();
+  await deleteLabel(kitchen).expect(204);
+  expect((await createPost(pro, { roomId: kitchen.id })).roomId).toBe(living.id);
+});
