@@ -85,7 +85,11 @@ test('plans without their sheets', async ({ createUser, openPhone }) => {
     title: 'Set the porch posts',
     pin: { mediaId: plan.id, sheetId: porch.id, x: 0.3, y: 0.4 },
   });
-  await uploadVersion(pro, plan, await createPlanSet('Permit set.pdf', [floorPlan, ['', '']]));
+  await uploadVersion(
+    pro,
+    plan,
+    await createPlanSet('Permit set.pdf', [floorPlan, ['A-104', 'Deck plan']]),
+  );
   await waitForSheets(pro, plan);
   await waitForSheets(
     pro,
@@ -97,6 +101,7 @@ test('plans without their sheets', async ({ createUser, openPhone }) => {
   await openProject(page, project.name, 'Docs');
   await findText(page, 'Survey.pdf').click();
   await expect(findText(page, /so it has no sheets/)).toBeVisible();
+  await expect(findText(page, 'This PDF has a password')).toBeVisible();
   await captureScreen(page, 'plan-locked-pdf');
   await pressButton(page, 'File actions');
   await pressRow(page, 'Use as a plan');

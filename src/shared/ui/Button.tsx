@@ -19,7 +19,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
-  size?: 'regular' | 'compact';
+  /** `dense` is `compact` with less padding, for three buttons in a row. */
+  size?: 'regular' | 'compact' | 'dense';
   icon?: IconComponent;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -41,8 +42,8 @@ export function Button(props: ButtonProps) {
   } = props;
   const colors = useColors();
   const { className: variantClassName, color } = variants[variant];
-  const sizeClassName =
-    size === 'regular' ? 'min-h-[52px] px-4' : `min-h-11 ${variantClassName ? 'px-4' : 'px-2'}`;
+  const paddingClassName = variantClassName && size === 'compact' ? 'px-4' : 'px-2';
+  const sizeClassName = size === 'regular' ? 'min-h-[52px] px-4' : `min-h-11 ${paddingClassName}`;
   return (
     <Pressable
       role="button"
@@ -60,7 +61,7 @@ export function Button(props: ButtonProps) {
       <Text
         weight={variant === 'quiet' ? 'normal' : 'semibold'}
         color={color}
-        maxFontSizeMultiplier={size === 'compact' ? 1.4 : 2}
+        maxFontSizeMultiplier={size === 'regular' ? 2 : 1.4}
         className="shrink text-center"
       >
         {label}

@@ -15,7 +15,7 @@ export function ActionRow({ actions }: { actions: (ComponentProps<typeof Button>
       {buttons.map(({ icon, ...button }) => (
         <Button
           key={button.label}
-          size="compact"
+          size="dense"
           variant="secondary"
           icon={hasIcons ? icon : undefined}
           className="grow"

@@ -29,24 +29,23 @@ export function PlanSummary({ plan, lastSheet, onSetKept, onOpenSheet }: PlanSum
   const keptState = useKeptState(plan);
   const status = useFileStatus(plan.id);
   return (
-    <View className="gap-2 pb-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 items-start gap-1">
-          <Text variant="secondary" color="mutedText">
-            {formatVersionLine(plan)}
-          </Text>
-          <TeamOnlyBadge visibility={plan.visibility} />
-        </View>
+    <View className="gap-3 pb-3">
+      <View className="-mb-3 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="secondary" color="mutedText">
+          {formatVersionLine(plan)}
+        </Text>
+        <TeamOnlyBadge visibility={plan.visibility} />
         <Pressable
           role="checkbox"
           aria-label="Keep on this phone"
           aria-checked={keptState !== 'none'}
           onPress={() => onSetKept(keptState === 'none')}
-          className="min-h-11 max-w-[55%] justify-center active:opacity-60"
+          className="min-h-11 max-w-full justify-center active:opacity-60"
         >
           <Pill {...keepPills[keptState]} />
         </Pressable>
       </View>
+      {plan.versionNote && <Text variant="secondary">{`“${plan.versionNote}”`}</Text>}
       {status && <FileStatusText status={status} />}
       {lastSheet && (
         <Card>

@@ -53,8 +53,8 @@ export function SheetCard({ plan, sheet, openPinCount, onPress }: SheetCardProps
           </View>
         )}
       </View>
-      <View className="px-2.5 pb-2.5 pt-2">
-        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
+      <View className="px-2 pb-2.5 pt-2">
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between">
           <Text weight="bold" className="shrink">
             {formatSheetNumber(sheet)}
           </Text>

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../../shared/ui';
 
@@ -40,7 +40,7 @@ export function SheetControls({ index, sheetCount, onIndexChange, onCorrect }: S
       {onCorrect && (
         <View className={`absolute right-3 top-2 ${SURFACE_CLASS_NAME}`}>
           <IconButton
-            icon={TextCursorInput}
+            icon={Pencil}
             label="Correct the number or title"
             size={18}
             onPress={onCorrect}

@@ -28,15 +28,7 @@ export function createSheetRows(plan: Media, sheets: Sheet[], columnCount: numbe
   });
 }
 
-/** Formats "Version 3 · Jan 7 · “Island moved 6 in.”". */
-export function formatVersionLine({
-  versionNumber,
-  versionNote,
-  revisedAt,
-  createdAt,
-}: Media): string {
-  const day = formatDay(new Date(revisedAt ?? createdAt));
-  return [`Version ${versionNumber}`, day, versionNote && `“${versionNote}”`]
-    .filter(Boolean)
-    .join(' · ');
+/** Formats "Version 3 · Jan 7". */
+export function formatVersionLine({ versionNumber, revisedAt, createdAt }: Media): string {
+  return `Version ${versionNumber} · ${formatDay(new Date(revisedAt ?? createdAt))}`;
 }

@@ -48,7 +48,7 @@ function findSourceKey(context: Context, { mediaId, versionNumber }: VersionKey)
     .get()?.storageKey;
 }
 
-function getFailure(message: string): SheetFailure {
+export function getFailure(message: string): SheetFailure {
   if (message === pdfErrorMessages.locked) return 'locked';
   return /timeoutMs|out of memory/i.test(message) ? 'too_complex' : 'damaged';
 }

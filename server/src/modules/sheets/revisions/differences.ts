@@ -14,6 +14,8 @@ const MIN_GREY_DIFFERENCE = 64;
 const MIN_CHANGED_PIXEL_COUNT = 6;
 const PIXELS_PER_TICK = 1_000_000;
 
+/** Gives a hairline, whose pixels are grey, the full colour. */
+const DIFFERENCE_GAIN = 3;
 const REMOVED_COLOR = [220, 38, 38];
 const ADDED_COLOR = [37, 99, 235];
 const UNCHANGED_COLOR = [148, 155, 166];
@@ -82,11 +84,10 @@ export async function drawComparison(paths: [before: string, after: string], siz
     await visitPixelRanges(after.length, (start, end) => {
       for (let index = start; index < end; index++) {
         const lighter = Math.max(before[index]!, after[index]!);
+        const removed = Math.min(lighter, (lighter - before[index]!) * DIFFERENCE_GAIN);
+        const added = Math.min(lighter, (lighter - after[index]!) * DIFFERENCE_GAIN);
         pixels[index * 3 + channel] =
-          255 -
-          (255 - lighter) * unchangedInk -
-          (lighter - before[index]!) * removedInk -
-          (lighter - after[index]!) * addedInk;
+          255 - (255 - lighter) * unchangedInk - removed * removedInk - added * addedInk;
       }
     });
   }

@@ -89,8 +89,10 @@ export async function matchSheets<Earlier extends EarlierPage>(
     );
   for (const page of hasSameOrder ? pages : []) {
     const earlierSheet = previousSheets[page.pageNumber - 1]!;
-    const haveNumbers = hasSheetNumber(page.printedNumber) && hasSheetNumber(earlierSheet.number);
-    if (!matches.has(page) && !haveNumbers) matches.set(page, { earlierSheet, basis: 'position' });
+    const hasNumber = [page, earlierSheet].some(({ printedNumber }) =>
+      hasSheetNumber(printedNumber),
+    );
+    if (!matches.has(page) && !hasNumber) matches.set(page, { earlierSheet, basis: 'position' });
   }
   return matches;
 }

@@ -113,3 +113,7 @@ test('a redrawn scan keeps its identity when no page moved', async () => {
     ),
   ).toEqual([1, 2]);
 });
+
+test('another drawing in the position of a numbered sheet is a new sheet', async () => {
+  expect(await match([['A-101', 0]], [[null, 1]])).toEqual([undefined]);
+});
