@@ -1,4 +1,5 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { MoveTasksScreen } from './screens/MoveTasksScreen';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
 
@@ -10,6 +11,7 @@ export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';
 
 export const taskScreens = [
+  defineScreen('MoveTasks', MoveTasksScreen),
   defineScreen('TaskDetail', TaskDetailScreen),
   defineScreen('TaskEditor', TaskEditorScreen, editorOptions),
 ];

@@ -15,5 +15,15 @@ export type TaskRoutes = {
     /** A marked-up part of a sheet to attach to a new task, with its plan's audience. */
     markup?: { file: LocalFile; visibility: Visibility };
   };
+  MoveTasks: {
+    projectId: string;
+    /** Without it, the screen offers the unfinished tasks that begin on or after `firstDate`. */
+    taskIds?: string[];
+    /** Defaults to today. */
+    firstDate?: string;
+    /** Working days. Defaults to one week. */
+    dayCount?: number;
+    reason?: string;
+  };
   TaskDetail: { projectId: string; taskId: string };
 };

@@ -16,7 +16,7 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-function pickColor(name: string): string | undefined {
+export function getAvatarColor({ name }: Pick<Person, 'name'>): string | undefined {
   const hash = [...name].reduce((sum, character) => (sum * 53 + character.charCodeAt(0)) % 9973, 0);
   return avatarColors[hash % avatarColors.length];
 }
@@ -40,7 +40,7 @@ export const Avatar = memo(function Avatar({
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size, backgroundColor: pickColor(person.name) }}
+      style={{ width: size, height: size, backgroundColor: getAvatarColor(person) }}
     >
       <Text
         weight="semibold"

@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   count?: number;
+  /** Shows only `icon`. */
+  isLabelHidden?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -25,6 +27,7 @@ export function Chip({
   icon,
   trailingIcon,
   count,
+  isLabelHidden = false,
   accessibilityLabel,
 }: ChipProps) {
   const color = isSelected ? 'onPrimary' : 'foreground';
@@ -40,15 +43,17 @@ export function Chip({
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
-        <Text
-          variant="secondary"
-          weight="medium"
-          color={color}
-          numberOfLines={1}
-          className="shrink"
-        >
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text
+            variant="secondary"
+            weight="medium"
+            color={color}
+            numberOfLines={1}
+            className="shrink"
+          >
+            {label}
+          </Text>
+        )}
         {count !== undefined && (
           <Text variant="secondary" color={isSelected ? 'onPrimary' : 'mutedText'}>
             {formatNumber(count)}

@@ -17,6 +17,8 @@ interface FilterBarProps {
   submitLabel: string;
   /** Further chips, shown after the active filters. */
   children?: ReactNode;
+  /** Stays at the end of the row while the chips scroll. */
+  trailing?: ReactNode;
 }
 
 function FilterSections({ filter }: Pick<FilterBarProps, 'filter'>) {
@@ -49,11 +51,11 @@ function ClearButton({ onPress }: { onPress: () => void }) {
   return <Button label="Clear" variant="link" size="compact" onPress={onPress} />;
 }
 
-interface ChipRowProps extends Pick<FilterBarProps, 'filter' | 'children'> {
+interface ChipRowProps extends Pick<FilterBarProps, 'filter' | 'children' | 'trailing'> {
   onOpenSheet: () => void;
 }
 
-function ChipRow({ filter, onOpenSheet, children }: ChipRowProps) {
+function ChipRow({ filter, onOpenSheet, children, trailing }: ChipRowProps) {
   const { activeOptions, isActive, toggleOption, clear } = filter;
   return (
     <View className="flex-row items-center py-1.5">
@@ -75,18 +77,21 @@ function ChipRow({ filter, onOpenSheet, children }: ChipRowProps) {
         ))}
         {children}
       </ScrollView>
-      <View className="pr-2">{isActive && <ClearButton onPress={clear} />}</View>
+      <View className="flex-row items-center pr-2">
+        {isActive && <ClearButton onPress={clear} />}
+        {trailing}
+      </View>
     </View>
   );
 }
 
 /** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
-export function FilterBar({ filter, title, submitLabel, children }: FilterBarProps) {
+export function FilterBar({ filter, title, submitLabel, children, trailing }: FilterBarProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
   return (
     <>
-      <ChipRow filter={filter} onOpenSheet={() => setIsSheetVisible(true)}>
+      <ChipRow filter={filter} trailing={trailing} onOpenSheet={() => setIsSheetVisible(true)}>
         {children}
       </ChipRow>
       <BottomSheet

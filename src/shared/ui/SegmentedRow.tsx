@@ -4,12 +4,15 @@ import { Text } from './Text';
 interface SegmentedRowProps<Value> {
   segments: readonly { value: Value; label: string }[];
   value: Value;
+  /** Gives a segment with a longer label more room. */
+  isProportional?: boolean;
   onChange: (value: Value) => void;
 }
 
 export function SegmentedRow<Value extends string>({
   segments,
   value,
+  isProportional = false,
   onChange,
 }: SegmentedRowProps<Value>) {
   return (
@@ -22,7 +25,7 @@ export function SegmentedRow<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-70"
+            className={`min-h-11 p-[3px] active:opacity-70 ${isProportional ? 'flex-auto' : 'flex-1'}`}
           >
             <View
               className={`flex-1 items-center justify-center rounded-[10px] border ${isSelected ? 'border-border bg-card' : 'border-transparent'}`}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { ListFilter } from '../../../shared/filters/useListFilter';
 import { formatCount } from '../../../shared/format/text';
 import { useCurrentUser } from '../../../shared/session/hooks';
@@ -5,7 +6,12 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { Chip, FilterBar } from '../../../shared/ui';
 import { listQuickFilters } from '../domain/filters';
 
-export function TaskFilterBar({ filter }: { filter: ListFilter<TaskRow> }) {
+interface TaskFilterBarProps {
+  filter: ListFilter<TaskRow>;
+  trailing: ReactNode;
+}
+
+export function TaskFilterBar({ filter, trailing }: TaskFilterBarProps) {
   // Selected chips come first, because the end of the row can be out of view.
   const quickFilters = listQuickFilters(useCurrentUser().id)
     .map(option => ({ ...option, isSelected: filter.isSelected(option.fieldName, option.id) }))
@@ -18,6 +24,7 @@ export function TaskFilterBar({ filter }: { filter: ListFilter<TaskRow> }) {
   return (
     <FilterBar
       filter={{ ...filter, activeOptions }}
+      trailing={trailing}
       title="Filter tasks"
       submitLabel={`Show ${formatCount(filter.rows.length, 'task')}`}
     >

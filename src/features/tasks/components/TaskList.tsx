@@ -5,27 +5,39 @@ import { formatMonthDay } from '../../../shared/calendar/dateFormats';
 import { Button, List, SectionLabel, Text } from '../../../shared/ui';
 import { groupLabels, type TaskListItem } from '../domain/groups';
 import { useItemsBeforeCompletion } from '../hooks/useCompletion';
+import type { MultiSelect } from '../hooks/useMultiSelect';
 import { TaskListRow } from './TaskListRow';
 
 interface GroupHeaderProps extends Extract<TaskListItem, { kind: 'header' }> {
   onOpenReport?: () => void;
+  onSelect?: () => void;
 }
 
-function GroupHeader({ group, count, isFirst, onOpenReport }: GroupHeaderProps) {
+function GroupHeader({ group, count, isFirst, onOpenReport, onSelect }: GroupHeaderProps) {
   return (
-    <View className={`flex-row items-end justify-between ${isFirst ? '-mt-3' : 'mt-0'}`}>
+    <View className={`flex-row items-end ${isFirst ? '-mt-3' : 'mt-0'}`}>
       <SectionLabel
         label={groupLabels[group]}
         count={count}
         color={group === 'overdue' ? 'danger' : 'mutedText'}
       />
+      <View className="flex-1" />
+      {isFirst && onSelect && (
+        <Button
+          label="Select"
+          variant="link"
+          size="compact"
+          className="-mb-1 -mr-1.5 mt-3"
+          onPress={onSelect}
+        />
+      )}
       {isFirst && onOpenReport && (
         <Button
           label="Report"
           icon={FileText}
           variant="link"
           size="compact"
-          className="-mb-1 -mr-1.5 mt-3"
+          className="-mb-1 -mr-1.5 ml-2 mt-3"
           onPress={onOpenReport}
         />
       )}
@@ -61,13 +73,22 @@ interface TaskListProps {
   padding: ViewStyle;
   header?: ReactElement;
   isProjectNamed?: boolean;
+  /** Lets a long press select rows. */
+  multiSelect?: MultiSelect;
   /** Adds a Report button to the first group's header. */
   onOpenReport?: () => void;
 }
 
 /** The virtualized list of grouped tasks. */
 export function TaskList(props: TaskListProps) {
-  const { refreshProps, padding, header, isProjectNamed = false, onOpenReport } = props;
+  const {
+    refreshProps,
+    padding,
+    header,
+    isProjectNamed = false,
+    onOpenReport,
+    multiSelect,
+  } = props;
   const items = useItemsBeforeCompletion(props.items);
   return (
     <List
@@ -81,10 +102,24 @@ export function TaskList(props: TaskListProps) {
       contentContainerStyle={padding}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => {
-        if (item.kind === 'header') return <GroupHeader {...item} onOpenReport={onOpenReport} />;
+        if (item.kind === 'header')
+          return (
+            <GroupHeader
+              {...item}
+              onOpenReport={onOpenReport}
+              onSelect={multiSelect?.selectedIds ? undefined : multiSelect?.begin}
+            />
+          );
         if (item.kind === 'week')
           return <WeekHeading {...item} isFirst={items[index - 1]?.kind === 'header'} />;
-        return <TaskListRow {...item} isProjectNamed={isProjectNamed} />;
+        return (
+          <TaskListRow
+            {...item}
+            isProjectNamed={isProjectNamed}
+            isSelected={multiSelect?.selectedIds?.has(item.task.id)}
+            onToggle={multiSelect?.toggleTask}
+          />
+        );
       }}
     />
   );

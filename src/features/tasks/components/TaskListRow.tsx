@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hammer from 'lucide-react-native/icons/hammer';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { addCalendarDays } from '../../../shared/calendar/calendarDates';
 import { formatDay } from '../../../shared/format/dates';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -14,7 +14,9 @@ import { formatTaskLabel } from '../domain/descriptions';
 import { formatDueLabel } from '../domain/dueDates';
 import { appendTaskNumber } from '../domain/labels';
 import { getCurrentDecision } from '../domain/status';
+import { CheckMark } from './batches/CheckMark';
 import { TaskCheckbox } from './TaskCheckbox';
+import { TaskRowPressable, type RowSelectionProps } from './TaskRowPressable';
 import { TaskStatusPills } from './TaskStatusPills';
 
 const VISIBLE_TAG_COUNT = 2;
@@ -64,7 +66,7 @@ function TaskBadges({ task, today }: { task: TaskRow; today: string }) {
   );
 }
 
-interface TaskListRowProps {
+interface TaskListRowProps extends RowSelectionProps {
   project: ProjectView;
   task: TaskRow;
   today: string;
@@ -75,7 +77,7 @@ interface TaskListRowProps {
 }
 
 export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
-  const { project, task, today, isFirst, isLast, isProjectNamed } = props;
+  const { project, task, today, isFirst, isLast, isProjectNamed, isSelected, onToggle } = props;
   const navigation = useAppNavigation();
   const isAvatarHidden = useCurrentUser().id === task.assigneeId && isProjectNamed;
   const isDone = task.status === 'done';
@@ -84,12 +86,19 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
     navigation.navigate('TaskDetail', { projectId: project.id, taskId: task.id });
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <Pressable
-        role="button"
-        aria-label={isProjectNamed ? `${description}, in ${project.name}` : description}
-        onPress={openTask}
-        className="min-h-12 flex-row gap-2.5 pb-2.5 pl-12 pr-3.5 pt-3 active:bg-muted"
+      <TaskRowPressable
+        taskId={task.id}
+        isSelected={isSelected}
+        onToggle={onToggle}
+        label={isProjectNamed ? `${description}, in ${project.name}` : description}
+        onOpen={openTask}
+        className="min-h-12 flex-row gap-2.5 pb-2.5 pl-12 pr-3.5 pt-3"
       >
+        {isSelected !== undefined && (
+          <View className="absolute left-3 top-3">
+            <CheckMark isChecked={isSelected} />
+          </View>
+        )}
         <View className="flex-1 gap-1 pt-px">
           <Text
             weight={isDone ? 'medium' : 'semibold'}
@@ -109,8 +118,10 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
         {task.assigneeId && !isAvatarHidden ? (
           <Avatar person={project.getPerson(task.assigneeId)} size={28} />
         ) : null}
-      </Pressable>
-      <TaskCheckbox project={project} task={task} onOpenTask={openTask} />
+      </TaskRowPressable>
+      {isSelected === undefined && (
+        <TaskCheckbox project={project} task={task} onOpenTask={openTask} />
+      )}
     </CardSegment>
   );
 });

@@ -11,7 +11,7 @@ import {
 } from '../domain/myTasks';
 import { useTasksOfProjects } from './useTasksOfProjects';
 
-export type MyTasksView = 'assigned' | 'waitingOnClient';
+export type MyTasksView = 'assigned' | 'waitingOnClient' | 'everyone';
 
 export function useMyTasksScreen() {
   const navigation = useAppNavigation();
@@ -25,8 +25,8 @@ export function useMyTasksScreen() {
   const projectIds = useMemo(() => projects.map(project => project.id), [projects]);
   const { sources, error: projectError } = useTasksOfProjects(projectIds);
 
-  const hasClientView = projects.some(project => project.role !== 'client');
-  const view = hasClientView ? chosenView : 'assigned';
+  const isStaff = projects.some(project => project.role !== 'client');
+  const view = isStaff ? chosenView : 'assigned';
   const sourcesByView = useMemo(
     () => ({
       assigned: selectAssignedTasks(sources, userId),
@@ -34,7 +34,10 @@ export function useMyTasksScreen() {
     }),
     [sources, userId],
   );
-  const items = useMemo(() => createTaskListItems(sourcesByView[view]), [sourcesByView, view]);
+  const items = useMemo(
+    () => (view === 'everyone' ? [] : createTaskListItems(sourcesByView[view])),
+    [sourcesByView, view],
+  );
 
   const missingProjectNames = projects
     .filter(({ id }) => !sources.some(source => source.project.id === id))
@@ -46,7 +49,8 @@ export function useMyTasksScreen() {
   return {
     view,
     setView,
-    hasClientView,
+    isStaff,
+    sources,
     items,
     assignedCount: countUnfinishedTasks(sourcesByView.assigned),
     waitingCount: countUnfinishedTasks(sourcesByView.waitingOnClient),

@@ -1,11 +1,18 @@
 import { useMemo } from 'react';
+import { create } from 'zustand';
 import { useListFilter } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
 import type { ProjectView } from '../../projects';
 import { createTaskFilters, getListedType, selectSummaryTasks } from '../domain/filters';
 import { createTaskListItems } from '../domain/groups';
+import { useMultiSelect } from './useMultiSelect';
 import { useToday } from './useToday';
+
+export type TaskView = 'list' | 'schedule';
+
+/** The chosen view by project id, until the app closes. */
+const useViews = create<Record<string, TaskView>>(() => ({}));
 
 export function useTasksScreen(project: ProjectView) {
   const navigation = useAppNavigation();
@@ -18,9 +25,16 @@ export function useTasksScreen(project: ProjectView) {
     () => createTaskListItems([{ project, today, tasks: filter.rows }]),
     [project, today, filter.rows],
   );
+  const view = useViews(views => views[projectId] ?? 'list');
+  const multiSelect = useMultiSelect(projectId, filter.rows);
   const type = getListedType(filter.selection);
   return {
     hasTasks: rows.length > 0,
+    view,
+    setView: (chosenView: TaskView) => useViews.setState({ [projectId]: chosenView }),
+    /** Undefined for a user who cannot change other people's tasks. */
+    multiSelect: project.can('editTask') ? multiSelect : undefined,
+    today,
     filter,
     items,
     /** Only a list of selections or of punch items has a summary. */

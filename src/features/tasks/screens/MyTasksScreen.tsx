@@ -11,6 +11,7 @@ import {
 } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
 import { SyncBanner } from '../../outbox';
+import { RosterList } from '../components/schedule/RosterList';
 import { TaskList } from '../components/TaskList';
 import { useMyTasksScreen, type MyTasksView } from '../hooks/useMyTasksScreen';
 
@@ -38,7 +39,7 @@ export function MyTasksScreen() {
     <Screen>
       <TabHeader title="My tasks" />
       <SyncBanner />
-      {screen.hasClientView && (
+      {screen.isStaff && (
         <View className="px-4 py-1">
           <SegmentedRow<MyTasksView>
             segments={[
@@ -47,7 +48,9 @@ export function MyTasksScreen() {
                 value: 'waitingOnClient',
                 label: appendCount('Waiting on client', screen.waitingCount),
               },
+              { value: 'everyone', label: 'Everyone' },
             ]}
+            isProportional
             value={view}
             onChange={screen.setView}
           />
@@ -64,7 +67,10 @@ export function MyTasksScreen() {
           className="mx-4 mt-2"
         />
       )}
-      {!isLoading && items.length === 0 && (
+      {!isLoading && view === 'everyone' && (
+        <RosterList sources={screen.sources} refreshProps={refreshProps} />
+      )}
+      {!isLoading && view !== 'everyone' && items.length === 0 && (
         <EmptyState illustration="tasks" {...emptyTexts[view]}>
           <Button label="Go to projects" variant="secondary" onPress={screen.openProjects} />
         </EmptyState>

@@ -6,14 +6,19 @@ import {
   useListPadding,
 } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
+import { MultiSelectFooter, MultiSelectHeader } from '../components/batches/MultiSelectBars';
 import { ProgressSummary } from '../components/ProgressSummary';
+import { ScheduleList } from '../components/schedule/ScheduleList';
 import { TaskFilterBar } from '../components/TaskFilterBar';
 import { TaskList } from '../components/TaskList';
+import { TaskViewSwitch } from '../components/TaskViewSwitch';
 import { useTasksScreen } from '../hooks/useTasksScreen';
 
 export function TasksScreen({ project }: { project: ProjectView }) {
   const screen = useTasksScreen(project);
   const { filter, items, summary, refreshProps, openEditor, openReport, openPunchCamera } = screen;
+  const { view, multiSelect } = screen;
+  const isSelecting = multiSelect?.selectedIds !== undefined;
   const padding = useListPadding();
   const isWritable = !project.archived;
 
@@ -46,8 +51,21 @@ export function TasksScreen({ project }: { project: ProjectView }) {
         </EmptyState>
       );
     }
+    if (view === 'schedule') {
+      return (
+        <ScheduleList
+          project={project}
+          today={screen.today}
+          tasks={filter.rows}
+          refreshProps={refreshProps}
+          padding={padding}
+          multiSelect={multiSelect}
+        />
+      );
+    }
     return (
       <TaskList
+        multiSelect={multiSelect}
         key={filter.selectionKey}
         items={items}
         refreshProps={refreshProps}
@@ -70,9 +88,18 @@ export function TasksScreen({ project }: { project: ProjectView }) {
     return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
   return (
     <>
-      {screen.hasTasks && <TaskFilterBar filter={filter} />}
+      {isSelecting && <MultiSelectHeader multiSelect={multiSelect} />}
+      {!isSelecting && screen.hasTasks && (
+        <TaskFilterBar
+          filter={filter}
+          trailing={
+            <TaskViewSwitch view={view} isCompact={filter.isActive} onChange={screen.setView} />
+          }
+        />
+      )}
       {renderTasks()}
-      {isWritable && <FloatingButton label="New task" onPress={openEditor} />}
+      {isSelecting && <MultiSelectFooter project={project} multiSelect={multiSelect} />}
+      {!isSelecting && isWritable && <FloatingButton label="New task" onPress={openEditor} />}
     </>
   );
 }
