@@ -23,6 +23,7 @@ test('a comment waits while the edit that hid its post is refused', async ({
   await chooseAudience(page, 'Team only');
   await pressButton(page, 'Save');
   await sendComment(page, 'Our margin is thin.');
+  await pressButton(page, 'Back');
 
   await goOnline(page);
   await expect(findBanner(page, /1 change wasn't sent/)).toBeVisible();

@@ -38,7 +38,7 @@ function useFileQuery(
   { fetchContent, isInBackground }: FileQueryOptions = {},
 ) {
   const { files } = useServices();
-  const { transport } = useSync();
+  const { transport, queryClient } = useSync();
   const isOffline = useIsOffline();
   const { path = '', route } = location ?? {};
   const { data, error, refetch } = useQuery<string | null>({
@@ -66,7 +66,18 @@ function useFileQuery(
     if (!isOffline) retryAfterFailure();
   }, [isOffline]);
 
-  return { uri: data ?? undefined, error: data ? null : lastError, retry: refetch };
+  /** Replaces a stored copy that does not open. */
+  async function downloadAgain() {
+    await files.remove(path);
+    await queryClient.resetQueries({ queryKey: queryKeys.file(path) });
+  }
+
+  return {
+    downloadAgain: route ? downloadAgain : undefined,
+    uri: data ?? undefined,
+    error: data ? null : lastError,
+    retry: refetch,
+  };
 }
 
 /** Returns the local URI of a file, downloading it once. It then stays readable offline. */

@@ -6,7 +6,14 @@ import { useDownloadPercent } from '../../../shared/files/useDocumentCache';
 import { formatFileSize } from '../../../shared/format/text';
 import type { FileVersion } from '../../../shared/navigation/documentRoutes';
 import type { MediaRow } from '../../../shared/sync/collections';
-import { Button, EmptyState, ErrorState, ProgressBar, Text } from '../../../shared/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ProgressBar,
+  Text,
+  withErrorToast,
+} from '../../../shared/ui';
 import { getFileFormat } from '../domain/fileFormats';
 import { FileThumbnail } from './FileThumbnail';
 import { PdfReader } from './PdfReader';
@@ -58,7 +65,7 @@ export function DocumentContent({
   onShowVersion,
   onOpenInApp,
 }: DocumentContentProps) {
-  const { uri, error, retry } = useMediaFile(file, 'content');
+  const { uri, error, retry, downloadAgain } = useMediaFile(file, 'content');
   const percent = useDownloadPercent(file);
   const openInApp = () => onOpenInApp(file);
   // The launcher stays mounted while the server's copy replaces a local file, so it opens only once.
@@ -74,6 +81,7 @@ export function DocumentContent({
         uri={uri}
         initialPageNumber={initialPageNumber}
         onOpenInApp={openInApp}
+        onDownloadAgain={downloadAgain && withErrorToast(downloadAgain)}
       />
     );
   }

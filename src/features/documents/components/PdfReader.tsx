@@ -46,9 +46,16 @@ interface PdfReaderProps {
   uri: string;
   initialPageNumber?: number;
   onOpenInApp: () => void;
+  /** Absent for a file that is not uploaded yet. */
+  onDownloadAgain?: () => void;
 }
 
-export function PdfReader({ uri, initialPageNumber, onOpenInApp }: PdfReaderProps) {
+export function PdfReader({
+  uri,
+  initialPageNumber,
+  onOpenInApp,
+  onDownloadAgain,
+}: PdfReaderProps) {
   const view = useRef<PdfViewHandle>(null);
   const { PdfView } = useServices();
   const [state, setState] = useState<'readable' | 'locked' | 'damaged'>('readable');
@@ -70,6 +77,9 @@ export function PdfReader({ uri, initialPageNumber, onOpenInApp }: PdfReaderProp
         message="The file may be damaged. Another app might still open it."
       >
         <Button label="Open in another app" onPress={onOpenInApp} />
+        {onDownloadAgain && (
+          <Button label="Download again" variant="secondary" onPress={onDownloadAgain} />
+        )}
       </EmptyState>
     );
   }
