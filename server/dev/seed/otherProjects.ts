@@ -2,8 +2,10 @@ import type { Context } from '../../src/context.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
 import { drawPlan } from './plans.js';
+import { seedAdditionSchedule } from './schedule.js';
 
-export async function seedHarborLane(context: Context, { dana, jun, lena }: People): Promise<void> {
+export async function seedHarborLane(context: Context, people: People): Promise<void> {
+  const { dana, jun, lena } = people;
   const demo = new DemoProject(
     context,
     dana,
@@ -31,6 +33,7 @@ export async function seedHarborLane(context: Context, { dana, jun, lena }: Peop
   demo.addTask(lena, 'Framing inspection', dana, 1, { tags: ['permit'] });
   demo.addTask(dana, 'Set the roof trusses', lena, 8, { tags: ['framing'] });
   demo.addTask(dana, 'Confirm the window delivery', jun, 4);
+  seedAdditionSchedule(demo, people);
   await demo.addPost(dana, ['Exterior', 'Framing'], 'Walls are up and braced. Sheathing is next.', {
     photos: ['wall-framing'],
   });
