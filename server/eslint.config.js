@@ -27,6 +27,7 @@ const moduleOrder = [
   'tasks',
   'comments',
   'reminders',
+  'calendars',
   'contacts',
   'projects',
   'invites',

@@ -8,10 +8,11 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
 import { addVersionHeader } from './http/version.js';
 import { authenticateAccessToken } from './modules/auth/sessions.js';
+import { sendJobErrorPage } from './modules/jobLinks/routes.js';
 import { routes } from './routes.js';
 
-function isJsonReply(response: Response): boolean {
-  return response.get('Content-Type')?.startsWith('application/json') ?? false;
+function isCompressed(response: Response): boolean {
+  return /^(application\/json|text\/html)/.test(response.get('Content-Type') ?? '');
 }
 
 export function createApp(context: Context): Express {
@@ -22,11 +23,17 @@ export function createApp(context: Context): Express {
   app.use(addVersionHeader);
   app.use(helmet());
   // Files are excluded: their Content-Length drives the app's progress bars and Range requests.
-  app.use(compression({ filter: (_request, response) => isJsonReply(response) }));
+  app.use(compression({ filter: (_request, response) => isCompressed(response) }));
   app.use(createRouter(context, routes, authenticateAccessToken));
   app.use(request => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);
   });
+  app.use(
+    '/job/:token',
+    createErrorHandler(context.logger, (error, response) =>
+      sendJobErrorPage(context, error, response),
+    ),
+  );
   app.use(createErrorHandler(context.logger));
   return app;
 }

@@ -26,6 +26,8 @@ const environmentSchema = z.object({
   SIGN_UP_LIMIT_PER_HOUR: z.coerce.number().int().positive().default(20),
   SIGN_UP_INVITE_ONLY: z.stringbool().default(false),
   STORAGE_LIMIT_MB: z.coerce.number().int().positive().optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'Expected 10 upper-case letters or digits')
@@ -54,6 +56,8 @@ export function parseConfig(environment: Record<string, string | undefined>) {
     isSignUpInviteOnly: variables.SIGN_UP_INVITE_ONLY,
     /** For each account. */
     storageLimitMegabytes: variables.STORAGE_LIMIT_MB,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     appleTeamId: variables.APPLE_TEAM_ID,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
     /** Prefix of the links that open the app. */

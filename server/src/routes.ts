@@ -7,6 +7,7 @@ import { commentRoutes } from './modules/comments/routes.js';
 import { contactRoutes } from './modules/contacts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
+import { jobLinkRoutes } from './modules/jobLinks/routes.js';
 import { labelRoutes } from './modules/labels/routes.js';
 import { mediaRoutes } from './modules/media/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...roleRoutes,
   ...inviteRoutes,
   ...contactRoutes,
+  ...jobLinkRoutes,
   ...postRoutes,
   ...taskRoutes,
   ...batchRoutes,

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { RepeatedRequestError } from '../database/write.js';
@@ -43,17 +43,22 @@ function toHttpError(error: unknown): HttpError {
   });
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+function sendJsonError({ details }: HttpError, response: Response): void {
+  response.type('json').json({ error: details });
+}
+
+export function createErrorHandler(logger: Logger, sendError = sendJsonError): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     if (response.headersSent || response.destroyed) {
       logger.warn({ err: error, requestId: request.id }, 'Reply was interrupted');
       return void response.destroy();
     }
     if (error instanceof RepeatedRequestError) return void response.status(204).end();
-    const { status, details } = toHttpError(error);
+    const httpError = toHttpError(error);
+    const { status, details } = httpError;
     if (status >= 500) logger.error({ err: error, requestId: request.id }, 'Request failed');
     if (details.code === 'blob_missing') logger.warn({ err: error }, 'A blob is missing');
     response.removeHeader('Content-Disposition');
-    response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: details });
+    sendError(httpError, response.status(status).set('Cache-Control', 'no-store'));
   };
 }

@@ -11,8 +11,9 @@ import { errorSchema } from './errors.js';
 import type { Route } from './route.js';
 import { idempotencyKeySchema } from './router.js';
 
-function buildRequestBody({ body, multipartBody }: Route) {
-  if (body) return { required: true, content: { 'application/json': { schema: body } } };
+function buildRequestBody({ body, isFormBody, multipartBody }: Route) {
+  const bodyType = isFormBody ? 'application/x-www-form-urlencoded' : 'application/json';
+  if (body) return { required: true, content: { [bodyType]: { schema: body } } };
   if (multipartBody) {
     return { required: true, content: { 'multipart/form-data': { schema: multipartBody } } };
   }

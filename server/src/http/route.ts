@@ -18,6 +18,8 @@ interface RouteSchemas<Params, Query, Body, Reply> {
   query?: Query;
   /** Schema of the JSON body. */
   body?: Body;
+  /** Whether `body` arrives from an HTML form instead of as JSON. */
+  isFormBody?: boolean;
   /** Schema of a multipart body, which the handler reads and validates itself. */
   multipartBody?: z.ZodObject;
   /** Schema of the JSON reply. Without `reply` and `replyType` the route answers 204. */

@@ -48,6 +48,7 @@ export function createRouter(
 ): Router {
   const router = Router();
   const readJson = express.json({ limit: limits.jsonBodyBytes });
+  const readForm = express.urlencoded({ limit: limits.jsonBodyBytes });
   const authenticatedMiddleware = [
     createAuthentication(context, authenticate),
     createRateLimiter({
@@ -61,7 +62,7 @@ export function createRouter(
     router[route.method](
       route.path,
       ...(route.isPublic ? [] : authenticatedMiddleware),
-      ...(route.body ? [readJson] : []),
+      ...(route.body ? [route.isFormBody ? readForm : readJson] : []),
       ...(route.createMiddleware?.(context) ?? []),
       createHandler(context, route),
     );

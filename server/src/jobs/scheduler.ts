@@ -3,6 +3,7 @@ import { backupLinkJob } from '../backup/links.js';
 import type { Context } from '../context.js';
 import { mailJobs } from '../mail/jobs.js';
 import { accountJobs } from '../modules/account/jobs.js';
+import { contactMailJob } from '../modules/jobLinks/mail.js';
 import { thumbnailJob } from '../modules/media/pdfThumbnails.js';
 import { notificationJobs } from '../modules/notifications/jobs.js';
 import { reminderJobs } from '../modules/reminders/jobs.js';
@@ -18,6 +19,7 @@ const jobs: Job[] = [
   ...notificationJobs,
   ...trashJobs,
   ...accountJobs,
+  contactMailJob,
   thumbnailJob,
   indexingJob,
   backupLinkJob,

@@ -13,7 +13,11 @@ export interface PageContent {
   button?: Link;
   /** On a web page, the label of a button that posts to the page's own URL. */
   submitLabel?: string;
+  /** Where that button posts instead. */
+  submitUrl?: string;
   footnote?: string;
+  /** Small links under the footnote. */
+  footerLinks?: Link[];
 }
 
 interface Section {
@@ -62,8 +66,13 @@ function renderButton({ label, url }: Link): string {
   return `<a href="${escapeHtml(url)}" style="${BUTTON_STYLE}">${escapeHtml(label)}</a>`;
 }
 
-function renderForm(submitLabel: string): string {
-  return `<form method="post"><button style="width:100%;border:0;font:inherit;${BUTTON_STYLE}">${escapeHtml(submitLabel)}</button></form>`;
+function renderFooterLink({ label, url }: Link): string {
+  return `<a class="muted" href="${escapeHtml(url)}" style="display:inline-block;padding:12px;font-size:13px;color:#556378">${escapeHtml(label)}</a>`;
+}
+
+function renderForm(submitLabel: string, submitUrl: string | undefined): string {
+  const action = submitUrl ? ` action="${escapeHtml(submitUrl)}"` : '';
+  return `<form method="post"${action}><button style="width:100%;border:0;font:inherit;${BUTTON_STYLE}">${escapeHtml(submitLabel)}</button></form>`;
 }
 
 /** Renders content in Kingpost's look. Styles are inline, because some mail clients drop style sheets. */
@@ -73,7 +82,9 @@ export function renderHtml({
   links = [],
   button,
   submitLabel,
+  submitUrl,
   footnote = '',
+  footerLinks = [],
   sections = [],
 }: PageContent & { sections?: Section[] }): string {
   return `<!doctype html>
@@ -88,9 +99,10 @@ ${renderParagraphs(paragraphs)}
 ${sections.map(renderSection).join('\n')}
 ${links.map(renderLink).join('\n')}
 ${button ? renderButton(button) : ''}
-${submitLabel ? renderForm(submitLabel) : ''}
+${submitLabel ? renderForm(submitLabel, submitUrl) : ''}
 </div>
 <p class="muted" style="margin:16px 24px;font-size:13px;color:#556378;text-align:center">${escapeHtml(footnote)}</p>
+<p style="margin:-12px 0 0;text-align:center">${footerLinks.map(renderFooterLink).join('')}</p>
 </main>
 </body>
 </html>`;
@@ -102,6 +114,7 @@ export function renderText({
   links = [],
   button,
   footnote,
+  footerLinks = [],
 }: PageContent): string {
   const blocks = [
     [heading],
@@ -109,6 +122,7 @@ export function renderText({
     ...links.map(({ label, detail, url }) => [label, detail, url]),
     [button && `${button.label}: ${button.url}`],
     [footnote],
+    footerLinks.map(({ label, url }) => `${label}: ${url}`),
   ];
   return blocks
     .map(lines => lines.flatMap(line => (line ? collapseLines(line) : [])).join('\n'))

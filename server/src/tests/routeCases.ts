@@ -227,6 +227,22 @@ export const projectCases = [
   { route: 'POST /projects/{id}/contacts', body: { name: 'Sam Okafor' }, permitted: PRO },
   { route: 'PATCH /contacts/{id}', item: 'contact', body: { trade: 'Tile' }, permitted: PRO },
   { route: 'DELETE /contacts/{id}', item: 'contact', permitted: PRO },
+  ...createEmptyCases(['POST /contacts/{id}/link', 'DELETE /contacts/{id}/link'], PRO, {
+    item: 'contact',
+  }),
+  {
+    route: 'POST /tasks/{id}/confirmations',
+    item: 'datedTask',
+    relation: 'assigned',
+    body: { answer: 'confirmed' },
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /tasks/{id}/confirmations',
+    item: 'datedTask',
+    body: { answer: 'confirmed' },
+    permitted: NOBODY,
+  },
   { route: 'PATCH /projects/{id}/members/{userId}', body: { role: 'client' }, permitted: PRO },
   ...createEmptyCases(
     [
@@ -277,11 +293,31 @@ export const personalRoutes = [
   'GET /project-defaults',
   'GET /time-zones',
   'POST /invites/accept',
+  'GET /me/invites',
+  'POST /me/invites/{id}/accept',
   'PUT /idempotency-keys/{key}',
+];
+
+/** The routes of a job link. `jobLinks/tests/scope.test.ts` checks what each of them reaches. */
+export const jobRoutes = [
+  'GET /job/{token}',
+  'GET /job/{token}/calendar.ics',
+  'GET /job/{token}/e-mails',
+  'POST /job/{token}/e-mails',
+  'GET /job/{token}/files',
+  'GET /job/{token}/files/{id}',
+  'GET /job/{token}/files/{id}/thumbnail',
+  'GET /job/{token}/tasks/{id}/spot',
+  'POST /job/{token}/tasks/{id}/confirm',
+  'GET /job/{token}/tasks/{id}/decline',
+  'POST /job/{token}/tasks/{id}/decline',
+  'GET /job/{token}/tasks/{id}/completion',
+  'POST /job/{token}/tasks/{id}/completion',
 ];
 
 /** Routes that need no access token. Those that return user data require a token of their own. */
 export const publicRoutes = [
+  ...jobRoutes,
   'GET /health',
   'GET /privacy',
   'POST /auth/signup',

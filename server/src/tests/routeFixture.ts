@@ -23,6 +23,8 @@ const NOTES_BYTES = Buffer.from('Site notes');
 const itemFactories = {
   post: ({ createPost }, owner, fields) => createPost(owner, fields),
   task: ({ createTask }, owner, fields) => createTask(owner, fields),
+  datedTask: ({ createTask }, owner, fields) =>
+    createTask(owner, { dueDate: '2027-03-10', ...fields }),
   selection: ({ createTask }, owner, fields) =>
     createTask(owner, { options: [{ name: 'Quartz' }], ...fields }),
   async approvedSelection(fixture, owner, fields) {

@@ -12,6 +12,8 @@ export const notificationKinds = [
   'comment',
   'decision',
   'reopened',
+  'confirmed',
+  'declined',
   'completed',
   'document_version',
 ] as const;

@@ -10,6 +10,7 @@ import { queuedMail } from '../../mail/tables.js';
 import { revokeCredentials } from '../auth/revocation.js';
 import { assertSessionActive, recordDeletedAccountSessions } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
+import { eraseContactAddress } from '../contacts/invitees.js';
 import { listMembershipsInDeletedProjects, listMembershipsOfUser } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { getProject } from '../projects/summary.js';
@@ -42,8 +43,10 @@ function assertNotSolePro(context: Context, userId: string): void {
 }
 
 /** The pending invites to an unconfirmed address stay, because they may be for someone else. */
-function deleteRowsAddressedTo({ database }: Write, { email, isEmailConfirmed }: UserRow): void {
+function deleteRowsAddressedTo(write: Write, { email, isEmailConfirmed }: UserRow): void {
+  const { database } = write;
   if (!email) return;
+  if (isEmailConfirmed) eraseContactAddress(write, email);
   if (isEmailConfirmed) database.delete(queuedMail).where(eq(queuedMail.to, email)).run();
   const isDeletable = isEmailConfirmed ? undefined : ne(invites.status, 'pending');
   database
@@ -66,6 +69,7 @@ export function eraseAccount(write: Write, userId: string): void {
   updateUser(write, userId, {
     name: DELETED_USER_NAME,
     email: null,
+    phone: null,
     passwordHash: null,
     avatarKey: null,
   });

@@ -44,7 +44,7 @@ export function updateUser(write: Write, userId: string, changes: Partial<UserRo
 export function updateProfile(
   context: Context,
   caller: Caller,
-  changes: Partial<Pick<UserRow, 'name' | 'avatarKey'>>,
+  changes: Partial<Pick<UserRow, 'name' | 'phone' | 'avatarKey'>>,
 ) {
   return runWrite(context, caller, write => {
     assertSessionActive(write, caller);

@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/fields.js';
+import { idSchema, phoneSchema } from '../../http/fields.js';
 import { newPasswordSchema, passwordSchema, userNameSchema } from '../auth/schemas.js';
 import { memberSchema } from '../members/schemas.js';
 
-export const updateProfileSchema = z.object({ name: userNameSchema.optional() });
+export const updateProfileSchema = z.object({
+  name: userNameSchema.optional(),
+  phone: phoneSchema.transform(phone => phone || null).nullish(),
+});
 export const avatarUploadSchema = z.object({ file: z.string().meta({ format: 'binary' }) });
 export const avatarParams = z.object({ id: z.string(), key: z.string() });
 export const changePasswordSchema = z.object({

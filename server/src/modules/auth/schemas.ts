@@ -27,6 +27,7 @@ export const userSchema = z
     email: z.string(),
     isEmailConfirmed: z.boolean(),
     name: z.string(),
+    phone: z.string().nullable(),
     avatarUrl: z.string().nullable().describe('A path on this server'),
     createdAt: timestampSchema,
   })

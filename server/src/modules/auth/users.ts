@@ -11,12 +11,13 @@ export function getAvatarUrl({ id, avatarKey }: Pick<UserRow, 'id' | 'avatarKey'
 }
 
 export function serializeUser(user: UserRow): z.infer<typeof userSchema> {
-  const { id, email, isEmailConfirmed, name, createdAt } = user;
+  const { id, email, isEmailConfirmed, name, phone, createdAt } = user;
   return {
     id,
     email: email ?? '',
     isEmailConfirmed,
     name,
+    phone,
     avatarUrl: getAvatarUrl(user),
     createdAt,
   };

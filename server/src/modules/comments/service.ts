@@ -91,20 +91,45 @@ function listParticipantIds(write: Write, comment: CommentRow) {
   return [...listParentOwnerIds(write, comment), ...commenters.map(({ authorId }) => authorId)];
 }
 
+/** Adds a comment to `parent` inside `write`. The caller has authorized `member`. */
+export function insertComment(
+  write: Write,
+  member: Member,
+  parent: Pick<CommentRow, 'id' | 'projectId' | 'visibility'>,
+  input: Omit<CreateCommentInput, 'parentId'>,
+): Comment {
+  const { id = randomUUID(), parentType, text, mediaIds = [], mentionedUserIds = [] } = input;
+  const { id: parentId, projectId } = parent;
+  const comment = insertRow(write, 'comments', {
+    id,
+    projectId,
+    parentType,
+    parentId,
+    authorId: member.userId,
+    text,
+    mediaIds,
+    teamMediaIds: [],
+    mentionedUserIds,
+    visibility: parent.visibility,
+    isListed: true,
+    performedAt: resolvePerformedAt(write, input.performedAt),
+  });
+  const reply = completeCommentWrite(write, member, comment);
+  addToCommentCount(write, comment, 1);
+  notifyUsers(write, listParticipantIds(write, comment), {
+    ...createNotice(comment),
+    kind: 'comment',
+  });
+  return reply;
+}
+
 export function createComment(
   context: Context,
   caller: Caller,
   projectId: string,
   input: CreateCommentInput,
 ): Comment {
-  const {
-    id = randomUUID(),
-    parentType,
-    parentId,
-    text,
-    mediaIds = [],
-    mentionedUserIds = [],
-  } = input;
+  const { parentType, parentId } = input;
   return runWrite(context, caller, write => {
     const member = requireActiveMember(write, projectId, caller.userId);
     const { row: parent } = loadWritableRow(
@@ -115,27 +140,7 @@ export function createComment(
     );
     if (parent.projectId !== projectId) throw createNotFoundError(parentType, parentId);
     assertAudienceNotWidened(parent, input);
-    const comment = insertRow(write, 'comments', {
-      id,
-      projectId,
-      parentType,
-      parentId,
-      authorId: caller.userId,
-      text,
-      mediaIds,
-      teamMediaIds: [],
-      mentionedUserIds,
-      visibility: parent.visibility,
-      isListed: true,
-      performedAt: resolvePerformedAt(write, input.performedAt),
-    });
-    const reply = completeCommentWrite(write, member, comment);
-    addToCommentCount(write, comment, 1);
-    notifyUsers(write, listParticipantIds(write, comment), {
-      ...createNotice(comment),
-      kind: 'comment',
-    });
-    return reply;
+    return insertComment(write, member, parent, input);
   });
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { contacts, type ContactRow } from '../../database/tables/contacts.js';
 import type { InviteRow } from '../../database/tables/invites.js';
 import { memberships } from '../../database/tables/members.js';
 import { tasks } from '../../database/tables/tasks.js';
@@ -9,7 +10,15 @@ import { findContact } from '../members/contacts.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { updateRow } from '../sync/rows.js';
 import { unassignUnreadableTasks } from '../tasks/rows.js';
-import { findContactByEmail, insertContact, removeContactRow } from './rows.js';
+import { findContactByEmail, insertContact, removeContactRow, updateContactRow } from './rows.js';
+
+/** Replaces the part of the address that named an invitee, once the invite is over. */
+const INVITEE_NAME = 'Invited person';
+
+function closeContact(write: Write, contact: ContactRow, joinedUserId?: string): void {
+  if (contact.isInvitee) updateContactRow(write, contact, { name: INVITEE_NAME });
+  removeContactRow(write, contact, joinedUserId);
+}
 
 /** Makes an invited address assignable. A new contact takes the invite's id when that is free. */
 export function addInvitee(write: Write, invite: InviteRow): void {
@@ -33,7 +42,7 @@ export function addInvitee(write: Write, invite: InviteRow): void {
 /** Removes the contact that only represented a revoked invite. */
 export function removeInvitee(write: Write, { projectId, email }: InviteRow): void {
   const contact = findContactByEmail(write, projectId, email);
-  if (contact?.isInvitee) removeContactRow(write, contact);
+  if (contact?.isInvitee) closeContact(write, contact);
   else recordProjectChange(write, projectId);
 }
 
@@ -59,6 +68,15 @@ export function mergeContactIntoMember(write: Write, invite: InviteRow, userId: 
     .set({ trade: contact.trade, contactPhone: contact.phone })
     .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, userId)))
     .run();
-  removeContactRow(write, contact, userId);
+  closeContact(write, contact, userId);
   unassignUnreadableTasks(write, projectId, userId, requireMember(write, projectId, userId).role);
+}
+
+/** Erases a deleted account's address from the contacts, and the invitees that are named after it. */
+export function eraseContactAddress(write: Write, email: string): void {
+  const rows = write.database.select().from(contacts).where(eq(contacts.email, email)).all();
+  for (const contact of rows) {
+    if (contact.isInvitee) closeContact(write, contact);
+    else updateContactRow(write, contact, { email: null });
+  }
 }

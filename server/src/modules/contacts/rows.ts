@@ -1,18 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
-import {
-  contactNotices,
-  contacts,
-  jobTokens,
-  type ContactRow,
-} from '../../database/tables/contacts.js';
+import { contactNotices, contacts, type ContactRow } from '../../database/tables/contacts.js';
 import type { Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
-import { cancelMail } from '../../mail/queue.js';
 import { listContacts } from '../members/contacts.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { unassignUnreadableTasks } from '../tasks/rows.js';
+import { revokeJobTokens } from './jobTokens.js';
 
 type ContactKey = Pick<ContactRow, 'id' | 'projectId'>;
 
@@ -54,26 +49,6 @@ export function updateContactRow(
   recordProjectChange(write, projectId);
 }
 
-/** Ends a contact's job links, or only the mailed ones, and the unsent e-mail that holds one. */
-export function revokeJobTokens(write: Write, contactId: string, scope: 'all' | 'mailed'): void {
-  write.database
-    .update(jobTokens)
-    .set({ isRevoked: true })
-    .where(
-      and(
-        eq(jobTokens.contactId, contactId),
-        scope === 'mailed' ? eq(jobTokens.channel, 'email') : undefined,
-      ),
-    )
-    .run();
-  cancelMail(write, getContactMailReference(contactId));
-}
-
-/** An invitee has the id of its invite, which is the reference of the invite's own e-mail. */
-export function getContactMailReference(contactId: string): string {
-  return `contact:${contactId}`;
-}
-
 export function deleteContactNotices({ database }: Write, contactId: string): void {
   database.delete(contactNotices).where(eq(contactNotices.contactId, contactId)).run();
 }
@@ -84,11 +59,19 @@ export function removeContactRow(write: Write, contact: ContactKey, joinedUserId
     trade: null,
     phone: null,
     email: null,
-    linkIssuedAt: null,
     joinedUserId,
     removedAt: write.now,
   });
   revokeJobTokens(write, contact.id, 'all');
   deleteContactNotices(write, contact.id);
   unassignUnreadableTasks(write, contact.projectId, contact.id, null);
+}
+
+/** The `users` rows stay, because a file that was moved to another project still names its uploader. */
+export function eraseContactNames({ database }: Write, projectId: string): void {
+  const contactIds = database
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(eq(contacts.projectId, projectId));
+  database.update(users).set({ name: 'Former contact' }).where(inArray(users.id, contactIds)).run();
 }

@@ -14,13 +14,8 @@ import {
 import { findContact, listContacts, serializeContact } from '../members/contacts.js';
 import { listMembers } from '../members/directory.js';
 import type { Contact } from '../members/schemas.js';
-import {
-  findContactByEmail,
-  insertContact,
-  removeContactRow,
-  revokeJobTokens,
-  updateContactRow,
-} from './rows.js';
+import { revokeJobTokens } from './jobTokens.js';
+import { findContactByEmail, insertContact, removeContactRow, updateContactRow } from './rows.js';
 import type { CreateContactInput, UpdateContactInput } from './schemas.js';
 
 /** Returns a contact and the membership of a caller who may manage it. */

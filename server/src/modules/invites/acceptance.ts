@@ -1,6 +1,7 @@
 import type { Context } from '../../context.js';
-import { runWrite } from '../../database/write.js';
-import { HttpError } from '../../http/errors.js';
+import type { InviteRow } from '../../database/tables/invites.js';
+import { runWrite, type Write } from '../../database/write.js';
+import { createNotFoundError, HttpError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { markEmailConfirmed } from '../auth/confirmation/service.js';
 import { getUser } from '../auth/users.js';
@@ -11,8 +12,17 @@ import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { NEW_INVITE_ADVICE } from './content.js';
 import { previewInvite } from './preview.js';
+import { listReceivedInvites } from './received.js';
 import { closeInvite } from './rows.js';
 import { findInviteByToken } from './tokens.js';
+
+function joinProject(write: Write, invite: InviteRow, userId: string): Project {
+  closeInvite(write, invite, 'accepted');
+  if (!findMember(write, invite.projectId, userId))
+    addMember(write, invite.projectId, userId, invite.role);
+  mergeContactIntoMember(write, invite, userId);
+  return getProject(write, invite.projectId, userId);
+}
 
 export function acceptInvite(context: Context, caller: Caller, token: string): Project {
   return runWrite(context, caller, write => {
@@ -33,10 +43,15 @@ export function acceptInvite(context: Context, caller: Caller, token: string): P
       });
     }
     if (channel === 'email') markEmailConfirmed(write, caller.userId);
-    closeInvite(write, invite, 'accepted');
-    if (!findMember(write, invite.projectId, caller.userId))
-      addMember(write, invite.projectId, caller.userId, invite.role);
-    mergeContactIntoMember(write, invite, caller.userId);
-    return getProject(write, invite.projectId, caller.userId);
+    return joinProject(write, invite, caller.userId);
+  });
+}
+
+/** Accepts an invite that the caller's app lists, without its link. */
+export function acceptReceivedInvite(context: Context, caller: Caller, inviteId: string): Project {
+  return runWrite(context, caller, write => {
+    const invite = listReceivedInvites(write, caller.userId).find(({ id }) => id === inviteId);
+    if (!invite) throw createNotFoundError('invite', inviteId);
+    return joinProject(write, invite, caller.userId);
   });
 }

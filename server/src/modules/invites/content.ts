@@ -1,3 +1,4 @@
+import type { Config } from '../../config.js';
 import type { MailMessage } from '../../mail/transport.js';
 import { renderHtml, renderText, type PageContent } from '../../pages/layout.js';
 import type { Role } from '../../policy.js';
@@ -48,14 +49,26 @@ export function createInviteMail(invite: InviteSummary, to: string, url: string)
   };
 }
 
+function listStoreLinks({ appStoreUrl, playStoreUrl }: Config) {
+  return [
+    { label: 'Get Kingpost for iPhone', detail: 'App Store', url: appStoreUrl },
+    { label: 'Get Kingpost for Android', detail: 'Google Play', url: playStoreUrl },
+  ].flatMap(({ url, ...link }) => (url ? { ...link, url } : []));
+}
+
 /** Returns the content of the page behind an invite link. `appUrl` opens the invite in the app. */
-export function createInvitePage(preview: InvitePreview, appUrl: string): PageContent {
+export function createInvitePage(
+  preview: InvitePreview,
+  appUrl: string,
+  config: Config,
+): PageContent {
   const button = { label: 'Open in Kingpost', url: appUrl };
   switch (preview.status) {
     case 'pending':
       return {
         heading: createHeading(preview),
         paragraphs: [roleIntroductions[preview.role], `This invite is for ${preview.maskedEmail}.`],
+        links: listStoreLinks(config),
         button,
         footnote:
           'New to Kingpost? Install the app on your phone, then come back to this page. You can also choose “I have an invite” in the app and paste this link.',

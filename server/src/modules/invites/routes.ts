@@ -2,9 +2,10 @@ import { createListSchema, idParams } from '../../http/fields.js';
 import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { renderHtml } from '../../pages/layout.js';
 import { projectSchema } from '../projects/schemas.js';
-import { acceptInvite } from './acceptance.js';
+import { acceptInvite, acceptReceivedInvite } from './acceptance.js';
 import { createInvitePage } from './content.js';
-import { previewInvite } from './preview.js';
+import { getInviteSummary, previewInvite } from './preview.js';
+import { listReceivedInvites } from './received.js';
 import {
   createInviteSchema,
   invitePreviewSchema,
@@ -12,6 +13,7 @@ import {
   inviteSuggestionSchema,
   inviteTokenSchema,
   inviteWithUrlSchema,
+  receivedInviteSchema,
 } from './schemas.js';
 import { createInvite, listInvites, resendInvite, revokeInvite, shareInvite } from './service.js';
 import { listInviteSuggestions } from './suggestions.js';
@@ -93,6 +95,27 @@ export const inviteRoutes = [
     reply: projectSchema,
     handle: ({ context, caller, body }) => acceptInvite(context, caller, body.token),
   }),
+  defineRoute({
+    method: 'get',
+    path: '/me/invites',
+    summary: "List the pending invites to the caller's address, once it is confirmed",
+    reply: createListSchema(receivedInviteSchema),
+    handle: ({ context, caller }) => ({
+      items: listReceivedInvites(context, caller.userId).map(invite => ({
+        id: invite.id,
+        expiresAt: invite.expiresAt,
+        ...getInviteSummary(context, invite),
+      })),
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/invites/:id/accept',
+    summary: 'Join the project of such an invite',
+    params: idParams,
+    reply: projectSchema,
+    handle: ({ context, caller, params }) => acceptReceivedInvite(context, caller, params.id),
+  }),
   definePublicRoute({
     method: 'get',
     path: '/invite/:token',
@@ -102,7 +125,7 @@ export const inviteRoutes = [
     handle({ context, params: { token }, response }) {
       const preview = previewInvite(context, token);
       const appUrl = `${context.config.appLinkPrefix}invite/${encodeURIComponent(token)}`;
-      const html = renderHtml(createInvitePage(preview, appUrl));
+      const html = renderHtml(createInvitePage(preview, appUrl, context.config));
       response.status(pageStatusCodes[preview.status]).send(html);
     },
   }),

@@ -6,6 +6,7 @@ import { cancelMail, getDeliveryStatus } from '../../mail/queue.js';
 import { canPerform } from '../../policy.js';
 import { removeInvitee } from '../contacts/invitees.js';
 import { listMembers } from '../members/directory.js';
+import { publishReceivedInvite } from './received.js';
 import type { Invite } from './schemas.js';
 
 export function getInviteStatus(context: Context, invite: InviteRow): Invite['status'] {
@@ -47,4 +48,5 @@ export function closeInvite(write: Write, invite: InviteRow, status: 'accepted' 
   cancelMail(write, invite.id);
   if (status === 'revoked') removeInvitee(write, invite);
   publishInviteChange(write, invite.projectId);
+  publishReceivedInvite(write, invite);
 }

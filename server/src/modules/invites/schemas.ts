@@ -36,6 +36,11 @@ export const invitePreviewSchema = z
   ])
   .meta({ id: 'InvitePreview' });
 
+export const receivedInviteSchema = inviteSchema
+  .pick({ id: true, role: true, expiresAt: true })
+  .extend({ projectName: z.string(), inviterName: z.string() })
+  .meta({ id: 'ReceivedInvite' });
+
 export const inviteSuggestionSchema = personSchema
   .extend({ email: z.string(), role: roleSchema, projectName: z.string() })
   .meta({ id: 'InviteSuggestion' });

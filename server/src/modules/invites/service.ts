@@ -18,6 +18,7 @@ import {
 import { listMembers } from '../members/directory.js';
 import { createInviteMail, INVITE_LIFETIME_DAYS } from './content.js';
 import { getInviteSummary } from './preview.js';
+import { publishReceivedInvite } from './received.js';
 import {
   closeInvite,
   getInviteStatus,
@@ -77,6 +78,7 @@ function sendInvite(write: Write, inviterId: string, invitation: Invitation): In
   const mail = createInviteMail(getInviteSummary(write, invite), invite.email, issueUrl('email'));
   queueMail(write, invite.id, mail);
   publishInviteChange(write, invite.projectId);
+  publishReceivedInvite(write, invite);
   return { ...serializeInvite(write, invite), url: issueUrl('share') };
 }
 

@@ -17,6 +17,18 @@ export interface ReceivedFile {
   signal?: AbortSignal;
 }
 
+interface Exchange {
+  context: Context;
+  request: Request;
+  response: Response;
+}
+
+/** The name of the parts that hold files, and how many of them a request may have. */
+interface FilePart {
+  name: string;
+  maxCount: number;
+}
+
 /** Far exceeds the size of the text fields and part headers that accompany a file. */
 const MAX_MULTIPART_OVERHEAD_BYTES = 1024 * 1024;
 const FREE_SPACE_CHECK_INTERVAL_BYTES = 1024 * 1024;
@@ -31,29 +43,40 @@ function createFileSizeError(): HttpError {
 }
 
 /** Throws 413, without storing the body, when Content-Length proves that the file is too large. */
-async function checkContentLength(request: Request, response: Response): Promise<void> {
+async function checkContentLength(
+  request: Request,
+  response: Response,
+  fileCount: number,
+): Promise<void> {
   const contentLength = Number(request.get('Content-Length') ?? 0);
-  if (contentLength <= limits.fileBytes + MAX_MULTIPART_OVERHEAD_BYTES) return;
+  if (contentLength <= limits.fileBytes * fileCount + MAX_MULTIPART_OVERHEAD_BYTES) return;
   // Closing a connection with unread bytes resets it, which can discard the reply.
   if (!response.shouldKeepAlive) await finished(request.resume());
   throw createFileSizeError();
 }
 
-function toUploadError(error: unknown): unknown {
+function toUploadError(error: unknown, { name, maxCount }: FilePart): unknown {
+  if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_COUNT') {
+    return createValidationError(
+      name,
+      `The multipart body has more than ${maxCount} files`,
+      `Choose up to ${maxCount} at a time.`,
+    );
+  }
   if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
     return createFileSizeError();
   }
   const isSystemError = error instanceof Error && 'syscall' in error;
   if (isSystemError || error instanceof HttpError) return error;
   return createValidationError(
-    'file',
+    name,
     `The multipart body is invalid: ${String(error)}`,
     "The upload didn't arrive whole. Please try again.",
   );
 }
 
-/** Writes a file part to `filePath`, and fails when the disk reaches its reserve meanwhile. */
-function createStorage(context: Context, filePath: string): multer.StorageEngine {
+/** Writes each file part to the path that `addFile` returns, and fails when the disk reaches its reserve meanwhile. */
+function createStorage(context: Context, addFile: (name: string) => string): multer.StorageEngine {
   async function* checkFreeSpace(chunks: AsyncIterable<Buffer>) {
     let uncheckedBytes = Infinity;
     for await (const chunk of chunks) {
@@ -69,41 +92,56 @@ function createStorage(context: Context, filePath: string): multer.StorageEngine
     _handleFile(_request, file, callback) {
       // Multer would report a destroyed part in place of the error that stopped the write.
       const chunks = file.stream.iterator({ destroyOnReturn: false });
-      pipeline(checkFreeSpace(chunks), createWriteStream(filePath)).then(
+      pipeline(checkFreeSpace(chunks), createWriteStream(addFile(file.originalname))).then(
         () => callback(null, {}),
         callback,
       );
     },
-    // `withReceivedFile` removes the file.
+    // `withReceivedFiles` removes the file.
     _removeFile: (_request, _file, callback) => callback(null),
   };
 }
 
-/** Streams the `file` part to a temporary file, passes it to `use`, and then removes it. */
-export async function withReceivedFile<Result>(
-  { context, request, response }: { context: Context; request: Request; response: Response },
-  use: (file: ReceivedFile, fields: unknown) => Promise<Result>,
+/** Streams the file parts to temporary files, passes them to `use`, and then removes them. */
+export async function withReceivedFiles<Result>(
+  { context, request, response }: Exchange,
+  part: FilePart,
+  use: (files: ReceivedFile[], fields: unknown) => Promise<Result>,
 ): Promise<Result> {
-  await checkContentLength(request, response);
+  await checkContentLength(request, response, part.maxCount);
   const signal = createDisconnectSignal(response);
-  const temporaryPath = context.blobStore.createTemporaryPath();
+  const files: ReceivedFile[] = [];
+  const storage = createStorage(context, originalName => {
+    const temporaryPath = context.blobStore.createTemporaryPath();
+    files.push({ temporaryPath, originalName, signal });
+    return temporaryPath;
+  });
   const readBody = multer({
-    storage: createStorage(context, temporaryPath),
+    storage,
     defParamCharset: 'utf8',
-    limits: { fileSize: limits.fileBytes, files: 1, fields: 20, fieldSize: 4096 },
-  }).single('file');
+    limits: { fileSize: limits.fileBytes, files: part.maxCount, fields: 20, fieldSize: 4096 },
+  }).array(part.name);
   try {
     // Node destroys the socket when it is inactive for this long.
     request.setTimeout(INACTIVITY_TIMEOUT_MS);
     await promisify(readBody)(request, response).catch((error: unknown) => {
-      throw toUploadError(error);
+      throw toUploadError(error, part);
     });
     request.setTimeout(0);
-    if (!request.file)
-      throw createValidationError('file', 'The "file" part is missing', 'Choose a file to upload.');
-    const originalName = request.file.originalname;
-    return await use({ temporaryPath, originalName, signal }, request.body);
+    return await use(files, request.body);
   } finally {
-    await removeTemporaryFile(temporaryPath);
+    for (const { temporaryPath } of files) await removeTemporaryFile(temporaryPath);
   }
+}
+
+/** `withReceivedFiles` for the one required part named `file`. */
+export function withReceivedFile<Result>(
+  exchange: Exchange,
+  use: (file: ReceivedFile, fields: unknown) => Promise<Result>,
+): Promise<Result> {
+  return withReceivedFiles(exchange, { name: 'file', maxCount: 1 }, ([file], fields) => {
+    if (!file)
+      throw createValidationError('file', 'The "file" part is missing', 'Choose a file to upload.');
+    return use(file, fields);
+  });
 }

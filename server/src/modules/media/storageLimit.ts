@@ -1,5 +1,6 @@
-import { and, eq, isNull, or, sum, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sum, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { contacts } from '../../database/tables/contacts.js';
 import { media, mediaVersions } from '../../database/tables/media.js';
 import { HttpError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
@@ -7,7 +8,7 @@ import { getUser } from '../auth/users.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-/** Adds up the versions that the user uploaded or copied, including those in Recently deleted. */
+/** Adds up the versions that the user or their contacts uploaded or copied, also deleted ones. */
 function sumStoredBytes({ database }: Context, userId: string): number {
   const sumBytes = (table: typeof media | typeof mediaVersions, condition: SQL | undefined) =>
     Number(
@@ -17,7 +18,12 @@ function sumStoredBytes({ database }: Context, userId: string): number {
         .where(condition)
         .get()?.byteCount,
     );
-  const isFirstVersion = and(eq(media.uploaderId, userId), isNull(media.revisedBy));
+  const contactIds = database
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(eq(contacts.managedBy, userId));
+  const isUploader = or(eq(media.uploaderId, userId), inArray(media.uploaderId, contactIds));
+  const isFirstVersion = and(isUploader, isNull(media.revisedBy));
   return (
     sumBytes(media, or(isFirstVersion, eq(media.revisedBy, userId))) +
     sumBytes(mediaVersions, eq(mediaVersions.uploaderId, userId))

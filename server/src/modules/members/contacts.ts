@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { contacts, type ContactRow } from '../../database/tables/contacts.js';
 import { invites } from '../../database/tables/invites.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { canPerform, type Role } from '../../policy.js';
 import type { Member } from './access.js';
 import type { Contact } from './schemas.js';
@@ -73,4 +74,11 @@ export function serializeContact(contact: NamedContact, reader: Member): Contact
 export function receivesMail(contact: ContactRow): boolean {
   const { email, isInvitee, isMailStopped, isLinkRevoked } = contact;
   return email !== null && !isInvitee && !isMailStopped && !isLinkRevoked;
+}
+
+/** Selections and change orders hold choices and prices, which a job link does not show. */
+export const JOB_TASK_TYPES: TaskRow['type'][] = ['task', 'punch'];
+
+export function isJobTask({ type }: TaskRow): boolean {
+  return JOB_TASK_TYPES.includes(type);
 }

@@ -21,6 +21,7 @@ const EMAILED_KINDS: NotificationKind[] = [
   'overdue',
   'decision',
   'reopened',
+  'declined',
 ];
 
 export interface Notice {

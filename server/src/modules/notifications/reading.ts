@@ -6,6 +6,7 @@ import { notifications, type NotificationRow } from '../../database/tables/notif
 import { projects } from '../../database/tables/projects.js';
 import { canRead } from '../../policy.js';
 import { findMember, type Member } from '../members/access.js';
+import { findContact } from '../members/contacts.js';
 import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
 import { getRecipientId, listSentKinds } from './reminderMarkers.js';
@@ -49,9 +50,10 @@ function isObsolete(
   return (
     member.isArchived ||
     task.status === 'done' ||
-    getRecipientId(task) !== userId ||
+    // The reminders of a contact without e-mail go to whoever assigned the task.
+    (getRecipientId(task) !== userId && !findContact(context, getRecipientId(task))) ||
     // A change of a date clears its markers.
-    !listSentKinds(context, task.id, userId).includes(kind)
+    !listSentKinds(context, task.id, getRecipientId(task)).includes(kind)
   );
 }
 

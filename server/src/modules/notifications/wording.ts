@@ -71,6 +71,10 @@ function listParts(row: NotificationRow, subject: Subject) {
     }
     case 'reopened':
       return [actor, ' reopened ', itemName];
+    case 'confirmed':
+      return [actor, ' confirmed the dates of ', itemName];
+    case 'declined':
+      return [actor, ' can’t make it for ', itemName, formatQuote(row.note)];
     case 'completed':
       return [actor, ' completed ', itemName];
     case 'document_version':

@@ -46,7 +46,11 @@ export const projectSummarySchema = z
   .meta({ id: 'ProjectSummary' });
 
 export const projectSchema = projectSummarySchema
-  .extend({ rooms: z.array(labelSchema), categories: z.array(labelSchema) })
+  .extend({
+    rooms: z.array(labelSchema),
+    categories: z.array(labelSchema),
+    siteNotes: z.string().nullable().describe('Always null for a client'),
+  })
   .meta({ id: 'Project' });
 
 function createLabelNamesSchema(plural: string) {
@@ -86,7 +90,12 @@ export const createProjectSchema = settingsSchema.extend({
   categories: createLabelNamesSchema('categories').optional(),
 });
 
-export const updateProjectSchema = settingsSchema.extend({ archived: z.boolean() }).partial();
+export const updateProjectSchema = settingsSchema
+  .extend({
+    archived: z.boolean(),
+    siteNotes: createTextSchema('Site notes', limits.siteNotesLength).nullable(),
+  })
+  .partial();
 
 export const projectDefaultsSchema = z.object({
   rooms: z.array(z.string()),

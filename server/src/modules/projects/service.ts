@@ -6,6 +6,7 @@ import { projects } from '../../database/tables/projects.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { revokeJobTokensOfProject } from '../contacts/jobTokens.js';
 import { insertLabel } from '../labels/rows.js';
 import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
 import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
@@ -83,12 +84,14 @@ export function updateProject(
       .set({
         ...input,
         siteLabel: input.siteLabel === '' ? null : input.siteLabel,
+        siteNotes: input.siteNotes === '' ? null : input.siteNotes,
         updatedAt: write.now,
       })
       .where(eq(projects.id, projectId))
       .run();
     recordProjectChange(write, projectId);
     const { timeZone = member.timeZone } = input;
+    if (isArchived) revokeJobTokensOfProject(write, projectId);
     const isUnarchived = member.isArchived && !isArchived;
     if (isUnarchived || timeZone !== member.timeZone) rescheduleTasks(write, projectId, timeZone);
     return getProject(write, projectId, caller.userId);

@@ -9,9 +9,14 @@ import { media } from '../../database/tables/media.js';
 import { posts } from '../../database/tables/posts.js';
 import { projects } from '../../database/tables/projects.js';
 import { tasks } from '../../database/tables/tasks.js';
-import { getAudience, matchReadable, type Audience } from '../../policy.js';
+import { canPerform, getAudience, matchReadable, type Audience } from '../../policy.js';
 import { listLabels } from '../labels/rows.js';
-import { listMembershipsOfUser, requireMember, type Member } from '../members/access.js';
+import {
+  getProjectRow,
+  listMembershipsOfUser,
+  requireMember,
+  type Member,
+} from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { getSyncToken } from '../sync/pages.js';
 import { getLatestRevision } from '../sync/revisions.js';
@@ -163,8 +168,11 @@ export function listProjects(context: Context, userId: string): ProjectSummary[]
 }
 
 export function getProject(context: Context, projectId: string, userId: string): Project {
+  const member = requireMember(context, projectId, userId);
+  const { siteNotes } = getProjectRow(context, projectId);
   return {
-    ...summarizeProject(context, requireMember(context, projectId, userId)),
+    ...summarizeProject(context, member),
+    siteNotes: canPerform(member, 'readContactDetails') ? siteNotes : null,
     rooms: listLabels(context, projectId, 'room'),
     categories: listLabels(context, projectId, 'category'),
   };

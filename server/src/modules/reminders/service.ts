@@ -5,11 +5,14 @@ import { reminderMarkers } from '../../database/tables/reminders.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { canRead } from '../../policy.js';
-import { findMember, type Member } from '../members/access.js';
+import { findMember, getProjectRow, type Member } from '../members/access.js';
+import { findActiveContact, isJobTask, receivesMail } from '../members/contacts.js';
+import { queueContactNotice } from '../notifications/contactNotices.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { getRecipientId, listSentKinds } from '../notifications/reminderMarkers.js';
 import { loadReadableRow } from '../sync/access.js';
 import { updateRow } from '../sync/rows.js';
+import { listAssignerIds } from '../tasks/assignment.js';
 import { computeNextReminder, type Reminder } from './schedule.js';
 
 /** Tasks per transaction. Requests are served between batches. */
@@ -17,13 +20,26 @@ const BATCH_SIZE = 10;
 /** A creator can regain access without a write to the task, so such a task is polled. */
 const NO_RECIPIENT_RECHECK_MS = HOUR_MS;
 
-/** Returns the member to remind, or undefined when that user cannot read the task. */
-function findRecipient(context: Context, task: TaskRow): Member | undefined {
-  const member = findMember(context, task.projectId, getRecipientId(task));
-  return member && canRead(member.role, task.visibility) ? member : undefined;
+type Recipient = Pick<Member, 'userId' | 'timeZone' | 'isArchived'>;
+
+/** Returns the member or contact to remind, or undefined when that person cannot read the task. */
+function findRecipient(context: Context, task: TaskRow): Recipient | undefined {
+  const userId = getRecipientId(task);
+  const member = findMember(context, task.projectId, userId);
+  if (member) return canRead(member.role, task.visibility) ? member : undefined;
+  if (!findActiveContact(context, task.projectId, userId)) return undefined;
+  const { timeZone, archived } = getProjectRow(context, task.projectId);
+  return { userId, timeZone, isArchived: archived };
 }
 
-function findNextReminder(context: Context, task: TaskRow, recipient: Member, now: string) {
+/** Returns who is told: for a contact that no e-mail reaches, whoever assigned the task. */
+function listRemindedIds(context: Context, task: TaskRow, recipientId: string): string[] {
+  const contact = findActiveContact(context, task.projectId, recipientId);
+  const isUnreachable = contact && !(receivesMail(contact) && isJobTask(task));
+  return isUnreachable ? listAssignerIds(context, task) : [recipientId];
+}
+
+function findNextReminder(context: Context, task: TaskRow, recipient: Recipient, now: string) {
   const { timeZone, isArchived, userId } = recipient;
   const sentKinds = listSentKinds(context, task.id, userId);
   return computeNextReminder(task, { timeZone, isArchived, sentKinds, now });
@@ -32,8 +48,9 @@ function findNextReminder(context: Context, task: TaskRow, recipient: Member, no
 function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder) {
   write.database.insert(reminderMarkers).values({ taskId: task.id, userId, kind }).run();
   updateRow(write, 'tasks', task, { reminderSentAt: write.now });
+  queueContactNotice(write, task, 'reminder');
   // Each reminder is its own action, although a batch shares one transaction.
-  notifyUsers({ ...write, notifiedUserIds: new Set() }, [userId], {
+  notifyUsers({ ...write, notifiedUserIds: new Set() }, listRemindedIds(write, task, userId), {
     kind,
     refType: 'task',
     item: task,
@@ -82,5 +99,8 @@ export async function sendDueReminders(context: Context): Promise<void> {
 export function getNextReminder(context: Context, userId: string, taskId: string): Reminder | null {
   const { row: task } = loadReadableRow(context, userId, 'tasks', taskId);
   const recipient = findRecipient(context, task);
-  return recipient ? findNextReminder(context, task, recipient, getTimestamp(context)) : null;
+  const reminder = recipient && findNextReminder(context, task, recipient, getTimestamp(context));
+  return reminder
+    ? { ...reminder, userId: listRemindedIds(context, task, reminder.userId)[0]! }
+    : null;
 }

@@ -5,6 +5,7 @@ import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError, createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { authorize, type Role } from '../../policy.js';
+import { revokeJobTokensOfIssuer } from '../contacts/jobTokens.js';
 import { revokeInvitesOfInviter } from '../invites/revocation.js';
 import { findMember, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
@@ -26,7 +27,10 @@ export function setMemberRole(
     write.database.delete(memberships).where(isMember).run();
     write.database.insert(formerMembers).values({ projectId, userId }).run();
   }
-  if (role !== 'pro') revokeInvitesOfInviter(write, projectId, userId);
+  if (role !== 'pro') {
+    revokeInvitesOfInviter(write, projectId, userId);
+    revokeJobTokensOfIssuer(write, projectId, userId);
+  }
   unassignUnreadableTasks(write, projectId, userId, role);
   removeUnreadableNotifications(write, projectId, userId, role);
   write.afterCommit(() => write.realtime.updateMembership(projectId, userId, role));

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../context.js';
 import type { TaskDates, TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
-import { canRead } from '../../policy.js';
+import { canPerform } from '../../policy.js';
 import { findMember } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { queueContactNotice } from '../notifications/contactNotices.js';
@@ -47,10 +47,10 @@ export function queueAssignmentNotices(write: Write, task: TaskRow, previous?: T
   }
 }
 
-/** Returns who assigned the task, or the Pros when that person can no longer read it. */
+/** Returns who assigned the task, or the Pros when that person has left or is a client. */
 export function listAssignerIds(context: Context, task: TaskRow): string[] {
   const assigner = findMember(context, task.projectId, task.assignedBy ?? task.createdBy);
-  if (assigner && canRead(assigner.role, task.visibility)) return [assigner.userId];
+  if (assigner && canPerform(assigner, 'assignTask')) return [assigner.userId];
   return listMembers(context, task.projectId)
     .filter(member => member.role === 'pro')
     .map(member => member.userId);

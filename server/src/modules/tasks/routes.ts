@@ -1,5 +1,6 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
+import { answerDates, confirmationInputSchema } from './confirmations.js';
 import { createDecisionSchema, createTaskSchema, taskSchema, updateTaskSchema } from './schemas.js';
 import { approveOption } from './selections.js';
 import { createTask, deleteTask, updateTask } from './service.js';
@@ -40,5 +41,15 @@ export const taskRoutes = [
     reply: taskSchema,
     status: 201,
     handle: ({ context, caller, params, body }) => approveOption(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/confirmations',
+    summary: "Confirm or decline a task's dates, as its assignee",
+    params: idParams,
+    body: confirmationInputSchema,
+    reply: taskSchema,
+    status: 201,
+    handle: ({ context, caller, params, body }) => answerDates(context, caller, params.id, body),
   }),
 ];

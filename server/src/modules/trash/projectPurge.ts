@@ -9,6 +9,7 @@ import { notifications } from '../../database/tables/notifications.js';
 import { deletedLabels, labels, projects } from '../../database/tables/projects.js';
 import { revisions, tombstones } from '../../database/tables/sync.js';
 import { runWrite } from '../../database/write.js';
+import { eraseContactNames } from '../contacts/rows.js';
 import { removeBlobs } from '../media/blobs.js';
 import { purgeFiles } from './purge.js';
 import { getRetentionCutoff } from './retention.js';
@@ -49,7 +50,10 @@ async function purgeProject(context: Context, projectId: string): Promise<void> 
       await yieldToEventLoop();
     }
   }
-  database.delete(projects).where(eq(projects.id, projectId)).run();
+  runWrite(context, null, write => {
+    eraseContactNames(write, projectId);
+    database.delete(projects).where(eq(projects.id, projectId)).run();
+  });
 }
 
 /** Removes the projects that were deleted 30 days ago. The next run finishes an interrupted one. */

@@ -1,7 +1,9 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
@@ -29,6 +31,8 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
   decision: { icon: SwatchBook, tone: 'selection', label: 'Approved selections' },
   reopened: { icon: RotateCcw, tone: 'warning', label: 'Reopened approvals' },
+  confirmed: { icon: CalendarCheck, tone: 'success', label: 'Confirmed dates' },
+  declined: { icon: CalendarX, tone: 'danger', label: 'Can’t make it' },
   completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
   document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
 };
