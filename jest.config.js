@@ -6,7 +6,7 @@ const sharedConfig = {
   // lucide-react-native publishes .mjs files under the react-native export condition.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|@dr.pogodin|nitro-core|lucide-react-native|p-limit|uuid|yocto-queue)/)',
+    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|@dr.pogodin|nitro-core|lucide-react-native|exifreader|p-limit|uuid|yocto-queue)/)',
   ],
 };
 

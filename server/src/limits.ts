@@ -32,6 +32,7 @@ export const limits = {
   attachedPhotoCount: 10,
   attachedDocumentCount: 10,
   fileNameLength: 120,
+  captionLength: 300,
   versionNoteLength: 500,
   sheetCount: 500,
   sheetNumberLength: 40,

@@ -2,6 +2,12 @@ import type { LocalFile } from '../ports/fileStore';
 import type { MediaRow } from '../sync/collections';
 import { isPhotoFile } from './fileKinds';
 
+/** The server knows the project's zone and rejects more values, so its reply can differ. */
+function estimateTakenAt({ takenAt }: LocalFile, createdAt: string): string {
+  const isPlausible = takenAt !== undefined && Date.parse(takenAt) < Date.parse(createdAt);
+  return isPlausible ? new Date(takenAt).toISOString() : createdAt;
+}
+
 /** Describes a file that the server does not have yet, so that it is shown like any other file. */
 export function createLocalMediaRow(
   file: LocalFile,
@@ -18,6 +24,8 @@ export function createLocalMediaRow(
     roomId: null,
     categoryId: null,
     visibility: 'everyone',
+    takenAt: estimateTakenAt(file, identity.createdAt),
+    caption: null,
     versionNumber: 1,
     versionNote: null,
     sheetSet: null,

@@ -7,6 +7,8 @@ export interface LocalFile {
   sizeBytes: number;
   width?: number;
   height?: number;
+  /** A photo's capture time in ISO notation. Without an offset it is in the project's zone. */
+  takenAt?: string;
 }
 
 export interface TransferRequest {

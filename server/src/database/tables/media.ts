@@ -34,6 +34,9 @@ export const media = sqliteTable(
     kind: text({ enum: mediaKinds }).notNull(),
     roomId: text(),
     categoryId: text(),
+    /** When the photo was captured. Null if that is unknown. */
+    takenAt: text(),
+    caption: text(),
     versionNumber: integer().notNull().default(1),
     /** Who uploaded the current version, and when. Null for the first version. */
     revisedBy: text().references(() => users.id),

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import { readCaptureTime } from './captureTime.js';
 import { runDecodingJob, type DecodingRequest } from './decodingQueue.js';
 import { throwDecodingError } from './errors.js';
 import { inspectImage, normalizeImage, openImage } from './normalization.js';
@@ -16,6 +17,8 @@ export interface ProcessedFile extends FileType {
   width: number | null;
   height: number | null;
   thumbnailPaths: ThumbnailPaths | null;
+  /** From the metadata that the content no longer has. */
+  captureTime?: string;
 }
 
 /** The uploader, and the signal that aborts when they disconnect. */
@@ -33,6 +36,7 @@ async function processImage(
   const { header, memoryBytes } = source;
   return runDecodingJob({ ...requester, priority: 'interactive', memoryBytes }, signal =>
     createTemporaryFile(context, async contentPath => {
+      const captureTime = await readCaptureTime(sourcePath);
       await normalizeImage(source, contentPath, signal);
       // This also proves that bytes which were not re-encoded can be decoded.
       const feedImage = await decodeForThumbnails(openImage(contentPath)).catch(throwDecodingError);
@@ -42,7 +46,7 @@ async function processImage(
         return null;
       });
       const storedType = header.format === 'heif' ? JPEG_TYPE : type;
-      return { ...storedType, width, height, contentPath, thumbnailPaths };
+      return { ...storedType, width, height, contentPath, thumbnailPaths, captureTime };
     }),
   );
 }

@@ -19,6 +19,9 @@ import {
 } from '../sheets/schemas.js';
 import { revealedContentSchema } from '../writes/revealedContent.js';
 import { FORBIDDEN_NAME_CHARACTERS } from './fileNames.js';
+import { getTakenAt } from './takenAt.js';
+
+const captionSchema = createTextSchema('The caption', limits.captionLength);
 
 export const mediaSchema = z
   .object({
@@ -34,6 +37,8 @@ export const mediaSchema = z
     roomId: idSchema.nullable(),
     categoryId: idSchema.nullable(),
     visibility: visibilitySchema,
+    takenAt: timestampSchema.describe('When the photo was captured, or else uploaded'),
+    caption: z.string().nullable(),
     versionNumber: z.int(),
     versionNote: z.string().nullable().describe('What the version changed'),
     revisedAt: timestampSchema.nullable().describe('When a version after the first was added'),
@@ -60,6 +65,11 @@ export const uploadFieldsSchema = z.object({
   visibility: visibilitySchema.optional(),
   isAttachment: z.stringbool().optional(),
   pin: pinFieldSchema.optional(),
+  takenAt: z.iso
+    .datetime({ offset: true, local: true })
+    .optional()
+    .describe("Precedes the photo's EXIF time. Without an offset it is in the project's zone"),
+  caption: captionSchema.optional(),
 });
 
 const mediaBaseSchema = z
@@ -87,6 +97,7 @@ export const updateMediaSchema = z
     categoryId: idSchema.nullable(),
     visibility: visibilitySchema,
     pin: pinSchema.nullable(),
+    caption: captionSchema.nullable(),
     isPlan: z.boolean().describe('Whether a PDF opens as sheets, whatever was detected'),
     base: mediaBaseSchema,
   })
@@ -135,6 +146,8 @@ export function serializeMedia(row: MediaRow, role: Role): Media {
     roomId: row.roomId,
     categoryId: row.categoryId,
     visibility: row.visibility,
+    takenAt: getTakenAt(row),
+    caption: row.caption,
     versionNumber: row.versionNumber,
     versionNote: row.versionNote,
     revisedAt: row.revisedAt,

@@ -57,7 +57,7 @@ export function updateMedia(
     const { row, member } = loadWritableRow(write, caller.userId, 'media', mediaId);
     const { visibility = row.visibility } = input;
     authorize(member, 'manageItem', { ownerId: row.uploaderId });
-    if (input.fileName) assertAudienceNotWidened(row, input);
+    if (input.fileName || input.caption) assertAudienceNotWidened(row, input);
     if (input.visibility) authorize(member, 'setVisibility', { ownerId: row.uploaderId });
     const { roomId = row.roomId, categoryId = row.categoryId } = resolveLabelIds(
       write,
@@ -74,6 +74,7 @@ export function updateMedia(
     const fileName = input.fileName && preserveExtension(row.fileName, input.fileName);
     const file = updateMediaRow(write, row, {
       fileName,
+      caption: input.caption === '' ? null : input.caption,
       roomId,
       categoryId,
       visibility,

@@ -21,6 +21,7 @@ import { queueThumbnails } from './pdfThumbnails.js';
 import { serializeMedia, type Media, type TransferMediaInput } from './schemas.js';
 import { assertRemovable } from './service.js';
 import { assertStorageAvailable } from './storageLimit.js';
+import { getTakenAt } from './takenAt.js';
 
 interface Transfer extends TransferMediaInput {
   mode: 'copy' | 'move';
@@ -83,6 +84,8 @@ function insertCopy(write: Write, caller: Caller, row: MediaRow, fields: TargetF
   return insertRow(write, 'media', {
     ...description,
     ...fields,
+    takenAt: getTakenAt(row),
+    caption: row.caption,
     id: randomUUID(),
     uploaderId: caller.userId,
   });

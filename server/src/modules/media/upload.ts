@@ -17,6 +17,7 @@ import type { ReceivedFile } from './multipart.js';
 import { queueThumbnails } from './pdfThumbnails.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
 import { assertStorageAvailable } from './storageLimit.js';
+import { resolveTakenAt } from './takenAt.js';
 
 export function getMediaKind(mime: string): MediaRow['kind'] {
   return mime.startsWith('image/') ? 'photo' : 'document';
@@ -62,6 +63,11 @@ export async function uploadMedia(
         kind: getMediaKind(content.mime),
         ...resolveLabelIds(write, projectId, fields),
         visibility,
+        takenAt: resolveTakenAt(write, member.timeZone, [
+          fields.takenAt,
+          processedFile.captureTime,
+        ]),
+        caption: fields.caption || null,
         pin: resolvePin(write, member, fields.pin),
         isUnclaimed: isAttachment,
         isListed: !isAttachment,

@@ -1,4 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
+import { formatPhotoName } from '../../../shared/files/fileNames';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import { listKeys, readJson, writeJson } from '../../../shared/ports/keyValueStore';
 import type { CoreServices } from '../../../shared/ports/services';
@@ -10,12 +11,21 @@ export interface PhotoOriginal {
   uri: string;
   name: string;
   mime: string;
+  /** Set for a shot, and for a photo that was written before. Otherwise its EXIF data is read. */
+  takenAt?: string;
   /** True for a captured or picked file, which the app has to move or remove. */
   isTemporary: boolean;
   /** Set when the original is already retained. */
   retainedPath?: string;
   /** The edit that was last saved. */
   edit?: PhotoEdit;
+}
+
+/** Describes the temporary file that the camera has just captured. */
+export function createShot(uri: string): PhotoOriginal {
+  const now = new Date();
+  const name = `${formatPhotoName(now)}.jpg`;
+  return { uri, name, mime: 'image/jpeg', takenAt: now.toISOString(), isTemporary: true };
 }
 
 interface OriginalRecord {
@@ -52,7 +62,8 @@ export class PhotoOriginals {
   /** Returns the retained original of `photo`, or else `photo` itself. */
   async find(photo: LocalFile): Promise<PhotoOriginal> {
     const { files, storage } = this.services;
-    const description = { name: photo.name, mime: photo.mime, isTemporary: false };
+    const { name, mime, takenAt } = photo;
+    const description = { name, mime, takenAt, isTemporary: false };
     const record = await readJson<OriginalRecord>(storage, this.getKey(photo));
     const retainedUri = record && (await files.getUri(record.retainedPath));
     if (retainedUri)

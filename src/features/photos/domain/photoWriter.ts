@@ -1,3 +1,4 @@
+import { readCaptureTime } from '../../../shared/imaging/captureTime';
 import type { Size } from '../../../shared/imaging/geometry';
 import { detectImageFormat, type ImageFormat } from '../../../shared/imaging/imageHeader';
 import { logError, logRejection } from '../../../shared/logging/logError';
@@ -105,9 +106,12 @@ export class PhotoWriter {
   }
 
   private async storePhoto({ original, edit }: PhotoInput, output: OutputFile) {
+    // Importing moves an original that was not rendered, so it is read first.
+    const takenAt =
+      original.takenAt ?? (await readCaptureTime(await this.renderer.readHeader(original.uri)));
     const [file] = await this.importFiles([output]);
     if (!file) return [];
-    const photo: LocalFile = { ...file, width: output.width, height: output.height };
+    const photo: LocalFile = { ...file, width: output.width, height: output.height, takenAt };
     // Without its original a photo can still be sent and edited, so this failure is not fatal.
     if (output.uri !== original.uri)
       await this.originals

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { formatPhotoName } from '../../../shared/files/fileNames';
 import { formatCount } from '../../../shared/format/text';
 import type { PhotoRoutes } from '../../../shared/navigation/photoRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { requestConfirmation, withErrorToast } from '../../../shared/ui';
 import { cameraSettingsStore } from '../domain/cameraSettings';
-import type { PhotoOriginal } from '../domain/photoOriginals';
+import { createShot, type PhotoOriginal } from '../domain/photoOriginals';
 import { usePhotoEditor } from './usePhotoEditor';
 import { usePhotoRequest } from './usePhotoRequest';
 import { usePhotoSource } from './usePhotoSource';
@@ -65,8 +64,7 @@ export function useCameraScreen({ requestId, limit, lockedRatio }: PhotoRoutes['
 
     addShot: (uri: string) => {
       trackFile(uri);
-      const name = `${formatPhotoName(new Date())}.jpg`;
-      setShots(current => [...current, { uri, name, mime: 'image/jpeg', isTemporary: true }]);
+      setShots(current => [...current, createShot(uri)]);
       if (!isSeries || shots.length + 1 >= limit) setIsEditing(true);
     },
 

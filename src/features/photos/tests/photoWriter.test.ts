@@ -1,7 +1,8 @@
 import { createMemoryServices } from '../../../../dev/testing/memoryServices';
 import { resolveTransform } from '../../../shared/imaging/geometry';
+import { createDatedJpegHeader } from '../../../shared/imaging/tests/jpegHeader';
 import { createEdit } from '../domain/photoEdit';
-import { PhotoOriginals } from '../domain/photoOriginals';
+import { createShot, PhotoOriginals } from '../domain/photoOriginals';
 import { PhotoWriter } from '../domain/photoWriter';
 
 const SOURCE_SIZE = { width: 4000, height: 3000 };
@@ -132,4 +133,23 @@ test('an original is removed after its photo', async () => {
   await originals.removeUnused();
 
   expect([files.files.size, await storage.getAllKeys()]).toEqual([0, []]);
+});
+
+const DATED_JPEG_BYTES = createDatedJpegHeader('2025:09:14 10:30:00', '-06:00').toString('latin1');
+
+test('a library photo keeps its capture time through rendering and editing', async () => {
+  const { importPhoto, editPhoto } = setUpWriter();
+
+  const photo = await editPhoto(await importPhoto(DATED_JPEG_BYTES), squareEdit);
+
+  expect(photo.takenAt).toBe('2025-09-14T10:30:00-06:00');
+});
+
+test('a shot has the time of its capture', async () => {
+  const { writer, createOriginal } = setUpWriter();
+  const shot = createShot(createOriginal().uri);
+
+  const [photo] = await writer.writePhotos([{ original: shot, edit: squareEdit }]);
+
+  expect(Date.now() - Date.parse(photo.takenAt)).toBeLessThan(60_000);
 });

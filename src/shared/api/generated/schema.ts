@@ -4392,6 +4392,9 @@ export interface paths {
                         isAttachment?: string;
                         /** @description A Pin as JSON */
                         pin?: string;
+                        /** @description Precedes the photo's EXIF time. Without an offset it is in the project's zone */
+                        takenAt?: string;
+                        caption?: string;
                         /** Format: binary */
                         file: string;
                     };
@@ -6404,6 +6407,7 @@ export interface components {
             categoryId?: string | null;
             visibility?: components["schemas"]["Visibility"];
             pin?: components["schemas"]["Pin"] | null;
+            caption?: string | null;
             /** @description Whether a PDF opens as sheets, whatever was detected */
             isPlan?: boolean;
             base?: components["schemas"]["MediaBase"];
@@ -6871,6 +6875,12 @@ export interface components {
             roomId: string | null;
             categoryId: string | null;
             visibility: components["schemas"]["Visibility"];
+            /**
+             * Format: date-time
+             * @description When the photo was captured, or else uploaded
+             */
+            takenAt: string;
+            caption: string | null;
             versionNumber: number;
             /** @description What the version changed */
             versionNote: string | null;

@@ -16,3 +16,18 @@ export function createJpegHeader(orientation, { isLittleEndian = false } = {}) {
     Buffer.from([0xff, 0xda]),
   ]);
 }
+
+/** Returns the start of a JPEG with the EXIF tags DateTimeOriginal and OffsetTimeOriginal. */
+export function createDatedJpegHeader(time, offset) {
+  const tiff = Buffer.concat([
+    Buffer.from('4d4d002a00000008', 'hex'),
+    Buffer.from('0001' + '87690004000000010000001a' + '00000000', 'hex'),
+    Buffer.from(
+      '0002' + '900300020000001400000038' + '90110002000000070000004c' + '00000000',
+      'hex',
+    ),
+    Buffer.from(`${time}\0${offset}\0`, 'latin1'),
+  ]);
+  const segmentStart = Buffer.from('\xff\xd8\xff\xe1\x00\x5bExif\0\0', 'latin1');
+  return Buffer.concat([segmentStart, tiff, Buffer.from([0xff, 0xda])]);
+}

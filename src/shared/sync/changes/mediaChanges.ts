@@ -13,6 +13,7 @@ export interface MediaChangeBodies {
     visibility?: Visibility;
     isAttachment?: boolean;
     pin?: Schemas['Pin'];
+    caption?: string;
   };
   'media.update': Schemas['UpdateMedia'];
   'media.delete': null;
@@ -40,12 +41,15 @@ export const mediaChangeHandlers: {
     effect: 'create',
     relatedCollections: [],
     getTitle: () => 'New file',
+    listTypedTexts: body => [body.caption],
     send({ file, ...options }, { transport, projectId, rowId, headers, signal, onProgress }) {
       const optionFields = Object.fromEntries(
-        Object.entries(options).map(([name, value]) => [
-          name,
-          typeof value === 'string' ? value : JSON.stringify(value),
-        ]),
+        Object.entries({ ...options, takenAt: file.takenAt })
+          .filter(([, value]) => value !== undefined)
+          .map(([name, value]) => [
+            name,
+            typeof value === 'string' ? value : JSON.stringify(value),
+          ]),
       );
       const fields = { projectId, id: rowId, fileName: file.name, ...optionFields };
       return transport.upload({
@@ -69,7 +73,7 @@ export const mediaChangeHandlers: {
     effect: 'update',
     relatedCollections: [],
     getTitle: body => (body.fileName ? 'Renamed file' : 'Edited file'),
-    listTypedTexts: body => [body.fileName],
+    listTypedTexts: body => [body.fileName, body.caption ?? undefined],
     send: (body, context) =>
       unwrapReply(context.api.PATCH('/media/{id}', { ...createRowRequest(context), body })),
     apply: (row, { fileName, isPlan, base: _base, ...fields }) =>

@@ -14,6 +14,7 @@ interface StoredFile {
   fileName: string;
   storageKey: string;
   createdAt: string;
+  takenAt?: string | null;
 }
 
 /** Adds the files and a list of the missing ones, and returns the path of each file by its id. */
@@ -22,9 +23,10 @@ async function addFiles(archive: ArchiveWriter, records: ProjectRecords) {
   const archivePaths = new Map<string, string>();
   const missingPaths: string[] = [];
 
-  function addFile(directories: string[], { fileName, storageKey, createdAt }: StoredFile) {
+  function addFile(directories: string[], file: StoredFile) {
+    const { fileName, storageKey, takenAt, createdAt } = file;
     const archivePath = allocatePath(directories, fileName);
-    if (archive.addBlob(archivePath, storageKey, createdAt)) return archivePath;
+    if (archive.addBlob(archivePath, storageKey, takenAt ?? createdAt)) return archivePath;
     missingPaths.push(archivePath);
   }
 
