@@ -1,5 +1,7 @@
 import { getParentId, isAttachmentUpload } from '../../../src/shared/sync/operations';
 import { findBlockedIds } from '../../../src/shared/sync/sendOrder';
+import { RecordChecks } from './recordChecks';
+import { TeamTexts } from './teamTexts';
 
 const TABLES = ['posts', 'tasks', 'comments', 'media'];
 const SELECT_SHARED_IDS = TABLES.map(
@@ -16,11 +18,14 @@ export class Auditor {
   readonly appliedWrites = [];
   /** The operations that have appeared in an outbox, by id. */
   readonly operationRecords = new Map();
+  readonly teamTexts = new TeamTexts();
+  readonly recordChecks: RecordChecks;
   /** The rows that a client was allowed to read at some time. */
   private readonly sharedIds = new Set();
   private backedUpWriteCount = 0;
 
   constructor(private readonly server) {
+    this.recordChecks = new RecordChecks(server);
     this.recordSharedIds();
   }
 
@@ -57,6 +62,7 @@ export class Auditor {
   recordRestore(): void {
     for (const write of this.appliedWrites.slice(this.backedUpWriteCount))
       write.isRolledBack = true;
+    this.recordChecks.takeSnapshot();
   }
 
   /** Passes a request to the server, and checks what it changed and what it disclosed. */
@@ -70,6 +76,7 @@ export class Auditor {
       const key = request.headers['idempotency-key'];
       this.appliedWrites.push({ user, key, url: request.url, body: String(request.body) });
       this.recordSharedIds();
+      this.violations.push(...this.recordChecks.checkWrite(user));
     }
     if (!isWrite && reply.status === 200) this.inspectReply(user, request.url, reply.body);
     return reply;
@@ -99,6 +106,7 @@ export class Auditor {
     const leakedIds = [
       ...this.server.selectValues(SELECT_TEAM_IDS, { projectId }).filter(id => text.includes(id)),
       ...deletedIds.filter(id => !this.sharedIds.has(id)),
+      ...this.teamTexts.listLeakedMarkers(text),
     ];
     for (const id of leakedIds) this.report(`The client ${user.name} received ${id} from ${url}`);
   }

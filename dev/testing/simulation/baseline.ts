@@ -44,6 +44,12 @@ async function createProject(server, users, name: string) {
     const headers = { authorization: `Bearer ${author.accessToken}`, 'content-type': contentType };
     await expectSuccess(server, { method: 'POST', url: '/media', headers, body });
   }
+  const selection = {
+    title: 'Countertop',
+    assigneeId: users.priya.id,
+    options: [{ name: 'Quartz' }],
+  };
+  await post(users.dana, `${url}/tasks`, selection);
   return { id: project.id, labels };
 }
 

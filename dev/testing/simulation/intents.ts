@@ -1,6 +1,10 @@
 /** Matches the unique text that the simulated users put in each write. */
 export const MARKER_PATTERN = /marker\d+x/g;
 
+export function findMarkers(value): string[] {
+  return JSON.stringify(value).match(MARKER_PATTERN) ?? [];
+}
+
 /** What the users have saved, so that the final check can tell a loss from their own choice. */
 export class Intents {
   private markerCount = 0;

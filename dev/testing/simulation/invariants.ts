@@ -10,6 +10,12 @@ function assertUnique(values: string[], description: string): void {
   assert.deepEqual(repeated, [], `These ${description} were applied twice: ${repeated}`);
 }
 
+/** `base` repeats the texts that the author saw. */
+function omitBase(body: string): string {
+  if (!body.startsWith('{')) return body;
+  return JSON.stringify(JSON.parse(body), (key, value) => (key === 'base' ? undefined : value));
+}
+
 /** Every saved text reached the server once, or waits in an outbox for its user's decision. */
 export function assertExactlyOnce({ auditor, phones }, intents): void {
   const currentWrites = auditor.appliedWrites.filter(write => write.key && !write.isRolledBack);
@@ -18,7 +24,7 @@ export function assertExactlyOnce({ auditor, phones }, intents): void {
     'operations',
   );
   assertUnique(
-    currentWrites.flatMap(write => [...new Set(write.body.match(MARKER_PATTERN))]),
+    currentWrites.flatMap(write => [...new Set(omitBase(write.body).match(MARKER_PATTERN))]),
     'texts',
   );
   const remainingText = JSON.stringify([

@@ -9,6 +9,7 @@ import {
   assertPhoneShows,
   readServerView,
 } from './invariants';
+import { Races } from './races';
 import { UserActions } from './userActions';
 import { World } from './world';
 
@@ -20,13 +21,16 @@ const userActionWeights = {
   createComment: 3,
   uploadFile: 1,
   editText: 4,
+  editAttachments: 2,
   changeVisibility: 3,
   toggleTask: 2,
   deleteRow: 2,
   transferFile: 2,
   retryChange: 1,
+  confirmChange: 1,
   discardChange: 2,
 };
+const raceWeights = { raceEdits: 2, raceApproval: 1, raceAudience: 2 };
 const disruptionWeights = {
   changeLink: 5,
   restartApp: 2,
@@ -37,9 +41,11 @@ const disruptionWeights = {
   changeMembership: 3,
   deleteOrRestoreItem: 4,
 };
-const stepNames = Object.entries({ ...userActionWeights, ...disruptionWeights }).flatMap(
-  ([name, weight]) => Array(weight).fill(name),
-);
+const stepNames = Object.entries({
+  ...userActionWeights,
+  ...raceWeights,
+  ...disruptionWeights,
+}).flatMap(([name, weight]) => Array(weight).fill(name));
 
 interface ScheduleOptions {
   stepCount: number;
@@ -55,12 +61,13 @@ async function runSteps(world: World, intents: Intents, { stepCount, log }: Sche
     const project = projects[random.isChosen(0.93) ? 0 : 1];
     const name = random.pickItem(stepNames);
     log?.(`${scheduler.nowMs} ms: ${phone.user.name} ${name} in ${project.id}`);
-    const isUserAction = name in userActionWeights;
-    if (isUserAction) phone.sync.puller.openProject(project.id);
-    const steps = isUserAction
-      ? new UserActions(phone, project, intents)
-      : new Disruptions(phone, project);
-    await steps[name]();
+    if (name in disruptionWeights) {
+      await new Disruptions(phone, project)[name]();
+    } else {
+      phone.sync.puller.openProject(project.id);
+      const Steps = name in raceWeights ? Races : UserActions;
+      await new Steps(phone, project, intents)[name]();
+    }
   }
 }
 

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { createDecisionBase } from '../../../src/features/tasks/domain/decisions';
+import { createStatusBase } from '../../../src/shared/sync/changes/base';
 import { isCreation, isRejected } from '../../../src/shared/sync/operations';
 import { listUnsentChanges } from '../../../src/shared/sync/unsentChanges';
-import { MARKER_PATTERN } from './intents';
+import { findMarkers } from './intents';
 
 const itemTypes = { posts: 'post', tasks: 'task', comments: 'comment', media: 'media' };
 const textFields = { posts: 'text', tasks: 'title', comments: 'text', media: 'fileName' };
-
-function findMarkers(value): string[] {
-  return JSON.stringify(value).match(MARKER_PATTERN) ?? [];
-}
 
 /** What a user does on a phone. Roles are ignored, so that the server refuses some of it. */
 export class UserActions {
@@ -16,7 +14,10 @@ export class UserActions {
     private readonly phone,
     private readonly project,
     private readonly intents,
+    /** The row to act on. Without it, each action picks one. */
+    private readonly target?: { collection: string; rowId: string },
     private readonly random = phone.world.random,
+    private readonly auditor = phone.world.auditor,
   ) {}
 
   async createPost() {
@@ -26,7 +27,11 @@ export class UserActions {
     const mediaIds = uploads.map(upload => upload.rowId).concat(document?.id ?? []);
     const text = this.intents.createMarker(rowId);
     const body = { ...this.project.labels, text, mediaIds, visibility: this.pickVisibility() };
-    await this.phone.enqueue(...uploads, this.createChange('post.create', rowId, body));
+    await this.enqueueFor(
+      body.visibility,
+      ...uploads,
+      this.createChange('post.create', rowId, body),
+    );
   }
 
   async createTask() {
@@ -37,11 +42,11 @@ export class UserActions {
       visibility: this.pickVisibility(),
       ...(this.random.isChosen(0.4) && { type: 'selection', options: [option] }),
     };
-    await this.phone.enqueue(this.createChange('task.create', rowId, body));
+    await this.enqueueFor(body.visibility, this.createChange('task.create', rowId, body));
   }
 
   async createComment() {
-    const collection = this.random.pickItem(['posts', 'tasks']);
+    const collection = this.pickCollection(['posts', 'tasks']);
     const parent = await this.pickRow(collection);
     if (!parent) return;
     const rowId = randomUUID();
@@ -51,37 +56,60 @@ export class UserActions {
       parentId: parent.id,
       text: this.intents.createMarker(rowId, parent.id),
       mediaIds: uploads.map(upload => upload.rowId),
+      base: { visibility: parent.visibility },
     };
-    await this.phone.enqueue(...uploads, this.createChange('comment.create', rowId, body));
+    await this.enqueueFor(
+      parent.visibility,
+      ...uploads,
+      this.createChange('comment.create', rowId, body),
+    );
   }
 
   async uploadFile() {
     const rowId = randomUUID();
     const file = await this.phone.importFile(`${this.intents.createMarker(rowId)}.txt`);
     const body = { file, visibility: this.pickVisibility() };
-    await this.phone.enqueue(this.createChange('media.upload', rowId, body));
+    await this.enqueueFor(body.visibility, this.createChange('media.upload', rowId, body));
   }
 
   async editText() {
-    const collection = this.random.pickItem(Object.keys(itemTypes));
+    const collection = this.pickCollection(Object.keys(itemTypes));
     const row = await this.pickRow(collection);
     if (!row) return;
     if (!this.isOnServer(row.id)) this.intents.abandon(...findMarkers(row));
-    const ownerIds = [row.id, row.parentId ?? row.id];
-    const uploads = collection === 'posts' ? await this.createAttachments(row.id) : [];
+    const visibility = await this.getShownVisibility(row);
     const body = {
-      [textFields[collection]]: this.intents.createMarker(...ownerIds),
-      ...(uploads.length > 0 && { mediaIds: [...row.mediaIds, uploads[0].rowId] }),
+      [textFields[collection]]: this.intents.createMarker(row.id, row.parentId ?? row.id),
+      base: { visibility },
     };
     const update = this.createChange(`${itemTypes[collection]}.update`, row.id, body);
-    await this.phone.enqueue(...uploads, update);
+    await this.enqueueFor(visibility, update);
+  }
+
+  /** Attaches a file to a post or task, and sometimes removes one. */
+  async editAttachments() {
+    const collection = this.pickCollection(['posts', 'tasks']);
+    const row = await this.pickRow(collection);
+    if (!row) return;
+    const { mediaIds, visibility } = row;
+    const removedId = this.random.isChosen(0.3) && this.random.pickItem(mediaIds);
+    if (removedId) this.intents.abandon(removedId);
+    this.auditor.recordChecks.recordSeenFiles(this.phone.user, mediaIds);
+    const upload = await this.createAttachment(row.id);
+    const body = {
+      mediaIds: [...mediaIds.filter(id => id !== removedId), upload.rowId],
+      base: { visibility, mediaIds },
+    };
+    const update = this.createChange(`${itemTypes[collection]}.update`, row.id, body);
+    await this.enqueueFor(visibility, upload, update);
   }
 
   async changeVisibility() {
-    const collection = this.random.pickItem(['posts', 'tasks', 'media']);
+    const collection = this.pickCollection(['posts', 'tasks', 'media']);
     const row = await this.pickRow(collection);
     if (!row) return;
     const body = { visibility: row.visibility === 'team' ? 'everyone' : 'team' };
+    if (body.visibility === 'everyone') await this.recordSharing(row);
     await this.phone.enqueue(this.createChange(`${itemTypes[collection]}.update`, row.id, body));
   }
 
@@ -89,11 +117,15 @@ export class UserActions {
     const task = await this.pickRow('tasks');
     if (!task) return;
     const isDone = task.status === 'done';
-    await this.phone.enqueue(
-      task.options.length > 0 && !isDone
-        ? this.createChange('task.decide', task.id, { optionId: task.options[0].id })
-        : this.createChange('task.update', task.id, { status: isDone ? 'open' : 'done' }),
-    );
+    if (task.options.length > 0 && !isDone) {
+      const id = randomUUID();
+      this.auditor.recordChecks.recordApproval(id, task.title);
+      const body = { id, optionId: task.options[0].id, base: createDecisionBase(task, new Map()) };
+      await this.phone.enqueue(this.createChange('task.decide', task.id, body));
+    } else {
+      const body = { status: isDone ? 'open' : 'done', base: createStatusBase(task) };
+      await this.phone.enqueue(this.createChange('task.update', task.id, body));
+    }
   }
 
   async deleteRow() {
@@ -117,6 +149,21 @@ export class UserActions {
     if (operation) await this.waitFor(this.phone.sync.retryOperation(operation.id));
   }
 
+  /** Chooses "Send to everyone" on a change that was written for the team. */
+  async confirmChange() {
+    const change = listUnsentChanges(this.phone.operations).find(
+      ({ operation }) => operation.errorCode === 'audience_widened',
+    );
+    if (!change) return;
+    const {
+      id,
+      change: { body },
+    } = change.operation;
+    this.auditor.teamTexts.recordSharing(this.phone.user, false, change);
+    const base = { ...body.base, visibility: 'everyone' };
+    await this.waitFor(this.phone.sync.retryOperation(id, { base }));
+  }
+
   async discardChange() {
     const change = this.random.pickItem(listUnsentChanges(this.phone.operations));
     if (!change) return;
@@ -124,6 +171,29 @@ export class UserActions {
     this.intents.abandon(...findMarkers(operation), ...findMarkers(change.uploads));
     if (isCreation(operation)) this.intents.abandon(operation.change.rowId);
     await this.waitFor(this.phone.sync.discardOperation(operation.id));
+  }
+
+  /** Queues `changes` under the audience that the user's screen shows for them. */
+  private enqueueFor(visibility: string, ...changes) {
+    this.auditor.teamTexts.recordWrite(this.phone.user, visibility, changes);
+    return this.phone.enqueue(...changes);
+  }
+
+  /** Records that the user shows `row` to everyone, with its comments and their files. */
+  private async recordSharing(row) {
+    const listRows = collection => this.phone.listRows(this.project.id, collection);
+    const comments = (await listRows('comments')).filter(({ parentId }) => parentId === row.id);
+    const mediaIds = [row, ...comments].flatMap(item => item.mediaIds ?? []);
+    const files = (await listRows('media')).filter(({ id }) => mediaIds.includes(id));
+    const isPro = this.auditor.getRole(this.phone.user, this.project.id) === 'pro';
+    this.auditor.teamTexts.recordSharing(this.phone.user, isPro, [row, comments, files]);
+  }
+
+  /** A comment has the audience of its post or task. */
+  private async getShownVisibility(row) {
+    if (row.visibility) return row.visibility;
+    const parents = await this.phone.listRows(this.project.id, `${row.parentType}s`);
+    return parents.find(({ id }) => id === row.parentId)?.visibility;
   }
 
   private waitFor(promise) {
@@ -135,11 +205,18 @@ export class UserActions {
   }
 
   private async createAttachments(...ownerIds: string[]) {
-    if (!this.random.isChosen(0.3)) return [];
+    return this.random.isChosen(0.3) ? [await this.createAttachment(...ownerIds)] : [];
+  }
+
+  private async createAttachment(...ownerIds: string[]) {
     const rowId = randomUUID();
     const name = `${this.intents.createMarker(rowId, ...ownerIds)}.txt`;
     const body = { file: await this.phone.importFile(name), isAttachment: true };
-    return [this.createChange('media.upload', rowId, body)];
+    return this.createChange('media.upload', rowId, body);
+  }
+
+  private pickCollection(collections: string[]): string {
+    return this.target?.collection ?? this.random.pickItem(collections);
   }
 
   private pickVisibility() {
@@ -149,6 +226,7 @@ export class UserActions {
   /** Prefers the newest row, so that changes pile up on rows that are still unsent. */
   private async pickRow(collection: string) {
     const rows = await this.phone.listRows(this.project.id, collection);
+    if (this.target) return rows.find(({ id }) => id === this.target.rowId);
     return this.random.isChosen(0.5) ? rows[0] : this.random.pickItem(rows);
   }
 
