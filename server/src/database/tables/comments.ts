@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './auth.js';
 import {
   createAttachmentColumns,
@@ -21,6 +21,8 @@ export const comments = sqliteTable(
     mentionedUserIds: createStringListColumn(),
     performedAt: createPerformedAtColumn(),
     editedAt: text(),
+    /** True for a client's comment until the team answers or dismisses it. */
+    needsReply: integer({ mode: 'boolean' }).notNull().default(false),
   },
   table => [
     index('comments_by_project').on(table.projectId),
@@ -33,6 +35,7 @@ export const comments = sqliteTable(
       table.visibility,
       table.authorId,
     ),
+    index('comments_needing_reply').on(table.projectId, table.needsReply),
     index('comments_by_parent').on(table.parentId),
   ],
 );

@@ -15,6 +15,10 @@ export const projects = sqliteTable('projects', {
   workingDays: text({ mode: 'json' }).$type<number[]>().notNull().default([1, 2, 3, 4, 5]),
   daysOff: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   archived: integer({ mode: 'boolean' }).notNull().default(false),
+  /** The photo that a Pro chose as the cover. */
+  coverMediaId: text(),
+  /** The date of the latest reminder to write a weekly update. */
+  updateReminderDate: text(),
   lastTaskNumber: integer().notNull().default(0),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),

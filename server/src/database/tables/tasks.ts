@@ -97,6 +97,10 @@ export const tasks = sqliteTable(
     tags: createStringListColumn(),
     roomId: text(),
     pin: createPinColumn(),
+    /** The post that the task was made from. */
+    sourcePostId: text(),
+    /** Whether that post is team-only, so that a client's copy omits its id. */
+    isSourceTeamOnly: integer({ mode: 'boolean' }).notNull().default(false),
     options: text({ mode: 'json' }).$type<SelectionOption[]>().notNull(),
     decisions: text({ mode: 'json' }).$type<Decision[]>().notNull(),
     reopenings: text({ mode: 'json' }).$type<Reopening[]>().notNull().default([]),
@@ -126,6 +130,7 @@ export const tasks = sqliteTable(
       table.visibility,
       table.dueDate,
     ),
+    index('tasks_by_source_post').on(table.sourcePostId).where(isNotNull(table.sourcePostId)),
     index('tasks_by_assignee').on(table.assigneeId, table.projectId),
     index('tasks_by_reminder_check')
       .on(table.reminderCheckAt)
