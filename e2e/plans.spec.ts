@@ -1,4 +1,5 @@
 import {
+  chooseOption,
   fillField,
   findButton,
   findHeading,
@@ -90,6 +91,8 @@ test('the visible part of a sheet is marked up and posted', async ({ site }) => 
   await pressButton(page, 'Mark up');
   await pressRow(page, 'For a new post');
   await pressButton(page, 'Use photo');
+  await chooseOption(page, 'Kitchen');
+  await chooseOption(page, 'Plans');
   await pressButton(page, 'Post');
 
   await expect(findHeading(page, 'A-101 · Floor plan')).toBeVisible();

@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Image } from 'react-native';
 import { ApiUser } from '../../../dev/testing/apiUser';
 import { createMemoryServices } from '../../../dev/testing/memoryServices';
@@ -11,7 +12,23 @@ import { keychainSecretStore } from '../../shared/infrastructure/secretStore';
 import { SessionManager } from '../../shared/session/sessionManager';
 import { TabsScreen } from '../TabsScreen';
 
-let user, project, post, task, photo, textFile;
+/** One blank page of 11 × 17 inches. */
+const PLAN_PDF = `%PDF-1.4
+1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
+2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
+3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 1224 792]>> endobj
+trailer <</Root 1 0 R>>`;
+
+let user, project, post, task, photo, textFile, sheetAddress;
+
+async function addPlan() {
+  const plan = await user.uploadFile(project, { name: 'Plan.pdf', buffer: Buffer.from(PLAN_PDF) });
+  for (;;) {
+    const { status, items } = await user.request('GET', `/media/${plan.id}/sheets`);
+    if (status !== 'pending') return { mediaId: plan.id, sheetId: items[0].id };
+    await sleep(200);
+  }
+}
 
 /** Leaves the session and the cache of an earlier, online run in the phone's storage. */
 async function storeSession(serverUrl: string): Promise<void> {
@@ -27,6 +44,7 @@ async function storeSession(serverUrl: string): Promise<void> {
     name: 'Notes.txt',
     buffer: Buffer.from('Measurements'),
   });
+  sheetAddress = await addPlan();
   const manager = new SessionManager({
     ...createMemoryServices(serverUrl),
     storage: createAsyncStorage('kingpost'),
@@ -117,6 +135,10 @@ test.each([
   ['Gallery', 'Photo', () => ({ mediaIds: [photo.id], initialIndex: 0 })],
   ['TaskEditor', 'Edit task', () => ({ taskId: task.id })],
   ['DocumentViewer', 'Wall.png', () => ({ mediaId: photo.id })],
+  ['DocumentViewer', 'Page 1', () => ({ mediaId: sheetAddress.mediaId })],
+  ['Sheet', 'Add a pin', () => sheetAddress],
+  ['SheetComparison', 'Compare Page 1', () => sheetAddress],
+  ['PinPicker', 'Pin here', () => ({ requestId: '1', pin: null })],
   ['VersionHistory', 'Version history', () => ({ mediaId: textFile.id })],
   ['RecentlyDeleted', 'Recently deleted', () => ({})],
   ['Search', 'Find anything on this job', () => ({})],

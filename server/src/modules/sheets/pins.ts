@@ -24,9 +24,16 @@ export function findPinnedSheet(context: Context, projectId: string, pin: Pin) {
 }
 
 /**
- * Returns the value to store for a request's `pin`, or undefined to keep `storedPin`. A write can
- * arrive late, so a sheet of an earlier version or of a deleted plan is accepted.
+ * Returns the value to store for a pin, or undefined unless `member` can read its sheet's plan. A
+ * write can arrive late, so a sheet of an earlier version or of a deleted plan is accepted.
  */
+export function createStoredPin(context: Context, member: Member, pin: Pin): StoredPin | undefined {
+  const { plan, sheet } = findPinnedSheet(context, member.projectId, pin) ?? {};
+  if (!plan || !sheet || !canRead(member.role, plan.visibility)) return undefined;
+  return { ...pin, sheetId: sheet.id, isTeamOnly: plan.visibility === 'team' };
+}
+
+/** Returns the value to store for a request's `pin`, or undefined to keep `storedPin`. */
 export function resolvePin(
   context: Context,
   member: Member,
@@ -35,15 +42,15 @@ export function resolvePin(
 ): StoredPin | null | undefined {
   if (pin === undefined) return undefined;
   if (pin === null) return serializePin(storedPin, member.role) ? null : undefined;
-  const { plan, sheet } = findPinnedSheet(context, member.projectId, pin) ?? {};
-  if (!plan || !sheet || !canRead(member.role, plan.visibility)) {
+  const newPin = createStoredPin(context, member, pin);
+  if (!newPin) {
     throw createValidationError(
       'pin',
       `pin.sheetId "${pin.sheetId}" is not a sheet of a readable plan "${pin.mediaId}" in this project`,
       'The plan that this is pinned on is no longer available. Remove the pin to save it.',
     );
   }
-  return { ...pin, sheetId: sheet.id, isTeamOnly: plan.visibility === 'team' };
+  return newPin;
 }
 
 /** Applies `getChanges` to each pin that the project's tasks and photos have on a plan. */

@@ -7,6 +7,7 @@ import type { Sheet } from '../../../shared/api/types';
 import { formatSheetName } from '../../../shared/sheets/sheetNames';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Card, ListRow, Pill, Text } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui/Notice';
 import { FileStatusText, useFileStatus, useKeptState } from '../../documents';
 import { TeamOnlyBadge } from '../../projects';
 import { formatVersionLine } from '../domain/planRows';
@@ -46,6 +47,9 @@ export function PlanSummary({ plan, lastSheet, onSetKept, onOpenSheet }: PlanSum
         </Pressable>
       </View>
       {plan.versionNote && <Text variant="secondary">{`“${plan.versionNote}”`}</Text>}
+      {plan.sheetSet?.status === 'pending' && (
+<Notice icon={History} tone="warning" message={`These sheets are out of date. Version ${plan.versionNumber} is being prepared.`} />
+)}
       {status && <FileStatusText status={status} />}
       {lastSheet && (
         <Card>

@@ -1,4 +1,4 @@
-import type { Media, Schemas, Sheet } from '../../../shared/api/types';
+import type { Media, Schemas, Sheet, SheetSet } from '../../../shared/api/types';
 import { formatDay } from '../../../shared/format/dates';
 
 export interface PlanSheet {
@@ -31,4 +31,14 @@ export function createSheetRows(plan: Media, sheets: Sheet[], columnCount: numbe
 /** Formats "Version 3 · Jan 7". */
 export function formatVersionLine({ versionNumber, revisedAt, createdAt }: Media): string {
   return `Version ${versionNumber} · ${formatDay(new Date(revisedAt ?? createdAt))}`;
+}
+
+/** Until a new version's sheets are ready, the grid keeps those of the previous version. */
+export function selectGridSheets({ sheetSet }: Media): Pick<SheetSet, 'items' | 'earlierItems'> {
+  if (sheetSet?.status !== 'pending') return sheetSet ?? { items: [], earlierItems: [] };
+  const previousVersionNumber = sheetSet.earlierItems[0]?.versionNumber;
+  return {
+    items: sheetSet.earlierItems.filter(sheet => sheet.versionNumber === previousVersionNumber),
+    earlierItems: sheetSet.earlierItems.filter(sheet => sheet.versionNumber !== previousVersionNumber),
+  };
 }

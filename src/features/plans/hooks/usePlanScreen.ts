@@ -7,7 +7,7 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import { useFileActions } from '../../documents';
 import type { ProjectView } from '../../projects';
 import { countOpenItems } from '../domain/pinnedItems';
-import { createHeadingRow, createSheetRows, type PlanRow } from '../domain/planRows';
+import { createHeadingRow, createSheetRows, selectGridSheets, type PlanRow } from '../domain/planRows';
 import { useColumnCount } from './useColumnCount';
 import { useLastSheets } from './useLastSheets';
 import { usePinnedItems } from './usePinnedItems';
@@ -15,7 +15,7 @@ import { usePinnedItems } from './usePinnedItems';
 export function usePlanScreen(project: ProjectView, plan: MediaRow) {
   const navigation = useAppNavigation();
   const target = { projectId: project.id, mediaId: plan.id };
-  const { items = [], earlierItems = [] } = plan.sheetSet ?? {};
+  const { items, earlierItems } = selectGridSheets(plan);
   const columnCount = useColumnCount();
   const itemsBySheetId = usePinnedItems(project.id, plan.id);
   const lastAddress = useLastSheets(project.id)?.find(({ mediaId }) => mediaId === plan.id);
@@ -31,7 +31,7 @@ export function usePlanScreen(project: ProjectView, plan: MediaRow) {
       key: `match/${match.pageNumber}`,
       type: 'match',
       match,
-      sheet: items[match.pageNumber - 1],
+      sheet: plan.sheetSet?.items[match.pageNumber - 1],
     }));
     return [
       ...createSheetRows(plan, items.filter(isMatch), columnCount),
@@ -43,6 +43,7 @@ export function usePlanScreen(project: ProjectView, plan: MediaRow) {
   }
 
   return {
+    hasSheets: items.length > 0,
     rows: listRows(),
     columnCount,
     query,

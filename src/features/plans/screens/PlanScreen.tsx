@@ -76,7 +76,7 @@ function Plan({ project, plan }: { project: ProjectView; plan: MediaRow }) {
           </>
         }
       />
-      {plan.sheetSet?.status === 'ready' ? (
+      {screen.hasSheets ? (
         <>
           <FindField
             label="Find a sheet or a word"

@@ -29,6 +29,13 @@ test('a photo is pinned by its upload', async () => {
   expect((await uploadPhoto({ pin: JSON.stringify(pin) })).pin).toEqual(pin);
 });
 
+test('a photo whose plan has left the project is stored without its pin', async () => {
+  const { pro, plan, pin, uploadPhoto } = await setUpPlan();
+  const { project } = await createTestProject(pro);
+  await pro.post(`/media/${plan.id}/move`, { targetProjectId: project.id }).expect(200);
+  expect((await uploadPhoto({ pin: JSON.stringify(pin) })).pin).toBeNull();
+});
+
 test('a photo that moves to another project loses its pin', async () => {
   const { pro, pin, uploadPhoto } = await setUpPlan();
   const photo = await uploadPhoto({ pin: JSON.stringify(pin) });
