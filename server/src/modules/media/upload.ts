@@ -8,7 +8,7 @@ import { processFile } from '../images/processing.js';
 import { resolveLabelIds } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
-import { resolvePin } from '../sheets/pins.js';
+import { createStoredPin } from '../sheets/pins.js';
 import { insertRow } from '../sync/rows.js';
 import { BlobBatch } from './blobs.js';
 import { createStoredName } from './fileNames.js';
@@ -68,7 +68,8 @@ export async function uploadMedia(
           processedFile.captureTime,
         ]),
         caption: fields.caption || null,
-        pin: resolvePin(write, member, fields.pin),
+        // A late photo must not be lost because its plan is gone.
+        pin: fields.pin && createStoredPin(write, member, fields.pin),
         isUnclaimed: isAttachment,
         isListed: !isAttachment,
       });

@@ -48,8 +48,12 @@ export function PlanSummary({ plan, lastSheet, onSetKept, onOpenSheet }: PlanSum
       </View>
       {plan.versionNote && <Text variant="secondary">{`“${plan.versionNote}”`}</Text>}
       {plan.sheetSet?.status === 'pending' && (
-<Notice icon={History} tone="warning" message={`These sheets are out of date. Version ${plan.versionNumber} is being prepared.`} />
-)}
+        <Notice
+          icon={History}
+          tone="warning"
+          message={`These sheets are out of date. Version ${plan.versionNumber} is being prepared.`}
+        />
+      )}
       {status && <FileStatusText status={status} />}
       {lastSheet && (
         <Card>

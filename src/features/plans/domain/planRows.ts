@@ -39,6 +39,8 @@ export function selectGridSheets({ sheetSet }: Media): Pick<SheetSet, 'items' | 
   const previousVersionNumber = sheetSet.earlierItems[0]?.versionNumber;
   return {
     items: sheetSet.earlierItems.filter(sheet => sheet.versionNumber === previousVersionNumber),
-    earlierItems: sheetSet.earlierItems.filter(sheet => sheet.versionNumber !== previousVersionNumber),
+    earlierItems: sheetSet.earlierItems.filter(
+      sheet => sheet.versionNumber !== previousVersionNumber,
+    ),
   };
 }

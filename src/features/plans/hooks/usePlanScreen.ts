@@ -7,7 +7,12 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import { useFileActions } from '../../documents';
 import type { ProjectView } from '../../projects';
 import { countOpenItems } from '../domain/pinnedItems';
-import { createHeadingRow, createSheetRows, selectGridSheets, type PlanRow } from '../domain/planRows';
+import {
+  createHeadingRow,
+  createSheetRows,
+  selectGridSheets,
+  type PlanRow,
+} from '../domain/planRows';
 import { useColumnCount } from './useColumnCount';
 import { useLastSheets } from './useLastSheets';
 import { usePinnedItems } from './usePinnedItems';

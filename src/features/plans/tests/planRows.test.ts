@@ -13,5 +13,7 @@ test('the previous sheets stay in the grid while a new version is prepared', () 
 });
 
 test('a version that failed has no sheets in the grid', () => {
-  expect(selectGridSheets({ sheetSet: { status: 'failed', items: [], earlierItems } }).items).toEqual([]);
+  expect(
+    selectGridSheets({ sheetSet: { status: 'failed', items: [], earlierItems } }).items,
+  ).toEqual([]);
 });

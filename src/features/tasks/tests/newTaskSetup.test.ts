@@ -8,7 +8,7 @@ jest.mock('../../attachments', () => ({
 const project = {
   id: 'project',
   role: 'pro',
-  members: [],
+  assignees: [],
   rooms: [{ id: 'bath' }],
   can: () => true,
 };
