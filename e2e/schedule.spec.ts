@@ -96,7 +96,7 @@ test("a move skips the project's day off and uses its working Saturday", async (
   openPhone,
 }) => {
   const { page } = await openPlannedProject(createUser, openPhone);
-  await pressButton(page, 'Project settings');
+  await pressButton(page, 'Settings');
   await pressButton(page, /^Working days/);
   await findCheckbox(page, 'Saturday').click();
   await pressButton(page, /^Add a day off/);

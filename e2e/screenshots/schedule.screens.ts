@@ -57,7 +57,7 @@ test('working days and start date', async ({ openPhone }) => {
   await pickDueValue(page, 'Due date', '2035-03-13');
   await captureScreen(page, 'task-start-date-error');
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Project settings');
+  await pressButton(page, 'Settings');
   await pressButton(page, /^Working days/);
   await pressButton(page, /^Add a day off/);
   await pressButton(page.getByRole('dialog'), 'Done');
