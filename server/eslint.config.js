@@ -18,6 +18,8 @@ const moduleOrder = [
   // Subjects that features share
   'labels',
   'notifications',
+  'activities',
+  'calendars',
   'images',
   'sheets',
   'media',

@@ -1,3 +1,4 @@
+import { activitySchema, serializeActivity } from './modules/activities/schemas.js';
 import { commentSchema, serializeComment } from './modules/comments/schemas.js';
 import { mediaSchema, serializeMedia } from './modules/media/schemas.js';
 import { removeNotificationsOfItem } from './modules/notifications/removal.js';
@@ -44,5 +45,14 @@ export const collectionDefinitions: CollectionDefinitions = {
     onAudienceLoss: removeNotificationsOfItem,
     getTrashEntry: getFileEntry,
     purgeRows: purgeFiles,
+  },
+  activities: {
+    resourceName: 'activity',
+    itemSchema: activitySchema,
+    serializeRow: serializeActivity,
+    getUnclaimedOwnerId: null,
+    onAudienceLoss: null,
+    getTrashEntry: null,
+    purgeRows: null,
   },
 };

@@ -3,6 +3,7 @@ import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/account/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { batchRoutes } from './modules/batches/routes.js';
+import { calendarRoutes } from './modules/calendars/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { contactRoutes } from './modules/contacts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -47,5 +48,6 @@ export const routes: Route[] = [
   ...deletedProjectRoutes,
   ...notificationRoutes,
   ...reminderRoutes,
+  ...calendarRoutes,
   ...reportRoutes,
 ];

@@ -3,6 +3,7 @@ import { getTimestamp, type Context } from '../context.js';
 import type { Caller } from '../http/route.js';
 import type { RowChange } from '../realtime/realtime.js';
 import { idempotencyKeys } from './tables/idempotency.js';
+import type { NotificationRow } from './tables/notifications.js';
 
 /** The state of one transaction. */
 export interface Write extends Context {
@@ -12,8 +13,8 @@ export interface Write extends Context {
   /** The revision that this write appended, by project id. */
   projectVersions: Map<string, number>;
   rowChanges: RowChange[];
-  /** Users that this write has notified; one action notifies a person at most once. */
-  notifiedUserIds: Set<string>;
+  /** This write's notifications by user id; one action notifies a person at most once. */
+  sentNotifications: Map<string, Pick<NotificationRow, 'id' | 'kind'>>;
   afterCommit(callback: () => void): void;
 }
 
@@ -52,7 +53,7 @@ export function runWrite<Result>(
     now: getTimestamp(context),
     projectVersions: new Map(),
     rowChanges: [],
-    notifiedUserIds: new Set(),
+    sentNotifications: new Map(),
     afterCommit: callback => callbacks.push(callback),
   };
   const transaction = context.database.$client.transaction(() => {

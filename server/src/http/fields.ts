@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { limits } from '../limits.js';
 import { roles, visibilities } from '../policy.js';
@@ -8,6 +9,11 @@ export const idParams = z.object({ id: z.string() });
 export const timestampSchema = z.iso.datetime();
 export const roleSchema = z.enum(roles).meta({ id: 'Role' });
 export const visibilitySchema = z.enum(visibilities).meta({ id: 'Visibility' });
+
+export const zoneNameSchema = z
+  .string()
+  .max(64)
+  .refine(zone => IANAZone.isValidZone(zone), 'Choose a time zone from the list.');
 
 export function countCodePoints(text: string): number {
   return [...text].length;

@@ -1,10 +1,11 @@
+import { activities } from './activities.js';
 import { comments } from './comments.js';
 import { media } from './media.js';
 import { posts } from './posts.js';
 import { tasks } from './tasks.js';
 
 /** The tables that phones synchronize. Each needs a definition in `src/collections.ts`. */
-export const collectionTables = { posts, tasks, comments, media };
+export const collectionTables = { posts, tasks, comments, media, activities };
 
 export type Collection = keyof typeof collectionTables;
 export type CollectionTable = (typeof collectionTables)[Collection];

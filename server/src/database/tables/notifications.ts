@@ -2,10 +2,12 @@ import { isNotNull } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { sessions, users } from './auth.js';
 import { projects } from './projects.js';
+import { tasks, type TaskDates } from './tasks.js';
 
 export const notificationKinds = [
   'mention',
   'assigned',
+  'rescheduled',
   'starts_soon',
   'due_soon',
   'overdue',
@@ -15,6 +17,7 @@ export const notificationKinds = [
   'confirmed',
   'declined',
   'completed',
+  'overwritten',
   'document_version',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
@@ -57,6 +60,41 @@ export const notifications = sqliteTable(
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;
+
+/** The kinds for which one action on many tasks gives one notification. */
+export const groupedKinds = ['assigned', 'rescheduled', 'completed'] as const;
+export type GroupedKind = (typeof groupedKinds)[number];
+
+/** The tasks of a notification of a grouped kind, including its `refId`. 1.0.0 wrote none. */
+export const notificationTasks = sqliteTable(
+  'notification_tasks',
+  {
+    notificationId: text()
+      .notNull()
+      .references(() => notifications.id, { onDelete: 'cascade' }),
+    taskId: text()
+      .notNull()
+      .references(() => tasks.id, { onDelete: 'cascade' }),
+    kind: text({ enum: groupedKinds }).notNull(),
+    /** Null unless `kind` is `rescheduled`. */
+    oldDates: text({ mode: 'json' }).$type<TaskDates>(),
+    newDates: text({ mode: 'json' }).$type<TaskDates>().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.notificationId, table.taskId] }),
+    index('notification_tasks_by_task').on(table.taskId),
+  ],
+);
+
+/** The daily period, as local `HH:mm` times, in which a user gets no push and no e-mail. */
+export const quietHours = sqliteTable('quiet_hours', {
+  userId: text()
+    .primaryKey()
+    .references(() => users.id),
+  startTime: text().notNull(),
+  endTime: text().notNull(),
+  timeZone: text().notNull(),
+});
 
 /** The kinds for which a user has turned off push and e-mail. */
 export const mutedKinds = sqliteTable(

@@ -2,7 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { UserRow } from '../../database/tables/auth.js';
 import { invites } from '../../database/tables/invites.js';
-import { mutedKinds } from '../../database/tables/notifications.js';
+import { mutedKinds, quietHours } from '../../database/tables/notifications.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
@@ -64,7 +64,9 @@ export function eraseAccount(write: Write, userId: string): void {
   for (const member of members) setMemberRole(write, member, null);
   recordDeletedAccountSessions(write, userId);
   revokeCredentials(write, userId);
-  write.database.delete(mutedKinds).where(eq(mutedKinds.userId, userId)).run();
+  for (const table of [mutedKinds, quietHours]) {
+    write.database.delete(table).where(eq(table.userId, userId)).run();
+  }
   deleteRowsAddressedTo(write, getUser(write, userId));
   updateUser(write, userId, {
     name: DELETED_USER_NAME,

@@ -6,6 +6,7 @@ import {
   passwordResets,
   sessions,
 } from '../../database/tables/auth.js';
+import { calendarLinks } from '../../database/tables/calendarLinks.js';
 import type { Write } from '../../database/write.js';
 import { cancelMail } from '../../mail/queue.js';
 import { endSessions } from './sessions.js';
@@ -20,13 +21,13 @@ export function revokeMailedLinks(
   for (const { tokenHash } of links) cancelMail(write, tokenHash);
 }
 
-/** Revokes the user's sessions, passkeys and mailed links: every credential except the password. */
+/** Revokes the user's sessions, passkeys and links: every credential except the password. */
 export function revokeCredentials(write: Write, userId: string): void {
   endSessions(write, eq(sessions.userId, userId));
   for (const table of [passwordResets, emailConfirmations]) {
     revokeMailedLinks(write, table, eq(table.userId, userId));
   }
-  for (const table of [passkeys, passkeyChallenges]) {
+  for (const table of [passkeys, passkeyChallenges, calendarLinks]) {
     write.database.delete(table).where(eq(table.userId, userId)).run();
   }
 }

@@ -55,7 +55,7 @@ export function applyTaskBatch(write: Write, member: Member, batch: TaskBatch): 
   for (const { id, ...update } of updates) {
     const row = findBatchTask(write, member, id);
     if (!row?.isListed || isMoveObsolete(row, update)) continue;
-    rowsById.set(id, applyTaskUpdate(write, member, row, { performedAt, ...update }));
+    rowsById.set(id, applyTaskUpdate(write, member, row, { performedAt, ...update }, batch.reason));
   }
   for (const id of deletions) {
     const row = findBatchTask(write, member, id);

@@ -21,7 +21,7 @@ import {
   type Job,
 } from './access.js';
 import { getBuilder, getFirstName } from './builder.js';
-import { formatDates, formatShortDates } from './dateText.js';
+import { formatDates, formatShortDates } from '../notifications/dateText.js';
 import { getCardUrl } from './pages/jobPage.js';
 
 const MAX_LISTED_COUNT = 20;

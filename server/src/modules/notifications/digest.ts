@@ -1,50 +1,18 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import pLimit from 'p-limit';
 import { getTimestamp, HOUR_MS, type Context } from '../../context.js';
 import { notifications } from '../../database/tables/notifications.js';
 import { mapInSlices } from '../../jobs/timeSlices.js';
 import { deliverMail, MAIL_CONCURRENCY, RETRY_PERIOD_MS } from '../../mail/delivery.js';
-import type { MailMessage } from '../../mail/transport.js';
-import { renderHtml, renderText } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
-import { findMember } from '../members/access.js';
-import { getItemUrl } from './links.js';
+import { composeDigest } from './digestMessage.js';
 import { EMAIL_DELAY_MS } from './notify.js';
+import { findQuietHoursEnd } from './quietHours.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
-import type { Notification } from './schemas.js';
 
-const MAX_LISTED_COUNT = 20;
 /** Bounds the number of SQL parameters. Further notifications go out in the next e-mail. */
 const MAX_BATCH_SIZE = 5000;
-
-function createDigestLink(context: Context, notification: Notification) {
-  const { projectId, projectName, userId, text, createdAt } = notification;
-  // The user can be removed from the project while the digest is composed.
-  const timeZone = findMember(context, projectId, userId)?.timeZone;
-  const sentAt = DateTime.fromISO(createdAt, { zone: timeZone, locale: 'en-US' });
-  return {
-    label: text,
-    detail: `${projectName} · ${sentAt.toFormat("MMM d 'at' h:mm a")}`,
-    url: getItemUrl(context.config, notification),
-  };
-}
-
-function composeDigest(context: Context, to: string, items: Notification[]): MailMessage {
-  const heading = items.length === 1 ? 'You have an update' : `You have ${items.length} updates`;
-  const content = {
-    heading,
-    paragraphs:
-      items.length > MAX_LISTED_COUNT
-        ? [`These are the latest ${MAX_LISTED_COUNT}. The rest are in your Inbox.`]
-        : [],
-    links: items.slice(0, MAX_LISTED_COUNT).map(item => createDigestLink(context, item)),
-    footnote: 'Choose which e-mails you get in Kingpost, under Account.',
-  };
-  const subject = items.length === 1 ? items[0]!.text : `${heading} in Kingpost`;
-  return { to, subject, text: renderText(content), html: renderHtml(content) };
-}
 
 function setEmailCheck({ database }: Context, ids: string[], emailCheckAt: string | null): void {
   database.update(notifications).set({ emailCheckAt }).where(inArray(notifications.id, ids)).run();
@@ -73,6 +41,8 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
   const oldestRow = rows.at(-1)?.row;
   if (!oldestRow) return;
   const ids = rows.map(({ row }) => row.id);
+  const quietHoursEnd = findQuietHoursEnd(context, userId);
+  if (quietHoursEnd) return setEmailCheck(context, ids, quietHoursEnd);
   // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
   const oldestAgeMs = context.clock.now() - Date.parse(oldestRow.createdAt);
   setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));

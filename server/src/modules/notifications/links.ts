@@ -19,7 +19,10 @@ function getItemPath({ projectId, collection, id }: ItemLink): string {
 }
 
 /** Returns the address of the page that opens a notification's item in the app. */
-export function getItemUrl(config: Config, { projectId, refType, refId }: Notification): string {
+export function getItemUrl(
+  config: Config,
+  { projectId, refType, refId }: Pick<Notification, 'projectId' | 'refType' | 'refId'>,
+): string {
   const itemPath = getItemPath({ projectId, collection: linkSegments[refType], id: refId });
   return `${config.publicUrl}/open/${itemPath}`;
 }

@@ -4,13 +4,15 @@ import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { notifications, type NotificationRow } from '../../database/tables/notifications.js';
 import { projects } from '../../database/tables/projects.js';
-import { canRead } from '../../policy.js';
+import { canRead, getAudience } from '../../policy.js';
 import { findMember, type Member } from '../members/access.js';
 import { findContact } from '../members/contacts.js';
 import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
 import { getRecipientId, listSentKinds } from './reminderMarkers.js';
 import type { Notification, Preferences } from './schemas.js';
+import { getTaskDates } from './taskDates.js';
+import { isEntryObsolete, isGroupedKind, listTaskEntries, type TaskEntry } from './taskEntries.js';
 import { formatNotification, type Item, type Subject } from './wording.js';
 
 const itemCollections = { post: 'posts', task: 'tasks', media: 'media' } as const;
@@ -69,6 +71,11 @@ function createDatedWording(row: NotificationRow, subject: Subject): Notificatio
   return { startsAt: nextDay.toJSDate().toISOString(), ...wording };
 }
 
+function serializeTaskEntry({ task, oldDates, newDates }: TaskEntry) {
+  const dates = oldDates ? newDates : getTaskDates(task);
+  return { id: task.id, title: task.title, dates, oldDates };
+}
+
 function serializeIfReadable(
   context: Context,
   { row, projectName, actorName }: JoinedRow,
@@ -81,11 +88,16 @@ function serializeIfReadable(
   if (!member || item?.row.projectId !== projectId) return undefined;
   if (!(comment ?? item.row).isListed || !canRead(member.role, item.row.visibility))
     return undefined;
+  const entries = isGroupedKind(kind) ? listTaskEntries(context, id, getAudience(member.role)) : [];
   const subject: Subject = {
     item,
+    entries,
     comment,
     actorName,
-    isObsolete: isObsolete(context, row, item, member),
+    isObsolete:
+      entries.length > 0
+        ? entries.every(entry => isEntryObsolete(entry, userId))
+        : isObsolete(context, row, item, member),
     now: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }),
     isDated: false,
   };
@@ -99,6 +111,7 @@ function serializeIfReadable(
     refId,
     ...createWording(row, subject),
     datedWording: createDatedWording(row, subject),
+    tasks: entries.length > 0 ? entries.map(serializeTaskEntry) : undefined,
     read,
     shouldAlert: !read && preferences[kind] && !subject.isObsolete,
     createdAt,

@@ -1,10 +1,20 @@
 import { and, eq, exists, inArray, not, or, type SQL } from 'drizzle-orm';
 import { collectionTables, type CollectionTable } from '../../database/tables/collections.js';
 import { memberships } from '../../database/tables/members.js';
-import { notifications } from '../../database/tables/notifications.js';
+import {
+  groupedKinds,
+  notifications,
+  notificationTasks,
+} from '../../database/tables/notifications.js';
 import type { ReminderKind } from '../../database/tables/reminders.js';
 import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, roles, type Audience, type Role } from '../../policy.js';
+import { findMember } from '../members/access.js';
+import { listTaskEntries } from './taskEntries.js';
+
+function announceChange(write: Write, userId: string): void {
+  write.afterCommit(() => write.realtime.emitToUser(userId, 'notification:changed', {}));
+}
 
 function deleteNotifications(write: Write, condition: SQL | undefined): void {
   const deletedRows = write.database
@@ -12,9 +22,28 @@ function deleteNotifications(write: Write, condition: SQL | undefined): void {
     .where(condition)
     .returning({ userId: notifications.userId })
     .all();
-  for (const userId of new Set(deletedRows.map(row => row.userId))) {
-    write.afterCommit(() => write.realtime.emitToUser(userId, 'notification:changed', {}));
+  for (const userId of new Set(deletedRows.map(row => row.userId))) announceChange(write, userId);
+}
+
+/** Like `deleteNotifications`, but one with another readable task opens that task. */
+function withdrawNotifications(write: Write, condition: SQL | undefined): void {
+  const isGrouped = and(condition, inArray(notifications.kind, groupedKinds));
+  for (const { id, userId, projectId } of write.database
+    .select()
+    .from(notifications)
+    .where(isGrouped)
+    .all()) {
+    const member = findMember(write, projectId, userId);
+    const taskId = member && listTaskEntries(write, id, getAudience(member.role))[0]?.task.id;
+    if (!taskId) continue;
+    write.database
+      .update(notifications)
+      .set({ refId: taskId, sourceId: taskId })
+      .where(eq(notifications.id, id))
+      .run();
+    announceChange(write, userId);
   }
+  deleteNotifications(write, condition);
 }
 
 /** Removes the `mention` notifications that the post or comment `sourceId` gave `userIds`. */
@@ -36,14 +65,23 @@ export function removeMentionNotifications(
 
 /** Removes the unread `completed` notifications of a task that is open again. */
 export function removeCompletedNotifications(write: Write, taskId: string): void {
-  deleteNotifications(
-    write,
-    and(
-      eq(notifications.sourceId, taskId),
-      eq(notifications.kind, 'completed'),
-      eq(notifications.read, false),
-    ),
+  const isUnreadCompletion = and(
+    eq(notifications.kind, 'completed'),
+    eq(notifications.read, false),
   );
+  const isParent = eq(notifications.id, notificationTasks.notificationId);
+  write.database
+    .delete(notificationTasks)
+    .where(
+      and(
+        eq(notificationTasks.taskId, taskId),
+        exists(
+          write.database.select().from(notifications).where(and(isParent, isUnreadCompletion)),
+        ),
+      ),
+    )
+    .run();
+  withdrawNotifications(write, and(eq(notifications.sourceId, taskId), isUnreadCompletion));
 }
 
 /** Removes a task's unread reminders of `kinds`, which no longer apply. */
@@ -81,7 +119,7 @@ export function removeNotificationsOfItem(
         ),
       ),
     );
-  deleteNotifications(
+  withdrawNotifications(
     write,
     and(eq(notifications.sourceId, itemId), inArray(notifications.userId, audienceUserIds)),
   );
@@ -94,20 +132,16 @@ export function removeUnreadableNotifications(
   userId: string,
   role: Role | null,
 ): void {
-  const matchUnreadableItem = (audience: Audience, table: CollectionTable) =>
+  const isInProject = and(eq(notifications.userId, userId), eq(notifications.projectId, projectId));
+  if (!role) return deleteNotifications(write, isInProject);
+  const audience = getAudience(role);
+  const matchUnreadableItem = (table: CollectionTable) =>
     exists(
       write.database
         .select({ id: table.id })
         .from(table)
         .where(and(eq(table.id, notifications.refId), not(matchReadable(audience, table)))),
     );
-  const tables = Object.values(collectionTables);
-  deleteNotifications(
-    write,
-    and(
-      eq(notifications.userId, userId),
-      eq(notifications.projectId, projectId),
-      role ? or(...tables.map(table => matchUnreadableItem(getAudience(role), table))) : undefined,
-    ),
-  );
+  const isUnreadable = or(...Object.values(collectionTables).map(matchUnreadableItem));
+  withdrawNotifications(write, and(isInProject, isUnreadable));
 }

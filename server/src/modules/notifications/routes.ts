@@ -1,12 +1,14 @@
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.js';
 import { itemLinkSchema, renderOpenItemPage } from './links.js';
 import { getPreferences, updatePreferences } from './preferences.js';
+import { findQuietHours, setQuietHours } from './quietHours.js';
 import {
   deviceSchema,
   markReadSchema,
   notificationPageSchema,
   notificationQuerySchema,
   preferencesSchema,
+  quietHoursSettingSchema,
   updatePreferencesSchema,
 } from './schemas.js';
 import { listNotifications, markNotificationsRead } from './service.js';
@@ -41,6 +43,20 @@ export const notificationRoutes: Route[] = [
     body: updatePreferencesSchema,
     reply: preferencesSchema,
     handle: ({ context, caller, body }) => updatePreferences(context, caller, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/quiet-hours',
+    summary: "Get the caller's quiet hours",
+    reply: quietHoursSettingSchema,
+    handle: ({ context, caller }) => ({ quietHours: findQuietHours(context, caller.userId) }),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/quiet-hours',
+    summary: 'Set the daily period without push and e-mail, or turn it off with null',
+    body: quietHoursSettingSchema,
+    handle: ({ context, caller, body }) => setQuietHours(context, caller, body.quietHours),
   }),
   defineRoute({
     method: 'put',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { notificationKinds } from '../../database/tables/notifications.js';
-import { idSchema, timestampSchema } from '../../http/fields.js';
+import { idSchema, timestampSchema, zoneNameSchema } from '../../http/fields.js';
+import { taskDatesSchema } from './taskDates.js';
 
 const MAX_PAGE_SIZE = 500;
 
@@ -23,6 +24,17 @@ const notificationSchema = z
       .object({ startsAt: timestampSchema, text: z.string(), segments: segmentsSchema })
       .optional()
       .describe('Replaces a stored "today" or "tomorrow" once the day has ended'),
+    tasks: z
+      .array(
+        z.object({
+          id: idSchema,
+          title: z.string(),
+          dates: taskDatesSchema,
+          oldDates: taskDatesSchema.nullable(),
+        }),
+      )
+      .optional()
+      .describe('The tasks that one action assigned, moved or completed'),
     read: z.boolean(),
     shouldAlert: z
       .boolean()
@@ -46,6 +58,7 @@ export const notificationPageSchema = z
   .object({
     items: z.array(notificationSchema),
     unreadCount: z.number().int(),
+    isQuiet: z.boolean().describe("Whether the caller's quiet hours apply now"),
     nextCursor: z.string().nullable(),
   })
   .meta({ id: 'NotificationPage' });
@@ -70,6 +83,19 @@ export const preferencesSchema = z
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const updatePreferencesSchema = z.partialRecord(z.enum(notificationKinds), z.boolean());
+
+const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Choose a valid time.' });
+
+const quietHoursSchema = z
+  .object({ startTime: timeOfDaySchema, endTime: timeOfDaySchema, timeZone: zoneNameSchema })
+  .refine(({ startTime, endTime }) => startTime !== endTime, {
+    error: 'Choose an end that differs from the start.',
+    path: ['endTime'],
+  })
+  .meta({ id: 'QuietHours' });
+export type QuietHours = z.infer<typeof quietHoursSchema>;
+
+export const quietHoursSettingSchema = z.object({ quietHours: quietHoursSchema.nullable() });
 
 export const deviceSchema = z.object({
   token: z.string().min(16).max(200).describe('A random identifier of the installation'),

@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { notifications } from '../../database/tables/notifications.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
+import { findQuietHoursEnd } from './quietHours.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
 import type { MarkReadInput, NotificationPage, NotificationQuery } from './schemas.js';
 
@@ -31,6 +32,7 @@ export function listNotifications(
   return {
     items: serializeNotifications(context, userId, pageRows),
     unreadCount: countUnread(context, userId),
+    isQuiet: findQuietHoursEnd(context, userId) !== undefined,
     nextCursor: rows.length > limit ? String(pageRows.at(-1)!.row.sequence) : null,
   };
 }

@@ -5,11 +5,11 @@ import type { PostRow } from '../../database/tables/posts.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { ellipsizeText } from '../../text.js';
 import { formatDuePhrase, formatStartPhrase, type DueContext } from './dueWording.js';
-import type { Notification } from './schemas.js';
+import { listGroupParts } from './groupWording.js';
+import { emphasize, type Segment } from './segments.js';
+import type { TaskEntry } from './taskEntries.js';
 
 const EXCERPT_LENGTH = 100;
-
-type Segment = Notification['segments'][number];
 
 /** The row that a notification opens. */
 export type Item =
@@ -22,12 +22,10 @@ export interface Subject extends DueContext {
   item: Item;
   comment: CommentRow | undefined;
   actorName: string | null;
+  /** The readable tasks of a grouped kind. */
+  entries: TaskEntry[];
   /** Whether an assignment or reminder has stopped applying. */
   isObsolete: boolean;
-}
-
-function emphasize(text: string): Segment {
-  return { text, isEmphasized: true };
 }
 
 function createExcerpt(text: string): string {
@@ -48,6 +46,8 @@ function listParts(row: NotificationRow, subject: Subject) {
   const { item, comment, actorName, isObsolete } = subject;
   const actor = emphasize(actorName ?? 'Someone');
   const itemName = getItemName(item, row.userId);
+  if (subject.entries.length > 0)
+    return [actor, ...listGroupParts(subject.entries), formatQuote(row.note)];
   switch (row.kind) {
     case 'mention': {
       const postText = item.type === 'post' ? item.row.text : undefined;
@@ -57,6 +57,10 @@ function listParts(row: NotificationRow, subject: Subject) {
       return [actor, ' commented on ', itemName, formatQuote(comment?.text)];
     case 'assigned':
       return [actor, ' assigned you ', itemName];
+    case 'rescheduled':
+      return [actor, ' moved ', itemName];
+    case 'overwritten':
+      return [actor, ' replaced your wording of ', itemName, ' without seeing it'];
     case 'starts_soon':
       return [itemName, item.type === 'task' ? ` ${formatStartPhrase(item.row, subject)}` : ''];
     case 'due_soon':

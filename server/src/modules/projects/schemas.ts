@@ -1,4 +1,3 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import {
   createDateSchema,
@@ -7,6 +6,7 @@ import {
   idSchema,
   roleSchema,
   timestampSchema,
+  zoneNameSchema,
 } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { labelNameSchema, labelSchema } from '../labels/schemas.js';
@@ -67,10 +67,7 @@ function sortUnique<Value>(values: Value[]): Value[] {
 const settingsSchema = z.object({
   name: createRequiredTextSchema('The project name', limits.projectNameLength),
   siteLabel: createTextSchema('The site label', limits.siteLabelLength).nullish(),
-  timeZone: z
-    .string()
-    .max(64)
-    .refine(zone => IANAZone.isValidZone(zone), 'Choose a time zone from the list.'),
+  timeZone: zoneNameSchema,
   workingDays: z
     .array(z.int().min(1).max(7))
     .min(1, 'Choose at least one working day.')

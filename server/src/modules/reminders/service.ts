@@ -50,7 +50,7 @@ function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder) {
   updateRow(write, 'tasks', task, { reminderSentAt: write.now });
   queueContactNotice(write, task, 'reminder');
   // Each reminder is its own action, although a batch shares one transaction.
-  notifyUsers({ ...write, notifiedUserIds: new Set() }, listRemindedIds(write, task, userId), {
+  notifyUsers({ ...write, sentNotifications: new Map() }, listRemindedIds(write, task, userId), {
     kind,
     refType: 'task',
     item: task,

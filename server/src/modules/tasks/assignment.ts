@@ -1,23 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../context.js';
-import type { TaskDates, TaskRow } from '../../database/tables/tasks.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
 import { canPerform } from '../../policy.js';
 import { findMember } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { queueContactNotice } from '../notifications/contactNotices.js';
-
-export function getTaskDates({ startDate, dueDate, dueTime }: TaskDates): TaskDates {
-  return { startDate, dueDate, dueTime };
-}
-
-export function hasDates({ startDate, dueDate }: TaskDates): boolean {
-  return startDate !== null || dueDate !== null;
-}
-
-export function haveSameDates(first: TaskDates, second: TaskDates): boolean {
-  return isDeepStrictEqual(getTaskDates(first), getTaskDates(second));
-}
+import { getTaskDates, hasDates, haveSameDates } from '../notifications/taskDates.js';
 
 /** Returns what follows from `changes`: a move or a new assignee clears the confirmation. */
 export function getAssignmentChanges(

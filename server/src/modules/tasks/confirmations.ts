@@ -9,11 +9,12 @@ import { limits } from '../../limits.js';
 import { authorize } from '../../policy.js';
 import type { Member } from '../members/access.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { hasDates, haveSameDates, taskDatesSchema } from '../notifications/taskDates.js';
 import { loadWritableRow } from '../sync/access.js';
 import { updateRow } from '../sync/rows.js';
 import { performedAtSchema, resolvePerformedAt } from '../writes/performedAt.js';
-import { hasDates, haveSameDates, listAssignerIds } from './assignment.js';
-import { serializeTask, taskDatesSchema, type Task } from './schemas.js';
+import { listAssignerIds } from './assignment.js';
+import { serializeTask, type Task } from './schemas.js';
 
 export const confirmationInputSchema = z
   .object({

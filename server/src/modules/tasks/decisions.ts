@@ -112,12 +112,17 @@ export function recordDecision(
   };
   for (const file of photo ? [...files, photo] : files)
     updateMediaRow(write, file, { isLocked: true });
-  const task = updateTaskRow(write, row, {
-    decisions: [...row.decisions, decision],
-    status: 'done',
-    completedAt: decision.decidedAt,
-    completedBy: member.userId,
-  });
+  const task = updateTaskRow(
+    write,
+    row,
+    {
+      decisions: [...row.decisions, decision],
+      status: 'done',
+      completedAt: decision.decidedAt,
+      completedBy: member.userId,
+    },
+    { performedAt: decision.decidedAt },
+  );
   notifyUsers(write, listOverseerIds(write, task), {
     kind: 'decision',
     refType: 'task',

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, type Role } from '../../policy.js';
+import { recordActivities, type ChangeOrigin } from '../activities/recording.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { updateRow } from '../sync/rows.js';
 import { getAssignmentChanges } from './assignment.js';
@@ -22,8 +23,13 @@ export function computeDueAt(
   );
 }
 
-/** Updates a task with its comments and attachments, and has the reminder job examine it. */
-export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskRow>): TaskRow {
+/** Updates a task with its history, comments and attachments, and has the reminder job examine it. */
+export function updateTaskRow(
+  write: Write,
+  row: TaskRow,
+  changes: Partial<TaskRow>,
+  origin: ChangeOrigin = {},
+): TaskRow {
   const { startDate = row.startDate, dueDate = row.dueDate } = changes;
   const hasDueDateChanged = dueDate !== row.dueDate;
   const task = updateRow(write, 'tasks', row, {
@@ -33,6 +39,7 @@ export function updateTaskRow(write: Write, row: TaskRow, changes: Partial<TaskR
     reminderCheckAt: dueDate || startDate ? write.now : null,
   });
   resetReminders(write, row, task);
+  recordActivities(write, row, task, origin);
   propagateToChildren(write, 'task', row, task);
   return task;
 }

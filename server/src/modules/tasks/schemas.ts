@@ -21,6 +21,7 @@ import type { Role } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
+import { taskDatesSchema } from '../notifications/taskDates.js';
 import { pinSchema, serializePin } from '../sheets/schemas.js';
 import { performedAtSchema } from '../writes/performedAt.js';
 import { revealedContentSchema } from '../writes/revealedContent.js';
@@ -69,14 +70,6 @@ const reopeningSchema = z
     reopenedAt: timestampSchema,
   })
   .meta({ id: 'Reopening' });
-
-export const taskDatesSchema = z
-  .object({
-    startDate: z.iso.date().nullable(),
-    dueDate: z.iso.date().nullable(),
-    dueTime: z.string().nullable(),
-  })
-  .meta({ id: 'TaskDates' });
 
 const confirmationSchema = z
   .object({

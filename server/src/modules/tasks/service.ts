@@ -12,8 +12,9 @@ import { hasEdits } from '../attachments/parents.js';
 import { resolveLabelId } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { findAssigneeRole, requireAssigneeId } from '../members/assignees.js';
-import { notifyUsers } from '../notifications/notify.js';
+import { notifyOfTask } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
+import { haveSameDates } from '../notifications/taskDates.js';
 import { resolvePin } from '../sheets/pins.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
@@ -60,13 +61,13 @@ function completeTaskWrite(
   assertValidTask(task, previous);
   if (task.status === 'done' && previous?.status !== 'done') {
     const recipientIds = [task.createdBy, task.assignedBy];
-    notifyUsers(write, recipientIds, { kind: 'completed', refType: 'task', item: task });
+    notifyOfTask(write, recipientIds, { kind: 'completed', task });
   }
   if (task.status !== 'done' && previous?.status === 'done') {
     removeCompletedNotifications(write, task.id);
   }
   if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
-    notifyUsers(write, [task.assigneeId], { kind: 'assigned', refType: 'task', item: task });
+    notifyOfTask(write, [task.assigneeId], { kind: 'assigned', task });
   }
   queueAssignmentNotices(write, task, previous);
   const linkedTask = linkMedia(write, member, 'task', task, previous);
@@ -144,12 +145,13 @@ function listTexts({ title, notes, tags, options }: TaskRow): (string | null)[] 
   return [title, notes, ...tags, ...options.flatMap(({ name, detail }) => [name, detail])];
 }
 
-/** Authorizes and applies one edit of `row` inside `write`. */
+/** Authorizes and applies one edit of `row` inside `write`. `reason` goes into its history. */
 export function applyTaskUpdate(
   write: Write,
   member: Member,
   row: TaskRow,
   input: UpdateTaskInput,
+  reason?: string | null,
 ): TaskRow {
   authorizeTaskUpdate(member, row, input);
   const roomId = resolveLabelId(write, row.projectId, 'room', input.roomId);
@@ -170,21 +172,31 @@ export function applyTaskUpdate(
       fields.options &&
       resolveOptions(mergeHiddenPhotos(row, fields.options, member.role), row.options),
   };
-  const task = updateTaskRow(write, row, {
-    ...fields,
-    ...content,
-    ...(status !== row.status && getCompletion(write, status, performedAt)),
-    assigneeId: resolveAssigneeId(write, row, fields),
-    pin: resolvePin(write, member, fields.pin, row.pin),
-    dueTime,
-    dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
-    isAudienceLocked: resolveAudienceLock(member, row, {
-      visibility: fields.visibility,
-      hasForeignContent: member.userId !== row.createdBy && hasEdits(row, content),
-    }),
-  });
+  const task = updateTaskRow(
+    write,
+    row,
+    {
+      ...fields,
+      ...content,
+      ...(status !== row.status && getCompletion(write, status, performedAt)),
+      assigneeId: resolveAssigneeId(write, row, fields),
+      pin: resolvePin(write, member, fields.pin, row.pin),
+      dueTime,
+      dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
+      isAudienceLocked: resolveAudienceLock(member, row, {
+        visibility: fields.visibility,
+        hasForeignContent: member.userId !== row.createdBy && hasEdits(row, content),
+      }),
+    },
+    { base: input.base, performedAt, reason },
+  );
   const currentTask = isReopened ? recordReopening(write, member, task, performedAt) : task;
-  return completeTaskWrite(write, member, currentTask, row);
+  const savedTask = completeTaskWrite(write, member, currentTask, row);
+  if (task.status !== 'done' && !haveSameDates(task, row)) {
+    const recipientIds = [task.assigneeId, task.assignedBy ?? task.createdBy];
+    notifyOfTask(write, recipientIds, { kind: 'rescheduled', task, previous: row, note: reason });
+  }
+  return savedTask;
 }
 
 export function updateTask(

@@ -4,10 +4,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -26,6 +28,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   mention: { icon: AtSign, tone: 'info', label: 'Mentions' },
   comment: { icon: MessageCircle, tone: 'info', label: 'Comments' },
   assigned: { icon: UserRoundCheck, tone: 'success', label: 'Assigned to you' },
+  rescheduled: { icon: CalendarSync, tone: 'warning', label: 'Moved dates' },
   starts_soon: { icon: CalendarClock, tone: 'info', label: 'Starts soon' },
   due_soon: { icon: Clock, tone: 'warning', label: 'Due soon' },
   overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
@@ -34,6 +37,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   confirmed: { icon: CalendarCheck, tone: 'success', label: 'Confirmed dates' },
   declined: { icon: CalendarX, tone: 'danger', label: 'Can’t make it' },
   completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
+  overwritten: { icon: PencilLine, tone: 'warning', label: 'Replaced wording' },
   document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
 };
 

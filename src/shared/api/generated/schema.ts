@@ -5225,6 +5225,65 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/projects/{id}/activities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a project's activities, or the changes since a sync token */
+        get: {
+            parameters: {
+                query?: {
+                    /** @description The syncToken of the previous pull */
+                    since?: string;
+                    /** @description The nextCursor of the previous page */
+                    cursor?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            items: components["schemas"]["Activity"][];
+                            deletedIds: string[];
+                            nextCursor: string | null;
+                            syncToken: string;
+                            isReset: boolean;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/idempotency-keys/{key}": {
         parameters: {
             query?: never;
@@ -5803,6 +5862,88 @@ export interface paths {
         };
         trace?: never;
     };
+    "/me/quiet-hours": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the caller's quiet hours */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            quietHours: components["schemas"]["QuietHoursOutput"] | null;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** Set the daily period without push and e-mail, or turn it off with null */
+        put: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        quietHours: components["schemas"]["QuietHours"] | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me/device": {
         parameters: {
             query?: never;
@@ -5932,6 +6073,162 @@ export interface paths {
                         "application/json": {
                             reminder: components["schemas"]["Reminder"] | null;
                         };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/calendar-link": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get when the caller's calendar link was created, or null without one */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            createdAt: string | null;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /** Create a private iCalendar feed of the caller's dated tasks, and end the earlier one */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            url: string;
+                        };
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        /** End the caller's calendar link */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/{token}/kingpost.ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the iCalendar feed of a calendar link */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    token: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "text/calendar": unknown;
                     };
                 };
                 /** @description Error */
@@ -6426,6 +6723,11 @@ export interface components {
         CorrectSheet: {
             number?: string | null;
             title?: string | null;
+        };
+        QuietHours: {
+            startTime: string;
+            endTime: string;
+            timeZone: string;
         };
         Error: {
             error: {
@@ -6953,6 +7255,27 @@ export interface components {
             pageNumber: number;
             excerpt: string;
         };
+        Activity: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            projectId: string;
+            /** Format: uuid */
+            taskId: string;
+            /** @description Null for a change that the server made */
+            actorId: string | null;
+            /** @enum {string} */
+            field: "title" | "notes" | "assigneeId" | "startDate" | "dueDate" | "dueTime" | "status";
+            oldValue: string | null;
+            newValue: string | null;
+            reason: string | null;
+            /** @description Whether the actor replaced text that they never saw */
+            isOverwrite: boolean;
+            /** Format: date-time */
+            performedAt: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
         DeletedItem: {
             /** @enum {string} */
             type: "post" | "task" | "photo" | "document";
@@ -6991,6 +7314,8 @@ export interface components {
         NotificationPage: {
             items: components["schemas"]["Notification"][];
             unreadCount: number;
+            /** @description Whether the caller's quiet hours apply now */
+            isQuiet: boolean;
             nextCursor: string | null;
         };
         Notification: {
@@ -7023,6 +7348,14 @@ export interface components {
                     isEmphasized: boolean;
                 }[];
             };
+            /** @description The tasks that one action assigned, moved or completed */
+            tasks?: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                dates: components["schemas"]["TaskDatesOutput"];
+                oldDates: components["schemas"]["TaskDatesOutput"] | null;
+            }[];
             read: boolean;
             /** @description False when it is read, its kind is turned off, or it no longer applies */
             shouldAlert: boolean;
@@ -7030,7 +7363,7 @@ export interface components {
             createdAt: string;
         };
         /** @enum {string} */
-        NotificationKind: "mention" | "assigned" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "document_version";
+        NotificationKind: "mention" | "assigned" | "rescheduled" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "overwritten" | "document_version";
         NotificationPreferences: {
             [key: string]: boolean;
         };
@@ -7061,6 +7394,11 @@ export interface components {
             startDate: string | null;
             dueDate: string | null;
             dueTime: string | null;
+        };
+        QuietHoursOutput: {
+            startTime: string;
+            endTime: string;
+            timeZone: string;
         };
     };
     responses: never;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { TaskRow } from '../../../database/tables/tasks.js';
 import { limits } from '../../../limits.js';
 import { markup, type Markup } from '../../../pages/markup.js';
-import { hasDates } from '../../tasks/assignment.js';
+import { hasDates } from '../../notifications/taskDates.js';
 import { renderIcon } from './icons.js';
 import { getCardUrl } from './jobPage.js';
 import { renderBackLink, renderDocument, renderNotice, type JobView } from './parts.js';

@@ -1,9 +1,9 @@
 import type { TaskRow } from '../../../database/tables/tasks.js';
 import { markup, type Markup } from '../../../pages/markup.js';
-import { hasDates } from '../../tasks/assignment.js';
+import { hasDates } from '../../notifications/taskDates.js';
 import { listJobTasks, listSharedFiles } from '../access.js';
 import { getFirstName } from '../builder.js';
-import { formatDay } from '../dateText.js';
+import { formatDay } from '../../notifications/dateText.js';
 import { renderIcon } from './icons.js';
 import {
   renderBackLink,

@@ -3,7 +3,7 @@ import type { MediaRow } from '../../../database/tables/media.js';
 import { markup, type Markup } from '../../../pages/markup.js';
 import type { Job } from '../access.js';
 import { getBuilder, type Builder } from '../builder.js';
-import { formatDay } from '../dateText.js';
+import { formatDay } from '../../notifications/dateText.js';
 import { iconDefinitions, renderIcon } from './icons.js';
 import { styles } from './styles.js';
 

@@ -2,9 +2,9 @@ import type { MediaRow } from '../../../database/tables/media.js';
 import type { TaskDates, TaskRow } from '../../../database/tables/tasks.js';
 import { markup, type Markup } from '../../../pages/markup.js';
 import { listLabels } from '../../labels/rows.js';
-import { hasDates } from '../../tasks/assignment.js';
+import { hasDates } from '../../notifications/taskDates.js';
 import { findJobSpot, listTaskFiles } from '../access.js';
-import { formatDates, formatShortDates } from '../dateText.js';
+import { formatDates, formatShortDates } from '../../notifications/dateText.js';
 import { renderIcon } from './icons.js';
 import { getFilePath, renderFileRow, renderThumbnail, type JobView } from './parts.js';
 

@@ -15,6 +15,7 @@ export async function loadProjectRecords(context: Context, project: Project) {
     tasks: await loadListedRows(context, 'tasks', project.id),
     comments: await loadListedRows(context, 'comments', project.id),
     media: await loadListedRows(context, 'media', project.id),
+    activities: await loadListedRows(context, 'activities', project.id),
   } satisfies Record<Collection, unknown>;
   return {
     project,
