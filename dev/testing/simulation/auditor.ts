@@ -1,3 +1,4 @@
+import { listRowIds } from '../../../src/shared/sync/changes';
 import { getParentId, isAttachmentUpload } from '../../../src/shared/sync/operations';
 import { findBlockedIds } from '../../../src/shared/sync/sendOrder';
 import { RecordChecks } from './recordChecks';
@@ -37,13 +38,13 @@ export class Auditor {
     phone.sync.outbox.store.subscribe(({ operations }) => {
       const blockedIds = findBlockedIds(operations);
       for (const operation of operations) {
-        const { type, projectId, rowId } = operation.change;
+        const { type, projectId } = operation.change;
         const record = this.operationRecords.get(operation.id) ?? {
           index: this.operationRecords.size,
           isOrdered: !isAttachmentUpload(operation),
           // The sequences within which the order must hold: a thread, and a project's posts.
           sequenceIds: [
-            getParentId(operation) ?? rowId,
+            ...listRowIds(operation.change).map(rowId => getParentId(operation) ?? rowId),
             ...(type === 'post.create' ? [projectId] : []),
           ],
         };

@@ -18,6 +18,8 @@ const STEP_DELAYS_MS = [0, 5, 30, 100, 200, 400, 1500, 6000];
 const userActionWeights = {
   createPost: 4,
   createTask: 2,
+  createTaskBatch: 1,
+  changeTaskBatch: 3,
   createComment: 3,
   uploadFile: 1,
   editText: 4,

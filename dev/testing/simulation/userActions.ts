@@ -1,12 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { createDecisionBase } from '../../../src/features/tasks/domain/decisions';
+import { cancelUnsentBatches, createBatchChanges } from '../../../src/shared/sync/batches';
+import { listCreatedIds } from '../../../src/shared/sync/changes';
 import { createStatusBase } from '../../../src/shared/sync/changes/base';
-import { isCreation, isRejected } from '../../../src/shared/sync/operations';
+import { isRejected } from '../../../src/shared/sync/operations';
 import { listUnsentChanges } from '../../../src/shared/sync/unsentChanges';
 import { findMarkers } from './intents';
 
 const itemTypes = { posts: 'post', tasks: 'task', comments: 'comment', media: 'media' };
 const textFields = { posts: 'text', tasks: 'title', comments: 'text', media: 'fileName' };
+
+function listBatchActions(tasks) {
+  const createUpdates = getFields => ({
+    updates: tasks.map(task => ({ id: task.id, ...getFields(task), base: createStatusBase(task) })),
+  });
+  return [
+    {
+      batch: createUpdates(() => ({ startDate: '2035-03-12', dueDate: '2035-03-14' })),
+      undoBatch: createUpdates(({ startDate, dueDate }) => ({ startDate, dueDate })),
+    },
+    { batch: createUpdates(() => ({ status: 'done' })) },
+    {
+      batch: { deletions: tasks.map(({ id }) => id) },
+      undoBatch: { restorations: tasks.map(({ pending: _pending, ...task }) => task) },
+    },
+  ];
+}
 
 /** What a user does on a phone. Roles are ignored, so that the server refuses some of it. */
 export class UserActions {
@@ -43,6 +62,28 @@ export class UserActions {
       ...(this.random.isChosen(0.4) && { type: 'selection', options: [option] }),
     };
     await this.enqueueFor(body.visibility, this.createChange('task.create', rowId, body));
+  }
+
+  async createTaskBatch() {
+    const visibility = this.pickVisibility();
+    const creations = [randomUUID(), randomUUID()].map(id => ({
+      id,
+      title: this.intents.createMarker(id),
+      visibility,
+    }));
+    await this.enqueueFor(visibility, ...createBatchChanges(this.project.id, { creations }));
+  }
+
+  /** Moves, completes or deletes up to three tasks, and sometimes presses Undo. */
+  async changeTaskBatch() {
+    const tasks = (await this.phone.listRows(this.project.id, 'tasks')).slice(0, 3);
+    if (tasks.length === 0) return;
+    const { batch, undoBatch } = this.random.pickItem(listBatchActions(tasks));
+    const changes = createBatchChanges(this.project.id, batch);
+    await this.phone.enqueue(...changes);
+    if (!undoBatch || !this.random.isChosen(0.4)) return;
+    if (!(await this.waitFor(cancelUnsentBatches(this.phone.sync.outbox, changes))))
+      await this.phone.enqueue(...createBatchChanges(this.project.id, undoBatch));
   }
 
   async createComment() {
@@ -169,7 +210,7 @@ export class UserActions {
     if (!change) return;
     const operation = this.random.pickItem([change.operation, ...change.uploads]);
     this.intents.abandon(...findMarkers(operation), ...findMarkers(change.uploads));
-    if (isCreation(operation)) this.intents.abandon(operation.change.rowId);
+    this.intents.abandon(...listCreatedIds(operation.change));
     await this.waitFor(this.phone.sync.discardOperation(operation.id));
   }
 
