@@ -4,10 +4,10 @@ import { foldText } from '../../../shared/format/folding';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import { ListRow, Text } from '../../../shared/ui';
+import { FindField } from '../../../shared/ui/FindField';
 import { FormSheet } from '../../documents';
 import type { ProjectView } from '../../projects';
 import { formatTaskTitle } from '../../tasks';
-import { FindField } from './FindField';
 
 const MAX_ROW_COUNT = 20;
 

@@ -10,13 +10,15 @@ import {
   SectionLabel,
   TabHeader,
 } from '../../../shared/ui';
+import { FindField } from '../../../shared/ui/FindField';
 import { ProjectCard } from '../components/ProjectCard';
 import { useProjectsScreen } from '../hooks/useProjectsScreen';
 
 export function ProjectsScreen({ banner }: { banner: ReactNode }) {
+  const screen = useProjectsScreen();
   const { projects, error, firstArchivedId, refreshProps, openNewProject, openInviteEntry } =
-    useProjectsScreen();
-  const hasProjects = projects !== undefined && projects.length > 0;
+    screen;
+  const hasProjects = Boolean(screen.projectCount);
   const inviteButton = <Button label="I have an invite" variant="link" onPress={openInviteEntry} />;
   return (
     <Screen>
@@ -36,7 +38,7 @@ export function ProjectsScreen({ banner }: { banner: ReactNode }) {
       />
       {banner}
       {!projects && <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />}
-      {projects?.length === 0 && (
+      {screen.projectCount === 0 && (
         <EmptyState
           illustration="house"
           title="Every job gets its own space"
@@ -47,8 +49,30 @@ export function ProjectsScreen({ banner }: { banner: ReactNode }) {
           {inviteButton}
         </EmptyState>
       )}
-      {hasProjects && (
+      {screen.isCompact && (
+        <FindField
+          label="Find a project"
+          value={screen.query}
+          onChange={screen.setQuery}
+          className="mx-4 mb-3 mt-1"
+        />
+      )}
+      {hasProjects && projects?.length === 0 && (
+        <EmptyState
+          illustration="search"
+          title="No projects match"
+          message="Try part of a project's name or address."
+        >
+          <Button
+            label="Show all projects"
+            variant="secondary"
+            onPress={() => screen.setQuery('')}
+          />
+        </EmptyState>
+      )}
+      {projects && projects.length > 0 && (
         <FlashList
+          keyboardShouldPersistTaps="handled"
           {...refreshProps}
           data={projects}
           keyExtractor={project => project.id}
@@ -58,7 +82,7 @@ export function ProjectsScreen({ banner }: { banner: ReactNode }) {
           renderItem={({ item }) => (
             <>
               {item.id === firstArchivedId && <SectionLabel label="Archived" />}
-              <ProjectCard project={item} />
+              <ProjectCard project={item} isCompact={screen.isCompact} />
             </>
           )}
         />

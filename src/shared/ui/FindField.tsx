@@ -1,8 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { limits } from '../../../shared/api/generated/rules';
-import { Icon, IconButton, TextInput } from '../../../shared/ui';
+import { limits } from '../api/generated/rules';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { TextInput } from './TextField';
 
 interface FindFieldProps {
   label: string;
