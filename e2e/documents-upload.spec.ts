@@ -112,6 +112,7 @@ test("an uploaded photo stays visible until the server's thumbnail has loaded", 
   await page.route('**/thumbnail*', () => undefined);
   await pressButton(page, 'Add files');
   await chooseFiles(page, () => pressButton(page, 'Photo library'), [createPhoto()]);
+  await pressButton(page, 'Use photo');
 
   await Promise.all([page.waitForRequest('**/thumbnail*'), pressButton(page, 'Upload')]);
 

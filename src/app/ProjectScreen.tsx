@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DocumentsScreen } from '../features/documents';
 import { PeopleScreen } from '../features/members';
 import { SyncBanner } from '../features/outbox';
+import { BatchCameraButton } from '../features/photoBatch';
 import { PostsScreen } from '../features/posts';
 import { ArchivedNotice, ProjectGate, ProjectHeader, ReadMarkRecorder } from '../features/projects';
 import { TasksScreen } from '../features/tasks';
@@ -34,7 +35,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
     <ProjectGate key={projectId} projectId={projectId}>
       {project => (
         <Screen>
-          <ProjectHeader project={project} />
+          <ProjectHeader project={project} CameraButton={BatchCameraButton} />
           <View className="px-4 pt-1">
             <SegmentedRow<ProjectTab>
               segments={tabs}

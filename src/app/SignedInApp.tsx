@@ -6,6 +6,7 @@ import { documentScreens, KeptFileDownloads } from '../features/documents';
 import { NotificationHandler } from '../features/inbox';
 import { memberScreens } from '../features/members';
 import { OutboxNotices, outboxScreens } from '../features/outbox';
+import { photoBatchScreens } from '../features/photoBatch';
 import { PhotoImportProgress, photoScreens } from '../features/photos';
 import { planScreens } from '../features/plans';
 import { postScreens } from '../features/posts';
@@ -34,6 +35,7 @@ const screens = [
   ...documentScreens,
   ...planScreens,
   ...photoScreens,
+  ...photoBatchScreens,
   ...accountScreens,
   ...outboxScreens,
   ...searchScreens,

@@ -4,6 +4,7 @@ import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
 export { UnsentCommentFooter } from './components/UnsentCommentFooter';
+export { useLastCreatedPostId } from './hooks/useLastCreatedPostId';
 export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 

@@ -1,7 +1,11 @@
 import type { LocalFile } from '../ports/fileStore';
+import type { PickedFile } from '../ports/pickers';
 
-/** Open these through `usePhotoSource`, which awaits the result that `requestId` identifies. */
+/** Open a route with a `requestId` through `usePhotoSource`, which awaits its result. */
 export type PhotoRoutes = {
   Camera: { requestId: string; limit: number; lockedRatio?: '1:1' };
-  PhotoEdit: { requestId: string; file: LocalFile; lockedRatio?: '1:1' };
+  PhotoEdit: { requestId: string; file: LocalFile; lockedRatio?: '1:1'; isCopy?: boolean };
+  PhotoImport: { requestId: string; files: PickedFile[] };
+  BatchCamera: { projectId: string };
+  BatchReview: { projectId: string };
 };

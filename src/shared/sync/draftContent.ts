@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { LocalFile } from '../ports/fileStore';
 
-const TEXT_FIELD_NAMES = ['text', 'title', 'notes', 'name', 'detail'];
+const TEXT_FIELD_NAMES = ['text', 'title', 'notes', 'name', 'detail', 'caption'];
 
 const localFileSchema = z.looseObject({
   path: z.string(),

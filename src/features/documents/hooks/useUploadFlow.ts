@@ -27,7 +27,7 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
   const { documentPicker, files: fileStore } = useServices();
   const [refusals, setRefusals] = useState<FileRefusal[]>([]);
   const addRefusal = (refusal: FileRefusal) => setRefusals(current => [...current, refusal]);
-  const { pickPhotos, takePhotos } = usePhotoSource(addRefusal);
+  const { pickAndEditPhotos, takePhotos } = usePhotoSource(addRefusal);
   const importFiles = useFileImport(addRefusal);
   const { batch, waitingBatch, isRestored, saveBatch, clearBatch } = useUploadBatch(projectId);
   const { files = [], details = initialDetails } = batch ?? {};
@@ -107,7 +107,7 @@ export function useUploadFlow({ projectId, initialDetails, onUpload }: UploadFlo
     addDocuments: withErrorToast(() =>
       addFiles(async () => importFiles(await documentPicker.pickDocuments({ isMultiple: true }))),
     ),
-    addLibraryPhotos: withErrorToast(() => addFiles(() => pickPhotos(MAX_PHOTOS_PER_BATCH))),
+    addLibraryPhotos: withErrorToast(() => addFiles(() => pickAndEditPhotos(MAX_PHOTOS_PER_BATCH))),
     addCameraPhotos: withErrorToast(() => addFiles(() => takePhotos(MAX_PHOTOS_PER_BATCH), true)),
     submit: withErrorToast(submit),
     discardUnlessSubmitted: withErrorToast(discardUnlessSubmitted),

@@ -1,10 +1,10 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 /** A full-size shot, decoded at the size that `className` gives it. */
-export function ShotThumbnail({ uri, className }: { uri: string; className: string }) {
+export function ShotThumbnail({ uri, className }: { uri?: string; className: string }) {
   return (
     <View className={`overflow-hidden rounded-input border-2 bg-night-raised ${className}`}>
-      <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      {uri && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

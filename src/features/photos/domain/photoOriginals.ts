@@ -15,6 +15,8 @@ export interface PhotoOriginal {
   takenAt?: string;
   /** True for a captured or picked file, which the app has to move or remove. */
   isTemporary: boolean;
+  /** True for a file that stays in use elsewhere, so that the result must be a new file. */
+  isReadOnly?: boolean;
   /** Set when the original is already retained. */
   retainedPath?: string;
   /** The edit that was last saved. */

@@ -1,11 +1,11 @@
 import { readCaptureTime } from '../../../shared/imaging/captureTime';
-import type { Size } from '../../../shared/imaging/geometry';
+import type { ImageTransform, Size } from '../../../shared/imaging/geometry';
 import { detectImageFormat, type ImageFormat } from '../../../shared/imaging/imageHeader';
 import { logError, logRejection } from '../../../shared/logging/logError';
 import type { LocalFile } from '../../../shared/ports/fileStore';
 import type { ImageRenderer, RenderedImage } from '../../../shared/ports/imageRenderer';
 import type { PickedFile } from '../../../shared/ports/pickers';
-import { DEFAULT_MAX_SIDE, getTransform, type PhotoEdit } from './photoEdit';
+import { DEFAULT_MAX_SIDE, getTransform, type MaxSide, type PhotoEdit } from './photoEdit';
 import type { PhotoOriginal, PhotoOriginals } from './photoOriginals';
 
 const PREVIEW_MAX_SIDE = 1600;
@@ -14,8 +14,9 @@ const IMAGE_EXTENSION = /\.(jpe?g|png|gif|webp|hei[cf])$/i;
 
 export interface PhotoInput {
   original: PhotoOriginal;
-  /** Without it, the photo is only made upright and limited to the default size. */
+  /** Without it, the photo is only made upright and limited to `maxSide`. */
   edit?: PhotoEdit;
+  maxSide?: MaxSide;
   /** The markup, as a base64 PNG. */
   overlay?: string;
 }
@@ -74,25 +75,25 @@ export class PhotoWriter {
     return detectImageFormat(await this.renderer.readHeader(uri));
   }
 
-  private async renderPhoto({ original, edit, overlay }: PhotoInput): Promise<OutputFile> {
-    const { uri, name, mime } = original;
+  private async renderPhoto(input: PhotoInput): Promise<OutputFile> {
+    const { original, edit, overlay, maxSide = DEFAULT_MAX_SIDE } = input;
+    const { uri, name, mime, isReadOnly } = original;
+    const transform = edit ? getTransform(edit) : ({ rotation: 0, maxSide } as const);
     // The server decodes more than a phone does, so an unedited photo is uploaded as it is.
-    if (!edit)
-      return this.renderUnedited(original).catch((error: unknown) => {
+    if (!edit && !isReadOnly)
+      return this.renderUnedited(original, transform).catch((error: unknown) => {
         logError('photo.render', error);
         return { uri, name, mime };
       });
     const format = getOutputFormat(await this.detectFormat(uri));
-    const image = await this.renderer.render({
-      uri,
-      format,
-      overlay,
-      transform: getTransform(edit),
-    });
+    const image = await this.renderer.render({ uri, format, overlay, transform });
     return createOutputFile(name, format, image);
   }
 
-  private async renderUnedited({ uri, name }: PhotoOriginal): Promise<OutputFile> {
+  private async renderUnedited(
+    { uri, name }: PhotoOriginal,
+    transform: ImageTransform,
+  ): Promise<OutputFile> {
     const sourceFormat = await this.detectFormat(uri);
     // Rendering would keep only the first frame of an animation.
     if (sourceFormat === 'gif' || sourceFormat === 'webp') {
@@ -101,7 +102,6 @@ export class PhotoWriter {
       return createOutputFile(name, sourceFormat, { uri, ...preview.sourceSize });
     }
     const format = getOutputFormat(sourceFormat);
-    const transform = { rotation: 0, maxSide: DEFAULT_MAX_SIDE } as const;
     return createOutputFile(name, format, await this.renderer.render({ uri, format, transform }));
   }
 

@@ -8,6 +8,7 @@ import {
   isSameEdit,
   setRatio,
   type CropRatio,
+  type MaxSide,
   type PhotoEdit,
 } from '../domain/photoEdit';
 import type { PhotoOriginal } from '../domain/photoOriginals';
@@ -22,19 +23,34 @@ export type PhotoState =
 
 export type PhotoEditorState = ReturnType<typeof usePhotoEditor>;
 
-/** Holds the edits of one or more photos. A photo is decoded when it is first selected. */
+interface Edits {
+  /** By the URI of the original. */
+  states: Record<string, PhotoState>;
+  /** Undefined until the user changes the size. */
+  chosenMaxSide?: MaxSide;
+}
+
+function applyMaxSide(state: PhotoState = { status: 'loading' }, maxSide?: MaxSide): PhotoState {
+  if (state.status !== 'ready' || maxSide === undefined) return state;
+  return { ...state, edit: { ...state.edit, maxSide } };
+}
+
+/**
+ * Holds the edits of one or more photos, which share one size. A photo is decoded when it is first
+ * selected.
+ */
 export function usePhotoEditor(originals: PhotoOriginal[], lockedRatio?: CropRatio) {
   const writer = usePhotoWriter();
   const trackFile = useTemporaryFiles();
   const { registerOverlay, rasterizeOverlay } = useOverlays();
-  const [states, setStates] = useState<Record<string, PhotoState>>({});
+  const [{ states, chosenMaxSide }, setEdits] = useState<Edits>({ states: {} });
   const [selectedUri, selectPhoto] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
   const requestedUris = useRef(new Set<string>());
 
   const photos = originals.map(original => ({
     original,
-    ...(states[original.uri] ?? { status: 'loading' as const }),
+    ...applyMaxSide(states[original.uri], chosenMaxSide),
   }));
   const selectedPhoto = photos.find(photo => photo.original.uri === selectedUri) ?? photos[0];
   const selectedOriginal = selectedPhoto?.original;
@@ -51,7 +67,7 @@ export function usePhotoEditor(originals: PhotoOriginal[], lockedRatio?: CropRat
       logError('photo.decode', error);
       state = { status: 'undecodable' };
     }
-    setStates(current => ({ ...current, [original.uri]: state }));
+    setEdits(edits => ({ ...edits, states: { ...edits.states, [original.uri]: state } }));
   });
 
   useEffect(() => {
@@ -62,16 +78,20 @@ export function usePhotoEditor(originals: PhotoOriginal[], lockedRatio?: CropRat
 
   function changeEdit(update: (edit: PhotoEdit) => PhotoEdit): void {
     if (!selectedOriginal) return;
-    setStates(current => {
-      const state = current[selectedOriginal.uri];
-      if (state?.status !== 'ready') return current;
-      return { ...current, [selectedOriginal.uri]: { ...state, edit: update(state.edit) } };
+    setEdits(edits => {
+      const state = applyMaxSide(edits.states[selectedOriginal.uri], edits.chosenMaxSide);
+      if (state.status !== 'ready') return edits;
+      const edit = update(state.edit);
+      return {
+        states: { ...edits.states, [selectedOriginal.uri]: { ...state, edit } },
+        chosenMaxSide: edit.maxSide === state.edit.maxSide ? edits.chosenMaxSide : edit.maxSide,
+      };
     });
   }
 
   async function createInput(photo: (typeof photos)[number]): Promise<PhotoInput> {
     const { original } = photo;
-    if (photo.status !== 'ready') return { original };
+    if (photo.status !== 'ready') return { original, maxSide: chosenMaxSide };
     const edit = removeBlankMarks(photo.edit);
     if (isSameEdit(edit, createEdit(edit.sourceSize))) return { original };
     const overlay = edit.marks.length > 0 ? await rasterizeOverlay(original.uri) : undefined;

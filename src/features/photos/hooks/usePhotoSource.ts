@@ -5,6 +5,7 @@ import { formatCount } from '../../../shared/format/text';
 import { logRejection } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { LocalFile } from '../../../shared/ports/fileStore';
+import type { PickedFile } from '../../../shared/ports/pickers';
 import { useServices } from '../../../shared/ports/services';
 import { showToast } from '../../../shared/ui';
 import { importProgressStore } from '../domain/importProgress';
@@ -22,7 +23,7 @@ function formatUnavailableNotice(photoCount: number): string {
 /** Ways to get photos as files in durable storage. Each resolves nothing when the user cancels. */
 export function usePhotoSource(onRefuse?: RefusalHandler) {
   const navigation = useAppNavigation();
-  const { photoPicker } = useServices();
+  const { photoPicker, imageRenderer } = useServices();
   const originals = usePhotoOriginals();
   const writer = usePhotoWriter(onRefuse);
 
@@ -36,11 +37,16 @@ export function usePhotoSource(onRefuse?: RefusalHandler) {
     originals.removeUnused().catch(logRejection('photoOriginals.remove'));
   }
 
+  async function openLibrary(limit: number): Promise<PickedFile[]> {
+    prepareRequest();
+    const { photos, unavailableCount } = await photoPicker.pickPhotos(limit);
+    if (unavailableCount > 0) showToast(formatUnavailableNotice(unavailableCount));
+    return photos;
+  }
+
   return {
     pickPhotos: async (limit: number): Promise<LocalFile[]> => {
-      prepareRequest();
-      const { photos: pickedFiles, unavailableCount } = await photoPicker.pickPhotos(limit);
-      if (unavailableCount > 0) showToast(formatUnavailableNotice(unavailableCount));
+      const pickedFiles = await openLibrary(limit);
       importProgressStore.setState({ completedCount: 0, totalCount: pickedFiles.length });
       try {
         return await writer.writePhotos(
@@ -53,6 +59,19 @@ export function usePhotoSource(onRefuse?: RefusalHandler) {
       }
     },
 
+    /** Opens the library, and then the editor. */
+    pickAndEditPhotos: async (limit: number): Promise<LocalFile[]> => {
+      const files = await openLibrary(limit);
+      if (files.length === 0) return [];
+      const photos = await requestPhotos(requestId =>
+        navigation.navigate('PhotoImport', { requestId, files }),
+      );
+      // The files that were used have been moved.
+      for (const { uri } of files)
+        imageRenderer.removeTemporaryFile(uri).catch(logRejection('temporaryFile.remove'));
+      return photos;
+    },
+
     /** Opens the camera, and then the editor. */
     takePhotos: (limit: number, options?: EditOptions): Promise<LocalFile[]> => {
       if (limit < 1) return Promise.resolve([]);
@@ -62,8 +81,11 @@ export function usePhotoSource(onRefuse?: RefusalHandler) {
       );
     },
 
-    /** Resolves a new file. The caller removes `file`. */
-    editPhoto: async (file: LocalFile, options?: EditOptions): Promise<LocalFile | undefined> => {
+    /** Resolves a new file. The caller removes `file`, unless `isCopy` leaves it in use. */
+    editPhoto: async (
+      file: LocalFile,
+      options?: EditOptions & { isCopy?: boolean },
+    ): Promise<LocalFile | undefined> => {
       prepareRequest();
       const [editedFile] = await requestPhotos(requestId =>
         navigation.navigate('PhotoEdit', { requestId, file, ...options }),

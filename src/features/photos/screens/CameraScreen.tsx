@@ -5,7 +5,7 @@ import { useCameraScreen } from '../hooks/useCameraScreen';
 
 export function CameraScreen({ route }: ScreenProps<'Camera'>) {
   const screen = useCameraScreen(route.params);
-  if (!screen.isEditing) return <CameraView screen={screen} />;
+  if (!screen.isEditing) return <CameraView session={screen.session} />;
   return (
     <PhotoEditor
       editor={screen.editor}

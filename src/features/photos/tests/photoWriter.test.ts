@@ -153,3 +153,23 @@ test('a shot has the time of its capture', async () => {
 
   expect(Date.now() - Date.parse(photo.takenAt)).toBeLessThan(60_000);
 });
+
+test.each([
+  [1024, 1024],
+  [null, 4000],
+])('an unedited photo with maxSide %s is %i pixels wide', async (maxSide, expectedWidth) => {
+  const { writer, createOriginal } = setUpWriter();
+
+  const [photo] = await writer.writePhotos([{ original: createOriginal(), maxSide }]);
+
+  expect(photo.width).toBe(expectedWidth);
+});
+
+test('a copy of an unedited GIF leaves its source in place', async () => {
+  const { writer, createOriginal, files } = setUpWriter();
+  const original = { ...createOriginal('GIF89a'), isTemporary: false, isReadOnly: true };
+
+  await writer.writePhotos([{ original }]);
+
+  expect(files.temporaryFiles.get(original.uri)).toBe('GIF89a');
+});

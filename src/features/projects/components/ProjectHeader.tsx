@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useState } from 'react';
+import { memo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { ActionSheet, BackButton, IconButton, Text } from '../../../shared/ui';
@@ -36,7 +36,15 @@ function MoreMenu({ project }: { project: ProjectView }) {
   );
 }
 
-export const ProjectHeader = memo(function ProjectHeader({ project }: { project: ProjectView }) {
+interface ProjectHeaderProps {
+  project: ProjectView;
+  CameraButton: ComponentType<{ projectId: string }>;
+}
+
+export const ProjectHeader = memo(function ProjectHeader({
+  project,
+  CameraButton,
+}: ProjectHeaderProps) {
   const navigation = useAppNavigation();
   const isManager = useIsManager(project);
   const { id: projectId, name, siteLabel } = project;
@@ -53,6 +61,7 @@ export const ProjectHeader = memo(function ProjectHeader({ project }: { project:
           </Text>
         ) : null}
       </View>
+      {!project.archived && <CameraButton projectId={projectId} />}
       <IconButton
         icon={Search}
         label="Search"

@@ -9,8 +9,8 @@ import { Pressable, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { formatCount } from '../../../../shared/format/text';
 import { Icon, Text } from '../../../../shared/ui';
+import type { CameraSession } from '../../domain/cameraSession';
 import type { CameraControls } from '../../hooks/useCamera';
-import type { CameraScreenState } from '../../hooks/useCameraScreen';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { ShotThumbnail } from '../ShotThumbnail';
 import { CameraButton } from './CameraButton';
@@ -20,16 +20,16 @@ const FLASH_CAPTIONS = { off: 'Off', on: 'On', auto: 'Auto' };
 const newShotEntrance = ZoomIn.duration(180);
 
 interface BarProps {
-  screen: CameraScreenState;
+  session: CameraSession;
   controls: CameraControls;
 }
 
 /** Close, flash and grid: above the viewfinder, or left of it in landscape. */
-export function SettingsBar({ screen, controls }: BarProps) {
+export function SettingsBar({ session, controls }: BarProps) {
   const { flashMode, iconRotation } = controls;
   return (
     <View className={`items-center gap-2 ${useIsLandscape() ? 'w-24 py-4' : 'h-14 flex-row px-4'}`}>
-      <CameraButton icon={X} label="Close camera" onPress={screen.close} />
+      <CameraButton icon={X} label="Close camera" onPress={session.close} />
       <View className="flex-1" />
       <CameraButton
         icon={flashMode === 'off' ? ZapOff : Zap}
@@ -56,7 +56,7 @@ function ReviewButton({
   count,
   onPress,
 }: {
-  uri: string;
+  uri: string | undefined;
   count: number;
   onPress: () => void;
 }) {
@@ -67,7 +67,7 @@ function ReviewButton({
       onPress={() => onPress()}
       className="w-[52px] items-center active:opacity-70"
     >
-      <Animated.View key={uri} entering={newShotEntrance}>
+      <Animated.View key={count} entering={newShotEntrance}>
         <ShotThumbnail uri={uri} className="h-[52px] w-[52px] border-white" />
       </Animated.View>
       <View className="absolute -bottom-3 w-[60px] flex-row items-center justify-center rounded-full bg-primary py-1 pl-1">
@@ -81,16 +81,15 @@ function ReviewButton({
 }
 
 /** The library or the shots so far, the shutter, and the camera switch. */
-export function ShutterBar({ screen, controls }: BarProps) {
-  const { shots, limit } = screen;
-  const lastShot = shots[shots.length - 1];
-  const isShutterDisabled = !controls.isStarted || controls.isCapturing || shots.length >= limit;
+export function ShutterBar({ session, controls }: BarProps) {
+  const { shotCount, lastShotUri, limit = Infinity } = session;
+  const isShutterDisabled = !controls.isStarted || controls.isCapturing || shotCount >= limit;
   return (
     <View
       className={`items-center justify-around ${useIsLandscape() ? 'w-24 flex-col-reverse py-2' : 'h-[104px] flex-row px-2'}`}
     >
-      {lastShot ? (
-        <ReviewButton uri={lastShot.uri} count={shots.length} onPress={screen.openEditor} />
+      {shotCount > 0 ? (
+        <ReviewButton uri={lastShotUri} count={shotCount} onPress={session.reviewShots} />
       ) : (
         <CameraButton
           isLarge
@@ -98,7 +97,7 @@ export function ShutterBar({ screen, controls }: BarProps) {
           label="Choose from library"
           isDisabled={controls.isCapturing}
           rotation={controls.iconRotation}
-          onPress={screen.pickFromLibrary}
+          onPress={session.pickFromLibrary}
         />
       )}
       <Pressable

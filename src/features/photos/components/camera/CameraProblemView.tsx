@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { Pressable, View } from 'react-native';
 import { formatCount } from '../../../../shared/format/text';
 import { Button, Text } from '../../../../shared/ui';
+import type { CameraSession } from '../../domain/cameraSession';
 import type { CameraControls, CameraProblem } from '../../hooks/useCamera';
-import type { CameraScreenState } from '../../hooks/useCameraScreen';
 import { DarkMessage } from '../DarkMessage';
 import { CameraButton } from './CameraButton';
 
@@ -26,23 +26,23 @@ const EXPLANATIONS: Record<CameraProblem, { title: string; message: string }> = 
 
 interface CameraProblemViewProps {
   problem: CameraProblem;
-  screen: CameraScreenState;
+  session: CameraSession;
   controls: CameraControls;
 }
 
-export function CameraProblemView({ problem, screen, controls }: CameraProblemViewProps) {
-  const shotCount = screen.shots.length;
+export function CameraProblemView({ problem, session, controls }: CameraProblemViewProps) {
+  const { shotCount } = session;
   return (
     <>
       <View className="h-14 flex-row items-center px-4">
-        <CameraButton icon={X} label="Close camera" onPress={screen.close} />
+        <CameraButton icon={X} label="Close camera" onPress={session.close} />
       </View>
       <DarkMessage icon={CameraOff} {...EXPLANATIONS[problem]}>
         {problem === 'denied' && <Button label="Settings" onPress={controls.openSettings} />}
         {problem === 'failed' && <Button label="Try again" onPress={controls.retry} />}
         <Pressable
           role="button"
-          onPress={() => (shotCount > 0 ? screen.openEditor() : screen.pickFromLibrary())}
+          onPress={() => (shotCount > 0 ? session.reviewShots() : session.pickFromLibrary())}
           className="min-h-[52px] justify-center rounded-button bg-night-raised px-4 py-2 active:opacity-70"
         >
           <Text weight="semibold" color="onPrimary" className="text-center">

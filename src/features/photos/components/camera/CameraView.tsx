@@ -1,10 +1,11 @@
 import { ActivityIndicator, View } from 'react-native';
+import { formatCount } from '../../../../shared/format/text';
 import { fitAspectRatio } from '../../../../shared/imaging/geometry';
 import { useServices } from '../../../../shared/ports/services';
 import { Text, useColors } from '../../../../shared/ui';
 import { useViewSize } from '../../../../shared/ui/useViewSize';
+import type { CameraSession } from '../../domain/cameraSession';
 import { useCamera } from '../../hooks/useCamera';
-import type { CameraScreenState } from '../../hooks/useCameraScreen';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { DarkChip } from '../DarkChip';
 import { DarkScreen } from '../DarkScreen';
@@ -12,15 +13,20 @@ import { ThirdsGrid } from '../ThirdsGrid';
 import { SettingsBar, ShutterBar } from './CameraBars';
 import { CameraProblemView } from './CameraProblemView';
 
+function formatShotCount(shotCount: number, limit: number | undefined): string {
+  if (limit) return `${shotCount} of ${limit}`;
+  return shotCount > 0 ? formatCount(shotCount, 'photo') : 'Take as many as you need';
+}
+
 /** The choice between one shot and a series, and during a series its count. */
-function SeriesControl({ screen }: { screen: CameraScreenState }) {
-  const { shots, limit, isSeries } = screen;
+function SeriesControl({ session }: { session: CameraSession }) {
+  const { shotCount, limit, seriesChoice } = session;
   if (limit === 1) return null;
-  if (shots.length > 0) {
+  if (shotCount > 0 || !seriesChoice) {
     return (
       <View role="status" aria-live="polite" className="rounded-full bg-night-raised px-3.5 py-2">
         <Text variant="secondary" weight="medium" color="onPrimary" maxFontSizeMultiplier={1.4}>
-          {`${shots.length} of ${limit}`}
+          {formatShotCount(shotCount, limit)}
         </Text>
       </View>
     );
@@ -31,8 +37,8 @@ function SeriesControl({ screen }: { screen: CameraScreenState }) {
         <DarkChip
           key={String(isSeriesOption)}
           label={isSeriesOption ? 'Several' : 'One photo'}
-          isSelected={isSeries === isSeriesOption}
-          onPress={() => screen.setIsSeries(isSeriesOption)}
+          isSelected={seriesChoice.isSeries === isSeriesOption}
+          onPress={() => seriesChoice.setIsSeries(isSeriesOption)}
         />
       ))}
     </View>
@@ -50,23 +56,23 @@ function StartingIndicator() {
   );
 }
 
-export function CameraView({ screen }: { screen: CameraScreenState }) {
+export function CameraView({ session }: { session: CameraSession }) {
   const { Viewfinder } = useServices().camera;
-  const { viewfinderProps, controls } = useCamera(screen.addShot);
+  const { viewfinderProps, controls } = useCamera(session.addShot);
   const { size, onLayout } = useViewSize();
   const isLandscape = useIsLandscape();
   if (controls.problem) {
     return (
       <DarkScreen>
-        <CameraProblemView problem={controls.problem} screen={screen} controls={controls} />
+        <CameraProblemView problem={controls.problem} session={session} controls={controls} />
       </DarkScreen>
     );
   }
-  const shutterBar = <ShutterBar screen={screen} controls={controls} />;
+  const shutterBar = <ShutterBar session={session} controls={controls} />;
   return (
     <DarkScreen footer={!isLandscape && shutterBar}>
       <View className={`flex-1 ${isLandscape ? 'flex-row' : ''}`}>
-        <SettingsBar screen={screen} controls={controls} />
+        <SettingsBar session={session} controls={controls} />
         <View className="flex-1">
           <View className="flex-1 items-center justify-center" onLayout={onLayout}>
             <View
@@ -84,7 +90,7 @@ export function CameraView({ screen }: { screen: CameraScreenState }) {
           <View
             className={`h-12 items-center justify-end self-center ${isLandscape ? 'absolute bottom-2' : ''}`}
           >
-            <SeriesControl screen={screen} />
+            <SeriesControl session={session} />
           </View>
         </View>
         {isLandscape && shutterBar}
