@@ -228,6 +228,13 @@ export const projectCases = [
   { route: 'POST /projects/{id}/contacts', body: { name: 'Sam Okafor' }, permitted: PRO },
   { route: 'PATCH /contacts/{id}', item: 'contact', body: { trade: 'Tile' }, permitted: PRO },
   { route: 'DELETE /contacts/{id}', item: 'contact', permitted: PRO },
+  {
+    route: 'PATCH /media/{id}',
+    item: 'file',
+    relation: 'own',
+    body: { isSharedWithTrades: true },
+    permitted: PRO,
+  },
   ...createEmptyCases(['POST /contacts/{id}/link', 'DELETE /contacts/{id}/link'], PRO, {
     item: 'contact',
   }),

@@ -36,6 +36,7 @@ export function createLocalMediaRow(
     hasThumbnail: false,
     isAttachment: false,
     isAudienceLocked: false,
+    isSharedWithTrades: false,
     isLocked: false,
     localFile: file,
   };

@@ -49,6 +49,7 @@ export const mediaSchema = z
       .boolean()
       .describe('Whether someone other than the uploader added a version'),
     isAudienceLocked: z.boolean().describe('Whether only a Pro can show the file to everyone'),
+    isSharedWithTrades: z.boolean().describe('Whether every job link of the project lists it'),
     hasThumbnail: z.boolean(),
     isAttachment: z.boolean().describe('Whether the file follows a post, task or comment'),
     isLocked: z.boolean().describe('Whether a decision keeps the file'),
@@ -99,6 +100,7 @@ export const updateMediaSchema = z
     pin: pinSchema.nullable(),
     caption: captionSchema.nullable(),
     isPlan: z.boolean().describe('Whether a PDF opens as sheets, whatever was detected'),
+    isSharedWithTrades: z.boolean(),
     base: mediaBaseSchema,
   })
   .partial()
@@ -156,6 +158,7 @@ export function serializeMedia(row: MediaRow, role: Role): Media {
     revisedBy: row.revisedBy,
     hasOthersVersions: row.hasOthersVersions,
     isAudienceLocked: row.isAudienceLocked,
+    isSharedWithTrades: row.isSharedWithTrades,
     hasThumbnail: row.gridThumbnailKey !== null,
     isAttachment: row.isUnclaimed || row.parentId !== null,
     isLocked: row.isLocked,

@@ -58,6 +58,7 @@ export function updateMedia(
     const { visibility = row.visibility } = input;
     authorize(member, 'manageItem', { ownerId: row.uploaderId });
     if (input.fileName || input.caption) assertAudienceNotWidened(row, input);
+    if (input.isSharedWithTrades !== undefined) authorize(member, 'shareWithTrades');
     if (input.visibility) authorize(member, 'setVisibility', { ownerId: row.uploaderId });
     const { roomId = row.roomId, categoryId = row.categoryId } = resolveLabelIds(
       write,
@@ -79,6 +80,7 @@ export function updateMedia(
       categoryId,
       visibility,
       isAudienceLocked,
+      isSharedWithTrades: input.isSharedWithTrades,
       pin: resolvePin(write, member, input.pin, row.pin),
     });
     return serializeMedia(applyPlanChoice(write, file, input.isPlan), member.role);

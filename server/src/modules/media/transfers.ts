@@ -69,6 +69,7 @@ function getTargetFields(context: Context, row: MediaRow, transfer: Transfer) {
     isListed: true,
     isUnclaimed: false,
     isAudienceLocked: false,
+    isSharedWithTrades: false,
     parentType: null,
     parentId: null,
     pin: null,

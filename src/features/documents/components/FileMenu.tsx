@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -82,6 +83,12 @@ function listStoredFileEntries(
       label: 'Version history',
       icon: History,
       onPress: () => actions.openHistory(file),
+    },
+    actions.project.can('shareWithTrades') && {
+      label: file.isSharedWithTrades ? 'Stop sharing with trades' : 'Share with trades',
+      detail: file.isSharedWithTrades ? undefined : 'Every job link shows its current version',
+      icon: HardHat,
+      onPress: () => actions.update(file, { isSharedWithTrades: !file.isSharedWithTrades }),
     },
     ...planEntries,
     permissions.isCopyable && {

@@ -1,5 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileUp from 'lucide-react-native/icons/file-up';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -35,6 +36,11 @@ function RowBadges({ file, isFailed }: { file: MediaRow; isFailed: boolean }) {
       {file.visibility === 'team' && (
         <View accessible role="img" aria-label="Team only">
           <Icon icon={Lock} color="warning" size={16} />
+        </View>
+      )}
+      {file.isSharedWithTrades && (
+        <View accessible role="img" aria-label="Shared with trades">
+          <Icon icon={HardHat} color="mutedText" size={16} />
         </View>
       )}
       <KeptIndicator file={file} />

@@ -6707,6 +6707,7 @@ export interface components {
             caption?: string | null;
             /** @description Whether a PDF opens as sheets, whatever was detected */
             isPlan?: boolean;
+            isSharedWithTrades?: boolean;
             base?: components["schemas"]["MediaBase"];
         };
         /** @description The values that the author saw */
@@ -7197,6 +7198,8 @@ export interface components {
             hasOthersVersions: boolean;
             /** @description Whether only a Pro can show the file to everyone */
             isAudienceLocked: boolean;
+            /** @description Whether every job link of the project lists it */
+            isSharedWithTrades: boolean;
             hasThumbnail: boolean;
             /** @description Whether the file follows a post, task or comment */
             isAttachment: boolean;
