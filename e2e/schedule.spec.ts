@@ -1,4 +1,11 @@
-import { fillField, findCheckbox, findRadio, findText, pressButton } from './support/actions';
+import {
+  fillField,
+  findCheckbox,
+  findRadio,
+  findText,
+  openTab,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 import { createStaffedProject } from './support/projects';
@@ -37,7 +44,7 @@ test('moving a task and all later ones takes 6 taps, and Undo moves them back', 
   await longPressTask(page, 'Set cabinets');
   await pressButton(page, 'This and all later');
   await pressButton(page, 'Move');
-  await findRadio(page, '2 days').click();
+  await openTab(page, '2 days');
   await findRadio(page, 'Weather').click();
   await pressButton(page, 'Move 2 tasks');
 
@@ -108,7 +115,7 @@ test("a move skips the project's day off and uses its working Saturday", async (
 
   await longPressTask(page, 'Set cabinets');
   await pressButton(page, 'Move');
-  await findRadio(page, '1 day').click();
+  await openTab(page, '1 day');
 
   await expect(findTaskCheckbox(page, 'Set cabinets')).toContainText('Mar 9, 2035 – Mar 10, 2035');
 });

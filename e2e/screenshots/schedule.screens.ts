@@ -20,6 +20,8 @@ test('schedule', async ({ openPhone }) => {
   await captureScreen(page, 'schedule-list-weeks');
   await findCheckbox(page, 'Schedule').click();
   await captureScreen(page, 'schedule');
+  await pressButton(page, 'Next week');
+  await pressButton(page, 'Today');
   await pressButton(page, 'Previous week');
   await findCheckbox(page, 'Mine').click();
   await captureScreen(page, 'schedule-empty-week');

@@ -3,7 +3,7 @@ import type { Caller } from '../../src/http/route.js';
 import type { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
 
-/** `firstIndex` counts working days from the Monday of the current week. */
+/** `firstIndex` counts working days from today, or from Monday on a weekend. */
 type Step = [
   title: string,
   assignee: Caller | null,
@@ -13,9 +13,11 @@ type Step = [
 ];
 
 function getWorkingDate(index: number): string {
-  return DateTime.now()
+  const today = DateTime.now();
+  const indexInWeek = Math.min(today.weekday - 1, 5) + index;
+  return today
     .startOf('week')
-    .plus({ weeks: Math.floor(index / 5), days: index % 5 })
+    .plus({ weeks: Math.floor(indexInWeek / 5), days: indexInWeek % 5 })
     .toISODate();
 }
 

@@ -31,7 +31,7 @@ export function getWeekStart(date: string): string {
   return addCalendarDays(date, 1 - getWeekdayOfDayIndex(getDayIndex(date)));
 }
 
-/** Lists the dates from Monday to Sunday of the week that begins on `weekStart`. */
-export function listWeekDates(weekStart: string): string[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addCalendarDays(weekStart, index));
+/** Lists the seven dates from `firstDate` on. */
+export function listWeekDates(firstDate: string): string[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addCalendarDays(firstDate, index));
 }

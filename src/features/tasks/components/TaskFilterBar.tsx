@@ -9,11 +9,14 @@ import { listQuickFilters } from '../domain/filters';
 interface TaskFilterBarProps {
   filter: ListFilter<TaskRow>;
   trailing: ReactNode;
+  /** The most quick chips to show. Another active option gets a chip that removes it. */
+  quickFilterCount?: number;
 }
 
-export function TaskFilterBar({ filter, trailing }: TaskFilterBarProps) {
+export function TaskFilterBar({ filter, trailing, quickFilterCount }: TaskFilterBarProps) {
   // Selected chips come first, because the end of the row can be out of view.
   const quickFilters = listQuickFilters(useCurrentUser().id)
+    .slice(0, quickFilterCount)
     .map(option => ({ ...option, isSelected: filter.isSelected(option.fieldName, option.id) }))
     .sort((first, second) => Number(second.isSelected) - Number(first.isSelected));
   // A quick chip shows its own state, so its option needs no second chip.

@@ -27,7 +27,7 @@ function GroupHeader({ group, count, isFirst, onOpenReport, onSelect }: GroupHea
           label="Select"
           variant="link"
           size="compact"
-          className="-mb-1 -mr-1.5 mt-3"
+          className="-mb-1 -mr-1.5"
           onPress={onSelect}
         />
       )}

@@ -1,8 +1,10 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ListIcon from 'lucide-react-native/icons/list';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../shared/ui';
 import type { TaskView } from '../hooks/useTasksScreen';
+
+const MIN_WIDTH_FOR_LIST_CHIP = 360;
 
 interface TaskViewSwitchProps {
   view: TaskView;
@@ -12,10 +14,13 @@ interface TaskViewSwitchProps {
 }
 
 export function TaskViewSwitch({ view, isCompact, onChange }: TaskViewSwitchProps) {
+  const { width } = useWindowDimensions();
   const isSchedule = view === 'schedule';
   return (
-    <View className="flex-row gap-1.5 pl-1.5 pr-2">
-      {isSchedule && !isCompact && (
+    <View className="flex-row items-center gap-1.5 pr-2">
+      {/* The edge at which the filters scroll out of view. */}
+      {!isSchedule && !isCompact && <View className="mr-0.5 h-11 w-px bg-border" />}
+      {isSchedule && !isCompact && width >= MIN_WIDTH_FOR_LIST_CHIP && (
         <Chip label="List" icon={ListIcon} isLabelHidden onPress={() => onChange('list')} />
       )}
       <Chip

@@ -70,13 +70,7 @@ function createDayItems(assignments: Assignment[], date: string): RosterItem[] {
   return [{ kind: 'header', date }, ...rows];
 }
 
-/** Returns who is where on each day of a week. Past days and empty days are omitted. */
-export function createRosterItems(
-  assignments: Assignment[],
-  weekStart: string,
-  today: string,
-): RosterItem[] {
-  return listWeekDates(weekStart)
-    .filter(date => date >= today)
-    .flatMap(date => createDayItems(assignments, date));
+/** Returns who is where on the seven days from `firstDate`. Empty days are omitted. */
+export function createRosterItems(assignments: Assignment[], firstDate: string): RosterItem[] {
+  return listWeekDates(firstDate).flatMap(date => createDayItems(assignments, date));
 }

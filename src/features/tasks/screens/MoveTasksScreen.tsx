@@ -1,3 +1,4 @@
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { formatFullDate } from '../../../shared/calendar/dateFormats';
 import { formatCount, formatList } from '../../../shared/format/text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -26,9 +27,9 @@ type MoveScreen = ReturnType<typeof useMoveTasksScreen>;
 
 function formatRecipients(names: string[]): string {
   if (names.length === 0) return '';
-  if (names.length > MAX_NAME_COUNT) return ` ${names.length} people each get one notice.`;
+  if (names.length > MAX_NAME_COUNT) return `\n${names.length} people each get one notice.`;
   const firstNames = formatList(names.map(name => name.split(' ')[0]!));
-  return ` ${firstNames} ${names.length === 1 ? 'gets' : 'each get'} one notice.`;
+  return `\n${firstNames} ${names.length === 1 ? 'gets' : 'each get'} one notice.`;
 }
 
 function MoveFooter({ screen }: { screen: MoveScreen }) {
@@ -89,7 +90,7 @@ function MovePreview({
         keyExtractor={({ task }) => task.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={KeyboardAwareScrollView}
         contentContainerStyle={LIST_PADDING}
         ListHeaderComponent={
           <>

@@ -92,6 +92,7 @@ export function TasksScreen({ project }: { project: ProjectView }) {
       {!isSelecting && screen.hasTasks && (
         <TaskFilterBar
           filter={filter}
+          quickFilterCount={view === 'schedule' ? 1 : undefined}
           trailing={
             <TaskViewSwitch view={view} isCompact={filter.isActive} onChange={screen.setView} />
           }

@@ -1,4 +1,5 @@
 import { DEFAULT_CALENDAR } from '../../../shared/calendar/workingDays';
+import { getCurrentWeekStart } from '../domain/currentWeek';
 import { createRosterItems, listAssignments } from '../domain/roster';
 import { createAgendaItems, createWeekLayout, formatAgendaDetail } from '../domain/schedule';
 import { createProject, createTask } from './fixtures';
@@ -56,6 +57,14 @@ describe('the week chart', () => {
     ]);
   });
 
+  test.each([
+    ['2027-03-12', [], MONDAY],
+    ['2027-03-13', [], '2027-03-15'],
+    ['2027-03-13', [createDatedTask('a', null, 14)], MONDAY],
+  ])('on %s opens on the week that still has work (case %#)', (today, tasks, expectedStart) => {
+    expect(getCurrentWeekStart(DEFAULT_CALENDAR, tasks, today)).toBe(expectedStart);
+  });
+
   test('adds a column for a Saturday on which a task is due', () => {
     const { dates, lanes } = layOut(createDatedTask('a', null, 13));
     expect(dates[lanes[0][0].firstIndex]).toBe('2027-03-13');
@@ -68,18 +77,20 @@ describe('Everyone', () => {
   }
 
   function listRows(...sources) {
-    return createRosterItems(listAssignments(sources), MONDAY, TODAY)
+    return createRosterItems(listAssignments(sources), TODAY)
       .filter(item => item.kind === 'assignment')
       .map(({ date, project, jobCount }) => `${date.slice(8)} ${project.id} ${jobCount}`);
   }
 
   const assigned = { assigneeId: 'team' };
 
-  test('lists the remaining working days of a task', () => {
+  test('lists the working days of a task from today on', () => {
     expect(listRows(createSource('oak', [createDatedTask('a', 8, 16, assigned)]))).toEqual([
       '10 oak 1',
       '11 oak 1',
       '12 oak 1',
+      '15 oak 1',
+      '16 oak 1',
     ]);
   });
 

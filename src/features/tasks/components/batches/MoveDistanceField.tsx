@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import type { WorkCalendar } from '../../../../shared/calendar/workingDays';
 import { formatCount } from '../../../../shared/format/text';
-import { Card, Chip, IconButton, Text } from '../../../../shared/ui';
+import { Card, IconButton, SegmentedRow, Text } from '../../../../shared/ui';
 import { formatMoveDistance, MAX_MOVE_DAY_COUNT } from '../../domain/moves';
 
 interface MoveDistanceFieldProps {
@@ -22,8 +22,10 @@ export function MoveDistanceField({ calendar, dayCount, onChange }: MoveDistance
     { label: '2 weeks', distance: 2 * weekLength },
   ];
   const stepBy = (step: 1 | -1) => onChange(dayCount + step || step);
+  const chooseShortcut = (label: string) =>
+    onChange(Math.sign(dayCount) * shortcuts.find(shortcut => shortcut.label === label)!.distance);
   return (
-    <Card className="gap-1 px-3 pb-2 pt-3">
+    <Card className="gap-2.5 p-3">
       <View className="flex-row items-center gap-2">
         <IconButton
           icon={Minus}
@@ -48,21 +50,11 @@ export function MoveDistanceField({ calendar, dayCount, onChange }: MoveDistance
           onPress={() => stepBy(1)}
         />
       </View>
-      <View
-        role="radiogroup"
-        aria-label="How far"
-        className="flex-row flex-wrap justify-center gap-x-1.5"
-      >
-        {shortcuts.map(({ label, distance }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={Math.abs(dayCount) === distance}
-            onPress={() => onChange(Math.sign(dayCount) * distance)}
-          />
-        ))}
-      </View>
+      <SegmentedRow
+        segments={shortcuts.map(({ label }) => ({ value: label, label }))}
+        value={shortcuts.find(({ distance }) => distance === Math.abs(dayCount))?.label ?? ''}
+        onChange={chooseShortcut}
+      />
     </Card>
   );
 }

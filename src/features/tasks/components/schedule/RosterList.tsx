@@ -1,10 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  getWeekStart,
-} from '../../../../shared/calendar/calendarDates';
+import { addCalendarDays, DAYS_PER_WEEK } from '../../../../shared/calendar/calendarDates';
 import { formatDateRange, formatFullDate } from '../../../../shared/calendar/dateFormats';
 import { Card, Chip, EmptyState, List, SectionLabel } from '../../../../shared/ui';
 import { getPhoneTimeZone } from '../../../projects';
@@ -21,19 +17,19 @@ interface RosterListProps {
   refreshProps: { refreshing: boolean; onRefresh: () => void };
 }
 
-/** Who is where on each day of a week, across projects. */
+/** Who is where on each of seven days, across projects. */
 export function RosterList({ sources, refreshProps }: RosterListProps) {
   const today = useToday(getPhoneTimeZone());
   const [weekOffset, setWeekOffset] = useState(0);
   const [chosenKey, setChosenKey] = useState<string>();
-  const weekStart = addCalendarDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
+  const firstDate = addCalendarDays(today, weekOffset * DAYS_PER_WEEK);
   const assignments = useMemo(() => listAssignments(sources), [sources]);
   const namesByKey = new Map(assignments.map(({ personKey, person }) => [personKey, person.name]));
   const chosenName = chosenKey && namesByKey.get(chosenKey);
   const items = useMemo(() => {
     const shown = assignments.filter(({ personKey }) => !chosenName || personKey === chosenKey);
-    return createRosterItems(shown, weekStart, today);
-  }, [assignments, chosenKey, chosenName, weekStart, today]);
+    return createRosterItems(shown, firstDate);
+  }, [assignments, chosenKey, chosenName, firstDate]);
   return (
     <>
       {namesByKey.size > 1 && (
@@ -63,7 +59,7 @@ export function RosterList({ sources, refreshProps }: RosterListProps) {
       )}
       <Card className="mx-4 mt-1 px-1">
         <WeekNavigator
-          label={formatDateRange(weekStart, addCalendarDays(weekStart, DAYS_PER_WEEK - 1), today)}
+          label={formatDateRange(firstDate, addCalendarDays(firstDate, DAYS_PER_WEEK - 1), today)}
           weekOffset={weekOffset}
           minWeekOffset={0}
           onChange={setWeekOffset}
@@ -73,12 +69,12 @@ export function RosterList({ sources, refreshProps }: RosterListProps) {
         <EmptyState
           illustration="people"
           title={chosenName ? `${chosenName} is free` : 'No one is booked'}
-          message="Tasks with an assignee and dates in this week show up here, from all of your projects."
+          message="Tasks with an assignee and these dates show up here, from all of your projects."
           refreshProps={refreshProps}
         />
       ) : (
         <List
-          key={`${weekStart}/${chosenKey}`}
+          key={`${firstDate}/${chosenKey}`}
           {...refreshProps}
           shape="rows"
           data={items}

@@ -1,10 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Pressable, View, type DimensionValue } from 'react-native';
-import {
-  addCalendarDays,
-  DAYS_PER_WEEK,
-  getWeekStart,
-} from '../../../../shared/calendar/calendarDates';
+import { addCalendarDays, DAYS_PER_WEEK } from '../../../../shared/calendar/calendarDates';
 import {
   formatDateRange,
   formatWeekday,
@@ -14,6 +10,7 @@ import { useAppNavigation } from '../../../../shared/navigation/useAppNavigation
 import { Button, Card, Text, useColors } from '../../../../shared/ui';
 import { getAvatarColor } from '../../../../shared/ui/Avatar';
 import type { ProjectView } from '../../../projects';
+import { getCurrentWeekStart } from '../../domain/currentWeek';
 import { formatTaskLabel } from '../../domain/descriptions';
 import type { ProjectTasks } from '../../domain/groups';
 import { createWeekLayout, type WeekBar } from '../../domain/schedule';
@@ -91,7 +88,10 @@ function DayLabel({
 export function WeekChart({ project, today, tasks }: ProjectTasks) {
   const [weekOffset, setWeekOffset] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
-  const weekStart = addCalendarDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
+  const weekStart = addCalendarDays(
+    getCurrentWeekStart(project, tasks, today),
+    weekOffset * DAYS_PER_WEEK,
+  );
   const { dates, lanes } = useMemo(
     () => createWeekLayout(project, tasks, weekStart),
     [project, tasks, weekStart],

@@ -26,7 +26,7 @@ export function WeekNavigator({ label, weekOffset, minWeekOffset, onChange }: We
           aria-live="polite"
           weight="semibold"
           maxFontSizeMultiplier={1.4}
-          className="shrink text-center"
+          className="shrink py-1.5 text-center"
         >
           {label}
         </Text>
