@@ -20,6 +20,7 @@ interface Actor {
 interface Ownership {
   ownerId?: string;
   assigneeId?: string | null;
+  isAssignedToClients?: boolean;
 }
 
 type Scope = 'any' | 'own' | 'assigned' | 'none';
@@ -28,6 +29,11 @@ const permissions = {
   editText: { pro: 'own', team: 'own', client: 'own' },
   editTask: { pro: 'any', team: 'any', client: 'own' },
   assignTask: { pro: 'any', team: 'any', client: 'none' },
+  /** Take an unassigned task, or give it up again. */
+  assignSelf: { pro: 'any', team: 'any', client: 'own' },
+  setOptionPrice: { pro: 'any', team: 'any', client: 'none' },
+  writeChangeOrder: { pro: 'any', team: 'none', client: 'none' },
+  answerChangeOrder: { pro: 'any', team: 'none', client: 'assigned' },
   setVisibility: { pro: 'any', team: 'own', client: 'none' },
   /** Show to everyone an item that a Pro hid, or that holds other people's team-only content. */
   widenLockedAudience: { pro: 'any', team: 'none', client: 'none' },
@@ -71,6 +77,10 @@ export function getRowAudiences(row: { isListed: boolean; visibility: Visibility
   return row.isListed ? audiences.filter(audience => canRead(audience, row.visibility)) : [];
 }
 
+export function isAssignedTo(actor: Actor, item: Ownership): boolean {
+  return item.isAssignedToClients ? actor.role === 'client' : item.assigneeId === actor.userId;
+}
+
 export function canPerform(actor: Actor, action: Action, item: Ownership = {}): boolean {
   switch (permissionTable[action][actor.role]) {
     case 'any':
@@ -78,7 +88,7 @@ export function canPerform(actor: Actor, action: Action, item: Ownership = {}): 
     case 'own':
       return item.ownerId === actor.userId;
     case 'assigned':
-      return item.assigneeId === actor.userId;
+      return isAssignedTo(actor, item);
     case 'none':
       return false;
   }

@@ -1,7 +1,7 @@
 import type { Context } from '../../src/context.js';
 import { createInvite } from '../../src/modules/invites/service.js';
 import { markProjectRead } from '../../src/modules/projects/service.js';
-import { approveOption } from '../../src/modules/tasks/selections.js';
+import { decideTask } from '../../src/modules/tasks/answers.js';
 import { updateTask } from '../../src/modules/tasks/service.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
@@ -51,12 +51,12 @@ async function seedSelections(demo: DemoProject, { dana, priya }: People): Promi
       { name: 'White subway', detail: 'Included' },
     ],
   });
-  approveOption(demo.context, priya, tile.id, { optionId: tile.options[1]!.id });
+  decideTask(demo.context, priya, tile.id, { optionId: tile.options[1]!.id });
   updateTask(demo.context, dana, tile.id, {
     status: 'open',
     notes: 'Walls and niche, to the ceiling.',
   });
-  approveOption(demo.context, priya, tile.id, { optionId: tile.options[0]!.id });
+  decideTask(demo.context, priya, tile.id, { optionId: tile.options[0]!.id });
 
   demo.setTime(3);
   const [quartzId, soapstoneId, woodId] = await demo.uploadPhotos(

@@ -51,3 +51,4 @@ export const projectScreens = [
   defineScreen('WorkingDays', WorkingDaysScreen, editorOptions),
   defineScreen('Labels', LabelsScreen),
 ];
+export { isAssignedTo } from './domain/permissions';

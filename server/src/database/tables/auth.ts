@@ -10,6 +10,8 @@ export const users = sqliteTable('users', {
   phone: text(),
   passwordHash: text(),
   avatarKey: text(),
+  companyName: text(),
+  companyLogoKey: text(),
   createdAt: text().notNull(),
 });
 

@@ -11,6 +11,8 @@ export const projects = sqliteTable('projects', {
   /** Team-only, such as the lockbox code. */
   siteNotes: text(),
   timeZone: text().notNull(),
+  /** An ISO 4217 code. */
+  currency: text().notNull().default('USD'),
   /** ISO weekdays, from 1 for Monday to 7 for Sunday. */
   workingDays: text({ mode: 'json' }).$type<number[]>().notNull().default([1, 2, 3, 4, 5]),
   daysOff: text({ mode: 'json' }).$type<string[]>().notNull().default([]),

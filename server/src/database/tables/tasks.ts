@@ -10,7 +10,7 @@ import {
 } from './columns.js';
 import { createPinColumn } from './sheetColumns.js';
 
-export const taskTypes = ['task', 'selection', 'punch'] as const;
+export const taskTypes = ['task', 'selection', 'punch', 'change_order'] as const;
 export const taskStatuses = ['open', 'in_progress', 'done'] as const;
 
 export interface SelectionOption {
@@ -18,11 +18,20 @@ export interface SelectionOption {
   name: string;
   detail: string | null;
   mediaId: string | null;
+  priceCents: number | null;
 }
 
-/** What the approver chose. */
+export const decisionAnswers = ['approved', 'declined'] as const;
+
+/** What the approver chose. For a change order, `name` is its title and `optionId` is null. */
 export interface Answer extends Omit<SelectionOption, 'id'> {
-  optionId: string;
+  optionId: string | null;
+  answer: (typeof decisionAnswers)[number];
+  addedDayCount: number;
+  signedName: string | null;
+  note: string | null;
+  /** Whether a Pro recorded the answer that a client gave to a change order in person. */
+  isInPerson: boolean;
 }
 
 /** The version of an attached document that a decision keeps. */
@@ -85,6 +94,8 @@ export const tasks = sqliteTable(
     type: text({ enum: taskTypes }).notNull(),
     status: text({ enum: taskStatuses }).notNull(),
     assigneeId: text().references(() => users.id),
+    /** Assigns the task to every client, in place of `assigneeId`. */
+    isAssignedToClients: integer({ mode: 'boolean' }).notNull().default(false),
     /** Who chose the assignee. Null for a task that 1.0.0 assigned. */
     assignedBy: text().references(() => users.id),
     confirmation: text({ mode: 'json' }).$type<Confirmation>(),
@@ -101,6 +112,9 @@ export const tasks = sqliteTable(
     sourcePostId: text(),
     /** Whether that post is team-only, so that a client's copy omits its id. */
     isSourceTeamOnly: integer({ mode: 'boolean' }).notNull().default(false),
+    /** In minor units of the project's currency. Null unless the task is a change order. */
+    priceCents: integer(),
+    addedDayCount: integer().notNull().default(0),
     options: text({ mode: 'json' }).$type<SelectionOption[]>().notNull(),
     decisions: text({ mode: 'json' }).$type<Decision[]>().notNull(),
     reopenings: text({ mode: 'json' }).$type<Reopening[]>().notNull().default([]),

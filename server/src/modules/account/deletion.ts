@@ -74,6 +74,8 @@ export function eraseAccount(write: Write, userId: string): void {
     phone: null,
     passwordHash: null,
     avatarKey: null,
+    companyName: null,
+    companyLogoKey: null,
   });
 }
 

@@ -13,6 +13,7 @@ import { assertNotBlankForClients } from '../attachments/messages.js';
 import { hasEdits, mergeMediaIds } from '../attachments/parents.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
+import { listAssigneeIds } from '../members/assignees.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
 import { loadWritableRow } from '../sync/access.js';
 import { findRow, insertRow, updateRow } from '../sync/rows.js';
@@ -78,8 +79,8 @@ function addToCommentCount(
 
 function listParentOwnerIds(write: Write, { parentType, parentId }: CommentRow) {
   if (parentType === 'post') return [findRow(write, 'posts', parentId)!.authorId];
-  const { createdBy, assigneeId } = findRow(write, 'tasks', parentId)!;
-  return [createdBy, assigneeId];
+  const task = findRow(write, 'tasks', parentId)!;
+  return [task.createdBy, ...listAssigneeIds(write, task)];
 }
 
 function listParticipantIds(write: Write, comment: CommentRow) {

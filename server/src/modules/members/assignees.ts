@@ -1,8 +1,10 @@
 import type { Context } from '../../context.js';
+import type { TaskRow } from '../../database/tables/tasks.js';
 import { createValidationError } from '../../http/errors.js';
 import { canRead, type Role, type Visibility } from '../../policy.js';
 import { findMember } from './access.js';
 import { findActiveContact, findContact } from './contacts.js';
+import { listMembers } from './directory.js';
 import { assertUsersCanRead } from './mentions.js';
 
 /**
@@ -43,4 +45,12 @@ export function requireAssigneeId(
     );
   }
   return assigneeId;
+}
+
+/** Lists the task's assignee, or the clients who can read a task that is assigned to all of them. */
+export function listAssigneeIds(context: Context, task: TaskRow): string[] {
+  if (!task.isAssignedToClients) return task.assigneeId ? [task.assigneeId] : [];
+  return listMembers(context, task.projectId)
+    .filter(({ role }) => role === 'client' && canRead(role, task.visibility))
+    .map(client => client.userId);
 }

@@ -4,12 +4,12 @@ import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { notifications, type NotificationRow } from '../../database/tables/notifications.js';
 import { projects } from '../../database/tables/projects.js';
-import { canRead, getAudience } from '../../policy.js';
+import { canRead, getAudience, isAssignedTo } from '../../policy.js';
 import { findMember, type Member } from '../members/access.js';
 import { findContact } from '../members/contacts.js';
 import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
-import { getRecipientId, listSentKinds } from './reminderMarkers.js';
+import { listRecipientIds, listSentKinds } from './reminderMarkers.js';
 import type { Notification, Preferences } from './schemas.js';
 import { getTaskDates } from './taskDates.js';
 import { isEntryObsolete, isGroupedKind, listTaskEntries, type TaskEntry } from './taskEntries.js';
@@ -47,15 +47,19 @@ function isObsolete(
   member: Member,
 ): boolean {
   if (type !== 'task') return false;
-  if (kind === 'assigned') return task.status === 'done' || task.assigneeId !== userId;
+  if (kind === 'assigned') return task.status === 'done' || !isAssignedTo(member, task);
   if (kind !== 'starts_soon' && kind !== 'due_soon' && kind !== 'overdue') return false;
+  // A contact's reminder can go to whoever assigned the task.
+  const recipientId = listRecipientIds(context, task).find(
+    id => id === userId || findContact(context, id),
+  );
   return (
     member.isArchived ||
     task.status === 'done' ||
     // The reminders of a contact without e-mail go to whoever assigned the task.
-    (getRecipientId(task) !== userId && !findContact(context, getRecipientId(task))) ||
+    !recipientId ||
     // A change of a date clears its markers.
-    !listSentKinds(context, task.id, getRecipientId(task)).includes(kind)
+    !listSentKinds(context, task.id, recipientId).includes(kind)
   );
 }
 

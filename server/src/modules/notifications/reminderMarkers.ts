@@ -2,10 +2,12 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { reminderMarkers, type ReminderKind } from '../../database/tables/reminders.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
+import { listAssigneeIds } from '../members/assignees.js';
 
-/** Returns the user who gets the task's reminders. */
-export function getRecipientId(task: Pick<TaskRow, 'assigneeId' | 'createdBy'>): string {
-  return task.assigneeId ?? task.createdBy;
+/** Lists the users who get the task's reminders. */
+export function listRecipientIds(context: Context, task: TaskRow): string[] {
+  const assigneeIds = listAssigneeIds(context, task);
+  return assigneeIds.length > 0 ? assigneeIds : [task.createdBy];
 }
 
 /** Lists the kinds that a user has received for the task's current dates. */

@@ -56,7 +56,9 @@ function listParts(row: NotificationRow, subject: Subject) {
     case 'comment':
       return [actor, ' commented on ', itemName, formatQuote(comment?.text)];
     case 'assigned':
-      return [actor, ' assigned you ', itemName];
+      return item.type === 'task' && item.row.type === 'change_order'
+        ? [actor, ' sent you the change order ', itemName]
+        : [actor, ' assigned you ', itemName];
     case 'rescheduled':
       return [actor, ' moved ', itemName];
     case 'overwritten':
@@ -70,6 +72,10 @@ function listParts(row: NotificationRow, subject: Subject) {
     case 'decision': {
       const task = item.type === 'task' ? item.row : undefined;
       const decision = task?.decisions.findLast(({ receivedAt }) => receivedAt <= row.createdAt);
+      if (decision && !decision.optionId) {
+        const verb = decision.isInPerson ? `recorded as ${decision.answer}` : decision.answer;
+        return [actor, ` ${verb} the change order `, itemName, formatQuote(decision.note)];
+      }
       const option = emphasize(decision?.name ?? 'an option');
       return [actor, ' approved ', option, ' for ', decision?.title ?? ''];
     }

@@ -22,6 +22,7 @@ export const projectSummarySchema = z
     name: z.string(),
     siteLabel: z.string().nullable(),
     timeZone: z.string(),
+    currency: z.string().describe('The ISO 4217 code of every price'),
     workingDays: z.array(z.int()).describe('ISO weekdays, from 1 for Monday to 7 for Sunday'),
     daysOff: z.array(z.iso.date()),
     archived: z.boolean(),
@@ -64,10 +65,16 @@ function sortUnique<Value>(values: Value[]): Value[] {
   return [...new Set(values)].sort();
 }
 
+const currencyCodes = new Set(Intl.supportedValuesOf('currency'));
+
 const settingsSchema = z.object({
   name: createRequiredTextSchema('The project name', limits.projectNameLength),
   siteLabel: createTextSchema('The site label', limits.siteLabelLength).nullish(),
   timeZone: zoneNameSchema,
+  currency: z
+    .string()
+    .refine(code => currencyCodes.has(code), 'Choose a currency from the list.')
+    .optional(),
   workingDays: z
     .array(z.int().min(1).max(7))
     .min(1, 'Choose at least one working day.')

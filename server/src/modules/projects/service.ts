@@ -13,6 +13,7 @@ import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { rescheduleTasks } from '../tasks/rows.js';
 import { addMember } from './addMember.js';
+import { assertCurrencyChangeable } from './currency.js';
 import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.js';
 import { getProject } from './summary.js';
 
@@ -37,7 +38,7 @@ export function createProject(
   caller: Caller,
   input: CreateProjectInput,
 ): Project {
-  const { id = randomUUID(), name, siteLabel, timeZone, workingDays, daysOff } = input;
+  const { id = randomUUID(), name, siteLabel, timeZone, currency, workingDays, daysOff } = input;
   return runWrite(context, caller, write => {
     const { changes } = write.database
       .insert(projects)
@@ -47,6 +48,7 @@ export function createProject(
         name,
         siteLabel: siteLabel || null,
         timeZone,
+        currency,
         workingDays,
         daysOff,
         createdAt: write.now,
@@ -79,6 +81,7 @@ export function updateProject(
     const member = requireManager(write, projectId, caller.userId);
     const { archived: isArchived = member.isArchived, ...settings } = input;
     if (isArchived && Object.keys(settings).length > 0) assertNotArchived(member);
+    if (input.currency) assertCurrencyChangeable(write, projectId, input.currency);
     write.database
       .update(projects)
       .set({

@@ -2,7 +2,6 @@ import { DateTime } from 'luxon';
 import { DAY_MS } from '../../context.js';
 import type { ReminderKind } from '../../database/tables/reminders.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
-import { getRecipientId } from '../notifications/reminderMarkers.js';
 
 /** The local hour of the reminders that depend on a date alone. */
 const MORNING_HOUR = 9;
@@ -15,6 +14,8 @@ export interface Reminder {
 }
 
 interface ScheduleState {
+  /** The recipient. */
+  userId: string;
   timeZone: string;
   isArchived: boolean;
   /** The kinds that the recipient has received for the current dates. */
@@ -40,11 +41,10 @@ function computeStartReminder(
 
 function computeDueReminder(
   task: TaskRow,
-  { timeZone, sentKinds, now }: ScheduleState,
+  { userId, timeZone, sentKinds, now }: ScheduleState,
 ): Reminder | null {
   const { dueDate, dueAt } = task;
   if (!dueDate || !dueAt) return null;
-  const userId = getRecipientId(task);
   const followingDay = DateTime.fromISO(dueDate, { zone: timeZone })
     .plus({ days: 1 })
     .startOf('day');

@@ -9,7 +9,7 @@ import { findMember, getProjectRow, type Member } from '../members/access.js';
 import { findActiveContact, isJobTask, receivesMail } from '../members/contacts.js';
 import { queueContactNotice } from '../notifications/contactNotices.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { getRecipientId, listSentKinds } from '../notifications/reminderMarkers.js';
+import { listRecipientIds, listSentKinds } from '../notifications/reminderMarkers.js';
 import { loadReadableRow } from '../sync/access.js';
 import { updateRow } from '../sync/rows.js';
 import { listAssignerIds } from '../tasks/assignment.js';
@@ -23,13 +23,16 @@ const NO_RECIPIENT_RECHECK_MS = HOUR_MS;
 type Recipient = Pick<Member, 'userId' | 'timeZone' | 'isArchived'>;
 
 /** Returns the member or contact to remind, or undefined when that person cannot read the task. */
-function findRecipient(context: Context, task: TaskRow): Recipient | undefined {
-  const userId = getRecipientId(task);
+function findRecipient(context: Context, task: TaskRow, userId: string): Recipient | undefined {
   const member = findMember(context, task.projectId, userId);
   if (member) return canRead(member.role, task.visibility) ? member : undefined;
   if (!findActiveContact(context, task.projectId, userId)) return undefined;
   const { timeZone, archived } = getProjectRow(context, task.projectId);
   return { userId, timeZone, isArchived: archived };
+}
+
+function listRecipients(context: Context, task: TaskRow): Recipient[] {
+  return listRecipientIds(context, task).flatMap(id => findRecipient(context, task, id) ?? []);
 }
 
 /** Returns who is told: for a contact that no e-mail reaches, whoever assigned the task. */
@@ -42,7 +45,7 @@ function listRemindedIds(context: Context, task: TaskRow, recipientId: string): 
 function findNextReminder(context: Context, task: TaskRow, recipient: Recipient, now: string) {
   const { timeZone, isArchived, userId } = recipient;
   const sentKinds = listSentKinds(context, task.id, userId);
-  return computeNextReminder(task, { timeZone, isArchived, sentKinds, now });
+  return computeNextReminder(task, { userId, timeZone, isArchived, sentKinds, now });
 }
 
 function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder) {
@@ -57,18 +60,24 @@ function sendReminder(write: Write, task: TaskRow, { kind, userId }: Reminder) {
   });
 }
 
-/** Sends the task's reminder if it is due, and returns when to examine the task again. */
-function processTask(write: Write, task: TaskRow): string | null {
-  const recipient = findRecipient(write, task);
-  if (!recipient) {
-    const isPending = task.isListed && task.status !== 'done';
-    return isPending ? getTimestamp(write, NO_RECIPIENT_RECHECK_MS) : null;
-  }
+/** Sends the recipient's reminder if it is due, and returns the time of their next one. */
+function processRecipient(write: Write, task: TaskRow, recipient: Recipient): string | null {
   const reminder = findNextReminder(write, task, recipient, write.now);
   if (!reminder) return null;
   if (Date.parse(reminder.sendAt) > Date.parse(write.now)) return reminder.sendAt;
   sendReminder(write, task, reminder);
   return findNextReminder(write, task, recipient, write.now)?.sendAt ?? null;
+}
+
+/** Sends the task's due reminders, and returns when to examine the task again. */
+function processTask(write: Write, task: TaskRow): string | null {
+  const recipients = listRecipients(write, task);
+  if (recipients.length === 0) {
+    const isPending = task.isListed && task.status !== 'done';
+    return isPending ? getTimestamp(write, NO_RECIPIENT_RECHECK_MS) : null;
+  }
+  const nextTimes = recipients.flatMap(recipient => processRecipient(write, task, recipient) ?? []);
+  return nextTimes.sort()[0] ?? null;
 }
 
 /** Selects through the partial index on `reminderCheckAt`. */
@@ -98,7 +107,8 @@ export async function sendDueReminders(context: Context): Promise<void> {
 
 export function getNextReminder(context: Context, userId: string, taskId: string): Reminder | null {
   const { row: task } = loadReadableRow(context, userId, 'tasks', taskId);
-  const recipient = findRecipient(context, task);
+  const recipients = listRecipients(context, task);
+  const recipient = recipients.find(member => member.userId === userId) ?? recipients[0];
   const reminder = recipient && findNextReminder(context, task, recipient, getTimestamp(context));
   return reminder
     ? { ...reminder, userId: listRemindedIds(context, task, reminder.userId)[0]! }

@@ -5,7 +5,12 @@ import { listPeople } from '../members/directory.js';
 import type { Project } from '../projects/schemas.js';
 
 export const statusLabels = { open: 'Open', in_progress: 'In progress', done: 'Done' };
-export const typeLabels = { task: 'Task', selection: 'Selection', punch: 'Punch item' };
+export const typeLabels = {
+  task: 'Task',
+  selection: 'Selection',
+  punch: 'Punch item',
+  change_order: 'Change order',
+};
 
 export type ProjectFormatter = ReturnType<typeof createProjectFormatter>;
 

@@ -27,7 +27,7 @@ function isCompletionSeen(task: TaskRow, base: TaskBase): boolean {
 function resolveStatus(task: TaskRow, { status, options, base }: UpdateTaskInput) {
   if (!base?.status) return status;
   if (task.status === 'done') return isCompletionSeen(task, base) ? status : undefined;
-  const isApprovalRequired = (options ?? task.options).length > 0;
+  const isApprovalRequired = task.type === 'change_order' || (options ?? task.options).length > 0;
   return status === 'done' && isApprovalRequired ? undefined : status;
 }
 

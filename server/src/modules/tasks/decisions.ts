@@ -9,6 +9,7 @@ import { getUser } from '../auth/users.js';
 import { listLabels } from '../labels/rows.js';
 import { updateMediaRow } from '../media/rows.js';
 import type { Member } from '../members/access.js';
+import { listAssigneeIds } from '../members/assignees.js';
 import { listMembers } from '../members/directory.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { findRow } from '../sync/rows.js';
@@ -19,7 +20,14 @@ import { updateTaskRow } from './rows.js';
 import type { DecisionInput, TaskBase } from './schemas.js';
 
 /** The fields of a task that a decision answers. They lock until the task is reopened. */
-const OFFER_FIELDS = ['title', 'notes', 'roomId', 'mediaIds'] as const;
+const OFFER_FIELDS = [
+  'title',
+  'notes',
+  'roomId',
+  'mediaIds',
+  'priceCents',
+  'addedDayCount',
+] as const;
 
 type Offer = Pick<TaskRow, (typeof OFFER_FIELDS)[number]>;
 
@@ -123,7 +131,10 @@ export function recordDecision(
     },
     { performedAt: decision.decidedAt },
   );
-  notifyUsers(write, listOverseerIds(write, task), {
+  // The other clients learn that the question is settled, and a client what a Pro recorded for them.
+  const areAssigneesNotified = task.isAssignedToClients || answer.isInPerson;
+  const assigneeIds = areAssigneesNotified ? listAssigneeIds(write, task) : [];
+  notifyUsers(write, [...listOverseerIds(write, task), ...assigneeIds], {
     kind: 'decision',
     refType: 'task',
     item: task,
@@ -145,7 +156,8 @@ export function recordReopening(
     reopenedByName: getUser(write, member.userId).name,
     reopenedAt,
   };
-  notifyUsers(write, [decision.decidedBy, row.assigneeId, ...listOverseerIds(write, row)], {
+  const assigneeIds = listAssigneeIds(write, row);
+  notifyUsers(write, [decision.decidedBy, ...assigneeIds, ...listOverseerIds(write, row)], {
     kind: 'reopened',
     refType: 'task',
     item: row,

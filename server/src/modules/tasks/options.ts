@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../context.js';
 import type { SelectionOption, TaskRow } from '../../database/tables/tasks.js';
 import { createValidationError } from '../../http/errors.js';
@@ -14,17 +15,15 @@ export function resolveOptions(
 ): SelectionOption[] {
   const options: SelectionOption[] = [];
   for (const input of inputs) {
+    const previous = previousOptions.find(option => option.id === input.id);
+    const { priceCents = previous?.priceCents ?? null } = input;
     const content = {
       name: input.name,
       detail: input.detail || null,
       mediaId: input.mediaId ?? null,
+      priceCents,
     };
-    const previous = previousOptions.find(option => option.id === input.id);
-    const isEdited =
-      previous &&
-      (previous.name !== content.name ||
-        previous.detail !== content.detail ||
-        previous.mediaId !== content.mediaId);
+    const isEdited = previous && !isDeepStrictEqual(previous, { id: previous.id, ...content });
     const isRepeatedId = options.some(option => option.id === input.id);
     options.push({
       id: !input.id || isEdited || isRepeatedId ? randomUUID() : input.id,

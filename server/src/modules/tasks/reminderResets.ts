@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray } from 'drizzle-orm';
 import {
   reminderKinds,
@@ -6,7 +7,7 @@ import {
 } from '../../database/tables/reminders.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
-import { getRecipientId } from '../notifications/reminderMarkers.js';
+import { listRecipientIds } from '../notifications/reminderMarkers.js';
 import { removeUnreadReminders } from '../notifications/removal.js';
 
 /** Lists the reminders that stated a time which the task no longer has. */
@@ -29,7 +30,9 @@ export function resetReminders(write: Write, previous: TaskRow, task: TaskRow): 
       .where(and(eq(reminderMarkers.taskId, task.id), inArray(reminderMarkers.kind, outdatedKinds)))
       .run();
   }
-  const isSettled = task.status === 'done' || getRecipientId(task) !== getRecipientId(previous);
+  const isSettled =
+    task.status === 'done' ||
+    !isDeepStrictEqual(listRecipientIds(write, task), listRecipientIds(write, previous));
   const withdrawnKinds = isSettled ? reminderKinds : outdatedKinds;
   if (withdrawnKinds.length > 0) removeUnreadReminders(write, task.id, withdrawnKinds);
 }

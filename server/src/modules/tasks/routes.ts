@@ -1,8 +1,8 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { answerDates, confirmationInputSchema } from './confirmations.js';
+import { decideTask } from './answers.js';
 import { createDecisionSchema, createTaskSchema, taskSchema, updateTaskSchema } from './schemas.js';
-import { approveOption } from './selections.js';
 import { createTask, deleteTask, updateTask } from './service.js';
 
 export const taskRoutes = [
@@ -35,12 +35,12 @@ export const taskRoutes = [
   defineRoute({
     method: 'post',
     path: '/tasks/:id/decisions',
-    summary: 'Approve an option of a selection',
+    summary: 'Approve an option of a selection, or answer a change order',
     params: idParams,
     body: createDecisionSchema,
     reply: taskSchema,
     status: 201,
-    handle: ({ context, caller, params, body }) => approveOption(context, caller, params.id, body),
+    handle: ({ context, caller, params, body }) => decideTask(context, caller, params.id, body),
   }),
   defineRoute({
     method: 'post',

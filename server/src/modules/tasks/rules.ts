@@ -1,21 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { createConflictError, createValidationError } from '../../http/errors.js';
-import { authorize } from '../../policy.js';
-import type { Member } from '../members/access.js';
+import { assertChangeOrderRules } from './changeOrders.js';
 import { findChangedOfferField } from './decisions.js';
-import type { UpdateTaskInput } from './schemas.js';
 import { isApproved } from './selections.js';
 
-export function authorizeTaskUpdate(member: Member, task: TaskRow, input: UpdateTaskInput): void {
-  const { base: _base, performedAt: _performedAt, ...changes } = input;
-  const { status, assigneeId, visibility, ...fields } = changes;
-  const ownership = { ownerId: task.createdBy, assigneeId: task.assigneeId };
-  if (Object.keys(fields).length > 0 || Object.keys(changes).length === 0)
-    authorize(member, 'editTask', ownership);
-  if (assigneeId !== undefined) authorize(member, 'assignTask');
-  if (visibility) authorize(member, 'setVisibility', ownership);
-  if (status) authorize(member, 'changeTaskStatus', ownership);
+export function isDecisionType(type: TaskRow['type']): boolean {
+  return type === 'selection' || type === 'change_order';
 }
 
 /** Throws 409 when a change would alter what was approved, or hide it from its approver. */
@@ -60,7 +51,15 @@ export function assertValidTask(task: TaskRow, previous?: TaskRow): void {
       'Only a selection can have options.',
     );
   }
-  if (task.type !== 'selection' && task.decisions.length > 0) {
+  assertChangeOrderRules(task, previous);
+  if (task.isAssignedToClients && (task.assigneeId || !isDecisionType(task.type))) {
+    throw createValidationError(
+      'isAssignedToClients',
+      `isAssignedToClients is true, but type is "${task.type}" and assigneeId is ${task.assigneeId}`,
+      'Only a selection or change order can go to all clients, in place of one person.',
+    );
+  }
+  if (!isDecisionType(task.type) && task.decisions.length > 0) {
     throw createConflictError(
       'has_decisions',
       `Task "${task.id}" has decisions, so type must stay "selection"`,

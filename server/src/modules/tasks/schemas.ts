@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   confirmationAnswers,
+  decisionAnswers,
   taskStatuses,
   taskTypes,
   type Confirmation,
@@ -35,6 +36,7 @@ const optionSchema = z
     name: z.string(),
     detail: z.string().nullable(),
     mediaId: idSchema.nullable(),
+    priceCents: z.int().nullable().describe("In minor units of the project's currency"),
   })
   .meta({ id: 'SelectionOption' });
 
@@ -48,7 +50,12 @@ const keptDocumentSchema = z.object({
 
 const decisionSchema = optionSchema
   .extend({
-    optionId: idSchema,
+    optionId: idSchema.nullable().describe('Null for a change order'),
+    answer: z.enum(decisionAnswers),
+    addedDayCount: z.int(),
+    signedName: z.string().nullable(),
+    note: z.string().nullable(),
+    isInPerson: z.boolean().describe("Whether a Pro recorded a client's answer to a change order"),
     title: z.string(),
     notes: z.string().nullable(),
     roomId: idSchema.nullable(),
@@ -90,6 +97,7 @@ export const taskSchema = z
     type: taskTypeSchema,
     status: taskStatusSchema,
     assigneeId: idSchema.nullable(),
+    isAssignedToClients: z.boolean(),
     startDate: z.iso.date().nullable(),
     dueDate: z.iso.date().nullable(),
     dueTime: z.string().nullable(),
@@ -98,6 +106,8 @@ export const taskSchema = z
     roomId: idSchema.nullable(),
     pin: pinSchema.nullable(),
     mediaIds: z.array(idSchema),
+    priceCents: z.int().nullable().describe("A change order's price, negative for a credit"),
+    addedDayCount: z.int().describe('The working days that a change order adds'),
     options: z.array(optionSchema),
     decisions: z.array(decisionSchema),
     reopenings: z.array(reopeningSchema),
@@ -122,11 +132,19 @@ export function removeRepeatedTags(tags: string[]): string[] {
   return tags.filter((_tag, index) => foldedTags.indexOf(foldedTags[index]!) === index);
 }
 
+const PRICE_LIMIT_MESSAGE = 'That amount is too large.';
+
+const priceSchema = z
+  .int('Enter a valid amount.')
+  .min(-limits.priceCents, PRICE_LIMIT_MESSAGE)
+  .max(limits.priceCents, PRICE_LIMIT_MESSAGE);
+
 const optionInputSchema = z.object({
   id: idSchema.optional(),
   name: createRequiredTextSchema("An option's name", limits.optionNameLength),
   detail: createTextSchema("An option's detail", limits.optionDetailLength).nullish(),
   mediaId: idSchema.nullish(),
+  priceCents: priceSchema.nullish().describe('If omitted, an existing option keeps its price'),
 });
 
 const taskFieldsSchema = z.object({
@@ -135,6 +153,7 @@ const taskFieldsSchema = z.object({
   type: taskTypeSchema,
   status: taskStatusSchema,
   assigneeId: idSchema.nullable(),
+  isAssignedToClients: z.boolean().describe('For a selection or change order; clears assigneeId'),
   startDate: createDateSchema('start date').nullable(),
   dueDate: createDateSchema('due date').nullable(),
   dueTime: z.iso.time({ precision: -1, error: 'Choose a valid due time.' }).nullable(),
@@ -145,6 +164,11 @@ const taskFieldsSchema = z.object({
   roomId: idSchema.nullable(),
   pin: pinSchema.nullable(),
   mediaIds: mediaIdsSchema,
+  priceCents: priceSchema.nullable(),
+  addedDayCount: z
+    .int('Enter a whole number of days.')
+    .min(0, 'Enter 0 or more days.')
+    .max(limits.addedDayCount, `A change order can add up to ${limits.addedDayCount} days.`),
   options: z
     .array(optionInputSchema)
     .max(limits.optionCount, `A selection can have up to ${limits.optionCount} options.`),
@@ -161,6 +185,8 @@ const taskBaseSchema = taskSchema
     tags: true,
     roomId: true,
     mediaIds: true,
+    priceCents: true,
+    addedDayCount: true,
     visibility: true,
   })
   .extend({
@@ -188,7 +214,14 @@ export const createTaskSchema = taskFieldsSchema
   .meta({ id: 'CreateTask' });
 const decisionInputSchema = z.object({ id: idSchema.optional(), ...writeContextFields });
 export const createDecisionSchema = decisionInputSchema
-  .extend({ optionId: idSchema })
+  .extend({
+    optionId: idSchema.optional().describe('Required for a selection'),
+    answer: z.enum(decisionAnswers).optional().describe('Required for a change order'),
+    signedName: createTextSchema('Your name', limits.userNameLength)
+      .nullish()
+      .describe("Required for a client's approval of a change order"),
+    note: createTextSchema('The note', limits.answerNoteLength).nullish(),
+  })
   .meta({ id: 'CreateDecision' });
 
 export type Task = z.infer<typeof taskSchema>;
@@ -223,6 +256,7 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     type: row.type,
     status: row.status,
     assigneeId: row.assigneeId,
+    isAssignedToClients: row.isAssignedToClients,
     startDate: row.startDate,
     dueDate: row.dueDate,
     dueTime: row.dueTime,
@@ -231,6 +265,8 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     roomId: row.roomId,
     pin: serializePin(row.pin, role),
     mediaIds: getReadableMediaIds(row, role),
+    priceCents: row.priceCents,
+    addedDayCount: row.addedDayCount,
     options: row.options.map(omitHiddenPhoto),
     decisions: row.decisions.map(omitHiddenFiles),
     reopenings: row.reopenings,

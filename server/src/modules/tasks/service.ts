@@ -6,12 +6,12 @@ import type { TaskRow } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createConflictError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
-import { authorize, authorizeNewItem, canRead } from '../../policy.js';
+import { authorize, canRead } from '../../policy.js';
 import { linkMedia } from '../attachments/linking.js';
 import { hasEdits } from '../attachments/parents.js';
 import { resolveLabelId } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
-import { findAssigneeRole, requireAssigneeId } from '../members/assignees.js';
+import { findAssigneeRole, listAssigneeIds, requireAssigneeId } from '../members/assignees.js';
 import { notifyOfTask } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
 import { haveSameDates } from '../notifications/taskDates.js';
@@ -22,11 +22,12 @@ import { resolveAudienceLock } from '../writes/audience.js';
 import { resolvePerformedAt } from '../writes/performedAt.js';
 import { assertRevealedContentSeen } from '../writes/revealedContent.js';
 import { queueAssignmentNotices } from './assignment.js';
+import { authorizeTaskCreation, authorizeTaskUpdate } from './authorization.js';
 import { rebaseTaskInput } from './base.js';
 import { recordReopening } from './decisions.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
-import { assertValidTask, authorizeTaskUpdate } from './rules.js';
+import { assertValidTask, isDecisionType } from './rules.js';
 import {
   serializeTask,
   type CreateTaskInput,
@@ -66,9 +67,11 @@ function completeTaskWrite(
   if (task.status !== 'done' && previous?.status === 'done') {
     removeCompletedNotifications(write, task.id);
   }
-  if (task.assigneeId && task.assigneeId !== previous?.assigneeId) {
-    notifyOfTask(write, [task.assigneeId], { kind: 'assigned', task });
-  }
+  const previousAssigneeIds = previous ? listAssigneeIds(write, previous) : [];
+  const newAssigneeIds = listAssigneeIds(write, task).filter(
+    id => !previousAssigneeIds.includes(id),
+  );
+  notifyOfTask(write, newAssigneeIds, { kind: 'assigned', task });
   queueAssignmentNotices(write, task, previous);
   const linkedTask = linkMedia(write, member, 'task', task, previous);
   assertOptionFilesArePhotos(write, linkedTask);
@@ -79,11 +82,11 @@ function completeTaskWrite(
 export function insertTask(write: Write, member: Member, input: CreateTaskInput): TaskRow {
   const { projectId } = member;
   const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
-  authorizeNewItem(member, visibility);
-  if (input.assigneeId) authorize(member, 'assignTask');
+  authorizeTaskCreation(member, input);
   const assigneeId =
     input.assigneeId && requireAssigneeId(write, { projectId, visibility }, input.assigneeId);
-  if (status !== 'open') authorize(member, 'changeTaskStatus', input);
+  const isChangeOrder = input.type === 'change_order';
+  const { isAssignedToClients = isChangeOrder && !assigneeId } = input;
   const roomId = resolveLabelId(write, projectId, 'room', input.roomId);
   const performedAt = resolvePerformedAt(write, input.performedAt);
   const task = insertRow(write, 'tasks', {
@@ -105,7 +108,9 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     options: resolveOptions(input.options ?? [], []),
     decisions: [],
     assigneeId,
+    isAssignedToClients,
     assignedBy: assigneeId && member.userId,
+    priceCents: input.priceCents ?? (isChangeOrder ? 0 : null),
     createdBy: member.userId,
     performedAt,
     visibility,
@@ -132,13 +137,19 @@ export function createTask(
  */
 function resolveAssigneeId(write: Write, row: TaskRow, input: TaskFields): string | null {
   const { assigneeId = row.assigneeId, visibility = row.visibility, status = row.status } = input;
-  if (!assigneeId) return null;
+  if (!assigneeId || (input.isAssignedToClients && !input.assigneeId)) return null;
   if (assigneeId !== row.assigneeId)
     return requireAssigneeId(write, { ...row, visibility }, assigneeId);
   const role = findAssigneeRole(write, row.projectId, assigneeId);
   // A done task keeps the name of an assignee who has left.
   if (!role) return status === 'done' ? assigneeId : null;
   return canRead(role, visibility) ? assigneeId : null;
+}
+
+/** Naming one assignee, or a type that takes no decision, ends an assignment to all clients. */
+function resolveClientAssignment(row: TaskRow, fields: TaskFields): boolean {
+  const isKept = !fields.assigneeId && isDecisionType(fields.type ?? row.type);
+  return fields.isAssignedToClients ?? (row.isAssignedToClients && isKept);
 }
 
 function listTexts({ title, notes, tags, options }: TaskRow): (string | null)[] {
@@ -180,6 +191,7 @@ export function applyTaskUpdate(
       ...content,
       ...(status !== row.status && getCompletion(write, status, performedAt)),
       assigneeId: resolveAssigneeId(write, row, fields),
+      isAssignedToClients: resolveClientAssignment(row, fields),
       pin: resolvePin(write, member, fields.pin, row.pin),
       dueTime,
       dueAt: computeDueAt({ dueDate, dueTime }, member.timeZone),
@@ -218,7 +230,7 @@ export function applyTaskDeletion(write: Write, member: Member, row: TaskRow): v
     throw createConflictError(
       'has_decisions',
       `Task "${row.id}" has decisions and cannot be deleted`,
-      "A selection with a decision is a permanent record and can't be deleted.",
+      "This has a decision, so it is a permanent record and can't be deleted.",
     );
   }
   updateTaskRow(write, row, { isListed: false, deletedAt: write.now });

@@ -7,9 +7,15 @@ export type Action = keyof typeof permissions;
 export interface Ownership {
   ownerId?: string;
   assigneeId?: string | null;
+  isAssignedToClients?: boolean;
 }
 
 export const roleLabels: Record<Role, string> = { pro: 'Pro', team: 'Team', client: 'Client' };
+
+/** Whether `item` is assigned to `actor`, in person or as one of all clients. */
+export function isAssignedTo(actor: { userId: string; role: Role }, item: Ownership): boolean {
+  return item.isAssignedToClients ? actor.role === 'client' : item.assigneeId === actor.userId;
+}
 
 /** Evaluates the server's permission table, to hide the controls that it would refuse. */
 export function isPermitted(
@@ -21,6 +27,6 @@ export function isPermitted(
   return (
     scope === 'any' ||
     (scope === 'own' && item.ownerId === actor.userId) ||
-    (scope === 'assigned' && item.assigneeId === actor.userId)
+    (scope === 'assigned' && isAssignedTo(actor, item))
   );
 }

@@ -9,6 +9,7 @@ export interface ProjectView extends Pick<
   | 'name'
   | 'siteLabel'
   | 'timeZone'
+  | 'currency'
   | 'workingDays'
   | 'daysOff'
   | 'archived'
@@ -40,6 +41,7 @@ export function selectSettings({
   name,
   siteLabel,
   timeZone,
+  currency,
   workingDays,
   daysOff,
   archived,
@@ -47,7 +49,19 @@ export function selectSettings({
   rooms,
   categories,
 }: Project): ProjectSettings {
-  return { id, name, siteLabel, timeZone, workingDays, daysOff, archived, role, rooms, categories };
+  return {
+    id,
+    name,
+    siteLabel,
+    timeZone,
+    currency,
+    workingDays,
+    daysOff,
+    archived,
+    role,
+    rooms,
+    categories,
+  };
 }
 
 type MemberList = Omit<Schemas['MemberList'], 'syncToken'>;

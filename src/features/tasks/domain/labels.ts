@@ -4,6 +4,7 @@ export const typeLabels: Record<Task['type'], string> = {
   task: 'Task',
   selection: 'Selection',
   punch: 'Punch item',
+  change_order: 'Change order',
 };
 
 export const statusLabels: Record<Task['status'], string> = {

@@ -1,9 +1,10 @@
+import { isAssignedTo } from '../../projects';
 import type { ProjectTasks } from './groups';
 
 export function selectAssignedTasks(sources: ProjectTasks[], userId: string): ProjectTasks[] {
   return sources.map(source => ({
     ...source,
-    tasks: source.tasks.filter(task => task.assigneeId === userId),
+    tasks: source.tasks.filter(task => isAssignedTo({ userId, role: source.project.role }, task)),
   }));
 }
 
@@ -14,8 +15,10 @@ export function selectTasksWaitingOnClient(sources: ProjectTasks[]): ProjectTask
     .map(source => ({
       ...source,
       tasks: source.tasks.filter(
-        ({ status, assigneeId }) =>
-          status !== 'done' && source.project.clients.some(({ userId }) => userId === assigneeId),
+        task =>
+          task.status !== 'done' &&
+          task.visibility === 'everyone' &&
+          source.project.clients.some(client => isAssignedTo(client, task)),
       ),
     }));
 }

@@ -4,9 +4,9 @@ import { canChangeAudience, type ProjectView } from '../../projects';
 
 type Status = Task['status'];
 
-/** A selection with options completes only by approval. */
+/** A change order, or a selection with options, completes only by a decision. */
 export function isApprovalRequired(task: Task): boolean {
-  return task.options.length > 0;
+  return task.type === 'change_order' || task.options.length > 0;
 }
 
 /** Returns the decision that completed the task, or undefined while it is not approved. */
@@ -32,21 +32,28 @@ export function createStatusEdits(base: StatusBase, status: Status) {
 /** A decision stays visible to the person who made it. */
 export function canChangeTaskAudience(project: Pick<ProjectView, 'can'>, task: Task): boolean {
   const isDecisionVisible = task.decisions.length > 0 && task.visibility === 'everyone';
+  if (task.type === 'change_order' && !project.can('writeChangeOrder')) return false;
   return !isDecisionVisible && canChangeAudience(project, task, task.createdBy);
 }
 
 export type TaskPermissions = ReturnType<typeof getTaskPermissions>;
 
 export function getTaskPermissions(project: Pick<ProjectView, 'can'>, task: Task) {
-  const ownership = { ownerId: task.createdBy, assigneeId: task.assigneeId };
+  const ownership = { ...task, ownerId: task.createdBy };
+  const isChangeOrder = task.type === 'change_order';
   const isDone = task.status === 'done';
-  const canChangeStatus = project.can('changeTaskStatus', ownership);
+  const canChangeStatus = !isChangeOrder && project.can('changeTaskStatus', ownership);
   return {
-    canEdit: project.can('editTask', ownership),
+    canEdit: isChangeOrder
+      ? !isDone && project.can('writeChangeOrder')
+      : project.can('editTask', ownership),
     canDelete: task.decisions.length === 0 && project.can('manageItem', ownership),
     canChangeStatus,
     canReopen:
       isDone && canChangeStatus && (!isApprovalRequired(task) || project.can('reopenSelection')),
-    canApprove: !isDone && isApprovalRequired(task) && project.can('approveSelection', ownership),
+    canApprove:
+      !isDone &&
+      isApprovalRequired(task) &&
+      project.can(isChangeOrder ? 'answerChangeOrder' : 'approveSelection', ownership),
   };
 }

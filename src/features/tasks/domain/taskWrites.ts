@@ -7,7 +7,7 @@ import { appendTags } from './tags';
 import { listSavedOptions, type OptionValues, type TaskValues } from './taskForm';
 
 function getOptionContent({ name, detail, photo }: OptionValues) {
-  return { name, detail: detail || null, mediaId: photo?.mediaId ?? null };
+  return { name, detail: detail || null, mediaId: photo?.mediaId ?? null, priceCents: null };
 }
 
 /** An edited option gets a new id, so that an approval queued against the old one is refused. */
@@ -19,7 +19,7 @@ function createOption(option: OptionValues, savedValues: TaskValues): Schemas['S
   return { id: isEdited ? generateUuid() : option.optionId, ...content };
 }
 
-function createFields(values: TaskValues, savedValues: TaskValues): Required<TaskFields> {
+function createFields(values: TaskValues, savedValues: TaskValues) {
   const { notes, tags, tagText, attachments, options, ...plainFields } = values;
   return {
     ...plainFields,

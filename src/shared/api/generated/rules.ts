@@ -49,6 +49,9 @@ export const limits = {
   "optionCount": 12,
   "optionNameLength": 80,
   "optionDetailLength": 200,
+  "priceCents": 99999999999,
+  "addedDayCount": 365,
+  "companyNameLength": 80,
   "attachedPhotoCount": 10,
   "attachedDocumentCount": 10,
   "fileNameLength": 120,
@@ -78,6 +81,26 @@ export const permissions = {
     "pro": "any",
     "team": "any",
     "client": "none"
+  },
+  "assignSelf": {
+    "pro": "any",
+    "team": "any",
+    "client": "own"
+  },
+  "setOptionPrice": {
+    "pro": "any",
+    "team": "any",
+    "client": "none"
+  },
+  "writeChangeOrder": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
+  },
+  "answerChangeOrder": {
+    "pro": "any",
+    "team": "none",
+    "client": "assigned"
   },
   "setVisibility": {
     "pro": "any",

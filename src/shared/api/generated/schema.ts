@@ -1505,6 +1505,7 @@ export interface paths {
                         name: string;
                         siteLabel?: string | null;
                         timeZone: string;
+                        currency?: string;
                         workingDays?: number[];
                         daysOff?: string[];
                         /** Format: uuid */
@@ -1641,6 +1642,7 @@ export interface paths {
                         name?: string;
                         siteLabel?: string | null;
                         timeZone?: string;
+                        currency?: string;
                         workingDays?: number[];
                         daysOff?: string[];
                         archived?: boolean;
@@ -4025,7 +4027,7 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Approve an option of a selection */
+        /** Approve an option of a selection, or answer a change order */
         post: {
             parameters: {
                 query?: never;
@@ -6515,6 +6517,8 @@ export interface components {
             type?: components["schemas"]["TaskType"];
             status?: components["schemas"]["TaskStatus"];
             assigneeId?: string | null;
+            /** @description For a selection or change order; clears assigneeId */
+            isAssignedToClients?: boolean;
             startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
@@ -6522,12 +6526,16 @@ export interface components {
             roomId?: string | null;
             pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
+            priceCents?: number | null;
+            addedDayCount?: number;
             options?: {
                 /** Format: uuid */
                 id?: string;
                 name: string;
                 detail?: string | null;
                 mediaId?: string | null;
+                /** @description If omitted, an existing option keeps its price */
+                priceCents?: number | null;
             }[];
             visibility?: components["schemas"]["Visibility"];
             /** Format: uuid */
@@ -6539,7 +6547,7 @@ export interface components {
             performedAt?: string;
         };
         /** @enum {string} */
-        TaskType: "task" | "selection" | "punch";
+        TaskType: "task" | "selection" | "punch" | "change_order";
         /** @enum {string} */
         TaskStatus: "open" | "in_progress" | "done";
         /** @description A point on the upright sheet, from its top left corner */
@@ -6557,6 +6565,8 @@ export interface components {
             type?: components["schemas"]["TaskType"];
             status?: components["schemas"]["TaskStatus"];
             assigneeId?: string | null;
+            /** @description For a selection or change order; clears assigneeId */
+            isAssignedToClients?: boolean;
             startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
@@ -6564,12 +6574,16 @@ export interface components {
             roomId?: string | null;
             pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
+            priceCents?: number | null;
+            addedDayCount?: number;
             options?: {
                 /** Format: uuid */
                 id?: string;
                 name: string;
                 detail?: string | null;
                 mediaId?: string | null;
+                /** @description If omitted, an existing option keeps its price */
+                priceCents?: number | null;
             }[];
             visibility?: components["schemas"]["Visibility"];
             base?: components["schemas"]["TaskBase"];
@@ -6587,6 +6601,10 @@ export interface components {
             tags?: string[];
             roomId?: string | null;
             mediaIds?: string[];
+            /** @description A change order's price, negative for a credit */
+            priceCents?: number | null;
+            /** @description The working days that a change order adds */
+            addedDayCount?: number;
             visibility?: components["schemas"]["Visibility"];
             options?: {
                 /** Format: uuid */
@@ -6609,8 +6627,19 @@ export interface components {
              * @description When the user acted. It is limited to the 30 days before the request arrives
              */
             performedAt?: string;
-            /** Format: uuid */
-            optionId: string;
+            /**
+             * Format: uuid
+             * @description Required for a selection
+             */
+            optionId?: string;
+            /**
+             * @description Required for a change order
+             * @enum {string}
+             */
+            answer?: "approved" | "declined";
+            /** @description Required for a client's approval of a change order */
+            signedName?: string | null;
+            note?: string | null;
         };
         CreateConfirmation: {
             /** @enum {string} */
@@ -6637,6 +6666,8 @@ export interface components {
                 type?: components["schemas"]["TaskType"];
                 status?: components["schemas"]["TaskStatus"];
                 assigneeId?: string | null;
+                /** @description For a selection or change order; clears assigneeId */
+                isAssignedToClients?: boolean;
                 startDate?: string | null;
                 dueDate?: string | null;
                 dueTime?: string | null;
@@ -6644,12 +6675,16 @@ export interface components {
                 roomId?: string | null;
                 pin?: components["schemas"]["Pin"] | null;
                 mediaIds?: string[];
+                priceCents?: number | null;
+                addedDayCount?: number;
                 options?: {
                     /** Format: uuid */
                     id?: string;
                     name: string;
                     detail?: string | null;
                     mediaId?: string | null;
+                    /** @description If omitted, an existing option keeps its price */
+                    priceCents?: number | null;
                 }[];
                 visibility?: components["schemas"]["Visibility"];
                 base?: components["schemas"]["TaskBase"];
@@ -6833,6 +6868,8 @@ export interface components {
             name: string;
             siteLabel: string | null;
             timeZone: string;
+            /** @description The ISO 4217 code of every price */
+            currency: string;
             /** @description ISO weekdays, from 1 for Monday to 7 for Sunday */
             workingDays: number[];
             daysOff: string[];
@@ -6875,6 +6912,8 @@ export interface components {
             name: string;
             siteLabel: string | null;
             timeZone: string;
+            /** @description The ISO 4217 code of every price */
+            currency: string;
             /** @description ISO weekdays, from 1 for Monday to 7 for Sunday */
             workingDays: number[];
             daysOff: string[];
@@ -7056,6 +7095,7 @@ export interface components {
             type: components["schemas"]["TaskType"];
             status: components["schemas"]["TaskStatus"];
             assigneeId: string | null;
+            isAssignedToClients: boolean;
             startDate: string | null;
             dueDate: string | null;
             dueTime: string | null;
@@ -7064,6 +7104,10 @@ export interface components {
             roomId: string | null;
             pin: components["schemas"]["PinOutput"] | null;
             mediaIds: string[];
+            /** @description A change order's price, negative for a credit */
+            priceCents: number | null;
+            /** @description The working days that a change order adds */
+            addedDayCount: number;
             options: components["schemas"]["SelectionOption"][];
             decisions: components["schemas"]["Decision"][];
             reopenings: components["schemas"]["Reopening"][];
@@ -7091,6 +7135,8 @@ export interface components {
             name: string;
             detail: string | null;
             mediaId: string | null;
+            /** @description In minor units of the project's currency */
+            priceCents: number | null;
         };
         Decision: {
             /** Format: uuid */
@@ -7098,8 +7144,17 @@ export interface components {
             name: string;
             detail: string | null;
             mediaId: string | null;
-            /** Format: uuid */
-            optionId: string;
+            /** @description In minor units of the project's currency */
+            priceCents: number | null;
+            /** @description Null for a change order */
+            optionId: string | null;
+            /** @enum {string} */
+            answer: "approved" | "declined";
+            addedDayCount: number;
+            signedName: string | null;
+            note: string | null;
+            /** @description Whether a Pro recorded a client's answer to a change order */
+            isInPerson: boolean;
             title: string;
             notes: string | null;
             roomId: string | null;

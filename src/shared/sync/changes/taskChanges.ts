@@ -43,6 +43,8 @@ function detachFile<Body extends TaskFields>(body: Body, mediaId: string): Body 
 
 const statusTitles = { open: 'Reopened task', in_progress: 'Started task', done: 'Completed task' };
 
+const answerTitles = { approved: 'Approved change order', declined: 'Declined change order' };
+
 function getUpdateTitle(body: TaskFields): string {
   const isStatusChange = Object.keys(body).every(name => name === 'status' || name === 'base');
   return body.status && isStatusChange ? statusTitles[body.status] : 'Edited task';
@@ -55,7 +57,7 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'create',
     relatedCollections: ['media'],
-    getTitle: () => 'New task',
+    getTitle: ({ type }) => (type === 'change_order' ? 'New change order' : 'New task'),
     listTypedTexts,
     detachFile,
     send: (body, context) =>
@@ -90,7 +92,8 @@ export const taskChangeHandlers: {
     collection: 'tasks',
     effect: 'update',
     relatedCollections: ['media'],
-    getTitle: () => 'Approved selection',
+    getTitle: ({ answer }) => (answer ? answerTitles[answer] : 'Approved selection'),
+    listTypedTexts: ({ note }) => [note],
     send: (body, context) =>
       unwrapReply(
         context.api.POST('/tasks/{id}/decisions', {

@@ -26,6 +26,8 @@ function applyFields(
   { userId, createdAt }: ApplyContext,
 ): TaskRow {
   const row = { ...task, ...fields };
+  if (fields.isAssignedToClients) row.assigneeId = null;
+  if (row.assigneeId) row.isAssignedToClients = false;
   if (row.dueDate === null) row.dueTime = null;
   // Only the server computes the due instant.
   if (row.dueDate !== task.dueDate || row.dueTime !== task.dueTime) row.dueAt = null;
@@ -54,6 +56,7 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     type: 'task',
     status: 'open',
     assigneeId: null,
+    isAssignedToClients: false,
     startDate: null,
     dueDate: null,
     dueTime: null,
@@ -62,6 +65,8 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     roomId: null,
     pin: null,
     mediaIds: [],
+    priceCents: null,
+    addedDayCount: 0,
     options: [],
     decisions: [],
     reopenings: [],
@@ -80,7 +85,8 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
 }
 
 function resolveStatus(task: TaskRow, { status = task.status, options, base }: TaskEdit) {
-  const isApprovalRequired = status === 'done' && (options ?? task.options).length > 0;
+  const isApprovalRequired =
+    status === 'done' && (task.type === 'change_order' || (options ?? task.options).length > 0);
   return isApprovalRequired || hasUnseenCompletion(task, base) ? task.status : status;
 }
 
@@ -103,21 +109,34 @@ export function applyTaskEdit(task: TaskRow, edit: TaskEdit, context: ApplyConte
   return applyFields(task, rebasedFields, context);
 }
 
-/** Returns `task` with the approval. Only the server records its names and document versions. */
+/** Returns the chosen option, or the one that a change order amounts to. */
+function findChoice(task: TaskRow, { optionId, base }: Schemas['CreateDecision']) {
+  if (task.type !== 'change_order') return task.options.find(option => option.id === optionId);
+  const { title, priceCents } = { ...task, ...base };
+  return { name: title, detail: null, mediaId: null, priceCents };
+}
+
+/** Returns `task` with the decision. Only the server records its names and document versions. */
 export function applyDecision(
   task: TaskRow,
-  { optionId, id = optionId, base }: Schemas['CreateDecision'],
+  body: Schemas['CreateDecision'],
   context: ApplyContext,
 ): TaskRow {
-  const option = task.options.find(candidate => candidate.id === optionId);
-  if (!option || task.status === 'done') return task;
+  const { optionId = null, id = optionId ?? task.id, answer = 'approved', base } = body;
+  const choice = findChoice(task, body);
+  if (!choice || task.status === 'done') return task;
   // A pull can deliver the decision while its operation is still in the outbox.
   if (task.decisions.some(decision => decision.id === id)) return task;
-  const { title, notes, roomId, mediaIds } = { ...task, ...base };
+  const { title, notes, roomId, mediaIds, addedDayCount } = { ...task, ...base };
   const decision: Schemas['Decision'] = {
-    ...option,
+    ...choice,
     id,
     optionId,
+    answer,
+    addedDayCount,
+    signedName: body.signedName ?? null,
+    note: body.note ?? null,
+    isInPerson: false,
     title,
     notes,
     roomId,

@@ -26,6 +26,7 @@ const titlePlaceholders: Record<Task['type'], string> = {
   task: 'What needs doing?',
   selection: 'What needs choosing?',
   punch: 'What needs fixing?',
+  change_order: 'What is changing?',
 };
 
 interface TaskFormFieldsProps {
