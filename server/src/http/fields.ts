@@ -2,6 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { limits } from '../limits.js';
 import { roles, visibilities } from '../policy.js';
+import { foldCase } from '../text.js';
 
 export const idSchema = z.uuid().toLowerCase();
 /** Path ids accept any string, so that a malformed id answers 404 like an unknown one. */
@@ -36,8 +37,8 @@ export function createRequiredTextSchema(subject: string, maxLength: number) {
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  // A double space on a phone keyboard types a full stop.
+  .overwrite(text => foldCase(text).replace(/\.$/, ''))
   .max(limits.emailLength, 'Enter a valid e-mail address.')
   .check(z.email('Enter a valid e-mail address.'));
 

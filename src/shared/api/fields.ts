@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { foldCase } from '../format/typedText';
 import { limits } from './generated/rules';
 
 export function countCodePoints(text: string): number {
@@ -18,8 +19,8 @@ export function createTextSchema(maxLength: number) {
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  // A double space on a phone keyboard types a full stop.
+  .overwrite(text => foldCase(text).replace(/\.$/, ''))
   .check(z.email('Enter a valid e-mail address.'));
 
 /** A phone number as people write it. It can be empty. */

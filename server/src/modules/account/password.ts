@@ -1,10 +1,10 @@
-import { hash } from '@node-rs/argon2';
 import { eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { passwordResets, sessions, users } from '../../database/tables/auth.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { createWrongPasswordError } from '../auth/errors.js';
+import { hashPassword } from '../auth/passwords.js';
 import { revokeMailedLinks } from '../auth/revocation.js';
 import { assertSessionActive, endSessions } from '../auth/sessions.js';
 import { getUser } from '../auth/users.js';
@@ -38,7 +38,7 @@ export async function changePassword(
     // A repetition after a lost reply finds the new password in effect, and has nothing to do.
     return verifyCallerPassword(context, caller, 'currentPassword', newPassword);
   }
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await hashPassword(newPassword);
   runWrite(context, caller, write => {
     assertSessionActive(write, caller);
     write.database.update(users).set({ passwordHash }).where(eq(users.id, userId)).run();

@@ -1,6 +1,6 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { Context } from '../../context.js';
 import type { UserRow } from '../../database/tables/auth.js';
+import { verifyPassword } from './passwords.js';
 import type { LoginInput } from './schemas.js';
 import { findUserByEmail } from './users.js';
 
@@ -12,11 +12,6 @@ export interface Authenticator {
 export const passwordAuthenticator: Authenticator = {
   async verifyCredentials(context, { email, password }) {
     const user = findUserByEmail(context, email);
-    if (!user?.passwordHash) {
-      // Hashing makes an unknown address take as long as a wrong password.
-      await hash(password);
-      return undefined;
-    }
-    return (await verify(user.passwordHash, password)) ? user : undefined;
+    return (await verifyPassword(user?.passwordHash, password)) ? user : undefined;
   },
 };

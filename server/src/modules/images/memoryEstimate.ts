@@ -11,6 +11,7 @@ const BUFFERED_ROW_COUNT = 640;
 const HEIC_PIXEL_BYTES = 10;
 /** With transparency or over 8 bits per channel. */
 const DEEP_HEIC_PIXEL_BYTES = 20;
+const AVIF_PIXEL_BYTES = 28;
 const GIF_PIXEL_BYTES = 16;
 const WEBP_DECODING_PIXEL_BYTES = 6;
 const WEBP_ENCODING_PIXEL_BYTES = 24;
@@ -26,7 +27,11 @@ function getFramePixelBytes(header: Metadata): number {
   const rotationBytes = orientation === 1 ? 0 : Math.max(3, getDecodedPixelBytes(header));
   switch (format) {
     case 'heif':
+      if (header.compression === 'av1') return AVIF_PIXEL_BYTES;
       return depth === 'ushort' || header.hasAlpha ? DEEP_HEIC_PIXEL_BYTES : HEIC_PIXEL_BYTES;
+    case 'tiff':
+      // One compressed strip can hold the whole frame.
+      return rotationBytes + 2 * getDecodedPixelBytes(header);
     case 'gif':
       return GIF_PIXEL_BYTES;
     case 'webp':

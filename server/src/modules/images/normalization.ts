@@ -36,6 +36,13 @@ export function openImage(input: Buffer | string, options?: SharpOptions): Sharp
   });
 }
 
+export async function countPages(sourcePath: string): Promise<number> {
+  const header = await sharp(sourcePath, { limitInputPixels: false })
+    .metadata()
+    .catch(throwDecodingError);
+  return header.pages ?? 1;
+}
+
 /** Reads only the header, and refuses an image over the pixel limit or the memory limit. */
 export async function inspectImage(sourcePath: string, mime: string): Promise<ImageSource> {
   // A large HEIC photo consists of hundreds of tiles, which can exceed libheif's default item limit.
@@ -84,6 +91,12 @@ async function convertImage({ sourcePath, header }: ImageSource, outputPath: str
       const strippedJpeg = isDisplayable && stripJpegMetadata(await readFile(sourcePath));
       return strippedJpeg ? writeFile(outputPath, strippedJpeg) : writeJpeg(openImage(sourcePath));
     }
+    case 'heif':
+    case 'tiff':
+      return openImage(sourcePath)
+        .flatten({ background: 'white' })
+        .jpeg(JPEG_OPTIONS)
+        .toFile(outputPath);
     case 'gif':
       return (await readFile(sourcePath)).includes(GIF_XMP_IDENTIFIER)
         ? openFrames().gif().toFile(outputPath)
@@ -97,12 +110,12 @@ async function convertImage({ sourcePath, header }: ImageSource, outputPath: str
   }
 }
 
-/** Writes the image upright and without metadata, in its own format, and HEIC as JPEG. */
+/** Writes the image upright and without metadata, in its own format, or as JPEG for HEIC, AVIF and TIFF. */
 export async function normalizeImage(
   source: ImageSource,
   outputPath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const isHeic = source.header.format === 'heif';
+  const isHeic = source.header.compression === 'hevc';
   await (isHeic ? convertHeic : convertImage)(source, outputPath, signal).catch(throwDecodingError);
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import type { MediaRow } from '../../database/tables/media.js';
 import { readCaptureTime } from './captureTime.js';
 import { runDecodingJob, type DecodingRequest } from './decodingQueue.js';
 import { throwDecodingError } from './errors.js';
@@ -9,6 +10,12 @@ import { decodeForThumbnails, writeThumbnails, type ThumbnailPaths } from './thu
 export interface FileType {
   mime: string;
   extension: string;
+  /** True for a TIFF image with several pages, which is a document. */
+  isMultiPage?: boolean;
+}
+
+export function getMediaKind({ mime, isMultiPage }: FileType): MediaRow['kind'] {
+  return mime.startsWith('image/') && !isMultiPage ? 'photo' : 'document';
 }
 
 /** Temporary files that are ready for the blob store. The caller stores or removes them. */
@@ -45,7 +52,7 @@ async function processImage(
         context.logger.info({ reason: String(error) }, 'The photo is stored without thumbnails');
         return null;
       });
-      const storedType = header.format === 'heif' ? JPEG_TYPE : type;
+      const storedType = ['heif', 'tiff'].includes(header.format) ? JPEG_TYPE : type;
       return { ...storedType, width, height, contentPath, thumbnailPaths, captureTime };
     }),
   );
@@ -58,6 +65,6 @@ export async function processFile(
   type: FileType,
   requester: Requester,
 ): Promise<ProcessedFile> {
-  if (type.mime.startsWith('image/')) return processImage(context, sourcePath, type, requester);
+  if (getMediaKind(type) === 'photo') return processImage(context, sourcePath, type, requester);
   return { ...type, contentPath: sourcePath, width: null, height: null, thumbnailPaths: null };
 }

@@ -7,13 +7,12 @@ import { createValidationError } from '../../http/errors.js';
 import { createTextSchema, idSchema } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { insertComment } from '../comments/service.js';
-import { processFile } from '../images/processing.js';
+import { getMediaKind, processFile } from '../images/processing.js';
 import { BlobBatch } from '../media/blobs.js';
 import { createStoredName } from '../media/fileNames.js';
 import { detectFileType } from '../media/fileTypes.js';
 import type { ReceivedFile } from '../media/multipart.js';
 import { assertStorageAvailable } from '../media/storageLimit.js';
-import { getMediaKind } from '../media/upload.js';
 import { findRow, insertRow } from '../sync/rows.js';
 import { applyTaskUpdate } from '../tasks/service.js';
 import { createJobMember, requireJob, requireJobTask, type Job } from './access.js';
@@ -39,7 +38,7 @@ async function storePhoto(
   { temporaryPath, originalName, signal }: ReceivedFile,
 ): Promise<StoredPhoto> {
   const type = await detectFileType(temporaryPath, originalName);
-  if (getMediaKind(type.mime) !== 'photo') {
+  if (getMediaKind(type) !== 'photo') {
     throw createValidationError(
       'photos',
       `photos holds a file of type "${type.mime}"`,

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
-import type { MediaRow } from '../../database/tables/media.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
 import { authorizeNewItem } from '../../policy.js';
-import { processFile } from '../images/processing.js';
+import { getMediaKind, processFile } from '../images/processing.js';
 import { resolveLabelIds } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
@@ -18,10 +17,6 @@ import { queueThumbnails } from './pdfThumbnails.js';
 import { serializeMedia, type Media, type UploadFields } from './schemas.js';
 import { assertStorageAvailable } from './storageLimit.js';
 import { resolveTakenAt } from './takenAt.js';
-
-export function getMediaKind(mime: string): MediaRow['kind'] {
-  return mime.startsWith('image/') ? 'photo' : 'document';
-}
 
 function authorizeUpload(context: Context, caller: Caller, fields: UploadFields): Member {
   const member = requireActiveMember(context, fields.projectId, caller.userId);
@@ -60,7 +55,7 @@ export async function uploadMedia(
         projectId,
         uploaderId: caller.userId,
         fileName: createStoredName(fileName, processedFile.extension),
-        kind: getMediaKind(content.mime),
+        kind: getMediaKind(type),
         ...resolveLabelIds(write, projectId, fields),
         visibility,
         takenAt: resolveTakenAt(write, member.timeZone, [

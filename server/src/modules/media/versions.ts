@@ -10,7 +10,7 @@ import {
 import type { Caller } from '../../http/route.js';
 import { authorize } from '../../policy.js';
 import { getUser } from '../auth/users.js';
-import { processFile } from '../images/processing.js';
+import { getMediaKind, processFile } from '../images/processing.js';
 import { listMembers } from '../members/directory.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { queueIndexing } from '../sheets/indexing/indexer.js';
@@ -31,7 +31,6 @@ import {
   type VersionFields,
 } from './schemas.js';
 import { assertStorageAvailable } from './storageLimit.js';
-import { getMediaKind } from './upload.js';
 
 function getCurrentVersion(row: MediaRow): MediaVersionRow {
   return {
@@ -83,7 +82,7 @@ export async function addVersion(
 ): Promise<Media> {
   authorizeNewVersion(context, caller, mediaId, fields);
   const type = await detectFileType(file.temporaryPath, fields.fileName ?? file.originalName);
-  if (getMediaKind(type.mime) !== 'document') {
+  if (getMediaKind(type) !== 'document') {
     throw createValidationError(
       'file',
       `file has the type "${type.mime}", which is not a document`,

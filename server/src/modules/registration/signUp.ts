@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import { and, eq, gt } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
 import { users, type UserRow } from '../../database/tables/auth.js';
@@ -6,6 +5,7 @@ import { invites } from '../../database/tables/invites.js';
 import { runWrite } from '../../database/write.js';
 import { HttpError } from '../../http/errors.js';
 import { sendConfirmationLink } from '../auth/confirmation/service.js';
+import { hashPassword } from '../auth/passwords.js';
 import type { SignUpInput } from '../auth/schemas.js';
 import { insertSession } from '../auth/sessions.js';
 import { findUserByEmail, insertUser } from '../auth/users.js';
@@ -73,7 +73,7 @@ function createEmailTakenError({ email, isEmailConfirmed }: UserRow): HttpError 
 export async function signUp(context: Context, input: SignUpInput) {
   const { email, name, password } = input;
   assertSignUpOpen(context, input);
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   const holder = findUserByEmail(context, email);
   if (holder) {
     if (!holder.isEmailConfirmed) sendTakeoverLink(context, holder.id, email);

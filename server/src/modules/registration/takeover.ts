@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import { and, eq, gt } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../context.js';
@@ -9,6 +8,7 @@ import { createConflictError } from '../../http/errors.js';
 import { eraseAccount, listSoleProProjects } from '../account/deletion.js';
 import { createTakeoverMail } from '../auth/passwordReset/content.js';
 import { queueResetLink, requireUserByResetToken } from '../auth/passwordReset/service.js';
+import { hashPassword } from '../auth/passwords.js';
 import { RESET_REQUESTS_PER_HOUR } from '../auth/rateLimits.js';
 import { revokeMailedLinks } from '../auth/revocation.js';
 import type { takeoverSchema } from '../auth/schemas.js';
@@ -37,7 +37,7 @@ export async function takeOverAddress(
   context: Context,
   { token, name, password }: z.infer<typeof takeoverSchema>,
 ) {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return runWrite(context, null, write => {
     const holder = requireUserByResetToken(write, token);
     if (holder.isEmailConfirmed) {

@@ -5,13 +5,10 @@ import type { ProjectView } from '../../projects';
 import { parseRichText } from '../domain/richText';
 
 function openLink(url: string): void {
-  // Android matches intent filters by a lower-case scheme.
-  Linking.openURL(url.replace(/^https?/i, scheme => scheme.toLowerCase())).catch(
-    (error: unknown) => {
-      logError('link.open', error);
-      showToast("Couldn't open this link.");
-    },
-  );
+  Linking.openURL(url).catch((error: unknown) => {
+    logError('link.open', error);
+    showToast("Couldn't open this link.");
+  });
 }
 
 interface MessageTextProps {
@@ -54,7 +51,7 @@ export function MessageText({
                 role="link"
                 color="link"
                 className="underline"
-                onPress={() => openLink(segment.text)}
+                onPress={() => openLink(segment.url)}
               >
                 {segment.text}
               </Text>

@@ -1,40 +1,18 @@
-export interface TextSegment {
-  kind: 'plain' | 'mention' | 'link';
-  text: string;
-}
+import { findLinks } from './links';
 
-const LINK_PATTERN = /https?:\/\/[^\s<>"]+/gi;
-const TRAILING_PUNCTUATION = ".,;:!?'’”";
+export type TextSegment =
+  { kind: 'plain' | 'mention'; text: string } | { kind: 'link'; text: string; url: string };
+
 /** "@" and a word, with a second word if that is capitalized. */
 const NAME_PATTERN = /@\p{L}[\p{L}-]*(?: \p{Lu}[\p{L}-]+)?/gu;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
-function countOccurrences(text: string, character: string): number {
-  return text.split(character).length - 1;
-}
-
-/** Drops the punctuation that ends the sentence, and a closing bracket that the URL did not open. */
-function trimLink(candidate: string): string {
-  let url = candidate;
-  let unopenedCount = countOccurrences(url, ')') - countOccurrences(url, '(');
-  while (TRAILING_PUNCTUATION.includes(url.slice(-1)) || (url.endsWith(')') && unopenedCount > 0)) {
-    if (url.endsWith(')')) unopenedCount -= 1;
-    url = url.slice(0, -1);
-  }
-  return url;
-}
-
 function splitLinks(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   let position = 0;
-  for (const match of text.matchAll(LINK_PATTERN)) {
-    const url = trimLink(match[0]);
-    if (url.endsWith('://')) continue;
-    segments.push(
-      { kind: 'plain', text: text.slice(position, match.index) },
-      { kind: 'link', text: url },
-    );
-    position = match.index + url.length;
+  for (const { index, ...link } of findLinks(text)) {
+    segments.push({ kind: 'plain', text: text.slice(position, index) }, { kind: 'link', ...link });
+    position = index + link.text.length;
   }
   return [...segments, { kind: 'plain', text: text.slice(position) }];
 }
@@ -89,7 +67,7 @@ function inferFormerNames(text: string, currentNames: string[]): string[] {
     .filter(candidate => !presentNames.some(name => `${candidate} `.startsWith(`${name} `)));
 }
 
-/** Splits `text` into plain runs, http(s) links and the mentions of the members in `mentionedNames`. */
+/** Splits `text` into plain runs, links and the mentions of the members in `mentionedNames`. */
 export function parseRichText(text: string, mentionedNames: string[]): TextSegment[] {
   return splitText(text, [...mentionedNames, ...inferFormerNames(text, mentionedNames)]);
 }

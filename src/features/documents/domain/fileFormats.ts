@@ -2,18 +2,15 @@ import { splitFileName } from '../../../shared/files/fileNames';
 
 export type FileFormat = 'pdf' | 'spreadsheet' | 'wordDocument' | 'presentation' | 'other';
 
-const formatsBySuffix: Record<string, FileFormat> = {
-  '.pdf': 'pdf',
-  '.xls': 'spreadsheet',
-  '.xlsx': 'spreadsheet',
-  '.csv': 'spreadsheet',
-  '.doc': 'wordDocument',
-  '.docx': 'wordDocument',
-  '.ppt': 'presentation',
-  '.pptx': 'presentation',
-};
+const suffixPatterns: [FileFormat, RegExp][] = [
+  ['pdf', /^\.pdf$/i],
+  ['spreadsheet', /^\.(xl\w+|o[dt]s|csv)$/i],
+  ['wordDocument', /^\.(do[ct][xm]?|o[dt]t|rtf)$/i],
+  ['presentation', /^\.(pp\w+|pot[xm]?|o[dt]p)$/i],
+];
 
 /** The server gives every stored name the extension of its true type. */
 export function getFileFormat(fileName: string): FileFormat {
-  return formatsBySuffix[splitFileName(fileName).suffix.toLowerCase()] ?? 'other';
+  const { suffix } = splitFileName(fileName);
+  return suffixPatterns.find(([, pattern]) => pattern.test(suffix))?.[0] ?? 'other';
 }

@@ -12,13 +12,13 @@ import type { PinnedItem } from '../domain/pinnedItems';
 
 const THUMBNAIL_CLASS_NAME = 'h-14 w-14 rounded-input';
 
-function summarizeItem(item: PinnedItem, today: string) {
+function summarizeItem(item: PinnedItem, today: string, timeZone: string) {
   if (item.group === 'photos') {
     const { fileName, roomId, uploaderId, createdAt } = item.photo;
     return { title: fileName, roomId, personId: uploaderId, state: formatDay(new Date(createdAt)) };
   }
   const { task } = item;
-  const dueText = isOverdue(task, today) ? 'Overdue' : formatDueSentence(task, today);
+  const dueText = isOverdue(task, today) ? 'Overdue' : formatDueSentence(task, today, timeZone);
   const state = (task.status !== 'done' && dueText) || statusLabels[task.status];
   return { title: formatTaskTitle(task), roomId: task.roomId, personId: task.assigneeId, state };
 }
@@ -39,7 +39,7 @@ export function PinnedItemCard({ project, item, today }: PinnedItemCardProps) {
     item.group === 'photos' ? [item.id] : item.task.mediaIds,
   );
   const photo = [...files.values()].find(file => file.kind === 'photo');
-  const { title, roomId, personId, state } = summarizeItem(item, today);
+  const { title, roomId, personId, state } = summarizeItem(item, today, project.timeZone);
   const person = personId ? project.getPerson(personId) : undefined;
   const detail = [project.getLabelName(roomId), state].filter(Boolean).join(' · ');
 

@@ -22,24 +22,20 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
   const { values, errors, updateValues, attachmentEditor, mentionInput } = state;
   const user = useCurrentUser();
   const hasAttachments = values.attachments.length > 0;
-  const isMentioning = mentionInput.pickerProps.members.length > 0;
   return (
     <ScrollScreen
       header={header}
       footer={
         <>
-          <FieldError message={errors.root?.message} />
+          <MentionPicker {...mentionInput.pickerProps} />
+          <FieldError message={errors.text?.message ?? errors.root?.message} />
           <HiddenFilesNotice warning={state.hiddenFilesWarning} />
           <AudienceBar
             project={project}
             audience={state.audience}
             onChange={visibility => updateValues({ visibility })}
           />
-          {isMentioning ? (
-            <MentionPicker {...mentionInput.pickerProps} />
-          ) : (
-            <AttachmentButtons editor={attachmentEditor} />
-          )}
+          <AttachmentButtons editor={attachmentEditor} />
         </>
       }
     >
@@ -58,7 +54,6 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
             variant="heading"
             minHeight={hasAttachments ? INPUT_HEIGHTS.withAttachments : INPUT_HEIGHTS.alone}
           />
-          <FieldError message={errors.text?.message} />
         </View>
       </View>
       <AttachmentTray editor={attachmentEditor} />

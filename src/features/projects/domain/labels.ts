@@ -3,6 +3,7 @@ import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
 import type { Schemas } from '../../../shared/api/types';
 import { formatCount, formatList } from '../../../shared/format/text';
+import { foldCase } from '../../../shared/format/typedText';
 
 export type LabelKind = Schemas['LabelKind'];
 
@@ -11,17 +12,13 @@ export const labelKinds = {
   category: { title: 'Categories', field: 'categories', placeholder: 'e.g. Roofing' },
 } as const;
 
-function foldName(name: string): string {
-  return name.normalize().toLowerCase();
-}
-
 /** Validates the name of a label that is added to, or renamed among, labels with `otherNames`. */
 export function createLabelSchema(kind: LabelKind, otherNames: string[]) {
-  const foldedNames = otherNames.map(foldName);
+  const foldedNames = otherNames.map(foldCase);
   return z.object({
     name: createTextSchema(limits.labelNameLength)
       .min(1, `Give the ${kind} a name.`)
-      .refine(name => !foldedNames.includes(foldName(name)), `You already have this ${kind}.`)
+      .refine(name => !foldedNames.includes(foldCase(name)), `You already have this ${kind}.`)
       .refine(
         () => otherNames.length < limits.labelCount,
         `A project can have up to ${limits.labelCount} ${labelKinds[kind].field}.`,

@@ -1,14 +1,6 @@
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import {
-  Button,
-  FieldError,
-  FormField,
-  Header,
-  Illustration,
-  ScrollScreen,
-  Text,
-} from '../../../shared/ui';
+import { Button, FieldError, FormField, Header, ScrollScreen, Text } from '../../../shared/ui';
 import { ManagerGate } from '../components/ManagerGate';
 import type { ProjectView } from '../domain/projectView';
 import { useDeleteProjectScreen } from '../hooks/useDeleteProjectScreen';
@@ -27,12 +19,11 @@ function DeleteProjectForm({ project }: { project: ProjectView }) {
         />
       }
     >
-      <View className="mb-6 items-center gap-2">
-        <Illustration name="deleted" />
-        <Text role="heading" variant="title" className="mt-2 text-center">
+      <View className="mb-6 gap-1">
+        <Text role="heading" variant="title">
           Delete {project.name}?
         </Text>
-        <Text color="mutedText" className="max-w-xs text-center">
+        <Text color="mutedText">
           Everyone loses its posts, tasks, decisions and files. A Pro can restore it from Account
           for 30 days. After that it is gone for good.
         </Text>

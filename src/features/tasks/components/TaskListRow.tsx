@@ -37,10 +37,10 @@ function TypePill({ task }: { task: TaskRow }) {
   return null;
 }
 
-function TaskBadges({ task, today }: { task: TaskRow; today: string }) {
+function TaskBadges({ task, today, timeZone }: { task: TaskRow; today: string; timeZone: string }) {
   const dateLabel = task.completedAt
     ? `Done ${formatDay(new Date(task.completedAt))}`
-    : formatDueLabel(task, today);
+    : formatDueLabel(task, today, timeZone);
   const hiddenTagCount = task.tags.length - VISIBLE_TAG_COUNT;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
@@ -113,7 +113,7 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
               {project.name}
             </Text>
           )}
-          <TaskBadges task={task} today={today} />
+          <TaskBadges timeZone={project.timeZone} task={task} today={today} />
         </View>
         {task.assigneeId && !isAvatarHidden ? (
           <Avatar person={project.getPerson(task.assigneeId)} size={28} />

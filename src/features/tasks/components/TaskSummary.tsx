@@ -7,7 +7,7 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import { Avatar, PendingBadge, Pill, Text, type Tone } from '../../../shared/ui';
 import { MessageText } from '../../comments';
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
-import { formatForeignZone, formatDueSentence } from '../domain/dueDates';
+import { formatDueSentence } from '../domain/dueDates';
 import { createGroupResolver, groupLabels, type TaskGroup } from '../domain/groups';
 import { statusLabels } from '../domain/labels';
 import { getTaskPermissions } from '../domain/status';
@@ -43,8 +43,7 @@ function Assignee({ project, task }: TaskSummaryProps) {
 export function TaskSummary({ project, task }: TaskSummaryProps) {
   const today = useToday(project.timeZone);
   const group = createGroupResolver(today)(task);
-  const dueSentence = formatDueSentence(task, today);
-  const zoneLabel = task.dueTime && formatForeignZone(project.timeZone);
+  const dueSentence = formatDueSentence(task, today, project.timeZone);
   const roomName = project.getLabelName(task.roomId);
   // Otherwise `StatusSection` shows the status.
   const isOpenAndReadOnly =
@@ -58,7 +57,6 @@ export function TaskSummary({ project, task }: TaskSummaryProps) {
         <View className="max-w-full flex-row flex-wrap gap-1.5">
           {group === 'overdue' && <Pill label={groupLabels.overdue} tone="danger" />}
           {dueSentence ? <Pill label={dueSentence} icon={Calendar} tone={dueTones[group]} /> : null}
-          {zoneLabel ? <Pill label={zoneLabel} /> : null}
           {isOpenAndReadOnly && <Pill label={statusLabels.open} />}
           {task.status === 'in_progress' && <Pill label={statusLabels.in_progress} tone="info" />}
           {roomName ? <Pill label={roomName} icon={DoorOpen} tone="info" /> : null}

@@ -12,7 +12,7 @@ export function formatTaskLabel(task: TaskRow, project: ProjectView, today: stri
     appendTaskNumber(typeLabels[task.type], task),
     statusLabels[task.status],
     task.status !== 'done' && formatStartSentence(task, today),
-    task.status !== 'done' && formatDueSentence(task, today),
+    task.status !== 'done' && formatDueSentence(task, today, project.timeZone),
     task.assigneeId && `Assigned to ${project.getPerson(task.assigneeId).name}`,
     task.visibility === 'team' && 'Team only',
     ...task.tags,

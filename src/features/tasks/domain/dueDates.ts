@@ -24,6 +24,11 @@ export function formatClockTime(clockTime: string): string {
   return formatTime(parseClockTime(clockTime));
 }
 
+/** Formats "2:30 PM", or "2:30 PM Denver time" on a phone in another zone than the project. */
+export function formatDueTime(dueTime: string, timeZone: string): string {
+  return [formatClockTime(dueTime), formatForeignZone(timeZone)].filter(Boolean).join(' ');
+}
+
 function formatShortDate(date: string, today: string): string {
   const dayCount = countCalendarDays(today, date);
   if (dayCount > 1 && dayCount < 7) return formatWeekday(date);
@@ -39,12 +44,12 @@ function formatDateInSentence(date: string, today: string): string {
 type Dates = Pick<Task, 'startDate' | 'dueDate' | 'dueTime'>;
 
 /** Formats "Tomorrow", "Today – Thu" or "Fri, Mar 12, 2:30 PM" for a list row. */
-export function formatDueLabel(dates: Dates, today: string): string | undefined {
+export function formatDueLabel(dates: Dates, today: string, timeZone: string): string | undefined {
   const { startDate, dueDate, dueTime } = dates;
   if (!dueDate) return formatStartSentence(dates, today);
   const start = startDate && startDate < dueDate ? `${formatShortDate(startDate, today)} – ` : '';
   const days = `${start}${formatShortDate(dueDate, today)}`;
-  return dueTime ? `${days}, ${formatClockTime(dueTime)}` : days;
+  return dueTime ? `${days}, ${formatDueTime(dueTime, timeZone)}` : days;
 }
 
 /** Formats "Starts tomorrow", or "From Fri, Mar 12" for a date in the past. */
@@ -54,10 +59,14 @@ export function formatStartSentence({ startDate }: Dates, today: string): string
 }
 
 /** Formats "Due tomorrow" or "Due Fri, Mar 12 at 2:30 PM". */
-export function formatDueSentence({ dueDate, dueTime }: Dates, today: string): string | undefined {
+export function formatDueSentence(
+  { dueDate, dueTime }: Dates,
+  today: string,
+  timeZone: string,
+): string | undefined {
   if (!dueDate) return undefined;
   const day = formatDateInSentence(dueDate, today);
-  return dueTime ? `Due ${day} at ${formatClockTime(dueTime)}` : `Due ${day}`;
+  return dueTime ? `Due ${day} at ${formatDueTime(dueTime, timeZone)}` : `Due ${day}`;
 }
 
 /** Formats "Los Angeles time", or returns undefined when the phone is in `timeZone`. */

@@ -4,9 +4,10 @@ import {
   type FilterSelection,
 } from '../../../shared/filters/matching';
 import type { TaskRow } from '../../../shared/sync/collections';
+import { foldCase } from '../../../shared/format/typedText';
 import { createRoomFilter, type ProjectView } from '../../projects';
 import { statusLabels, typeLabels } from './labels';
-import { listTags, normalizeTag } from './tags';
+import { listTags } from './tags';
 
 const UNASSIGNED_ID = 'unassigned';
 
@@ -35,8 +36,8 @@ export function createTaskFilters(project: ProjectView, tasks: TaskRow[]): Filte
     {
       name: 'tag',
       label: 'Tag',
-      options: listTags(tasks).map(name => ({ id: normalizeTag(name), name })),
-      getOptionIds: task => task.tags.map(normalizeTag),
+      options: listTags(tasks).map(name => ({ id: foldCase(name), name })),
+      getOptionIds: task => task.tags.map(foldCase),
     },
     {
       name: 'type',

@@ -17,8 +17,8 @@ import type { TaskRow } from '../../../shared/sync/collections';
 import type { ProjectView } from '../../projects';
 import {
   DEFAULT_DUE_TIME,
-  formatClockTime,
   formatDueSentence,
+  formatDueTime,
   formatStartSentence,
   isOverdue,
 } from './dueDates';
@@ -64,10 +64,12 @@ export function formatAgendaDetail(project: ProjectView, task: TaskRow, today: s
   const { startDate, dueDate, dueTime } = task;
   const dayCount = startDate && dueDate ? countWorkingDays(project, startDate, dueDate) : 0;
   const duration =
-    dayCount > 1 ? formatCount(dayCount, 'day') : dueTime && formatClockTime(dueTime);
+    dayCount > 1
+      ? formatCount(dayCount, 'day')
+      : dueTime && formatDueTime(dueTime, project.timeZone);
   const isFromEarlierWeek = (startDate ?? dueDate ?? today) < getWeekStart(today);
   const time = isFromEarlierWeek
-    ? (formatDueSentence(task, today) ?? formatStartSentence(task, today))
+    ? (formatDueSentence(task, today, project.timeZone) ?? formatStartSentence(task, today))
     : duration;
   return [time, project.getLabelName(task.roomId)].filter(Boolean).join(' · ');
 }

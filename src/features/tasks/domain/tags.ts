@@ -1,19 +1,15 @@
 import { countCodePoints } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
 import type { Task } from '../../../shared/api/types';
+import { foldCase } from '../../../shared/format/typedText';
 
 const SUGGESTION_COUNT = 6;
-
-/** Returns the form in which tags are compared. */
-export function normalizeTag(tag: string): string {
-  return tag.trim().normalize().toLowerCase();
-}
 
 /** Appends the comma-separated tags of `text` that `tags` does not contain yet. */
 export function appendTags(tags: string[], text: string): string[] {
   const result = [...tags];
   for (const tag of text.split(',').map(part => part.trim())) {
-    const isKnown = result.some(other => normalizeTag(other) === normalizeTag(tag));
+    const isKnown = result.some(other => foldCase(other) === foldCase(tag));
     if (tag !== '' && !isKnown) result.push(tag);
   }
   return result;
@@ -32,9 +28,9 @@ export function listTags(tasks: Pick<Task, 'tags'>[]): string[] {
   const usages = new Map<string, { name: string; count: number }>();
   for (const name of tasks.flatMap(task => task.tags)) {
     // Rows are newest first, so the oldest spelling is the one that remains.
-    usages.set(normalizeTag(name), {
+    usages.set(foldCase(name), {
       name,
-      count: (usages.get(normalizeTag(name))?.count ?? 0) + 1,
+      count: (usages.get(foldCase(name))?.count ?? 0) + 1,
     });
   }
   return [...usages.values()]
@@ -44,9 +40,9 @@ export function listTags(tasks: Pick<Task, 'tags'>[]): string[] {
 
 /** Returns the known tags that contain `text` and are not chosen yet. */
 export function suggestTags(knownTags: string[], chosenTags: string[], text: string): string[] {
-  const chosenKeys = chosenTags.map(normalizeTag);
+  const chosenKeys = chosenTags.map(foldCase);
   return knownTags
-    .filter(tag => !chosenKeys.includes(normalizeTag(tag)))
-    .filter(tag => normalizeTag(tag).includes(normalizeTag(text)))
+    .filter(tag => !chosenKeys.includes(foldCase(tag)))
+    .filter(tag => foldCase(tag).includes(foldCase(text)))
     .slice(0, SUGGESTION_COUNT);
 }

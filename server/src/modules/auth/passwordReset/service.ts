@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import { and, eq, gt } from 'drizzle-orm';
 import { getTimestamp, HOUR_MS, type Context } from '../../../context.js';
 import { passwordResets, users, type UserRow } from '../../../database/tables/auth.js';
@@ -8,6 +7,7 @@ import { queueMail } from '../../../mail/queue.js';
 import type { MailMessage } from '../../../mail/transport.js';
 import { generateToken, hashToken } from '../../../tokens.js';
 import { markEmailConfirmed } from '../confirmation/service.js';
+import { hashPassword } from '../passwords.js';
 import { revokeCredentials } from '../revocation.js';
 import type { ResetPasswordInput } from '../schemas.js';
 import { insertSession } from '../sessions.js';
@@ -65,7 +65,7 @@ export function requireUserByResetToken(context: Context, token: string): UserRo
 
 /** Sets the password, confirms the address, revokes other credentials and starts a session. */
 export async function resetPassword(context: Context, { token, password }: ResetPasswordInput) {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return runWrite(context, null, write => {
     const user = requireUserByResetToken(write, token);
     write.database.update(users).set({ passwordHash }).where(eq(users.id, user.id)).run();

@@ -49,9 +49,9 @@ test.each([
   expect(listStoredFiles(server)).toEqual([]);
 });
 
-test('an RTF file named quote.doc is refused as not being what its name says', async () => {
+test('a web page named quote.doc is refused as not being what its name says', async () => {
   const { pro, project } = await setUpProject();
-  const bytes = Buffer.from('{\\rtf1\\ansi Quote}');
+  const bytes = Buffer.from('<html>Sign in</html>');
   const { body } = await pro.upload({ projectId: project.id }, bytes, 'quote.doc').expect(415);
   expect(body.error.userMessage).toContain("This isn't a real .doc file.");
 });
