@@ -19,7 +19,7 @@ test("a new name reaches another member's open feed", async ({ createUser, openP
   const proPhone = await openFeed(openPhone, pro, project);
   const teamPhone = await openPhone(team);
 
-  await openAccountRow(teamPhone, 'Edit your name');
+  await openAccountRow(teamPhone, 'Edit your name and phone');
   await fillField(teamPhone, 'Your name', 'Marco Ortiz-Vega');
   await pressButton(teamPhone, 'Save');
 
@@ -28,7 +28,7 @@ test("a new name reaches another member's open feed", async ({ createUser, openP
 
 test('cancelling a changed name asks first', async ({ createUser, openPhone }) => {
   const page = await openPhone(await createUser('Dana Reyes'));
-  await openAccountRow(page, 'Edit your name');
+  await openAccountRow(page, 'Edit your name and phone');
   await fillField(page, 'Your name', 'Dana Reyes-Lund');
 
   await pressButton(page, 'Cancel');

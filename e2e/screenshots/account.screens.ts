@@ -85,8 +85,8 @@ test('account', async ({ openPhone }) => {
   await pressButton(page, 'Add your photo');
   await captureWhenVisible(page, 'Choose from library', 'account-photo');
   await page.keyboard.press('Escape');
-  await pressButton(page, 'Edit your name');
-  await captureWhenVisible(page, 'Edit name', 'account-name');
+  await pressButton(page, 'Edit your name and phone');
+  await captureWhenVisible(page, 'Name and phone', 'account-name');
   await pressButton(page, 'Cancel');
   await openAccountRow(page, 'Change password');
   await pressButton(page, 'Save');

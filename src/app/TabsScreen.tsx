@@ -9,6 +9,7 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountScreen } from '../features/account';
 import { InboxScreen, useInboxUnreadCount } from '../features/inbox';
+import { ReceivedInviteCard } from '../features/members';
 import { SyncBanner } from '../features/outbox';
 import { ProjectsScreen } from '../features/projects';
 import { MyTasksScreen } from '../features/tasks';
@@ -27,7 +28,16 @@ function createTabOptions(title: string, icon: IconComponent): BottomTabNavigati
 }
 
 function ProjectsTab() {
-  return <ProjectsScreen banner={<SyncBanner />} />;
+  return (
+    <ProjectsScreen
+      banner={
+        <>
+          <SyncBanner />
+          <ReceivedInviteCard />
+        </>
+      }
+    />
+  );
 }
 
 export function TabsScreen() {

@@ -8,6 +8,7 @@ import type { People } from './people.js';
 import { seedPlanPins } from './planPins.js';
 import { drawPlan } from './plans.js';
 import { drawPlanSet } from './planSet/planSet.js';
+import { seedTrades } from './trades.js';
 
 const FINISH_SCHEDULE =
   'Room,Surface,Finish\r\nKitchen,Cabinets,Sage green satin\r\nBath,Shower,Green zellige\r\nLiving,Floor,White oak matte\r\n';
@@ -203,5 +204,6 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
   demo.addComment(dana, cabinets, 'Yes, we will mark the height together at 4.');
   demo.setTime(0, 0.1);
   demo.addComment(jun, cabinets, 'I will leave the boxes loose until then.');
+  await seedTrades(demo, people, planSetId);
   void seedPlanPins(demo, dana, planSetId);
 }

@@ -16,6 +16,7 @@ const POSITIONS: Record<string, Point> = {
   'Lay oak floor in the living room': [23, 13],
   'Touch up paint by the pantry': [4, 17.5],
   'Caulk the shower niche': [37.4, 27],
+  'Seal the shower grout': [36, 25.5],
   'Adjust the island drawer fronts': [11.5, 7],
   'wall-framing.jpg': [17, 6],
   'oak-flooring.jpg': [31, 4.5],

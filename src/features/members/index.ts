@@ -4,6 +4,7 @@ import { InvitePeopleScreen } from './screens/InvitePeopleScreen';
 import { InviteWelcomeScreen } from './screens/InviteWelcomeScreen';
 import { JoinProjectScreen } from './screens/JoinProjectScreen';
 
+export { ReceivedInviteCard } from './components/ReceivedInviteCard';
 export { PeopleScreen } from './screens/PeopleScreen';
 
 export const memberScreens = [

@@ -39,10 +39,15 @@ export function ProfileCard({ user, onEditName }: { user: User; onEditName: () =
         <Text variant="secondary" color="mutedText" className="text-center">
           {user.email}
         </Text>
+        {user.phone ? (
+          <Text variant="secondary" color="mutedText" className="text-center">
+            {user.phone}
+          </Text>
+        ) : null}
       </View>
       <IconButton
         icon={Pencil}
-        label="Edit your name"
+        label="Edit your name and phone"
         color="link"
         size={19}
         onPress={onEditName}

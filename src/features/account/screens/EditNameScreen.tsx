@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { EditorHeader, FieldError, FormField, ScrollScreen } from '../../../shared/ui';
 import { nameFieldProps } from '../../auth';
 import { useEditNameScreen } from '../hooks/useEditNameScreen';
@@ -8,7 +9,7 @@ export function EditNameScreen() {
     <ScrollScreen
       header={
         <EditorHeader
-          title="Edit name"
+          title="Name and phone"
           submitLabel="Save"
           isBusy={form.formState.isSubmitting}
           onSubmit={submit}
@@ -24,6 +25,16 @@ export function EditNameScreen() {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
+      <View className="mt-4">
+        <FormField
+          control={form.control}
+          name="phone"
+          label="Phone (optional)"
+          hint="Your team can call and text you. Where you are a Pro, so can clients and trades."
+          keyboardType="phone-pad"
+          autoComplete="tel"
+        />
+      </View>
       <FieldError message={form.formState.errors.root?.message} />
     </ScrollScreen>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { Member } from '../../../shared/api/types';
-import { Avatar, ListRow } from '../../../shared/ui';
+import { PersonRow } from '../../contacts';
 
 interface MemberRowProps {
   member: Member;
@@ -11,10 +11,11 @@ interface MemberRowProps {
 
 export const MemberRow = memo(function MemberRow({ member, isSelf, onSelect }: MemberRowProps) {
   return (
-    <ListRow
-      leading={<Avatar person={member} size={40} />}
+    <PersonRow
+      person={member}
       title={isSelf ? `${member.name} (you)` : member.name}
-      subtitle={member.email}
+      details={[[member.trade, member.phone].filter(Boolean).join(' · '), member.email]}
+      phone={isSelf ? null : member.phone}
       onPress={onSelect && (() => onSelect({ member }))}
     />
   );

@@ -1,6 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import Phone from 'lucide-react-native/icons/phone';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { Member } from '../../../shared/api/types';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { ActionSheet } from '../../../shared/ui';
 import { useIsManager, type ProjectView } from '../../projects';
@@ -17,6 +19,7 @@ interface MemberSheetProps {
 
 export function MemberSheet({ project, member, ...sheetProps }: MemberSheetProps) {
   const { changeRole, removeMember, leaveProject } = useMemberActions(project);
+  const navigation = useAppNavigation();
   const isSelf = useSync().userId === member.userId;
   const hasAnotherPro = project.members.some(
     ({ userId, role }) => role === 'pro' && userId !== member.userId,
@@ -27,6 +30,11 @@ export function MemberSheet({ project, member, ...sheetProps }: MemberSheetProps
       {...sheetProps}
       title={member.name}
       actions={[
+        isSelf && {
+          label: member.phone ? 'Change your phone' : 'Add your phone',
+          icon: Phone,
+          onPress: () => navigation.navigate('EditName'),
+        },
         ...rolesByRank.map(
           role =>
             isRoleEditable &&

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { View } from 'react-native';
 import { NetworkError } from '../../../shared/api/errors';
 import { useSync } from '../../../shared/session/hooks';
@@ -6,11 +7,14 @@ import {
   Button,
   CardSegment,
   FloatingButton,
+  IconTile,
   Illustration,
+  ListRow,
   SectionLabel,
   Text,
   useListPadding,
 } from '../../../shared/ui';
+import { ContactFormSheet, ContactRow, ContactSheet, SiteNotes } from '../../contacts';
 import type { ProjectView } from '../../projects';
 import { InviteRow } from '../components/InviteRow';
 import { InviteSheet } from '../components/InviteSheet';
@@ -50,20 +54,36 @@ export function PeopleScreen({ project }: { project: ProjectView }) {
   const { selection, sheetProps, openSheet, openInviteEditor } = screen;
   const isInvitingAllowed = project.can('manageProject');
 
+  function renderRow(item: Exclude<PeopleListItem, { type: 'heading' }>) {
+    switch (item.type) {
+      case 'invite':
+        return <InviteRow invite={item.invite} onSelect={openSheet} />;
+      case 'member': {
+        const isSelf = item.key === userId;
+        const onSelect = isSelf || screen.isManager ? openSheet : undefined;
+        return <MemberRow member={item.member} isSelf={isSelf} onSelect={onSelect} />;
+      }
+      case 'contact':
+        return (
+          <ContactRow contact={item.contact} onSelect={screen.isManager ? openSheet : undefined} />
+        );
+      case 'addContact':
+        return (
+          <ListRow
+            leading={<IconTile icon={UserRoundPlus} tone="info" />}
+            title="Add a trade"
+            subtitle="They get a job link and need no app"
+            onPress={screen.openContactForm}
+          />
+        );
+    }
+  }
+
   function renderItem({ item }: { item: PeopleListItem }) {
     if (item.type === 'heading') return <SectionLabel label={item.title} count={item.count} />;
-    const isSelf = item.key === userId;
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        {item.type === 'invite' ? (
-          <InviteRow invite={item.invite} onSelect={openSheet} />
-        ) : (
-          <MemberRow
-            member={item.member}
-            isSelf={isSelf}
-            onSelect={isSelf || screen.isManager ? openSheet : undefined}
-          />
-        )}
+        {renderRow(item)}
       </CardSegment>
     );
   }
@@ -78,6 +98,7 @@ export function PeopleScreen({ project }: { project: ProjectView }) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useListPadding()}
         renderItem={renderItem}
+        ListHeaderComponent={<SiteNotes project={project} />}
         ListFooterComponent={
           <>
             {screen.inviteError && <InviteError error={screen.inviteError} />}
@@ -91,6 +112,10 @@ export function PeopleScreen({ project }: { project: ProjectView }) {
       {selection.member && (
         <MemberSheet project={project} member={selection.member} {...sheetProps} />
       )}
+      {selection.contact && (
+        <ContactSheet project={project} contact={selection.contact} {...sheetProps} />
+      )}
+      {isInvitingAllowed && <ContactFormSheet {...screen.contactFormProps} />}
       {selection.invite && (
         <InviteSheet project={project} invite={selection.invite} {...sheetProps} />
       )}

@@ -8,6 +8,7 @@ export interface ProjectView extends Pick<
   | 'id'
   | 'name'
   | 'siteLabel'
+  | 'siteNotes'
   | 'timeZone'
   | 'currency'
   | 'workingDays'
@@ -40,6 +41,7 @@ export function selectSettings({
   id,
   name,
   siteLabel,
+  siteNotes,
   timeZone,
   currency,
   workingDays,
@@ -53,6 +55,7 @@ export function selectSettings({
     id,
     name,
     siteLabel,
+    siteNotes,
     timeZone,
     currency,
     workingDays,

@@ -18,7 +18,7 @@ import { useToday } from './useToday';
 
 /** A person without an account is notified only by e-mail. */
 function isReachable({ contacts }: ProjectView, personId: string): boolean {
-  return !contacts.some(({ id, email }) => id === personId && !email);
+  return !contacts.some(({ id, receivesMail }) => id === personId && !receivesMail);
 }
 
 export function useMoveTasksScreen(project: ProjectView, params: TaskRoutes['MoveTasks']) {

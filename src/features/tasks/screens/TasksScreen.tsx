@@ -5,6 +5,7 @@ import {
   LoadingState,
   useListPadding,
 } from '../../../shared/ui';
+import { MoveTextNotice } from '../../contacts';
 import type { ProjectView } from '../../projects';
 import { MultiSelectFooter, MultiSelectHeader } from '../components/batches/MultiSelectBars';
 import { ProgressSummary } from '../components/ProgressSummary';
@@ -88,6 +89,9 @@ export function TasksScreen({ project }: { project: ProjectView }) {
     return <LoadingState shape="rows" error={screen.error} onRetry={refreshProps.onRefresh} />;
   return (
     <>
+      {!isSelecting && (
+        <MoveTextNotice project={project} today={screen.today} className="mx-4 mt-2" />
+      )}
       {isSelecting && <MultiSelectHeader multiSelect={multiSelect} />}
       {!isSelecting && screen.hasTasks && (
         <TaskFilterBar

@@ -1,6 +1,7 @@
 import { getDefinition } from '../collectionDefinitions';
 import type { Collection } from '../collections';
 import { commentChangeHandlers, type CommentChangeBodies } from './commentChanges';
+import { confirmationChangeHandlers, type ConfirmationChangeBodies } from './confirmationChanges';
 import type { ChangeHandler, ChangeTarget } from './handler';
 import { mediaChangeHandlers, type MediaChangeBodies } from './mediaChanges';
 import { postChangeHandlers, type PostChangeBodies } from './postChanges';
@@ -9,6 +10,7 @@ import { taskChangeHandlers, type TaskChangeBodies } from './taskChanges';
 
 export type ChangeBodies = PostChangeBodies &
   TaskChangeBodies &
+  ConfirmationChangeBodies &
   CommentChangeBodies &
   MediaChangeBodies & { 'task.batch': TaskBatch };
 
@@ -20,6 +22,7 @@ export type Change = {
 const handlers = {
   ...postChangeHandlers,
   ...taskChangeHandlers,
+  ...confirmationChangeHandlers,
   'task.batch': taskBatchHandler,
   ...commentChangeHandlers,
   ...mediaChangeHandlers,

@@ -2,7 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Avatar, Text } from '../../../../shared/ui';
-import { PersonPicker } from '../../../contacts';
+import { isJobTask, PersonPicker } from '../../../contacts';
 import type { ProjectView } from '../../../projects';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { FieldRow } from './FieldRow';
@@ -27,7 +27,7 @@ export function AssigneeField({ project, form }: { project: ProjectView; form: T
       />
       {contact && (
         <Text variant="secondary" color="mutedText" className="-mt-1 pb-3 pl-12 pr-4">
-          {type === 'task' || type === 'punch'
+          {isJobTask({ type })
             ? `${contact.name} will see this task's notes and files on their job link, but not its comments.`
             : `A job link shows only tasks and punch items, so ${contact.name} won't see this.`}
         </Text>
