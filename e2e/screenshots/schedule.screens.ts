@@ -46,6 +46,8 @@ test('everyone', async ({ openPhone }) => {
   await page.getByRole('tab', { name: /My tasks/ }).click();
   await openTab(page, 'Everyone');
   await captureScreen(page, 'everyone');
+  await findRadio(page, demoUsers.lena.name).click();
+  await captureScreen(page, 'everyone-person');
   await findRadio(page, demoUsers.marco.name).click();
   for (let weekCount = 0; weekCount < 8; weekCount++) await pressButton(page, 'Next week');
   await captureScreen(page, 'everyone-free');

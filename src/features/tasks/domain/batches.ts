@@ -32,27 +32,35 @@ function listUnfinished(tasks: TaskRow[]): TaskRow[] {
   return tasks.filter(task => task.status !== 'done');
 }
 
-/** A done task keeps the name of the person who had it. */
+/** A done task keeps the name of the person who had it, and a change order stays with its clients. */
 export function createAssignAction(
   project: ProjectView,
   tasks: TaskRow[],
   assigneeId: string | null,
 ): BatchAction {
-  const unfinished = listUnfinished(tasks);
-  const changed = unfinished.filter(task => task.assigneeId !== assigneeId);
-  const count = formatCount(unfinished.length, 'task');
+  const assignable = listUnfinished(tasks).filter(task => task.type !== 'change_order');
+  const changed = assignable.filter(
+    task => task.assigneeId !== assigneeId || task.isAssignedToClients,
+  );
+  const count = formatCount(assignable.length, 'task');
   const result = assigneeId
     ? `Assigned ${count} to ${project.getPerson(assigneeId).name}`
     : `Unassigned ${count}`;
   return {
     taskCount: changed.length,
-    batch: { updates: changed.map(({ id }) => ({ id, assigneeId })) },
-    undoBatch: { updates: changed.map(task => ({ id: task.id, assigneeId: task.assigneeId })) },
+    batch: { updates: changed.map(({ id }) => ({ id, assigneeId, isAssignedToClients: false })) },
+    undoBatch: {
+      updates: changed.map(task => ({
+        id: task.id,
+        assigneeId: task.assigneeId,
+        isAssignedToClients: task.isAssignedToClients,
+      })),
+    },
     message: formatMessage(
-      unfinished.length,
+      assignable.length,
       result,
-      tasks.length - unfinished.length,
-      'already done stayed the same',
+      tasks.length - assignable.length,
+      'stayed: done tasks and change orders keep their assignee',
     ),
   };
 }

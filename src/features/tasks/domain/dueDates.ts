@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Task } from '../../../shared/api/types';
-import { countCalendarDays } from '../../../shared/calendar/calendarDates';
+import { countCalendarDays, DAYS_PER_WEEK } from '../../../shared/calendar/calendarDates';
 import { formatFullDate, formatWeekday } from '../../../shared/calendar/dateFormats';
 import { formatTime } from '../../../shared/format/dates';
 import { getPhoneTimeZone, getZoneCity } from '../../projects';
@@ -47,7 +47,10 @@ type Dates = Pick<Task, 'startDate' | 'dueDate' | 'dueTime'>;
 export function formatDueLabel(dates: Dates, today: string, timeZone: string): string | undefined {
   const { startDate, dueDate, dueTime } = dates;
   if (!dueDate) return formatStartSentence(dates, today);
-  const start = startDate && startDate < dueDate ? `${formatShortDate(startDate, today)} – ` : '';
+  // "Wed – Mon, Mar 22" would read as two days of one week.
+  const formatDate =
+    countCalendarDays(today, dueDate) < DAYS_PER_WEEK ? formatShortDate : formatFullDate;
+  const start = startDate && startDate < dueDate ? `${formatDate(startDate, today)} – ` : '';
   const days = `${start}${formatShortDate(dueDate, today)}`;
   return dueTime ? `${days}, ${formatDueTime(dueTime, timeZone)}` : days;
 }

@@ -72,6 +72,19 @@ test.each([
   expect(formatMoveDistance(DEFAULT_CALENDAR, dayCount)).toBe(expectedText);
 });
 
+test('Undo of Assign gives a selection back to all clients', () => {
+  const selection = createSelection({ assigneeId: null, isAssignedToClients: true });
+  expect(createAssignAction(createProject(), [selection], 'team').undoBatch.updates).toEqual([
+    { id: selection.id, assigneeId: null, isAssignedToClients: true },
+  ]);
+});
+
+test('Assign skips a change order', () => {
+  expect(
+    createAssignAction(createProject(), [createTask({ type: 'change_order' })], 'team').taskCount,
+  ).toBe(0);
+});
+
 test('Done skips a selection, and says so', () => {
   expect(createCompleteAction([tasks[1], createSelection()], 'pro').message).toBe(
     'Marked 1 task as done. 1 task can only be completed by an approval.',

@@ -26,6 +26,7 @@ test.each([
 test.each([
   ['2027-03-12', '2027-03-16', 'Today – Tue'],
   ['2027-03-22', '2027-03-24', 'Mon, Mar 22 – Wed, Mar 24'],
+  ['2027-03-17', '2027-03-22', 'Wed, Mar 17 – Mon, Mar 22'],
   ['2027-03-16', '2027-03-16', 'Tue'],
   ['2027-03-13', null, 'Starts tomorrow'],
 ])('on March 12 a row shows the dates %s to %s as "%s"', (startDate, dueDate, expectedLabel) => {

@@ -156,6 +156,13 @@ describe('a repeated batch', () => {
     expect(await listTasks()).toHaveLength(2);
   });
 
+  test('gives the assignee one notice when two phones make the same move', async () => {
+    const { pro, team, client, postBatch, createTask } = await setUpBatches();
+    const move = createMove(await createTask(pro, { ...PLANNED_DATES, assigneeId: client.id }));
+    await Promise.all([postBatch(pro, move).expect(200), postBatch(team, move).expect(200)]);
+    expect((await listInboxKinds(client)).filter(kind => kind === 'rescheduled')).toHaveLength(1);
+  });
+
   test('gives one move when two phones make the same one', async () => {
     const { pro, team, postBatch, createTask, listTasks } = await setUpBatches();
     const move = createMove(await createTask(team, PLANNED_DATES));
