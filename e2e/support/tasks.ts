@@ -24,8 +24,13 @@ export async function chooseAssignee(page, name) {
 }
 
 /** Sets the editor's "Due date" to `YYYY-MM-DD`, or its "Time" to `HH:mm`, in the picker. */
-export async function pickDueValue(page, fieldName, value) {
-  await pressButton(page, new RegExp(`^${fieldName},`));
+export function pickDueValue(page, fieldName, value) {
+  return pickDate(page, new RegExp(`^${fieldName},`), value);
+}
+
+/** Opens a date or time picker with the button `buttonName`, and confirms `value`. */
+export async function pickDate(page, buttonName, value) {
+  await pressButton(page, buttonName);
   await page.getByRole('dialog').locator('input').fill(value);
   await pressButton(page.getByRole('dialog'), 'Done');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -1,6 +1,7 @@
 import type { Context } from '../../src/context.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
+import { seedMovedWork } from './history.js';
 import { drawPlan } from './plans.js';
 import { seedAdditionSchedule } from './schedule.js';
 
@@ -37,6 +38,7 @@ export async function seedHarborLane(context: Context, people: People): Promise<
   await demo.addPost(dana, ['Exterior', 'Framing'], 'Walls are up and braced. Sheathing is next.', {
     photos: ['wall-framing'],
   });
+  seedMovedWork(demo, people);
 }
 
 export async function seedBirchCourt(

@@ -12,7 +12,7 @@ type Step = [
   room: string,
 ];
 
-function getWorkingDate(index: number): string {
+export function getWorkingDate(index: number): string {
   const today = DateTime.now();
   const indexInWeek = Math.min(today.weekday - 1, 5) + index;
   return today

@@ -6,6 +6,8 @@ export type TaskRoutes = {
     projectId: string;
     /** With `taskId` the screen edits that task. */
     taskId?: string;
+    /** A new task starts as a copy of this one. */
+    originalId?: string;
     /** The initial type of a new task. */
     type?: Task['type'];
     /** Opens the camera before the form. */

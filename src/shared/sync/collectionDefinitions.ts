@@ -48,6 +48,13 @@ const collectionDefinitions: { [Name in Collection]: CollectionDefinition<Rows[N
     getParentId: () => undefined,
     listMediaIds: () => [],
   },
+  activities: {
+    isReadFirst: false,
+    deletionType: null,
+    getTitle: activity => activity.field,
+    getParentId: activity => activity.taskId,
+    listMediaIds: () => [],
+  },
 };
 
 export const collections = Object.keys(collectionDefinitions) as Collection[];

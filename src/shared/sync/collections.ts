@@ -1,4 +1,4 @@
-import type { Comment, Media, Post, Task } from '../api/types';
+import type { Comment, Media, Post, Schemas, Task } from '../api/types';
 import type { LocalFile } from '../ports/fileStore';
 
 /**
@@ -24,6 +24,7 @@ export interface Rows {
   tasks: Task & Pending;
   comments: Comment & Pending;
   media: Media & Pending & { localFile?: LocalFile };
+  activities: Schemas['Activity'] & Pending;
 }
 
 export type Collection = keyof Rows;

@@ -38,7 +38,7 @@ export const calendarRoutes: Route[] = [
     params: z.object({ token: z.string() }),
     replyType: CALENDAR_TYPE,
     handle({ context, params, response }) {
-      response.send(writeUserCalendar(context, params.token));
+      response.type(CALENDAR_TYPE).send(writeUserCalendar(context, params.token));
     },
   }),
 ];

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,24 +29,50 @@ function EmptyThread({ isLoading, hasFailed, onRetry }: EmptyThreadProps) {
   );
 }
 
-interface ThreadLayoutProps extends Thread {
+/** A row that the thread shows between its comments, in the order of arrival. */
+interface ThreadEvent {
+  id: string;
+  createdAt: string;
+}
+
+type ThreadRow<Event> = ThreadEvent & ({ comment: CommentRow } | { event: Event });
+
+function listThreadRows<Event extends ThreadEvent>(comments: CommentRow[], events: Event[] = []) {
+  const rows: ThreadRow<Event>[] = [
+    ...events.map(event => ({ id: event.id, createdAt: event.createdAt, event })),
+    ...comments.map(comment => ({ id: comment.id, createdAt: comment.createdAt, comment })),
+  ];
+  return rows.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+}
+
+function getRowType(row: ThreadRow<unknown>): string {
+  if ('event' in row) return 'event';
+  return row.comment.mediaIds.length > 0 ? 'attachments' : 'text';
+}
+
+interface ThreadLayoutProps<Event> extends Thread {
   /** The bar at the top of the screen. */
   header: ReactNode;
   /** A main action, shown in the footer above the comment field unless the user is typing. */
   action?: ReactNode;
+  /** The item's history. */
+  events?: Event[];
+  renderEvent?: (event: Event) => ReactElement;
   /** The item, shown above its comments with 16 points of horizontal padding. */
   children: ReactNode;
 }
 
 /** The screen of a post or task: the item, its comments oldest first, and the comment field. */
-export function ThreadLayout({ header, action, children, ...thread }: ThreadLayoutProps) {
+export function ThreadLayout<Event extends ThreadEvent>(props: ThreadLayoutProps<Event>) {
+  const { header, action, events, renderEvent, children, ...thread } = props;
   const { project } = thread;
   const { comments, isLoading, error, editedComment, finishEdit, openMenu, menuProps } =
     useThread(thread);
   const refreshProps = usePullToRefresh();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const list = useRef<FlashListRef<CommentRow>>(null);
+  const list = useRef<FlashListRef<ThreadRow<Event>>>(null);
+  const rows = useMemo(() => listThreadRows(comments, events), [comments, events]);
 
   return (
     <Screen>
@@ -60,9 +86,9 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
         <FlashList
           {...refreshProps}
           ref={list}
-          data={comments}
-          keyExtractor={comment => comment.id}
-          getItemType={comment => (comment.mediaIds.length > 0 ? 'attachments' : 'text')}
+          data={rows}
+          keyExtractor={row => row.id}
+          getItemType={getRowType}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: 16 }}
@@ -70,7 +96,11 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
             <View className="px-4">
               <FailedChangeNotice rowId={thread.parent.id} />
               {children}
-              <SectionLabel label="Comments" count={comments.length || undefined} />
+              {events?.length ? (
+                <SectionLabel label="Comments and history" />
+              ) : (
+                <SectionLabel label="Comments" count={comments.length || undefined} />
+              )}
             </View>
           }
           ListEmptyComponent={
@@ -80,9 +110,13 @@ export function ThreadLayout({ header, action, children, ...thread }: ThreadLayo
               onRetry={refreshProps.onRefresh}
             />
           }
-          renderItem={({ item }) => (
-            <CommentItem project={project} comment={item} onOpenMenu={openMenu} />
-          )}
+          renderItem={({ item }) =>
+            'event' in item ? (
+              (renderEvent?.(item.event) ?? null)
+            ) : (
+              <CommentItem project={project} comment={item.comment} onOpenMenu={openMenu} />
+            )
+          }
         />
         <Footer>
           {!isKeyboardVisible && !editedComment && action}

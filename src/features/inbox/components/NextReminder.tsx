@@ -15,9 +15,9 @@ function ReminderLine({ project, task }: NextReminderProps) {
   const { text, isRecipient } = useNextReminder(project, task);
   const { permission, requestPermission } = useNotificationPermission();
   return (
-    <View className="min-h-11 flex-row items-center gap-2.5 rounded-input border border-border bg-card pl-3 pr-1.5">
-      <Icon icon={Bell} color="mutedText" size={16} />
-      <Text variant="secondary" className="flex-1 py-2.5">
+    <View className="mt-2.5 flex-row items-center gap-1.5 px-0.5">
+      <Icon icon={Bell} color="mutedText" size={14} />
+      <Text variant="secondary" color="mutedText" className="flex-1">
         {text}
       </Text>
       {isRecipient && permission === 'undetermined' && (
@@ -26,6 +26,7 @@ function ReminderLine({ project, task }: NextReminderProps) {
           accessibilityLabel="Alert me on this phone"
           variant="link"
           size="compact"
+          className="-my-2.5 -mr-2"
           onPress={requestPermission}
         />
       )}
@@ -35,6 +36,6 @@ function ReminderLine({ project, task }: NextReminderProps) {
 
 /** Says when a task's next reminder goes out, and to whom. */
 export function NextReminder({ project, task }: NextReminderProps) {
-  if (!task.dueDate || task.status === 'done' || project.archived) return null;
+  if (!(task.dueDate ?? task.startDate) || task.status === 'done' || project.archived) return null;
   return <ReminderLine project={project} task={task} />;
 }

@@ -17,7 +17,13 @@ import { useUnsentChange } from '../hooks/useUnsentChange';
 import { CardActions } from './CardActions';
 import { UploadRow } from './UploadRow';
 
-const icons = { posts: Newspaper, tasks: SquareCheckBig, comments: MessageCircle, media: FileText };
+const icons = {
+  posts: Newspaper,
+  tasks: SquareCheckBig,
+  comments: MessageCircle,
+  media: FileText,
+  activities: SquareCheckBig,
+};
 
 interface UnsentChangeCardProps extends UnsentChange {
   isBlocked: boolean;

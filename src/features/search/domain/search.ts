@@ -1,7 +1,7 @@
 import { foldText } from '../../../shared/format/folding';
 import type { Collection, Rows, TaskRow } from '../../../shared/sync/collections';
 
-type ProjectRows = { [Name in Collection]: Rows[Name][] };
+type ProjectRows = { [Name in Exclude<Collection, 'activities'>]: Rows[Name][] };
 
 export type SearchMatch =
   | { kind: 'tasks'; row: Rows['tasks'] }

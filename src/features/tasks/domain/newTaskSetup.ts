@@ -1,8 +1,14 @@
+import type { Task } from '../../../shared/api/types';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { createDraftAttachment } from '../../attachments';
 import type { ProjectView } from '../../projects';
 import type { TaskValues } from './taskForm';
-import { createNextPunchValues, EMPTY_TASK_VALUES, removeStaleReferences } from './taskValues';
+import {
+  createDuplicateValues,
+  createNextPunchValues,
+  EMPTY_TASK_VALUES,
+  removeStaleReferences,
+} from './taskValues';
 
 /** How a form for a new task begins. */
 export interface NewTaskSetup {
@@ -25,15 +31,17 @@ export function endPinWalk(projectId: string): void {
   pinWalkValues.delete(projectId);
 }
 
-/** Combines the saved draft, if any, with what the route brings from a sheet. */
+/** Combines the saved draft, if any, with what the route brings from a sheet or `original`. */
 export function createFirstSetup(
   project: ProjectView,
   { type = 'task', pin, markup, isCameraFirst }: TaskRoutes['TaskEditor'],
   draft: TaskValues | undefined,
+  original?: Task,
 ): NewTaskSetup {
   const walkValues = pin && type === 'punch' ? pinWalkValues.get(project.id) : undefined;
+  const duplicateValues = original && createDuplicateValues(original);
   // A draft of an earlier release lacks the newer fields.
-  const values = { ...EMPTY_TASK_VALUES, type, ...(draft ?? walkValues) };
+  const values = { ...EMPTY_TASK_VALUES, type, ...(draft ?? walkValues ?? duplicateValues) };
   return {
     values: {
       ...removeStaleReferences(values, project),

@@ -1,3 +1,4 @@
+import { v4 as generateUuid } from 'uuid';
 import type { Task } from '../../../shared/api/types';
 import type { DraftAttachment } from '../../attachments';
 import { listReaders, type ProjectView } from '../../projects';
@@ -44,6 +45,13 @@ export function createTaskValues(task: Task): TaskValues {
     })),
     visibility: task.visibility,
   };
+}
+
+/** Returns the values of a new, open task with the content of `task`. */
+export function createDuplicateValues(task: Task): TaskValues {
+  const values = createTaskValues(task);
+  const options = values.options.map(option => ({ ...option, optionId: generateUuid() }));
+  return { ...values, status: 'open', options };
 }
 
 /** Returns the values of the punch item after `values`. Keeping the audience never widens it. */

@@ -75,6 +75,8 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
     approveOption: withErrorToast(approveOption),
     reopenTask: withErrorToast(reopenTask),
     deleteTask: withErrorToast(deleteTask),
+    openDuplicate: () =>
+      navigation.navigate('TaskEditor', { projectId: project.id, originalId: task.id }),
     openEditor: () => navigation.navigate('TaskEditor', { projectId: project.id, taskId: task.id }),
   };
 }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { useState } from 'react';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { formatDateTime } from '../../../shared/format/dates';
 import { useItem } from '../../../shared/items/useItem';
@@ -13,17 +13,25 @@ import { SpotCard } from '../../pins';
 import { UnsentCommentFooter } from '../../posts';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { EarlierDecisions } from '../components/DecisionRecord';
+import { EarlierWordingSheet } from '../components/detail/EarlierWordingSheet';
+import { HistoryItem } from '../components/detail/HistoryItem';
 import { SelectionSection } from '../components/SelectionSection';
 import { StatusSection } from '../components/StatusSection';
 import { TaskMenu } from '../components/TaskMenu';
-import { TaskSummary } from '../components/TaskSummary';
+import { TaskOverview } from '../components/TaskOverview';
+import type { Activity } from '../domain/history';
 import { appendTaskNumber, typeLabels } from '../domain/labels';
 import { isApprovalRequired } from '../domain/status';
 import { useTaskDetailScreen } from '../hooks/useTaskDetailScreen';
+import { useTaskHistory } from '../hooks/useTaskHistory';
 
 function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) {
   const screen = useTaskDetailScreen(project, task);
   const { permissions, chosenOption } = screen;
+  const history = useTaskHistory(project, task);
+  const [wordingSheet, setWordingSheet] = useState<{ isVisible: boolean; activity?: Activity }>({
+    isVisible: false,
+  });
 
   function renderMainAction() {
     if (permissions.canApprove) {
@@ -40,6 +48,14 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
       project={project}
       parentType="task"
       parent={task}
+      events={history}
+      renderEvent={entry => (
+        <HistoryItem
+          project={project}
+          entry={entry}
+          onOpenWording={activity => setWordingSheet({ isVisible: true, activity })}
+        />
+      )}
       action={renderMainAction()}
       header={
         <Header
@@ -49,13 +65,14 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
               task={task}
               permissions={permissions}
               onEdit={screen.openEditor}
+              onDuplicate={screen.openDuplicate}
               onDelete={screen.deleteTask}
             />
           }
         />
       }
     >
-      <TaskSummary project={project} task={task} />
+      <TaskOverview project={project} task={task} />
       {/* An outcome slides in when it happens, not when the screen opens. */}
       <LayoutAnimationConfig skipEntering>
         {isApprovalRequired(task) ? (
@@ -84,12 +101,17 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
           <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />
         </>
       )}
-      <View className="mt-4 gap-3">
-        <NextReminder project={project} task={task} />
-        <Text variant="secondary" color="mutedText" className="px-0.5">
-          {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.performedAt)}`}
-        </Text>
-      </View>
+      {isApprovalRequired(task) && <NextReminder project={project} task={task} />}
+      <Text variant="secondary" color="mutedText" className="mt-4 px-0.5">
+        {`Added by ${project.getPerson(task.createdBy).name} · ${formatDateTime(task.performedAt)}`}
+      </Text>
+      <EarlierWordingSheet
+        project={project}
+        task={task}
+        activity={wordingSheet.activity}
+        isVisible={wordingSheet.isVisible}
+        onClose={() => setWordingSheet({ ...wordingSheet, isVisible: false })}
+      />
     </ThreadLayout>
   );
 }

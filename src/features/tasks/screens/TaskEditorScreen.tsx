@@ -5,6 +5,7 @@ import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useRow } from '../../../shared/sync/hooks';
 import { useDraft } from '../../../shared/sync/useDraft';
 import { Button, EmptyState, Header, Screen } from '../../../shared/ui';
 import { UnsentCommentFooter } from '../../posts';
@@ -17,8 +18,12 @@ import type { TaskValues } from '../domain/taskForm';
 import { createTaskValues, EMPTY_TASK_VALUES } from '../domain/taskValues';
 
 const TASK_DRAFT_NAME = 'task';
-/** A task that starts on a sheet has its own draft, so that an unrelated one stays as it is. */
-const SHEET_TASK_DRAFT_NAME = 'sheetTask';
+
+/** A copy, or a task that starts on a sheet, has its own draft, so that an unrelated one stays. */
+function getDraftName({ originalId, pin, markup }: TaskRoutes['TaskEditor']): string {
+  if (originalId) return `duplicateTask/${originalId}`;
+  return pin || markup ? 'sheetTask' : TASK_DRAFT_NAME;
+}
 
 function ReadOnlyState({ project }: { project: ProjectView }) {
   const navigation = useAppNavigation();
@@ -49,8 +54,9 @@ function NewTaskLoader({
 }) {
   const { isLoaded, initialValue, saveDraft, clearDraft } = useDraft<TaskValues>(
     project.id,
-    params.pin || params.markup ? SHEET_TASK_DRAFT_NAME : TASK_DRAFT_NAME,
+    getDraftName(params),
   );
+  const original = useRow(project.id, 'tasks', params.originalId);
   const [restart, setRestart] = useState<{ count: number; setup?: NewTaskSetup }>({ count: 0 });
   if (project.archived) return <ReadOnlyState project={project} />;
   if (!isLoaded) return <Screen>{null}</Screen>;
@@ -59,7 +65,7 @@ function NewTaskLoader({
     <NewTaskEditor
       key={restart.count}
       project={project}
-      setup={restart.setup ?? createFirstSetup(project, params, initialValue)}
+      setup={restart.setup ?? createFirstSetup(project, params, initialValue, original)}
       saveDraft={saveDraft}
       clearDraft={clearDraft}
       onRestart={setup => setRestart({ count: restart.count + 1, setup })}
