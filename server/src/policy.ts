@@ -39,6 +39,7 @@ const permissions = {
   widenLockedAudience: { pro: 'any', team: 'none', client: 'none' },
   changeTaskStatus: { pro: 'any', team: 'any', client: 'assigned' },
   approveSelection: { pro: 'any', team: 'assigned', client: 'assigned' },
+  reviewFix: { pro: 'any', team: 'none', client: 'none' },
   reopenSelection: { pro: 'any', team: 'any', client: 'none' },
   /** Delete, restore, rename, relabel, add a version, copy and move. */
   manageItem: { pro: 'any', team: 'own', client: 'own' },

@@ -251,6 +251,12 @@ export const projectCases = [
     body: { answer: 'confirmed' },
     permitted: NOBODY,
   },
+  {
+    route: 'POST /tasks/{id}/reviews',
+    item: 'fixedPunchItem',
+    body: { result: 'accepted' },
+    permitted: PRO,
+  },
   { route: 'PATCH /projects/{id}/members/{userId}', body: { role: 'client' }, permitted: PRO },
   ...createEmptyCases(
     [

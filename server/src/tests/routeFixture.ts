@@ -25,6 +25,10 @@ const itemFactories = {
   task: ({ createTask }, owner, fields) => createTask(owner, fields),
   datedTask: ({ createTask }, owner, fields) =>
     createTask(owner, { dueDate: '2027-03-10', ...fields }),
+  async fixedPunchItem({ createTask, pro }, owner, fields) {
+    const task = await createTask(owner, { type: 'punch', ...fields });
+    return (await pro.patch(`/tasks/${task.id}`, { status: 'done' }).expect(200)).body;
+  },
   selection: ({ createTask }, owner, fields) =>
     createTask(owner, { options: [{ name: 'Quartz' }], ...fields }),
   async approvedSelection(fixture, owner, fields) {

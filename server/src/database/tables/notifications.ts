@@ -17,6 +17,7 @@ export const notificationKinds = [
   'confirmed',
   'declined',
   'completed',
+  'sent_back',
   'overwritten',
   'document_version',
 ] as const;

@@ -77,6 +77,19 @@ export interface Confirmation {
   answeredAt: string;
 }
 
+export const reviewResults = ['accepted', 'sent_back'] as const;
+
+/** A Pro's verdict on one fix of a punch item. */
+export interface Review {
+  result: (typeof reviewResults)[number];
+  fixNumber: number;
+  note: string | null;
+  /** Whether a client's copy omits `note`, which was written for a trade or the crew. */
+  isNoteTeamOnly: boolean;
+  reviewedBy: string;
+  reviewedAt: string;
+}
+
 export interface TaskDates {
   startDate: string | null;
   dueDate: string | null;
@@ -126,6 +139,12 @@ export const tasks = sqliteTable(
       .references(() => users.id),
     completedAt: text(),
     completedBy: text().references(() => users.id),
+    /** Counts the completions of a punch item, so that a review names the fix that it judges. */
+    fixNumber: integer().notNull().default(0),
+    /** The comment with the photos and the note of the current fix. */
+    fixCommentId: text(),
+    isToCheck: integer({ mode: 'boolean' }).notNull().default(false),
+    review: text({ mode: 'json' }).$type<Review>(),
     reminderSentAt: text(),
     /** When the reminder job next examines the task. Null while no notice can follow. */
     reminderCheckAt: text(),

@@ -30,6 +30,7 @@ const EMAILED_KINDS: NotificationKind[] = [
   'decision',
   'reopened',
   'declined',
+  'sent_back',
 ];
 
 export interface Notice {

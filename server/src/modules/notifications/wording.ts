@@ -87,6 +87,8 @@ function listParts(row: NotificationRow, subject: Subject) {
       return [actor, ' can’t make it for ', itemName, formatQuote(row.note)];
     case 'completed':
       return [actor, ' completed ', itemName];
+    case 'sent_back':
+      return [actor, ' sent back ', itemName, formatQuote(row.note)];
     case 'document_version':
       return [actor, ' added a new version of ', itemName, formatQuote(row.note)];
   }

@@ -31,7 +31,7 @@ export function authorizeTaskCreation(member: Member, input: CreateTaskInput): v
 }
 
 export function authorizeTaskUpdate(member: Member, task: TaskRow, input: UpdateTaskInput): void {
-  const { base: _base, performedAt: _performedAt, ...changes } = input;
+  const { base: _base, performedAt: _performedAt, fixCommentId: _fixCommentId, ...changes } = input;
   const { status, assigneeId, isAssignedToClients, visibility, ...fields } = changes;
   const ownership = { ...task, ownerId: task.createdBy };
   const changedFields = Object.keys(changes);

@@ -2,6 +2,7 @@ import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { answerDates, confirmationInputSchema } from './confirmations.js';
 import { decideTask } from './answers.js';
+import { reviewFix, reviewInputSchema } from './reviews.js';
 import { createDecisionSchema, createTaskSchema, taskSchema, updateTaskSchema } from './schemas.js';
 import { createTask, deleteTask, updateTask } from './service.js';
 
@@ -51,5 +52,15 @@ export const taskRoutes = [
     reply: taskSchema,
     status: 201,
     handle: ({ context, caller, params, body }) => answerDates(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/tasks/:id/reviews',
+    summary: 'Accept the fix of a punch item, or send it back',
+    params: idParams,
+    body: reviewInputSchema,
+    reply: taskSchema,
+    status: 201,
+    handle: ({ context, caller, params, body }) => reviewFix(context, caller, params.id, body),
   }),
 ];

@@ -2,10 +2,12 @@ import { z } from 'zod';
 import {
   confirmationAnswers,
   decisionAnswers,
+  reviewResults,
   taskStatuses,
   taskTypes,
   type Confirmation,
   type Decision,
+  type Review,
   type SelectionOption,
   type TaskRow,
 } from '../../database/tables/tasks.js';
@@ -87,6 +89,16 @@ const confirmationSchema = z
   })
   .meta({ id: 'Confirmation' });
 
+const reviewSchema = z
+  .object({
+    result: z.enum(reviewResults),
+    fixNumber: z.int(),
+    note: z.string().nullable().describe('A client receives it only as the assignee'),
+    reviewedBy: idSchema,
+    reviewedAt: timestampSchema,
+  })
+  .meta({ id: 'Review' });
+
 export const taskSchema = z
   .object({
     id: idSchema,
@@ -121,6 +133,12 @@ export const taskSchema = z
     completedBy: idSchema.nullable(),
     confirmation: confirmationSchema.nullable().describe("The assignee's answer to the dates"),
     movedFrom: taskDatesSchema.nullable().describe('The dates before an unanswered move'),
+    fixNumber: z.int().describe('Counts the completions of a punch item'),
+    fixCommentId: idSchema
+      .nullable()
+      .describe("The comment with the current fix's photos and note"),
+    isToCheck: z.boolean().describe('Whether a done punch item waits for a review'),
+    review: reviewSchema.nullable().describe('The latest review, which can be of an earlier fix'),
     reminderSentAt: timestampSchema.nullable(),
   })
   .meta({ id: 'Task' });
@@ -154,6 +172,9 @@ const taskFieldsSchema = z.object({
   status: taskStatusSchema,
   assigneeId: idSchema.nullable(),
   isAssignedToClients: z.boolean().describe('For a selection or change order; clears assigneeId'),
+  fixCommentId: idSchema
+    .nullable()
+    .describe('Stored only by the write that completes a punch item'),
   startDate: createDateSchema('start date').nullable(),
   dueDate: createDateSchema('due date').nullable(),
   dueTime: z.iso.time({ precision: -1, error: 'Choose a valid due time.' }).nullable(),
@@ -233,8 +254,11 @@ export type OptionInput = z.infer<typeof optionInputSchema>;
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 
-function serializeConfirmation({ isNoteTeamOnly, ...confirmation }: Confirmation, role: Role) {
-  return isNoteTeamOnly && role === 'client' ? { ...confirmation, note: null } : confirmation;
+function omitTeamOnlyNote<Entry extends Confirmation | Review>(
+  { isNoteTeamOnly, ...fields }: Entry,
+  role: Role,
+) {
+  return isNoteTeamOnly && role === 'client' ? { ...fields, note: null } : fields;
 }
 
 export function serializeTask(row: TaskRow, role: Role): Task {
@@ -278,8 +302,12 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     createdAt: row.createdAt,
     completedAt: row.completedAt,
     completedBy: row.completedBy,
-    confirmation: row.confirmation && serializeConfirmation(row.confirmation, role),
+    confirmation: row.confirmation && omitTeamOnlyNote(row.confirmation, role),
     movedFrom: row.movedFrom,
+    fixNumber: row.fixNumber,
+    fixCommentId: row.fixCommentId,
+    isToCheck: row.isToCheck,
+    review: row.review && omitTeamOnlyNote(row.review, role),
     reminderSentAt: row.reminderSentAt,
   };
 }

@@ -25,6 +25,7 @@ import { queueAssignmentNotices } from './assignment.js';
 import { authorizeTaskCreation, authorizeTaskUpdate } from './authorization.js';
 import { rebaseTaskInput } from './base.js';
 import { recordReopening } from './decisions.js';
+import { resolveFixState } from './fixes.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
 import { computeDueAt, updateTaskRow } from './rows.js';
 import { assertValidTask, isDecisionType } from './rules.js';
@@ -92,6 +93,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
   const task = insertRow(write, 'tasks', {
     ...input,
     ...getCompletion(write, status, performedAt),
+    ...resolveFixState(member, input),
     id: input.id ?? randomUUID(),
     projectId,
     number: allocateTaskNumber(write, projectId),
@@ -190,6 +192,7 @@ export function applyTaskUpdate(
       ...fields,
       ...content,
       ...(status !== row.status && getCompletion(write, status, performedAt)),
+      ...resolveFixState(member, fields, row),
       assigneeId: resolveAssigneeId(write, row, fields),
       isAssignedToClients: resolveClientAssignment(row, fields),
       pin: resolvePin(write, member, fields.pin, row.pin),

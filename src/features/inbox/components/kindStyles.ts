@@ -12,6 +12,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { IconComponent, Tone } from '../../../shared/ui';
 import type { NotificationKind } from '../domain/types';
@@ -38,6 +39,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   declined: { icon: CalendarX, tone: 'danger', label: 'Can’t make it' },
   completed: { icon: CircleCheck, tone: 'success', label: 'Completed tasks' },
   overwritten: { icon: PencilLine, tone: 'warning', label: 'Replaced wording' },
+  sent_back: { icon: Undo2, tone: 'danger', label: 'Fixes sent back' },
   document_version: { icon: FileStack, tone: 'neutral', label: 'New file versions' },
 };
 

@@ -153,6 +153,11 @@ export const permissions = {
     "team": "assigned",
     "client": "assigned"
   },
+  "reviewFix": {
+    "pro": "any",
+    "team": "none",
+    "client": "none"
+  },
   "reopenSelection": {
     "pro": "any",
     "team": "any",

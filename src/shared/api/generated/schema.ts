@@ -4124,6 +4124,59 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/tasks/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Accept the fix of a punch item, or send it back */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["CreateReview"];
+                };
+            };
+            responses: {
+                /** @description Success */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Task"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/projects/{id}/tasks/batch": {
         parameters: {
             query?: never;
@@ -6519,6 +6572,8 @@ export interface components {
             assigneeId?: string | null;
             /** @description For a selection or change order; clears assigneeId */
             isAssignedToClients?: boolean;
+            /** @description Stored only by the write that completes a punch item */
+            fixCommentId?: string | null;
             startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
@@ -6567,6 +6622,8 @@ export interface components {
             assigneeId?: string | null;
             /** @description For a selection or change order; clears assigneeId */
             isAssignedToClients?: boolean;
+            /** @description Stored only by the write that completes a punch item */
+            fixCommentId?: string | null;
             startDate?: string | null;
             dueDate?: string | null;
             dueTime?: string | null;
@@ -6658,6 +6715,21 @@ export interface components {
             dueDate: string | null;
             dueTime: string | null;
         };
+        CreateReview: {
+            /** @enum {string} */
+            result: "accepted" | "sent_back";
+            note?: string;
+            /** @description The fix that the Pro saw */
+            base?: {
+                /** @description Counts the completions of a punch item */
+                fixNumber: number;
+            };
+            /**
+             * Format: date-time
+             * @description When the user acted. It is limited to the 30 days before the request arrives
+             */
+            performedAt?: string;
+        };
         TaskBatch: {
             creations?: components["schemas"]["CreateTask"][];
             updates?: {
@@ -6668,6 +6740,8 @@ export interface components {
                 assigneeId?: string | null;
                 /** @description For a selection or change order; clears assigneeId */
                 isAssignedToClients?: boolean;
+                /** @description Stored only by the write that completes a punch item */
+                fixCommentId?: string | null;
                 startDate?: string | null;
                 dueDate?: string | null;
                 dueTime?: string | null;
@@ -7127,6 +7201,14 @@ export interface components {
             confirmation: components["schemas"]["Confirmation"] | null;
             /** @description The dates before an unanswered move */
             movedFrom: components["schemas"]["TaskDatesOutput"] | null;
+            /** @description Counts the completions of a punch item */
+            fixNumber: number;
+            /** @description The comment with the current fix's photos and note */
+            fixCommentId: string | null;
+            /** @description Whether a done punch item waits for a review */
+            isToCheck: boolean;
+            /** @description The latest review, which can be of an earlier fix */
+            review: components["schemas"]["Review"] | null;
             reminderSentAt: string | null;
         };
         SelectionOption: {
@@ -7195,6 +7277,17 @@ export interface components {
             answeredBy: string;
             /** Format: date-time */
             answeredAt: string;
+        };
+        Review: {
+            /** @enum {string} */
+            result: "accepted" | "sent_back";
+            fixNumber: number;
+            /** @description A client receives it only as the assignee */
+            note: string | null;
+            /** Format: uuid */
+            reviewedBy: string;
+            /** Format: date-time */
+            reviewedAt: string;
         };
         Comment: {
             /** Format: uuid */
@@ -7421,7 +7514,7 @@ export interface components {
             createdAt: string;
         };
         /** @enum {string} */
-        NotificationKind: "mention" | "assigned" | "rescheduled" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "overwritten" | "document_version";
+        NotificationKind: "mention" | "assigned" | "rescheduled" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "sent_back" | "overwritten" | "document_version";
         NotificationPreferences: {
             [key: string]: boolean;
         };

@@ -9,6 +9,7 @@ import {
 } from './handler';
 import {
   applyDecision,
+  applyReview,
   applyTaskEdit,
   createEmptyTask,
   type TaskEdit,
@@ -22,6 +23,7 @@ export interface TaskChangeBodies {
   'task.update': TaskEdit;
   /** `id` is the id of the new decision. */
   'task.decide': Schemas['CreateDecision'];
+  'task.review': Schemas['CreateReview'];
   'task.delete': null;
 }
 
@@ -86,7 +88,8 @@ export const taskChangeHandlers: {
         }),
       ),
     apply: (row, body, context) => row && applyTaskEdit(row, body, context),
-    getReferencedIds: getMediaIds,
+    // A fix waits for its comment, so that a Pro is not asked to check it without the photos.
+    getReferencedIds: body => getMediaIds(body).concat(body.fixCommentId ?? []),
   },
   'task.decide': {
     collection: 'tasks',
@@ -102,6 +105,21 @@ export const taskChangeHandlers: {
         }),
       ),
     apply: (row, body, context) => row && applyDecision(row, body, context),
+  },
+  'task.review': {
+    collection: 'tasks',
+    effect: 'update',
+    relatedCollections: [],
+    getTitle: body => (body.result === 'accepted' ? 'Accepted fix' : 'Fix sent back'),
+    listTypedTexts: body => [body.note],
+    send: (body, context) =>
+      unwrapReply(
+        context.api.POST('/tasks/{id}/reviews', {
+          ...createRowRequest(context),
+          body: addPerformedAt(context, body),
+        }),
+      ),
+    apply: (row, body, context) => row && applyReview(row, body, context),
   },
   'task.delete': {
     collection: 'tasks',

@@ -20,6 +20,14 @@ export function haveSameDates(first: TaskDates, second: TaskDates): boolean {
   return (['startDate', 'dueDate', 'dueTime'] as const).every(key => first[key] === second[key]);
 }
 
+/** Only the server knows that a Pro's own fix needs no check. See `isAwaitingCheck`. */
+function resolveFixState(previous: TaskRow, task: TaskRow) {
+  if (task.type !== 'punch' || task.status !== 'done')
+    return { fixCommentId: null, isToCheck: false };
+  if (previous.status === 'done') return { fixCommentId: previous.fixCommentId };
+  return { fixNumber: previous.fixNumber + 1, isToCheck: true };
+}
+
 function applyFields(
   task: TaskRow,
   fields: TaskFields,
@@ -43,7 +51,7 @@ function applyFields(
     row.completedAt = row.status === 'done' ? createdAt : null;
     row.completedBy = row.status === 'done' ? userId : null;
   }
-  return row;
+  return { ...row, ...resolveFixState(task, row) };
 }
 
 export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {
@@ -80,6 +88,10 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     completedBy: null,
     confirmation: null,
     movedFrom: null,
+    fixNumber: 0,
+    fixCommentId: null,
+    isToCheck: false,
+    review: null,
     reminderSentAt: null,
   };
 }
@@ -151,5 +163,20 @@ export function applyDecision(
   return {
     ...applyFields(task, { status: 'done' }, context),
     decisions: [...task.decisions, decision],
+  };
+}
+
+/** Returns `task` with the review, unless the fix that it judges is no longer the current one. */
+export function applyReview(
+  task: TaskRow,
+  { result, note, base: { fixNumber } = task }: Schemas['CreateReview'],
+  context: ApplyContext,
+): TaskRow {
+  if (task.status !== 'done' || task.fixNumber !== fixNumber) return task;
+  const { userId: reviewedBy, createdAt: reviewedAt } = context;
+  return {
+    ...applyFields(task, { status: result === 'accepted' ? 'done' : 'open' }, context),
+    isToCheck: false,
+    review: { result, fixNumber, note: note || null, reviewedBy, reviewedAt },
   };
 }

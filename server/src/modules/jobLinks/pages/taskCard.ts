@@ -35,6 +35,11 @@ export function renderDates(task: TaskRow): Markup {
   return markup`<p><b>${formatDates(task)}</b>${earlierDates}</p>`;
 }
 
+function renderSendBack({ review, fixNumber }: TaskRow) {
+  if (review?.result !== 'sent_back' || review.fixNumber !== fixNumber) return undefined;
+  return markup`<p class="notice danger">Sent back${review.note && `: ${review.note}`}</p>`;
+}
+
 function renderDetails({ context, project }: JobView, task: TaskRow) {
   const room = listLabels(context, project.id, 'room').find(({ id }) => id === task.roomId);
   const details = [task.type === 'punch' && `Punch #${task.number}`, room?.name].filter(Boolean);
@@ -77,7 +82,7 @@ export function renderTaskCard(view: JobView, task: TaskRow): Markup {
   const answerNote = task.confirmation?.note;
   return markup`<article class="card" id="task-${task.number}">
 <div class="row">${photos.length === 1 && photos}<div><div class="title"><h3>${task.title}</h3>${renderPill(task)}</div>${hasDates(task) && renderDates(task)}${renderDetails(view, task)}</div></div>
-${answerNote && markup`<p class="notice danger">You wrote: ${answerNote}</p>`}
+${renderSendBack(task)}${answerNote && markup`<p class="notice danger">You wrote: ${answerNote}</p>`}
 ${task.notes && markup`<p class="notes">${task.notes}</p>`}
 ${photos.length > 1 && markup`<div class="photos">${photos}</div>`}${documents}${renderSpot(view, task)}
 ${renderActions(view, task)}</article>`;
