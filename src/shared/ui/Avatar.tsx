@@ -4,8 +4,8 @@ import type { Person } from '../api/types';
 import { useCachedFile } from '../files/useCachedFile';
 import { useSync } from '../session/hooks';
 import { storagePaths } from '../sync/keys';
+import { getAvatarColor, type AvatarColor } from './avatarColors';
 import { Text } from './Text';
-import { avatarColors } from './theme';
 
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
@@ -14,11 +14,6 @@ function getInitials(name: string): string {
     .map(word => [...(word ?? '')][0])
     .join('')
     .toUpperCase();
-}
-
-export function getAvatarColor({ name }: Pick<Person, 'name'>): string | undefined {
-  const hash = [...name].reduce((sum, character) => (sum * 53 + character.charCodeAt(0)) % 9973, 0);
-  return avatarColors[hash % avatarColors.length];
 }
 
 function AvatarPhoto({ avatarUrl }: { avatarUrl: string }) {
@@ -33,7 +28,7 @@ export const Avatar = memo(function Avatar({
   person,
   size = 36,
 }: {
-  person: Pick<Person, 'name' | 'avatarUrl'>;
+  person: Pick<Person, 'name' | 'avatarUrl'> & AvatarColor;
   size?: number;
 }) {
   return (

@@ -32,17 +32,6 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 /** Each has a contrast of at least 4.5 with white. */
-export const avatarColors = [
-  '#1D4ED8',
-  '#B45309',
-  '#7E22CE',
-  '#047857',
-  '#BE185D',
-  '#0E7490',
-  '#4338CA',
-  '#4D7C0F',
-];
-
 export const floatingShadow = { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.22)' };
 
 /** Pins stand on a white sheet in both themes. Each has a contrast of at least 4.5 with white. */

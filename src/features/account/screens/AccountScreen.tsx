@@ -17,6 +17,7 @@ import {
 } from '../../../shared/ui';
 import { NotificationSettings } from '../../inbox';
 import { SyncBanner } from '../../outbox';
+import { CalendarSection } from '../components/CalendarSection';
 import { HelpSection } from '../components/HelpSection';
 import { EmailConfirmationNotice } from '../components/EmailConfirmationNotice';
 import { ProfileCard } from '../components/ProfileCard';
@@ -46,6 +47,7 @@ export function AccountScreen() {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         </CardGroup>
+        <CalendarSection />
         <NotificationSettings />
         <HelpSection />
         <View className="mt-6">

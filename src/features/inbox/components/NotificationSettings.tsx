@@ -3,11 +3,12 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { ActivityIndicator, View } from 'react-native';
 import { getUserMessage } from '../../../shared/api/errors';
 import { CardGroup, IconTile, ListRow, SectionLabel, Text, useColors } from '../../../shared/ui';
+import { SwitchRow } from '../../../shared/ui/SwitchRow';
 import type { NotificationKind } from '../domain/types';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { useNotificationPreferences } from '../hooks/useNotificationPreferences';
 import { kindStyles } from './kindStyles';
-import { KindToggle } from './KindToggle';
+import { QuietHoursCard } from './QuietHoursCard';
 
 const kinds = Object.keys(kindStyles) as NotificationKind[];
 
@@ -44,11 +45,12 @@ function PreferenceCard() {
     return (
       <CardGroup>
         {kinds.map(kind => (
-          <KindToggle
+          <SwitchRow
             key={kind}
-            kind={kind}
-            isEnabled={isKindEnabled(kind)}
-            onChange={setKindEnabled}
+            icon={kindStyles[kind].icon}
+            title={kindStyles[kind].label}
+            isOn={isKindEnabled(kind)}
+            onChange={isOn => setKindEnabled(kind, isOn)}
           />
         ))}
       </CardGroup>
@@ -75,6 +77,7 @@ export function NotificationSettings() {
       <SectionLabel label="Notifications" />
       <PermissionCard />
       <PreferenceCard />
+      <QuietHoursCard />
       <Text variant="secondary" color="mutedText" className="mt-2 px-0.5">
         These control phone alerts and e-mail. Your Inbox always gets everything.
       </Text>

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { logRejection } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { withErrorToast } from '../../../shared/ui';
 import { createInboxRows } from '../domain/inboxRows';
+import type { InboxItem } from '../domain/types';
 import { useInbox, useInboxClient } from './useInbox';
 import { useIsAppActive } from './useIsAppActive';
 import { useOpenNotification } from './useOpenItem';
@@ -27,6 +29,18 @@ export function useInboxScreen() {
   const items = page?.items;
   const rows = useMemo(() => items && createInboxRows(items, new Date(nowMs)), [items, nowMs]);
 
+  const openNotification = useOpenNotification();
+  // The item outlives `isVisible`, so that the sheet keeps its tasks while it closes.
+  const [group, setGroup] = useState<{ isVisible: boolean; item: InboxItem }>();
+  const openItem = useCallback(
+    (item: InboxItem) => {
+      if ((item.tasks?.length ?? 0) < 2) return openNotification(item);
+      inbox.markRead([item.id]).catch(logRejection('inbox.markRead'));
+      setGroup({ isVisible: true, item });
+    },
+    [inbox, openNotification],
+  );
+
   function refresh() {
     setIsRefreshing(true);
     void sync.resume();
@@ -42,7 +56,8 @@ export function useInboxScreen() {
     refresh,
     loadOlderItems: withErrorToast(() => inbox.loadOlderItems()),
     markAllRead: withErrorToast(() => inbox.markAllRead()),
-    openNotification: useOpenNotification(),
+    openItem,
+    groupSheetProps: group && { ...group, onClose: () => setGroup({ ...group, isVisible: false }) },
     openProjects: () => navigation.navigate('Tabs', { screen: 'Projects' }),
   };
 }

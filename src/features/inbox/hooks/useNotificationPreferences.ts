@@ -1,28 +1,18 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { unwrapReply } from '../../../shared/api/client';
-import { logRejection } from '../../../shared/logging/logError';
 import { useSync } from '../../../shared/session/hooks';
-import { useCachedSource, useIsOffline } from '../../../shared/sync/hooks';
+import { useUserResource } from '../../../shared/sync/useUserResource';
 import { withErrorToast } from '../../../shared/ui';
 import type { NotificationKind } from '../domain/types';
 
 type PendingChanges = Partial<Record<NotificationKind, boolean>>;
 
 export function useNotificationPreferences() {
-  const { api, cache } = useSync();
-  const isOffline = useIsOffline();
-  const resource = cache.getUserResource('notificationPreferences', () =>
+  const { api } = useSync();
+  const { value, error, reload, pull } = useUserResource('notificationPreferences', () =>
     unwrapReply(api.GET('/me/notification-preferences')),
   );
-  const { value, error } = useCachedSource(resource);
   const [pendingChanges, setPendingChanges] = useState<PendingChanges>({});
-
-  // The resource holds the error of a failed pull.
-  const reload = useCallback(
-    () => void resource.pull().catch(logRejection('notificationPreferences.pull')),
-    [resource],
-  );
-  useEffect(reload, [reload, isOffline]);
 
   /** Shows the change at once, and reverts it if the request fails. */
   async function savePreference(kind: NotificationKind, isEnabled: boolean) {
@@ -30,7 +20,7 @@ export function useNotificationPreferences() {
     setPendingChanges(changes => ({ ...changes, [kind]: isEnabled }));
     try {
       await unwrapReply(api.PATCH('/me/notification-preferences', { body: { [kind]: isEnabled } }));
-      await resource.pull();
+      await pull();
     } finally {
       setPendingChanges(changes => ({ ...changes, [kind]: undefined }));
     }

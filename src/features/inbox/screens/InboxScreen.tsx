@@ -8,6 +8,7 @@ import {
   TabHeader,
 } from '../../../shared/ui';
 import { SyncBanner } from '../../outbox';
+import { GroupedTasksSheet } from '../components/GroupedTasksSheet';
 import { InboxItemRow } from '../components/InboxItemRow';
 import { OlderItemsFooter } from '../components/OlderItemsFooter';
 import { PermissionPrompt } from '../components/PermissionPrompt';
@@ -69,12 +70,13 @@ export function InboxScreen() {
                 item={row.item}
                 isFirst={row.isFirst}
                 isLast={row.isLast}
-                onPress={screen.openNotification}
+                onPress={screen.openItem}
               />
             )
           }
         />
       )}
+      {screen.groupSheetProps && <GroupedTasksSheet {...screen.groupSheetProps} />}
     </Screen>
   );
 }

@@ -96,11 +96,11 @@ export class InboxClient {
     await this.publishReadMarks();
   }
 
-  /** Pulls the Inbox and shows its new items as system notifications. */
+  /** Pulls the Inbox and shows its new items as system notifications, except in quiet hours. */
   async alertNewItems(): Promise<void> {
     await this.refresh();
     const page = await this.readPage();
-    if (page) await this.alerts.showNewItems(page.items);
+    if (page && !page.isQuiet) await this.alerts.showNewItems(page.items);
   }
 
   private async handlePush(notificationId: string): Promise<void> {

@@ -42,7 +42,7 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
       {notice}
       <View className="flex-row gap-3">
         <View className="pt-1">
-          <Avatar person={user} />
+          <Avatar person={project.getPerson(user.id)} />
         </View>
         <View className="flex-1">
           <MessageInput

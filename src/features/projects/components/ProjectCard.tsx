@@ -7,6 +7,7 @@ import { MediaImage } from '../../../shared/files/MediaImage';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { Avatar, Card, Icon, IconTile, Illustration, Pill, Text } from '../../../shared/ui';
+import { assignAvatarColors } from '../../../shared/ui/avatarColors';
 import { useUnreadCount } from '../hooks/useReadMarks';
 import { TaskCounts } from './TaskCounts';
 
@@ -19,7 +20,7 @@ function MemberAvatars({ project }: { project: ProjectSummary }) {
   const hiddenCount = project.memberCount - project.firstMembers.length;
   return (
     <View className="flex-row items-center">
-      {project.firstMembers.map(person => (
+      {assignAvatarColors(project.firstMembers).map(person => (
         <View key={person.userId} className="-ml-1.5 rounded-full border-2 border-card">
           <Avatar person={person} size={26} />
         </View>

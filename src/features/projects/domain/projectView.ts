@@ -1,4 +1,5 @@
 import type { Contact, Member, Person, Project, Role, Schemas } from '../../../shared/api/types';
+import { assignAvatarColors } from '../../../shared/ui/avatarColors';
 import { createAssignees, type Assignee } from './assignees';
 import { isPermitted, type Action, type Ownership } from './permissions';
 
@@ -79,8 +80,11 @@ export function createProjectView(
   memberList: MemberList,
   userId: string,
 ): ProjectView {
-  const { items: members, formerMembers, contacts } = memberList;
-  const contactPeople = contacts.map(({ id, name }) => ({ userId: id, name, avatarUrl: null }));
+  const { items, formerMembers, contacts } = memberList;
+  // Members come first in `assignees`, so both lists give them the same colours.
+  const members = assignAvatarColors(items);
+  const assignees = assignAvatarColors(createAssignees(items, contacts));
+  const contactPeople = assignees.slice(members.length).map(({ role, ...person }) => person);
   const people = new Map(
     [...formerMembers, ...contactPeople, ...members].map(person => [person.userId, person]),
   );
@@ -91,7 +95,7 @@ export function createProjectView(
     ...settings,
     members,
     contacts,
-    assignees: createAssignees(members, contacts),
+    assignees,
     clients: members.filter(member => member.role === 'client'),
     getPerson: personId =>
       people.get(personId) ?? { userId: personId, name: 'Former member', avatarUrl: null },

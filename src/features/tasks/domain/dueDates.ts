@@ -1,28 +1,13 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { Task } from '../../../shared/api/types';
 import { countCalendarDays, DAYS_PER_WEEK } from '../../../shared/calendar/calendarDates';
+import { formatClockTime } from '../../../shared/calendar/clockTimes';
 import { formatFullDate, formatWeekday } from '../../../shared/calendar/dateFormats';
-import { formatTime } from '../../../shared/format/dates';
 import { getPhoneTimeZone, getZoneCity } from '../../projects';
 
 /** The time at which a task without `dueTime` is due. */
 export const DEFAULT_DUE_TIME = '17:00';
 
 const relativeDayNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
-/** Returns an `HH:mm` time on a day without a clock change, where every time exists. */
-export function parseClockTime(clockTime: string): Date {
-  return parseISO(`2020-01-15T${clockTime}`);
-}
-
-export function serializeClockTime(date: Date): string {
-  return format(date, 'HH:mm');
-}
-
-export function formatClockTime(clockTime: string): string {
-  return formatTime(parseClockTime(clockTime));
-}
 
 /** Formats "2:30 PM", or "2:30 PM Denver time" on a phone in another zone than the project. */
 export function formatDueTime(dueTime: string, timeZone: string): string {

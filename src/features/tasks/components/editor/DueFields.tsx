@@ -6,6 +6,11 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { addCalendarDays } from '../../../../shared/calendar/calendarDates';
 import {
+  formatClockTime,
+  parseClockTime,
+  serializeClockTime,
+} from '../../../../shared/calendar/clockTimes';
+import {
   formatFullDate,
   parseCalendarDate,
   serializeCalendarDate,
@@ -14,13 +19,7 @@ import { addWorkingDays } from '../../../../shared/calendar/workingDays';
 import { useServices } from '../../../../shared/ports/services';
 import { Chip, ChipGroup, FieldError, Text } from '../../../../shared/ui';
 import type { ProjectView } from '../../../projects';
-import {
-  DEFAULT_DUE_TIME,
-  formatForeignZone,
-  formatClockTime,
-  parseClockTime,
-  serializeClockTime,
-} from '../../domain/dueDates';
+import { DEFAULT_DUE_TIME, formatForeignZone } from '../../domain/dueDates';
 import { findStartDateError } from '../../domain/taskForm';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { useToday } from '../../hooks/useToday';

@@ -8,7 +8,7 @@ import {
 } from '../../../../shared/calendar/dateFormats';
 import { useAppNavigation } from '../../../../shared/navigation/useAppNavigation';
 import { Button, Card, Text, useColors } from '../../../../shared/ui';
-import { getAvatarColor } from '../../../../shared/ui/Avatar';
+import { getAvatarColor } from '../../../../shared/ui/avatarColors';
 import type { ProjectView } from '../../../projects';
 import { getCurrentWeekStart } from '../../domain/currentWeek';
 import { formatTaskLabel } from '../../domain/descriptions';
