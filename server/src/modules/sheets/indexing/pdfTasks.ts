@@ -8,6 +8,7 @@ import type { Bitmap } from '../../images/worker.js';
 import { resolveWorkerModule, runInWorker } from '../../images/workerThread.js';
 import { findRow } from '../../sync/rows.js';
 import { pdfErrorMessages } from '../pdf/pdfium.js';
+import { compilePdfium } from '../pdf/pdfiumCode.js';
 import type { VersionKey } from '../rows.js';
 import type { PageBatch } from './worker.js';
 
@@ -72,9 +73,14 @@ export async function runPdfTask<Name extends keyof TaskResults>(
   page: VersionKey & { pageNumber: number },
   signal: AbortSignal,
 ): Promise<TaskResults[Name]> {
+  const code = await compilePdfium();
   const sourceKey = findSourceKey(context, page);
   if (!sourceKey) throw new SourceChangedError();
-  const input = { sourcePath: context.blobStore.getPath(sourceKey), pageNumber: page.pageNumber };
+  const input = {
+    code,
+    sourcePath: context.blobStore.getPath(sourceKey),
+    pageNumber: page.pageNumber,
+  };
   const moduleUrl = resolveWorkerModule('worker', import.meta.url);
   try {
     return await runInWorker<TaskResults[Name]>(

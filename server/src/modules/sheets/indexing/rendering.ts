@@ -11,7 +11,7 @@ import { runIndexingJob, runPdfTask, type IndexTarget } from './pdfTasks.js';
 
 const THUMBNAIL_LONGEST_SIDE = 1024;
 /** A higher effort takes half as long again, for files that are a fifth smaller. */
-export const WEBP_OPTIONS = { quality: 80, effort: 1 };
+export const WEBP_OPTIONS = { quality: 80, effort: 0 };
 /** After this time a job starts no further page, so that other users' jobs can run. */
 const JOB_DURATION_MS = 4000;
 

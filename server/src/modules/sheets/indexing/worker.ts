@@ -2,12 +2,14 @@
 import type { Region } from '../../../database/tables/sheetColumns.js';
 import type { Bitmap } from '../../images/worker.js';
 import { openDocument, withPage, type PdfPage } from '../pdf/pdfium.js';
+import type { PdfiumCode } from '../pdf/pdfiumCode.js';
 import { renderPage } from '../pdf/rendering.js';
 import { readTextRuns } from '../pdf/textRuns.js';
 import { findDateRegions } from '../titleBlocks/dateRegions.js';
 import { readTitleBlock, type TitleBlock } from '../titleBlocks/titleBlocks.js';
 
 export interface PageTask {
+  code: PdfiumCode;
   sourcePath: string;
   pageNumber: number;
 }
@@ -53,10 +55,11 @@ function readPage(page: PdfPage, pageNumber: number): PageReading {
 
 /** Reads a batch of pages that starts at `pageNumber`. */
 export async function readPages({
+  code,
   sourcePath,
   pageNumber: firstPageNumber,
 }: PageTask): Promise<PageBatch> {
-  const document = await openDocument(sourcePath);
+  const document = await openDocument(code, sourcePath);
   const lastPageNumber = Math.min(document.pageCount, firstPageNumber + BATCH_PAGE_COUNT - 1);
   const deadline = performance.now() + BATCH_DURATION_MS;
   const pages: PageReading[] = [];
@@ -70,7 +73,7 @@ export async function readPages({
   return { pageCount: document.pageCount, pages };
 }
 
-export async function renderSheet({ sourcePath, pageNumber }: PageTask): Promise<Bitmap> {
-  const document = await openDocument(sourcePath);
+export async function renderSheet({ code, sourcePath, pageNumber }: PageTask): Promise<Bitmap> {
+  const document = await openDocument(code, sourcePath);
   return withPage(document, pageNumber, page => renderPage(page, SHEET_LONGEST_SIDE));
 }

@@ -2,6 +2,12 @@
 // module that the package exports. The function names are those of PDFium's public headers.
 import { readFile } from 'node:fs/promises';
 import { PDFiumModule } from '@hyzyla/pdfium';
+import type { PdfiumCode } from './pdfiumCode.js';
+
+// Node's type definitions omit this global.
+declare const WebAssembly: {
+  Instance: new (code: PdfiumCode, imports: unknown) => { exports: object };
+};
 
 type Handle = number;
 type Pointer = number;
@@ -55,8 +61,14 @@ export function allocateMemory(pdfium: Pdfium, byteCount: number): Pointer {
 }
 
 /** Opens a PDF in a new PDFium instance, whose memory the garbage collector frees as a whole. */
-export async function openDocument(sourcePath: string): Promise<PdfDocument> {
-  const pdfium = (await PDFiumModule({})) as Pdfium;
+export async function openDocument(code: PdfiumCode, sourcePath: string): Promise<PdfDocument> {
+  const pdfium = (await PDFiumModule({
+    instantiateWasm(imports, receiveInstance) {
+      const instance = new WebAssembly.Instance(code, imports);
+      receiveInstance(instance);
+      return instance.exports;
+    },
+  })) as Pdfium;
   pdfium._FPDF_InitLibrary();
   const bytes = await readFile(sourcePath);
   const pointer = allocateMemory(pdfium, bytes.length);

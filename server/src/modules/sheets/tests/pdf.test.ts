@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { drawPlanSet } from '../../../../dev/seed/planSet/planSet.js';
 import { createPdf, createSheetDrawer } from '../../../testing/plans.js';
 import { readPages, renderSheet } from '../indexing/worker.js';
+import { compilePdfium } from '../pdf/pdfiumCode.js';
 import { nameSheets } from '../titleBlocks/titleBlocks.js';
 
 async function createTask(bytes) {
@@ -12,7 +13,7 @@ async function createTask(bytes) {
   onTestFinished(() => rmSync(directory, { recursive: true }));
   const sourcePath = path.join(directory, 'plan.pdf');
   writeFileSync(sourcePath, await bytes);
-  return { sourcePath, pageNumber: 1 };
+  return { code: await compilePdfium(), sourcePath, pageNumber: 1 };
 }
 
 async function readPage(drawPage, options) {
