@@ -23,9 +23,13 @@ export class ApiUser {
     return new ApiUser(serverUrl, await requestSession(`${serverUrl}/auth/signup`, account));
   }
 
-  static async signIn(serverUrl, email) {
-    const credentials = { email, password: TEST_PASSWORD };
-    return new ApiUser(serverUrl, await requestSession(`${serverUrl}/auth/login`, credentials));
+  static async signIn(serverUrl, email, password = TEST_PASSWORD) {
+    const credentials = { email, password };
+    return new ApiUser(
+      serverUrl,
+      await requestSession(`${serverUrl}/auth/login`, credentials),
+      password,
+    );
   }
 
   /** Returns the response, or throws for an error status. */

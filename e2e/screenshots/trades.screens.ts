@@ -7,7 +7,11 @@ import { captureScreen, demoUsers, test } from './capture';
 import { captureWhenVisible } from './captureWhenVisible';
 
 test('the job page', async ({ stack, page }) => {
-  const dana = await ApiUser.signIn(stack.server.url, demoUsers.dana.email);
+  const dana = await ApiUser.signIn(
+    stack.server.url,
+    demoUsers.dana.email,
+    demoUsers.dana.password,
+  );
   const { items: projects } = await dana.request('GET', '/projects');
   const project = projects.find(({ name }) => name === 'Oak St Remodel');
   const contacts = await dana.listItems(project, 'contacts');

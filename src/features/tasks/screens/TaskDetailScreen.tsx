@@ -12,6 +12,7 @@ import { NextReminder } from '../../inbox';
 import { SpotCard } from '../../pins';
 import { UnsentCommentFooter } from '../../posts';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
+import { ConfirmationSection } from '../components/ConfirmationSection';
 import { EarlierDecisions } from '../components/DecisionRecord';
 import { EarlierWordingSheet } from '../components/detail/EarlierWordingSheet';
 import { HistoryItem } from '../components/detail/HistoryItem';
@@ -73,6 +74,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
       }
     >
       <TaskOverview project={project} task={task} />
+      <ConfirmationSection project={project} task={task} />
       {/* An outcome slides in when it happens, not when the screen opens. */}
       <LayoutAnimationConfig skipEntering>
         {isApprovalRequired(task) ? (
