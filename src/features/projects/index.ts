@@ -40,6 +40,7 @@ export {
 export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';
+export { useProjectViews } from './hooks/useProjectViews';
 export { useRestoreProject } from './hooks/useRestoreProject';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 

@@ -1,7 +1,8 @@
 import type { FilterSelection } from '../filters/matching';
 
 export type ReportRoutes = {
-  Search: { projectId: string };
+  /** Without `projectId` it searches all of the user's projects. */
+  Search: { projectId?: string };
   /** `filter` is the task list's selection: `assignee`, `status`, `tag` and `room`. */
   Report: { projectId: string; filter: FilterSelection };
   Export: { projectId: string };

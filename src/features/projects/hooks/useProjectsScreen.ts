@@ -27,6 +27,7 @@ export function useProjectsScreen() {
     error,
     firstArchivedId: projects?.find(project => project.archived)?.id,
     refreshProps: usePullToRefresh(),
+    openSearch: () => navigation.navigate('Search', {}),
     openNewProject: () => navigation.navigate('NewProject'),
     openInviteEntry: () => navigation.navigate('EnterInvite'),
   };

@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -26,13 +28,16 @@ export function ProjectsScreen({ banner }: { banner: ReactNode }) {
         title="Projects"
         trailing={
           hasProjects && (
-            <IconButton
-              icon={Plus}
-              label="New project"
-              color="onPrimary"
-              className="bg-primary"
-              onPress={openNewProject}
-            />
+            <View className="flex-row items-center gap-1">
+              <IconButton icon={Search} label="Search all projects" onPress={screen.openSearch} />
+              <IconButton
+                icon={Plus}
+                label="New project"
+                color="onPrimary"
+                className="bg-primary"
+                onPress={openNewProject}
+              />
+            </View>
           )
         }
       />

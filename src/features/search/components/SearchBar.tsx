@@ -7,9 +7,11 @@ import { BackButton, Icon, IconButton, TextInput } from '../../../shared/ui';
 const MAX_QUERY_LENGTH = 200;
 
 export const SearchBar = memo(function SearchBar({
+  placeholder,
   query,
   onChange,
 }: {
+  placeholder: string;
   query: string;
   onChange: (query: string) => void;
 }) {
@@ -22,7 +24,7 @@ export const SearchBar = memo(function SearchBar({
         <Icon icon={Search} color="mutedText" size={18} />
         <TextInput
           label="Search"
-          placeholder="Search this project"
+          placeholder={placeholder}
           value={query}
           onChangeText={onChange}
           maxLength={MAX_QUERY_LENGTH}

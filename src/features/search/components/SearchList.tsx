@@ -15,7 +15,7 @@ export function SearchList({ items, initialKind, ...rowProps }: SearchListProps)
       shape="rows"
       data={items}
       initialScrollIndex={initialKind && items.findIndex(item => item.kind === initialKind)}
-      keyExtractor={item => `${item.kind}/${item.type === 'match' ? item.match.row.id : item.type}`}
+      keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={({ item }) => <SearchListRow {...rowProps} item={item} />}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,14 +4,13 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { memo } from 'react';
 import { Pressable, Text as NativeText, View } from 'react-native';
-import { formatRelativeTime } from '../../../shared/format/dates';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { IconTile, Text } from '../../../shared/ui';
 import type { TextProps } from '../../../shared/ui/Text';
 import { FileThumbnail } from '../../documents';
-import type { ProjectView } from '../../projects';
-import { highlightMatches } from '../domain/matching';
-import { formatOptions, type SearchMatch } from '../domain/search';
+import { getMatchDescription, type Detail } from '../domain/descriptions';
+import { highlightMatches } from '../domain/highlighting';
+import type { SearchMatch } from '../domain/search';
 
 const kindIcons = {
   tasks: { icon: SquareCheckBig, tone: 'success' },
@@ -24,7 +23,7 @@ interface HighlightedTextProps extends TextProps {
   /** Shown before `text`, and never highlighted or cut by the excerpt. */
   prefix?: string;
   text: string;
-  terms: string[];
+  terms: RegExp[];
 }
 
 function HighlightedText({ prefix, text, terms, ...props }: HighlightedTextProps) {
@@ -48,79 +47,64 @@ function HighlightedText({ prefix, text, terms, ...props }: HighlightedTextProps
   );
 }
 
-type Detail = string | null | undefined | false;
-
-interface MatchDescription {
-  title: string;
-  details: Detail[];
-  /** Further details that the query is matched against. */
-  searchedDetails?: Detail[];
-}
-
 const SEPARATOR = ' · ';
 
 function joinDetails(details: Detail[]): string {
   return details.filter(Boolean).join(SEPARATOR);
 }
 
-function getMatchDescription({ kind, row }: SearchMatch, project: ProjectView): MatchDescription {
-  const audience = 'visibility' in row && row.visibility === 'team' && 'Team only';
-  const time = formatRelativeTime(kind === 'files' ? row.createdAt : row.performedAt);
-  switch (kind) {
-    case 'tasks':
-      return {
-        title: row.number ? `#${row.number} ${row.title}` : row.title,
-        details: [row.status === 'done' && 'Done', audience, project.getLabelName(row.roomId)],
-        searchedDetails: [...row.tags, row.notes],
-      };
-    case 'options':
-      return { title: formatOptions(row), details: [row.title, audience] };
-    case 'posts':
-      return {
-        title: row.text,
-        details: [
-          project.getPerson(row.authorId).name,
-          project.getLabelName(row.roomId),
-          time,
-          audience,
-        ],
-      };
-    case 'comments':
-      return {
-        title: row.text,
-        details: [project.getPerson(row.authorId).name, `on a ${row.parentType}`, time],
-      };
+function MatchIcon({ match }: { match: SearchMatch }) {
+  switch (match.kind) {
     case 'files':
-      return { title: row.fileName, details: [project.getLabelName(row.roomId), time, audience] };
+    case 'photos':
+    case 'sheets':
+    case 'pages':
+      return <FileThumbnail file={match.row} />;
+    default:
+      return <IconTile {...kindIcons[match.kind]} />;
   }
 }
 
 interface SearchResultProps {
-  project: ProjectView;
   match: SearchMatch;
-  terms: string[];
+  hasProjectName: boolean;
+  terms: RegExp[];
   className: string;
 }
 
 export const SearchResult = memo(function SearchResult({
-  project,
   match,
+  hasProjectName,
   terms,
   className,
 }: SearchResultProps) {
   const navigation = useAppNavigation();
-  const { title, details, searchedDetails = [] } = getMatchDescription(match, project);
-  const detailText = joinDetails(details);
+  const { title, details, searchedDetails = [] } = getMatchDescription(match);
+  const detailText = joinDetails([hasProjectName && match.project.name, ...details]);
   const searchedText = joinDetails(searchedDetails);
 
   function openItem() {
-    const { kind, row } = match;
-    const projectId = project.id;
-    const itemId = kind === 'comments' ? row.parentId : row.id;
-    const isPost = kind === 'posts' || (kind === 'comments' && row.parentType === 'post');
-    if (kind === 'files') navigation.navigate('DocumentViewer', { projectId, mediaId: itemId });
-    else if (isPost) navigation.navigate('PostDetail', { projectId, postId: itemId });
-    else navigation.navigate('TaskDetail', { projectId, taskId: itemId });
+    const projectId = match.project.id;
+    const { id } = match.row;
+    switch (match.kind) {
+      case 'tasks':
+      case 'options':
+        return navigation.navigate('TaskDetail', { projectId, taskId: id });
+      case 'posts':
+        return navigation.navigate('PostDetail', { projectId, postId: id });
+      case 'comments': {
+        const { parentType, parentId } = match.row;
+        return parentType === 'post'
+          ? navigation.navigate('PostDetail', { projectId, postId: parentId })
+          : navigation.navigate('TaskDetail', { projectId, taskId: parentId });
+      }
+      case 'sheets':
+        return navigation.navigate('Sheet', { projectId, mediaId: id, sheetId: match.sheet.id });
+      default: {
+        const pageNumber = match.kind === 'pages' ? match.page.pageNumber : undefined;
+        return navigation.navigate('DocumentViewer', { projectId, mediaId: id, pageNumber });
+      }
+    }
   }
 
   return (
@@ -129,11 +113,7 @@ export const SearchResult = memo(function SearchResult({
       onPress={openItem}
       className={`flex-row items-center gap-3 p-3 active:bg-muted ${className}`}
     >
-      {match.kind === 'files' ? (
-        <FileThumbnail file={match.row} />
-      ) : (
-        <IconTile {...kindIcons[match.kind]} />
-      )}
+      <MatchIcon match={match} />
       <View className="flex-1">
         <HighlightedText text={title} terms={terms} />
         {(detailText !== '' || searchedText !== '') && (

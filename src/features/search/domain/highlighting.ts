@@ -3,17 +3,13 @@ import { foldText } from '../../../shared/format/folding';
 const EXCERPT_LEAD_LENGTH = 30;
 const EXCERPT_LENGTH = 160;
 
-export function parseTerms(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
-}
-
 export interface TextSegment {
   text: string;
   isMatch: boolean;
 }
 
 /** Returns the indexes of the characters that belong to a match of any term. */
-function findMatchedIndexes(characters: string[], terms: string[]): Set<number> {
+function findMatchedIndexes(characters: string[], terms: RegExp[]): Set<number> {
   const foldedCharacters = characters.map(foldText);
   const foldedText = foldedCharacters.join('');
   const sourceIndexes = foldedCharacters.flatMap((folded, index) =>
@@ -21,12 +17,8 @@ function findMatchedIndexes(characters: string[], terms: string[]): Set<number> 
   );
   const matchedIndexes = new Set<number>();
   for (const term of terms) {
-    for (
-      let offset = foldedText.indexOf(term);
-      offset >= 0;
-      offset = foldedText.indexOf(term, offset + term.length)
-    ) {
-      const endIndex = sourceIndexes[offset + term.length] ?? characters.length;
+    for (const { 0: text, index: offset } of foldedText.matchAll(new RegExp(term, 'g'))) {
+      const endIndex = sourceIndexes[offset + text.length] ?? characters.length;
       for (let index = sourceIndexes[offset]!; index < endIndex; index++) matchedIndexes.add(index);
     }
   }
@@ -34,7 +26,7 @@ function findMatchedIndexes(characters: string[], terms: string[]): Set<number> 
 }
 
 /** Splits an excerpt around the first match into matching and other segments. */
-export function highlightMatches(text: string, terms: string[]): TextSegment[] {
+export function highlightMatches(text: string, terms: RegExp[]): TextSegment[] {
   const characters = [...text.replace(/\s+/g, ' ')];
   const matchedIndexes = findMatchedIndexes(characters, terms);
   const firstMatchIndex = characters.findIndex((_character, index) => matchedIndexes.has(index));
