@@ -1,4 +1,5 @@
 import { addCalendarDays } from '../../../shared/calendar/calendarDates';
+import { getPhoneTimeZone } from '../../projects';
 import { formatDueLabel, formatDueSentence } from '../domain/dueDates';
 
 const TODAY = '2027-03-12';
@@ -13,14 +14,14 @@ test.each([
   ['2027-03-19', null, 'Fri, Mar 19'],
   ['2028-01-05', null, 'Wed, Jan 5, 2028'],
 ])('on March 12 a row shows %s %s as "%s"', (dueDate, dueTime, expectedLabel) => {
-  expect(formatDueLabel({ dueDate, dueTime }, TODAY)).toBe(expectedLabel);
+  expect(formatDueLabel({ dueDate, dueTime }, TODAY, getPhoneTimeZone())).toBe(expectedLabel);
 });
 
 test.each([
   ['2027-03-13', null, 'Due tomorrow'],
   ['2027-03-18', '08:00', 'Due Thu, Mar 18 at 8:00 AM'],
 ])('on March 12 the detail shows %s %s as "%s"', (dueDate, dueTime, expectedSentence) => {
-  expect(formatDueSentence({ dueDate, dueTime }, TODAY)).toBe(expectedSentence);
+  expect(formatDueSentence({ dueDate, dueTime }, TODAY, getPhoneTimeZone())).toBe(expectedSentence);
 });
 
 test.each([
@@ -30,7 +31,9 @@ test.each([
   ['2027-03-16', '2027-03-16', 'Tue'],
   ['2027-03-13', null, 'Starts tomorrow'],
 ])('on March 12 a row shows the dates %s to %s as "%s"', (startDate, dueDate, expectedLabel) => {
-  expect(formatDueLabel({ startDate, dueDate, dueTime: null }, TODAY)).toBe(expectedLabel);
+  expect(formatDueLabel({ startDate, dueDate, dueTime: null }, TODAY, getPhoneTimeZone())).toBe(
+    expectedLabel,
+  );
 });
 
 test('adding days crosses the end of a year', () => {

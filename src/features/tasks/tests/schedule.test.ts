@@ -1,4 +1,5 @@
 import { DEFAULT_CALENDAR } from '../../../shared/calendar/workingDays';
+import { getPhoneTimeZone } from '../../projects';
 import { getCurrentWeekStart } from '../domain/currentWeek';
 import { createRosterItems, listAssignments } from '../domain/roster';
 import { createAgendaItems, createWeekLayout, formatAgendaDetail } from '../domain/schedule';
@@ -35,7 +36,9 @@ describe('the agenda', () => {
     [createDatedTask('b', null, 12, { dueTime: '10:00' }), '10:00 AM'],
     [createDatedTask('c', 3, 11), 'Due tomorrow'],
   ])('describes task %# by its length, time or due date', (task, expectedDetail) => {
-    expect(formatAgendaDetail(createProject(), task, TODAY)).toBe(expectedDetail);
+    expect(
+      formatAgendaDetail(createProject('pro', { timeZone: getPhoneTimeZone() }), task, TODAY),
+    ).toBe(expectedDetail);
   });
 });
 
