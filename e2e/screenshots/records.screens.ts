@@ -71,6 +71,8 @@ test('a report with unsent work', async ({ createUser, openPhone }) => {
   await findCheckbox(page, 'Caulk the tub').waitFor();
   await goOffline(page);
   await findCheckbox(page, 'Caulk the tub').click();
+  await pressButton(page, 'Close camera');
+  await pressButton(page, 'Done without a photo');
   await expect(findText(page, 'Marked “Caulk the tub” as done')).toBeVisible();
   await pressButton(page, /report/i);
   await expect(findText(page, /would be left out: “Caulk the tub”/)).toBeVisible();

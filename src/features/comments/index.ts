@@ -1,3 +1,4 @@
+export { AudienceLine } from './components/AudienceLine';
 export { BlankMessageNote } from './components/BlankMessageNote';
 export { MentionPicker } from './components/MentionPicker';
 export { MessageInput } from './components/MessageInput';

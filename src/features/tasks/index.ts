@@ -1,4 +1,6 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { CheckFixesScreen } from './screens/CheckFixesScreen';
+import { CompleteFixScreen } from './screens/CompleteFixScreen';
 import { MoveTasksScreen } from './screens/MoveTasksScreen';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
@@ -11,6 +13,8 @@ export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';
 
 export const taskScreens = [
+  defineScreen('CheckFixes', CheckFixesScreen),
+  defineScreen('CompleteFix', CompleteFixScreen),
   defineScreen('MoveTasks', MoveTasksScreen),
   defineScreen('TaskDetail', TaskDetailScreen),
   defineScreen('TaskEditor', TaskEditorScreen, editorOptions),

@@ -27,5 +27,8 @@ export type TaskRoutes = {
     dayCount?: number;
     reason?: string;
   };
+  CompleteFix: { projectId: string; taskId: string };
+  /** `taskIds` holds at least one punch item, in the order of the pages. */
+  CheckFixes: { projectId: string; taskIds: string[] };
   TaskDetail: { projectId: string; taskId: string };
 };

@@ -1,6 +1,13 @@
 import { View } from 'react-native';
 
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
+interface ProgressBarProps {
+  fraction: number;
+  /** A further part that is not confirmed yet, drawn paler. */
+  pendingFraction?: number;
+  label: string;
+}
+
+export function ProgressBar({ fraction, pendingFraction = 0, label }: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -12,6 +19,10 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       aria-valuemax={100}
       className="h-1 overflow-hidden rounded-full bg-muted"
     >
+      <View
+        className="absolute h-1 rounded-full bg-link opacity-40"
+        style={{ width: `${(fraction + pendingFraction) * 100}%` }}
+      />
       <View className="h-1 rounded-full bg-link" style={{ width: `${percent}%` }} />
     </View>
   );

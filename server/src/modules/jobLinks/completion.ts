@@ -13,7 +13,7 @@ import { createStoredName } from '../media/fileNames.js';
 import { detectFileType } from '../media/fileTypes.js';
 import type { ReceivedFile } from '../media/multipart.js';
 import { assertStorageAvailable } from '../media/storageLimit.js';
-import { findRow, insertRow } from '../sync/rows.js';
+import { insertRow } from '../sync/rows.js';
 import { applyTaskUpdate } from '../tasks/service.js';
 import { createJobMember, requireJob, requireJobTask, type Job } from './access.js';
 import { formNoteSchema } from './answers.js';
@@ -79,11 +79,12 @@ export async function completeJobTask(context: Context, completion: Completion):
       // The link and the assignment can end while the photos are processed.
       const job = requireJob(write, token);
       const member = createJobMember(job);
-      applyTaskUpdate(write, member, requireJobTask(write, job, taskId), { status: 'done' });
+      const row = requireJobTask(write, job, taskId);
+      const id = note !== '' || photos.length > 0 ? randomUUID() : undefined;
+      const task = applyTaskUpdate(write, member, row, { status: 'done', fixCommentId: id });
+      if (!id) return;
       const mediaIds = photos.map(photo => insertPhoto(write, job, photo));
-      if (note === '' && mediaIds.length === 0) return;
-      const parent = findRow(write, 'tasks', taskId)!;
-      insertComment(write, member, parent, { parentType: 'task', text: note, mediaIds });
+      insertComment(write, member, task, { id, parentType: 'task', text: note, mediaIds });
     });
   });
 }

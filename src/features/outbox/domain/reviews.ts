@@ -14,6 +14,11 @@ function extendBase({ body }: Change, values: object): object {
   return { base: { ...(body && 'base' in body && body.base), ...values } };
 }
 
+/** Whether a Pro's review arrived after the fix that it judges was reopened or replaced. */
+export function isFixOutdated({ errorCode }: Operation): boolean {
+  return errorCode === 'fix_changed' || errorCode === 'no_fix';
+}
+
 /** `item` is the changed row as the server has it now. */
 export function getReview(operation: Operation, item: Item | undefined): Review | undefined {
   const { change, errorCode, userMessage = '' } = operation;
@@ -40,7 +45,7 @@ export function getReview(operation: Operation, item: Item | undefined): Review 
     const message = `Someone changed the options since your edit. They are now: ${names}.`;
     return createReview(message, 'Replace with mine', { options });
   }
-  if (errorCode === 'content_unseen') return { message: userMessage };
+  if (errorCode === 'content_unseen' || isFixOutdated(operation)) return { message: userMessage };
   const isOfferChanged = errorCode === 'options_changed' || errorCode === 'selection_changed';
   return isOfferChanged ? { message: userMessage } : undefined;
 }
@@ -50,6 +55,8 @@ export function isRetryable({ state, errorCode = '' }: Operation): boolean {
   const reviewCodes = [
     'audience_widened',
     'content_unseen',
+    'fix_changed',
+    'no_fix',
     'options_changed',
     'selection_changed',
     'version_changed',

@@ -9,7 +9,7 @@ import { requestConfirmation, showToast, withErrorToast } from '../../../shared/
 import { useProjectList } from '../../projects';
 import { formatDiscardWarning, getRejectionMessage, getTypedText } from '../domain/descriptions';
 import { listEditableFields } from '../domain/editableFields';
-import { getReview, isRetryable } from '../domain/reviews';
+import { getReview, isFixOutdated, isRetryable } from '../domain/reviews';
 import { useChangedItem } from './useChangedItem';
 import { useDraftRecovery } from './useDraftRecovery';
 
@@ -71,6 +71,7 @@ export function useUnsentChange(
     else if (isRetryable(operation) && !isLost)
       addAction('Retry', () => retryWithConfirmation(sync, id));
     if (isReadOnly) return actions;
+    if (isFixOutdated(operation)) return [{ label: 'Open', onPress: openItem }];
     if (operation.errorCode === 'content_unseen') {
       actions.push({ label: 'Open', onPress: openItem });
       // A new operation records what the phone shows now as seen.

@@ -6,6 +6,7 @@ import { Button, Card, IconTile, ListRow, SectionLabel, SegmentedRow } from '../
 import type { ProjectView } from '../../projects';
 import { statusLabels } from '../domain/labels';
 import type { TaskPermissions } from '../domain/status';
+import { FixSection } from './fixes/FixSection';
 import { Outcome } from './Outcome';
 
 const unfinishedStatuses = ['open', 'in_progress'] as const;
@@ -18,7 +19,7 @@ interface StatusSectionProps {
 }
 
 /** The status control of an unfinished task, or who completed it and when. */
-export function StatusSection({ project, task, permissions, onChange }: StatusSectionProps) {
+function StatusControl({ project, task, permissions, onChange }: StatusSectionProps) {
   if (task.completedAt && task.completedBy) {
     return (
       <Outcome>
@@ -53,5 +54,14 @@ export function StatusSection({ project, task, permissions, onChange }: StatusSe
         onChange={onChange}
       />
     </View>
+  );
+}
+
+export function StatusSection(props: StatusSectionProps) {
+  return (
+    <>
+      <StatusControl {...props} />
+      <FixSection project={props.project} task={props.task} />
+    </>
   );
 }

@@ -12,9 +12,11 @@ import { Avatar, CardSegment, PendingBadge, Pill, Text, type ColorName } from '.
 import { TeamOnlyBadge, type ProjectView } from '../../projects';
 import { formatTaskLabel } from '../domain/descriptions';
 import { formatDueLabel } from '../domain/dueDates';
+import { isAwaitingCheck } from '../domain/fixes';
 import { appendTaskNumber } from '../domain/labels';
 import { getCurrentDecision } from '../domain/status';
 import { CheckMark } from './batches/CheckMark';
+import { PunchThumbnail } from './fixes/PunchThumbnail';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskRowPressable, type RowSelectionProps } from './TaskRowPressable';
 import { TaskStatusPills } from './TaskStatusPills';
@@ -37,10 +39,14 @@ function TypePill({ task }: { task: TaskRow }) {
   return null;
 }
 
-function TaskBadges({ task, today, timeZone }: { task: TaskRow; today: string; timeZone: string }) {
+function TaskBadges({
+  project,
+  task,
+  today,
+}: Pick<TaskListRowProps, 'project' | 'task' | 'today'>) {
   const dateLabel = task.completedAt
     ? `Done ${formatDay(new Date(task.completedAt))}`
-    : formatDueLabel(task, today, timeZone);
+    : formatDueLabel(task, today, project.timeZone);
   const hiddenTagCount = task.tags.length - VISIBLE_TAG_COUNT;
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
@@ -54,7 +60,7 @@ function TaskBadges({ task, today, timeZone }: { task: TaskRow; today: string; t
           {dateLabel}
         </Text>
       ) : null}
-      <TaskStatusPills task={task} />
+      <TaskStatusPills project={project} task={task} />
       <TypePill task={task} />
       <TeamOnlyBadge visibility={task.visibility} />
       {task.tags.slice(0, VISIBLE_TAG_COUNT).map(tag => (
@@ -80,7 +86,14 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
   const { project, task, today, isFirst, isLast, isProjectNamed, isSelected, onToggle } = props;
   const navigation = useAppNavigation();
   const isAvatarHidden = useCurrentUser().id === task.assigneeId && isProjectNamed;
-  const isDone = task.status === 'done';
+  const isFinished = task.status === 'done' && !isAwaitingCheck(project, task);
+  const isPunchItem = task.type === 'punch';
+  const location = [
+    isProjectNamed && project.name,
+    isPunchItem && task.roomId && project.getLabelName(task.roomId),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const description = formatTaskLabel(task, project, today);
   const openTask = () =>
     navigation.navigate('TaskDetail', { projectId: project.id, taskId: task.id });
@@ -99,21 +112,22 @@ export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps) {
             <CheckMark isChecked={isSelected} />
           </View>
         )}
+        {isPunchItem && <PunchThumbnail task={task} />}
         <View className="flex-1 gap-1 pt-px">
           <Text
-            weight={isDone ? 'medium' : 'semibold'}
-            color={isDone ? 'mutedText' : 'foreground'}
+            weight={isFinished ? 'medium' : 'semibold'}
+            color={isFinished ? 'mutedText' : 'foreground'}
             numberOfLines={3}
-            className={isDone ? 'line-through' : 'no-underline'}
+            className={isFinished ? 'line-through' : 'no-underline'}
           >
             {task.title}
           </Text>
-          {isProjectNamed && (
+          {location !== '' && (
             <Text variant="secondary" color="mutedText" numberOfLines={1} className="-mt-1">
-              {project.name}
+              {location}
             </Text>
           )}
-          <TaskBadges timeZone={project.timeZone} task={task} today={today} />
+          <TaskBadges project={project} task={task} today={today} />
         </View>
         {task.assigneeId && !isAvatarHidden ? (
           <Avatar person={project.getPerson(task.assigneeId)} size={28} />

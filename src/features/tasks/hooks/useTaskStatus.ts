@@ -1,4 +1,5 @@
 import type { Task } from '../../../shared/api/types';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { createStatusBase, type StatusBase } from '../../../shared/sync/changes/base';
 import { showToast, withErrorToast } from '../../../shared/ui';
@@ -7,6 +8,7 @@ import { showToggledStatus } from './useCompletion';
 
 /** The actions that change a task's status through the outbox. */
 export function useTaskStatus(task: Task) {
+  const navigation = useAppNavigation();
   const sync = useSync();
   const base = createStatusBase(task);
 
@@ -32,6 +34,8 @@ export function useTaskStatus(task: Task) {
     }),
     reopenTask: withErrorToast(() => toggleStatus('open')),
     completeTask: withErrorToast(async () => {
+      if (task.type === 'punch')
+        return navigation.navigate('CompleteFix', { projectId: task.projectId, taskId: task.id });
       await toggleStatus('done');
       showToast(`Marked “${task.title}” as done`, {
         label: 'Undo',

@@ -76,6 +76,7 @@ export function TasksScreen({ project }: { project: ProjectView }) {
           summary && (
             <ProgressSummary
               {...summary}
+              project={project}
               onOpenReport={openReport}
               onOpenCamera={openPunchCamera}
             />

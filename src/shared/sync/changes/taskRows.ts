@@ -51,7 +51,8 @@ function applyFields(
     row.completedAt = row.status === 'done' ? createdAt : null;
     row.completedBy = row.status === 'done' ? userId : null;
   }
-  return { ...row, ...resolveFixState(task, row) };
+  // A restored task brings the state of its fix along.
+  return 'isToCheck' in fields ? row : { ...row, ...resolveFixState(task, row) };
 }
 
 export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyContext): TaskRow {

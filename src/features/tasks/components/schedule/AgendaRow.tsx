@@ -62,7 +62,7 @@ export const AgendaRow = memo(function AgendaRow(props: TaskRowItem & RowSelecti
                 {detail}
               </Text>
             ) : null}
-            <TaskStatusPills task={task} />
+            <TaskStatusPills project={project} task={task} />
             <TeamOnlyBadge visibility={task.visibility} />
             <PendingBadge pending={task.pending} />
           </View>
