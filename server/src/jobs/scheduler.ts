@@ -6,6 +6,7 @@ import { accountJobs } from '../modules/account/jobs.js';
 import { contactMailJob } from '../modules/jobLinks/mail.js';
 import { thumbnailJob } from '../modules/media/pdfThumbnails.js';
 import { notificationJobs } from '../modules/notifications/jobs.js';
+import { updateReminderJob } from '../modules/posts/weeklyReminders.js';
 import { reminderJobs } from '../modules/reminders/jobs.js';
 import { indexingJob } from '../modules/sheets/indexing/indexer.js';
 import { trashJobs } from '../modules/trash/jobs.js';
@@ -20,6 +21,7 @@ const jobs: Job[] = [
   ...trashJobs,
   ...accountJobs,
   contactMailJob,
+  updateReminderJob,
   thumbnailJob,
   indexingJob,
   backupLinkJob,

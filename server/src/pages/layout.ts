@@ -9,6 +9,9 @@ interface Link {
 export interface PageContent {
   heading: string;
   paragraphs: string[];
+  sections?: Section[];
+  /** In an e-mail, its inline attachments. */
+  images?: InlineImage[];
   links?: (Link & { detail?: string })[];
   button?: Link;
   /** On a web page, the label of a button that posts to the page's own URL. */
@@ -20,9 +23,14 @@ export interface PageContent {
   footerLinks?: Link[];
 }
 
-interface Section {
-  heading: string;
+export interface Section {
+  heading?: string;
   paragraphs: string[];
+}
+
+interface InlineImage {
+  contentId: string;
+  label: string;
 }
 
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
@@ -55,8 +63,13 @@ function renderParagraphs(paragraphs: string[]): string {
 }
 
 function renderSection({ heading, paragraphs }: Section): string {
+  if (!heading) return renderParagraphs(paragraphs);
   return `<h2 style="margin:24px 0 6px;font-size:17px;line-height:1.3">${escapeHtml(heading)}</h2>
 ${renderParagraphs(paragraphs)}`;
+}
+
+function renderImage({ contentId, label }: InlineImage): string {
+  return `<img src="cid:${escapeHtml(contentId)}" alt="${escapeHtml(label)}" width="430" style="display:block;width:100%;margin:12px 0;border-radius:12px">`;
 }
 
 const BUTTON_STYLE =
@@ -86,7 +99,8 @@ export function renderHtml({
   footnote = '',
   footerLinks = [],
   sections = [],
-}: PageContent & { sections?: Section[] }): string {
+  images = [],
+}: PageContent): string {
   return `<!doctype html>
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title>${DARK_THEME}</head>
@@ -97,6 +111,7 @@ export function renderHtml({
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
 ${renderParagraphs(paragraphs)}
 ${sections.map(renderSection).join('\n')}
+${images.map(renderImage).join('\n')}
 ${links.map(renderLink).join('\n')}
 ${button ? renderButton(button) : ''}
 ${submitLabel ? renderForm(submitLabel, submitUrl) : ''}
@@ -111,6 +126,7 @@ ${submitLabel ? renderForm(submitLabel, submitUrl) : ''}
 export function renderText({
   heading,
   paragraphs,
+  sections = [],
   links = [],
   button,
   footnote,
@@ -119,6 +135,7 @@ export function renderText({
   const blocks = [
     [heading],
     ...paragraphs.map(paragraph => [paragraph]),
+    ...sections.map(section => [section.heading, ...section.paragraphs]),
     ...links.map(({ label, detail, url }) => [label, detail, url]),
     [button && `${button.label}: ${button.url}`],
     [footnote],

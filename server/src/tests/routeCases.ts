@@ -50,6 +50,23 @@ export const projectCases = [
     EVERYONE,
   ),
   { route: 'POST /projects/{id}/read', permitted: EVERYONE },
+  {
+    route: 'POST /projects/{id}/thread-reads',
+    item: 'post',
+    body: ({ item }) => ({ threadId: item.id, readAt: item.createdAt }),
+    permitted: EVERYONE,
+  },
+  {
+    route: 'POST /projects/{id}/dismissals',
+    item: 'post',
+    body: ({ item }) => ({ threadId: item.id, createdUntil: item.createdAt }),
+    permitted: PRO,
+  },
+  {
+    route: 'POST /projects/{id}/posts',
+    body: ({ labelIds }) => ({ text: 'Hi', kind: 'weekly_update', ...labelIds }),
+    permitted: PRO,
+  },
   ...createEmptyCases(['GET /media/{id}/content', 'POST /media/{id}/share'], EVERYONE, {
     item: 'file',
   }),

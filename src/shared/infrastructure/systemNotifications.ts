@@ -20,8 +20,9 @@ import palette from '../ui/palette.json';
 const targetSchema = z.object({
   id: z.string(),
   projectId: z.string(),
-  refType: z.enum(['post', 'task', 'media']),
+  refType: z.enum(['post', 'task', 'media', 'project']),
   refId: z.string(),
+  commentId: z.string().optional(),
 });
 
 function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {

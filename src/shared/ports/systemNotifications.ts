@@ -5,7 +5,7 @@ export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 /** The Inbox item behind a system notification, and the item that it opens. */
 export type NotificationTarget = Pick<
   Schemas['Notification'],
-  'id' | 'projectId' | 'refType' | 'refId'
+  'id' | 'projectId' | 'refType' | 'refId' | 'commentId'
 >;
 
 export interface SystemNotification {

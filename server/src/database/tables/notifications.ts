@@ -12,6 +12,8 @@ export const notificationKinds = [
   'due_soon',
   'overdue',
   'comment',
+  'post',
+  'update_due',
   'decision',
   'reopened',
   'confirmed',
@@ -36,7 +38,7 @@ export const notifications = sqliteTable(
       .references(() => projects.id),
     kind: text({ enum: notificationKinds }).notNull(),
     /** The item that the notification opens. */
-    refType: text({ enum: ['post', 'task', 'media'] }).notNull(),
+    refType: text({ enum: ['post', 'task', 'media', 'project'] }).notNull(),
     refId: text().notNull(),
     /** The comment that caused the notification, or else `refId`. */
     sourceId: text().notNull(),

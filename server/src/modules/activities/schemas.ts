@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { activityFields, type ActivityRow } from '../../database/tables/activities.js';
-import { idSchema, timestampSchema } from '../../http/fields.js';
+import { idSchema, timestampSchema, visibilitySchema } from '../../http/fields.js';
 
 export const activitySchema = z
   .object({
@@ -13,6 +13,7 @@ export const activitySchema = z
     newValue: z.string().nullable(),
     reason: z.string().nullable(),
     isOverwrite: z.boolean().describe('Whether the actor replaced text that they never saw'),
+    visibility: visibilitySchema,
     performedAt: timestampSchema,
     createdAt: timestampSchema,
   })
@@ -29,6 +30,7 @@ export function serializeActivity(row: ActivityRow): z.infer<typeof activitySche
     newValue: row.newValue,
     reason: row.reason,
     isOverwrite: row.isOverwrite,
+    visibility: row.visibility,
     performedAt: row.performedAt,
     createdAt: row.createdAt,
   };

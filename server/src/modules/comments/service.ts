@@ -15,6 +15,7 @@ import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { listAssigneeIds } from '../members/assignees.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
+import { answerQuestions, notifyProsOfQuestion } from '../posts/questions.js';
 import { loadWritableRow } from '../sync/access.js';
 import { findRow, insertRow, updateRow } from '../sync/rows.js';
 import { assertAudienceNotWidened } from '../writes/audience.js';
@@ -112,15 +113,15 @@ export function insertComment(
     teamMediaIds: [],
     mentionedUserIds,
     visibility: parent.visibility,
+    needsReply: member.role === 'client',
     isListed: true,
     performedAt: resolvePerformedAt(write, input.performedAt),
   });
   const reply = completeCommentWrite(write, member, comment);
   addToCommentCount(write, comment, 1);
-  notifyUsers(write, listParticipantIds(write, comment), {
-    ...createNotice(comment),
-    kind: 'comment',
-  });
+  const notice: Notice = { ...createNotice(comment), kind: 'comment' };
+  if (comment.needsReply) notifyProsOfQuestion(write, notice);
+  notifyUsers(write, listParticipantIds(write, comment), notice);
   return reply;
 }
 
@@ -141,7 +142,10 @@ export function createComment(
     );
     if (parent.projectId !== projectId) throw createNotFoundError(parentType, parentId);
     assertAudienceNotWidened(parent, input);
-    return insertComment(write, member, parent, input);
+    const comment = insertComment(write, member, parent, input);
+    if (member.role !== 'client' && parent.visibility === 'everyone')
+      answerQuestions(write, comment);
+    return comment;
   });
 }
 

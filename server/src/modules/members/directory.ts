@@ -1,8 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../database/tables/auth.js';
 import { formerMembers, memberships } from '../../database/tables/members.js';
-import { canPerform } from '../../policy.js';
+import { canPerform, type Role } from '../../policy.js';
 import { getAvatarUrl } from '../auth/users.js';
 import type { Member } from './access.js';
 import { listContacts, listFormerContacts, type NamedContact } from './contacts.js';
@@ -37,6 +37,15 @@ export function listMembers({ database }: Context, projectId: string) {
       trade: row.trade,
       phone: row.phone,
     }));
+}
+
+export function listMemberIds({ database }: Context, projectId: string, role: Role): string[] {
+  return database
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.projectId, projectId), eq(memberships.role, role)))
+    .all()
+    .map(({ userId }) => userId);
 }
 
 function serializeContactAsPerson({ id, name }: NamedContact) {

@@ -4,8 +4,8 @@ import { idSchema } from '../../http/fields.js';
 import { renderHtml } from '../../pages/layout.js';
 import type { Notification } from './schemas.js';
 
-const linkSegments = { post: 'posts', task: 'tasks', media: 'files' } as const;
-const itemNames = { posts: 'post', tasks: 'task', files: 'file' };
+const linkSegments = { post: 'posts', task: 'tasks', media: 'files', project: 'updates' } as const;
+const itemNames = { posts: 'post', tasks: 'task', files: 'file', updates: 'weekly update' };
 
 export const itemLinkSchema = z.object({
   projectId: idSchema,

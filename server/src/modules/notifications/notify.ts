@@ -38,6 +38,8 @@ export interface Notice {
   refType: NotificationRow['refType'];
   item: { id: string; projectId: string; visibility: Visibility };
   commentId?: string;
+  /** Overrides whether the kind is e-mailed when it stays unread. */
+  isEmailed?: boolean;
   note?: string | null;
 }
 
@@ -62,7 +64,7 @@ function insertNotification(write: Write, userId: string, notice: Notice) {
   const { kind, refType, item, commentId, note } = notice;
   const id = randomUUID();
   const isKindEnabled = getPreferences(write, userId)[kind];
-  const isEmailed = isKindEnabled && EMAILED_KINDS.includes(kind);
+  const isEmailed = isKindEnabled && (notice.isEmailed ?? EMAILED_KINDS.includes(kind));
   write.sentNotifications.set(userId, { id, kind });
   write.database
     .insert(notifications)

@@ -35,6 +35,8 @@ export function selectNotifications({ database }: Context, condition: SQL | unde
 }
 
 function findItem(context: Context, { refType, refId }: NotificationRow): Item | undefined {
+  if (refType === 'project')
+    return { type: refType, row: { projectId: refId, isListed: true, visibility: 'team' } };
   const row = findRow(context, itemCollections[refType], refId);
   return row && ({ type: refType, row } as Item);
 }
@@ -113,6 +115,7 @@ function serializeIfReadable(
     projectName,
     refType,
     refId,
+    commentId: comment?.id,
     ...createWording(row, subject),
     datedWording: createDatedWording(row, subject),
     tasks: entries.length > 0 ? entries.map(serializeTaskEntry) : undefined,

@@ -100,6 +100,19 @@ export function removeUnreadReminders(
   );
 }
 
+/** Removes the unread reminders to write a weekly update: of one user, or else of all. */
+export function removeUpdateReminders(write: Write, projectId: string, userId?: string): void {
+  deleteNotifications(
+    write,
+    and(
+      eq(notifications.sourceId, projectId),
+      eq(notifications.kind, 'update_due'),
+      eq(notifications.read, false),
+      userId ? eq(notifications.userId, userId) : undefined,
+    ),
+  );
+}
+
 /** Removes an item's notifications from the members of an audience that can no longer read it. */
 export function removeNotificationsOfItem(
   write: Write,
@@ -134,6 +147,7 @@ export function removeUnreadableNotifications(
 ): void {
   const isInProject = and(eq(notifications.userId, userId), eq(notifications.projectId, projectId));
   if (!role) return deleteNotifications(write, isInProject);
+  if (role !== 'pro') removeUpdateReminders(write, projectId, userId);
   const audience = getAudience(role);
   const matchUnreadableItem = (table: CollectionTable) =>
     exists(

@@ -16,8 +16,9 @@ const notificationSchema = z
     kind: notificationKindSchema,
     projectId: idSchema,
     projectName: z.string(),
-    refType: z.enum(['post', 'task', 'media']),
+    refType: z.enum(['post', 'task', 'media', 'project']),
     refId: idSchema,
+    commentId: idSchema.optional().describe('The comment that caused the notification'),
     text: z.string().describe('The wording of the Inbox, the system notification and the e-mail'),
     segments: segmentsSchema.describe('`text` split into plain and emphasized parts'),
     datedWording: z

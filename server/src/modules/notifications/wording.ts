@@ -15,7 +15,8 @@ const EXCERPT_LENGTH = 100;
 export type Item =
   | { type: 'post'; row: PostRow }
   | { type: 'task'; row: TaskRow }
-  | { type: 'media'; row: MediaRow };
+  | { type: 'media'; row: MediaRow }
+  | { type: 'project'; row: Pick<PostRow, 'projectId' | 'isListed' | 'visibility'> };
 
 /** The records that a notification is about, in their current state. */
 export interface Subject extends DueContext {
@@ -39,6 +40,7 @@ function formatQuote(text: string | null | undefined): string {
 function getItemName({ type, row }: Item, recipientId: string): Segment | string {
   if (type === 'task') return emphasize(row.title);
   if (type === 'media') return emphasize(row.fileName);
+  if (type === 'project') return 'the project';
   return row.authorId === recipientId ? 'your post' : 'a post';
 }
 
@@ -53,6 +55,14 @@ function listParts(row: NotificationRow, subject: Subject) {
       const postText = item.type === 'post' ? item.row.text : undefined;
       return [actor, ` mentioned you${formatQuote(comment?.text ?? postText)}`];
     }
+    case 'post': {
+      const post = item.type === 'post' ? item.row : undefined;
+      if (post?.kind === 'weekly_update')
+        return [actor, ' posted the ', emphasize('weekly update')];
+      return [actor, ` posted${formatQuote(post?.text)}`];
+    }
+    case 'update_due':
+      return ['Your ', emphasize('weekly update'), ' is drafted and ready to review'];
     case 'comment':
       return [actor, ' commented on ', itemName, formatQuote(comment?.text)];
     case 'assigned':

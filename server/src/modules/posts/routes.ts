@@ -1,6 +1,7 @@
 import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { createPostSchema, postSchema, updatePostSchema } from './schemas.js';
+import { dismissQuestions } from './questions.js';
+import { createPostSchema, dismissalSchema, postSchema, updatePostSchema } from './schemas.js';
 import { createPost, deletePost, updatePost } from './service.js';
 
 export const postRoutes = [
@@ -29,5 +30,14 @@ export const postRoutes = [
     summary: 'Delete a post',
     params: idParams,
     handle: ({ context, caller, params }) => deletePost(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/projects/:id/dismissals',
+    summary: "Dismiss a thread's questions without a reply",
+    params: idParams,
+    body: dismissalSchema,
+    handle: ({ context, caller, params, body }) =>
+      dismissQuestions(context, caller, params.id, body),
   }),
 ];

@@ -4,6 +4,7 @@ import type { PostRow } from '../../database/tables/posts.js';
 import { runWrite, type Write } from '../../database/write.js';
 import { createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { cancelMail } from '../../mail/queue.js';
 import { authorize, authorizeNewItem } from '../../policy.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
 import { linkMedia } from '../attachments/linking.js';
@@ -13,10 +14,14 @@ import { getFirstLabelId, resolveLabelIds } from '../labels/rows.js';
 import { requireActiveMember, type Member } from '../members/access.js';
 import { applyMentionChanges } from '../notifications/mentions.js';
 import { loadWritableRow } from '../sync/access.js';
+import { getArrivalTime } from '../sync/arrivalTime.js';
 import { insertRow, updateRow } from '../sync/rows.js';
 import { assertAudienceNotWidened, resolveAudienceLock } from '../writes/audience.js';
 import { resolvePerformedAt } from '../writes/performedAt.js';
 import { assertRevealedContentSeen } from '../writes/revealedContent.js';
+import { notifyClientsOfPost } from './clientNotices.js';
+import { updateLinkedTasks } from './linkedTasks.js';
+import { notifyProsOfQuestion } from './questions.js';
 import { serializePost, type CreatePostInput, type Post, type UpdatePostInput } from './schemas.js';
 
 /** Validates a saved post, links its files and applies its mentions. */
@@ -36,6 +41,7 @@ function completePostWrite(write: Write, member: Member, post: PostRow, previous
   );
   const linkedPost = linkMedia(write, member, 'post', post, previous);
   assertNotBlankForClients(linkedPost, previous);
+  notifyClientsOfPost(write, linkedPost, previous);
   return serializePost(linkedPost, member.role);
 }
 
@@ -43,6 +49,8 @@ function completePostWrite(write: Write, member: Member, post: PostRow, previous
 export function updatePostRow(write: Write, row: PostRow, changes: Partial<PostRow>): PostRow {
   const post = updateRow(write, 'posts', row, changes);
   propagateToChildren(write, 'post', row, post);
+  if (post.visibility !== row.visibility) updateLinkedTasks(write, post);
+  if (!post.isListed || post.visibility === 'team') cancelMail(write, post.id);
   return post;
 }
 
@@ -58,10 +66,14 @@ export function createPost(
     mediaIds = [],
     mentionedUserIds = [],
     visibility = 'everyone',
+    kind = 'message',
+    notifiesClients = false,
   } = input;
   return runWrite(context, caller, write => {
     const member = requireActiveMember(write, projectId, caller.userId);
     authorizeNewItem(member, visibility);
+    if (kind === 'weekly_update') authorize(member, 'manageProject');
+    const isFromClient = member.role === 'client';
     const { roomId, categoryId } = resolveLabelIds(write, projectId, input);
     const post = insertRow(write, 'posts', {
       id,
@@ -74,10 +86,15 @@ export function createPost(
       teamMediaIds: [],
       mentionedUserIds,
       visibility,
+      kind,
+      notifiesClients: kind === 'weekly_update' || notifiesClients,
+      needsReply: isFromClient,
       isListed: true,
       performedAt: resolvePerformedAt(write, input.performedAt),
     });
-    return completePostWrite(write, member, post);
+    const reply = completePostWrite(write, member, post);
+    if (isFromClient) notifyProsOfQuestion(write, { kind: 'post', refType: 'post', item: post });
+    return reply;
   });
 }
 
@@ -87,7 +104,7 @@ export function updatePost(
   postId: string,
   input: UpdatePostInput,
 ): Post {
-  const { visibility, base: _base, performedAt, ...content } = input;
+  const { visibility, notifiesClients, base: _base, performedAt, ...content } = input;
   return runWrite(context, caller, write => {
     const { row, member } = loadWritableRow(write, caller.userId, 'posts', postId);
     const hasContent = Object.keys(content).length > 0;
@@ -104,7 +121,15 @@ export function updatePost(
       mediaIds: mergeMediaIds(row, input, member.role),
     };
     const editedAt = hasEdits(row, edits) ? resolvePerformedAt(write, performedAt) : undefined;
-    const post = updatePostRow(write, row, { ...edits, visibility, isAudienceLocked, editedAt });
+    const isShared = row.visibility === 'team' && visibility === 'everyone';
+    const post = updatePostRow(write, row, {
+      ...edits,
+      visibility,
+      notifiesClients,
+      isAudienceLocked,
+      editedAt,
+      sharedAt: isShared ? getArrivalTime(write, 'posts', row.projectId) : undefined,
+    });
     return completePostWrite(write, member, post, row);
   });
 }

@@ -6,11 +6,13 @@ import {
   projectDefaultsSchema,
   projectSchema,
   projectSummarySchema,
+  threadReadSchema,
   timeZoneSchema,
   updateProjectSchema,
 } from './schemas.js';
 import { createProject, defaultLabelNames, markProjectRead, updateProject } from './service.js';
 import { getProject, listProjects } from './summary.js';
+import { markThreadRead } from './threadReads.js';
 import { listTimeZones } from './timeZones.js';
 
 export const projectRoutes = [
@@ -55,6 +57,14 @@ export const projectRoutes = [
     body: z.object({ readAt: timestampSchema.optional().describe('Defaults to the current time') }),
     handle: ({ context, caller, params, body }) =>
       markProjectRead(context, caller, params.id, body.readAt),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/projects/:id/thread-reads',
+    summary: 'Mark one post or task as read, with its comments',
+    params: idParams,
+    body: threadReadSchema,
+    handle: ({ context, caller, params, body }) => markThreadRead(context, caller, params.id, body),
   }),
   defineRoute({
     method: 'get',

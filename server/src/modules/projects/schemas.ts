@@ -11,6 +11,7 @@ import {
 import { limits } from '../../limits.js';
 import { labelNameSchema, labelSchema } from '../labels/schemas.js';
 import { personSchema } from '../members/schemas.js';
+import { questionSchema } from '../posts/schemas.js';
 
 /** Bounds the rows that a summary reads. The app shows "99+" long before. */
 export const MAX_UNREAD_COUNT = 1000;
@@ -37,10 +38,16 @@ export const projectSummarySchema = z
       .describe('The createdAt of the newest unread post or comment'),
     openTaskCount: z.int(),
     overdueTaskCount: z.int(),
+    clientTaskCounts: z
+      .object({ openTaskCount: z.int(), overdueTaskCount: z.int() })
+      .nullable()
+      .describe('For a client, the counts of the tasks that are assigned to them'),
     cover: z
       .object({ id: idSchema, versionNumber: z.int() })
       .nullable()
-      .describe('The newest photo that the caller can read'),
+      .describe('The chosen photo, or else the newest one that the caller can read'),
+    isCoverChosen: z.boolean(),
+    questions: z.array(questionSchema).describe('What needs a reply. Empty except for a Pro'),
     memberCount: z.int(),
     firstMembers: z.array(personSchema),
   })
@@ -97,9 +104,15 @@ export const createProjectSchema = settingsSchema.extend({
 export const updateProjectSchema = settingsSchema
   .extend({
     archived: z.boolean(),
+    coverMediaId: idSchema.nullable().describe('Null follows the newest photo'),
     siteNotes: createTextSchema('Site notes', limits.siteNotesLength).nullable(),
   })
   .partial();
+
+export const threadReadSchema = z.object({
+  threadId: idSchema.describe('A post or task'),
+  readAt: timestampSchema.describe('The createdAt of its newest message that was shown'),
+});
 
 export const projectDefaultsSchema = z.object({
   rooms: z.array(z.string()),
@@ -113,6 +126,7 @@ export const timeZoneSchema = z
   })
   .meta({ id: 'TimeZone' });
 
+export type ThreadReadInput = z.infer<typeof threadReadSchema>;
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 export type Project = z.infer<typeof projectSchema>;
 export type CreateProjectInput = z.infer<typeof createProjectSchema>;

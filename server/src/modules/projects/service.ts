@@ -4,18 +4,20 @@ import type { Context } from '../../context.js';
 import { memberships } from '../../database/tables/members.js';
 import { projects } from '../../database/tables/projects.js';
 import { runWrite } from '../../database/write.js';
-import { createConflictError } from '../../http/errors.js';
+import { createConflictError, createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { revokeJobTokensOfProject } from '../contacts/jobTokens.js';
 import { insertLabel } from '../labels/rows.js';
 import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
 import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { recordProjectChange } from '../sync/revisions.js';
+import { findRow } from '../sync/rows.js';
 import { rescheduleTasks } from '../tasks/rows.js';
 import { addMember } from './addMember.js';
 import { assertCurrencyChangeable } from './currency.js';
 import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.js';
 import { getProject } from './summary.js';
+import { publishUnreadChange } from './threadReads.js';
 
 export const defaultLabelNames = {
   rooms: ['Kitchen', 'Living', 'Bath', 'Exterior', 'General'],
@@ -71,6 +73,17 @@ export function createProject(
   });
 }
 
+function assertValidCover(context: Context, projectId: string, mediaId: string): void {
+  const file = findRow(context, 'media', mediaId);
+  if (file?.projectId !== projectId || !file.isListed || file.kind !== 'photo') {
+    throw createValidationError(
+      'coverMediaId',
+      `coverMediaId "${mediaId}" is not a photo of project "${projectId}"`,
+      'That photo is no longer in this project. Choose another.',
+    );
+  }
+}
+
 export function updateProject(
   context: Context,
   caller: Caller,
@@ -81,6 +94,7 @@ export function updateProject(
     const member = requireManager(write, projectId, caller.userId);
     const { archived: isArchived = member.isArchived, ...settings } = input;
     if (isArchived && Object.keys(settings).length > 0) assertNotArchived(member);
+    if (input.coverMediaId) assertValidCover(write, projectId, input.coverMediaId);
     if (input.currency) assertCurrencyChangeable(write, projectId, input.currency);
     write.database
       .update(projects)
@@ -118,8 +132,6 @@ export function markProjectRead(
       .set({ lastReadAt: new Date(readAtMs).toISOString() })
       .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, caller.userId)))
       .run();
-    // Empty `resources` makes each of the caller's phones pull the project list only.
-    const event = { projectId, id: projectId, resources: [] };
-    write.afterCommit(() => write.realtime.emitToUser(caller.userId, 'project:changed', event));
+    publishUnreadChange(write, member);
   });
 }

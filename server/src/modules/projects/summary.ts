@@ -1,12 +1,9 @@
-import { and, count, desc, eq, gt, inArray, max, ne, sql, type Placeholder } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
-import { cacheStatement, type Database } from '../../database/database.js';
 import type { CollectionTable } from '../../database/tables/collections.js';
-import { comments } from '../../database/tables/comments.js';
 import { media } from '../../database/tables/media.js';
-import { posts } from '../../database/tables/posts.js';
 import { projects } from '../../database/tables/projects.js';
 import { tasks } from '../../database/tables/tasks.js';
 import { canPerform, getAudience, matchReadable, type Audience } from '../../policy.js';
@@ -18,14 +15,19 @@ import {
   type Member,
 } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
+import { listQuestions } from '../posts/questions.js';
 import { getSyncToken } from '../sync/pages.js';
 import { getLatestRevision } from '../sync/revisions.js';
-import { MAX_UNREAD_COUNT, type Project, type ProjectSummary } from './schemas.js';
+import type { Project, ProjectSummary } from './schemas.js';
+import { countUnread } from './unreadCounts.js';
 
 const FIRST_MEMBER_COUNT = 4;
 
 /** The part of a summary that is the same for all members of an audience. */
-type Overview = Omit<ProjectSummary, 'role' | 'unreadCount' | 'lastReadAt' | 'newestUnreadAt'>;
+type Overview = Omit<
+  ProjectSummary,
+  'role' | 'unreadCount' | 'lastReadAt' | 'newestUnreadAt' | 'clientTaskCounts'
+>;
 
 /** After a write, the members of a project all pull their list. A key holds the newest revision id. */
 export type OverviewCache = LRUCache<string, Overview>;
@@ -34,11 +36,7 @@ export function createOverviewCache(): OverviewCache {
   return new LRUCache({ max: 5000 });
 }
 
-function matchListedRows(
-  table: CollectionTable,
-  projectId: string | Placeholder,
-  audience: Audience | Placeholder,
-) {
+function matchListedRows(table: CollectionTable, projectId: string, audience: Audience) {
   return and(
     eq(table.projectId, projectId),
     eq(table.isListed, true),
@@ -46,33 +44,12 @@ function matchListedRows(
   );
 }
 
-function prepareUnreadCount(database: Database, table: typeof posts | typeof comments) {
-  const unreadRows = database
-    .select({ createdAt: table.createdAt })
-    .from(table)
-    .where(
-      and(
-        matchListedRows(table, sql.placeholder('projectId'), sql.placeholder('audience')),
-        gt(table.createdAt, sql.placeholder('lastReadAt')),
-        ne(table.authorId, sql.placeholder('userId')),
-      ),
-    )
-    .orderBy(desc(table.createdAt))
-    .limit(MAX_UNREAD_COUNT)
-    .as('unread_rows');
-  return database
-    .select({ count: count(), newestAt: max(unreadRows.createdAt) })
-    .from(unreadRows)
-    .prepare();
-}
-
-/** These differ per member, so every read of the projects list runs them for each project. */
-const getUnreadCountSelects = cacheStatement(database => ({
-  posts: prepareUnreadCount(database, posts),
-  comments: prepareUnreadCount(database, comments),
-}));
-
-function countOpenTasks({ database }: Context, { projectId, role }: Member, today: string) {
+function countOpenTasks(
+  { database }: Context,
+  { projectId, role }: Member,
+  today: string,
+  condition?: SQL,
+) {
   return database
     .select({
       openTaskCount: count(),
@@ -83,18 +60,27 @@ function countOpenTasks({ database }: Context, { projectId, role }: Member, toda
       and(
         matchListedRows(tasks, projectId, getAudience(role)),
         inArray(tasks.status, ['open', 'in_progress']),
+        condition,
       ),
     )
     .get()!;
 }
 
-function findCover({ database }: Context, { projectId, role }: Member) {
-  return database
-    .select({ id: media.id, versionNumber: media.versionNumber })
-    .from(media)
-    .where(and(matchListedRows(media, projectId, getAudience(role)), eq(media.kind, 'photo')))
-    .orderBy(desc(media.sequence))
-    .get();
+/** Returns the chosen photo while the member can read it, or else the newest one. */
+function findCover({ database }: Context, { projectId, role }: Member, chosenId: string | null) {
+  const isPhoto = and(
+    matchListedRows(media, projectId, getAudience(role)),
+    eq(media.kind, 'photo'),
+  );
+  const findPhoto = (mediaId?: string) =>
+    database
+      .select({ id: media.id, versionNumber: media.versionNumber })
+      .from(media)
+      .where(and(isPhoto, mediaId ? eq(media.id, mediaId) : undefined))
+      .orderBy(desc(media.sequence))
+      .get();
+  const chosenPhoto = chosenId ? findPhoto(chosenId) : undefined;
+  return { cover: chosenPhoto ?? findPhoto() ?? null, isCoverChosen: chosenPhoto !== undefined };
 }
 
 function queryOverview(context: Context, member: Member, today: string): Overview {
@@ -110,6 +96,7 @@ function queryOverview(context: Context, member: Member, today: string): Overvie
     archived,
     createdAt,
     updatedAt,
+    coverMediaId,
   } = context.database.select().from(projects).where(eq(projects.id, member.projectId)).get()!;
   const members = listMembers(context, id);
   return {
@@ -126,7 +113,8 @@ function queryOverview(context: Context, member: Member, today: string): Overvie
     updatedAt,
     syncToken: getSyncToken(context, id),
     ...countOpenTasks(context, member, today),
-    cover: findCover(context, member) ?? null,
+    ...findCover(context, member, coverMediaId),
+    questions: member.role === 'client' || archived ? [] : listQuestions(context, id),
     memberCount: members.length,
     firstMembers: members
       .slice(0, FIRST_MEMBER_COUNT)
@@ -134,9 +122,8 @@ function queryOverview(context: Context, member: Member, today: string): Overvie
   };
 }
 
-function getOverview(context: Context, member: Member): Overview {
-  const { projectId, role, timeZone } = member;
-  const today = DateTime.fromMillis(context.clock.now(), { zone: timeZone }).toISODate()!;
+function getOverview(context: Context, member: Member, today: string): Overview {
+  const { projectId, role } = member;
   // An open transaction can still change rows under its revision.
   if (context.database.$client.inTransaction) return queryOverview(context, member, today);
   const key = [
@@ -151,17 +138,17 @@ function getOverview(context: Context, member: Member): Overview {
 }
 
 function summarizeProject(context: Context, member: Member): ProjectSummary {
-  const selects = getUnreadCountSelects(context.database);
-  const parameters = { ...member, audience: getAudience(member.role) };
-  const unreadPosts = selects.posts.get(parameters)!;
-  const unreadComments = selects.comments.get(parameters)!;
+  const today = DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }).toISODate()!;
+  const overview = getOverview(context, member, today);
+  const isClientTask = or(eq(tasks.assigneeId, member.userId), eq(tasks.isAssignedToClients, true));
   return {
-    ...getOverview(context, member),
+    ...overview,
+    ...countUnread(context, member),
     role: member.role,
-    unreadCount: Math.min(unreadPosts.count + unreadComments.count, MAX_UNREAD_COUNT),
     lastReadAt: member.lastReadAt,
-    newestUnreadAt:
-      [unreadPosts.newestAt, unreadComments.newestAt].filter(Boolean).sort().at(-1) ?? null,
+    clientTaskCounts:
+      member.role === 'client' ? countOpenTasks(context, member, today, isClientTask) : null,
+    questions: member.role === 'pro' ? overview.questions : [],
   };
 }
 

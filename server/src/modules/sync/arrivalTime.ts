@@ -1,6 +1,8 @@
 import { eq, max } from 'drizzle-orm';
-import { collectionTables, type Collection } from '../../database/tables/collections.js';
+import type { Collection } from '../../database/tables/collections.js';
+import { comments } from '../../database/tables/comments.js';
 import { memberships } from '../../database/tables/members.js';
+import { posts } from '../../database/tables/posts.js';
 import type { Write } from '../../database/write.js';
 
 /** Their rows are unread while `createdAt` is after the member's `lastReadAt`. */
@@ -20,14 +22,18 @@ export function getArrivalTime(write: Write, collection: Collection, projectId: 
 
 /** Returns the latest valid read mark in milliseconds: now, or an arrival that is ahead of the clock. */
 export function getLatestReadTimeMs(write: Write, projectId: string): number {
-  const arrivalTimes = unreadCollections.map(collection => {
-    const table = collectionTables[collection];
-    const { createdAt } = write.database
-      .select({ createdAt: max(table.createdAt) })
+  const arrivalColumns = [
+    { table: posts, column: posts.createdAt },
+    { table: posts, column: posts.clientArrivedAt },
+    { table: comments, column: comments.createdAt },
+  ];
+  const arrivalTimes = arrivalColumns.map(({ table, column }) => {
+    const { arrivedAt } = write.database
+      .select({ arrivedAt: max(column) })
       .from(table)
       .where(eq(table.projectId, projectId))
       .get()!;
-    return createdAt ?? write.now;
+    return arrivedAt ?? write.now;
   });
   return Math.max(...[write.now, ...arrivalTimes].map(Date.parse));
 }

@@ -9,6 +9,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileStack from 'lucide-react-native/icons/file-stack';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
@@ -28,6 +29,8 @@ interface KindStyle {
 export const kindStyles: Record<NotificationKind, KindStyle> = {
   mention: { icon: AtSign, tone: 'info', label: 'Mentions' },
   comment: { icon: MessageCircle, tone: 'info', label: 'Comments' },
+  post: { icon: Newspaper, tone: 'info', label: 'Posts for you' },
+  update_due: { icon: Newspaper, tone: 'warning', label: 'Weekly update reminder' },
   assigned: { icon: UserRoundCheck, tone: 'success', label: 'Assigned to you' },
   rescheduled: { icon: CalendarSync, tone: 'warning', label: 'Moved dates' },
   starts_soon: { icon: CalendarClock, tone: 'info', label: 'Starts soon' },

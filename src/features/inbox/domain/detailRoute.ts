@@ -11,5 +11,7 @@ export function getDetailRoute({ projectId, refType, refId }: ItemReference) {
       return { name: 'TaskDetail', params: { projectId, taskId: refId } } as const;
     case 'media':
       return { name: 'DocumentViewer', params: { projectId, mediaId: refId } } as const;
+    case 'project':
+      return { name: 'Project', params: { projectId } } as const;
   }
 }

@@ -41,8 +41,8 @@ export class Alerts {
     if (!item.shouldAlert || (await this.system.getPermission()) !== 'granted') return;
     // The record precedes the display, so that neither a crash nor a concurrent call repeats it.
     if (!(await this.recordAlert(item)) || this.isStopped) return;
-    const { id, projectId, refType, refId } = item;
-    const target = { id, projectId, refType, refId };
+    const { id, projectId, refType, refId, commentId } = item;
+    const target = { id, projectId, refType, refId, ...(commentId && { commentId }) };
     await this.system.display({ title: item.projectName, body: item.text, target });
   }
 

@@ -1646,6 +1646,8 @@ export interface paths {
                         workingDays?: number[];
                         daysOff?: string[];
                         archived?: boolean;
+                        /** @description Null follows the newest photo */
+                        coverMediaId?: string | null;
                         siteNotes?: string | null;
                     };
                 };
@@ -1702,6 +1704,68 @@ export interface paths {
                          * @description Defaults to the current time
                          */
                         readAt?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/projects/{id}/thread-reads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark one post or task as read, with its comments */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /**
+                         * Format: uuid
+                         * @description A post or task
+                         */
+                        threadId: string;
+                        /**
+                         * Format: date-time
+                         * @description The createdAt of its newest message that was shown
+                         */
+                        readAt: string;
                     };
                 };
             };
@@ -3836,6 +3900,65 @@ export interface paths {
                 };
             };
         };
+        trace?: never;
+    };
+    "/projects/{id}/dismissals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Dismiss a thread's questions without a reply */
+        post: {
+            parameters: {
+                query?: never;
+                header?: {
+                    "Idempotency-Key"?: string;
+                };
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        threadId: string;
+                        /**
+                         * Format: date-time
+                         * @description A message that arrived later still needs a reply
+                         */
+                        createdUntil: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Success */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/projects/{id}/tasks": {
@@ -6065,7 +6188,7 @@ export interface paths {
                 header?: never;
                 path: {
                     projectId: string;
-                    collection: "posts" | "tasks" | "files";
+                    collection: "posts" | "tasks" | "files" | "updates";
                     id: string;
                 };
                 cookie?: never;
@@ -6516,6 +6639,8 @@ export interface components {
             mediaIds?: string[];
             mentionedUserIds?: string[];
             visibility?: components["schemas"]["Visibility"];
+            /** @description Takes effect once the clients can read it */
+            notifiesClients?: boolean;
             /**
              * Format: date-time
              * @description When the user acted. It is limited to the 30 days before the request arrives
@@ -6523,6 +6648,11 @@ export interface components {
             performedAt?: string;
             /** Format: uuid */
             id?: string;
+            /**
+             * @description Only a Pro can create a weekly_update, which is e-mailed to the clients
+             * @enum {string}
+             */
+            kind?: "message" | "weekly_update";
         };
         /** @enum {string} */
         Visibility: "everyone" | "team";
@@ -6535,6 +6665,8 @@ export interface components {
             mediaIds?: string[];
             mentionedUserIds?: string[];
             visibility?: components["schemas"]["Visibility"];
+            /** @description Takes effect once the clients can read it */
+            notifiesClients?: boolean;
             /**
              * Format: date-time
              * @description When the user acted. It is limited to the 30 days before the request arrives
@@ -6963,14 +7095,37 @@ export interface components {
             newestUnreadAt: string | null;
             openTaskCount: number;
             overdueTaskCount: number;
-            /** @description The newest photo that the caller can read */
+            /** @description For a client, the counts of the tasks that are assigned to them */
+            clientTaskCounts: {
+                openTaskCount: number;
+                overdueTaskCount: number;
+            } | null;
+            /** @description The chosen photo, or else the newest one that the caller can read */
             cover: {
                 /** Format: uuid */
                 id: string;
                 versionNumber: number;
             } | null;
+            isCoverChosen: boolean;
+            /** @description What needs a reply. Empty except for a Pro */
+            questions: components["schemas"]["Question"][];
             memberCount: number;
             firstMembers: components["schemas"]["Person"][];
+        };
+        Question: {
+            /** @enum {string} */
+            threadType: "post" | "task";
+            /** Format: uuid */
+            threadId: string;
+            /**
+             * Format: uuid
+             * @description The latest post or comment that needs a reply
+             */
+            messageId: string;
+            author: components["schemas"]["Person"];
+            excerpt: string;
+            /** Format: date-time */
+            createdAt: string;
         };
         Person: {
             /** Format: uuid */
@@ -7007,12 +7162,20 @@ export interface components {
             newestUnreadAt: string | null;
             openTaskCount: number;
             overdueTaskCount: number;
-            /** @description The newest photo that the caller can read */
+            /** @description For a client, the counts of the tasks that are assigned to them */
+            clientTaskCounts: {
+                openTaskCount: number;
+                overdueTaskCount: number;
+            } | null;
+            /** @description The chosen photo, or else the newest one that the caller can read */
             cover: {
                 /** Format: uuid */
                 id: string;
                 versionNumber: number;
             } | null;
+            isCoverChosen: boolean;
+            /** @description What needs a reply. Empty except for a Pro */
+            questions: components["schemas"]["Question"][];
             memberCount: number;
             firstMembers: components["schemas"]["Person"][];
             rooms: components["schemas"]["Label"][];
@@ -7151,10 +7314,23 @@ export interface components {
             visibility: components["schemas"]["Visibility"];
             /** @description Whether only a Pro can show it to everyone */
             isAudienceLocked: boolean;
+            /** @enum {string} */
+            kind: "message" | "weekly_update";
+            notifiesClients: boolean;
+            /** @description The clients who have seen a post with notifiesClients */
+            clientViews: {
+                /** Format: uuid */
+                userId: string;
+                /** Format: date-time */
+                seenAt: string;
+            }[];
             commentCount: number;
             /** Format: date-time */
             performedAt: string;
-            /** Format: date-time */
+            /**
+             * Format: date-time
+             * @description For a client, when a team-only post was shared
+             */
             createdAt: string;
             editedAt: string | null;
         };
@@ -7422,6 +7598,7 @@ export interface components {
             reason: string | null;
             /** @description Whether the actor replaced text that they never saw */
             isOverwrite: boolean;
+            visibility: components["schemas"]["Visibility"];
             /** Format: date-time */
             performedAt: string;
             /** Format: date-time */
@@ -7479,9 +7656,14 @@ export interface components {
             projectId: string;
             projectName: string;
             /** @enum {string} */
-            refType: "post" | "task" | "media";
+            refType: "post" | "task" | "media" | "project";
             /** Format: uuid */
             refId: string;
+            /**
+             * Format: uuid
+             * @description The comment that caused the notification
+             */
+            commentId?: string;
             /** @description The wording of the Inbox, the system notification and the e-mail */
             text: string;
             /** @description `text` split into plain and emphasized parts */
@@ -7514,7 +7696,7 @@ export interface components {
             createdAt: string;
         };
         /** @enum {string} */
-        NotificationKind: "mention" | "assigned" | "rescheduled" | "starts_soon" | "due_soon" | "overdue" | "comment" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "sent_back" | "overwritten" | "document_version";
+        NotificationKind: "mention" | "assigned" | "rescheduled" | "starts_soon" | "due_soon" | "overdue" | "comment" | "post" | "update_due" | "decision" | "reopened" | "confirmed" | "declined" | "completed" | "sent_back" | "overwritten" | "document_version";
         NotificationPreferences: {
             [key: string]: boolean;
         };

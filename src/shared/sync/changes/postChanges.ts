@@ -46,6 +46,9 @@ export const postChangeHandlers: {
         mentionedUserIds: [],
         visibility: 'everyone',
         isAudienceLocked: false,
+        kind: 'message',
+        notifiesClients: false,
+        clientViews: [],
         commentCount: 0,
         ...body,
       },
@@ -68,7 +71,9 @@ export const postChangeHandlers: {
       ),
     apply(row, { base, ...fields }, { createdAt }) {
       if (!row) return undefined;
-      const hasContent = Object.keys(fields).some(field => field !== 'visibility');
+      const hasContent = Object.keys(fields).some(
+        field => field !== 'visibility' && field !== 'notifiesClients',
+      );
       return {
         ...row,
         ...fields,
