@@ -6,7 +6,7 @@ import {
   openProject,
   pressButton,
 } from './support/actions';
-import { createPdf } from './support/files';
+import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { goOffline } from './support/network';
 import { createStaffedProject } from './support/projects';
@@ -22,7 +22,7 @@ async function openSearch({ createUser, openPhone }) {
   });
   await pro.createTask(project, { title: 'Seal the bano floor' });
   await pro.createTask(project, { title: 'Choose a vanity', options: [{ name: 'Baño Classic' }] });
-  await pro.uploadFile(project, await createPdf('BAÑO plan.pdf'));
+  await pro.uploadFile(project, { name: 'BAÑO notes.txt', buffer: Buffer.from('Measure twice') });
   const page = await openPhone(pro);
   await openProject(page, project.name);
   await pressButton(page, 'Search');
@@ -155,4 +155,45 @@ test('"Show all" of a later kind opens the list at that kind', async ({
   await pressButton(page, 'Show all 20 posts');
 
   await expect(findButton(page, /^Tile delivery 13/)).toBeInViewport();
+});
+
+async function createOldPhoto(createUser) {
+  const pro = await createUser('Dana Reyes');
+  await pro.createProject();
+  const project = await pro.createProject('Harbor Lane Addition');
+  const roomId = project.rooms.find(({ name }) => name === 'Kitchen').id;
+  const fields = {
+    roomId,
+    caption: 'Supply lines behind the range',
+    takenAt: '2026-09-14T17:00:00Z',
+  };
+  await pro.uploadFile(project, createPhoto('plumbing-rough-in'), fields);
+  return pro;
+}
+
+test('a months-old photo in another project is found by room and caption', async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await openPhone(await createOldPhoto(createUser));
+  await pressButton(page, 'Search all projects');
+
+  await fillField(page, 'Search', 'kitchen range');
+  await pressButton(page, /^Photo, Supply lines behind the range, Sep 14.*Harbor Lane Addition$/);
+
+  await expect(findButton(page, 'Share')).toBeVisible();
+});
+
+test('offline, search names the projects that are not on the phone', async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await openPhone(await createOldPhoto(createUser));
+  await expect(findText(page, 'Harbor Lane Addition')).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, 'Search all projects');
+
+  await fillField(page, 'Search', 'range');
+
+  await expect(findText(page, /^Not on this phone, .*Harbor Lane Addition/)).toBeVisible();
 });

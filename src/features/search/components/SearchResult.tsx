@@ -100,10 +100,15 @@ export const SearchResult = memo(function SearchResult({
       }
       case 'sheets':
         return navigation.navigate('Sheet', { projectId, mediaId: id, sheetId: match.sheet.id });
-      default: {
-        const pageNumber = match.kind === 'pages' ? match.page.pageNumber : undefined;
-        return navigation.navigate('DocumentViewer', { projectId, mediaId: id, pageNumber });
+      case 'pages': {
+        const { pageNumber } = match.page;
+        const sheet = match.row.sheetSet?.items.find(item => item.pageNumber === pageNumber);
+        return sheet?.versionNumber === match.row.versionNumber
+          ? navigation.navigate('Sheet', { projectId, mediaId: id, sheetId: sheet.id })
+          : navigation.navigate('DocumentViewer', { projectId, mediaId: id, pageNumber });
       }
+      default:
+        return navigation.navigate('DocumentViewer', { projectId, mediaId: id });
     }
   }
 
