@@ -3,6 +3,7 @@ import { createInvite } from '../../src/modules/invites/service.js';
 import { markProjectRead } from '../../src/modules/projects/service.js';
 import { decideTask } from '../../src/modules/tasks/answers.js';
 import { updateTask } from '../../src/modules/tasks/service.js';
+import { seedChangeOrders } from './changeOrders.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
 import { seedPlanPins } from './planPins.js';
@@ -48,7 +49,7 @@ async function seedSelections(demo: DemoProject, { dana, priya }: People): Promi
   const tile = demo.addTask(dana, 'Shower tile', priya, -18, {
     roomId: demo.getRoomId('Bath'),
     options: [
-      { name: 'Green zellige', detail: '+$420', mediaId: tileId },
+      { name: 'Green zellige', priceCents: 42_000, mediaId: tileId },
       { name: 'White subway', detail: 'Included' },
     ],
   });
@@ -71,8 +72,8 @@ async function seedSelections(demo: DemoProject, { dana, priya }: People): Promi
     notes: 'The fabricator measures this week, so we need your pick before then.',
     options: [
       { name: 'White quartz', detail: 'Included', mediaId: quartzId },
-      { name: 'Soapstone', detail: '+$1,850 · 3 weeks', mediaId: soapstoneId },
-      { name: 'Butcher block', detail: '−$600 · needs oiling', mediaId: woodId },
+      { name: 'Soapstone', detail: '3 weeks to arrive', priceCents: 185_000, mediaId: soapstoneId },
+      { name: 'Butcher block', detail: 'Needs oiling', priceCents: -60_000, mediaId: woodId },
     ],
   });
   demo.addComment(
@@ -205,5 +206,6 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
   demo.setTime(0, 0.1);
   demo.addComment(jun, cabinets, 'I will leave the boxes loose until then.');
   await seedTrades(demo, people, planSetId);
+  await seedChangeOrders(demo, people);
   void seedPlanPins(demo, dana, planSetId);
 }

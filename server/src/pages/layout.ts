@@ -1,12 +1,20 @@
 import escapeHtml from 'escape-html';
+import type { MailAttachment } from '../mail/transport.js';
 
 interface Link {
   label: string;
   url: string;
 }
 
+export interface Company {
+  name: string;
+  logoKey: string | null;
+}
+
 /** The content of an e-mail or a web page. Every string is plain text. */
 export interface PageContent {
+  /** Leads an e-mail in place of Kingpost. Render such content with `renderMailBody`. */
+  company?: Company;
   heading: string;
   paragraphs: string[];
   sections?: Section[];
@@ -32,6 +40,9 @@ interface InlineImage {
   contentId: string;
   label: string;
 }
+
+export const COMPANY_LOGO_MIME = 'image/png';
+const COMPANY_LOGO_ID = 'company-logo';
 
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
@@ -88,8 +99,20 @@ function renderForm(submitLabel: string, submitUrl: string | undefined): string 
   return `<form method="post"${action}><button style="width:100%;border:0;font:inherit;${BUTTON_STYLE}">${escapeHtml(submitLabel)}</button></form>`;
 }
 
+/** A logo is drawn for paper, so its banner stays white in the dark theme. */
+function renderBanner(company: Company | undefined): string {
+  const style = 'padding:18px 24px;border-radius:16px 16px 0 0;font-size:19px;font-weight:700';
+  if (!company)
+    return `<div style="${style};background:#2563EB;color:#FFFFFF">${LOGO}Kingpost</div>`;
+  const logo = company.logoKey
+    ? `<img src="cid:${COMPANY_LOGO_ID}" alt="" height="40" style="max-width:160px;margin-right:12px;object-fit:contain;vertical-align:middle">`
+    : '';
+  return `<div style="${style};border:1px solid #E2E8F0;background:#FFFFFF;color:#0F172A">${logo}${escapeHtml(company.name)}</div>`;
+}
+
 /** Renders content in Kingpost's look. Styles are inline, because some mail clients drop style sheets. */
 export function renderHtml({
+  company,
   heading,
   paragraphs,
   links = [],
@@ -106,7 +129,7 @@ export function renderHtml({
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(heading)}</title>${DARK_THEME}</head>
 <body style="margin:0;padding:32px 16px;background:#F1F5F9;color:#0F172A;font-size:15px;line-height:1.5;${FONT}">
 <main style="display:block;max-width:480px;margin:0 auto;overflow-wrap:anywhere">
-<div style="padding:18px 24px;border-radius:16px 16px 0 0;background:#2563EB;color:#FFFFFF;font-size:19px;font-weight:700">${LOGO}Kingpost</div>
+${renderBanner(company)}
 <div class="card" style="padding:24px;border:1px solid #E2E8F0;border-top:0;border-radius:0 0 16px 16px;background:#FFFFFF">
 <h1 style="margin:0 0 12px;font-size:21px;line-height:1.3">${escapeHtml(heading)}</h1>
 ${renderParagraphs(paragraphs)}
@@ -124,6 +147,7 @@ ${submitLabel ? renderForm(submitLabel, submitUrl) : ''}
 }
 
 export function renderText({
+  company,
   heading,
   paragraphs,
   sections = [],
@@ -133,6 +157,7 @@ export function renderText({
   footerLinks = [],
 }: PageContent): string {
   const blocks = [
+    [company?.name],
     [heading],
     ...paragraphs.map(paragraph => [paragraph]),
     ...sections.map(section => [section.heading, ...section.paragraphs]),
@@ -145,4 +170,13 @@ export function renderText({
     .map(lines => lines.flatMap(line => (line ? collapseLines(line) : [])).join('\n'))
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** Returns the parts of an e-mail, with the company's logo as an inline attachment. */
+export function renderMailBody(content: Parameters<typeof renderHtml>[0]) {
+  const blobKey = content.company?.logoKey;
+  const attachments: MailAttachment[] = blobKey
+    ? [{ blobKey, fileName: 'logo.png', mime: COMPANY_LOGO_MIME, contentId: COMPANY_LOGO_ID }]
+    : [];
+  return { text: renderText(content), html: renderHtml(content), attachments };
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { downloadBytes, readPdfPages } from '../testing/documents.js';
+import { downloadBytes, readPdfPages, readZipEntries } from '../testing/documents.js';
 import { setUpProject } from '../testing/testProject.js';
 
 const SECRET = 'SECRET';
@@ -43,7 +43,14 @@ async function createTeamOnlyItems(
   const selection = await createTask(pro, {
     title: SECRET,
     visibility: 'team',
-    options: [{ name: SECRET, mediaId: optionPhoto.id }],
+    options: [{ name: SECRET, priceCents: 100, mediaId: optionPhoto.id }],
+  });
+  const changeOrder = await createTask(pro, {
+    title: SECRET,
+    notes: SECRET,
+    type: 'change_order',
+    priceCents: 100,
+    visibility: 'team',
   });
   const sharedPost = await createPost(pro, { text: 'Quote attached', mediaIds: [quote.id] });
   const steps = [
@@ -67,9 +74,17 @@ async function createTeamOnlyItems(
     await runStep();
     await afterEachStep();
   }
-  return [postPhoto, optionPhoto, commentPhoto, quote, post, comment, punchItem, selection].map(
-    item => item.id,
-  );
+  return [
+    postPhoto,
+    optionPhoto,
+    commentPhoto,
+    quote,
+    post,
+    comment,
+    punchItem,
+    selection,
+    changeOrder,
+  ].map(item => item.id);
 }
 
 test('no reply or event to a client holds the id or text of an item that was always team-only', async () => {
@@ -88,7 +103,7 @@ test('no reply or event to a client holds the id or text of an item that was alw
   }
 
   const secretIds = await createTeamOnlyItems(fixture, readEverything);
-  for (const report of ['punch-list', 'selections']) {
+  for (const report of ['punch-list', 'selections', 'change-orders']) {
     replies.push(
       ...(await readPdfPages(
         await downloadBytes(client.get(`${projectPath}/reports/${report}?includeTeamOnly=true`)),
@@ -119,4 +134,19 @@ test("team-only items do not affect a client's counts or cover", async () => {
     overdueTaskCount: 0,
     cover: null,
   });
+});
+
+test('the client packet holds nothing team-only at any step', async () => {
+  const fixture = await setUpProject();
+  const { pro, projectPath } = fixture;
+  await fixture.uploadFile(pro, {}, Buffer.from('Warranty terms'), 'warranty.txt');
+  const contents = [];
+  await createTeamOnlyItems(fixture, async () => {
+    const bytes = await downloadBytes(pro.get(`${projectPath}/export?audience=client`));
+    const { 'Close-out record.pdf': record, ...files } = await readZipEntries(bytes);
+    contents.push(...(await readPdfPages(record)), ...Object.entries(files).flat().map(String));
+  });
+  expect(contents).toContain('Warranty terms');
+  expect(contents.join()).toContain('$0.00 Approved so far');
+  expect(contents.filter(content => content.includes(SECRET))).toEqual([]);
 });

@@ -7,12 +7,16 @@ import { createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
 import { assertSessionActive } from '../auth/sessions.js';
 import { getUser, serializeUser } from '../auth/users.js';
-import { renderAvatar } from '../images/avatar.js';
+import { encodeAvatar, encodeLogo, renderProfileImage } from '../images/avatar.js';
 import { removeTemporaryFile } from '../images/temporaryFiles.js';
 import { removeBlobs } from '../media/blobs.js';
 import type { ReceivedFile } from '../media/multipart.js';
 import { findMember } from '../members/access.js';
 import { recordProjectChange } from '../sync/revisions.js';
+
+const imageEncoders = { avatarKey: encodeAvatar, companyLogoKey: encodeLogo };
+
+type ImageColumn = keyof typeof imageEncoders;
 
 /** Lists the projects that show the user's name and avatar, including those that they left. */
 function listProjectIdsShowingUser({ database }: Context, userId: string): string[] {
@@ -26,7 +30,7 @@ function listProjectIdsShowingUser({ database }: Context, userId: string): strin
   );
 }
 
-/** Updates the user's row, tells the projects that show it and removes a replaced avatar. */
+/** Updates the user's row, tells the projects that show it and removes a replaced image. */
 export function updateUser(write: Write, userId: string, changes: Partial<UserRow>): UserRow {
   const previousUser = getUser(write, userId);
   const user = { ...previousUser, ...changes };
@@ -34,9 +38,10 @@ export function updateUser(write: Write, userId: string, changes: Partial<UserRo
   for (const projectId of listProjectIdsShowingUser(write, userId)) {
     recordProjectChange(write, projectId);
   }
-  const { avatarKey: previousKey } = previousUser;
-  if (previousKey && previousKey !== user.avatarKey) {
-    write.afterCommit(() => void removeBlobs(write, [previousKey]));
+  for (const column of ['avatarKey', 'companyLogoKey'] as const) {
+    const previousKey = previousUser[column];
+    if (previousKey && previousKey !== user[column])
+      write.afterCommit(() => void removeBlobs(write, [previousKey]));
   }
   return user;
 }
@@ -44,7 +49,7 @@ export function updateUser(write: Write, userId: string, changes: Partial<UserRo
 export function updateProfile(
   context: Context,
   caller: Caller,
-  changes: Partial<Pick<UserRow, 'name' | 'phone' | 'avatarKey'>>,
+  changes: Partial<Pick<UserRow, 'name' | 'phone' | 'companyName' | ImageColumn>>,
 ) {
   return runWrite(context, caller, write => {
     assertSessionActive(write, caller);
@@ -52,18 +57,26 @@ export function updateProfile(
   });
 }
 
-export async function setAvatar(context: Context, caller: Caller, file: ReceivedFile) {
-  const avatarPath = await renderAvatar(context, file.temporaryPath, {
-    userId: caller.userId,
-    signal: file.signal,
-  });
-  const avatarKey = await context.blobStore
-    .store(avatarPath)
-    .finally(() => removeTemporaryFile(avatarPath));
+export async function setProfileImage(
+  context: Context,
+  caller: Caller,
+  column: ImageColumn,
+  file: ReceivedFile,
+) {
+  const requester = { userId: caller.userId, signal: file.signal };
+  const imagePath = await renderProfileImage(
+    context,
+    file.temporaryPath,
+    requester,
+    imageEncoders[column],
+  );
+  const key = await context.blobStore
+    .store(imagePath)
+    .finally(() => removeTemporaryFile(imagePath));
   try {
-    return updateProfile(context, caller, { avatarKey });
+    return updateProfile(context, caller, { [column]: key });
   } catch (error) {
-    await removeBlobs(context, [avatarKey]);
+    await removeBlobs(context, [key]);
     throw error;
   }
 }

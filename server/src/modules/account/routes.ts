@@ -1,5 +1,7 @@
+import { createNotFoundError } from '../../http/errors.js';
 import { createListSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
+import { COMPANY_LOGO_MIME } from '../../pages/layout.js';
 import { getPasswordCheckLimiter } from '../auth/rateLimits.js';
 import { userSchema } from '../auth/schemas.js';
 import { getUser, serializeUser } from '../auth/users.js';
@@ -7,7 +9,7 @@ import { sendBlob } from '../media/delivery.js';
 import { withReceivedFile } from '../media/multipart.js';
 import { deleteAccount, listSoleProProjects } from './deletion.js';
 import { changePassword } from './password.js';
-import { assertAvatarReadable, setAvatar, updateProfile } from './profile.js';
+import { assertAvatarReadable, setProfileImage, updateProfile } from './profile.js';
 import {
   avatarParams,
   avatarUploadSchema,
@@ -65,7 +67,9 @@ export const accountRoutes = [
     multipartBody: avatarUploadSchema,
     reply: userSchema,
     handle: ({ context, caller, request, response }) =>
-      withReceivedFile({ context, request, response }, file => setAvatar(context, caller, file)),
+      withReceivedFile({ context, request, response }, file =>
+        setProfileImage(context, caller, 'avatarKey', file),
+      ),
   }),
   defineRoute({
     method: 'delete',
@@ -73,6 +77,36 @@ export const accountRoutes = [
     summary: "Remove the caller's avatar",
     reply: userSchema,
     handle: ({ context, caller }) => updateProfile(context, caller, { avatarKey: null }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/company-logo',
+    summary: "Replace the logo of the caller's company",
+    multipartBody: avatarUploadSchema,
+    reply: userSchema,
+    handle: ({ context, caller, request, response }) =>
+      withReceivedFile({ context, request, response }, file =>
+        setProfileImage(context, caller, 'companyLogoKey', file),
+      ),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me/company-logo',
+    summary: "Remove the logo of the caller's company",
+    reply: userSchema,
+    handle: ({ context, caller }) => updateProfile(context, caller, { companyLogoKey: null }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/company-logo/:key',
+    summary: "Get the logo of the caller's company",
+    params: avatarParams.pick({ key: true }),
+    replyType: COMPANY_LOGO_MIME,
+    handle({ context, caller, params: { key }, response }) {
+      if (getUser(context, caller.userId).companyLogoKey !== key)
+        throw createNotFoundError('logo', key);
+      sendBlob(context, response, key, COMPANY_LOGO_MIME);
+    },
   }),
   defineRoute({
     method: 'get',

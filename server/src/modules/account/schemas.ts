@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import { idSchema, phoneSchema } from '../../http/fields.js';
+import { createTextSchema, idSchema, phoneSchema } from '../../http/fields.js';
+import { limits } from '../../limits.js';
 import { newPasswordSchema, passwordSchema, userNameSchema } from '../auth/schemas.js';
 import { memberSchema } from '../members/schemas.js';
 
 export const updateProfileSchema = z.object({
   name: userNameSchema.optional(),
+  companyName: createTextSchema('The company name', limits.companyNameLength)
+    .transform(name => name || null)
+    .nullish(),
   phone: phoneSchema.transform(phone => phone || null).nullish(),
 });
 export const avatarUploadSchema = z.object({ file: z.string().meta({ format: 'binary' }) });

@@ -29,6 +29,8 @@ export const userSchema = z
     name: z.string(),
     phone: z.string().nullable(),
     avatarUrl: z.string().nullable().describe('A path on this server'),
+    companyName: z.string().nullable(),
+    companyLogoUrl: z.string().nullable().describe('A path on this server'),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });

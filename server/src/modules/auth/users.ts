@@ -19,6 +19,8 @@ export function serializeUser(user: UserRow): z.infer<typeof userSchema> {
     name,
     phone,
     avatarUrl: getAvatarUrl(user),
+    companyName: user.companyName,
+    companyLogoUrl: user.companyLogoKey && `/me/company-logo/${user.companyLogoKey}`,
     createdAt,
   };
 }

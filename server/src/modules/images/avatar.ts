@@ -1,4 +1,5 @@
 import { fileTypeFromFile } from 'file-type';
+import type { Sharp } from 'sharp';
 import type { Context } from '../../context.js';
 import { createValidationError } from '../../http/errors.js';
 import { runDecodingJob } from './decodingQueue.js';
@@ -8,13 +9,30 @@ import type { Requester } from './processing.js';
 import { removeTemporaryFile, writeTemporaryFile } from './temporaryFiles.js';
 
 const AVATAR_SIDE = 512;
+const LOGO_SIZE = { width: 600, height: 200 };
 const IMAGE_EXTENSIONS = new Set(['jpg', 'png', 'webp', 'gif', 'heic']);
 
-/** Renders a square 512-pixel JPEG and returns its temporary path. The caller stores or removes it. */
-export async function renderAvatar(
+export function encodeAvatar(image: Sharp): Sharp {
+  return image
+    .resize(AVATAR_SIDE, AVATAR_SIDE)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 });
+}
+
+/** A logo keeps its proportions, on the white of the paper that it was drawn for. */
+export function encodeLogo(image: Sharp): Sharp {
+  return image
+    .resize(LOGO_SIZE.width, LOGO_SIZE.height, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .png({ palette: true });
+}
+
+/** Renders an uploaded image with `encode`, and returns a temporary path for the caller to remove. */
+export async function renderProfileImage(
   context: Context,
   sourcePath: string,
   requester: Requester,
+  encode: (image: Sharp) => Sharp,
 ): Promise<string> {
   const type = await fileTypeFromFile(sourcePath);
   if (!type || !IMAGE_EXTENSIONS.has(type.ext)) {
@@ -31,14 +49,9 @@ export async function renderAvatar(
     memoryBytes: source.memoryBytes,
   } as const;
   const uprightPath = context.blobStore.createTemporaryPath();
-  const avatar = await runDecodingJob(request, async signal => {
+  const bytes = await runDecodingJob(request, async signal => {
     await normalizeImage(source, uprightPath, signal);
-    return openImage(uprightPath)
-      .resize(AVATAR_SIDE, AVATAR_SIDE)
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .toBuffer()
-      .catch(throwDecodingError);
+    return encode(openImage(uprightPath)).toBuffer().catch(throwDecodingError);
   }).finally(() => removeTemporaryFile(uprightPath));
-  return writeTemporaryFile(context, avatar);
+  return writeTemporaryFile(context, bytes);
 }

@@ -1,6 +1,6 @@
 import type { Config } from '../../config.js';
 import type { MailMessage } from '../../mail/transport.js';
-import { renderHtml, renderText, type PageContent } from '../../pages/layout.js';
+import { renderMailBody, type Company, type PageContent } from '../../pages/layout.js';
 import type { Role } from '../../policy.js';
 import type { InvitePreview } from './schemas.js';
 
@@ -31,8 +31,14 @@ function createHeading({ inviterName, projectName }: InviteSummary): string {
   return `${inviterName} invited you to ${projectName}`;
 }
 
-export function createInviteMail(invite: InviteSummary, to: string, url: string): MailMessage {
+export function createInviteMail(
+  invite: InviteSummary,
+  to: string,
+  url: string,
+  company?: Company,
+): MailMessage {
   const content: PageContent = {
+    company,
     heading: createHeading(invite),
     paragraphs: [
       roleIntroductions[invite.role],
@@ -44,8 +50,7 @@ export function createInviteMail(invite: InviteSummary, to: string, url: string)
   return {
     to,
     subject: `${content.heading} on Kingpost`,
-    text: renderText(content),
-    html: renderHtml(content),
+    ...renderMailBody(content),
   };
 }
 

@@ -15,6 +15,7 @@ import {
   requireActiveManager,
   requireManager,
 } from '../members/access.js';
+import { findCompany } from '../members/company.js';
 import { listMembers } from '../members/directory.js';
 import { createInviteMail, INVITE_LIFETIME_DAYS } from './content.js';
 import { getInviteSummary } from './preview.js';
@@ -75,7 +76,12 @@ function sendInvite(write: Write, inviterId: string, invitation: Invitation): In
   const issueUrl = (channel: InviteTokenRow['channel']) =>
     issueInviteUrl(write, { inviteId: invite.id, channel, createdBy: inviterId });
   // The mailed link confirms the address, so the inviter receives another one.
-  const mail = createInviteMail(getInviteSummary(write, invite), invite.email, issueUrl('email'));
+  const mail = createInviteMail(
+    getInviteSummary(write, invite),
+    invite.email,
+    issueUrl('email'),
+    findCompany(write, invite.projectId),
+  );
   queueMail(write, invite.id, mail);
   publishInviteChange(write, invite.projectId);
   publishReceivedInvite(write, invite);

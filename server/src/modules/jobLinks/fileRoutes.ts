@@ -2,7 +2,9 @@ import type { Response } from 'express';
 import { createDisconnectSignal } from '../../http/disconnection.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { definePublicRoute } from '../../http/route.js';
+import { COMPANY_LOGO_MIME } from '../../pages/layout.js';
 import { sendBlob, sendDownload } from '../media/delivery.js';
+import { findCompany } from '../members/company.js';
 import { drawSpot } from '../sheets/spotImages.js';
 import { findJobSpot, requireJob, requireJobFile, requireJobTask } from './access.js';
 import { renderJobCalendar } from './calendar.js';
@@ -16,6 +18,21 @@ function allowBrowserCache(response: Response): void {
 }
 
 export const jobFileRoutes = [
+  definePublicRoute({
+    method: 'get',
+    path: '/job/:token/logo',
+    summary: "The logo of the builder's company",
+    params: tokenParams,
+    replyType: COMPANY_LOGO_MIME,
+    createMiddleware: createJobMiddleware,
+    handle({ context, params, response }) {
+      const { project } = requireJob(context, params.token);
+      const logoKey = findCompany(context, project.id)?.logoKey;
+      if (!logoKey) throw createNotFoundError('logo', project.id);
+      allowBrowserCache(response);
+      sendBlob(context, response, logoKey, COMPANY_LOGO_MIME);
+    },
+  }),
   definePublicRoute({
     ...pageOptions,
     method: 'get',

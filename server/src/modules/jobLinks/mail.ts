@@ -7,10 +7,11 @@ import type { Job as ScheduledJob } from '../../jobs/job.js';
 import { mapInSlices } from '../../jobs/timeSlices.js';
 import { cancelMail, queueMail } from '../../mail/queue.js';
 import type { MailMessage } from '../../mail/transport.js';
-import { renderHtml, renderText, type PageContent } from '../../pages/layout.js';
+import { renderMailBody, type PageContent } from '../../pages/layout.js';
 import { getContactMailReference, issueJobUrl } from '../contacts/jobTokens.js';
 import { deleteContactNotices, updateContactRow } from '../contacts/rows.js';
 import { hasDailyMailAllowance } from '../invites/tokens.js';
+import { findCompany } from '../members/company.js';
 import { findContact, receivesMail } from '../members/contacts.js';
 import { EMAIL_DELAY_MS } from '../notifications/notify.js';
 import {
@@ -67,6 +68,7 @@ function composeMail(context: Context, job: Job, updates: Update[], jobUrl: stri
   const links = updates.slice(0, MAX_LISTED_COUNT).map(update => createLink(update, jobUrl));
   const omittedCount = updates.length - links.length;
   const content: PageContent = {
+    company: findCompany(context, project.id),
     heading: `Your work on ${project.name}`,
     paragraphs: [
       `Hi ${getFirstName(contact.name)}, here is the latest from ${getBuilder(context, job).name}.`,
@@ -81,8 +83,7 @@ function composeMail(context: Context, job: Job, updates: Update[], jobUrl: stri
   return {
     to: contact.email!,
     subject: `${project.name} · ${summary}`,
-    text: renderText(content),
-    html: renderHtml(content),
+    ...renderMailBody(content),
   };
 }
 

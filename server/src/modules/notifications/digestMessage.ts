@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
 import type { MailMessage } from '../../mail/transport.js';
-import { renderHtml, renderText } from '../../pages/layout.js';
+import { renderMailBody } from '../../pages/layout.js';
 import { getProjectRow } from '../members/access.js';
+import { findCompany } from '../members/company.js';
 import { findRow } from '../sync/rows.js';
 import { formatDates, formatShortDates } from './dateText.js';
 import { getItemUrl } from './links.js';
@@ -39,9 +41,17 @@ function listLinks(context: Context, notification: Notification) {
   return [{ label: text, detail: joinDetails(details), url }];
 }
 
+/** An e-mail about the projects of several companies is led by none of them. */
+function findSharedCompany(context: Context, items: Notification[]) {
+  const projectIds = [...new Set(items.map(item => item.projectId))];
+  const [company, ...others] = projectIds.map(projectId => findCompany(context, projectId));
+  return others.every(other => isDeepStrictEqual(other, company)) ? company : undefined;
+}
+
 export function composeDigest(context: Context, to: string, items: Notification[]): MailMessage {
   const heading = items.length === 1 ? 'You have an update' : `You have ${items.length} updates`;
   const content = {
+    company: findSharedCompany(context, items),
     heading,
     paragraphs:
       items.length > MAX_LISTED_COUNT
@@ -51,5 +61,5 @@ export function composeDigest(context: Context, to: string, items: Notification[
     footnote: 'Choose which e-mails you get in Kingpost, under Account.',
   };
   const subject = items.length === 1 ? items[0]!.text : `${heading} in Kingpost`;
-  return { to, subject, text: renderText(content), html: renderHtml(content) };
+  return { to, subject, ...renderMailBody(content) };
 }

@@ -1,13 +1,16 @@
 import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import type { ProjectFormatter } from './formatting.js';
 
-/** Says who approved and when, and when the approval arrived if that was on another day. */
+/** Says who answered and when, and when the answer arrived if that was on another day. */
 export function formatApproval(formatter: ProjectFormatter, decision: Decision): string {
-  const { decidedByName, decidedAt, receivedAt } = decision;
+  const { answer, decidedByName, decidedAt, receivedAt, signedName, isInPerson } = decision;
   const receivedDay = formatter.formatDate(receivedAt);
   const arrival =
     receivedDay === formatter.formatDate(decidedAt) ? '' : `, received ${receivedDay}`;
-  return `Approved by ${decidedByName} on ${formatter.formatDateTime(decidedAt)}${arrival}`;
+  const verb = answer === 'approved' ? 'Approved' : 'Declined';
+  const phrase = isInPerson ? 'in person, recorded by' : 'by';
+  const signature = signedName && !isInPerson ? `, signed “${signedName}”` : '';
+  return `${verb} ${phrase} ${decidedByName} on ${formatter.formatDateTime(decidedAt)}${arrival}${signature}`;
 }
 
 /** Says who reopened `decision` and when, if `task` records it. */
@@ -24,4 +27,20 @@ export function formatDocuments({ documents }: Decision): string {
   return documents
     .map(({ fileName, versionNumber }) => `${fileName}, version ${versionNumber}`)
     .join(' · ');
+}
+
+/** Lists the price and the added days that an option, a change order or a decision has. */
+export function listTerms(
+  formatter: ProjectFormatter,
+  { priceCents, addedDayCount = 0 }: { priceCents: number | null; addedDayCount?: number },
+): string[] {
+  const days = `${addedDayCount} working ${addedDayCount === 1 ? 'day' : 'days'} added`;
+  return [
+    ...(priceCents === null ? [] : [formatter.formatPrice(priceCents)]),
+    ...(addedDayCount === 0 ? [] : [days]),
+  ];
+}
+
+export function formatNumberedTitle(task: TaskRow, title = task.title): string {
+  return `#${task.number} ${title}${task.visibility === 'team' ? ' (team only)' : ''}`;
 }

@@ -32,9 +32,22 @@ export function createProjectFormatter(context: Context, project: Project) {
     zoneNames.set(key, zoneName);
     return `${time.toFormat("MMM d, yyyy 'at' h:mm a")} ${zoneName}`;
   }
+  const priceFormat = new Intl.NumberFormat('en-US', {
+    style: 'currency',
+    currency: project.currency,
+    signDisplay: 'exceptZero',
+  });
+  const toMajorUnits = (priceCents: number) =>
+    priceCents / 10 ** priceFormat.resolvedOptions().maximumFractionDigits!;
   return {
     /** Returns the name of a person, room or category. */
     getName: (id: string | null) => namesById.get(id),
+    getAssigneeName: (task: TaskRow) =>
+      task.isAssignedToClients ? 'All clients' : namesById.get(task.assigneeId),
+    toMajorUnits,
+    /** Formats "+$1,450.00" or "−$600.00", as the app does. */
+    formatPrice: (priceCents: number) =>
+      priceFormat.format(toMajorUnits(priceCents)).replace('-', '−'),
     formatDate: (text: string) => parseTime(text).toFormat('MMM d, yyyy'),
     formatDateTime,
     formatSortableTime: (timestamp: string) => parseTime(timestamp).toFormat('yyyy-MM-dd HH:mm'),

@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { foldCase } from '../../text.js';
+import { listAssigneeIds } from '../members/assignees.js';
+import { findCompany } from '../members/company.js';
 import type { Project } from '../projects/schemas.js';
 import { getProject } from '../projects/summary.js';
 import { drawSpot, findSpot } from '../sheets/spotImages.js';
@@ -20,6 +22,7 @@ export interface ReportSpot {
 
 export interface ReportData {
   project: Project;
+  company: { name: string; logo: Buffer | undefined } | undefined;
   formatter: ProjectFormatter;
   createdAt: string;
   /** The matching tasks, by number. */
@@ -41,11 +44,14 @@ function toArray<Value extends string>(value: Value | Value[] = []): Value[] {
   return Array.isArray(value) ? value : [value];
 }
 
-function matchesFilter(task: TaskRow, query: ReportQuery): boolean {
+function matchesFilter(task: TaskRow, assigneeIds: string[], query: ReportQuery): boolean {
   const matchesField = (selectedValues: string[], values: (string | null)[]) =>
     selectedValues.length === 0 || selectedValues.some(value => values.includes(value));
   return (
-    matchesField(toArray(query.assigneeId), [task.assigneeId ?? UNASSIGNED_ID]) &&
+    matchesField(
+      toArray(query.assigneeId),
+      assigneeIds.length > 0 ? assigneeIds : [UNASSIGNED_ID],
+    ) &&
     matchesField(toArray(query.status), [task.status]) &&
     matchesField(toArray(query.tag).map(foldCase), task.tags.map(foldCase)) &&
     matchesField(toArray(query.roomId), [task.roomId])
@@ -56,7 +62,7 @@ export async function loadReportData(
   context: Context,
   userId: string,
   projectId: string,
-  type: TaskRow['type'],
+  types: TaskRow['type'] | TaskRow['type'][],
   query: ReportQuery,
 ): Promise<ReportData> {
   const project = getProject(context, projectId, userId);
@@ -66,13 +72,25 @@ export async function loadReportData(
     canRead(includesTeamOnly ? 'team' : 'client', item.visibility);
   const logMissingBlob = (error: unknown) =>
     void context.logger.warn({ err: error }, 'A blob is missing');
-  const listedTasks = await loadListedRows(context, 'tasks', projectId, eq(tasks.type, type));
+  const listedTasks = await loadListedRows(
+    context,
+    'tasks',
+    projectId,
+    inArray(tasks.type, toArray(types)),
+  );
   listedTasks.sort((first, second) => first.number - second.number);
+  const company = findCompany(context, projectId);
+  const logo = company?.logoKey
+    ? await readFile(context.blobStore.getPath(company.logoKey)).catch(logMissingBlob)
+    : undefined;
   return {
     project,
+    company: company && { name: company.name, logo },
     formatter,
     createdAt: getTimestamp(context),
-    tasks: listedTasks.filter(task => isIncluded(task) && matchesFilter(task, query)),
+    tasks: listedTasks.filter(
+      task => isIncluded(task) && matchesFilter(task, listAssigneeIds(context, task), query),
+    ),
     includesTeamOnly,
     filterNames: [
       ...toArray(query.roomId).flatMap(id => formatter.getName(id) ?? []),

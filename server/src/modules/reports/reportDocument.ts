@@ -10,6 +10,7 @@ const TRUSS_PATH = 'M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23';
 const PAGE = { left: 48, right: 564, top: 48, bottom: 724, width: 516, footerTop: 746 };
 const PHOTO = { width: 104, height: 78 };
 const SPOT = { width: 117, height: 78 };
+const COMPANY_LOGO = { width: 140, height: 44 };
 const ROW_PADDING = 10;
 const STATUS_WIDTH = 84;
 const GROUP_HEADING_HEIGHT = 34;
@@ -18,16 +19,19 @@ const BLOCK_GAP = 3;
 export interface ReportRow {
   title: string;
   lines: { text: string; style: 'body' | 'detail' }[];
+  /** Full-width text under the row, which can continue on the next page. */
+  paragraphs?: string[];
   status: { label: string; color: string };
   photoPath: string | undefined;
   spot?: ReportSpot;
 }
 
-/** The layout that the punch list and the selections report share. No row spans two pages. */
+/** The layout that the reports share. No row spans two pages. */
 export class ReportDocument {
   readonly pdf: PDFKit.PDFDocument;
   private readonly writer: TextWriter;
   private cursorY = PAGE.top;
+  private sectionTitle?: string;
 
   constructor(
     private readonly title: string,
@@ -47,10 +51,17 @@ export class ReportDocument {
     return this.writer.loadFonts();
   }
 
-  drawHeader(counts: [label: string, count: number][]): void {
-    const { project, formatter, createdAt, filterNames, includesTeamOnly } = this.data;
-    this.drawLogo();
-    this.drawParagraph(this.title, textStyles.title, PAGE.width - 60);
+  /** Begins one of several reports in a document. `drawHeader` then prints `title`. */
+  startSection(title: string): void {
+    if (this.sectionTitle) this.reserveHeight(Infinity);
+    this.sectionTitle = title;
+  }
+
+  drawHeader(counts: [label: string, count: number | string][]): void {
+    const { project, company, formatter, createdAt, filterNames, includesTeamOnly } = this.data;
+    if (company) this.drawCompany(company);
+    else this.drawLogo();
+    this.drawParagraph(this.sectionTitle ?? this.title, textStyles.title, PAGE.width - 60);
     this.drawParagraph(project.name, textStyles.heading, PAGE.width - 60);
     this.drawParagraph(
       [project.siteLabel, formatter.formatDate(createdAt)].filter(Boolean).join(' · '),
@@ -91,6 +102,7 @@ export class ReportDocument {
       if (spotImage) this.drawRowSpot(spotImage);
       this.drawRowText(blocks, row.status);
       this.cursorY += height;
+      this.drawRowParagraphs(row.paragraphs ?? []);
       this.drawRule(colors.line);
       await yieldToEventLoop();
     }
@@ -158,6 +170,34 @@ export class ReportDocument {
     this.pdf.addPage();
     this.cursorY = PAGE.top;
     return true;
+  }
+
+  private drawCompany({ name, logo }: NonNullable<ReportData['company']>): void {
+    const { width, height } = COMPANY_LOGO;
+    if (logo)
+      this.pdf.image(logo, PAGE.right - width, PAGE.top - 14, {
+        fit: [width, height],
+        align: 'right',
+        valign: 'bottom',
+      });
+    this.cursorY += 12;
+    this.drawParagraph(name, { ...textStyles.heading, size: 14 }, PAGE.width - width - 12);
+    this.cursorY += 8;
+    this.drawRule(colors.line);
+    this.cursorY += 14;
+  }
+
+  private drawRowParagraphs(paragraphs: string[]): void {
+    for (const text of paragraphs) {
+      const block = this.writer.layOutBlock(text, textStyles.body, {
+        left: PAGE.left,
+        width: PAGE.width,
+      });
+      this.reserveHeight(block.height);
+      this.writer.drawBlock(block, this.cursorY);
+      this.cursorY += block.height + BLOCK_GAP;
+    }
+    if (paragraphs.length > 0) this.cursorY += ROW_PADDING;
   }
 
   private drawLogo(): void {
@@ -237,4 +277,17 @@ export class ReportDocument {
       { left: PAGE.right - STATUS_WIDTH, top: top + 2, width: STATUS_WIDTH, align: 'right' },
     );
   }
+}
+
+/** Draws a document and returns its ended stream. */
+export async function renderReport(
+  title: string,
+  data: ReportData,
+  draw: (document: ReportDocument) => Promise<void>,
+): Promise<PDFKit.PDFDocument> {
+  const document = new ReportDocument(title, data);
+  await document.loadFonts();
+  await draw(document);
+  await document.finish();
+  return document.pdf;
 }

@@ -4,11 +4,18 @@ import { idParams } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
 import { requireManager } from '../members/access.js';
 import { getProject } from '../projects/summary.js';
+import { drawChangeOrders, PRICED_TYPES } from './changeOrders.js';
 import { streamProjectArchive } from './export/archive.js';
+import { streamClientPacket } from './export/clientPacket.js';
 import { drawPunchList } from './punchList.js';
 import { loadReportData, type ReportData } from './reportData.js';
-import { ReportDocument } from './reportDocument.js';
-import { punchListQuerySchema, reportQuerySchema } from './schemas.js';
+import { renderReport, type ReportDocument } from './reportDocument.js';
+import {
+  changeOrdersQuerySchema,
+  exportQuerySchema,
+  punchListQuerySchema,
+  reportQuerySchema,
+} from './schemas.js';
 import { drawSelections } from './selections.js';
 
 async function sendReport(
@@ -17,11 +24,7 @@ async function sendReport(
   data: ReportData,
   draw: (document: ReportDocument) => Promise<void>,
 ): Promise<void> {
-  const document = new ReportDocument(title, data);
-  await document.loadFonts();
-  await draw(document);
-  await document.finish();
-  await pipeline(document.pdf, response.attachment(`${title}.pdf`));
+  await pipeline(await renderReport(title, data, draw), response.attachment(`${title}.pdf`));
 }
 
 export const reportRoutes = [
@@ -53,12 +56,29 @@ export const reportRoutes = [
   }),
   defineRoute({
     method: 'get',
+    path: '/projects/:id/reports/change-orders',
+    summary: 'Render the change orders and priced selections, with their running total, as a PDF',
+    params: idParams,
+    query: changeOrdersQuerySchema,
+    replyType: 'application/pdf',
+    async handle({ context, caller, params, query, response }) {
+      const data = await loadReportData(context, caller.userId, params.id, PRICED_TYPES, query);
+      return sendReport(response, 'Change orders', data, document =>
+        drawChangeOrders(document, data),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'get',
     path: '/projects/:id/export',
     summary: "Download a project's files and records as a ZIP",
     params: idParams,
+    query: exportQuerySchema,
     replyType: 'application/zip',
-    handle({ context, caller, params, response }) {
-      requireManager(context, params.id, caller.userId);
+    handle({ context, caller, params, query, response }) {
+      const member = requireManager(context, params.id, caller.userId);
+      if (query.audience === 'client')
+        return streamClientPacket(context, member, response.attachment('Client packet.zip'));
       const project = getProject(context, params.id, caller.userId);
       return streamProjectArchive(context, project, response.attachment('Kingpost export.zip'));
     },

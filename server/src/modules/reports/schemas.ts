@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { audiences } from '../../policy.js';
 import { taskStatusSchema } from '../tasks/schemas.js';
 
 /** A query parameter that can be repeated. Its values combine with OR. */
@@ -16,6 +17,13 @@ export const reportQuerySchema = z.object({
 
 export const punchListQuerySchema = reportQuerySchema.extend({
   groupBy: z.enum(['room', 'assignee']).default('room'),
+});
+
+/** It takes no filter, because its rows add up to the project's running total. */
+export const changeOrdersQuerySchema = reportQuerySchema.pick({ includeTeamOnly: true });
+
+export const exportQuerySchema = z.object({
+  audience: z.enum(audiences).default('team').describe('"client" gives the close-out packet'),
 });
 
 export type ReportQuery = z.infer<typeof reportQuerySchema>;

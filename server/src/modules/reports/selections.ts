@@ -2,14 +2,16 @@ import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import { mapInSlices } from '../../jobs/timeSlices.js';
 import { ellipsizeText } from '../../text.js';
 import { isApproved } from '../tasks/selections.js';
-import { formatApproval, formatDocuments, formatReopening } from './decisionText.js';
+import {
+  formatApproval,
+  formatDocuments,
+  formatNumberedTitle,
+  formatReopening,
+  listTerms,
+} from './decisionText.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
 import { colors, MAX_NOTES_LENGTH } from './styles.js';
-
-function formatTitle(task: TaskRow, title = task.title): string {
-  return `#${task.number} ${title}${task.visibility === 'team' ? ' (team only)' : ''}`;
-}
 
 function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
   const { formatter } = data;
@@ -21,9 +23,14 @@ function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision):
     formatReopening(formatter, task, decision),
   ];
   return {
-    title: formatTitle(task, decision.title),
+    title: formatNumberedTitle(task, decision.title),
     lines: [
-      { text: [decision.name, decision.detail].filter(Boolean).join(' · '), style: 'body' },
+      {
+        text: [decision.name, decision.detail, ...listTerms(formatter, decision)]
+          .filter(Boolean)
+          .join(' · '),
+        style: 'body',
+      },
       ...offerTexts.map(text => ({
         text: ellipsizeText(text, MAX_NOTES_LENGTH),
         style: 'detail' as const,
@@ -41,11 +48,11 @@ function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision):
 function createOpenSelectionRow({ formatter }: ReportData, task: TaskRow): ReportRow {
   const facts = [
     formatter.getName(task.roomId),
-    formatter.getName(task.assigneeId) ?? 'Unassigned',
+    formatter.getAssigneeName(task) ?? 'Unassigned',
     task.dueDate && `Due ${formatter.formatDate(task.dueDate)}`,
   ];
   return {
-    title: formatTitle(task),
+    title: formatNumberedTitle(task),
     lines: [
       {
         text: task.options.map(option => option.name).join(' / ') || 'No options offered',

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { renderAvatar } from '../avatar.js';
+import { encodeAvatar, renderProfileImage } from '../avatar.js';
 import {
   createOrientedJpeg,
   createPdf,
@@ -17,7 +17,12 @@ test.each([
 ])('%s becomes an upright JPEG of 512 × 512 pixels', async (_, createBytes) => {
   const { context, writeSource } = await setUpProcessing();
 
-  const avatarPath = await renderAvatar(context, writeSource(await createBytes()), REQUESTER);
+  const avatarPath = await renderProfileImage(
+    context,
+    writeSource(await createBytes()),
+    REQUESTER,
+    encodeAvatar,
+  );
 
   const metadata = await sharp(avatarPath).metadata();
   expect(metadata).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
@@ -28,7 +33,7 @@ test('a file that is not an image is refused', async () => {
   const { context, writeSource } = await setUpProcessing();
 
   await expect(
-    renderAvatar(context, writeSource(await createPdf()), REQUESTER),
+    renderProfileImage(context, writeSource(await createPdf()), REQUESTER, encodeAvatar),
   ).rejects.toMatchObject({
     status: 400,
     details: { userMessage: 'Choose a photo (JPEG, PNG, WebP, GIF or HEIC).' },

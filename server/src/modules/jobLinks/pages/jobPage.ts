@@ -1,5 +1,6 @@
 import type { TaskRow } from '../../../database/tables/tasks.js';
 import { markup, type Markup } from '../../../pages/markup.js';
+import { findCompany } from '../../members/company.js';
 import { hasDates } from '../../notifications/taskDates.js';
 import { listJobTasks, listSharedFiles } from '../access.js';
 import { getFirstName } from '../builder.js';
@@ -54,11 +55,18 @@ function getPhoneUrl(phone: string): string {
   return `tel:${phone.replace(/[\p{L}#].*/u, '').replace(/[^\d+]/g, '')}`;
 }
 
-function renderHeader({ project, contact, builder }: JobView): Markup {
+function renderCompany({ context, project, path }: JobView) {
+  const company = findCompany(context, project.id);
+  const logo = company?.logoKey && markup`<img alt="" src="${path}/logo">`;
+  return company && markup`<div class="company">${logo}<b>${company.name}</b></div>`;
+}
+
+function renderHeader(view: JobView): Markup {
+  const { project, contact, builder } = view;
   const recipient = [getFirstName(contact.name), contact.trade].filter(Boolean).join(', ');
   const { siteLabel } = project;
   const mapQuery = new URLSearchParams({ api: '1', query: siteLabel ?? '' }).toString();
-  return markup`<header><small>${builder.name} · for ${recipient}</small><h1>${project.name}</h1><div class="actions">
+  return markup`<header>${renderCompany(view)}<small>${builder.name} · for ${recipient}</small><h1>${project.name}</h1><div class="actions">
 ${siteLabel && markup`<a class="button" rel="noreferrer" href="https://www.google.com/maps/search/?${mapQuery}">${renderIcon('pin')}${siteLabel}</a>`}
 ${builder.phone && markup`<a class="button" href="${getPhoneUrl(builder.phone)}" title="${builder.phone}">${renderIcon('phone')}Call ${builder.firstName}</a>`}
 </div></header>`;

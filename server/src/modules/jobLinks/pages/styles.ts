@@ -32,6 +32,8 @@ s{white-space:nowrap}
 .notes{color:var(--muted-text);font-size:.9375rem;white-space:pre-wrap}
 .actions{display:flex;flex-wrap:wrap;gap:8px}
 .actions>*{flex:1 1 120px}
+.company{display:flex;align-items:center;gap:10px;margin-bottom:14px;font-size:1.0625rem}
+.company img{max-width:140px;height:44px;border-radius:8px;background:#FFF;object-fit:contain}
 header .actions{margin-top:14px}
 .button{display:flex;align-items:center;justify-content:center;gap:8px;width:100%;min-height:46px;padding:8px 12px;border:0;border-radius:14px;background:var(--muted);color:var(--text);font:inherit;font-size:.9375rem;font-weight:600;text-align:center;cursor:pointer}
 .primary{background:#2563EB;color:#FFF}

@@ -22,6 +22,7 @@ async function setUpOwnItems() {
   const photoBytes = await createPhotoBytes();
   const uploadPhoto = (fields, name) => fixture.uploadFile(pro, fields, photoBytes, name);
   const photo = await uploadPhoto({ isAttachment: 'true' }, 'niche.jpg');
+  await pro.post('/me/company-logo').attach('file', photoBytes, 'logo.jpg').expect(200);
   const { pin } = await addPlan(fixture, pro);
   await pro.patch(`/tasks/${task.id}`, { mediaIds: [photo.id], pin }).expect(200);
 
@@ -75,6 +76,11 @@ async function addForeignItems(fixture) {
       assigneeId: otherContact.id,
     }),
     ownSelection: await assignTask({ ...(await createFields()), options: [{ name: SECRET }] }),
+    ownChangeOrder: await assignTask({
+      ...(await createFields()),
+      type: 'change_order',
+      priceCents: 145_000,
+    }),
     ownDeletedTask: await assignTask(await createFields()),
     unsharedFile: await uploadPhoto({}, `${SECRET}.jpg`),
     unclaimedFile: await uploadAttachment(),

@@ -41,6 +41,10 @@ export class ArchiveWriter {
     return true;
   }
 
+  addBuffer(archivePath: string, bytes: Buffer): void {
+    this.zip.addBuffer(bytes, archivePath, { compress: false });
+  }
+
   /** Adds the concatenation of `texts`, which is never built, because it can be tens of megabytes. */
   async addText(archivePath: string, texts: string[]): Promise<void> {
     let size = 0;

@@ -5,7 +5,7 @@ import type { Decision, TaskRow } from '../../../database/tables/tasks.js';
 import { mapInSlices } from '../../../jobs/timeSlices.js';
 import type { Visibility } from '../../../policy.js';
 import { isApproved } from '../../tasks/selections.js';
-import { formatApproval, formatDocuments, formatReopening } from '../decisionText.js';
+import { formatApproval, formatDocuments, formatReopening, listTerms } from '../decisionText.js';
 import { statusLabels, typeLabels } from '../formatting.js';
 import type { ProjectRecords } from './records.js';
 
@@ -44,8 +44,9 @@ export async function renderRecordPage(
     if (!file) return '<span class="details">File no longer available</span>';
     const name = escapeHtml(file.fileName);
     if (!archivePath) return `<span class="details">${name} is missing from the server</span>`;
+    const mark = file.visibility === 'team' ? ' <b class="details team">Team only</b>' : '';
     const url = escapeHtml(archivePath.split('/').map(encodeURIComponent).join('/'));
-    return `<a href="${url}">${file.kind === 'photo' ? `<img src="${url}" alt="${name}" loading="lazy">` : name}</a>`;
+    return `<a href="${url}">${file.kind === 'photo' ? `<img src="${url}" alt="${name}" loading="lazy">` : name}${mark}</a>`;
   }
 
   const renderFiles = (mediaIds: string[]) =>
@@ -73,23 +74,25 @@ ${renderText(message.text)}${renderFiles(message.mediaIds)}`;
   }
 
   function renderDecision(task: TaskRow, decision: Decision): string {
-    const isCurrent = decision === task.decisions.at(-1) && isApproved(task);
+    const isChangeOrder = task.type === 'change_order';
+    const isCurrent = isChangeOrder || (decision === task.decisions.at(-1) && isApproved(task));
     const reopening = isCurrent
       ? null
       : (formatReopening(formatter, task, decision) ?? 'later reopened');
-    return `<article><h3>${escapeHtml(`#${task.number} ${decision.title}: ${decision.name}`)}</h3>
-${renderDetails([decision.roomName, formatApproval(formatter, decision), reopening], task.visibility)}
-${renderText(decision.detail)}${renderText(decision.notes)}${renderText(formatDocuments(decision))}
+    return `<article><h3>${escapeHtml(`#${task.number} ${decision.title}: ${isChangeOrder ? 'change order' : decision.name}`)}</h3>
+${renderDetails([decision.roomName, ...listTerms(formatter, decision), formatApproval(formatter, decision), reopening], task.visibility)}
+${renderText(decision.note && `“${decision.note}”`)}${renderText(decision.detail)}${renderText(decision.notes)}${renderText(formatDocuments(decision))}
 ${renderFiles([...(decision.mediaId ? [decision.mediaId] : []), ...decision.mediaIds])}</article>`;
   }
 
   function renderTask(task: TaskRow): string {
     const dueNote = task.dueDate && `due ${formatter.formatDate(task.dueDate)}`;
     const options = task.options.map(
-      option => `• ${[option.name, option.detail].filter(Boolean).join(', ')}`,
+      option =>
+        `• ${[option.name, option.detail, ...listTerms(formatter, option)].filter(Boolean).join(', ')}`,
     );
     return `<article><h3>${escapeHtml(`#${task.number} ${task.title}`)}</h3>
-${renderDetails([typeLabels[task.type], statusLabels[task.status], formatter.getName(task.assigneeId), formatter.getName(task.roomId), dueNote], task.visibility)}
+${renderDetails([typeLabels[task.type], statusLabels[task.status], formatter.getAssigneeName(task), formatter.getName(task.roomId), dueNote, ...listTerms(formatter, task)], task.visibility)}
 ${renderText(task.notes)}${renderText(options.join('\n'))}
 ${renderFiles([...task.mediaIds, ...task.options.flatMap(option => option.mediaId ?? [])])}${renderThread(task.id)}</article>`;
   }

@@ -8,6 +8,16 @@ import { loadListedRows } from '../listedRows.js';
 
 export type ProjectRecords = Awaited<ReturnType<typeof loadProjectRecords>>;
 
+/** Lists the replaced versions of the listed files, each with its file's current visibility. */
+export function listEarlierVersions({ database }: Context, projectId: string) {
+  return database
+    .select({ ...getTableColumns(mediaVersions), visibility: media.visibility })
+    .from(mediaVersions)
+    .innerJoin(media, eq(media.id, mediaVersions.mediaId))
+    .where(and(eq(media.projectId, projectId), eq(media.isListed, true)))
+    .all();
+}
+
 /** Reads everything that a project lists, oldest first. */
 export async function loadProjectRecords(context: Context, project: Project) {
   const rows = {
@@ -21,11 +31,6 @@ export async function loadProjectRecords(context: Context, project: Project) {
     project,
     formatter: createProjectFormatter(context, project),
     ...rows,
-    earlierVersions: context.database
-      .select(getTableColumns(mediaVersions))
-      .from(mediaVersions)
-      .innerJoin(media, eq(media.id, mediaVersions.mediaId))
-      .where(and(eq(media.projectId, project.id), eq(media.isListed, true)))
-      .all(),
+    earlierVersions: listEarlierVersions(context, project.id),
   };
 }
