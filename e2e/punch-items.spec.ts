@@ -56,7 +56,7 @@ test('a walk-through starts each punch item from the camera', async ({ createUse
   await takePhoto(page);
   await expect(findButton(page, /^Remove photo/)).toBeVisible();
   await fillField(page, 'Title', 'Chipped tile');
-  await pressButton(page, 'Save and photograph next');
+  await pressButton(page, 'Save and add next');
 
   await expect(findButton(page, 'Take photo')).toBeVisible();
   await expect
@@ -78,6 +78,7 @@ test('after an item from the camera, "Save and add next" starts without its phot
   await fillField(page, 'Title', 'Chipped tile');
 
   await pressButton(page, 'Save and add next');
+  await pressButton(page, 'Close camera');
   await expect(findField(page, 'Title')).toHaveValue('');
   await fillField(page, 'Title', 'Loose hinge');
   await pressButton(page, 'Save');
@@ -86,4 +87,19 @@ test('after an item from the camera, "Save and add next" starts without its phot
     .poll(() => loadTask(pro, project, 'Loose hinge'))
     .toMatchObject({ type: 'punch', mediaIds: [] });
   expect((await loadTask(pro, project, 'Chipped tile')).mediaIds).toHaveLength(1);
+});
+
+test('a leftover task draft does not take over "Add item"', async ({ createUser, openPhone }) => {
+  const { project, pro } = await createStaffedProject(createUser);
+  await pro.createTask(project, { title: 'Caulk the niche', type: 'punch' });
+  const page = await openTaskList(openPhone, pro, project, CAMERA_GRANTED);
+  await pressButton(page, 'New task');
+  await fillField(page, 'Title', 'Order the valve');
+  await pressButton(page, 'Cancel');
+  await findCheckbox(page, 'Punch').click();
+
+  await pressButton(page, 'Add item with the camera');
+  await pressButton(page, 'Close camera');
+
+  await expect(findField(page, 'Title')).toHaveValue('');
 });

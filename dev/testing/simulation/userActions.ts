@@ -59,6 +59,7 @@ export class UserActions {
     const body = {
       title: this.intents.createMarker(rowId),
       visibility: this.pickVisibility(),
+      type: this.random.pickItem(['task', 'punch']),
       ...(this.random.isChosen(0.4) && { type: 'selection', options: [option] }),
     };
     await this.enqueueFor(body.visibility, this.createChange('task.create', rowId, body));
@@ -163,6 +164,10 @@ export class UserActions {
       this.auditor.recordChecks.recordApproval(id, task.title);
       const body = { id, optionId: task.options[0].id, base: createDecisionBase(task, new Map()) };
       await this.phone.enqueue(this.createChange('task.decide', task.id, body));
+    } else if (task.isToCheck) {
+      const result = this.random.pickItem(['accepted', 'sent_back']);
+      const body = { result, base: { fixNumber: task.fixNumber } };
+      await this.phone.enqueue(this.createChange('task.review', task.id, body));
     } else {
       const body = { status: isDone ? 'open' : 'done', base: createStatusBase(task) };
       await this.phone.enqueue(this.createChange('task.update', task.id, body));

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { Children, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ListFilter } from '../filters/useListFilter';
 import { BottomSheet } from './BottomSheet';
@@ -17,6 +17,8 @@ interface FilterBarProps {
   submitLabel: string;
   /** Further chips, shown after the active filters. */
   children?: ReactNode;
+  /** How many of the first `children` are selected. Clear follows them. */
+  selectedChipCount?: number;
   /** Stays at the end of the row while the chips scroll. */
   trailing?: ReactNode;
 }
@@ -51,12 +53,17 @@ function ClearButton({ onPress }: { onPress: () => void }) {
   return <Button label="Clear" variant="link" size="compact" onPress={onPress} />;
 }
 
-interface ChipRowProps extends Pick<FilterBarProps, 'filter' | 'children' | 'trailing'> {
+interface ChipRowProps extends Pick<
+  FilterBarProps,
+  'filter' | 'selectedChipCount' | 'children' | 'trailing'
+> {
   onOpenSheet: () => void;
 }
 
-function ChipRow({ filter, onOpenSheet, children, trailing }: ChipRowProps) {
+function ChipRow({ filter, onOpenSheet, selectedChipCount = 0, children, trailing }: ChipRowProps) {
   const { activeOptions, isActive, toggleOption, clear } = filter;
+  const chips = Children.toArray(children);
+  if (isActive) chips.splice(selectedChipCount, 0, <ClearButton key="clear" onPress={clear} />);
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
@@ -75,25 +82,20 @@ function ChipRow({ filter, onOpenSheet, children, trailing }: ChipRowProps) {
             onPress={() => toggleOption(fieldName, id)}
           />
         ))}
-        {children}
+        {chips}
       </ScrollView>
-      <View className="flex-row items-center pr-2">
-        {isActive && <ClearButton onPress={clear} />}
-        {trailing}
-      </View>
+      {trailing && <View className="pl-1 pr-2">{trailing}</View>}
     </View>
   );
 }
 
 /** The row above a list: the Filter chip with its sheet, the active filters and Clear. */
-export function FilterBar({ filter, title, submitLabel, children, trailing }: FilterBarProps) {
+export function FilterBar({ filter, title, submitLabel, ...rowProps }: FilterBarProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
   return (
     <>
-      <ChipRow filter={filter} trailing={trailing} onOpenSheet={() => setIsSheetVisible(true)}>
-        {children}
-      </ChipRow>
+      <ChipRow filter={filter} {...rowProps} onOpenSheet={() => setIsSheetVisible(true)} />
       <BottomSheet
         title={title}
         titleAccessory={filter.isActive && <ClearButton onPress={filter.clear} />}

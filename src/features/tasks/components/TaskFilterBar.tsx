@@ -27,6 +27,7 @@ export function TaskFilterBar({ filter, trailing, quickFilterCount }: TaskFilter
   return (
     <FilterBar
       filter={{ ...filter, activeOptions }}
+      selectedChipCount={quickFilters.filter(({ isSelected }) => isSelected).length}
       trailing={trailing}
       title="Filter tasks"
       submitLabel={`Show ${formatCount(filter.rows.length, 'task')}`}

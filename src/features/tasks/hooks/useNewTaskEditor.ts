@@ -39,13 +39,6 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
     });
   }
 
-  function createAddNextHandler(isCameraFirst: boolean) {
-    return createCreationHandler(values => {
-      showToast(`Saved “${values.title}”`);
-      onRestart({ values: createNextPunchValues(values), isCameraFirst });
-    });
-  }
-
   return {
     form,
     attachmentEditor,
@@ -58,8 +51,10 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
       continuePinWalk(project.id, values);
       navigation.goBack();
     }),
-    saveAndAddNext: createAddNextHandler(false),
-    saveAndPhotographNext: createAddNextHandler(true),
+    saveAndAddNext: createCreationHandler(values => {
+      showToast(`Saved “${values.title}”`);
+      onRestart({ values: createNextPunchValues(values), isCameraFirst: setup.isCameraFirst });
+    }),
     cancel: withErrorToast(async () => {
       // The form can begin with content that no edit has saved yet, such as a sheet's markup.
       if (hasContent(form.getValues())) {

@@ -19,10 +19,16 @@ import { createTaskValues, EMPTY_TASK_VALUES } from '../domain/taskValues';
 
 const TASK_DRAFT_NAME = 'task';
 
-/** A copy, or a task that starts on a sheet, has its own draft, so that an unrelated one stays. */
-function getDraftName({ originalId, pin, markup }: TaskRoutes['TaskEditor']): string {
+/** Each way to start a task has its own draft, so that an unrelated one does not take its place. */
+function getDraftName({
+  originalId,
+  pin,
+  markup,
+  type = 'task',
+}: TaskRoutes['TaskEditor']): string {
   if (originalId) return `duplicateTask/${originalId}`;
-  return pin || markup ? 'sheetTask' : TASK_DRAFT_NAME;
+  if (pin || markup) return 'sheetTask';
+  return type === 'task' ? TASK_DRAFT_NAME : `newTask/${type}`;
 }
 
 function ReadOnlyState({ project }: { project: ProjectView }) {

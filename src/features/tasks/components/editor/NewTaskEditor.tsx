@@ -1,8 +1,6 @@
-import Camera from 'lucide-react-native/icons/camera';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button, EditorHeader, IconButton, ScrollScreen } from '../../../../shared/ui';
+import { Button, EditorHeader, ScrollScreen } from '../../../../shared/ui';
 import { RestoredDraftNotice } from '../../../../shared/ui/RestoredDraftNotice';
 import { AttachmentButtons } from '../../../attachments';
 import { typeLabels } from '../../domain/labels';
@@ -41,24 +39,12 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
             />
           )}
           {type === 'punch' && !setup.isOnPinWalk && (
-            <View className="flex-row items-center gap-2">
-              <Button
-                label="Save and add next"
-                size="compact"
-                isDisabled={isSubmitting}
-                className="flex-1"
-                onPress={editor.saveAndAddNext}
-              />
-              <IconButton
-                icon={Camera}
-                label="Save and photograph next"
-                color="onPrimary"
-                size={20}
-                isDisabled={isSubmitting}
-                className="bg-primary"
-                onPress={editor.saveAndPhotographNext}
-              />
-            </View>
+            <Button
+              label="Save and add next"
+              size="compact"
+              isDisabled={isSubmitting}
+              onPress={editor.saveAndAddNext}
+            />
           )}
         </>
       }
