@@ -155,7 +155,8 @@ test('a new comment omits a document that was deleted meanwhile', async ({
   await fillField(page, 'Comment', 'See the plan.');
   await pressButton(page, 'Attach');
   await pressButton(page, 'From Docs');
-  await pressButton(page, /plan\.pdf/);
+  await page.getByRole('checkbox', { name: /plan\.pdf/ }).click();
+  await pressButton(page, 'Attach 1');
   await expect(findButton(page, 'Remove plan.pdf')).toBeVisible();
   await workspace.pro.request('DELETE', `/media/${plan.id}`);
   await expect(findText(page, /no longer available/)).toBeVisible();

@@ -224,7 +224,8 @@ test('a new task omits a document that was deleted meanwhile', async ({
   await pressButton(page, 'New task');
   await fillField(page, 'Title', 'Check the plan');
   await pressButton(page, 'From Docs');
-  await pressButton(page, /plan\.pdf/);
+  await page.getByRole('checkbox', { name: /plan\.pdf/ }).click();
+  await pressButton(page, 'Attach 1');
   await expect(findButton(page, 'Remove plan.pdf')).toBeVisible();
   await pro.request('DELETE', `/media/${plan.id}`);
   await expect(findText(page, /no longer available/)).toBeVisible();

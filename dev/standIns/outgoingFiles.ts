@@ -24,6 +24,9 @@ async function copyToClipboard(text: string, toastMessage: string): Promise<void
 /** A desktop browser has no share sheet: a shared file is downloaded and text is copied. */
 export const browserFileSharer: FileSharer = {
   shareFile: downloadFile,
+  async shareFiles(files) {
+    for (const file of files) await downloadFile(file);
+  },
   shareLink: url => copyToClipboard(url, 'Link copied'),
   shareText: text => copyToClipboard(text, 'Text copied'),
 };

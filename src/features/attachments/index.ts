@@ -1,6 +1,3 @@
-import { defineScreen } from '../../shared/navigation/routes';
-import { GalleryScreen } from './screens/GalleryScreen';
-
 export { AttachmentButtons } from './components/AttachmentButtons';
 export { AttachmentList } from './components/AttachmentList';
 export { AttachmentMenu } from './components/AttachmentMenu';
@@ -13,11 +10,3 @@ export {
 } from './domain/draftAttachments';
 export { findHiddenFilesWarning } from './domain/hiddenFiles';
 export { useAttachmentEditor, type AttachmentEditor } from './hooks/useAttachmentEditor';
-
-export const attachmentScreens = [
-  defineScreen('Gallery', GalleryScreen, {
-    animation: 'fade',
-    orientation: 'default',
-    gestureEnabled: false,
-  }),
-];

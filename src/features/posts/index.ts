@@ -1,5 +1,4 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
-import { attachmentScreens } from '../attachments';
 import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
@@ -11,5 +10,4 @@ export { PostsScreen } from './screens/PostsScreen';
 export const postScreens = [
   defineScreen('Compose', ComposeScreen, editorOptions),
   defineScreen('PostDetail', PostDetailScreen),
-  ...attachmentScreens,
 ];

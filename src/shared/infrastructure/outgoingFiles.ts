@@ -7,6 +7,8 @@ import type { FileSaver, FileSharer, OutgoingFile, SystemViewer } from '../ports
 import { removeIfPresent, resolvePath, toFileUri } from './fileStore';
 
 const MAX_FILE_NAME_BYTES = 255;
+/** Android exposes only the cache directory to other apps. */
+const OUTGOING_DIRECTORY = `${CachesDirectoryPath}/outgoing`;
 
 function countUtf8Bytes(text: string): number {
   return encodeURIComponent(text).replace(/%../g, '.').length;
@@ -25,16 +27,20 @@ function toFileSystemName(name: string): string {
 }
 
 /**
- * Copies a file under its display name, replacing the previous copy, and returns the copy's URI.
- * Other apps take the name from the path, and Android exposes only the cache directory to them.
+ * Copies a file into `directory` under its display name, and returns the copy's URI. Other apps
+ * take the name from the path.
  */
-async function createNamedCopy({ path, name }: OutgoingFile): Promise<string> {
-  const directory = `${CachesDirectoryPath}/outgoing`;
+async function copyUnderName({ path, name }: OutgoingFile, directory: string): Promise<string> {
   const copyPath = `${directory}/${toFileSystemName(name)}`;
-  await removeIfPresent(directory);
   await mkdir(directory);
   await copyFile(resolvePath(path), copyPath);
   return toFileUri(copyPath);
+}
+
+/** Replaces the previous copies with one of `file`. */
+async function createNamedCopy(file: OutgoingFile): Promise<string> {
+  await removeIfPresent(OUTGOING_DIRECTORY);
+  return copyUnderName(file, OUTGOING_DIRECTORY);
 }
 
 function hasErrorCode(error: unknown, code: string): boolean {
@@ -48,6 +54,14 @@ async function shareText(text: string): Promise<void> {
 export const nativeFileSharer: FileSharer = {
   async shareFile(file) {
     await Share.open({ url: await createNamedCopy(file), type: file.mime, failOnCancel: false });
+  },
+  async shareFiles(files) {
+    await removeIfPresent(OUTGOING_DIRECTORY);
+    const urls: string[] = [];
+    // Each file has its own directory, because names can repeat.
+    for (const [index, file] of files.entries())
+      urls.push(await copyUnderName(file, `${OUTGOING_DIRECTORY}/${index}`));
+    await Share.open({ urls, failOnCancel: false });
   },
   shareLink: shareText,
   shareText,

@@ -11,9 +11,9 @@ export type DocumentRoutes = {
     version?: FileVersion;
     /** Opens a PDF at this page, even if it is a plan, which otherwise opens as its sheets. */
     pageNumber?: number;
-    /** The photos to swipe through, which include `mediaId`. */
-    photoIds?: string[];
   };
+  /** The photo viewer. `DocumentViewer` shows it too, for a link to a single file. */
+  Gallery: { projectId: string; mediaIds: string[]; initialIndex: number };
   VersionHistory: { projectId: string; mediaId: string };
   RecentlyDeleted: { projectId: string };
 };

@@ -2,5 +2,4 @@ export type PostRoutes = {
   /** With `postId` the screen edits that post. */
   Compose: { projectId: string; postId?: string };
   PostDetail: { projectId: string; postId: string };
-  Gallery: { projectId: string; mediaIds: string[]; initialIndex: number };
 };

@@ -8,6 +8,7 @@ export interface OutgoingFile {
 /** Opens the share sheet. Each method also resolves when the user dismisses it. */
 export interface FileSharer {
   shareFile(file: OutgoingFile): Promise<void>;
+  shareFiles(files: OutgoingFile[]): Promise<void>;
   shareLink(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -24,19 +24,19 @@ async function readRevealedContent(
     ...[post, task, ...comments].flatMap(row => row?.mediaIds ?? []),
     ...options.map(option => option.mediaId),
   ]);
+  const files = media.filter(({ id }) => fileIds.has(id));
   const texts = [
     post?.text,
     task?.title,
     task?.notes,
     ...(task?.tags ?? []),
     ...options.flatMap(({ name, detail }) => [name, detail]),
+    ...files.map(file => file.caption),
   ];
   return {
     texts: texts.filter(text => typeof text === 'string'),
     comments: comments.map(({ id, editedAt }) => ({ id, editedAt })),
-    files: media
-      .filter(({ id }) => fileIds.has(id))
-      .map(({ id, fileName, versionNumber }) => ({ id, fileName, versionNumber })),
+    files: files.map(({ id, fileName, versionNumber }) => ({ id, fileName, versionNumber })),
   };
 }
 

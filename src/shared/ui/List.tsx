@@ -25,7 +25,7 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onEndReached' | 'o
 
 /** A FlashList whose first frame does not depend on the length of `data`. */
 export function List<Item>({ data, shape, ...props }: ListProps<Item>) {
-  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT + (props.initialScrollIndex ?? 0));
   const items = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
   const raiseItemLimit = useCallback(() => setItemLimit(limit => limit * ITEM_LIMIT_FACTOR), []);
   // Until its first scroll, the list stays at its top when rows arrive. `autoscrollToTopThreshold`

@@ -65,7 +65,9 @@ export function updateMedia(
       row.projectId,
       input,
     );
-    if (roomId !== row.roomId || categoryId !== row.categoryId || visibility !== row.visibility) {
+    const isRelabeled = roomId !== row.roomId || categoryId !== row.categoryId;
+    // The photos of one post can show different rooms, so each can have its own labels.
+    if (visibility !== row.visibility || (isRelabeled && row.kind !== 'photo')) {
       assertNotAttachment(row);
     }
     // Hiding a decision's photo would take it from the client who approved it.

@@ -9,7 +9,9 @@ import type { Visibility } from '../../policy.js';
 
 export const revealedContentSchema = z
   .object({
-    texts: z.array(z.string()).describe("The item's text, title, notes, tags and options"),
+    texts: z
+      .array(z.string())
+      .describe("The item's text, title, notes, tags, options and captions"),
     comments: z.array(z.object({ id: idSchema, editedAt: z.string().nullable() })),
     files: z.array(z.object({ id: idSchema, fileName: z.string(), versionNumber: z.int() })),
   })
@@ -56,7 +58,8 @@ function hasUnseenFile({ database }: Write, itemId: string, seen: RevealedConten
     )
     .all()
     .filter(file => file.isListed)
-    .some(({ id, fileName, versionNumber }) => {
+    .some(({ id, fileName, versionNumber, caption }) => {
+      if (caption && !seen.texts.includes(caption)) return true;
       const seenFile = seenFiles.get(id);
       return seenFile?.fileName !== fileName || seenFile.versionNumber < versionNumber;
     });

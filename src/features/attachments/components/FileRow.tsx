@@ -1,3 +1,5 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
@@ -46,6 +48,30 @@ export function FileRow({ file, onPress }: { file: MediaRow; onPress: () => void
       className={`${ROW_CLASS_NAME} bg-card active:bg-muted`}
     >
       <FileSummary file={file} />
+    </Pressable>
+  );
+}
+
+interface SelectableFileRowProps {
+  file: MediaRow;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function SelectableFileRow({ file, isSelected, onPress }: SelectableFileRowProps) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={`${ROW_CLASS_NAME} bg-card pr-3 active:bg-muted`}
+    >
+      <FileSummary file={file} />
+      <Icon
+        icon={isSelected ? CircleCheck : Circle}
+        color={isSelected ? 'link' : 'outline'}
+        size={22}
+      />
     </Pressable>
   );
 }

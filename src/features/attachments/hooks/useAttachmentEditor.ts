@@ -65,9 +65,8 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
     await addFiles(await importFiles(await documentPicker.pickDocuments({ isMultiple: true })));
   }
 
-  function addProjectFile({ id, kind }: MediaRow) {
-    if (counts[kind] < maxCounts[kind]) onChange([...attachments, { mediaId: id }]);
-    else showToast(formatLimitMessage(kind));
+  function addProjectFiles(projectFiles: MediaRow[]) {
+    onChange([...attachments, ...projectFiles.map(file => ({ mediaId: file.id }))]);
   }
 
   async function cropPhoto(mediaId: string) {
@@ -107,7 +106,7 @@ export function useAttachmentEditor({ project, attachments, onChange }: Attachme
     addCameraPhotos: () => withErrorToast(addPhotos)(photoSource.takePhotos),
     addLibraryPhotos: () => withErrorToast(addPhotos)(photoSource.pickPhotos),
     addDocuments: () => withErrorToast(addDocuments)(),
-    addProjectFile,
+    addProjectFiles,
     cropPhoto: (mediaId: string) => withErrorToast(cropPhoto)(mediaId),
     removeAttachment: (mediaId: string) => withErrorToast(removeAttachment)(mediaId),
     /** Deletes the files that are not queued. Call it when the user discards the editor. */

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import { Fragment } from 'react';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { ActionSheet } from '../../../shared/ui';
+import { CaptionSheet } from '../../photos';
 import type { FileActions } from '../hooks/useFileActions';
 import { DetailsSheet } from './DetailsSheet';
 import { FileMenu } from './FileMenu';
@@ -26,8 +27,23 @@ export function FileSheets({ actions, onOpen }: FileSheetsProps) {
       <RenameSheet file={file} actions={actions} />
       <NewVersionSheet newVersion={actions.newVersion} />
       <DetailsSheet file={file} actions={actions} />
-      <TransferSheet file={file} actions={actions} mode="copy" />
-      <TransferSheet file={file} actions={actions} mode="move" />
+      <CaptionSheet
+        caption={file.caption ?? ''}
+        isVisible={actions.visibleSheet === 'caption'}
+        onClose={actions.closeSheet}
+        onSave={caption => actions.update(file, { caption: caption || null })}
+      />
+      {(['copy', 'move'] as const).map(mode => (
+        <TransferSheet
+          key={mode}
+          mode={mode}
+          files={[file]}
+          description={file.fileName}
+          isVisible={actions.visibleSheet === mode}
+          onClose={actions.closeSheet}
+          onSubmit={(targetName, body) => actions.transfer(file, mode, targetName, body)}
+        />
+      ))}
       <ActionSheet
         title="Share"
         isVisible={actions.visibleSheet === 'share'}

@@ -2,11 +2,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Pressable, View } from 'react-native';
 import { getUserMessage } from '../../../shared/api/errors';
-import type { ProjectSummary } from '../../../shared/api/types';
+import type { ProjectSummary, Schemas } from '../../../shared/api/types';
 import type { MediaRow } from '../../../shared/sync/collections';
 import { Button, CardGroup, Icon, Text } from '../../../shared/ui';
 import { AudienceRow } from '../../projects';
-import type { FileActions, TransferMode } from '../hooks/useFileActions';
+import type { TransferMode } from '../hooks/useFileActions';
 import { useTransferForm } from '../hooks/useTransferForm';
 import { FormSheet } from './FormSheet';
 
@@ -45,19 +45,24 @@ function TargetRow({ project, isSelected, onPress }: TargetRowProps) {
 }
 
 interface TransferSheetProps {
-  file: MediaRow;
-  actions: FileActions;
   mode: TransferMode;
+  /** At least one file, all of one project. */
+  files: MediaRow[];
+  description: string;
+  isVisible: boolean;
+  onClose: () => void;
+  onSubmit: (targetName: string, body: Schemas['TransferMedia']) => void;
 }
 
-export function TransferSheet({ file, actions, mode }: TransferSheetProps) {
-  const form = useTransferForm(file);
+export function TransferSheet(props: TransferSheetProps) {
+  const { mode, files, description, isVisible, onClose, onSubmit } = props;
+  const form = useTransferForm(files);
   const { targets, target, clients, visibility } = form;
 
   function submit() {
     if (!target) return;
-    actions.closeSheet();
-    actions.transfer(file, mode, target.name, { targetProjectId: target.id, visibility });
+    onClose();
+    onSubmit(target.name, { targetProjectId: target.id, visibility });
   }
 
   // The audience stays in sight beside the button, however long the list of projects is.
@@ -85,14 +90,14 @@ export function TransferSheet({ file, actions, mode }: TransferSheetProps) {
   return (
     <FormSheet
       title={`${modeLabels[mode]} to project`}
-      isVisible={actions.visibleSheet === mode}
-      onClose={actions.closeSheet}
+      isVisible={isVisible}
+      onClose={onClose}
       footer={targets.length > 0 && footer}
     >
       <Text color="mutedText" className="mb-3">
         {targets.length > 0
-          ? file.fileName
-          : `There is no other project that you can ${mode} this file to.`}
+          ? description
+          : `There is no other project that you can ${mode} ${files.length > 1 ? 'these files' : 'this file'} to.`}
       </Text>
       {targets.length > 0 && (
         <View role="radiogroup" aria-label="Project">

@@ -14,8 +14,9 @@ export function getFilePermissions(
     isManageable && !file.isLocked && (!file.hasOthersVersions || project.can('manageItem'));
   return {
     isRenamable: isManageable,
-    isRelabelable: isManageable && !file.isAttachment,
+    isRelabelable: isManageable && (!file.isAttachment || file.kind === 'photo'),
     isAudienceEditable:
+      !file.isAttachment &&
       project.can('setVisibility', ownership) &&
       (!file.isAudienceLocked || project.can('widenLockedAudience')) &&
       !(file.isLocked && file.visibility === 'everyone'),

@@ -14,7 +14,7 @@ export function useDocumentViewer(
   project: ProjectView,
   { navigation, route }: ScreenProps<'DocumentViewer'>,
 ) {
-  const { mediaId, version, photoIds } = route.params;
+  const { mediaId, version } = route.params;
   const { cache, puller } = useSync();
   const currentFile = useRow(project.id, 'media', mediaId);
   const { error } = useCachedSource(cache.getProjectSources(project.id).collections.media);
@@ -37,12 +37,10 @@ export function useDocumentViewer(
     credit: currentFile && getVersionCredit(currentFile, isEarlierVersion ? version : undefined),
     isEarlierVersion,
     fallbackVersion: getFallbackVersion(),
-    photoIds: photoIds ?? [mediaId],
     isDeleted: useIsAbsenceConfirmed(project.id, 'media', currentFile ? [] : [mediaId]),
     error,
     actions: useFileActions(project, () => navigation.goBack()),
     retry: () => void puller.pullProject(project.id),
-    showPhoto: (photoId: string) => navigation.setParams({ mediaId: photoId }),
     /** Undefined shows the current version. */
     showVersion: (nextVersion?: FileVersion) => navigation.setParams({ version: nextVersion }),
   };

@@ -9,7 +9,9 @@ import { usePullToRefresh } from '../../../shared/sync/hooks';
 import { useProjectFiles } from '../../../shared/sync/useProjectFiles';
 import { createCategoryFilter, createRoomFilter, type ProjectView } from '../../projects';
 import type { FileDetails } from '../domain/fileDetails';
+import { sortByCaptureTime } from '../domain/photoGrid';
 import { useFileActions } from './useFileActions';
+import { usePhotoSelection } from './usePhotoSelection';
 import { useUploadFlow } from './useUploadFlow';
 
 function getOnlyId(ids: string[] = []): string | null {
@@ -21,7 +23,10 @@ export function useDocumentsScreen(project: ProjectView) {
   const navigation = useAppNavigation();
   const { rows, isLoading, error } = useProjectFiles(projectId);
   const [kind, setKind] = useState<Media['kind']>('document');
-  const rowsOfKind = useMemo(() => rows.filter(row => row.kind === kind), [rows, kind]);
+  const rowsOfKind = useMemo(() => {
+    const files = rows.filter(row => row.kind === kind);
+    return kind === 'photo' ? sortByCaptureTime(files) : files;
+  }, [rows, kind]);
   const fields = useMemo(
     () => [createRoomFilter(project), createCategoryFilter(project)],
     [project],
@@ -48,8 +53,12 @@ export function useDocumentsScreen(project: ProjectView) {
   );
   const openPhoto = useCallback(
     ({ id: mediaId }: MediaRow) => {
-      const photoIds = filter.rows.map(photo => photo.id);
-      navigation.navigate('DocumentViewer', { projectId, mediaId, photoIds });
+      const mediaIds = filter.rows.map(photo => photo.id);
+      navigation.navigate('Gallery', {
+        projectId,
+        mediaIds,
+        initialIndex: mediaIds.indexOf(mediaId),
+      });
     },
     [navigation, projectId, filter.rows],
   );
@@ -63,6 +72,7 @@ export function useDocumentsScreen(project: ProjectView) {
     refreshProps: usePullToRefresh(),
     uploadFlow,
     fileActions: useFileActions(project),
+    photoSelection: usePhotoSelection(project, filter.rows),
     openFile,
     openPhoto,
     openRecentlyDeleted: () => navigation.navigate('RecentlyDeleted', { projectId }),

@@ -13,7 +13,7 @@ import { useFileRetry } from './useFileRetry';
 import { useNewVersion } from './useNewVersion';
 
 export type TransferMode = 'copy' | 'move';
-export type FileSheet = 'menu' | 'share' | 'rename' | 'details' | TransferMode;
+export type FileSheet = 'menu' | 'share' | 'rename' | 'caption' | 'details' | TransferMode;
 
 export type FileActions = ReturnType<typeof useFileActions>;
 

@@ -2,13 +2,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Header, IconButton, LoadingState, Screen } from '../../../shared/ui';
-import { SpotCard } from '../../pins';
 import { AbsentItemState, ProjectGate, type ProjectView } from '../../projects';
 import { DocumentContent } from '../components/DocumentContent';
 import { EarlierVersionBanner } from '../components/EarlierVersionBanner';
 import { FileSheets } from '../components/FileSheets';
 import { NoSheetsNotice } from '../components/NoSheetsNotice';
-import { PhotoContent } from '../components/PhotoContent';
 import { ViewerToolbar } from '../components/ViewerToolbar';
 import { useDocumentViewer } from '../hooks/useDocumentViewer';
 
@@ -52,24 +50,14 @@ function DocumentViewer({ project, ...screenProps }: ViewerProps & { project: Pr
       )}
       {!isEarlierVersion && <NoSheetsNotice file={file} />}
       <View className="flex-1">
-        {file.kind === 'photo' ? (
-          <PhotoContent
-            projectId={project.id}
-            photoIds={viewer.photoIds}
-            currentId={file.id}
-            onShowPhoto={viewer.showPhoto}
-          />
-        ) : (
-          <DocumentContent
-            key={`${file.id}/${file.versionNumber}`}
-            file={file}
-            fallbackVersion={viewer.fallbackVersion}
-            initialPageNumber={screenProps.route.params.pageNumber}
-            onShowVersion={viewer.showVersion}
-            onOpenInApp={actions.openInApp}
-          />
-        )}
-        {height > width && <SpotCard item={file} className="absolute inset-x-4 bottom-3" />}
+        <DocumentContent
+          key={`${file.id}/${file.versionNumber}`}
+          file={file}
+          fallbackVersion={viewer.fallbackVersion}
+          initialPageNumber={screenProps.route.params.pageNumber}
+          onShowVersion={viewer.showVersion}
+          onOpenInApp={actions.openInApp}
+        />
       </View>
       {/* In landscape the sheet needs the height, and the menu has the same actions. */}
       {height > width && (

@@ -9,10 +9,11 @@ import {
   FloatingButton,
   LoadingState,
 } from '../../../shared/ui';
+import { MultiSelectBar } from '../../../shared/ui/MultiSelectBar';
 import type { ProjectView } from '../../projects';
 import { FileList } from '../components/FileList';
 import { FileSheets } from '../components/FileSheets';
-import { PhotoGrid } from '../components/PhotoGrid';
+import { PhotoBrowser } from '../components/photoGrid/PhotoBrowser';
 import { UploadNotices } from '../components/UploadNotices';
 import { UploadSheets } from '../components/UploadSheets';
 import { useDocumentsScreen } from '../hooks/useDocumentsScreen';
@@ -38,7 +39,7 @@ const views = {
 
 export function DocumentsScreen({ project }: { project: ProjectView }) {
   const screen = useDocumentsScreen(project);
-  const { kind, filter, refreshProps, uploadFlow, fileActions } = screen;
+  const { kind, filter, refreshProps, uploadFlow, fileActions, photoSelection } = screen;
   const view = views[kind];
   const isEmpty = filter.rows.length === 0 && !filter.isActive;
   const openSelectedFile = kind === 'photo' ? screen.openPhoto : screen.openFile;
@@ -67,7 +68,12 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
         onShowActions: fileActions.selectFile,
       };
       return kind === 'photo' ? (
-        <PhotoGrid {...listProps} />
+        <PhotoBrowser
+          {...listProps}
+          key={filter.selectionKey}
+          project={project}
+          selection={photoSelection}
+        />
       ) : (
         <FileList {...listProps} project={project} />
       );
@@ -97,26 +103,34 @@ export function DocumentsScreen({ project }: { project: ProjectView }) {
 
   return (
     <>
-      <FilterBar
-        filter={filter}
-        title={`Filter ${view.noun}s`}
-        submitLabel={`Show ${formatCount(filter.rows.length, view.noun)}`}
-      >
-        <View role="radiogroup" aria-label="View" className="flex-row gap-2">
-          {(['document', 'photo'] as const).map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={views[option].label}
-              isSelected={option === kind}
-              onPress={() => screen.setKind(option)}
-            />
-          ))}
-        </View>
-      </FilterBar>
+      {photoSelection.selectedIds ? (
+        <MultiSelectBar
+          selectedCount={photoSelection.photos.length}
+          prompt="Select photos"
+          onEnd={photoSelection.end}
+        />
+      ) : (
+        <FilterBar
+          filter={filter}
+          title={`Filter ${view.noun}s`}
+          submitLabel={`Show ${formatCount(filter.rows.length, view.noun)}`}
+        >
+          <View role="radiogroup" aria-label="View" className="flex-row gap-2">
+            {(['document', 'photo'] as const).map(option => (
+              <Chip
+                key={option}
+                role="radio"
+                label={views[option].label}
+                isSelected={option === kind}
+                onPress={() => screen.setKind(option)}
+              />
+            ))}
+          </View>
+        </FilterBar>
+      )}
       <UploadNotices flow={uploadFlow} />
       {renderContent()}
-      {!project.archived && !isEmpty && (
+      {!project.archived && !isEmpty && !photoSelection.selectedIds && (
         <FloatingButton label="Add files" onPress={uploadFlow.showSources} />
       )}
       <UploadSheets project={project} flow={uploadFlow} />

@@ -17,8 +17,12 @@ export function PhotoResults({ matches, allMatches, hasProjectNames }: PhotoResu
   const navigation = useAppNavigation();
 
   function openPhoto({ project, row }: PhotoMatch) {
-    const photoIds = allMatches.flatMap(match => (match.project === project ? match.row.id : []));
-    navigation.navigate('DocumentViewer', { projectId: project.id, mediaId: row.id, photoIds });
+    const mediaIds = allMatches.flatMap(match => (match.project === project ? match.row.id : []));
+    navigation.navigate('Gallery', {
+      projectId: project.id,
+      mediaIds,
+      initialIndex: mediaIds.indexOf(row.id),
+    });
   }
 
   function renderPhoto(match: PhotoMatch) {

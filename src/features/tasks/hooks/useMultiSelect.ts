@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { create } from 'zustand';
 import type { TaskRow } from '../../../shared/sync/collections';
 import { findEarliestDate, listTasksFrom } from '../domain/moves';
@@ -23,7 +21,6 @@ export type MultiSelect = ReturnType<typeof useMultiSelect>;
 /** The multi-select mode of a project's Tasks tab. Only `listedTasks` count as selected. */
 export function useMultiSelect(projectId: string, listedTasks: TaskRow[]) {
   const selectedIds = useSelectedIds(state => state[projectId]);
-  const isActive = selectedIds !== undefined;
   const selectedTasks = useMemo(
     () => (selectedIds ? listedTasks.filter(task => selectedIds.has(task.id)) : []),
     [listedTasks, selectedIds],
@@ -37,16 +34,6 @@ export function useMultiSelect(projectId: string, listedTasks: TaskRow[]) {
     [projectId],
   );
   useEffect(() => () => endMultiSelect(projectId), [projectId]);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endMultiSelect(projectId);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive, projectId]),
-  );
 
   const selectTasks = (tasks: TaskRow[]) =>
     useSelectedIds.setState({ [projectId]: new Set(tasks.map(({ id }) => id)) });

@@ -6915,7 +6915,7 @@ export interface components {
         };
         /** @description What the author saw of a team-only item when they showed it to everyone */
         RevealedContent: {
-            /** @description The item's text, title, notes, tags and options */
+            /** @description The item's text, title, notes, tags, options and captions */
             texts: string[];
             comments: {
                 /** Format: uuid */

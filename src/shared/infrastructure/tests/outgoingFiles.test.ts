@@ -24,6 +24,15 @@ test('a file is shared as a copy under its name', async () => {
   );
 });
 
+test('several files of one name are shared together as separate copies', async () => {
+  const photo = { path: 'cache/1.bin', name: 'Wall.jpg', mime: 'image/jpeg' };
+  await nativeFileSharer.shareFiles([photo, photo]);
+  expect(shareModule.open.mock.lastCall[0].urls).toEqual([
+    'file:///caches/outgoing/0/Wall.jpg',
+    'file:///caches/outgoing/1/Wall.jpg',
+  ]);
+});
+
 test('dismissing the share sheet is no error', async () => {
   shareModule.open.mockResolvedValue({ success: false, message: 'CANCELED' });
   await expect(nativeFileSharer.shareFile(file)).resolves.toBeUndefined();

@@ -6,7 +6,7 @@ import { createPhotoBytes } from './support.js';
 async function setUpPhoto(fields = {}) {
   const fixture = await setUpProject();
   const photo = await fixture.uploadFile(fixture.pro, fields, await createPhotoBytes(), 'wall.jpg');
-  return { ...fixture, path: `/media/${photo.id}` };
+  return { ...fixture, photo, path: `/media/${photo.id}` };
 }
 
 test.each([
@@ -31,4 +31,13 @@ test('a caption over the limit is refused', async () => {
 test('a caption that was written for the team is refused once everyone sees the photo', async () => {
   const { pro, path } = await setUpPhoto();
   await pro.patch(path, { caption: 'Our mistake', base: { visibility: 'team' } }).expect(409);
+});
+
+test.each([
+  [['Our mistake'], 200],
+  [[], 409],
+])('showing a captioned photo to everyone after seeing %j answers %i', async (texts, status) => {
+  const { pro, path, photo } = await setUpPhoto({ visibility: 'team', caption: 'Our mistake' });
+  const revealed = { texts, comments: [], files: [photo] };
+  await pro.patch(path, { visibility: 'everyone', base: { revealed } }).expect(status);
 });

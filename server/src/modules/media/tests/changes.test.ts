@@ -64,3 +64,12 @@ test("a decision's photo can be neither deleted nor hidden", async () => {
   await pro.delete(`/media/${photo.id}`).expect(409);
   await pro.patch(`/media/${photo.id}`, { visibility: 'team' }).expect(409);
 });
+
+test("an attached photo keeps its own room through an edit of its post's text", async () => {
+  const { pro, project, uploadFile, createPost, listItems } = await setUpProject();
+  const photo = await uploadFile(pro, { isAttachment: 'true' }, await createPhotoBytes(), 'a.jpg');
+  const post = await createPost(pro, { mediaIds: [photo.id], roomId: project.rooms[0].id });
+  await pro.patch(`/media/${photo.id}`, { roomId: project.rooms[1].id }).expect(200);
+  await pro.patch(`/posts/${post.id}`, { text: 'Rough-in' }).expect(200);
+  expect(await listItems(pro, 'media')).toMatchObject([{ roomId: project.rooms[1].id }]);
+});

@@ -3,21 +3,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../../../shared/navigation/useAppNavigation';
 import { useCurrentUser } from '../../../../shared/session/hooks';
 import type { TaskRow } from '../../../../shared/sync/collections';
-import {
-  Chip,
-  Footer,
-  Icon,
-  IconButton,
-  Text,
-  withErrorToast,
-  type IconComponent,
-} from '../../../../shared/ui';
+import { Chip, Footer, withErrorToast } from '../../../../shared/ui';
+import { MultiSelectBar } from '../../../../shared/ui/MultiSelectBar';
+import { ToolbarButton } from '../../../../shared/ui/ToolbarButton';
 import { PersonPicker } from '../../../contacts';
 import type { ProjectView } from '../../../projects';
 import {
@@ -33,41 +26,11 @@ import type { MultiSelect } from '../../hooks/useMultiSelect';
 export function MultiSelectHeader({ multiSelect }: { multiSelect: MultiSelect }) {
   const { selectedTasks, selectLaterTasks, end } = multiSelect;
   return (
-    <View className="flex-row items-center gap-1 py-1.5 pl-1.5 pr-4">
-      <IconButton icon={X} label="Stop selecting" size={20} onPress={end} />
-      <Text aria-live="polite" weight="semibold" maxFontSizeMultiplier={1.4} className="grow">
-        {selectedTasks.length > 0 ? `${selectedTasks.length} selected` : 'Select tasks'}
-      </Text>
-      <View className="shrink">
-        {selectLaterTasks && (
-          <Chip label="This and all later" icon={ListChecks} onPress={selectLaterTasks} />
-        )}
-      </View>
-    </View>
-  );
-}
-
-interface ActionButtonProps {
-  label: string;
-  icon: IconComponent;
-  color?: 'link' | 'danger';
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function ActionButton({ label, icon, color = 'link', isDisabled, onPress }: ActionButtonProps) {
-  return (
-    <Pressable
-      role="button"
-      disabled={isDisabled}
-      onPress={onPress}
-      className={`min-h-12 flex-1 items-center justify-center gap-1 rounded-button active:bg-muted ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
-    >
-      <Icon icon={icon} color={color} size={22} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
-    </Pressable>
+    <MultiSelectBar selectedCount={selectedTasks.length} prompt="Select tasks" onEnd={end}>
+      {selectLaterTasks && (
+        <Chip label="This and all later" icon={ListChecks} onPress={selectLaterTasks} />
+      )}
+    </MultiSelectBar>
   );
 }
 
@@ -100,25 +63,25 @@ export function MultiSelectFooter({
   return (
     <Footer>
       <View role="toolbar" aria-label="Selected tasks" className="-my-1 flex-row">
-        <ActionButton
+        <ToolbarButton
           label="Move"
           icon={CalendarClock}
           isDisabled={isDisabled}
           onPress={openMove}
         />
-        <ActionButton
+        <ToolbarButton
           label="Assign"
           icon={UserRound}
           isDisabled={isDisabled}
           onPress={() => setIsSheetVisible(true)}
         />
-        <ActionButton
+        <ToolbarButton
           label="Done"
           icon={CircleCheck}
           isDisabled={isDisabled}
           onPress={() => submit(createCompleteAction(tasks, userId))}
         />
-        <ActionButton
+        <ToolbarButton
           label="Delete"
           icon={Trash2}
           color="danger"

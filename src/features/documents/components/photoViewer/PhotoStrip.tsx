@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { MediaImage } from '../../../shared/files/MediaImage';
-import type { MediaRow } from '../../../shared/sync/collections';
+import { MediaImage } from '../../../../shared/files/MediaImage';
+import type { MediaRow } from '../../../../shared/sync/collections';
 
 const CELL_WIDTH = 56;
 
@@ -19,7 +19,7 @@ export function PhotoStrip({ photos, index, onIndexChange }: PhotoStripProps) {
     scrollView.current?.scrollTo({ x: Math.max(0, (index + 0.5) * CELL_WIDTH - width / 2) });
   }, [index, width]);
   return (
-    <View>
+    <View className="pt-2">
       <ScrollView
         ref={scrollView}
         horizontal

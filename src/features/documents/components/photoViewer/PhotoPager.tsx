@@ -1,5 +1,5 @@
-import type { MediaRow } from '../../../shared/sync/collections';
-import { Pager } from '../../../shared/ui/Pager';
+import type { MediaRow } from '../../../../shared/sync/collections';
+import { Pager } from '../../../../shared/ui/Pager';
 import { PhotoPage } from './PhotoPage';
 
 interface PhotoPagerProps {

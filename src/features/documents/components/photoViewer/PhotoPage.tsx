@@ -1,9 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
-import { getUserMessage } from '../../../shared/api/errors';
-import { useMediaFile } from '../../../shared/files/useCachedFile';
-import type { MediaRow } from '../../../shared/sync/collections';
-import { Button, Text, useColors } from '../../../shared/ui';
-import { ZoomableImage } from '../../../shared/ui/ZoomableImage';
+import { getUserMessage } from '../../../../shared/api/errors';
+import { useMediaFile } from '../../../../shared/files/useCachedFile';
+import type { MediaRow } from '../../../../shared/sync/collections';
+import { Button, Text, useColors } from '../../../../shared/ui';
+import { ZoomableImage } from '../../../../shared/ui/ZoomableImage';
 
 interface PhotoPageProps {
   photo: MediaRow;
