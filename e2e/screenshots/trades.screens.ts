@@ -3,7 +3,7 @@ import { fillField, openProject, openTab, pressButton, pressRow } from '../suppo
 import { createContact, createJobUrl, findLink } from '../support/contacts';
 import { createInvite } from '../support/invites';
 import { findTaskRow, openTaskList } from '../support/tasks';
-import { captureScreen, demoUsers, test } from './capture';
+import { captureScreen, demoUsers, expect, test } from './capture';
 import { captureWhenVisible } from './captureWhenVisible';
 
 test('the job page', async ({ stack, page }) => {
@@ -16,13 +16,19 @@ test('the job page', async ({ stack, page }) => {
   const project = projects.find(({ name }) => name === 'Oak St Remodel');
   const contacts = await dana.listItems(project, 'contacts');
   const findContact = name => contacts.find(contact => contact.name === name);
+  // The demo's pins follow its plan's sheets, which are made in the background.
+  await expect
+    .poll(() => dana.listItems(project, 'tasks'), { timeout: 60_000 })
+    .toContainEqual(
+      expect.objectContaining({ title: 'Seal the shower grout', pin: expect.anything() }),
+    );
   const url = await createJobUrl(dana, findContact('Sam Okafor'));
   await page.goto(url);
   await captureScreen(page, 'job-page');
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'job-page-end');
   await findLink(page, 'Can’t make it').click();
-  await captureWhenVisible(page, 'Tell Dana', 'job-decline');
+  await captureWhenVisible(page, /When could you come instead/, 'job-decline');
   await findLink(page, 'Your work').click();
   await findLink(page, 'Done, add a photo').last().click();
   await captureWhenVisible(page, /Photos of the finished work/, 'job-completion');

@@ -5,4 +5,4 @@ export { MoveTextNotice } from './components/MoveTextNotice';
 export { PersonPicker } from './components/PersonPicker';
 export { PersonRow } from './components/PersonRow';
 export { SiteNotes } from './components/SiteNotes';
-export { formatEarlierDates, formatTaskDates, isJobTask } from './domain/texts';
+export { formatEarlierDates, isJobTask } from './domain/texts';

@@ -106,7 +106,12 @@ export function updateContact(
       if (email) assertEmailAvailable(write, contact.projectId, email);
       // The earlier address may have been someone else's.
       revokeJobTokens(write, contactId, 'mailed');
-      updateContactRow(write, contact, { email, lastMailedAt: null, managedBy: caller.userId });
+      updateContactRow(write, contact, {
+        email,
+        isMailStopped: false,
+        lastMailedAt: null,
+        managedBy: caller.userId,
+      });
     }
     updateContactRow(write, contact, { name: input.name, ...details });
     return getContact(write, member, contactId);

@@ -3,6 +3,7 @@ import { createDisconnectSignal } from '../../http/disconnection.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { definePublicRoute } from '../../http/route.js';
 import { COMPANY_LOGO_MIME } from '../../pages/layout.js';
+import { CALENDAR_TYPE } from '../calendars/icalendar.js';
 import { sendBlob, sendDownload } from '../media/delivery.js';
 import { findCompany } from '../members/company.js';
 import { drawSpot } from '../sheets/spotImages.js';
@@ -95,11 +96,11 @@ export const jobFileRoutes = [
     path: '/job/:token/calendar.ics',
     summary: "The dates of the contact's tasks as an iCalendar feed",
     params: tokenParams,
-    replyType: 'text/calendar',
+    replyType: CALENDAR_TYPE,
     createMiddleware: createJobMiddleware,
     handle({ context, params, response }) {
       const feed = renderJobCalendar(context, requireJob(context, params.token));
-      response.type('text/calendar').send(feed);
+      response.type(CALENDAR_TYPE).send(feed);
     },
   }),
 ];

@@ -82,7 +82,7 @@ const pageRoutes = [
     }),
     handle({ context, params, query, response }) {
       const view = requireView(context, params.token);
-      const thanks = `Marked as done. ${view.builder.firstName} has been told.`;
+      const thanks = 'Marked as done. Thank you.';
       const notice =
         query.result === 'completed' ? { tone: 'success' as const, text: thanks } : undefined;
       response.send(renderJobPage(view, { taskNumber: query.task, notice }));

@@ -33,7 +33,7 @@ function formatTimeSuffix({ dueDate, dueTime }: TaskDates): string {
 }
 
 /** Formats "Mon, Feb 8 – Wed, Feb 10". */
-export function formatTaskDates(dates: TaskDates, today: string): string {
+function formatTaskDates(dates: TaskDates, today: string): string {
   const days = listDates(dates).map(date => formatFullDate(date, today));
   return days.length === 0 ? 'no date yet' : days.join(' – ') + formatTimeSuffix(dates);
 }

@@ -48,7 +48,11 @@ export function usePeopleScreen(project: ProjectView) {
     contactFormProps: {
       projectId: project.id,
       isVisible: isContactFormVisible,
-      onSaved: ({ name }: Contact) => showToast(`Added ${name}`),
+      onSaved: (contact: Contact) =>
+        showToast(`Added ${contact.name}`, {
+          label: 'Job link',
+          onPress: () => openSheet({ contact }),
+        }),
       onClose: () => setIsContactFormVisible(false),
     },
     openInviteEditor: () => navigation.navigate('InvitePeople', { projectId: project.id }),

@@ -9,7 +9,7 @@ import { formatDateTime } from '../../../shared/format/dates';
 import { useSync } from '../../../shared/session/hooks';
 import { getTaskDates } from '../../../shared/sync/changes/taskRows';
 import { Button, Card, IconTile, ListRow, Text, withErrorToast } from '../../../shared/ui';
-import { formatEarlierDates, formatTaskDates, isJobTask, MoveTextNotice } from '../../contacts';
+import { formatEarlierDates, isJobTask, MoveTextNotice } from '../../contacts';
 import type { ProjectView } from '../../projects';
 import { useToday } from '../hooks/useToday';
 import { DeclineSheet } from './DeclineSheet';
@@ -51,12 +51,15 @@ export function ConfirmationSection({ project, task }: { project: ProjectView; t
   const isOwn = assigneeId === sync.userId;
   // Nobody needs to confirm dates that they set for themselves.
   const isAnswerable = project.can('answerDates', { assigneeId }) && task.createdBy !== assigneeId;
-  const isAwaited =
-    project.contacts.some(({ id }) => id === assigneeId) && project.role !== 'client';
+  const contact = project.contacts.find(({ id }) => id === assigneeId);
+  const isAwaited = contact !== undefined && project.role !== 'client';
   if (!confirmation && !isAnswerable && !isAwaited) return null;
 
   const name = isOwn ? 'You' : project.getPerson(assigneeId).name;
   const earlierDates = movedFrom && `Moved from ${formatEarlierDates(movedFrom, today)}`;
+  const answerHint = contact?.isInvitee
+    ? 'They can answer once they join'
+    : 'They answer on their job link';
   const sendAnswer = (answer: Confirmation['answer'], note?: string) =>
     sync.enqueue({
       type: 'task.confirm',
@@ -72,10 +75,8 @@ export function ConfirmationSection({ project, task }: { project: ProjectView; t
         ) : (
           <ListRow
             leading={<IconTile icon={CalendarClock} tone={movedFrom ? 'warning' : 'neutral'} />}
-            title={
-              isOwn ? `Does ${formatTaskDates(task, today)} work?` : `${name} hasn’t confirmed yet`
-            }
-            subtitle={earlierDates ?? undefined}
+            title={isOwn ? 'Do these dates work for you?' : `${name} hasn’t confirmed yet`}
+            subtitle={earlierDates ?? (isOwn ? undefined : answerHint)}
           />
         )}
         {isAnswerable && (

@@ -30,7 +30,6 @@ function renderNoteField(label: string, placeholder: string, note: string | null
 }
 
 export function renderDeclinePage(view: JobView, task: TaskRow, refusal?: Refusal): string {
-  const { firstName } = view.builder;
   const note = refusal?.note ?? task.confirmation?.note;
   return renderFormPage(
     view,
@@ -38,7 +37,7 @@ export function renderDeclinePage(view: JobView, task: TaskRow, refusal?: Refusa
     'Can’t make it',
     markup`${renderRefusal(refusal)}<form class="card" method="post" action="${getTaskPath(view, task)}/decline">${renderDateFields(task)}
 ${renderNoteField('When could you come instead?', 'I could start on Thursday.', note)}
-<button class="button primary">Tell ${firstName}</button></form>`,
+<button class="button primary">Send</button></form>`,
   );
 }
 

@@ -118,6 +118,11 @@ function renderCalendarLink({ context, path }: JobView): Markup {
 <small>Nothing happens? <a href="${path}/calendar.ics"><u>Download the dates</u></a></small>`;
 }
 
+function renderMailLink({ contact, path }: JobView) {
+  const label = contact.isMailStopped ? 'Get e-mails again' : 'Stop e-mails';
+  return contact.email && markup`<a class="button link" href="${path}/e-mails">${label}</a>`;
+}
+
 export function renderJobPage(
   view: JobView,
   { taskNumber, notice }: { taskNumber?: number; notice?: PageNotice } = {},
@@ -129,7 +134,7 @@ export function renderJobPage(
     `Your work on ${view.project.name}`,
     markup`${renderHeader(view)}<main>${renderNotice(notice)}${renderOpenTasks(view, openTasks, taskNumber)}${renderSharedFiles(view)}${renderDoneTasks(view, doneTasks)}</main>
 <footer>${openTasks.some(hasDates) && renderCalendarLink(view)}</footer>
-<footer><small>This link is just for you, and always shows the latest. Sent with Kingpost.</small></footer>`,
+<footer><small>This link is just for you, and always shows the latest. Sent with Kingpost.</small>${renderMailLink(view)}</footer>`,
   );
 }
 

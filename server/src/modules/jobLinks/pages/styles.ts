@@ -31,13 +31,14 @@ s{white-space:nowrap}
 .spot img{width:100%;height:auto;aspect-ratio:2;margin-bottom:4px;border:1px solid var(--border)}
 .notes{color:var(--muted-text);font-size:.9375rem;white-space:pre-wrap}
 .actions{display:flex;flex-wrap:wrap;gap:8px}
-.actions>*{flex:1 1 120px}
+.actions>form,.actions>a.button{flex:1 1 auto;width:auto}
 .company{display:flex;align-items:center;gap:10px;margin-bottom:14px;font-size:1.0625rem}
 .company img{max-width:140px;height:44px;border-radius:8px;background:#FFF;object-fit:contain}
 header .actions{margin-top:14px}
 .button{display:flex;align-items:center;justify-content:center;gap:8px;width:100%;min-height:46px;padding:8px 12px;border:0;border-radius:14px;background:var(--muted);color:var(--text);font:inherit;font-size:.9375rem;font-weight:600;text-align:center;cursor:pointer}
 .primary{background:#2563EB;color:#FFF}
 .link{background:none;color:var(--link)}
+article>.link:last-child{margin:-4px 0 -8px}
 .back{width:max-content;margin:-8px 0 4px -16px}
 .pill{padding:3px 10px;border-radius:99px;font-size:.8125rem;font-weight:600;white-space:nowrap}
 .notice{padding:10px 14px;border-radius:12px;font-size:.9375rem;font-weight:500;white-space:pre-wrap}

@@ -89,6 +89,14 @@ test("an e-mail's link stops the e-mails, also after a newer link", async () => 
   expect(await runJobs(DAY_MS)).toEqual([]);
 });
 
+test('a current link restarts the e-mails', async () => {
+  const { browser, jobPath, moveTask, runJobs } = await setUpMail();
+  await browser.post(`${jobPath}/e-mails`).expect(303);
+  await browser.post(`${jobPath}/e-mails?restart=true`).expect(303);
+  await moveTask({ dueDate: '2027-03-12' });
+  expect(await runJobs()).toHaveLength(1);
+});
+
 test('no e-mail issues a link after a revocation', async () => {
   const { pro, contact, moveTask, runJobs } = await setUpMail();
   await pro.delete(`/contacts/${contact.id}/link`).expect(204);
