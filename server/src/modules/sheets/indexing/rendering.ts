@@ -18,7 +18,7 @@ const JOB_DURATION_MS = 4000;
 async function storeImages(context: Context, sheet: SheetRow, bitmap: Bitmap): Promise<void> {
   const { blobStore } = context;
   await assertFreeSpace(context);
-  const image = await openBitmap(bitmap).removeAlpha().webp(WEBP_OPTIONS).toBuffer();
+  const image = await openBitmap(bitmap).webp(WEBP_OPTIONS).toBuffer();
   const thumbnail = await sharp(image)
     .resize(THUMBNAIL_LONGEST_SIDE, THUMBNAIL_LONGEST_SIDE, { fit: 'inside' })
     .webp(WEBP_OPTIONS)

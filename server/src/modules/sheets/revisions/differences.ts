@@ -12,13 +12,20 @@ export interface ImageSize {
 const MIN_GREY_DIFFERENCE = 64;
 /** Fewer pixels than the smallest changed digit of a dimension has. */
 const MIN_CHANGED_PIXEL_COUNT = 6;
-const PIXELS_PER_TICK = 1_000_000;
+const PIXELS_PER_TICK = 500_000;
 
 /** Gives a hairline, whose pixels are grey, the full colour. */
-const DIFFERENCE_GAIN = 3;
-const REMOVED_COLOR = [220, 38, 38];
-const ADDED_COLOR = [37, 99, 235];
-const UNCHANGED_COLOR = [148, 155, 166];
+const DIFFERENCE_GAIN = 2;
+const MIN_INK_DIFFERENCE = 40;
+
+/** Converts an RGB colour to the part of each channel that it takes from white. */
+function toInk(color: number[]): number[] {
+  return color.map(value => 1 - value / 255);
+}
+
+const REMOVED_INK = toInk([220, 38, 38]);
+const ADDED_INK = toInk([37, 99, 235]);
+const UNCHANGED_INK = toInk([148, 155, 166]);
 
 /** Decodes a sheet to one grey byte per pixel. A sheet of another shape is centred on white. */
 function decodeGrey(image: Buffer, { width, height }: ImageSize): Promise<Buffer> {
@@ -69,27 +76,33 @@ export async function detectChange(
   return changedPixelCount >= MIN_CHANGED_PIXEL_COUNT;
 }
 
+/**
+ * How much darker `image` is at `index` than `other` is there and at the adjacent pixels, from 0 to
+ * 255. Two printings of one line can differ by a pixel.
+ */
+function measureOwnInk(image: Buffer, other: Buffer, index: number, width: number): number {
+  const darkestOther = Math.min(other[index]!, other[index - 1] ?? 255, other[index + 1] ?? 255, other[index - width] ?? 255, other[index + width] ?? 255);
+  const difference = darkestOther - image[index]!;
+  return difference < MIN_INK_DIFFERENCE ? 0 : Math.min(255, difference * DIFFERENCE_GAIN);
+}
+
 /** Overlays two images of a sheet: removed lines in red, added lines in blue, and the rest in grey. */
 export async function drawComparison(paths: [before: string, after: string], size: ImageSize) {
   const before = await decodeGrey(await readFile(paths[0]), size);
   const after = await decodeGrey(await readFile(paths[1]), size);
-  const pixels = new Uint8ClampedArray(after.length * 3);
-  for (const channel of [0, 1, 2]) {
-    const getInk = (color: number[]) => 1 - color[channel]! / 255;
-    const [removedInk, addedInk, unchangedInk] = [
-      getInk(REMOVED_COLOR),
-      getInk(ADDED_COLOR),
-      getInk(UNCHANGED_COLOR),
-    ];
-    await visitPixelRanges(after.length, (start, end) => {
-      for (let index = start; index < end; index++) {
-        const lighter = Math.max(before[index]!, after[index]!);
-        const removed = Math.min(lighter, (lighter - before[index]!) * DIFFERENCE_GAIN);
-        const added = Math.min(lighter, (lighter - after[index]!) * DIFFERENCE_GAIN);
+  const pixels = new Uint8ClampedArray(after.length * 3).fill(255);
+  await visitPixelRanges(after.length, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const darker = Math.min(before[index]!, after[index]!);
+      if (darker === 255) continue;
+      const removed = measureOwnInk(before, after, index, size.width);
+      const added = measureOwnInk(after, before, index, size.width);
+      const unchanged = Math.max(0, 255 - darker - removed - added);
+      for (let channel = 0; channel < 3; channel++) {
         pixels[index * 3 + channel] =
-          255 - (255 - lighter) * unchangedInk - removed * removedInk - added * addedInk;
+          255 - removed * REMOVED_INK[channel]! - added * ADDED_INK[channel]! - unchanged * UNCHANGED_INK[channel]!;
       }
-    });
-  }
+    }
+  });
   return sharp(pixels, { raw: { width: size.width, height: size.height, channels: 3 } });
 }
