@@ -14,7 +14,7 @@ import type { PageBatch } from './worker.js';
 
 const TASK_TIMEOUT_MS = 30_000;
 /** One page renders while the previous page's bitmap is encoded. */
-const INDEXING_MEMORY_BYTES = PDF_MEMORY_BYTES + 130 * MEGABYTE;
+const INDEXING_MEMORY_BYTES = PDF_MEMORY_BYTES + 60 * MEGABYTE;
 
 /** One version of a PDF, and the user whose share of the decoding queue its work takes. */
 export interface IndexTarget extends VersionKey {

@@ -81,7 +81,13 @@ export async function detectChange(
  * 255. Two printings of one line can differ by a pixel.
  */
 function measureOwnInk(image: Buffer, other: Buffer, index: number, width: number): number {
-  const darkestOther = Math.min(other[index]!, other[index - 1] ?? 255, other[index + 1] ?? 255, other[index - width] ?? 255, other[index + width] ?? 255);
+  const darkestOther = Math.min(
+    other[index]!,
+    other[index - 1] ?? 255,
+    other[index + 1] ?? 255,
+    other[index - width] ?? 255,
+    other[index + width] ?? 255,
+  );
   const difference = darkestOther - image[index]!;
   return difference < MIN_INK_DIFFERENCE ? 0 : Math.min(255, difference * DIFFERENCE_GAIN);
 }
@@ -100,7 +106,10 @@ export async function drawComparison(paths: [before: string, after: string], siz
       const unchanged = Math.max(0, 255 - darker - removed - added);
       for (let channel = 0; channel < 3; channel++) {
         pixels[index * 3 + channel] =
-          255 - removed * REMOVED_INK[channel]! - added * ADDED_INK[channel]! - unchanged * UNCHANGED_INK[channel]!;
+          255 -
+          removed * REMOVED_INK[channel]! -
+          added * ADDED_INK[channel]! -
+          unchanged * UNCHANGED_INK[channel]!;
       }
     }
   });
