@@ -36,6 +36,11 @@ test.each([
   );
 });
 
+test("a due time names the project's zone on a phone in another", () => {
+  const dates = { dueDate: TODAY, dueTime: '09:00' };
+  expect(formatDueLabel(dates, TODAY, 'Pacific/Chatham')).toBe('Today, 9:00 AM Chatham time');
+});
+
 test('adding days crosses the end of a year', () => {
   expect(addCalendarDays('2027-12-28', 7)).toBe('2028-01-04');
 });
