@@ -181,7 +181,7 @@ test('a months-old photo in another project is found by room and caption', async
   await fillField(page, 'Search', 'kitchen range');
   await pressButton(page, /^Photo, Supply lines behind the range, Sep 14.*Harbor Lane Addition$/);
 
-  await expect(findButton(page, 'Share')).toBeVisible();
+  await expect(findButton(page, 'Share photo')).toBeVisible();
 });
 
 test('offline, search names the projects that are not on the phone', async ({

@@ -5,6 +5,7 @@ import {
   fillField,
   findButton,
   findText,
+  openProject,
   pressButton,
 } from '../support/actions';
 import { createPhoto, requireServerPackage } from '../support/files';
@@ -38,6 +39,31 @@ test('camera', async ({ createUser, openPhone }) => {
   await expect(findButton(page, 'Use 3 photos')).toBeEnabled();
   await captureScreen(page, 'photo-edit-series');
   await captureScreen(page, 'photo-edit-series-landscape', IN_LANDSCAPE);
+});
+
+test('camera batch', async ({ createUser, openPhone }) => {
+  const user = await createUser('Marco Ortiz');
+  const project = await user.createProject();
+  const page = await openPhone(user, CAMERA_GRANTED);
+  await openProject(page, project.name);
+  await pressButton(page, 'Shoot photos');
+  for (let shotCount = 0; shotCount < 12; shotCount++) await pressButton(page, 'Take photo');
+  await expect(findText(page, '12 photos')).toBeVisible();
+  await captureScreen(page, 'batch-camera');
+  await pressButton(page, 'Close camera');
+  await captureScreen(page, 'batch-waiting');
+
+  await pressButton(page, /^Shoot photos/);
+  await pressButton(page, 'Next: review 12 photos');
+  await pressButton(page, 'Photo 1');
+  await pressButton(page, 'Add a caption');
+  await fillField(page, 'What does the photo show?', 'Sink base, before the top');
+  await captureScreen(page, 'photo-caption');
+  await pressButton(page, 'Save');
+  await chooseOption(page, 'Kitchen');
+  await pressButton(page, 'Post 12 photos');
+  await expect(findText(page, 'Choose a category.')).toBeVisible();
+  await captureScreen(page, 'batch-review');
 });
 
 test('camera without permission', async ({ createUser, openPhone }) => {

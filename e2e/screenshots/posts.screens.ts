@@ -99,7 +99,8 @@ test('compose', async ({ openPhone }) => {
   await captureScreen(page, 'compose');
   await pressButton(page, 'From Docs');
   await captureScreen(page, 'compose-from-docs');
-  await pressButton(page, /Plumber quote/);
+  await page.getByRole('checkbox', { name: /Plumber quote/ }).click();
+  await pressButton(page, 'Attach 1');
   await page.reload();
   await openProject(page, 'Oak St Remodel');
   await pressButton(page, 'New post');

@@ -2,6 +2,7 @@ import type { Context } from '../../src/context.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
 import { seedMovedWork } from './history.js';
+import { seedPhotoRecord } from './photoRecord.js';
 import { drawPlan } from './plans.js';
 import { seedAdditionSchedule } from './schedule.js';
 
@@ -31,6 +32,7 @@ export async function seedHarborLane(context: Context, people: People): Promise<
     'The slab is poured. We frame once it has cured.',
   );
   demo.setTime(6);
+  await seedPhotoRecord(demo, lena);
   demo.addTask(lena, 'Framing inspection', dana, 1, { tags: ['permit'] });
   demo.addTask(dana, 'Set the roof trusses', lena, 8, { tags: ['framing'] });
   demo.addTask(dana, 'Confirm the window delivery', jun, 4);

@@ -15,7 +15,8 @@ h1,h3,p{margin:0}h2{margin:36px 0 12px}a{color:#2563EB}nav{margin-top:12px}nav a
 article{margin-bottom:12px;padding:16px;border:1px solid #E2E8F0;border-radius:16px;background:#FFF;break-inside:avoid}
 blockquote{margin:12px 0 0;padding-left:12px;border-left:3px solid #E2E8F0}
 .details{color:#556378;font-size:13px}.text{margin-top:6px;white-space:pre-wrap}.team{color:#A14A08}
-.files>*{display:inline-block;margin:8px 8px 0 0}img{height:140px;max-width:100%;border-radius:8px;object-fit:cover}`;
+.files>*{display:inline-block;margin:8px 8px 0 0}img{height:140px;max-width:100%;border-radius:8px;object-fit:cover}
+figure{display:inline-block;margin:8px 8px 0 0;vertical-align:top}figure p{width:0;min-width:100%}`;
 
 function renderDetails(parts: (string | null | undefined)[], visibility?: Visibility): string {
   const badge = visibility === 'team' ? ' · <b class="team">Team only</b>' : '';
@@ -26,7 +27,7 @@ function renderText(text: string | null): string {
   return text ? `<p class="text">${escapeHtml(text)}</p>` : '';
 }
 
-/** Renders the project's decisions, posts and tasks, in parts. `archivePaths` maps media ids to ZIP entries. */
+/** Renders the project's decisions, posts, tasks and photos, in parts. `archivePaths` maps media ids to ZIP entries. */
 export async function renderRecordPage(
   records: ProjectRecords,
   archivePaths: Map<string, string>,
@@ -46,7 +47,9 @@ export async function renderRecordPage(
     if (!archivePath) return `<span class="details">${name} is missing from the server</span>`;
     const mark = file.visibility === 'team' ? ' <b class="details team">Team only</b>' : '';
     const url = escapeHtml(archivePath.split('/').map(encodeURIComponent).join('/'));
-    return `<a href="${url}">${file.kind === 'photo' ? `<img src="${url}" alt="${name}" loading="lazy">` : name}${mark}</a>`;
+    if (file.kind !== 'photo') return `<a href="${url}">${name}${mark}</a>`;
+    const captureNote = file.takenAt && `Taken ${formatter.formatDateTime(file.takenAt)}`;
+    return `<figure><a href="${url}"><img src="${url}" alt="${name}" loading="lazy">${mark}</a>${renderDetails([file.caption, captureNote])}</figure>`;
   }
 
   const renderFiles = (mediaIds: string[]) =>
@@ -105,6 +108,11 @@ ${renderFiles([...task.mediaIds, ...task.options.flatMap(option => option.mediaI
     ).flat(),
     Posts: await mapInSlices(records.posts, renderPost),
     Tasks: await mapInSlices(records.tasks, renderTask),
+    // An attachment is shown with its item.
+    Photos: await mapInSlices(
+      records.media.filter(file => file.kind === 'photo' && !file.parentId),
+      file => renderFile(file.id),
+    ),
   });
   const header = `<!doctype html>
 <html lang="en">
