@@ -61,6 +61,26 @@ test('a launch without screens shows what arrived while the app was closed', asy
   ]);
 });
 
+test('an item that arrives in quiet hours alerts after them', async () => {
+  const { pro, crew, project, phone } = await setUpProject();
+  await signInAndTerminate(phone, crew);
+  const formatTime = offsetMs => new Date(Date.now() + offsetMs).toISOString().slice(11, 16);
+  const quietHours = {
+    startTime: formatTime(-3_600_000),
+    endTime: formatTime(3_600_000),
+    timeZone: 'UTC',
+  };
+  await crew.request('PUT', '/me/quiet-hours', { quietHours });
+  await pro.createTask(project, { title: 'Order the valve', assigneeId: crew.id });
+  const services = launchApp(phone);
+
+  await runBackgroundSync(services);
+  expect(phone.systemNotifications.display).not.toHaveBeenCalled();
+  await crew.request('PUT', '/me/quiet-hours', { quietHours: null });
+  await runBackgroundSync(services);
+  expect(phone.systemNotifications.display).toHaveBeenCalledTimes(1);
+});
+
 test('a launch without screens sends the outbox', async () => {
   const { pro, crew, project, phone } = await setUpProject();
   const stoppedSync = await signInAndTerminate(phone, crew);

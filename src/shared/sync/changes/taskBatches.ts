@@ -31,7 +31,7 @@ function getBatchTitle({ creations, restorations, updates = [], deletions }: Tas
 export const taskBatchHandler: ChangeHandler<'tasks', TaskBatch> = {
   collection: 'tasks',
   effect: 'update',
-  relatedCollections: ['comments', 'media'],
+  relatedCollections: ['comments', 'media', 'activities'],
   getTitle: getBatchTitle,
   listTypedTexts: ({ creations = [], reason }) => [
     creations.map(({ title }) => title).join('\n'),

@@ -22,7 +22,8 @@ test('a changed due time replaces the reminder with one that gives the new time'
   expect(await listReminders()).toMatchObject([
     { text: 'Order the valve is due tomorrow at 8:30 AM', shouldAlert: true },
   ]);
-  expect(pushGateway.sends).toHaveLength(2);
+  // Both reminders, and the notice of the move.
+  expect(pushGateway.sends).toHaveLength(3);
 });
 
 test.each([
