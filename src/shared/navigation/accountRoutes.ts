@@ -4,6 +4,7 @@ export type AccountRoutes = {
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { token: string };
   EditName: undefined;
+  Company: undefined;
   ChangePassword: undefined;
   Passkeys: undefined;
   DeleteAccount: undefined;

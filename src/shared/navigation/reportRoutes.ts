@@ -5,5 +5,6 @@ export type ReportRoutes = {
   Search: { projectId?: string };
   /** `filter` is the task list's selection: `assignee`, `status`, `tag` and `room`. */
   Report: { projectId: string; filter: FilterSelection };
-  Export: { projectId: string };
+  /** The audience `client` gives the close-out packet. */
+  Export: { projectId: string; audience?: 'team' | 'client' };
 };

@@ -30,5 +30,6 @@ export type TaskRoutes = {
   CompleteFix: { projectId: string; taskId: string };
   /** `taskIds` holds at least one punch item, in the order of the pages. */
   CheckFixes: { projectId: string; taskIds: string[] };
+  ChangeOrders: { projectId: string };
   TaskDetail: { projectId: string; taskId: string };
 };

@@ -3,9 +3,10 @@ import type { PostRow } from '../../database/tables/posts.js';
 import type { Write } from '../../database/write.js';
 import { queueMail } from '../../mail/queue.js';
 import type { MailMessage } from '../../mail/transport.js';
-import { renderHtml, renderText, type Section } from '../../pages/layout.js';
+import { renderMailBody, type Section } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
 import { getProjectRow } from '../members/access.js';
+import { findCompany } from '../members/company.js';
 import { getItemUrl } from '../notifications/links.js';
 import { getPreferences } from '../notifications/preferences.js';
 import { findRow } from '../sync/rows.js';
@@ -41,6 +42,7 @@ function composeWeeklyMail(write: Write, post: PostRow): Omit<MailMessage, 'to'>
   const date = DateTime.fromISO(post.performedAt, { zone: project.timeZone, locale: 'en-US' });
   const heading = `This week at ${project.name}`;
   const content = {
+    company: findCompany(write, projectId),
     heading,
     paragraphs: [`From ${getUser(write, post.authorId).name} · ${date.toFormat('cccc, MMM d')}`],
     sections: parseSections(post.text),
@@ -57,12 +59,8 @@ function composeWeeklyMail(write: Write, post: PostRow): Omit<MailMessage, 'to'>
     },
     footnote: 'Choose which e-mails you get in Kingpost, under Account.',
   };
-  return {
-    subject: heading,
-    text: renderText(content),
-    html: renderHtml(content),
-    attachments: photos,
-  };
+  const body = renderMailBody(content);
+  return { ...body, subject: heading, attachments: [...body.attachments, ...photos] };
 }
 
 /** E-mails the whole update to each client who has not turned off the `post` kind. */

@@ -18,6 +18,7 @@ import {
 import { NotificationSettings } from '../../inbox';
 import { SyncBanner } from '../../outbox';
 import { CalendarSection } from '../components/CalendarSection';
+import { CompanyRow } from '../components/CompanyRow';
 import { HelpSection } from '../components/HelpSection';
 import { EmailConfirmationNotice } from '../components/EmailConfirmationNotice';
 import { ProfileCard } from '../components/ProfileCard';
@@ -33,6 +34,7 @@ export function AccountScreen() {
       <ScrollView contentContainerClassName="px-4 pb-6">
         <ProfileCard user={user} onEditName={() => navigation.navigate('EditName')} />
         <EmailConfirmationNotice />
+        <CompanyRow user={user} />
         <SectionLabel label="Signing in" />
         <CardGroup>
           <ListRow

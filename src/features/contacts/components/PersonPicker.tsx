@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { Visibility } from '../../../shared/api/types';
 import { foldText } from '../../../shared/format/folding';
 import { useCurrentUser } from '../../../shared/session/hooks';
-import { ActionSheet, Avatar, Icon, IconTile } from '../../../shared/ui';
+import { ActionSheet, Avatar, Icon, IconTile, type SheetAction } from '../../../shared/ui';
 import { listReaders, type Assignee, type ProjectView } from '../../projects';
 import { ContactFormSheet } from './ContactFormSheet';
 
@@ -19,6 +19,8 @@ interface PersonPickerProps {
   /** People of this trade come first, and a contact that is added here starts with it. */
   trade?: string;
   emptyLabel?: string;
+  /** A row above the people. */
+  firstChoice?: SheetAction | false;
   isVisible: boolean;
   onChange: (personId: string | null) => void;
   onClose: () => void;
@@ -51,6 +53,7 @@ export function PersonPicker(props: PersonPickerProps) {
         isVisible={props.isVisible}
         onClose={props.onClose}
         actions={[
+          props.firstChoice ?? false,
           ...people.map(person => ({
             ...createChoice(person.userId),
             label: person.userId === currentUserId ? `${person.name} (you)` : person.name,

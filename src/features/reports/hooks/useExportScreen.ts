@@ -1,12 +1,12 @@
 import { indexRows } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
-import type { ProjectView } from '../../projects';
+import { canRead, type ProjectView } from '../../projects';
 import { formatUnsentWork } from '../domain/omissions';
 import { createFileName } from '../domain/reportRequest';
 import { useSharedDownload } from './useSharedDownload';
 import { useUnsentOperations } from './useUnsentOperations';
 
-export function useExportScreen(project: ProjectView) {
+export function useExportScreen(project: ProjectView, audience: 'team' | 'client') {
   const download = useSharedDownload(project.id);
   const unsentOperations = useUnsentOperations(project.id);
   const tasks = useCollection(project.id, 'tasks').rows;
@@ -14,7 +14,7 @@ export function useExportScreen(project: ProjectView) {
   const getItemName = (rowId: string) =>
     indexRows(tasks).get(rowId)?.title ?? indexRows(allFiles).get(rowId)?.fileName;
   // The export holds only what the server has.
-  const files = allFiles.filter(file => !file.localFile);
+  const files = allFiles.filter(file => !file.localFile && canRead(audience, file.visibility));
   return {
     download,
     unsentWorkMessage: formatUnsentWork(unsentOperations, ({ change }) =>
@@ -24,8 +24,11 @@ export function useExportScreen(project: ProjectView) {
     totalBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
     startExport: () =>
       download.start({
-        route: `/projects/${project.id}/export`,
-        name: createFileName(project.name, 'Export.zip'),
+        route: `/projects/${project.id}/export?audience=${audience}`,
+        name: createFileName(
+          project.name,
+          audience === 'client' ? 'Client packet.zip' : 'Export.zip',
+        ),
         mime: 'application/zip',
       }),
   };

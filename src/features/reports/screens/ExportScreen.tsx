@@ -1,4 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Table from 'lucide-react-native/icons/table';
@@ -23,6 +24,38 @@ import { UnsentWorkNotice } from '../components/UnsentWorkNotice';
 import { useExportScreen } from '../hooks/useExportScreen';
 import type { SharedDownload } from '../hooks/useSharedDownload';
 
+const variants = {
+  team: {
+    title: 'Export project',
+    heading: 'Your records are yours',
+    message: 'One ZIP that opens on any computer. It includes team-only items, and marks them.',
+    action: 'Export as ZIP',
+    records: [
+      {
+        icon: Newspaper,
+        tone: 'selection',
+        title: 'Project record',
+        subtitle: 'Posts, comments and decisions, as a web page',
+      },
+      { icon: Table, tone: 'success', title: 'Tasks', subtitle: 'A spreadsheet of every task' },
+    ],
+  },
+  client: {
+    title: 'Client packet',
+    heading: 'Hand over the job',
+    message: 'One ZIP for your client to keep. It holds only what they can already see.',
+    action: 'Share the packet',
+    records: [
+      {
+        icon: FileCheck,
+        tone: 'success',
+        title: 'Close-out record',
+        subtitle: 'Decisions, change orders and the punch list, as a PDF',
+      },
+    ],
+  },
+} as const;
+
 function ExportProgress({ download }: { download: SharedDownload }) {
   return (
     <View>
@@ -37,12 +70,21 @@ function ExportProgress({ download }: { download: SharedDownload }) {
   );
 }
 
-function ProjectExport({ project }: { project: ProjectView }) {
-  const { download, unsentWorkMessage, fileCount, totalBytes, startExport } =
-    useExportScreen(project);
+function ProjectExport({
+  project,
+  audience,
+}: {
+  project: ProjectView;
+  audience: keyof typeof variants;
+}) {
+  const { title, heading, message, action, records } = variants[audience];
+  const { download, unsentWorkMessage, fileCount, totalBytes, startExport } = useExportScreen(
+    project,
+    audience,
+  );
   return (
     <ScrollScreen
-      header={<Header title="Export project" />}
+      header={<Header title={title} />}
       footer={
         <>
           <FieldError message={download.errorMessage} />
@@ -50,7 +92,7 @@ function ProjectExport({ project }: { project: ProjectView }) {
             <ExportProgress download={download} />
           ) : (
             <Button
-              label={unsentWorkMessage ? 'Export without unsent changes' : 'Export as ZIP'}
+              label={unsentWorkMessage ? 'Export without unsent changes' : action}
               icon={Download}
               onPress={startExport}
             />
@@ -62,10 +104,10 @@ function ProjectExport({ project }: { project: ProjectView }) {
       <View className="items-center gap-2">
         <Illustration name="documents" />
         <Text role="heading" variant="title" className="mt-2 text-center">
-          Your records are yours
+          {heading}
         </Text>
         <Text color="mutedText" className="text-center">
-          One ZIP that opens on any computer. It includes team-only items.
+          {message}
         </Text>
       </View>
       <SectionLabel label="What's inside" />
@@ -75,16 +117,9 @@ function ProjectExport({ project }: { project: ProjectView }) {
           title="Photos and documents"
           subtitle={`${formatCount(fileCount, 'file')} by room · ${formatFileSize(totalBytes)}`}
         />
-        <ListRow
-          leading={<IconTile icon={Newspaper} tone="selection" />}
-          title="Project record"
-          subtitle="Posts, comments and decisions, as a web page"
-        />
-        <ListRow
-          leading={<IconTile icon={Table} tone="success" />}
-          title="Tasks"
-          subtitle="A spreadsheet of every task"
-        />
+        {records.map(({ icon, tone, ...texts }) => (
+          <ListRow key={texts.title} leading={<IconTile icon={icon} tone={tone} />} {...texts} />
+        ))}
       </CardGroup>
     </ScrollScreen>
   );
@@ -93,7 +128,7 @@ function ProjectExport({ project }: { project: ProjectView }) {
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
   return (
     <ProjectGate projectId={route.params.projectId}>
-      {project => <ProjectExport project={project} />}
+      {project => <ProjectExport project={project} audience={route.params.audience ?? 'team'} />}
     </ProjectGate>
   );
 }

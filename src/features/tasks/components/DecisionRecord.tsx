@@ -43,7 +43,7 @@ export function CurrentDecision({
         {decision.mediaId ? (
           <OptionPhoto projectId={project.id} option={decision} className="mb-3 h-44" />
         ) : null}
-        <OptionText option={decision} />
+        <OptionText option={decision} currency={project.currency} />
         <ApprovedVersions projectId={project.id} decision={decision} />
       </View>
     </Card>
@@ -64,7 +64,7 @@ function EarlierDecision({ project, decision, reopening }: EarlierDecisionProps)
       <View className="flex-row gap-3">
         <OptionPhoto projectId={project.id} option={decision} className="h-14 w-14" />
         <View className="flex-1">
-          <OptionText option={decision} />
+          <OptionText option={decision} currency={project.currency} />
           <Text variant="secondary" weight="medium" className="mt-1.5">
             {formatApprover(decision, project)}
           </Text>

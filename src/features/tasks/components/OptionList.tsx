@@ -8,13 +8,14 @@ import { OptionText } from './OptionText';
 
 interface OptionListProps {
   task: Task;
+  currency: string;
   options: Schemas['SelectionOption'][];
   chosenOptionId?: string;
   /** Omit it when the user cannot approve. */
   onChoose?: (optionId: string) => void;
 }
 
-export function OptionList({ task, options, chosenOptionId, onChoose }: OptionListProps) {
+export function OptionList({ task, currency, options, chosenOptionId, onChoose }: OptionListProps) {
   const hasPhotos = options.some(option => option.mediaId);
   return (
     <View role={onChoose ? 'radiogroup' : 'group'} aria-label="Options" className="gap-2">
@@ -22,7 +23,7 @@ export function OptionList({ task, options, chosenOptionId, onChoose }: OptionLi
         const isChosen = onChoose !== undefined && option.id === chosenOptionId;
         const text = (
           <View className="flex-1 justify-center px-3 py-2">
-            <OptionText option={option} />
+            <OptionText option={option} currency={currency} />
           </View>
         );
         return (

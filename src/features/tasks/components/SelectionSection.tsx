@@ -4,6 +4,7 @@ import type { Task } from '../../../shared/api/types';
 import { Button, SectionLabel } from '../../../shared/ui';
 import { Notice } from '../../../shared/ui/Notice';
 import type { ProjectView } from '../../projects';
+import { getAssigneeName } from '../domain/assignment';
 import { getCurrentDecision, type TaskPermissions } from '../domain/status';
 import { CurrentDecision } from './DecisionRecord';
 import { OptionList } from './OptionList';
@@ -23,8 +24,9 @@ export function SelectionSection(props: SelectionSectionProps) {
   const { project, task, permissions, chosenOptionId, onChoose, onReopen } = props;
   const decision = getCurrentDecision(task);
   const options = task.options.filter(option => option.id !== decision?.optionId);
-  const waitingMessage = task.assigneeId
-    ? `Waiting for ${project.getPerson(task.assigneeId).name} to choose.`
+  const chooserName = task.isAssignedToClients ? 'a client' : getAssigneeName(project, task);
+  const waitingMessage = chooserName
+    ? `Waiting for ${chooserName} to choose.`
     : 'No one has been asked to choose yet.';
   return (
     <>
@@ -51,6 +53,7 @@ export function SelectionSection(props: SelectionSectionProps) {
           <SectionLabel label={decision ? 'Other options' : 'Options'} count={options.length} />
           <OptionList
             task={task}
+            currency={project.currency}
             options={options}
             chosenOptionId={chosenOptionId}
             onChoose={permissions.canApprove ? onChoose : undefined}

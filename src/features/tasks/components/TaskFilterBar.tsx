@@ -11,9 +11,16 @@ interface TaskFilterBarProps {
   trailing: ReactNode;
   /** The most quick chips to show. Another active option gets a chip that removes it. */
   quickFilterCount?: number;
+  /** Follows the quick chips. */
+  children?: ReactNode;
 }
 
-export function TaskFilterBar({ filter, trailing, quickFilterCount }: TaskFilterBarProps) {
+export function TaskFilterBar({
+  filter,
+  trailing,
+  quickFilterCount,
+  children,
+}: TaskFilterBarProps) {
   // Selected chips come first, because the end of the row can be out of view.
   const quickFilters = listQuickFilters(useCurrentUser().id)
     .slice(0, quickFilterCount)
@@ -41,6 +48,7 @@ export function TaskFilterBar({ filter, trailing, quickFilterCount }: TaskFilter
           onPress={() => filter.toggleOption(fieldName, id)}
         />
       ))}
+      {children}
     </FilterBar>
   );
 }

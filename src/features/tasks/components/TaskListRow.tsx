@@ -17,6 +17,7 @@ import { appendTaskNumber } from '../domain/labels';
 import { getCurrentDecision } from '../domain/status';
 import { CheckMark } from './batches/CheckMark';
 import { PunchThumbnail } from './fixes/PunchThumbnail';
+import { ChangeOrderPill } from './changeOrders/ChangeOrderPill';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskRowPressable, type RowSelectionProps } from './TaskRowPressable';
 import { TaskStatusPills } from './TaskStatusPills';
@@ -29,7 +30,8 @@ function getDateColor({ status, dueDate }: TaskRow, today: string): ColorName {
   return dueDate <= addCalendarDays(today, 1) ? 'warning' : 'mutedText';
 }
 
-function TypePill({ task }: { task: TaskRow }) {
+function TypePill({ task, currency }: { task: TaskRow; currency: string }) {
+  if (task.type === 'change_order') return <ChangeOrderPill task={task} currency={currency} />;
   const decision = getCurrentDecision(task);
   if (decision) return <Pill label={decision.name} icon={BadgeCheck} tone="success" />;
   if (task.type === 'selection')
@@ -61,7 +63,7 @@ function TaskBadges({
         </Text>
       ) : null}
       <TaskStatusPills project={project} task={task} />
-      <TypePill task={task} />
+      <TypePill task={task} currency={project.currency} />
       <TeamOnlyBadge visibility={task.visibility} />
       {task.tags.slice(0, VISIBLE_TAG_COUNT).map(tag => (
         <Pill key={tag} label={tag} />

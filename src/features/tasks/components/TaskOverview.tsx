@@ -22,7 +22,9 @@ function Pills({ project, task }: TaskOverviewProps) {
   const roomName = project.getLabelName(task.roomId);
   // Otherwise `StatusSection` shows the status.
   const isOpenAndReadOnly =
-    task.status === 'open' && !getTaskPermissions(project, task).canChangeStatus;
+    task.status === 'open' &&
+    task.type !== 'change_order' &&
+    !getTaskPermissions(project, task).canChangeStatus;
   return (
     <>
       {isOpenAndReadOnly && <Pill label={statusLabels.open} />}

@@ -25,7 +25,10 @@ export function createTaskFilters(project: ProjectView, tasks: TaskRow[]): Filte
         ...project.assignees.map(({ userId, name }) => ({ id: userId, name })),
         { id: UNASSIGNED_ID, name: 'Unassigned' },
       ],
-      getOptionIds: task => [task.assigneeId ?? UNASSIGNED_ID],
+      getOptionIds: task =>
+        task.isAssignedToClients
+          ? project.clients.map(client => client.userId)
+          : [task.assigneeId ?? UNASSIGNED_ID],
     },
     {
       name: 'status',

@@ -11,23 +11,45 @@ export function findStartDateError({ startDate, dueDate }: TaskDates): string | 
   return isAfterDueDate ? 'Choose a start date on or before the due date.' : undefined;
 }
 
+/** Minor units, null for an empty field, or the text while it is not a clear amount. */
+export type PriceValue = number | string | null;
+
+/** `PriceField` replaces it with the cause, which depends on the project's currency. */
+const AMOUNT_ERROR = 'Check this amount.';
+
 const optionSchema = z.object({
   optionId: z.string(),
   name: z.string().trim(),
   detail: z.string().trim(),
   photo: z.custom<DraftAttachment>().nullable(),
+  /** A draft of an earlier release lacks it. */
+  price: z.custom<PriceValue>().optional(),
 });
 
 /** Applies only to the options that saving keeps, so that no hidden field blocks the form. */
 const savedOptionSchema = z.object({
   name: createTextSchema(limits.optionNameLength).min(1, 'Give this option a name.'),
   detail: createTextSchema(limits.optionDetailLength),
+  price: z.number(AMOUNT_ERROR).nullish(),
+});
+
+const changeOrderSchema = z.object({
+  price: z.number({
+    error: ({ input }) => (input === null ? 'Enter a price, or 0 for no charge.' : AMOUNT_ERROR),
+  }),
+  addedDays: z
+    .string()
+    .regex(/^\d*$/, 'Enter a whole number of days.')
+    .refine(
+      text => !(Number(text) > limits.addedDayCount),
+      `Enter up to ${limits.addedDayCount} days.`,
+    ),
 });
 
 export type OptionValues = z.infer<typeof optionSchema>;
 
-export function isOptionBlank({ name, detail, photo }: OptionValues): boolean {
-  return name.trim() === '' && detail.trim() === '' && photo === null;
+export function isOptionBlank({ name, detail, photo, price = null }: OptionValues): boolean {
+  return name.trim() === '' && detail.trim() === '' && photo === null && price === null;
 }
 
 const fieldsSchema = z.object({
@@ -36,6 +58,7 @@ const fieldsSchema = z.object({
   type: z.custom<Task['type']>(),
   status: z.custom<Task['status']>(),
   assigneeId: z.string().nullable(),
+  isAssignedToClients: z.boolean(),
   startDate: z.string().nullable(),
   dueDate: z.string().nullable(),
   dueTime: z.string().nullable(),
@@ -45,6 +68,8 @@ const fieldsSchema = z.object({
   roomId: z.string().nullable(),
   pin: z.custom<Pin>().nullable(),
   attachments: z.array(z.custom<DraftAttachment>()),
+  price: z.custom<PriceValue>(),
+  addedDays: z.string().trim(),
   options: z.array(optionSchema),
   visibility: z.custom<Visibility>(),
 });
@@ -66,6 +91,11 @@ export function createTaskSchema(savedValues: TaskValues) {
     if (startDateError) addIssue(['startDate'], startDateError);
     const tagError = findTagError(appendTags(values.tags, values.tagText));
     if (tagError) addIssue(['tagText'], tagError);
+
+    if (values.type === 'change_order') {
+      for (const { path, message } of changeOrderSchema.safeParse(values).error?.issues ?? [])
+        addIssue(path, message);
+    }
 
     const savedOptions = listSavedOptions(values);
     for (const option of savedOptions) {

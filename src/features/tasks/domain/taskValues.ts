@@ -10,6 +10,7 @@ export const EMPTY_TASK_VALUES: TaskValues = {
   type: 'task',
   status: 'open',
   assigneeId: null,
+  isAssignedToClients: false,
   startDate: null,
   dueDate: null,
   dueTime: null,
@@ -18,6 +19,8 @@ export const EMPTY_TASK_VALUES: TaskValues = {
   roomId: null,
   pin: null,
   attachments: [],
+  price: null,
+  addedDays: '',
   options: [],
   visibility: 'everyone',
 };
@@ -29,6 +32,7 @@ export function createTaskValues(task: Task): TaskValues {
     type: task.type,
     status: task.status,
     assigneeId: task.assigneeId,
+    isAssignedToClients: task.isAssignedToClients,
     startDate: task.startDate,
     dueDate: task.dueDate,
     dueTime: task.dueTime,
@@ -37,11 +41,14 @@ export function createTaskValues(task: Task): TaskValues {
     roomId: task.roomId,
     pin: task.pin,
     attachments: task.mediaIds.map(mediaId => ({ mediaId })),
-    options: task.options.map(({ id, name, detail, mediaId }) => ({
+    price: task.priceCents,
+    addedDays: task.addedDayCount > 0 ? String(task.addedDayCount) : '',
+    options: task.options.map(({ id, name, detail, mediaId, priceCents }) => ({
       optionId: id,
       name,
       detail: detail ?? '',
       photo: mediaId ? { mediaId } : null,
+      price: priceCents,
     })),
     visibility: task.visibility,
   };
@@ -63,6 +70,7 @@ export function createNextPunchValues({ roomId, assigneeId, visibility }: TaskVa
 export function hasContent(values: TaskValues): boolean {
   return (
     [values.title, values.notes, values.tagText].some(text => text.trim() !== '') ||
+    values.price !== null ||
     values.tags.length > 0 ||
     values.attachments.length > 0 ||
     !values.options.every(isOptionBlank)
@@ -73,16 +81,20 @@ export function hasContent(values: TaskValues): boolean {
 export function removeStaleReferences(values: TaskValues, project: ProjectView): TaskValues {
   const isClient = project.role === 'client';
   const visibility = isClient ? 'everyone' : values.visibility;
-  const isAssigneeValid =
-    project.can('assignTask') &&
-    listReaders(project.assignees, visibility).some(person => person.userId === values.assigneeId);
+  const isAssigneeValid = project.can('assignTask')
+    ? listReaders(project.assignees, visibility).some(person => person.userId === values.assigneeId)
+    : project.can('assignSelf', { ownerId: values.assigneeId ?? undefined });
+  const assigneeId = isAssigneeValid ? values.assigneeId : null;
+  const isForClients = values.type === 'change_order' || values.isAssignedToClients;
   return {
     // A draft lacks the fields that were added after it was stored.
     ...EMPTY_TASK_VALUES,
     ...values,
     visibility,
     status: isClient ? 'open' : values.status,
-    assigneeId: isAssigneeValid ? values.assigneeId : null,
+    assigneeId,
+    isAssignedToClients: Boolean(isForClients) && !assigneeId && !isClient,
+    options: isClient ? values.options.map(option => ({ ...option, price: null })) : values.options,
     roomId: project.rooms.some(room => room.id === values.roomId) ? values.roomId : null,
   };
 }

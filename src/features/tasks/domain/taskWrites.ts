@@ -3,11 +3,21 @@ import type { Schemas, Task } from '../../../shared/api/types';
 import { createStatusBase } from '../../../shared/sync/changes/base';
 import type { TaskFields } from '../../../shared/sync/changes/taskChanges';
 import { diffFields, hasDifferences, pickChangedFields } from '../../../shared/sync/diffFields';
+import { isDecisionType } from './assignment';
 import { appendTags } from './tags';
-import { listSavedOptions, type OptionValues, type TaskValues } from './taskForm';
+import { listSavedOptions, type OptionValues, type PriceValue, type TaskValues } from './taskForm';
 
-function getOptionContent({ name, detail, photo }: OptionValues) {
-  return { name, detail: detail || null, mediaId: photo?.mediaId ?? null, priceCents: null };
+function toPriceCents(price: PriceValue | undefined): number | null {
+  return typeof price === 'number' ? price : null;
+}
+
+function getOptionContent({ name, detail, photo, price }: OptionValues) {
+  return {
+    name,
+    detail: detail || null,
+    mediaId: photo?.mediaId ?? null,
+    priceCents: toPriceCents(price),
+  };
 }
 
 /** An edited option gets a new id, so that an approval queued against the old one is refused. */
@@ -20,9 +30,12 @@ function createOption(option: OptionValues, savedValues: TaskValues): Schemas['S
 }
 
 function createFields(values: TaskValues, savedValues: TaskValues) {
-  const { notes, tags, tagText, attachments, options, ...plainFields } = values;
+  const { notes, tags, tagText, attachments, options, price, addedDays, ...plainFields } = values;
   return {
     ...plainFields,
+    isAssignedToClients: values.isAssignedToClients && isDecisionType(values.type),
+    priceCents: toPriceCents(price),
+    addedDayCount: Number(addedDays),
     notes: notes || null,
     tags: appendTags(tags, tagText),
     mediaIds: attachments.map(attachment => attachment.mediaId),

@@ -1,16 +1,14 @@
 import { useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
-import { useFailedOperation } from '../../../shared/items/useFailedOperation';
 import { confirmDeletion } from '../../../shared/items/confirmDeletion';
+import { formatPrice } from '../../../shared/money/amounts';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import type { TaskRow } from '../../../shared/sync/collections';
-import { useRowsById } from '../../../shared/sync/hooks';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
-import { createDecisionBase } from '../domain/decisions';
 import { typeLabels } from '../domain/labels';
 import { getCurrentDecision, getTaskPermissions } from '../domain/status';
+import { useDecision } from './useDecision';
 import { useTaskStatus } from './useTaskStatus';
 
 export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
@@ -18,26 +16,23 @@ export function useTaskDetailScreen(project: ProjectView, task: TaskRow) {
   const sync = useSync();
   const { setStatus, completeTask } = useTaskStatus(task);
   const [chosenOptionId, chooseOption] = useState<string>();
-  const failedOperation = useFailedOperation(task.id);
+  const sendDecision = useDecision(task);
   // An option that someone edits gets a new id, which clears the choice.
   const chosenOption = task.options.find(option => option.id === chosenOptionId);
-  const filesById = useRowsById(project.id, 'media', task.mediaIds);
   const target = { projectId: project.id, rowId: task.id };
 
   async function approveOption() {
     if (!chosenOption) return;
-    const { id: optionId, name, detail } = chosenOption;
+    const { id: optionId, name, detail, priceCents } = chosenOption;
+    const price = typeof priceCents === 'number' && formatPrice(priceCents, project.currency);
+    const terms = [price, detail].filter(Boolean).join(' · ');
     const isConfirmed = await requestConfirmation({
       title: `Approve ${name}?`,
-      message: `${detail ? `${detail}\n\n` : ''}Your approval is saved with your name and today's date, and stays in the project's record.`,
+      message: `${terms ? `${terms}\n\n` : ''}Your approval is saved with your name and today's date, and stays in the project's record.`,
       confirmLabel: 'Approve',
     });
     if (!isConfirmed) return;
-    // The new approval replaces a refused one.
-    if (failedOperation?.change.type === 'task.decide')
-      await sync.discardOperation(failedOperation.id);
-    const body = { id: generateUuid(), optionId, base: createDecisionBase(task, filesById) };
-    await sync.enqueue({ ...target, type: 'task.decide', body });
+    await sendDecision({ optionId });
     chooseOption(undefined);
   }
 

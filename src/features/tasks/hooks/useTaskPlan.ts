@@ -3,7 +3,8 @@ import type { Task } from '../../../shared/api/types';
 import { formatFullDate, serializeCalendarDate } from '../../../shared/calendar/dateFormats';
 import { useCurrentUser } from '../../../shared/session/hooks';
 import type { Tone } from '../../../shared/ui';
-import type { ProjectView } from '../../projects';
+import { isAssignedTo, type ProjectView } from '../../projects';
+import { canChangeAssignee, getAssigneeName, type Assignment } from '../domain/assignment';
 import { formatDueSentence } from '../domain/dueDates';
 import { createGroupResolver, type TaskGroup } from '../domain/groups';
 import { getTaskPermissions } from '../domain/status';
@@ -32,6 +33,11 @@ export function useTaskPlan(project: ProjectView, task: Task) {
   const [dateError, setDateError] = useState<string>();
   const isEditable = getTaskPermissions(project, task).canEdit && task.status !== 'done';
   const assignee = task.assigneeId ? project.getPerson(task.assigneeId) : undefined;
+  const isOwn = isAssignedTo({ userId, role: project.role }, task);
+  const isShared = task.isAssignedToClients && project.clients.length > 1;
+  const assigneeName = isOwn && !isShared ? 'you' : getAssigneeName(project, task);
+  const isAnswered = task.type === 'change_order' && task.status === 'done';
+  const dueSentence = isAnswered ? undefined : formatDueSentence(task, today, project.timeZone);
 
   function createOpener(field: PlanField, isPermitted: boolean) {
     if (!isPermitted) return undefined;
@@ -55,26 +61,22 @@ export function useTaskPlan(project: ProjectView, task: Task) {
     }
   }
 
-  function saveAssignee(assigneeId: string | null) {
-    const message = assigneeId
-      ? `Assigned to ${project.getPerson(assigneeId).name}`
-      : 'Assignee removed';
-    saveChanges({ assigneeId }, message);
+  function saveAssignee(assignment: Assignment) {
+    const name = getAssigneeName(project, assignment);
+    saveChanges(assignment, name ? `Assigned to ${name}` : 'Assignee removed');
   }
 
   return {
     today,
-    dueText: formatDueSentence(task, today, project.timeZone),
+    dueText: task.type === 'change_order' ? dueSentence?.replace(/^Due/, 'Answer by') : dueSentence,
     dueTone: dueTones[createGroupResolver(today)(task)],
     assignee,
-    assigneeText: assignee
-      ? `For ${assignee.userId === userId ? 'you' : assignee.name}`
-      : 'Unassigned',
+    assigneeText: assigneeName ? `For ${assigneeName}` : 'Unassigned',
     dateError,
     openField,
     openStartPicker: createOpener('startDate', isEditable),
     openDuePicker: createOpener('dueDate', isEditable),
-    openAssigneePicker: createOpener('assigneeId', isEditable && project.can('assignTask')),
+    openAssigneePicker: createOpener('assigneeId', isEditable && canChangeAssignee(project, task)),
     closePicker: () => setOpenField(undefined),
     saveDate,
     saveAssignee,

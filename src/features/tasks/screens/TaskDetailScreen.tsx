@@ -13,6 +13,7 @@ import { SpotCard } from '../../pins';
 import { UnsentCommentFooter } from '../../posts';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { ConfirmationSection } from '../components/ConfirmationSection';
+import { AnswerButtons, ChangeOrderSection } from '../components/changeOrders/ChangeOrderSection';
 import { EarlierDecisions } from '../components/DecisionRecord';
 import { EarlierWordingSheet } from '../components/detail/EarlierWordingSheet';
 import { HistoryItem } from '../components/detail/HistoryItem';
@@ -23,6 +24,7 @@ import { TaskOverview } from '../components/TaskOverview';
 import type { Activity } from '../domain/history';
 import { appendTaskNumber, typeLabels } from '../domain/labels';
 import { isApprovalRequired } from '../domain/status';
+import { useChangeOrderAnswer } from '../hooks/useChangeOrderAnswer';
 import { useTaskDetailScreen } from '../hooks/useTaskDetailScreen';
 import { useTaskHistory } from '../hooks/useTaskHistory';
 
@@ -34,7 +36,12 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
     isVisible: false,
   });
 
+  const answer = useChangeOrderAnswer(project, task);
+  const isChangeOrder = task.type === 'change_order';
+
   function renderMainAction() {
+    if (isChangeOrder)
+      return answer.isAnswerable && <AnswerButtons project={project} task={task} answer={answer} />;
     if (permissions.canApprove) {
       const label = chosenOption ? `Approve ${chosenOption.name}` : 'Choose an option';
       return <Button label={label} isDisabled={!chosenOption} onPress={screen.approveOption} />;
@@ -77,7 +84,8 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
       <ConfirmationSection project={project} task={task} />
       {/* An outcome slides in when it happens, not when the screen opens. */}
       <LayoutAnimationConfig skipEntering>
-        {isApprovalRequired(task) ? (
+        {isChangeOrder && <ChangeOrderSection project={project} task={task} answer={answer} />}
+        {task.options.length > 0 && (
           <SelectionSection
             project={project}
             task={task}
@@ -86,7 +94,8 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
             onChoose={screen.chooseOption}
             onReopen={screen.reopenTask}
           />
-        ) : (
+        )}
+        {!isApprovalRequired(task) && (
           <StatusSection
             project={project}
             task={task}
@@ -97,7 +106,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
       </LayoutAnimationConfig>
       <EarlierDecisions project={project} task={task} />
       <SpotCard item={task} className="mt-4" />
-      {task.mediaIds.length > 0 && (
+      {task.mediaIds.length > 0 && !isChangeOrder && (
         <>
           <SectionLabel label="Attachments" count={task.mediaIds.length} />
           <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />

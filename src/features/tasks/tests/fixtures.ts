@@ -14,6 +14,7 @@ export function createProject(role = 'pro', settings = {}) {
     {
       id: 'oak',
       name: 'Oak St',
+      currency: 'USD',
       archived: false,
       role,
       rooms,
@@ -35,26 +36,31 @@ export function createTask(fields = {}) {
     type: 'task',
     status: 'open',
     assigneeId: null,
+    isAssignedToClients: false,
     startDate: null,
     dueDate: null,
     dueTime: null,
     tags: [],
     roomId: null,
     mediaIds: [],
+    priceCents: null,
+    addedDayCount: 0,
     options: [],
     decisions: [],
     visibility: 'everyone',
     createdBy: 'pro',
     createdAt: '2027-03-01T18:00:00.000Z',
     completedAt: null,
+    isToCheck: false,
+    fixCommentId: null,
     ...fields,
   };
 }
 
 export function createSelection(fields = {}) {
   const options = [
-    { id: 'quartz', name: 'Quartz', detail: '+$400', mediaId: null },
-    { id: 'soapstone', name: 'Soapstone', detail: null, mediaId: null },
+    { id: 'quartz', name: 'Quartz', detail: '+$400', mediaId: null, priceCents: null },
+    { id: 'soapstone', name: 'Soapstone', detail: null, mediaId: null, priceCents: null },
   ];
   return createTask({ type: 'selection', assigneeId: 'client', options, ...fields });
 }

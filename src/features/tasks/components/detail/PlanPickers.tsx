@@ -1,9 +1,9 @@
 import type { Task } from '../../../../shared/api/types';
 import { parseCalendarDate } from '../../../../shared/calendar/dateFormats';
 import { useServices } from '../../../../shared/ports/services';
-import { PersonPicker } from '../../../contacts';
 import type { ProjectView } from '../../../projects';
 import type { DateField, TaskPlan } from '../../hooks/useTaskPlan';
+import { AssigneePicker } from '../AssigneePicker';
 
 export interface PlanProps {
   project: ProjectView;
@@ -33,11 +33,9 @@ export function PlanPickers({ project, task, plan }: PlanProps) {
           onClose={plan.closePicker}
         />
       ))}
-      <PersonPicker
+      <AssigneePicker
         project={project}
-        title="Assign to"
-        value={task.assigneeId}
-        visibility={task.visibility}
+        task={task}
         isVisible={plan.openField === 'assigneeId'}
         onChange={plan.saveAssignee}
         onClose={plan.closePicker}

@@ -2,16 +2,18 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Avatar, Text } from '../../../../shared/ui';
-import { isJobTask, PersonPicker } from '../../../contacts';
+import { isJobTask } from '../../../contacts';
 import type { ProjectView } from '../../../projects';
+import { isDecisionType } from '../../domain/assignment';
 import type { TaskForm } from '../../hooks/useTaskForm';
+import { AssigneePicker } from '../AssigneePicker';
 import { FieldRow } from './FieldRow';
 
 export function AssigneeField({ project, form }: { project: ProjectView; form: TaskForm }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [assigneeId, visibility, type] = useWatch({
+  const [assigneeId, isAssignedToClients, visibility, type] = useWatch({
     control: form.control,
-    name: ['assigneeId', 'visibility', 'type'],
+    name: ['assigneeId', 'isAssignedToClients', 'visibility', 'type'],
   });
   const assignee = assigneeId ? project.getPerson(assigneeId) : undefined;
   const contact = project.contacts.find(({ id, isInvitee }) => id === assigneeId && !isInvitee);
@@ -20,7 +22,7 @@ export function AssigneeField({ project, form }: { project: ProjectView; form: T
       <FieldRow
         icon={UserRound}
         label="Assignee"
-        value={assignee?.name}
+        value={isAssignedToClients && isDecisionType(type) ? 'All clients' : assignee?.name}
         placeholder="Unassigned"
         valueAccessory={assignee && <Avatar person={assignee} size={24} />}
         onPress={() => setIsSheetVisible(true)}
@@ -32,13 +34,14 @@ export function AssigneeField({ project, form }: { project: ProjectView; form: T
             : `A job link shows only tasks and punch items, so ${contact.name} won't see this.`}
         </Text>
       )}
-      <PersonPicker
+      <AssigneePicker
         project={project}
-        title="Assign to"
-        value={assigneeId}
-        visibility={visibility}
+        task={{ assigneeId, isAssignedToClients, visibility, type }}
         isVisible={isSheetVisible}
-        onChange={personId => form.setValue('assigneeId', personId)}
+        onChange={assignment => {
+          form.setValue('assigneeId', assignment.assigneeId);
+          form.setValue('isAssignedToClients', assignment.isAssignedToClients);
+        }}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

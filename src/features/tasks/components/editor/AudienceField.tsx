@@ -26,7 +26,11 @@ export function AudienceField({ project, form, audience, savedTask }: AudienceFi
     );
     if (nextVisibility === 'team' && assignedClient) {
       form.setValue('assigneeId', null);
-      showToast(`${assignedClient.name} can't see team-only tasks, so this one is now unassigned.`);
+      if (form.getValues('type') === 'change_order') form.setValue('isAssignedToClients', true);
+      else
+        showToast(
+          `${assignedClient.name} can't see team-only tasks, so this one is now unassigned.`,
+        );
     }
     form.setValue('visibility', nextVisibility);
   }

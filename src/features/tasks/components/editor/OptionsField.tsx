@@ -16,13 +16,15 @@ import {
   TextInput,
   withErrorToast,
 } from '../../../../shared/ui';
+import type { ProjectView } from '../../../projects';
 import { isOptionBlank } from '../../domain/taskForm';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { OptionPhotoField } from './OptionPhotoField';
+import { PriceField } from './PriceField';
 
 const optionInputs = {
   name: { placeholder: 'Option name', className: 'min-h-11 border-b border-border text-[15px]' },
-  detail: { placeholder: 'Price or other detail', className: 'min-h-11 text-[15px]' },
+  detail: { placeholder: 'Detail', className: 'min-h-11 text-[15px]' },
 };
 
 interface OptionInputProps {
@@ -52,7 +54,7 @@ function OptionInput({ form, index, name }: OptionInputProps) {
 }
 
 /** The editable options of a selection. */
-export function OptionsField({ projectId, form }: { projectId: string; form: TaskForm }) {
+export function OptionsField({ project, form }: { project: ProjectView; form: TaskForm }) {
   const { files } = useServices();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'options' });
   const isFull = fields.length >= limits.optionCount;
@@ -83,7 +85,7 @@ export function OptionsField({ projectId, form }: { projectId: string; form: Tas
               name={`options.${index}.photo`}
               render={({ field }) => (
                 <OptionPhotoField
-                  projectId={projectId}
+                  projectId={project.id}
                   optionLabel={`option ${index + 1}`}
                   photo={field.value}
                   onChange={field.onChange}
@@ -93,6 +95,17 @@ export function OptionsField({ projectId, form }: { projectId: string; form: Tas
             <View className="ml-3 min-w-0 flex-1">
               <OptionInput form={form} index={index} name="name" />
               <OptionInput form={form} index={index} name="detail" />
+              {project.can('setOptionPrice') && (
+                <View className="border-t border-border">
+                  <PriceField
+                    form={form}
+                    name={`options.${index}.price`}
+                    currency={project.currency}
+                    label={`Option ${index + 1} price`}
+                    isBare
+                  />
+                </View>
+              )}
             </View>
             <IconButton
               icon={X}
@@ -109,7 +122,9 @@ export function OptionsField({ projectId, form }: { projectId: string; form: Tas
             icon={Plus}
             variant="secondary"
             size="compact"
-            onPress={() => append({ optionId: generateUuid(), name: '', detail: '', photo: null })}
+            onPress={() =>
+              append({ optionId: generateUuid(), name: '', detail: '', photo: null, price: null })
+            }
           />
         )}
         <Text variant="secondary" color="mutedText">

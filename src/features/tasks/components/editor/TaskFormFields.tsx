@@ -7,10 +7,12 @@ import { CardGroup, FieldError, FormField, SegmentedRow, Text } from '../../../.
 import { Notice } from '../../../../shared/ui/Notice';
 import { AttachmentTray, type AttachmentEditor } from '../../../attachments';
 import { LabelPicker, type ProjectView } from '../../../projects';
+import { canChangeAssignee } from '../../domain/assignment';
 import { typeLabels } from '../../domain/labels';
 import { getCurrentDecision } from '../../domain/status';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { AssigneeField } from './AssigneeField';
+import { ChangeOrderFields } from './ChangeOrderFields';
 import { DueFields } from './DueFields';
 import { OptionsField } from './OptionsField';
 import { PinField } from './PinField';
@@ -22,11 +24,10 @@ const typeSegments = (['task', 'selection', 'punch'] as const).map(value => ({
   label: typeLabels[value],
 }));
 
-const titlePlaceholders: Record<Task['type'], string> = {
+const titlePlaceholders = {
   task: 'What needs doing?',
   selection: 'What needs choosing?',
   punch: 'What needs fixing?',
-  change_order: 'What is changing?',
 };
 
 interface TaskFormFieldsProps {
@@ -47,15 +48,17 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
   const isTypeLocked = savedTask !== undefined && savedTask.decisions.length > 0;
   const areOptionsLocked = savedTask?.status === 'done' && status === 'done';
   const areOptionsDropped = type !== 'selection' && Boolean(savedTask?.options.length);
-  const isStatusEditable = project.can('changeTaskStatus', { assigneeId: savedTask?.assigneeId });
+  const isStatusEditable = project.can('changeTaskStatus', savedTask);
+  const isAssigneeEditable = !savedTask || canChangeAssignee(project, savedTask);
   const scheduleFields = (
     <View className="mt-3">
       <CardGroup>
-        {project.can('assignTask') && <AssigneeField project={project} form={form} />}
+        {isAssigneeEditable && <AssigneeField project={project} form={form} />}
         <DueFields project={project} form={form} />
       </CardGroup>
     </View>
   );
+  if (type === 'change_order') return <ChangeOrderFields {...props} />;
   if (savedTask && getCurrentDecision(savedTask)) {
     return (
       <>
@@ -110,9 +113,7 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
           className="mt-3"
         />
       )}
-      {type === 'selection' && !areOptionsLocked && (
-        <OptionsField projectId={project.id} form={form} />
-      )}
+      {type === 'selection' && !areOptionsLocked && <OptionsField project={project} form={form} />}
       <PinField projectId={project.id} form={form} />
       <LabelPicker
         title="Room"
