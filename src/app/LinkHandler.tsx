@@ -9,6 +9,7 @@ const collections = {
   posts: { tab: 'posts', refType: 'post' },
   tasks: { tab: 'tasks', refType: 'task' },
   files: { tab: 'documents', refType: 'media' },
+  updates: { tab: 'posts', refType: 'project' },
 } as const;
 
 /** Opens an item above its project, so that Back leads to the list that holds it. */

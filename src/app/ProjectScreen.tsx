@@ -1,11 +1,11 @@
 import { memo, useEffect } from 'react';
 import { View } from 'react-native';
+import { ProjectFeed } from '../features/clients';
 import { DocumentsScreen } from '../features/documents';
 import { PeopleScreen } from '../features/members';
 import { SyncBanner } from '../features/outbox';
 import { BatchCameraButton } from '../features/photoBatch';
-import { PostsScreen } from '../features/posts';
-import { ArchivedNotice, ProjectGate, ProjectHeader, ReadMarkRecorder } from '../features/projects';
+import { ArchivedNotice, ProjectGate, ProjectHeader } from '../features/projects';
 import { TasksScreen } from '../features/tasks';
 import type { ProjectTab } from '../shared/navigation/projectRoutes';
 import type { ScreenProps } from '../shared/navigation/routes';
@@ -21,7 +21,7 @@ const tabs = [
 ] as const;
 
 const tabScreens = {
-  posts: memo(PostsScreen),
+  posts: memo(ProjectFeed),
   tasks: memo(TasksScreen),
   documents: memo(DocumentsScreen),
   people: memo(PeopleScreen),
@@ -55,7 +55,6 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
               );
             })}
           </View>
-          <ReadMarkRecorder projectId={projectId} />
         </Screen>
       )}
     </ProjectGate>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { accountScreens } from '../features/account';
+import { clientScreens } from '../features/clients';
 import { documentScreens, KeptFileDownloads } from '../features/documents';
 import { NotificationHandler } from '../features/inbox';
 import { memberScreens } from '../features/members';
@@ -30,6 +31,7 @@ const screens = [
   ...projectScreens,
   ...memberScreens,
   ...postScreens,
+  ...clientScreens,
   ...taskScreens,
   fileScreen,
   ...documentScreens,

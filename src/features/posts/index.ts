@@ -2,8 +2,10 @@ import { defineScreen, editorOptions } from '../../shared/navigation/routes';
 import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
+export { PostCard } from './components/PostCard';
 export { UnsentCommentFooter } from './components/UnsentCommentFooter';
 export { useLastCreatedPostId } from './hooks/useLastCreatedPostId';
+export { getGeneralLabelId, postFormSchema } from './domain/postForm';
 export { usePostDraftWriter } from './hooks/usePostDraftWriter';
 export { PostsScreen } from './screens/PostsScreen';
 

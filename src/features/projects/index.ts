@@ -30,6 +30,7 @@ export { canChangeAudience, canRead, formatAudience, listReaders } from './domai
 export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';
+export { isMarked, type Question, type ThreadMark } from './domain/threadMarks';
 export { getPhoneTimeZone, getZoneCity } from './domain/timeZones';
 export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
 export {
@@ -41,7 +42,10 @@ export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';
 export { useProjectViews } from './hooks/useProjectViews';
+export { useQuestions } from './hooks/useQuestions';
+export { useLastReadAt } from './hooks/useReadMarks';
 export { useRestoreProject } from './hooks/useRestoreProject';
+export { useThreadMarker, useThreadMarks } from './hooks/useThreadMarks';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 
 export const projectScreens = [

@@ -8,6 +8,7 @@ import { TaskEditorScreen } from './screens/TaskEditorScreen';
 export { formatDueSentence, isOverdue } from './domain/dueDates';
 export { createTaskFilters } from './domain/filters';
 export { formatTaskTitle, statusLabels } from './domain/labels';
+export { findFinishDate } from './domain/moves';
 export { useToday } from './hooks/useToday';
 export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';

@@ -1,4 +1,4 @@
-export type ItemCollection = 'posts' | 'tasks' | 'files';
+export type ItemCollection = 'posts' | 'tasks' | 'files' | 'updates';
 
 export type AppLink =
   | { type: 'invite'; token: string }
@@ -9,7 +9,7 @@ export type AppLink =
 const APP_SCHEME = 'kingpost://';
 const TOKEN_PATH_PATTERN = /^(invite|reset-password)\/([\w-]{1,200})$/;
 const PROJECT_PATH_PATTERN =
-  /^(?:open\/)?projects\/([\da-f-]{36})(?:\/(posts|tasks|files)\/([\da-f-]{36}))?$/;
+  /^(?:open\/)?projects\/([\da-f-]{36})(?:\/(posts|tasks|files|updates)\/([\da-f-]{36}))?$/;
 
 /** Parses a `kingpost://` link or a link to `serverUrl`. Returns undefined for any other URL. */
 export function parseAppLink(url: string, serverUrl: string): AppLink | undefined {

@@ -6,6 +6,9 @@ export type ProjectRoutes = {
   Project: { projectId: string; tab?: ProjectTab };
   NewProject: undefined;
   ProjectSettings: { projectId: string };
+  ClientPreview: { projectId: string };
+  Cover: { projectId: string };
+  WeeklyUpdate: { projectId: string };
   WorkingDays: { projectId: string };
   EditProject: { projectId: string };
   DeleteProject: { projectId: string };

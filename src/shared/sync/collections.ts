@@ -5,7 +5,7 @@ import type { LocalFile } from '../ports/fileStore';
  * Raise this when a cached row or resource gains, loses or changes a field. The phone then fetches
  * them again. Files, read marks, drafts and the outbox are not affected.
  */
-export const CACHE_SCHEMA_VERSION = 3;
+export const CACHE_SCHEMA_VERSION = 4;
 
 /** The unsent operation that a row shows. */
 export interface PendingState {

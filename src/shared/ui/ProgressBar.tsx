@@ -5,9 +5,15 @@ interface ProgressBarProps {
   /** A further part that is not confirmed yet, drawn paler. */
   pendingFraction?: number;
   label: string;
+  isThick?: boolean;
 }
 
-export function ProgressBar({ fraction, pendingFraction = 0, label }: ProgressBarProps) {
+export function ProgressBar({
+  fraction,
+  pendingFraction = 0,
+  label,
+  isThick = false,
+}: ProgressBarProps) {
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -17,13 +23,13 @@ export function ProgressBar({ fraction, pendingFraction = 0, label }: ProgressBa
       aria-valuenow={percent}
       aria-valuemin={0}
       aria-valuemax={100}
-      className="h-1 overflow-hidden rounded-full bg-muted"
+      className={`overflow-hidden rounded-full bg-muted ${isThick ? 'h-2' : 'h-1'}`}
     >
       <View
-        className="absolute h-1 rounded-full bg-link opacity-40"
+        className="absolute h-full rounded-full bg-link opacity-40"
         style={{ width: `${(fraction + pendingFraction) * 100}%` }}
       />
-      <View className="h-1 rounded-full bg-link" style={{ width: `${percent}%` }} />
+      <View className="h-full rounded-full bg-link" style={{ width: `${percent}%` }} />
     </View>
   );
 }

@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+export const IsTabActiveContext = createContext(true);
 
 /**
  * Mounts `children` when the tab is first active. An inactive panel keeps its layout, because
@@ -16,7 +18,7 @@ export function TabPanel({ isActive, children }: { isActive: boolean; children: 
       className={isActive ? '' : 'invisible'}
       style={[StyleSheet.absoluteFill, { pointerEvents: isActive ? 'auto' : 'none' }]}
     >
-      {children}
+      <IsTabActiveContext value={isActive}>{children}</IsTabActiveContext>
     </View>
   );
 }

@@ -9,7 +9,8 @@ import { findRow, updateRow } from '../sync/rows.js';
 /** Returns the link columns of a new task. A post that `member` cannot read gives no link. */
 export function resolveSourcePost(write: Write, member: Member, postId?: string | null) {
   const post = postId ? findRow(write, 'posts', postId) : undefined;
-  if (post?.projectId !== member.projectId || !canRead(member.role, post.visibility)) return {};
+  if (post?.projectId !== member.projectId || !canRead(member.role, post.visibility))
+    return { sourcePostId: null };
   return { sourcePostId: post.id, isSourceTeamOnly: post.visibility === 'team' };
 }
 

@@ -117,6 +117,7 @@ export const taskSchema = z
     tags: z.array(z.string()),
     roomId: idSchema.nullable(),
     pin: pinSchema.nullable(),
+    sourcePostId: idSchema.nullable().describe('The post that the task was made from'),
     mediaIds: z.array(idSchema),
     priceCents: z.int().nullable().describe("A change order's price, negative for a credit"),
     addedDayCount: z.int().describe('The working days that a change order adds'),
@@ -230,6 +231,7 @@ export const createTaskSchema = taskFieldsSchema
   .extend({
     id: idSchema.optional(),
     title: taskFieldsSchema.shape.title,
+    sourcePostId: idSchema.optional(),
     performedAt: performedAtSchema,
   })
   .meta({ id: 'CreateTask' });
@@ -288,6 +290,7 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     tags: row.tags,
     roomId: row.roomId,
     pin: serializePin(row.pin, role),
+    sourcePostId: row.isSourceTeamOnly && role === 'client' ? null : row.sourcePostId,
     mediaIds: getReadableMediaIds(row, role),
     priceCents: row.priceCents,
     addedDayCount: row.addedDayCount,

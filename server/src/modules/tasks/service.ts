@@ -15,6 +15,7 @@ import { findAssigneeRole, listAssigneeIds, requireAssigneeId } from '../members
 import { notifyOfTask } from '../notifications/notify.js';
 import { removeCompletedNotifications } from '../notifications/removal.js';
 import { haveSameDates } from '../notifications/taskDates.js';
+import { resolveSourcePost } from '../posts/linkedTasks.js';
 import { resolvePin } from '../sheets/pins.js';
 import { loadWritableRow } from '../sync/access.js';
 import { insertRow } from '../sync/rows.js';
@@ -94,6 +95,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
     ...input,
     ...getCompletion(write, status, performedAt),
     ...resolveFixState(member, input),
+    ...resolveSourcePost(write, member, input.sourcePostId),
     id: input.id ?? randomUUID(),
     projectId,
     number: allocateTaskNumber(write, projectId),

@@ -12,19 +12,24 @@ import { MessageText } from './MessageText';
 interface CommentItemProps {
   project: ProjectView;
   comment: CommentRow;
+  isHighlighted: boolean;
   onOpenMenu: (comment: CommentRow) => void;
 }
 
 export const CommentItem = memo(function CommentItem({
   project,
   comment,
+  isHighlighted,
   onOpenMenu,
 }: CommentItemProps) {
   const author = project.getPerson(comment.authorId);
   const time = useRelativeTime(comment.performedAt);
   const hasMenu = project.can('manageItem', { ownerId: comment.authorId });
   return (
-    <View role="article" className="flex-row gap-2.5 px-4 py-2.5">
+    <View
+      role="article"
+      className={`flex-row gap-2.5 px-4 py-2.5 ${isHighlighted ? 'bg-muted' : ''}`}
+    >
       <Avatar person={author} size={32} />
       <View className="flex-1 gap-2">
         <View>

@@ -7,9 +7,12 @@ import { FailedChangeNotice } from '../../../shared/items/FailedChangeNotice';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { usePullToRefresh } from '../../../shared/sync/hooks';
 import { ActionSheet, Button, Footer, Screen, SectionLabel, Text } from '../../../shared/ui';
+import { useLinkedComment } from '../hooks/useLinkedComment';
 import { useThread, type Thread } from '../hooks/useThread';
+import { useThreadReadMark } from '../hooks/useThreadReadMark';
 import { CommentComposer } from './CommentComposer';
 import { CommentItem } from './CommentItem';
+import { NeedsReplyNotice } from './NeedsReplyNotice';
 
 interface EmptyThreadProps {
   isLoading: boolean;
@@ -73,6 +76,8 @@ export function ThreadLayout<Event extends ThreadEvent>(props: ThreadLayoutProps
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const list = useRef<FlashListRef<ThreadRow<Event>>>(null);
   const rows = useMemo(() => listThreadRows(comments, events), [comments, events]);
+  const { linkedCommentId, onListLoad } = useLinkedComment(list, rows);
+  useThreadReadMark(thread, comments);
 
   return (
     <Screen>
@@ -103,6 +108,8 @@ export function ThreadLayout<Event extends ThreadEvent>(props: ThreadLayoutProps
               )}
             </View>
           }
+          onLoad={onListLoad}
+          ListFooterComponent={<NeedsReplyNotice threadId={thread.parent.id} />}
           ListEmptyComponent={
             <EmptyThread
               isLoading={isLoading}
@@ -114,7 +121,12 @@ export function ThreadLayout<Event extends ThreadEvent>(props: ThreadLayoutProps
             'event' in item ? (
               (renderEvent?.(item.event) ?? null)
             ) : (
-              <CommentItem project={project} comment={item.comment} onOpenMenu={openMenu} />
+              <CommentItem
+                project={project}
+                comment={item.comment}
+                isHighlighted={item.id === linkedCommentId}
+                onOpenMenu={openMenu}
+              />
             )
           }
         />

@@ -13,7 +13,8 @@ import type { ProjectView } from '../../projects';
 export interface Thread {
   project: ProjectView;
   parentType: Comment['parentType'];
-  parent: { id: string; visibility: Visibility };
+  /** Only a post has `authorId`. */
+  parent: { id: string; visibility: Visibility; createdAt: string; authorId?: string };
 }
 
 export function useThread({ project, parent }: Thread) {

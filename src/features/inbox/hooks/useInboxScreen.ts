@@ -5,6 +5,7 @@ import { logRejection } from '../../../shared/logging/logError';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
 import { withErrorToast } from '../../../shared/ui';
+import { useProjectList, useQuestions } from '../../projects';
 import { createInboxRows } from '../domain/inboxRows';
 import type { InboxItem } from '../domain/types';
 import { useInbox, useInboxClient } from './useInbox';
@@ -48,6 +49,7 @@ export function useInboxScreen() {
   }
 
   return {
+    ...useQuestions(useProjectList().value),
     rows,
     error,
     hasUnread: (page?.unreadCount ?? 0) > 0,

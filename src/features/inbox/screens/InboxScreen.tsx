@@ -10,13 +10,15 @@ import {
 import { SyncBanner } from '../../outbox';
 import { GroupedTasksSheet } from '../components/GroupedTasksSheet';
 import { InboxItemRow } from '../components/InboxItemRow';
+import { NeedsReplySection } from '../components/NeedsReplySection';
 import { OlderItemsFooter } from '../components/OlderItemsFooter';
 import { PermissionPrompt } from '../components/PermissionPrompt';
 import { useInboxScreen } from '../hooks/useInboxScreen';
 
 export function InboxScreen() {
   const screen = useInboxScreen();
-  const { rows, error } = screen;
+  const { rows, error, questions } = screen;
+  const isEmpty = rows?.length === 0 && questions.length === 0;
   return (
     <Screen>
       <TabHeader
@@ -35,7 +37,7 @@ export function InboxScreen() {
       />
       <SyncBanner />
       {!rows && <LoadingState shape="rows" error={error} onRetry={screen.refresh} />}
-      {rows?.length === 0 && (
+      {isEmpty && (
         <EmptyState
           illustration="inbox"
           title="You're all caught up"
@@ -45,7 +47,7 @@ export function InboxScreen() {
           <Button label="Go to your projects" variant="secondary" onPress={screen.openProjects} />
         </EmptyState>
       )}
-      {rows && rows.length > 0 && (
+      {rows && !isEmpty && (
         <FlashList
           data={rows}
           keyExtractor={row => row.key}
@@ -56,7 +58,12 @@ export function InboxScreen() {
           onEndReachedThreshold={1}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
-          ListHeaderComponent={PermissionPrompt}
+          ListHeaderComponent={
+            <>
+              <PermissionPrompt />
+              <NeedsReplySection questions={questions} onDismiss={screen.dismissQuestion} />
+            </>
+          }
           ListFooterComponent={
             screen.hasOlderItems ? (
               <OlderItemsFooter error={error} onRetry={screen.loadOlderItems} />

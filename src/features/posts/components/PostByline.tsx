@@ -1,8 +1,9 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import { View } from 'react-native';
 import { formatDateTime } from '../../../shared/format/dates';
 import { useRelativeTime } from '../../../shared/format/useRelativeTime';
 import type { PostRow } from '../../../shared/sync/collections';
-import { Avatar, PendingBadge, Text } from '../../../shared/ui';
+import { Avatar, PendingBadge, Pill, Text } from '../../../shared/ui';
 import { roleLabels, TeamOnlyBadge, type ProjectView } from '../../projects';
 
 interface PostBylineProps {
@@ -34,6 +35,7 @@ export function PostByline({ project, post, isTimeExact = false }: PostBylinePro
           </Text>
         </View>
       </View>
+      {post.kind === 'weekly_update' && <Pill label="Weekly update" icon={Newspaper} tone="info" />}
       <TeamOnlyBadge visibility={post.visibility} />
       <PendingBadge pending={post.pending} />
     </View>

@@ -5,11 +5,10 @@ import { formatCount } from '../../../shared/format/text';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { PostRow } from '../../../shared/sync/collections';
 import { Icon, Text } from '../../../shared/ui';
-import { AttachmentList } from '../../attachments';
-import { BlankMessageNote, MessageText } from '../../comments';
 import type { ProjectView } from '../../projects';
-import { CLAMPED_LINE_COUNT, isLongText } from '../domain/feed';
+import { ClientViews } from './ClientViews';
 import { PostByline } from './PostByline';
+import { PostContent } from './PostContent';
 import { PostLabels } from './PostLabels';
 
 interface PostCardProps {
@@ -22,7 +21,6 @@ export const PostCard = memo(function PostCard({ project, post, commentCount }: 
   const navigation = useAppNavigation();
   const openPost = () =>
     navigation.navigate('PostDetail', { projectId: project.id, postId: post.id });
-  const isClamped = isLongText(post.text);
   return (
     // The card is not an accessibility element, so a screen reader reaches the controls inside it
     // and opens the post with the comment button.
@@ -34,19 +32,8 @@ export const PostCard = memo(function PostCard({ project, post, commentCount }: 
       className="mb-3 gap-3 rounded-card border border-border bg-card p-3.5 active:border-outline"
     >
       <PostByline project={project} post={post} />
-      <MessageText
-        project={project}
-        text={post.text}
-        mentionedUserIds={post.mentionedUserIds}
-        numberOfLines={isClamped ? CLAMPED_LINE_COUNT : undefined}
-      />
-      {isClamped && (
-        <Text weight="semibold" color="link" className="-mt-2">
-          Read more
-        </Text>
-      )}
-      <BlankMessageNote message={post} />
-      <AttachmentList projectId={project.id} mediaIds={post.mediaIds} isPreview />
+      <PostContent project={project} post={post} isPreview />
+      <ClientViews project={project} post={post} />
       <View className="flex-row items-center justify-between gap-2">
         <PostLabels project={project} post={post} />
         <Pressable

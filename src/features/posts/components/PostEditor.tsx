@@ -16,9 +16,11 @@ interface PostEditorProps {
   header: ReactNode;
   /** Shown above the text. */
   notice?: ReactNode;
+  /** Shown above the room. */
+  options?: ReactNode;
 }
 
-export function PostEditor({ project, state, header, notice }: PostEditorProps) {
+export function PostEditor({ project, state, header, notice, options }: PostEditorProps) {
   const { values, errors, updateValues, attachmentEditor, mentionInput } = state;
   const user = useCurrentUser();
   const hasAttachments = values.attachments.length > 0;
@@ -57,6 +59,7 @@ export function PostEditor({ project, state, header, notice }: PostEditorProps) 
         </View>
       </View>
       <AttachmentTray editor={attachmentEditor} />
+      {options}
       <LabelPicker
         title="Room"
         labels={project.rooms}

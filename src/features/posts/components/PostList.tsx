@@ -1,22 +1,34 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { PostRow } from '../../../shared/sync/collections';
 import { usePullToRefresh } from '../../../shared/sync/hooks';
-import { List, useListPadding } from '../../../shared/ui';
-import type { ProjectView } from '../../projects';
+import { List, Text, useListPadding } from '../../../shared/ui';
+import { ReadMarkRecorder, type ProjectView } from '../../projects';
 import { useCommentCounter } from '../hooks/useCommentCounter';
+import { useFeedPosition } from '../hooks/useFeedPosition';
 import { useLastCreatedPostId } from '../hooks/useLastCreatedPostId';
+import { NewPostsCue } from './NewPostsCue';
 import { PostCard } from './PostCard';
-
-/** Within this many points of the top, the feed scrolls to show a post that arrives. */
-const positionOptions = { autoscrollToTopThreshold: 100 };
 
 interface PostListProps {
   project: ProjectView;
   posts: PostRow[];
+  header?: ReactElement;
+  hasUnreadPosts: boolean;
+  /** Clears the filter. Defined while that hides an unread post. */
+  onRevealUnread?: () => void;
 }
 
-export const PostList = memo(function PostList({ project, posts }: PostListProps) {
+export const PostList = memo(function PostList({
+  project,
+  posts,
+  header,
+  hasUnreadPosts,
+  onRevealUnread,
+}: PostListProps) {
+  const { isAtTop, listProps } = useFeedPosition(project, posts);
+  const isNewestShown = isAtTop && !onRevealUnread;
   const getCommentCount = useCommentCounter(project.id);
   const refreshProps = usePullToRefresh();
   const padding = useListPadding();
@@ -27,6 +39,7 @@ export const PostList = memo(function PostList({ project, posts }: PostListProps
     if (createdTopPostId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [createdTopPostId]);
 
+  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: true });
   const renderItem = useCallback(
     ({ item }: { item: PostRow }) => (
       <PostCard project={project} post={item} commentCount={getCommentCount(item)} />
@@ -34,16 +47,27 @@ export const PostList = memo(function PostList({ project, posts }: PostListProps
     [project, getCommentCount],
   );
   return (
-    <List
-      {...refreshProps}
-      ref={listRef}
-      shape="cards"
-      data={posts}
-      keyExtractor={post => post.id}
-      getItemType={post => (post.mediaIds.length > 0 ? 'attachments' : 'text')}
-      maintainVisibleContentPosition={positionOptions}
-      contentContainerStyle={padding}
-      renderItem={renderItem}
-    />
+    <View className="flex-1">
+      <List
+        {...refreshProps}
+        {...listProps}
+        ref={listRef}
+        shape="cards"
+        data={posts}
+        keyExtractor={post => post.id}
+        getItemType={post => (post.mediaIds.length > 0 ? 'attachments' : 'text')}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && posts.length === 0 ? { paddingTop: 12 } : undefined}
+        ListEmptyComponent={
+          <Text color="mutedText" className="px-6 py-8 text-center">
+            No posts yet. Progress and photos from the job appear here.
+          </Text>
+        }
+        contentContainerStyle={padding}
+        renderItem={renderItem}
+      />
+      {isNewestShown && <ReadMarkRecorder projectId={project.id} />}
+      {!isNewestShown && hasUnreadPosts && <NewPostsCue onPress={onRevealUnread ?? scrollToTop} />}
+    </View>
   );
 });

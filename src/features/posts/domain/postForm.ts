@@ -22,6 +22,7 @@ export const postFormSchema = z
     roomId: z.string().min(1, 'Choose a room.'),
     categoryId: z.string().min(1, 'Choose a category.'),
     visibility: z.custom<Visibility>(),
+    notifiesClients: z.boolean().optional(),
   })
   .refine(hasContent, { path: ['text'], error: 'Write something or add a photo.' });
 
@@ -48,6 +49,11 @@ export function preselectLabel(
 ): string {
   const filteredId = filteredIds.find(id => id === lastUsedId) ?? filteredIds[0];
   return [draftId, filteredId, lastUsedId].find(id => labels.some(label => label.id === id)) ?? '';
+}
+
+/** Returns the label for a post that is about the job as a whole. */
+export function getGeneralLabelId(labels: Label[]): string | undefined {
+  return (labels.find(({ name }) => name.toLowerCase() === 'general') ?? labels[0])?.id;
 }
 
 export function createPostForm(post: Post): PostForm {

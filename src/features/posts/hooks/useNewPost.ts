@@ -7,16 +7,12 @@ import { getLoadedRows } from '../../../shared/sync/cascades';
 import type { Draft } from '../../../shared/sync/useDraft';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import { EMPTY_MESSAGE, hasContent } from '../../comments';
-import {
-  confirmDiscarding,
-  createCategoryFilter,
-  createRoomFilter,
-  type ProjectView,
-} from '../../projects';
+import { confirmDiscarding, type ProjectView } from '../../projects';
 import {
   appendToForm,
   createPostBody,
   EMPTY_POST_FORM,
+  getGeneralLabelId,
   preselectLabel,
   type PostForm,
 } from '../domain/postForm';
@@ -35,18 +31,24 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
 
   function createInitialValues(): PostForm {
     const values = draft.initialValue ?? EMPTY_POST_FORM;
-    const lastPost = posts.find(post => post.authorId === userId);
+    const defaultLabels =
+      project.role === 'client'
+        ? {
+            roomId: getGeneralLabelId(project.rooms),
+            categoryId: getGeneralLabelId(project.categories),
+          }
+        : posts.find(post => post.authorId === userId);
     return {
       ...values,
       roomId: preselectLabel(project.rooms, {
         draftId: values.roomId,
         filteredIds: filter.selection.room ?? [],
-        lastUsedId: lastPost?.roomId,
+        lastUsedId: defaultLabels?.roomId,
       }),
       categoryId: preselectLabel(project.categories, {
         draftId: values.categoryId,
         filteredIds: filter.selection.category ?? [],
-        lastUsedId: lastPost?.categoryId,
+        lastUsedId: defaultLabels?.categoryId,
       }),
     };
   }
@@ -62,6 +64,11 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
     state.updateValues(appendToForm(state.values, addition)),
   );
 
+  const canNotifyClients =
+    project.role !== 'client' &&
+    project.clients.length > 0 &&
+    state.audience.visibility === 'everyone';
+
   async function savePost(values: PostForm) {
     const body = createPostBody(
       { ...values, attachments: state.attachmentEditor.availableAttachments },
@@ -71,13 +78,12 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
       type: 'post.create',
       projectId: project.id,
       rowId: postId,
-      body,
+      body: { ...body, notifiesClients: canNotifyClients && values.notifiesClients === true },
     });
     useLastCreatedPostId.setState(postId);
     withErrorToast(draft.clearDraft)();
     navigation.goBack();
-    const fields = [createRoomFilter(project), createCategoryFilter(project)];
-    if (filterRows<typeof body>([body], fields, filter.selection).length === 0)
+    if (filterRows([{ ...body, authorId: userId }], filter.fields, filter.selection).length === 0)
       showToast('Your filter hides the new post.', { label: 'Show all', onPress: filter.clear });
   }
 
@@ -100,6 +106,7 @@ export function useNewPost(project: ProjectView, draft: Draft<PostForm>) {
   return {
     state,
     isDraftRestored,
+    canNotifyClients,
     submit: () => state.submitForm(savePost),
     cancel,
     discardDraft: withErrorToast(discardDraft),

@@ -1,7 +1,9 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
+import { formatList } from '../../../shared/format/text';
 import { useFailedSendActions } from '../../../shared/items/useFailedSendActions';
 import { confirmDeletion } from '../../../shared/items/confirmDeletion';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
@@ -50,6 +52,19 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
       icon: Pencil,
       onPress: () => navigation.navigate('Compose', { projectId: project.id, postId: post.id }),
     },
+    !hasFailed &&
+      !isTeamOnly &&
+      !post.notifiesClients &&
+      project.role !== 'client' &&
+      project.clients.length > 0 &&
+      project.can('editText', ownership) && {
+        label: `Notify ${formatList(project.clients.map(client => client.name))}`,
+        detail: 'Shows you when they have seen it',
+        icon: BellRing,
+        onPress: withErrorToast(() =>
+          sync.enqueue({ ...target, type: 'post.update', body: { notifiesClients: true } }),
+        ),
+      },
     !hasFailed &&
       canChangeAudience(project, post, post.authorId) && {
         label: isTeamOnly ? 'Show to everyone' : 'Make team only',

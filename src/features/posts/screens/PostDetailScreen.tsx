@@ -1,17 +1,24 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useItem } from '../../../shared/items/useItem';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Header } from '../../../shared/ui';
-import { AttachmentList } from '../../attachments';
-import { BlankMessageNote, MessageText, ThreadLayout } from '../../comments';
+import { ThreadLayout } from '../../comments';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
+import { ClientViews } from '../components/ClientViews';
 import { PostByline } from '../components/PostByline';
+import { PostContent } from '../components/PostContent';
 import { PostLabels } from '../components/PostLabels';
 import { PostMenu } from '../components/PostMenu';
 import { UnsentCommentFooter } from '../components/UnsentCommentFooter';
+import { useClientViews } from '../hooks/useClientViews';
 
 function PostDetail({ project, postId }: { project: ProjectView; postId: string }) {
   const { item: post, lookup } = useItem(project.id, 'posts', postId);
+  useClientViews(
+    project,
+    useMemo(() => (post ? [post] : []), [post]),
+  );
   if (!post)
     return <MissingItem lookup={lookup} deletedFooter={<UnsentCommentFooter lookup={lookup} />} />;
   return (
@@ -23,14 +30,8 @@ function PostDetail({ project, postId }: { project: ProjectView; postId: string 
     >
       <View className="gap-3 border-b border-border pb-4 pt-1">
         <PostByline project={project} post={post} isTimeExact />
-        <MessageText
-          project={project}
-          text={post.text}
-          mentionedUserIds={post.mentionedUserIds}
-          isSelectable
-        />
-        <BlankMessageNote message={post} />
-        <AttachmentList projectId={project.id} mediaIds={post.mediaIds} />
+        <PostContent project={project} post={post} />
+        <ClientViews project={project} post={post} />
         <PostLabels project={project} post={post} />
       </View>
     </ThreadLayout>

@@ -1,23 +1,42 @@
+import type { ReactElement } from 'react';
 import { formatCount } from '../../../shared/format/text';
 import { Button, EmptyState, FilterBar, FloatingButton, LoadingState } from '../../../shared/ui';
-import type { ProjectView } from '../../projects';
+import { ReadMarkRecorder, type ProjectView } from '../../projects';
 import { PostList } from '../components/PostList';
 import { usePostsScreen } from '../hooks/usePostsScreen';
 
-export function PostsScreen({ project }: { project: ProjectView }) {
-  const { hasPosts, filter, isLoading, error, refreshProps, openCompose } = usePostsScreen(project);
+interface PostsScreenProps {
+  project: ProjectView;
+  /** Shown above the posts, and scrolls with them. */
+  header?: ReactElement;
+  /** Shown at the end of the filter bar. */
+  accessory?: ReactElement;
+}
+
+export function PostsScreen({ project, header, accessory }: PostsScreenProps) {
+  const screen = usePostsScreen(project);
+  const { hasPosts, filter, isLoading, error, refreshProps, openCompose } = screen;
 
   function renderPosts() {
     if (isLoading)
       return <LoadingState shape="cards" error={error} onRetry={refreshProps.onRefresh} />;
-    if (filter.rows.length > 0)
-      return <PostList key={filter.selectionKey} project={project} posts={filter.rows} />;
+    if (filter.rows.length > 0 || (header && !hasPosts))
+      return (
+        <PostList
+          key={filter.selectionKey}
+          project={project}
+          posts={filter.rows}
+          header={header}
+          hasUnreadPosts={screen.hasUnreadPosts}
+          onRevealUnread={screen.revealUnread}
+        />
+      );
     if (hasPosts) {
       return (
         <EmptyState
           illustration="search"
           title="No posts match"
-          message="Try other rooms or categories."
+          message="Try other rooms, categories or authors."
         >
           <Button label="Show all posts" variant="secondary" onPress={filter.clear} />
         </EmptyState>
@@ -47,10 +66,12 @@ export function PostsScreen({ project }: { project: ProjectView }) {
         <FilterBar
           filter={filter}
           title="Filter posts"
+          trailing={accessory}
           submitLabel={`Show ${formatCount(filter.rows.length, 'post')}`}
         />
       )}
       {renderPosts()}
+      {!isLoading && !hasPosts && <ReadMarkRecorder projectId={project.id} />}
       {!project.archived && <FloatingButton label="New post" onPress={openCompose} />}
     </>
   );

@@ -1,16 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { logRejection } from '../../../shared/logging/logError';
 import { useSync } from '../../../shared/session/hooks';
 import type { CachedSource } from '../../../shared/sync/cachedSource';
+import { useIsInView } from '../../../shared/ui/useIsInView';
 import { useProjectList } from '../hooks/useProject';
 import { useReadMarkStore } from '../hooks/useReadMarks';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { useThreadMarkStore } from '../hooks/useThreadMarks';
 
 /** Observes `source` without loading it, so that the feed's own rows are read from storage first. */
 function useNewestCreatedAt<Row extends { createdAt: string }>(source: CachedSource<Row[]>) {
@@ -20,15 +16,14 @@ function useNewestCreatedAt<Row extends { createdAt: string }>(source: CachedSou
   );
 }
 
-/** Marks the posts and comments on the phone as read, while the app is in the foreground. */
+/** Marks the posts and comments on the phone as read, while its tab is in view. */
 export function ReadMarkRecorder({ projectId }: { projectId: string }) {
   const { posts, comments } = useSync().cache.getProjectSources(projectId).collections;
   const newestPostAt = useNewestCreatedAt(posts);
   const newestCommentAt = useNewestCreatedAt(comments);
   const readAt = newestPostAt > newestCommentAt ? newestPostAt : newestCommentAt;
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const readMarks = useReadMarkStore();
-  const isVisible = appState !== 'background';
+  const isVisible = useIsInView();
   useEffect(() => {
     if (!isVisible) return;
     // After a storage failure the mark is still in memory, from where it is sent.
@@ -43,7 +38,9 @@ export function ReadMarkRecorder({ projectId }: { projectId: string }) {
 /** Flushes the read marks whenever the project list changes, since it shows which the server lacks. */
 export function ReadMarkSender() {
   const readMarks = useReadMarkStore();
+  const threadMarks = useThreadMarkStore();
   const projects = useProjectList().value;
+  useEffect(() => threadMarks.start(), [threadMarks]);
   useEffect(() => readMarks.start(), [readMarks]);
   useEffect(() => void readMarks.flush(), [readMarks, projects]);
   return null;

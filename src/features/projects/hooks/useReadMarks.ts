@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { unwrapReply } from '../../../shared/api/client';
 import type { ProjectSummary } from '../../../shared/api/types';
@@ -47,4 +48,14 @@ export function useUnreadCount(project: ProjectSummary): number {
     project,
     useStore(useReadMarkStore().store, marks => marks[project.id]),
   );
+}
+
+/** Returns the time up to which the user has read a project, on this phone or another. */
+export function useLastReadAt(projectId: string): string | undefined {
+  const localReadAt = useStore(useReadMarkStore().store, marks => marks[projectId] ?? '');
+  const { data: serverReadAt } = useQuery({
+    ...useSync().cache.projects.query,
+    select: entry => entry.value?.find(({ id }) => id === projectId)?.lastReadAt,
+  });
+  return serverReadAt && localReadAt > serverReadAt ? localReadAt : serverReadAt;
 }

@@ -12,6 +12,7 @@ import { formatCount } from '../../../shared/format/text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CardGroup, Header, ListRow, ScrollScreen, SectionLabel } from '../../../shared/ui';
 import { ArchivedNotice } from '../components/ArchivedNotice';
+import { ClientSettings } from '../components/ClientSettings';
 import { ManagerGate } from '../components/ManagerGate';
 import type { ProjectView } from '../domain/projectView';
 import { getZoneCity } from '../domain/timeZones';
@@ -44,6 +45,8 @@ function ProjectSettings({ project }: { project: ProjectView }) {
           onPress={project.archived ? undefined : actions.openWorkingDays}
         />
       </CardGroup>
+
+      <ClientSettings project={project} />
 
       <SectionLabel label="Organize" />
       <CardGroup>

@@ -95,7 +95,7 @@ export const SearchResult = memo(function SearchResult({
       case 'comments': {
         const { parentType, parentId } = match.row;
         return parentType === 'post'
-          ? navigation.navigate('PostDetail', { projectId, postId: parentId })
+          ? navigation.navigate('PostDetail', { projectId, postId: parentId, commentId: id })
           : navigation.navigate('TaskDetail', { projectId, taskId: parentId });
       }
       case 'sheets':

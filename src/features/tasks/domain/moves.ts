@@ -30,8 +30,10 @@ export function findEarliestDate(tasks: TaskDates[]): string | undefined {
   return tasks.flatMap(task => getDateRange(task)?.firstDate ?? []).sort()[0];
 }
 
-function findLatestDate(tasks: TaskDates[]): string | undefined {
+/** Returns the last date of the unfinished `tasks`. */
+export function findFinishDate(tasks: TaskRow[]): string | undefined {
   return tasks
+    .filter(isMovable)
     .flatMap(task => getDateRange(task)?.lastDate ?? [])
     .sort()
     .at(-1);
@@ -48,10 +50,9 @@ export function planMoves(calendar: WorkCalendar, tasks: TaskRow[], dayCount: nu
 /** Returns the last date of a project's unfinished `tasks` before and after `moves`. */
 export function getFinishDates(tasks: TaskRow[], moves: TaskMove[]) {
   const newDatesById = new Map(moves.map(({ task, newDates }) => [task.id, newDates]));
-  const unfinished = tasks.filter(isMovable);
   return {
-    oldDate: findLatestDate(unfinished),
-    newDate: findLatestDate(unfinished.map(task => newDatesById.get(task.id) ?? task)),
+    oldDate: findFinishDate(tasks),
+    newDate: findFinishDate(tasks.map(task => ({ ...task, ...newDatesById.get(task.id) }))),
   };
 }
 

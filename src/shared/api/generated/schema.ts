@@ -6960,6 +6960,8 @@ export interface components {
             visibility?: components["schemas"]["Visibility"];
             /** Format: uuid */
             id?: string;
+            /** Format: uuid */
+            sourcePostId?: string;
             /**
              * Format: date-time
              * @description When the user acted. It is limited to the 30 days before the request arrives
@@ -7589,6 +7591,8 @@ export interface components {
             tags: string[];
             roomId: string | null;
             pin: components["schemas"]["PinOutput"] | null;
+            /** @description The post that the task was made from */
+            sourcePostId: string | null;
             mediaIds: string[];
             /** @description A change order's price, negative for a credit */
             priceCents: number | null;

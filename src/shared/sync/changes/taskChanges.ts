@@ -19,7 +19,7 @@ import {
 export type { TaskEdit, TaskFields };
 
 export interface TaskChangeBodies {
-  'task.create': TaskFields & { title: string };
+  'task.create': TaskFields & { title: string; sourcePostId?: string };
   'task.update': TaskEdit;
   /** `id` is the id of the new decision. */
   'task.decide': Schemas['CreateDecision'];

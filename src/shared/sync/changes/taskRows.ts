@@ -73,6 +73,7 @@ export function createEmptyTask({ rowId, projectId, userId, createdAt }: ApplyCo
     tags: [],
     roomId: null,
     pin: null,
+    sourcePostId: null,
     mediaIds: [],
     priceCents: null,
     addedDayCount: 0,
