@@ -48,6 +48,7 @@ test('the punch list PDF follows the filter and omits team-only items', async ({
   const { page } = await openTasks({ createUser, openPhone });
   await page.getByRole('checkbox', { name: 'Mine' }).click();
   await pressButton(page, /report/i);
+  await openTab(page, 'Punch list');
 
   const text = await shareReportText(page);
 
@@ -55,9 +56,18 @@ test('the punch list PDF follows the filter and omits team-only items', async ({
   expect(text).not.toMatch(/Touch up paint|Back-charge/);
 });
 
+test('Report on the unfiltered list gives a task list', async ({ createUser, openPhone }) => {
+  const { page, pro, project } = await openTasks({ createUser, openPhone });
+  await pro.createTask(project, { title: 'Order the valve' });
+  await pressButton(page, /report/i);
+
+  expect(await shareReportText(page)).toMatch(/Task list.*Order the valve/);
+});
+
 test('a Pro can include team-only items', async ({ createUser, openPhone }) => {
   const { page } = await openTasks({ createUser, openPhone });
   await pressButton(page, /report/i);
+  await openTab(page, 'Punch list');
   await page.getByRole('radio', { name: 'Include' }).click();
 
   expect(await shareReportText(page)).toMatch(/Includes team-only items.*Back-charge the tiler/);

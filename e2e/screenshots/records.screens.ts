@@ -39,6 +39,8 @@ test('reports', async ({ openPhone }) => {
   await openProject(page, 'Oak St Remodel', 'Tasks');
   await pressButton(page, /report/i);
   await captureScreen(page, 'report');
+  await saveReport(page, 'task-list');
+  await openTab(page, 'Punch list');
   await saveReport(page, 'punch-list');
   await openTab(page, 'Selections');
   await saveReport(page, 'selections');
@@ -75,6 +77,7 @@ test('a report with unsent work', async ({ createUser, openPhone }) => {
   await pressButton(page, 'Done without a photo');
   await expect(findText(page, 'Marked “Caulk the tub” as done')).toBeVisible();
   await pressButton(page, /report/i);
+  await openTab(page, 'Punch list');
   await expect(findText(page, /would be left out: “Caulk the tub”/)).toBeVisible();
   await expect(findText(page, /^Leaves out 1 team-only item\./)).toBeVisible();
   await captureScreen(page, 'report-unsent');

@@ -9,6 +9,7 @@ import type { People } from './people.js';
 import { seedPlanPins } from './planPins.js';
 import { drawPlan } from './plans.js';
 import { drawPlanSet } from './planSet/planSet.js';
+import { seedPunchFixes } from './punchFixes.js';
 import { seedTrades } from './trades.js';
 
 const FINISH_SCHEDULE =
@@ -160,6 +161,7 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
   );
   await seedSelections(demo, people);
   await seedTasks(demo, people);
+  await seedPunchFixes(demo, people);
   await demo.addPost(
     marco,
     ['Bath', 'Tile'],

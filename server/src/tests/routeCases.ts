@@ -44,6 +44,7 @@ export const projectCases = [
       '/media',
       '/activities',
       '/trash',
+      '/reports/task-list',
       '/reports/punch-list',
       '/reports/selections',
       '/reports/change-orders',

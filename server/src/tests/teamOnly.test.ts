@@ -103,7 +103,7 @@ test('no reply or event to a client holds the id or text of an item that was alw
   }
 
   const secretIds = await createTeamOnlyItems(fixture, readEverything);
-  for (const report of ['punch-list', 'selections', 'change-orders']) {
+  for (const report of ['task-list', 'punch-list', 'selections', 'change-orders']) {
     replies.push(
       ...(await readPdfPages(
         await downloadBytes(client.get(`${projectPath}/reports/${report}?includeTeamOnly=true`)),

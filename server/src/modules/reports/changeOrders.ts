@@ -4,18 +4,11 @@ import { computeRunningTotal, findCurrentApproval } from '../tasks/runningTotal.
 import { formatApproval, formatDocuments, formatNumberedTitle, listTerms } from './decisionText.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
-import { colors, MAX_NOTES_LENGTH } from './styles.js';
+import { colors } from './styles.js';
 
 /** The types whose approvals make up the running total. */
 export const PRICED_TYPES: TaskRow['type'][] = ['change_order', 'selection'];
 
-/** Matches up to `MAX_NOTES_LENGTH` characters, ending at a line or a word where there is one. */
-const SCOPE_PART_PATTERN = new RegExp(
-  `\\S.{0,${MAX_NOTES_LENGTH}}(?=\\s|$)|\\S{1,${MAX_NOTES_LENGTH}}`,
-  'gu',
-);
-
-/** The signed scope is printed whole, in paragraphs that each fit on a page. */
 function createRow(data: ReportData, task: TaskRow, color: string): ReportRow {
   const { formatter } = data;
   const decision = task.decisions.at(-1);
@@ -36,7 +29,7 @@ function createRow(data: ReportData, task: TaskRow, color: string): ReportRow {
   return {
     title: formatNumberedTitle(task, title),
     lines: details.flatMap(text => (text ? { text, style: 'detail' as const } : [])),
-    paragraphs: task.type === 'change_order' ? (notes?.match(SCOPE_PART_PATTERN) ?? []) : [],
+    notes: task.type === 'change_order' ? notes : null,
     status: { label: formatter.formatPrice(priceCents ?? 0), color },
     photoPath: data.findPhotoPath([decision?.mediaId ?? null, ...mediaIds]),
   };

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { inArray } from 'drizzle-orm';
 import { getTimestamp, type Context } from '../../context.js';
+import type { CommentRow } from '../../database/tables/comments.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { foldCase } from '../../text.js';
@@ -15,7 +16,7 @@ import { loadListedRows } from './listedRows.js';
 import type { ReportQuery } from './schemas.js';
 
 /** Where an item is pinned. `draw` resolves with undefined when the sheet's blob is missing. */
-export interface ReportSpot {
+interface ReportSpot {
   label: string;
   draw(): Promise<Buffer | undefined>;
 }
@@ -32,6 +33,8 @@ export interface ReportData {
   filterNames: string[];
   /** Returns the thumbnail path of the first photo that the report may show. */
   findPhotoPath(mediaIds: (string | null)[]): string | undefined;
+  /** Returns the comment with the photos and the note of a punch item's current fix. */
+  findFixComment(task: TaskRow): CommentRow | undefined;
   /** Returns the task's spot if the report may show its sheet. */
   findSpot(task: TaskRow): ReportSpot | undefined;
   /** Resolves with undefined when the photo's blob is missing. */
@@ -111,6 +114,10 @@ export async function loadReportData(
       return photo?.gridThumbnailKey
         ? context.blobStore.getPath(photo.gridThumbnailKey)
         : undefined;
+    },
+    findFixComment({ id, fixCommentId }) {
+      const comment = fixCommentId ? findRow(context, 'comments', fixCommentId) : undefined;
+      return comment?.parentId === id && comment.isListed ? comment : undefined;
     },
     findSpot(task) {
       const spot = findSpot(context, task);

@@ -1,32 +1,38 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PdfDocument from 'pdfkit';
-import type { ReportData, ReportSpot } from './reportData.js';
-import { colors, textStyles } from './styles.js';
+import { CAPTION_HEIGHT, drawFigure, figureSizes, type Figure } from './figures.js';
+import type { ReportData } from './reportData.js';
+import { colors, PAGE, textStyles } from './styles.js';
 import { TextWriter, type TextBlock, type TextStyle } from './text/textWriter.js';
 
 const TRUSS_PATH = 'M8 33L24 13L40 33ZM24 13V33M16 23L24 33L32 23';
 
-/** A US Letter page, in points. */
-const PAGE = { left: 48, right: 564, top: 48, bottom: 724, width: 516, footerTop: 746 };
-const PHOTO = { width: 104, height: 78 };
-const SPOT = { width: 117, height: 78 };
 const COMPANY_LOGO = { width: 140, height: 44 };
 const ROW_PADDING = 10;
 const STATUS_WIDTH = 84;
 const GROUP_HEADING_HEIGHT = 34;
 const BLOCK_GAP = 3;
+const FIGURE_GAP = 8;
+/** A row up to this height moves to the next page whole. A taller one breaks inside its notes. */
+const MAX_UNBROKEN_HEIGHT = 320;
 
 export interface ReportRow {
   title: string;
   lines: { text: string; style: 'body' | 'detail' }[];
-  /** Full-width text under the row, which can continue on the next page. */
-  paragraphs?: string[];
   status: { label: string; color: string };
-  photoPath: string | undefined;
-  spot?: ReportSpot;
+  /** A thumbnail left of the text. */
+  photoPath?: string;
+  /** Shown side by side below `lines`. */
+  figures?: Figure[];
+  /** Printed last and in full, with its line breaks. */
+  notes?: string | null;
 }
 
-/** The layout that the reports share. No row spans two pages. */
+function sumHeights(blocks: TextBlock[], gap = 0): number {
+  return blocks.reduce((sum, block) => sum + block.height + gap, 0);
+}
+
+/** The layout that the reports share. Only the notes of a row can span pages. */
 export class ReportDocument {
   readonly pdf: PDFKit.PDFDocument;
   private readonly writer: TextWriter;
@@ -90,19 +96,19 @@ export class ReportDocument {
   /** Draws rows under a heading, which is repeated on every page that they reach. */
   async drawGroup(heading: string, rows: ReportRow[]): Promise<void> {
     for (const [index, row] of rows.entries()) {
-      const blocks = this.layOutRowText(row);
-      const textHeight = blocks.reduce((sum, block) => sum + block.height + BLOCK_GAP, 0);
-      const imageHeight = Math.max(row.photoPath ? PHOTO.height : 0, row.spot ? SPOT.height : 0);
-      const height = Math.max(textHeight, imageHeight) + 2 * ROW_PADDING;
-      const hasPageBreak = this.reserveHeight(height + (index === 0 ? GROUP_HEADING_HEIGHT : 0));
+      const layout = this.layOutRow(row);
+      const headingHeight = index === 0 ? GROUP_HEADING_HEIGHT : 0;
+      const hasPageBreak = this.reserveHeight(layout.unbrokenHeight + headingHeight);
       if (index === 0) this.drawGroupHeading(`${heading} · ${rows.length}`);
       else if (hasPageBreak) this.drawGroupHeading(`${heading} (continued)`);
-      if (row.photoPath) this.drawRowPhoto(await this.data.readPhoto(row.photoPath));
-      const spotImage = await row.spot?.draw();
-      if (spotImage) this.drawRowSpot(spotImage);
-      this.drawRowText(blocks, row.status);
-      this.cursorY += height;
-      this.drawRowParagraphs(row.paragraphs ?? []);
+
+      const top = this.cursorY + ROW_PADDING;
+      await this.drawFigures(layout.thumbnails, top);
+      this.drawRowText(layout.blocks, row.status);
+      await this.drawFigures(row.figures ?? [], top + layout.figuresOffset);
+      this.cursorY = top + layout.notesOffset;
+      await this.drawNotes(layout.noteLines, `${row.title} (continued)`);
+      this.cursorY += ROW_PADDING;
       this.drawRule(colors.line);
       await yieldToEventLoop();
     }
@@ -187,19 +193,6 @@ export class ReportDocument {
     this.cursorY += 14;
   }
 
-  private drawRowParagraphs(paragraphs: string[]): void {
-    for (const text of paragraphs) {
-      const block = this.writer.layOutBlock(text, textStyles.body, {
-        left: PAGE.left,
-        width: PAGE.width,
-      });
-      this.reserveHeight(block.height);
-      this.writer.drawBlock(block, this.cursorY);
-      this.cursorY += block.height + BLOCK_GAP;
-    }
-    if (paragraphs.length > 0) this.cursorY += ROW_PADDING;
-  }
-
   private drawLogo(): void {
     this.pdf
       .save()
@@ -233,35 +226,55 @@ export class ReportDocument {
     this.drawRule(colors.brand);
   }
 
-  private layOutRowText(row: ReportRow): TextBlock[] {
-    const left = PAGE.left + (row.photoPath ? PHOTO.width + 14 : 0);
-    const right = PAGE.right - STATUS_WIDTH - (row.spot ? SPOT.width + 10 : 0);
-    const box = { left, width: right - left };
-    return [
-      this.writer.layOutBlock(row.title, textStyles.heading, box),
-      ...row.lines.map(({ text, style }) => this.writer.layOutBlock(text, textStyles[style], box)),
+  private layOutRow({ title, lines, photoPath, figures = [], notes }: ReportRow) {
+    const { thumbnail } = figureSizes;
+    const left = PAGE.left + (photoPath ? thumbnail.width + 14 : 0);
+    const box = { left, width: PAGE.right - STATUS_WIDTH - left };
+    const blocks = [
+      this.writer.layOutBlock(title, textStyles.heading, box),
+      ...lines.map(({ text, style }) => this.writer.layOutBlock(text, textStyles[style], box)),
     ];
+    const notesBox = { left: PAGE.left, width: PAGE.width };
+    const noteLines = notes ? this.writer.layOutLines(notes, textStyles.body, notesBox) : [];
+    const textHeight = Math.max(sumHeights(blocks, BLOCK_GAP), photoPath ? thumbnail.height : 0);
+    const figureHeights = figures.map(({ size }) => figureSizes[size].height + CAPTION_HEIGHT);
+    const figuresOffset = textHeight + BLOCK_GAP;
+    const notesOffset =
+      figures.length > 0 ? figuresOffset + Math.max(...figureHeights) + BLOCK_GAP : figuresOffset;
+    const headHeight = notesOffset + 2 * ROW_PADDING;
+    const height = headHeight + sumHeights(noteLines);
+    const thumbnails: Figure[] = photoPath
+      ? [{ size: 'thumbnail', loadImage: () => this.data.readPhoto(photoPath) }]
+      : [];
+    return {
+      thumbnails,
+      blocks,
+      noteLines,
+      figuresOffset,
+      notesOffset,
+      unbrokenHeight:
+        height <= MAX_UNBROKEN_HEIGHT ? height : headHeight + sumHeights(noteLines.slice(0, 3)),
+    };
   }
 
-  private drawRowPhoto(photo: Buffer | undefined): void {
-    const top = this.cursorY + ROW_PADDING;
-    this.pdf.roundedRect(PAGE.left, top, PHOTO.width, PHOTO.height, 4).fill(colors.fill);
-    if (!photo) {
-      const box = { left: PAGE.left + 10, top: top + 8, width: PHOTO.width - 20 };
-      return void this.writer.drawText('Photo missing from the server', textStyles.detail, box);
+  private async drawFigures(figures: Figure[], top: number): Promise<void> {
+    let left = PAGE.left;
+    for (const figure of figures) {
+      await drawFigure(this.pdf, this.writer, figure, { left, top });
+      left += figureSizes[figure.size].width + FIGURE_GAP;
     }
-    // The whole photo is shown, because its markup can be at any edge.
-    this.pdf.image(photo, PAGE.left, top, {
-      fit: [PHOTO.width, PHOTO.height],
-      align: 'center',
-      valign: 'center',
-    });
   }
 
-  private drawRowSpot(image: Buffer): void {
-    const [left, top] = [PAGE.right - STATUS_WIDTH - SPOT.width, this.cursorY + ROW_PADDING];
-    this.pdf.image(image, left, top, SPOT);
-    this.pdf.rect(left, top, SPOT.width, SPOT.height).lineWidth(0.75).stroke(colors.line);
+  private async drawNotes(lines: TextBlock[], continuationHeading: string): Promise<void> {
+    for (const line of lines) {
+      if (this.reserveHeight(line.height)) {
+        this.drawGroupHeading(continuationHeading);
+        this.cursorY += ROW_PADDING;
+        await yieldToEventLoop();
+      }
+      this.writer.drawBlock(line, this.cursorY);
+      this.cursorY += line.height;
+    }
   }
 
   private drawRowText(blocks: TextBlock[], status: ReportRow['status']): void {

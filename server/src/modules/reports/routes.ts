@@ -7,16 +7,16 @@ import { getProject } from '../projects/summary.js';
 import { drawChangeOrders, PRICED_TYPES } from './changeOrders.js';
 import { streamProjectArchive } from './export/archive.js';
 import { streamClientPacket } from './export/clientPacket.js';
-import { drawPunchList } from './punchList.js';
 import { loadReportData, type ReportData } from './reportData.js';
 import { renderReport, type ReportDocument } from './reportDocument.js';
 import {
   changeOrdersQuerySchema,
   exportQuerySchema,
-  punchListQuerySchema,
+  taskListQuerySchema,
   reportQuerySchema,
 } from './schemas.js';
 import { drawSelections } from './selections.js';
+import { drawPunchList, drawTaskList } from './taskLists.js';
 
 async function sendReport(
   response: Response,
@@ -30,10 +30,24 @@ async function sendReport(
 export const reportRoutes = [
   defineRoute({
     method: 'get',
+    path: '/projects/:id/reports/task-list',
+    summary: 'Render the matching ordinary tasks as a PDF',
+    params: idParams,
+    query: taskListQuerySchema,
+    replyType: 'application/pdf',
+    async handle({ context, caller, params, query, response }) {
+      const data = await loadReportData(context, caller.userId, params.id, 'task', query);
+      return sendReport(response, 'Task list', data, document =>
+        drawTaskList(document, data, query.groupBy),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'get',
     path: '/projects/:id/reports/punch-list',
     summary: 'Render the matching punch items as a PDF',
     params: idParams,
-    query: punchListQuerySchema,
+    query: taskListQuerySchema,
     replyType: 'application/pdf',
     async handle({ context, caller, params, query, response }) {
       const data = await loadReportData(context, caller.userId, params.id, 'punch', query);

@@ -15,7 +15,7 @@ export const reportQuerySchema = z.object({
   includeTeamOnly: z.stringbool().default(false).describe('Ignored for a client'),
 });
 
-export const punchListQuerySchema = reportQuerySchema.extend({
+export const taskListQuerySchema = reportQuerySchema.extend({
   groupBy: z.enum(['room', 'assignee']).default('room'),
 });
 
@@ -27,4 +27,4 @@ export const exportQuerySchema = z.object({
 });
 
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
-export type PunchListQuery = z.infer<typeof punchListQuerySchema>;
+export type TaskListQuery = z.infer<typeof taskListQuerySchema>;

@@ -1,6 +1,5 @@
 import type { Decision, TaskRow } from '../../database/tables/tasks.js';
 import { mapInSlices } from '../../jobs/timeSlices.js';
-import { ellipsizeText } from '../../text.js';
 import { isApproved } from '../tasks/selections.js';
 import {
   formatApproval,
@@ -11,12 +10,12 @@ import {
 } from './decisionText.js';
 import type { ReportData } from './reportData.js';
 import type { ReportDocument, ReportRow } from './reportDocument.js';
-import { colors, MAX_NOTES_LENGTH } from './styles.js';
+import { colors } from './styles.js';
 
 function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision): ReportRow {
   const { formatter } = data;
   const isLatest = decision === task.decisions.at(-1);
-  const offerTexts = [decision.notes ?? '', formatDocuments(decision)].filter(Boolean);
+  const documentNames = formatDocuments(decision);
   const facts = [
     decision.roomName,
     formatApproval(formatter, decision),
@@ -31,10 +30,7 @@ function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision):
           .join(' · '),
         style: 'body',
       },
-      ...offerTexts.map(text => ({
-        text: ellipsizeText(text, MAX_NOTES_LENGTH),
-        style: 'detail' as const,
-      })),
+      ...(documentNames ? [{ text: documentNames, style: 'detail' as const }] : []),
       { text: facts.filter(Boolean).join(' · '), style: 'detail' },
     ],
     status:
@@ -42,6 +38,7 @@ function createDecisionRow(data: ReportData, task: TaskRow, decision: Decision):
         ? { label: 'Approved', color: colors.success }
         : { label: isLatest ? 'Reopened' : 'Replaced', color: colors.muted },
     photoPath: data.findPhotoPath([decision.mediaId]),
+    notes: decision.notes,
   };
 }
 
@@ -63,7 +60,6 @@ function createOpenSelectionRow({ formatter }: ReportData, task: TaskRow): Repor
     status: formatter.isOverdue(task)
       ? { label: 'Overdue', color: colors.danger }
       : { label: 'Waiting', color: colors.warning },
-    photoPath: undefined,
   };
 }
 

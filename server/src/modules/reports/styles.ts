@@ -20,5 +20,5 @@ export const textStyles = {
   label: { weight: 600, size: 9, color: colors.muted },
 } satisfies Record<string, TextStyle>;
 
-/** Keeps a row shorter than a page. */
-export const MAX_NOTES_LENGTH = 600;
+/** A US Letter page, in points. */
+export const PAGE = { left: 48, right: 564, top: 48, bottom: 724, width: 516, footerTop: 746 };

@@ -1,6 +1,10 @@
 import type { FilterSelection } from '../../../shared/filters/matching';
 
-export const reportTitles = { 'punch-list': 'Punch list', selections: 'Selections' };
+export const reportTitles = {
+  'task-list': 'Task list',
+  'punch-list': 'Punch list',
+  selections: 'Selections',
+};
 
 export interface ReportOptions {
   report: keyof typeof reportTitles;

@@ -16,7 +16,16 @@ import {
 import { useSharedDownload } from './useSharedDownload';
 import { useUnsentOperations } from './useUnsentOperations';
 
-const reportedTypes = { 'punch-list': 'punch', selections: 'selection' } as const;
+const reportedTypes = {
+  'task-list': 'task',
+  'punch-list': 'punch',
+  selections: 'selection',
+} as const;
+
+function getInitialReport({ type }: FilterSelection): ReportOptions['report'] {
+  if (type?.join() === 'selection') return 'selections';
+  return type?.join() === 'punch' ? 'punch-list' : 'task-list';
+}
 
 function listFilterNames(
   project: ProjectView,
@@ -35,7 +44,7 @@ function listFilterNames(
 export function useReportScreen(project: ProjectView, filter: FilterSelection) {
   const download = useSharedDownload(project.id);
   const [options, setOptions] = useState<ReportOptions>({
-    report: filter.type?.join() === 'selection' ? 'selections' : 'punch-list',
+    report: getInitialReport(filter),
     groupBy: 'room',
     includeTeamOnly: false,
   });

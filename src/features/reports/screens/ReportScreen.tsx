@@ -1,4 +1,5 @@
 import Hammer from 'lucide-react-native/icons/hammer';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { View } from 'react-native';
@@ -25,12 +26,21 @@ import { useReportScreen } from '../hooks/useReportScreen';
 
 const reports = [
   {
+    value: 'task-list',
+    label: 'Tasks',
+    icon: ListChecks,
+    tone: 'info',
+    title: 'Who does what, and when',
+    description: 'Each task with its assignee, dates, status and notes.',
+  },
+  {
     value: 'punch-list',
     label: 'Punch list',
     icon: Hammer,
     tone: 'warning',
     title: 'Ready to hand to a trade',
-    description: 'Each item with its photo, assignee, due date and status, and a line to sign off.',
+    description:
+      'Each item before and after, with its assignee, status and notes, and a line to sign off.',
   },
   {
     value: 'selections',
@@ -105,7 +115,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
         </View>
       )}
 
-      {options.report === 'punch-list' && (
+      {options.report !== 'selections' && (
         <ChoiceSection
           title="Group by"
           choices={groupChoices}

@@ -6608,6 +6608,62 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/projects/{id}/reports/task-list": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Render the matching ordinary tasks as a PDF */
+        get: {
+            parameters: {
+                query?: {
+                    /** @description User ids, or "unassigned" */
+                    assigneeId?: string | string[];
+                    status?: components["schemas"]["TaskStatus"] | components["schemas"]["TaskStatus"][];
+                    tag?: string | string[];
+                    roomId?: string | string[];
+                    /** @description Ignored for a client */
+                    includeTeamOnly?: string;
+                    groupBy?: "room" | "assignee";
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Success */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/pdf": unknown;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/projects/{id}/reports/punch-list": {
         parameters: {
             query?: never;

@@ -7,7 +7,7 @@ import { canRead, matchReadable } from '../../../policy.js';
 import type { Member } from '../../members/access.js';
 import { drawChangeOrders, PRICED_TYPES } from '../changeOrders.js';
 import { loadListedRows } from '../listedRows.js';
-import { drawPunchList } from '../punchList.js';
+import { drawPunchList } from '../taskLists.js';
 import { loadReportData, type ReportData } from '../reportData.js';
 import { renderReport } from '../reportDocument.js';
 import { drawSelections } from '../selections.js';

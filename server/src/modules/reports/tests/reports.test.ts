@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { downloadBytes, readPdfPages } from '../../../testing/documents.js';
 import { setUpProject } from '../../../testing/testProject.js';
 import { createTestUser } from '../../../testing/testUser.js';
+import { createPhotoBytes } from '../../media/tests/support.js';
+
+const LONG_NOTES = Array.from({ length: 150 }, (_, index) => `Step${index}`).join('\n');
 
 async function setUpReports() {
   const fixture = await setUpProject();
@@ -91,7 +95,7 @@ test('a client cannot include team-only items', async () => {
   );
 });
 
-test('no item is split across pages', async () => {
+test('no short item is split across pages', async () => {
   const { pro, createPunchItem, readPages } = await setUpReports();
   for (let index = 0; index < 25; index++)
     await createPunchItem('START', { notes: `${'word '.repeat(index * 4)}END` });
@@ -128,6 +132,60 @@ test('the selections report prints the offer as it was approved, and a later arr
   await pro.post(`/tasks/${id}/decisions`, approval).expect(201);
   await pro.patch(`/tasks/${id}`, { status: 'open', title: 'Backsplash', notes: null }).expect(200);
   expect(await readText(pro, 'selections')).toContain(
-    'Countertop Quartz Island only plan.pdf, version 1 Approved by Dana Reyes on Feb 26, 2027 at 8:00 AM PST, received Mar 1, 2027',
+    'Countertop Quartz plan.pdf, version 1 Approved by Dana Reyes on Feb 26, 2027 at 8:00 AM PST, received Mar 1, 2027 · later reopened by Dana Reyes on Mar 1, 2027 Reopened Island only',
   );
+});
+
+test("a punch item's notes are printed whole, one line each, over page ends", async () => {
+  const { pro, createPunchItem, readPages } = await setUpReports();
+  await createPunchItem('Regrout', { notes: LONG_NOTES });
+  const pages = await readPages(pro, 'punch-list');
+  expect(pages.join(' ').match(/Step\d+/g)).toEqual(LONG_NOTES.split('\n'));
+  expect(pages[2]).toContain('#1 REGROUT (CONTINUED)');
+});
+
+test("a decision's notes are printed whole", async () => {
+  const { pro, createTask, readText } = await setUpReports();
+  const { id, options } = await createTask(pro, { notes: LONG_NOTES, options: [{ name: 'Oak' }] });
+  await pro.post(`/tasks/${id}/decisions`, { optionId: options[0].id }).expect(201);
+  expect((await readText(pro, 'selections')).match(/Step\d+/g)).toEqual(LONG_NOTES.split('\n'));
+});
+
+test('a fixed item shows before, after and the note of its fix', async () => {
+  const { pro, team, projectPath, uploadFile, createPunchItem, readText } = await setUpReports();
+  const uploadPhoto = async user =>
+    (await uploadFile(user, {}, await createPhotoBytes(), 'a.jpg')).id;
+  const { id } = await createPunchItem('Haze', { mediaIds: [await uploadPhoto(pro)] });
+  const comment = { id: randomUUID(), parentType: 'task', parentId: id, text: 'Sealed' };
+  await team
+    .post(`${projectPath}/comments`, { ...comment, mediaIds: [await uploadPhoto(team)] })
+    .expect(201);
+  await team.patch(`/tasks/${id}`, { status: 'done', fixCommentId: comment.id }).expect(200);
+  expect(await readText(pro, 'punch-list')).toContain('To check Before After Marco Ortiz: Sealed');
+});
+
+test("another item's comment is not printed as a fix", async () => {
+  const { pro, createTask, createComment, createPunchItem, readText } = await setUpReports();
+  const comment = await createComment(
+    pro,
+    'task',
+    (await createTask(pro, { visibility: 'team' })).id,
+  );
+  await createPunchItem('Haze', { status: 'done', fixCommentId: comment.id });
+  expect(await readText(pro, 'punch-list')).not.toContain(comment.text);
+});
+
+test('a note for the crew is printed only in a team-only copy', async () => {
+  const { pro, createPunchItem, readText } = await setUpReports();
+  const { id } = await createPunchItem('Haze', { status: 'done' });
+  await pro.post(`/tasks/${id}/reviews`, { result: 'sent_back', note: 'Sloppy' }).expect(201);
+  expect(await readText(pro, 'punch-list')).not.toContain('Sloppy');
+  expect(await readText(pro, 'punch-list', 'includeTeamOnly=true')).toContain('Sent back: Sloppy');
+});
+
+test('the task list has the ordinary tasks and no punch item', async () => {
+  const { pro, createTask, createPunchItem, readText } = await setUpReports();
+  await createTask(pro, { title: 'Item A' });
+  await createPunchItem('Item B');
+  expect((await readText(pro, 'task-list')).match(/Item [A-Z]/g)).toEqual(['Item A']);
 });

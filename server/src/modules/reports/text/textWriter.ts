@@ -54,6 +54,17 @@ export class TextWriter {
     return { lines, style, height: lines.length * style.size * LINE_HEIGHT };
   }
 
+  /** Lays out `text` with its line breaks, as one block per line. Adjacent blank lines become one. */
+  layOutLines(text: string, style: TextStyle, box: TextBox): TextBlock[] {
+    const height = style.size * LINE_HEIGHT;
+    return text
+      .split(/\r\n|[\n\r\u2028\u2029]/)
+      .map(paragraph => paragraph.trim())
+      .filter((paragraph, index, paragraphs) => paragraph || paragraphs[index - 1])
+      .flatMap(paragraph => this.layOutBlock(paragraph, style, box).lines)
+      .map(line => ({ lines: [line], style, height }));
+  }
+
   drawBlock({ lines, style }: TextBlock, top: number): void {
     for (const [index, line] of lines.entries()) {
       const baseline = top + (index * LINE_HEIGHT + BASELINE_OFFSET) * style.size;
