@@ -47,7 +47,10 @@ function listAssignedEntries(context: Context, member: Member): CalendarEntry[] 
     .from(tasks)
     .where(
       and(
-        eq(tasks.assigneeId, userId),
+        or(
+          eq(tasks.assigneeId, userId),
+          role === 'client' ? eq(tasks.isAssignedToClients, true) : undefined,
+        ),
         eq(tasks.projectId, projectId),
         eq(tasks.isListed, true),
         or(isNotNull(tasks.startDate), isNotNull(tasks.dueDate)),

@@ -102,7 +102,7 @@ function serializeIfReadable(
     actorName,
     isObsolete:
       entries.length > 0
-        ? entries.every(entry => isEntryObsolete(entry, userId))
+        ? entries.every(entry => isEntryObsolete(entry, member))
         : isObsolete(context, row, item, member),
     now: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }),
     isDated: false,

@@ -7,7 +7,8 @@ import {
   type NotificationKind,
 } from '../../database/tables/notifications.js';
 import { tasks } from '../../database/tables/tasks.js';
-import { matchReadable, type Audience } from '../../policy.js';
+import { isAssignedTo, matchReadable, type Audience } from '../../policy.js';
+import type { Member } from '../members/access.js';
 import { haveSameDates } from './taskDates.js';
 
 export type TaskEntry = ReturnType<typeof listTaskEntries>[number];
@@ -19,13 +20,13 @@ export function isGroupedKind(kind: NotificationKind): kind is GroupedKind {
 /** Lists the tasks of a notification that `audience` can read now, in the order of the action. */
 export function listTaskEntries({ database }: Context, notificationId: string, audience: Audience) {
   const { kind, oldDates, newDates } = notificationTasks;
-  const { id, title, status, assigneeId, startDate, dueDate, dueTime } = tasks;
+  const { id, title, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime } = tasks;
   return database
     .select({
       kind,
       oldDates,
       newDates,
-      task: { id, title, status, assigneeId, startDate, dueDate, dueTime },
+      task: { id, title, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime },
     })
     .from(notificationTasks)
     .innerJoin(tasks, eq(tasks.id, notificationTasks.taskId))
@@ -40,9 +41,9 @@ export function listTaskEntries({ database }: Context, notificationId: string, a
     .all();
 }
 
-/** Whether a later change has made `entry` untrue for the recipient `userId`. */
-export function isEntryObsolete({ kind, task, newDates }: TaskEntry, userId: string): boolean {
+/** Whether a later change has made `entry` untrue for the recipient `member`. */
+export function isEntryObsolete({ kind, task, newDates }: TaskEntry, member: Member): boolean {
   if (kind === 'completed') return task.status !== 'done';
   if (task.status === 'done') return true;
-  return kind === 'assigned' ? task.assigneeId !== userId : !haveSameDates(task, newDates);
+  return kind === 'assigned' ? !isAssignedTo(member, task) : !haveSameDates(task, newDates);
 }

@@ -210,7 +210,7 @@ export function applyTaskUpdate(
   const currentTask = isReopened ? recordReopening(write, member, task, performedAt) : task;
   const savedTask = completeTaskWrite(write, member, currentTask, row);
   if (task.status !== 'done' && !haveSameDates(task, row)) {
-    const recipientIds = [task.assigneeId, task.assignedBy ?? task.createdBy];
+    const recipientIds = [...listAssigneeIds(write, task), task.assignedBy ?? task.createdBy];
     notifyOfTask(write, recipientIds, { kind: 'rescheduled', task, previous: row, note: reason });
   }
   return savedTask;

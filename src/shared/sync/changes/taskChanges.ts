@@ -75,7 +75,7 @@ export const taskChangeHandlers: {
   'task.update': {
     collection: 'tasks',
     effect: 'update',
-    relatedCollections: ['media'],
+    relatedCollections: ['media', 'activities'],
     isMergeable: true,
     getTitle: getUpdateTitle,
     listTypedTexts,
@@ -94,7 +94,7 @@ export const taskChangeHandlers: {
   'task.decide': {
     collection: 'tasks',
     effect: 'update',
-    relatedCollections: ['media'],
+    relatedCollections: ['media', 'activities'],
     getTitle: ({ answer }) => (answer ? answerTitles[answer] : 'Approved selection'),
     listTypedTexts: ({ note }) => [note],
     send: (body, context) =>
@@ -124,7 +124,7 @@ export const taskChangeHandlers: {
   'task.delete': {
     collection: 'tasks',
     effect: 'delete',
-    relatedCollections: ['comments', 'media'],
+    relatedCollections: ['comments', 'media', 'activities'],
     getTitle: () => 'Deleted task',
     send: (_body, context) =>
       unwrapReply(context.api.DELETE('/tasks/{id}', createRowRequest(context))),

@@ -48,3 +48,15 @@ test('deleting the account ends the link', async () => {
   runWrite(server.context, null, write => eraseAccount(write, team.id));
   await fetchFeed(url).expect(404);
 });
+
+test("a client's feed holds the tasks for all clients", async () => {
+  const { pro, client, createTask, fetchFeed } = await setUpCalendar();
+  await createTask(pro, {
+    title: 'Tile',
+    type: 'selection',
+    isAssignedToClients: true,
+    dueDate: '2027-03-12',
+  });
+  const { text } = await fetchFeed((await client.post('/me/calendar-link')).body.url);
+  expect(text.match(/^SUMMARY:.*/gm)).toEqual(['SUMMARY:Tile · Oak St Remodel']);
+});

@@ -149,3 +149,13 @@ describe('an e-mail', () => {
     expect(text).toContain('Step 2\nTue, Mar 16 – Thu, Mar 18 · was Mar 9 – 11');
   });
 });
+
+test('a task for all clients alerts each of them when it is assigned and moved', async () => {
+  const { pro, client, createTask } = await setUpNotifications();
+  const task = await createTask(pro, { type: 'selection', isAssignedToClients: true });
+  await pro.patch(`/tasks/${task.id}`, DATES).expect(200);
+  expect((await listInbox(client)).items).toMatchObject([
+    { kind: 'rescheduled', shouldAlert: true },
+    { kind: 'assigned', shouldAlert: true },
+  ]);
+});
