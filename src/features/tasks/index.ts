@@ -1,6 +1,7 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
 import { CheckFixesScreen } from './screens/CheckFixesScreen';
 import { CompleteFixScreen } from './screens/CompleteFixScreen';
+import { ChangeOrdersScreen } from './screens/ChangeOrdersScreen';
 import { MoveTasksScreen } from './screens/MoveTasksScreen';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskEditorScreen } from './screens/TaskEditorScreen';
@@ -16,6 +17,7 @@ export { TasksScreen } from './screens/TasksScreen';
 export const taskScreens = [
   defineScreen('CheckFixes', CheckFixesScreen),
   defineScreen('CompleteFix', CompleteFixScreen),
+  defineScreen('ChangeOrders', ChangeOrdersScreen),
   defineScreen('MoveTasks', MoveTasksScreen),
   defineScreen('TaskDetail', TaskDetailScreen),
   defineScreen('TaskEditor', TaskEditorScreen, editorOptions),

@@ -11,6 +11,7 @@ export type ProjectRoutes = {
   WeeklyUpdate: { projectId: string };
   WorkingDays: { projectId: string };
   EditProject: { projectId: string };
+  ArchiveProject: { projectId: string };
   DeleteProject: { projectId: string };
   DeletedProjects: undefined;
   Labels: { projectId: string; kind: Schemas['LabelKind'] };

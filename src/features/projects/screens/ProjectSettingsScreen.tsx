@@ -3,9 +3,11 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Download from 'lucide-react-native/icons/download';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
 import LogOut from 'lucide-react-native/icons/log-out';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { formatCount } from '../../../shared/format/text';
@@ -13,6 +15,7 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CardGroup, Header, ListRow, ScrollScreen, SectionLabel } from '../../../shared/ui';
 import { ArchivedNotice } from '../components/ArchivedNotice';
 import { ClientSettings } from '../components/ClientSettings';
+import { CurrencyRow } from '../components/CurrencyRow';
 import { ManagerGate } from '../components/ManagerGate';
 import type { ProjectView } from '../domain/projectView';
 import { getZoneCity } from '../domain/timeZones';
@@ -44,6 +47,7 @@ function ProjectSettings({ project }: { project: ProjectView }) {
           subtitle={formatWorkCalendar(project)}
           onPress={project.archived ? undefined : actions.openWorkingDays}
         />
+        <CurrencyRow project={project} />
       </CardGroup>
 
       <ClientSettings project={project} />
@@ -67,6 +71,12 @@ function ProjectSettings({ project }: { project: ProjectView }) {
       <SectionLabel label="Records" />
       <CardGroup>
         <ListRow
+          icon={FilePenLine}
+          title="Change orders"
+          subtitle="Extras, credits and their total"
+          onPress={actions.openChangeOrders}
+        />
+        <ListRow
           icon={Trash2}
           title="Recently deleted"
           subtitle="Kept for 30 days"
@@ -82,6 +92,12 @@ function ProjectSettings({ project }: { project: ProjectView }) {
 
       <SectionLabel label="Wrap up" />
       <CardGroup>
+        <ListRow
+          icon={PackageCheck}
+          title="Client packet"
+          subtitle="Nothing team-only, ready to hand over"
+          onPress={actions.openClientPacket}
+        />
         <ListRow
           icon={project.archived ? ArchiveRestore : Archive}
           title={project.archived ? 'Unarchive project' : 'Archive project'}

@@ -4,6 +4,7 @@ export const reportTitles = {
   'task-list': 'Task list',
   'punch-list': 'Punch list',
   selections: 'Selections',
+  'change-orders': 'Change orders',
 };
 
 export interface ReportOptions {

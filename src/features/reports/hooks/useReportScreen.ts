@@ -20,9 +20,11 @@ const reportedTypes = {
   'task-list': 'task',
   'punch-list': 'punch',
   selections: 'selection',
+  'change-orders': 'change_order',
 } as const;
 
 function getInitialReport({ type }: FilterSelection): ReportOptions['report'] {
+  if (type?.join() === 'change_order') return 'change-orders';
   if (type?.join() === 'selection') return 'selections';
   return type?.join() === 'punch' ? 'punch-list' : 'task-list';
 }
@@ -41,14 +43,16 @@ function listFilterNames(
   ];
 }
 
-export function useReportScreen(project: ProjectView, filter: FilterSelection) {
+export function useReportScreen(project: ProjectView, listFilter: FilterSelection) {
   const download = useSharedDownload(project.id);
   const [options, setOptions] = useState<ReportOptions>({
-    report: getInitialReport(filter),
+    report: getInitialReport(listFilter),
     groupBy: 'room',
     includeTeamOnly: false,
   });
   const type = reportedTypes[options.report];
+  // The change order report takes no filter, so that its rows add up to the running total.
+  const filter = type === 'change_order' ? {} : listFilter;
   const tasks = useCollection(project.id, 'tasks').rows;
   const tasksById = indexRows(tasks);
   const reportedTasks = filterRows(tasks, createTaskFilters(project, tasks), {

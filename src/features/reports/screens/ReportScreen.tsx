@@ -1,3 +1,4 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Hammer from 'lucide-react-native/icons/hammer';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
@@ -49,6 +50,15 @@ const reports = [
     tone: 'selection',
     title: 'Who approved what',
     description: 'Each decision with its photo, who approved it and when.',
+  },
+  {
+    value: 'change-orders',
+    label: 'Changes',
+    icon: FilePenLine,
+    tone: 'success',
+    title: 'Every extra, and the total',
+    description:
+      'Each change order with its scope, price, days and signature, and the selections that have a price.',
   },
 ] as const;
 
@@ -106,7 +116,11 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
 
       <SectionLabel label={filterNames.length === 0 ? 'Items' : 'Filtered by'} />
       {filterNames.length === 0 ? (
-        <Text color="mutedText">All of them. Filter the task list first for a shorter report.</Text>
+        <Text color="mutedText">
+          {options.report === 'change-orders'
+            ? 'All of them, so that they add up to the total.'
+            : 'All of them. Filter the task list first for a shorter report.'}
+        </Text>
       ) : (
         <View className="flex-row flex-wrap gap-2">
           {filterNames.map((name, index) => (
@@ -115,7 +129,7 @@ function ReportForm({ project, filter }: { project: ProjectView; filter: FilterS
         </View>
       )}
 
-      {options.report !== 'selections' && (
+      {(options.report === 'task-list' || options.report === 'punch-list') && (
         <ChoiceSection
           title="Group by"
           choices={groupChoices}

@@ -43,6 +43,7 @@ export function useTasksScreen(project: ProjectView) {
     error,
     refreshProps: usePullToRefresh(),
     openEditor: () => navigation.navigate('TaskEditor', { projectId, type }),
+    openChangeOrders: () => navigation.navigate('ChangeOrders', { projectId }),
     openReport: () => navigation.navigate('Report', { projectId, filter: filter.selection }),
     openPunchCamera:
       type === 'punch' && !project.archived

@@ -1,5 +1,7 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {
   Button,
+  Chip,
   EmptyState,
   FloatingButton,
   LoadingState,
@@ -101,7 +103,13 @@ export function TasksScreen({ project }: { project: ProjectView }) {
           trailing={
             <TaskViewSwitch view={view} isCompact={filter.isActive} onChange={screen.setView} />
           }
-        />
+        >
+          <Chip
+            label="Change orders"
+            trailingIcon={ChevronRight}
+            onPress={screen.openChangeOrders}
+          />
+        </TaskFilterBar>
       )}
       {renderTasks()}
       {isSelecting && <MultiSelectFooter project={project} multiSelect={multiSelect} />}
