@@ -52,6 +52,12 @@ test('the sheets of the demo plan', async ({ openPhone }) => {
 test('pinning on the demo plan', async ({ openPhone }) => {
   const page = await openDemoPlan(openPhone);
   await pressButton(page, /^A-101/);
+  await findCheckbox(page, /^Done/).click();
+  await findCheckbox(page, /^Photos/).click();
+  await findButton(page, /^Pin: Photo/)
+    .first()
+    .dispatchEvent('click');
+  await captureScreen(page, 'plan-sheet-photos');
   await pressButton(page, 'Correct the number or title');
   await captureScreen(page, 'plan-correction');
   await pressButton(page, 'Cancel');

@@ -14,8 +14,13 @@ const THUMBNAIL_CLASS_NAME = 'h-14 w-14 rounded-input';
 
 function summarizeItem(item: PinnedItem, today: string, timeZone: string) {
   if (item.group === 'photos') {
-    const { fileName, roomId, uploaderId, createdAt } = item.photo;
-    return { title: fileName, roomId, personId: uploaderId, state: formatDay(new Date(createdAt)) };
+    const { caption, roomId, uploaderId, takenAt } = item.photo;
+    return {
+      title: caption ?? 'Photo',
+      roomId,
+      personId: uploaderId,
+      state: formatDay(new Date(takenAt)),
+    };
   }
   const { task } = item;
   const dueText = isOverdue(task, today) ? 'Overdue' : formatDueSentence(task, today, timeZone);

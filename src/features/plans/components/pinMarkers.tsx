@@ -12,7 +12,11 @@ const SELECTED_SIZE = 36;
 
 function getAppearance(item: PinnedItem, today: string) {
   if (item.group === 'photos')
-    return { kind: 'photo', icon: Camera, label: `Photo ${item.photo.fileName}` } as const;
+    return {
+      kind: 'photo',
+      icon: Camera,
+      label: `Photo, ${item.photo.caption ?? item.photo.fileName}`,
+    } as const;
   const { task } = item;
   const isLate = isOverdue(task, today);
   const label = `${formatTaskTitle(task)}, ${isLate ? 'Overdue' : statusLabels[task.status]}`;
