@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { Children, useState, type ReactNode } from 'react';
+import { Children, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ListFilter } from '../filters/useListFilter';
 import { BottomSheet } from './BottomSheet';
@@ -62,11 +62,17 @@ interface ChipRowProps extends Pick<
 
 function ChipRow({ filter, onOpenSheet, selectedChipCount = 0, children, trailing }: ChipRowProps) {
   const { activeOptions, isActive, toggleOption, clear } = filter;
+  const scrollView = useRef<ScrollView>(null);
+  // A chip moves to the start of the row when it is selected.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: 0 });
+  }, [selectedChipCount]);
   const chips = Children.toArray(children);
   if (isActive) chips.splice(selectedChipCount, 0, <ClearButton key="clear" onPress={clear} />);
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="items-center gap-2 px-4"

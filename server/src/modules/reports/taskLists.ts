@@ -19,7 +19,7 @@ function getStatus({ formatter }: ReportData, task: TaskRow): ReportRow['status'
 }
 
 /** The row of any task, with its spot on the plan after `photos`. */
-function createTaskRow(data: ReportData, task: TaskRow, photos: Figure[] = []): ReportRow {
+function createTaskRow(data: ReportData, task: TaskRow, photos: Figure[]): ReportRow {
   const { formatter } = data;
   const facts = [
     formatter.getName(task.roomId),
@@ -43,16 +43,20 @@ function createTaskRow(data: ReportData, task: TaskRow, photos: Figure[] = []): 
   };
 }
 
-function createPhotoFigures(data: ReportData, caption: string, mediaIds: string[] = []): Figure[] {
+function createPhotoFigures(
+  data: ReportData,
+  mediaIds: string[],
+  layout: Omit<Figure, 'loadImage'>,
+): Figure[] {
   const photoPath = data.findPhotoPath(mediaIds);
-  return photoPath ? [{ size: 'photo', caption, loadImage: () => data.readPhoto(photoPath) }] : [];
+  return photoPath ? [{ ...layout, loadImage: () => data.readPhoto(photoPath) }] : [];
 }
 
 function createPunchRow(data: ReportData, task: TaskRow): ReportRow {
   const fix = data.findFixComment(task);
   const row = createTaskRow(data, task, [
-    ...createPhotoFigures(data, 'Before', task.mediaIds),
-    ...createPhotoFigures(data, 'After', fix?.mediaIds),
+    ...createPhotoFigures(data, task.mediaIds, { size: 'photo', caption: 'Before' }),
+    ...createPhotoFigures(data, fix?.mediaIds ?? [], { size: 'photo', caption: 'After' }),
   ]);
   const { review } = task;
   const isSendBackShown =
@@ -121,9 +125,8 @@ export async function drawTaskList(
     ['In progress', countByStatus(tasks, 'in_progress')],
     ['Done', countByStatus(tasks, 'done')],
   ]);
-  await drawGroups(document, data, groupBy, task => ({
-    ...createTaskRow(data, task),
-    photoPath: data.findPhotoPath(task.mediaIds),
-  }));
+  await drawGroups(document, data, groupBy, task =>
+    createTaskRow(data, task, createPhotoFigures(data, task.mediaIds, { size: 'thumbnail' })),
+  );
   if (tasks.length === 0) document.drawNotice('No tasks match.');
 }
