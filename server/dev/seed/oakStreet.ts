@@ -4,6 +4,7 @@ import { markProjectRead } from '../../src/modules/projects/service.js';
 import { decideTask } from '../../src/modules/tasks/answers.js';
 import { updateTask } from '../../src/modules/tasks/service.js';
 import { seedChangeOrders } from './changeOrders.js';
+import { seedClientUpdates } from './clientUpdates.js';
 import { DemoProject } from './demoProject.js';
 import type { People } from './people.js';
 import { seedPlanPins } from './planPins.js';
@@ -168,6 +169,7 @@ export async function seedOakStreet(context: Context, people: People): Promise<v
     'Shower tile is up and the niche is set. Grout goes in tomorrow morning.',
     { photos: ['bath-tile', 'plumbing-rough-in'] },
   );
+  await seedClientUpdates(demo, people);
   for (const member of Object.values(people))
     markProjectRead(demo.context, member, demo.project.id);
 

@@ -60,6 +60,8 @@ async function createTeamOnlyItems(
       pro
         .post(`/tasks/${selection.id}/decisions`, { optionId: selection.options[0].id })
         .expect(201),
+    () => createPost(pro, { kind: 'weekly_update', text: 'A good week', mediaIds: [postPhoto.id, quote.id] }),
+    () => pro.patch(`/projects/${post.projectId}`, { coverMediaId: postPhoto.id }).expect(200),
     () => pro.patch(`/media/${quote.id}`, { fileName: `${SECRET} 2` }).expect(200),
     () =>
       pro
@@ -120,6 +122,7 @@ test('no reply or event to a client holds the id or text of an item that was alw
     server.sentMail.filter(({ to }) => to === client.email),
   ]);
   expect(received).toContain('Quote attached');
+  expect(server.sentMail).toMatchObject([{ text: expect.stringContaining('A good week'), attachments: [] }]);
   expect([SECRET, ...secretIds].filter(secret => received.includes(secret))).toEqual([]);
 });
 
@@ -127,9 +130,9 @@ test("team-only items do not affect a client's counts or cover", async () => {
   const fixture = await setUpProject();
   await createTeamOnlyItems(fixture, () => {});
   const { body } = await fixture.client.get(fixture.projectPath);
-  // The shared post, its comment and the shared task are all that the client can read.
+  // The shared post, its comment, the weekly update and the shared task are all that the client can read.
   expect(body).toMatchObject({
-    unreadCount: 2,
+    unreadCount: 3,
     openTaskCount: 1,
     overdueTaskCount: 0,
     cover: null,
