@@ -17,6 +17,13 @@ export async function seedClientUpdates(demo: DemoProject, { dana, priya }: Peop
     kind: 'weekly_update',
     photos: ['wall-framing', 'bath-tile', 'oak-flooring'],
   });
-  markThreadRead(demo.context, priya, demo.project.id, { threadId: update.id, readAt: update.createdAt });
-  demo.addComment(priya, update, 'Looking great. Is it too late to add a towel warmer in the bath?');
+  markThreadRead(demo.context, priya, demo.project.id, {
+    threadId: update.id,
+    readAt: update.createdAt,
+  });
+  demo.addComment(
+    priya,
+    update,
+    'Looking great. Is it too late to add a towel warmer in the bath?',
+  );
 }

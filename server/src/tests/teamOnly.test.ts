@@ -60,7 +60,12 @@ async function createTeamOnlyItems(
       pro
         .post(`/tasks/${selection.id}/decisions`, { optionId: selection.options[0].id })
         .expect(201),
-    () => createPost(pro, { kind: 'weekly_update', text: 'A good week', mediaIds: [postPhoto.id, quote.id] }),
+    () =>
+      createPost(pro, {
+        kind: 'weekly_update',
+        text: 'A good week',
+        mediaIds: [postPhoto.id, quote.id],
+      }),
     () => pro.patch(`/projects/${post.projectId}`, { coverMediaId: postPhoto.id }).expect(200),
     () => pro.patch(`/media/${quote.id}`, { fileName: `${SECRET} 2` }).expect(200),
     () =>
@@ -122,7 +127,9 @@ test('no reply or event to a client holds the id or text of an item that was alw
     server.sentMail.filter(({ to }) => to === client.email),
   ]);
   expect(received).toContain('Quote attached');
-  expect(server.sentMail).toMatchObject([{ text: expect.stringContaining('A good week'), attachments: [] }]);
+  expect(server.sentMail).toMatchObject([
+    { text: expect.stringContaining('A good week'), attachments: [] },
+  ]);
   expect([SECRET, ...secretIds].filter(secret => received.includes(secret))).toEqual([]);
 });
 

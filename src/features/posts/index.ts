@@ -3,6 +3,7 @@ import { ComposeScreen } from './screens/ComposeScreen';
 import { PostDetailScreen } from './screens/PostDetailScreen';
 
 export { PostCard } from './components/PostCard';
+export { SourcePostLink } from './components/PostLinks';
 export { UnsentCommentFooter } from './components/UnsentCommentFooter';
 export { useLastCreatedPostId } from './hooks/useLastCreatedPostId';
 export { getGeneralLabelId, postFormSchema } from './domain/postForm';

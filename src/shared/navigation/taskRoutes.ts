@@ -10,6 +10,8 @@ export type TaskRoutes = {
     originalId?: string;
     /** The initial type of a new task. */
     type?: Task['type'];
+    /** The post that a new task is made from. */
+    sourcePostId?: string;
     /** Opens the camera before the form. */
     isCameraFirst?: boolean;
     /** The pin of a new task that was started on a sheet. */
@@ -31,5 +33,6 @@ export type TaskRoutes = {
   /** `taskIds` holds at least one punch item, in the order of the pages. */
   CheckFixes: { projectId: string; taskIds: string[] };
   ChangeOrders: { projectId: string };
-  TaskDetail: { projectId: string; taskId: string };
+  /** The thread scrolls to `commentId`. */
+  TaskDetail: { projectId: string; taskId: string; commentId?: string };
 };

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { formatFullDate } from '../../../shared/calendar/dateFormats';
 import { formatCount } from '../../../shared/format/text';
 import { formatPrice } from '../../../shared/money/amounts';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useCollection } from '../../../shared/sync/hooks';
 import { Card, ProgressBar, Text } from '../../../shared/ui';
 import type { ProjectView } from '../../projects';
@@ -34,6 +35,7 @@ interface OverviewCardProps {
 
 /** Where the job stands, as a client sees it. */
 export function OverviewCard({ project, clientId }: OverviewCardProps) {
+  const navigation = useAppNavigation();
   const { rows, isComplete } = useCollection(project.id, 'tasks');
   const today = useToday(project.timeZone);
   const overview = useMemo(
@@ -55,14 +57,18 @@ export function OverviewCard({ project, clientId }: OverviewCardProps) {
             <Text variant="title">{formatFinish(overview, today)}</Text>
           </View>
           {extras.approvalCount > 0 && (
-            <View className="items-end">
+            <Pressable
+              role="button"
+              onPress={() => navigation.navigate('ChangeOrders', { projectId: project.id })}
+              className="min-h-11 items-end justify-end active:opacity-60"
+            >
               <Text variant="secondary" color="mutedText">
                 Approved extras
               </Text>
               <Text variant="heading" weight="bold">
                 {formatPrice(extras.priceCents, project.currency)}
               </Text>
-            </View>
+            </Pressable>
           )}
         </View>
         {stepCount > 0 && (

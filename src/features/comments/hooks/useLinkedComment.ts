@@ -8,7 +8,7 @@ export function useLinkedComment<Row extends { id: string }>(
   list: RefObject<FlashListRef<Row> | null>,
   rows: Row[],
 ) {
-  const { commentId } = useRoute<ScreenProps<'PostDetail'>['route']>().params;
+  const { commentId } = useRoute<ScreenProps<'PostDetail' | 'TaskDetail'>['route']>().params;
   const [isListLoaded, setIsListLoaded] = useState(false);
   const index = rows.findIndex(row => row.id === commentId);
   const isReady = isListLoaded && index >= 0;

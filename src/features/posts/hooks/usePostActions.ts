@@ -1,4 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -45,8 +47,24 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
     showToast('Post deleted');
   }
 
+  const canLinkTask = !post.pending && !project.archived;
+  const openTaskEditor = (type: 'task' | 'change_order') =>
+    navigation.navigate('TaskEditor', { projectId: project.id, type, sourcePostId: post.id });
+
   const actions: (SheetAction | false)[] = [
     ...failedSendActions,
+    canLinkTask &&
+      project.can('editTask') && {
+        label: 'Make a task',
+        icon: ListPlus,
+        onPress: () => openTaskEditor('task'),
+      },
+    canLinkTask &&
+      project.can('writeChangeOrder') && {
+        label: 'Make a change order',
+        icon: FilePenLine,
+        onPress: () => openTaskEditor('change_order'),
+      },
     project.can('editText', ownership) && {
       label: 'Edit post',
       icon: Pencil,

@@ -9,6 +9,7 @@ import { ClientViews } from '../components/ClientViews';
 import { PostByline } from '../components/PostByline';
 import { PostContent } from '../components/PostContent';
 import { PostLabels } from '../components/PostLabels';
+import { LinkedTasks } from '../components/PostLinks';
 import { PostMenu } from '../components/PostMenu';
 import { UnsentCommentFooter } from '../components/UnsentCommentFooter';
 import { useClientViews } from '../hooks/useClientViews';
@@ -33,6 +34,7 @@ function PostDetail({ project, postId }: { project: ProjectView; postId: string 
         <PostContent project={project} post={post} />
         <ClientViews project={project} post={post} />
         <PostLabels project={project} post={post} />
+        <LinkedTasks projectId={project.id} postId={post.id} />
       </View>
     </ThreadLayout>
   );

@@ -96,7 +96,7 @@ export const SearchResult = memo(function SearchResult({
         const { parentType, parentId } = match.row;
         return parentType === 'post'
           ? navigation.navigate('PostDetail', { projectId, postId: parentId, commentId: id })
-          : navigation.navigate('TaskDetail', { projectId, taskId: parentId });
+          : navigation.navigate('TaskDetail', { projectId, taskId: parentId, commentId: id });
       }
       case 'sheets':
         return navigation.navigate('Sheet', { projectId, mediaId: id, sheetId: match.sheet.id });

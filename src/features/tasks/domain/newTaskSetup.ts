@@ -1,14 +1,8 @@
-import type { Task } from '../../../shared/api/types';
 import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { createDraftAttachment } from '../../attachments';
 import type { ProjectView } from '../../projects';
 import type { TaskValues } from './taskForm';
-import {
-  createDuplicateValues,
-  createNextPunchValues,
-  EMPTY_TASK_VALUES,
-  removeStaleReferences,
-} from './taskValues';
+import { createNextPunchValues, EMPTY_TASK_VALUES, removeStaleReferences } from './taskValues';
 
 /** How a form for a new task begins. */
 export interface NewTaskSetup {
@@ -31,17 +25,16 @@ export function endPinWalk(projectId: string): void {
   pinWalkValues.delete(projectId);
 }
 
-/** Combines the saved draft, if any, with what the route brings from a sheet or `original`. */
+/** Combines the saved draft, if any, with what the route brings from a sheet, task or post. */
 export function createFirstSetup(
   project: ProjectView,
   { type = 'task', pin, markup, isCameraFirst }: TaskRoutes['TaskEditor'],
   draft: TaskValues | undefined,
-  original?: Task,
+  copiedValues?: Partial<TaskValues>,
 ): NewTaskSetup {
   const walkValues = pin && type === 'punch' ? pinWalkValues.get(project.id) : undefined;
-  const duplicateValues = original && createDuplicateValues(original);
   // A draft of an earlier release lacks the newer fields.
-  const values = { ...EMPTY_TASK_VALUES, type, ...(draft ?? walkValues ?? duplicateValues) };
+  const values = { ...EMPTY_TASK_VALUES, type, ...(draft ?? walkValues ?? copiedValues) };
   return {
     values: {
       ...removeStaleReferences(values, project),

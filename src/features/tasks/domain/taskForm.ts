@@ -67,6 +67,8 @@ const fieldsSchema = z.object({
   tagText: z.string(),
   roomId: z.string().nullable(),
   pin: z.custom<Pin>().nullable(),
+  /** Only a new task that is made from a post has it. */
+  sourcePostId: z.string().optional(),
   attachments: z.array(z.custom<DraftAttachment>()),
   price: z.custom<PriceValue>(),
   addedDays: z.string().trim(),

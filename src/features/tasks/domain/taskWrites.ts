@@ -30,7 +30,17 @@ function createOption(option: OptionValues, savedValues: TaskValues): Schemas['S
 }
 
 function createFields(values: TaskValues, savedValues: TaskValues) {
-  const { notes, tags, tagText, attachments, options, price, addedDays, ...plainFields } = values;
+  const {
+    notes,
+    tags,
+    tagText,
+    attachments,
+    options,
+    price,
+    addedDays,
+    sourcePostId,
+    ...plainFields
+  } = values;
   return {
     ...plainFields,
     isAssignedToClients: values.isAssignedToClients && isDecisionType(values.type),

@@ -83,7 +83,11 @@ export function useTaskForm(options: TaskFormOptions) {
       type: 'task.create',
       projectId: project.id,
       rowId: generateUuid(),
-      body: { ...getChangedFields(validValues, EMPTY_TASK_VALUES), title: values.title },
+      body: {
+        ...getChangedFields(validValues, EMPTY_TASK_VALUES),
+        title: values.title,
+        ...(values.sourcePostId && { sourcePostId: values.sourcePostId }),
+      },
     });
   }
 

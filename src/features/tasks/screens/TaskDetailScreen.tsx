@@ -10,7 +10,7 @@ import { AttachmentList } from '../../attachments';
 import { ThreadLayout } from '../../comments';
 import { NextReminder } from '../../inbox';
 import { SpotCard } from '../../pins';
-import { UnsentCommentFooter } from '../../posts';
+import { SourcePostLink, UnsentCommentFooter } from '../../posts';
 import { MissingItem, ProjectGate, type ProjectView } from '../../projects';
 import { ConfirmationSection } from '../components/ConfirmationSection';
 import { AnswerButtons, ChangeOrderSection } from '../components/changeOrders/ChangeOrderSection';
@@ -105,6 +105,7 @@ function TaskDetail({ project, task }: { project: ProjectView; task: TaskRow }) 
         )}
       </LayoutAnimationConfig>
       <EarlierDecisions project={project} task={task} />
+      <SourcePostLink project={project} task={task} />
       <SpotCard item={task} className="mt-4" />
       {task.mediaIds.length > 0 && !isChangeOrder && (
         <>

@@ -13,20 +13,23 @@ import { canRead, MissingItem, ProjectGate, type ProjectView } from '../../proje
 import { NewTaskEditor } from '../components/editor/NewTaskEditor';
 import { SavedTaskEditor } from '../components/editor/SavedTaskEditor';
 import { createFirstSetup, type NewTaskSetup } from '../domain/newTaskSetup';
+import { createPostValues } from '../domain/postValues';
 import { getTaskPermissions } from '../domain/status';
 import type { TaskValues } from '../domain/taskForm';
-import { createTaskValues, EMPTY_TASK_VALUES } from '../domain/taskValues';
+import { createDuplicateValues, createTaskValues, EMPTY_TASK_VALUES } from '../domain/taskValues';
 
 const TASK_DRAFT_NAME = 'task';
 
 /** Each way to start a task has its own draft, so that an unrelated one does not take its place. */
 function getDraftName({
   originalId,
+  sourcePostId,
   pin,
   markup,
   type = 'task',
 }: TaskRoutes['TaskEditor']): string {
   if (originalId) return `duplicateTask/${originalId}`;
+  if (sourcePostId) return `postTask/${sourcePostId}/${type}`;
   if (pin || markup) return 'sheetTask';
   return type === 'task' ? TASK_DRAFT_NAME : `newTask/${type}`;
 }
@@ -63,6 +66,10 @@ function NewTaskLoader({
     getDraftName(params),
   );
   const original = useRow(project.id, 'tasks', params.originalId);
+  const sourcePost = useRow(project.id, 'posts', params.sourcePostId);
+  const copiedValues = original
+    ? createDuplicateValues(original)
+    : sourcePost && createPostValues(sourcePost);
   const [restart, setRestart] = useState<{ count: number; setup?: NewTaskSetup }>({ count: 0 });
   if (project.archived) return <ReadOnlyState project={project} />;
   if (!isLoaded) return <Screen>{null}</Screen>;
@@ -71,7 +78,7 @@ function NewTaskLoader({
     <NewTaskEditor
       key={restart.count}
       project={project}
-      setup={restart.setup ?? createFirstSetup(project, params, initialValue, original)}
+      setup={restart.setup ?? createFirstSetup(project, params, initialValue, copiedValues)}
       saveDraft={saveDraft}
       clearDraft={clearDraft}
       onRestart={setup => setRestart({ count: restart.count + 1, setup })}
