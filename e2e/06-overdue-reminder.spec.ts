@@ -31,5 +31,6 @@ test('check 6: an open task past its due date gets an overdue notice, and none o
   await expect.poll(() => listPushes(stack, otherUser)).toHaveLength(1);
 
   expect(listPushes(stack, pro)).toHaveLength(1);
-  await expect(findUnreadItems(page)).toHaveCount(1);
+  // Completing the task also withdrew its unread notice.
+  await expect(findUnreadItems(page)).toHaveCount(0);
 });

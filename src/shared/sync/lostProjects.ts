@@ -29,6 +29,15 @@ function createDraftOperations(projectId: string, { texts, files }: DraftContent
   return [...uploads, post].map(change => ({ change, state: 'obsolete', isDraft: true }));
 }
 
+export async function moveDraftsToOutbox(storage: KeyValueStore, outbox: Outbox, projectId: string): Promise<void> {
+  const prefix = `${storagePaths.drafts(outbox.userId)}/${projectId}/`;
+  for (const key of await listKeys(storage, prefix)) {
+    const draft = await readJson(storage, key).catch(logRejection('draft.read'));
+    await outbox.append(createDraftOperations(projectId, extractDraftContent(draft)));
+    await storage.removeMany([key]);
+  }
+}
+
 /**
  * Moves the drafts of a project that the user can no longer open to the outbox, and stores the
  * project's name with its operations, before the cache erases it.
@@ -38,14 +47,7 @@ export async function preserveUnsentWork(
   outbox: Outbox,
   project: { id: string; name: string | undefined },
 ): Promise<void> {
-  for (const key of await listKeys(
-    storage,
-    `${storagePaths.drafts(outbox.userId)}/${project.id}/`,
-  )) {
-    const draft = await readJson(storage, key).catch(logRejection('draft.read'));
-    await outbox.append(createDraftOperations(project.id, extractDraftContent(draft)));
-    await storage.removeMany([key]);
-  }
+  await moveDraftsToOutbox(storage, outbox, project.id);
   if (!project.name) return;
   await outbox.mutate(operations =>
     updateOperations(

@@ -1,5 +1,6 @@
 import { throttle } from 'throttle-debounce';
 import { hasStatus } from '../api/errors';
+import type { ProjectSummary } from '../api/types';
 import { logError } from '../logging/logError';
 import type { Cache } from './cache';
 import { getHandler } from './changes';
@@ -50,6 +51,7 @@ export class Puller {
     private readonly cache: Cache,
     private readonly outbox: Outbox,
     private readonly eraseProject: (projectId: string) => Promise<void>,
+    private readonly onListPulled: (projects: ProjectSummary[]) => Promise<void>,
   ) {}
 
   stop(): void {
@@ -102,6 +104,7 @@ export class Puller {
     for (const projectId of knownIds) {
       if (!listedIds.has(projectId)) await this.eraseLostProject(projectId);
     }
+    await this.onListPulled(projects);
   }
 
   private async listOutdatedResources(projectId: string): Promise<Resource[]> {

@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import type { AccessTokens } from '../api/accessTokens';
 import type { Api } from '../api/client';
+import type { ProjectSummary } from '../api/types';
 import { logRejection } from '../logging/logError';
 import type { CoreServices } from '../ports/services';
 import { Cache } from './cache';
 import { listCascadedIds, readParentId } from './cascades';
 import type { Change } from './changes';
-import { preserveUnsentWork } from './lostProjects';
+import { moveDraftsToOutbox, preserveUnsentWork } from './lostProjects';
 import { Outbox, type NewOperation } from './outbox';
 import { OutboxSender } from './outboxSender';
 import { Puller } from './puller';
@@ -28,6 +29,8 @@ export class SyncClient {
   readonly realtime: RealtimeConnection;
   /** An operation is prepared from the cache, and a later one must not overtake it meanwhile. */
   private readonly runInOrder = pLimit(1);
+  /** The projects that were archived at the latest pull of the list. */
+  private archivedIds: string[] = [];
   private unsubscribeFromConnectivity: (() => void) | undefined;
 
   constructor(
@@ -46,7 +49,7 @@ export class SyncClient {
       (projectId, name) => void this.puller.pullProject(projectId, [name]),
     );
     this.outbox = new Outbox(services, userId);
-    this.puller = new Puller(this.cache, this.outbox, projectId => this.eraseProject(projectId));
+    this.puller = new Puller(this.cache, this.outbox, projectId => this.eraseProject(projectId), projects => this.moveArchivedDrafts(projects));
     this.sender = new OutboxSender(
       this.outbox,
       this.transport,
@@ -151,6 +154,14 @@ export class SyncClient {
       });
     }
     return newOperations;
+  }
+
+  /** An archived project opens no editor, so Unsent changes is the only way to its drafts. */
+  private async moveArchivedDrafts(projects: ProjectSummary[]): Promise<void> {
+    const previousIds = this.archivedIds;
+    this.archivedIds = projects.flatMap(({ id, archived }) => (archived ? id : []));
+    for (const id of this.archivedIds.filter(other => !previousIds.includes(other)))
+      await moveDraftsToOutbox(this.services.storage, this.outbox, id);
   }
 
   private async eraseProject(id: string): Promise<void> {

@@ -123,6 +123,7 @@ export const timeZoneSchema = z
   .object({
     id: z.string().describe('The IANA identifier, such as America/Los_Angeles'),
     name: z.string().describe('The everyday name, such as Pacific Time'),
+    keywords: z.array(z.string()).describe('Abbreviations, the country and the main cities'),
   })
   .meta({ id: 'TimeZone' });
 

@@ -35,7 +35,7 @@ function DownloadProgress({ file, percent }: { file: MediaRow; percent: number |
 }
 
 /** Opens an Office or text file in the system's viewer at once, and again on request. */
-function SystemViewerLauncher({ onOpen }: { onOpen: () => void }) {
+function SystemViewerLauncher({ onOpen, onDownloadAgain }: { onOpen: () => void; onDownloadAgain?: () => void }) {
   const openOnMount = useEffectEvent(onOpen);
   useEffect(() => openOnMount(), []);
   return (
@@ -45,6 +45,8 @@ function SystemViewerLauncher({ onOpen }: { onOpen: () => void }) {
       message="This file is on your phone now, so it opens without a signal too."
     >
       <Button label="Open again" onPress={onOpen} />
+      {onDownloadAgain && (
+<Button label="Didn't open? Download again" variant="link" onPress={onDownloadAgain} />)}
     </EmptyState>
   );
 }
@@ -68,12 +70,13 @@ export function DocumentContent({
   const { uri, error, retry, downloadAgain } = useMediaFile(file, 'content');
   const percent = useDownloadPercent(file);
   const openInApp = () => onOpenInApp(file);
+  const replaceDownload = downloadAgain && withErrorToast(downloadAgain);
   // The launcher stays mounted while the server's copy replaces a local file, so it opens only once.
   const [hasBeenReady, setHasBeenReady] = useState(false);
   if (uri && !hasBeenReady) setHasBeenReady(true);
 
   if (getFileFormat(file.fileName) !== 'pdf') {
-    if (hasBeenReady) return <SystemViewerLauncher onOpen={openInApp} />;
+    if (hasBeenReady) return <SystemViewerLauncher onOpen={openInApp} onDownloadAgain={replaceDownload} />;
   } else if (uri) {
     return (
       <PdfReader
@@ -81,7 +84,7 @@ export function DocumentContent({
         uri={uri}
         initialPageNumber={initialPageNumber}
         onOpenInApp={openInApp}
-        onDownloadAgain={downloadAgain && withErrorToast(downloadAgain)}
+        onDownloadAgain={replaceDownload}
       />
     );
   }

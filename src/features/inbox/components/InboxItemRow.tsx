@@ -2,8 +2,11 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatTime } from '../../../shared/format/dates';
 import { CardSegment, IconTile, Text } from '../../../shared/ui';
+import { useForeignZoneLabel } from '../../projects';
 import type { InboxItem } from '../domain/types';
 import { getItemStyle } from './kindStyles';
+
+const CLOCK_TIME_PATTERN = /\d:\d\d/;
 
 interface InboxItemRowProps {
   item: InboxItem;
@@ -20,6 +23,9 @@ export const InboxItemRow = memo(function InboxItemRow({
 }: InboxItemRowProps) {
   const { icon, tone } = getItemStyle(item.kind);
   const time = formatTime(new Date(item.createdAt));
+  // The server words a due time in the project's zone.
+  const zoneLabel = useForeignZoneLabel(item.projectId);
+  const hasDueTime = ['due_soon', 'rescheduled', 'assigned'].includes(item.kind) && CLOCK_TIME_PATTERN.test(item.text);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Pressable
@@ -36,6 +42,7 @@ export const InboxItemRow = memo(function InboxItemRow({
                 {text}
               </Text>
             ))}
+            {hasDueTime && zoneLabel ? ` (${zoneLabel})` : null}
           </Text>
           <Text variant="secondary" color="mutedText" numberOfLines={2}>
             {`${time} · ${item.projectName}`}

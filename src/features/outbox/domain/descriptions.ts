@@ -14,7 +14,7 @@ export function getTypedText(change: Change): string {
 export function getRejectionMessage(operation: Operation, isProjectLost: boolean) {
   if (!isProjectLost)
     return operation.isDraft
-      ? 'You wrote this draft before you lost access.'
+      ? 'You wrote this draft before the project was archived, or before you lost access.'
       : operation.userMessage;
   return `You're no longer a member of ${operation.projectName ?? 'this project'}, or it was deleted. Your text and files are still on this phone.`;
 }

@@ -15,13 +15,29 @@ const COMMON_ZONE_IDS = [
   'Pacific/Honolulu',
 ];
 
+/** Zone ids keep the former names of these cities. */
+const CURRENT_CITY_NAMES: Record<string, string> = {
+  Calcutta: 'Kolkata',
+  Godthab: 'Nuuk',
+  Katmandu: 'Kathmandu',
+  Kiev: 'Kyiv',
+  Rangoon: 'Yangon',
+  Saigon: 'Ho Chi Minh City',
+};
+
 export function getPhoneTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** Returns "Los Angeles" for `America/Los_Angeles`. */
 export function getZoneCity(zoneId: string): string {
-  return zoneId.slice(zoneId.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const city = zoneId.slice(zoneId.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return CURRENT_CITY_NAMES[city] ?? city;
+}
+
+/** Formats "Los Angeles time", or returns undefined when the phone is in `timeZone`. */
+export function formatForeignZone(timeZone: string): string | undefined {
+  return timeZone === getPhoneTimeZone() ? undefined : `${getZoneCity(timeZone)} time`;
 }
 
 function splitWords(text: string): string[] {
@@ -46,7 +62,7 @@ export function searchTimeZones(
   if (terms.length === 0) return suggestedZones;
   return [...new Set([...suggestedZones, ...zones])]
     .filter(zone => {
-      const words = splitWords(`${zone.id} ${zone.name}`);
+      const words = splitWords([zone.id, zone.name, ...zone.keywords].join(' '));
       return terms.every(term => words.some(word => word.startsWith(term)));
     })
     .slice(0, MAX_RESULT_COUNT);

@@ -2,7 +2,7 @@ import type { Task } from '../../../shared/api/types';
 import { countCalendarDays, DAYS_PER_WEEK } from '../../../shared/calendar/calendarDates';
 import { formatClockTime } from '../../../shared/calendar/clockTimes';
 import { formatFullDate, formatWeekday } from '../../../shared/calendar/dateFormats';
-import { getPhoneTimeZone, getZoneCity } from '../../projects';
+import { formatForeignZone } from '../../projects';
 
 /** The time at which a task without `dueTime` is due. */
 export const DEFAULT_DUE_TIME = '17:00';
@@ -55,11 +55,6 @@ export function formatDueSentence(
   if (!dueDate) return undefined;
   const day = formatDateInSentence(dueDate, today);
   return dueTime ? `Due ${day} at ${formatDueTime(dueTime, timeZone)}` : `Due ${day}`;
-}
-
-/** Formats "Los Angeles time", or returns undefined when the phone is in `timeZone`. */
-export function formatForeignZone(timeZone: string): string | undefined {
-  return timeZone === getPhoneTimeZone() ? undefined : `${getZoneCity(timeZone)} time`;
 }
 
 export function isOverdue({ status, dueDate }: Pick<Task, 'status' | 'dueDate'>, today: string) {

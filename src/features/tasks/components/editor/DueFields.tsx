@@ -18,8 +18,8 @@ import {
 import { addWorkingDays } from '../../../../shared/calendar/workingDays';
 import { useServices } from '../../../../shared/ports/services';
 import { Chip, ChipGroup, FieldError, Text } from '../../../../shared/ui';
-import type { ProjectView } from '../../../projects';
-import { DEFAULT_DUE_TIME, formatForeignZone } from '../../domain/dueDates';
+import { formatForeignZone, type ProjectView } from '../../../projects';
+import { DEFAULT_DUE_TIME } from '../../domain/dueDates';
 import { findStartDateError } from '../../domain/taskForm';
 import type { TaskForm } from '../../hooks/useTaskForm';
 import { useToday } from '../../hooks/useToday';
