@@ -103,6 +103,8 @@ test("a move skips the project's day off and uses its working Saturday", async (
   openPhone,
 }) => {
   const { page } = await openPlannedProject(createUser, openPhone);
+  await findTaskRow(page, 'Set cabinets').waitFor();
+  await goOffline(page);
   await pressButton(page, 'Settings');
   await pressButton(page, /^Working days/);
   await findCheckbox(page, 'Saturday').click();

@@ -31,13 +31,14 @@ export { createCategoryFilter, createRoomFilter } from './domain/labelFilters';
 export { isPermitted, roleLabels } from './domain/permissions';
 export { createProjectView, type ProjectView } from './domain/projectView';
 export { isMarked, type Question, type ThreadMark } from './domain/threadMarks';
-export { getPhoneTimeZone, getZoneCity } from './domain/timeZones';
+export { formatForeignZone, getPhoneTimeZone, getZoneCity } from './domain/timeZones';
 export { useDiscardConfirmation } from './hooks/useDiscardConfirmation';
 export {
   useEditorAudience,
   type EditorAudience,
   type SavedAudience,
 } from './hooks/useEditorAudience';
+export { useForeignZoneLabel } from './hooks/useForeignZoneLabel';
 export { useIsManager } from './hooks/useIsManager';
 export { useLeaveProject } from './hooks/useLeaveProject';
 export { useProject, useProjectList } from './hooks/useProject';

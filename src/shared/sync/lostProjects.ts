@@ -29,7 +29,11 @@ function createDraftOperations(projectId: string, { texts, files }: DraftContent
   return [...uploads, post].map(change => ({ change, state: 'obsolete', isDraft: true }));
 }
 
-export async function moveDraftsToOutbox(storage: KeyValueStore, outbox: Outbox, projectId: string): Promise<void> {
+export async function moveDraftsToOutbox(
+  storage: KeyValueStore,
+  outbox: Outbox,
+  projectId: string,
+): Promise<void> {
   const prefix = `${storagePaths.drafts(outbox.userId)}/${projectId}/`;
   for (const key of await listKeys(storage, prefix)) {
     const draft = await readJson(storage, key).catch(logRejection('draft.read'));

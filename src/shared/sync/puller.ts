@@ -132,15 +132,15 @@ export class Puller {
     const acknowledged = this.listAcknowledged().filter(
       ({ change }) => change.projectId === projectId,
     );
-    const changedCollections = acknowledged
+    const changedResources = acknowledged
       .filter(operation => !isAttachmentUpload(operation))
-      .flatMap(({ change }) => [
-        getHandler(change).collection,
-        ...getHandler(change).relatedCollections,
-      ]);
+      .flatMap(({ change }): Resource[] => {
+        const { isProjectChanged, collection, relatedCollections } = getHandler(change);
+        return isProjectChanged ? ['project'] : [collection, ...relatedCollections];
+      });
     // A project is on the phone whole or not at all.
     const isCached = this.cachedProjectIds.has(projectId);
-    const names = new Set(isCached ? [...resources, ...changedCollections] : ALL_RESOURCES);
+    const names = new Set(isCached ? [...resources, ...changedResources] : ALL_RESOURCES);
     this.cachedProjectIds.add(projectId);
     this.erasedProjectIds.delete(projectId);
     const pulls = [...names].flatMap(resource =>

@@ -49,7 +49,12 @@ export class SyncClient {
       (projectId, name) => void this.puller.pullProject(projectId, [name]),
     );
     this.outbox = new Outbox(services, userId);
-    this.puller = new Puller(this.cache, this.outbox, projectId => this.eraseProject(projectId), projects => this.moveArchivedDrafts(projects));
+    this.puller = new Puller(
+      this.cache,
+      this.outbox,
+      projectId => this.eraseProject(projectId),
+      projects => this.moveArchivedDrafts(projects),
+    );
     this.sender = new OutboxSender(
       this.outbox,
       this.transport,

@@ -106,6 +106,9 @@ export const updateProjectSchema = settingsSchema
     archived: z.boolean(),
     coverMediaId: idSchema.nullable().describe('Null follows the newest photo'),
     siteNotes: createTextSchema('Site notes', limits.siteNotesLength).nullable(),
+    base: z
+      .object({ daysOff: z.array(z.string()) })
+      .describe('With it, only the additions to and removals from daysOff apply'),
   })
   .partial();
 

@@ -6,6 +6,7 @@ import { projects } from '../../database/tables/projects.js';
 import { runWrite } from '../../database/write.js';
 import { createConflictError, createValidationError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { parseInput } from '../../http/validation.js';
 import { revokeJobTokensOfProject } from '../contacts/jobTokens.js';
 import { insertLabel } from '../labels/rows.js';
 import { assertNotArchived, requireManager, requireMember } from '../members/access.js';
@@ -13,9 +14,15 @@ import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { findRow } from '../sync/rows.js';
 import { rescheduleTasks } from '../tasks/rows.js';
+import { mergeList } from '../writes/lists.js';
 import { addMember } from './addMember.js';
 import { assertCurrencyChangeable } from './currency.js';
-import type { CreateProjectInput, Project, UpdateProjectInput } from './schemas.js';
+import {
+  updateProjectSchema,
+  type CreateProjectInput,
+  type Project,
+  type UpdateProjectInput,
+} from './schemas.js';
 import { getProject } from './summary.js';
 import { publishUnreadChange } from './threadReads.js';
 
@@ -84,11 +91,23 @@ function assertValidCover(context: Context, projectId: string, mediaId: string):
   }
 }
 
+function mergeDaysOff(
+  { database }: Context,
+  projectId: string,
+  edited?: string[],
+  base?: string[],
+) {
+  if (!edited || !base) return edited;
+  const { daysOff } = database.select().from(projects).where(eq(projects.id, projectId)).get()!;
+  const mergedDays = mergeList({ base, edited, current: daysOff });
+  return parseInput(updateProjectSchema, { daysOff: mergedDays }, 'body').daysOff;
+}
+
 export function updateProject(
   context: Context,
   caller: Caller,
   projectId: string,
-  input: UpdateProjectInput,
+  { base, ...input }: UpdateProjectInput,
 ): Project {
   return runWrite(context, caller, write => {
     const member = requireManager(write, projectId, caller.userId);
@@ -101,6 +120,7 @@ export function updateProject(
       .set({
         ...input,
         siteLabel: input.siteLabel === '' ? null : input.siteLabel,
+        daysOff: mergeDaysOff(write, projectId, input.daysOff, base?.daysOff),
         siteNotes: input.siteNotes === '' ? null : input.siteNotes,
         updatedAt: write.now,
       })

@@ -35,7 +35,13 @@ function DownloadProgress({ file, percent }: { file: MediaRow; percent: number |
 }
 
 /** Opens an Office or text file in the system's viewer at once, and again on request. */
-function SystemViewerLauncher({ onOpen, onDownloadAgain }: { onOpen: () => void; onDownloadAgain?: () => void }) {
+function SystemViewerLauncher({
+  onOpen,
+  onDownloadAgain,
+}: {
+  onOpen: () => void;
+  onDownloadAgain?: () => void;
+}) {
   const openOnMount = useEffectEvent(onOpen);
   useEffect(() => openOnMount(), []);
   return (
@@ -46,7 +52,8 @@ function SystemViewerLauncher({ onOpen, onDownloadAgain }: { onOpen: () => void;
     >
       <Button label="Open again" onPress={onOpen} />
       {onDownloadAgain && (
-<Button label="Didn't open? Download again" variant="link" onPress={onDownloadAgain} />)}
+        <Button label="Didn't open? Download again" variant="link" onPress={onDownloadAgain} />
+      )}
     </EmptyState>
   );
 }
@@ -76,7 +83,8 @@ export function DocumentContent({
   if (uri && !hasBeenReady) setHasBeenReady(true);
 
   if (getFileFormat(file.fileName) !== 'pdf') {
-    if (hasBeenReady) return <SystemViewerLauncher onOpen={openInApp} onDownloadAgain={replaceDownload} />;
+    if (hasBeenReady)
+      return <SystemViewerLauncher onOpen={openInApp} onDownloadAgain={replaceDownload} />;
   } else if (uri) {
     return (
       <PdfReader

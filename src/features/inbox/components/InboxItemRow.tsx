@@ -25,7 +25,9 @@ export const InboxItemRow = memo(function InboxItemRow({
   const time = formatTime(new Date(item.createdAt));
   // The server words a due time in the project's zone.
   const zoneLabel = useForeignZoneLabel(item.projectId);
-  const hasDueTime = ['due_soon', 'rescheduled', 'assigned'].includes(item.kind) && CLOCK_TIME_PATTERN.test(item.text);
+  const hasDueTime =
+    ['due_soon', 'rescheduled', 'assigned'].includes(item.kind) &&
+    CLOCK_TIME_PATTERN.test(item.text);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Pressable

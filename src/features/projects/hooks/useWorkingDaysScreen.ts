@@ -1,21 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { unwrapReply } from '../../../shared/api/client';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useSync } from '../../../shared/session/hooks';
-import { mergeList } from '../../../shared/sync/changes/base';
 import { diffFields } from '../../../shared/sync/diffFields';
 import { createSubmitHandler } from '../../../shared/ui';
 import type { ProjectView } from '../domain/projectView';
 import { workCalendarSchema } from '../domain/workCalendar';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
-import { useState } from 'react';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function useWorkingDaysScreen(project: ProjectView) {
   const navigation = useAppNavigation();
-  const { api, puller } = useSync();
+  const sync = useSync();
   const [base] = useState({ workingDays: project.workingDays, daysOff: project.daysOff });
   const form = useForm({ resolver: zodResolver(workCalendarSchema), defaultValues: base });
   const [workingDays, daysOff] = useWatch({
@@ -27,15 +25,13 @@ export function useWorkingDaysScreen(project: ProjectView) {
 
   const submit = createSubmitHandler(form, async values => {
     if (isDirty) {
-      // Another Pro's changes since `base` are preserved.
-      const body = {
-        ...diffFields(values, base),
-        daysOff: mergeList(project.daysOff, values.daysOff, base.daysOff),
-      };
-      await unwrapReply(
-        api.PATCH('/projects/{id}', { params: { path: { id: project.id } }, body }),
-      );
-      await puller.handleProjectEvent(project.id, ['project']);
+      const body = { ...diffFields(values, base), base: { daysOff: base.daysOff } };
+      await sync.enqueue({
+        type: 'calendar.update',
+        projectId: project.id,
+        rowId: project.id,
+        body,
+      });
     }
     allowLeaving();
     navigation.goBack();

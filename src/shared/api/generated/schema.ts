@@ -1782,6 +1782,10 @@ export interface paths {
                         /** @description Null follows the newest photo */
                         coverMediaId?: string | null;
                         siteNotes?: string | null;
+                        /** @description With it, only the additions to and removals from daysOff apply */
+                        base?: {
+                            daysOff: string[];
+                        };
                     };
                 };
             };
@@ -7487,6 +7491,8 @@ export interface components {
             id: string;
             /** @description The everyday name, such as Pacific Time */
             name: string;
+            /** @description Abbreviations, the country and the main cities */
+            keywords: string[];
         };
         LabelUsage: {
             postCount: number;

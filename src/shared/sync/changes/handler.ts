@@ -31,6 +31,8 @@ export interface ChangeHandler<Name extends Collection, Body> {
   effect: 'create' | 'update' | 'delete';
   /** The other collections that the server changes as a result. */
   relatedCollections: Collection[];
+  /** Whether the server changes the project's settings as a result. */
+  isProjectChanged?: boolean;
   /** An update that is merged into its row's creation while that is unsent. */
   isMergeable?: boolean;
   /** Changes of this type reach a project in the order in which they were made. */

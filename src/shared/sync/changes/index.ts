@@ -1,5 +1,6 @@
 import { getDefinition } from '../collectionDefinitions';
 import type { Collection } from '../collections';
+import { calendarChangeHandler, type CalendarEdit } from './calendarChanges';
 import { commentChangeHandlers, type CommentChangeBodies } from './commentChanges';
 import { confirmationChangeHandlers, type ConfirmationChangeBodies } from './confirmationChanges';
 import type { ChangeHandler, ChangeTarget } from './handler';
@@ -12,7 +13,7 @@ export type ChangeBodies = PostChangeBodies &
   TaskChangeBodies &
   ConfirmationChangeBodies &
   CommentChangeBodies &
-  MediaChangeBodies & { 'task.batch': TaskBatch };
+  MediaChangeBodies & { 'task.batch': TaskBatch; 'calendar.update': CalendarEdit };
 
 /** A write that goes through the outbox. */
 export type Change = {
@@ -24,6 +25,7 @@ const handlers = {
   ...taskChangeHandlers,
   ...confirmationChangeHandlers,
   'task.batch': taskBatchHandler,
+  'calendar.update': calendarChangeHandler,
   ...commentChangeHandlers,
   ...mediaChangeHandlers,
 };

@@ -23,3 +23,10 @@ test.each([[{ workingDays: [] }], [{ workingDays: [0] }], [{ daysOff: ['2027-02-
     await pro.patch(projectPath, settings).expect(400);
   },
 );
+
+test("a late edit keeps another Pro's day off", async () => {
+  const { pro, projectPath } = await setUpProject();
+  await pro.patch(projectPath, { daysOff: ['2027-07-05'] });
+  const { body } = await pro.patch(projectPath, { daysOff: ['2027-05-31'], base: { daysOff: [] } });
+  expect(body.daysOff).toEqual(['2027-05-31', '2027-07-05']);
+});
