@@ -43,6 +43,7 @@ export function PhotoGrid(props: PhotoGridProps) {
             accessibilityLabel={`${action}: ${label}`}
             variant="link"
             size="compact"
+            className="-mr-1.5 pt-5"
             onPress={() => togglePhotos(photos)}
           />
         )}
