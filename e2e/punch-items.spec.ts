@@ -36,7 +36,7 @@ test('each punch item gets a number', async ({ createUser, openPhone }) => {
   await expect(findTaskRow(page, 'Adjust the drawer')).toContainText('Punch #2');
 });
 
-test('"Save and add next" keeps only the room and the assignee', async ({
+test('"Save and add next" keeps the room and the assignee, and not the notes', async ({
   createUser,
   openPhone,
 }) => {

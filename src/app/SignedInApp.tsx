@@ -15,6 +15,7 @@ import { projectScreens, ReadMarkSender, TeamOnlyEditEraser } from '../features/
 import { reportScreens } from '../features/reports';
 import { searchScreens } from '../features/search';
 import { taskScreens } from '../features/tasks';
+import { templateScreens } from '../features/templates';
 import type { User } from '../shared/api/types';
 import { defineScreen } from '../shared/navigation/routes';
 import { SessionContext } from '../shared/session/hooks';
@@ -29,6 +30,7 @@ const screens = [
   defineScreen('Tabs', TabsScreen),
   defineScreen('Project', ProjectScreen),
   ...projectScreens,
+  ...templateScreens,
   ...memberScreens,
   ...postScreens,
   ...clientScreens,

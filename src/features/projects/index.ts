@@ -2,7 +2,6 @@ import { defineScreen, editorOptions } from '../../shared/navigation/routes';
 import { DeleteProjectScreen } from './screens/DeleteProjectScreen';
 import { EditProjectScreen } from './screens/EditProjectScreen';
 import { LabelsScreen } from './screens/LabelsScreen';
-import { NewProjectScreen } from './screens/NewProjectScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 import { WorkingDaysScreen } from './screens/WorkingDaysScreen';
 
@@ -18,6 +17,7 @@ export {
 export { LabelPicker } from './components/LabelPicker';
 export { ManagerGate } from './components/ManagerGate';
 export { MissingItem } from './components/MissingItem';
+export { NewProjectForm } from './components/NewProjectForm';
 export { ProjectGate } from './components/ProjectGate';
 export { ProjectHeader } from './components/ProjectHeader';
 export { ReadMarkRecorder, ReadMarkSender } from './components/ReadMarks';
@@ -50,7 +50,6 @@ export { useThreadMarker, useThreadMarks } from './hooks/useThreadMarks';
 export { ProjectsScreen } from './screens/ProjectsScreen';
 
 export const projectScreens = [
-  defineScreen('NewProject', NewProjectScreen, editorOptions),
   defineScreen('ProjectSettings', ProjectSettingsScreen),
   defineScreen('EditProject', EditProjectScreen, editorOptions),
   defineScreen('DeleteProject', DeleteProjectScreen),

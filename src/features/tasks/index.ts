@@ -10,6 +10,7 @@ export { formatDueSentence, isOverdue } from './domain/dueDates';
 export { createTaskFilters } from './domain/filters';
 export { formatTaskTitle, statusLabels } from './domain/labels';
 export { findFinishDate } from './domain/moves';
+export { useTasksOfProjects } from './hooks/useTasksOfProjects';
 export { useToday } from './hooks/useToday';
 export { MyTasksScreen } from './screens/MyTasksScreen';
 export { TasksScreen } from './screens/TasksScreen';

@@ -13,6 +13,7 @@ import type { PostRoutes } from './postRoutes';
 import type { ProjectRoutes } from './projectRoutes';
 import type { ReportRoutes } from './reportRoutes';
 import type { TaskRoutes } from './taskRoutes';
+import type { TemplateRoutes } from './templateRoutes';
 
 export type TabRoutes = {
   Projects: undefined;
@@ -25,6 +26,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   ProjectRoutes &
   PostRoutes &
   TaskRoutes &
+  TemplateRoutes &
   DocumentRoutes &
   PhotoRoutes &
   PlanRoutes &

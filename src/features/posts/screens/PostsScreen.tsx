@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../../shared/format/text';
 import { Button, EmptyState, FilterBar, FloatingButton, LoadingState } from '../../../shared/ui';
 import { ReadMarkRecorder, type ProjectView } from '../../projects';
+import { NextSteps } from '../components/NextSteps';
 import { PostList } from '../components/PostList';
 import { usePostsScreen } from '../hooks/usePostsScreen';
 
@@ -42,6 +43,8 @@ export function PostsScreen({ project, header, accessory }: PostsScreenProps) {
         </EmptyState>
       );
     }
+    if (project.can('manageProject'))
+      return <NextSteps project={project} onCompose={openCompose} />;
     return (
       <EmptyState
         illustration="posts"

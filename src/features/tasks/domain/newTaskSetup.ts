@@ -2,7 +2,7 @@ import type { TaskRoutes } from '../../../shared/navigation/taskRoutes';
 import { createDraftAttachment } from '../../attachments';
 import type { ProjectView } from '../../projects';
 import type { TaskValues } from './taskForm';
-import { createNextPunchValues, EMPTY_TASK_VALUES, removeStaleReferences } from './taskValues';
+import { createNextValues, EMPTY_TASK_VALUES, removeStaleReferences } from './taskValues';
 
 /** How a form for a new task begins. */
 export interface NewTaskSetup {
@@ -18,7 +18,7 @@ const pinWalkValues = new Map<string, TaskValues>();
 
 /** Starts the next pinned punch item with the room, assignee and audience of `values`. */
 export function continuePinWalk(projectId: string, values: TaskValues): void {
-  pinWalkValues.set(projectId, createNextPunchValues(values));
+  pinWalkValues.set(projectId, createNextValues(values));
 }
 
 export function endPinWalk(projectId: string): void {

@@ -61,9 +61,18 @@ export function createDuplicateValues(task: Task): TaskValues {
   return { ...values, status: 'open', options };
 }
 
-/** Returns the values of the punch item after `values`. Keeping the audience never widens it. */
-export function createNextPunchValues({ roomId, assigneeId, visibility }: TaskValues): TaskValues {
-  return { ...EMPTY_TASK_VALUES, type: 'punch', roomId, assigneeId, visibility };
+/** Returns the values of the task after `values`. Keeping the audience never widens it. */
+export function createNextValues(values: TaskValues): TaskValues {
+  const { type, dueDate, roomId, assigneeId, isAssignedToClients, visibility } = values;
+  return {
+    ...EMPTY_TASK_VALUES,
+    type,
+    dueDate,
+    roomId,
+    assigneeId,
+    isAssignedToClients,
+    visibility,
+  };
 }
 
 /** Whether the user typed or attached anything, so that a draft is worth keeping. */

@@ -4,7 +4,7 @@ import { showToast, withErrorToast } from '../../../shared/ui';
 import { confirmDiscarding, type ProjectView } from '../../projects';
 import { continuePinWalk, endPinWalk, type NewTaskSetup } from '../domain/newTaskSetup';
 import type { TaskValues } from '../domain/taskForm';
-import { createNextPunchValues, EMPTY_TASK_VALUES, hasContent } from '../domain/taskValues';
+import { createNextValues, EMPTY_TASK_VALUES, hasContent } from '../domain/taskValues';
 import { useTaskForm } from './useTaskForm';
 
 export interface NewTaskEditorProps {
@@ -53,7 +53,7 @@ export function useNewTaskEditor(props: NewTaskEditorProps) {
     }),
     saveAndAddNext: createCreationHandler(values => {
       showToast(`Saved “${values.title}”`);
-      onRestart({ values: createNextPunchValues(values), isCameraFirst: setup.isCameraFirst });
+      onRestart({ values: createNextValues(values), isCameraFirst: setup.isCameraFirst });
     }),
     cancel: withErrorToast(async () => {
       // The form can begin with content that no edit has saved yet, such as a sheet's markup.

@@ -1,6 +1,6 @@
 import { createTaskSchema } from '../domain/taskForm';
 import {
-  createNextPunchValues,
+  createNextValues,
   createTaskValues,
   EMPTY_TASK_VALUES,
   hasContent,
@@ -95,6 +95,7 @@ describe('changed fields', () => {
 test('the next punch item keeps only the room, assignee and audience', () => {
   const retainedFields = {
     type: 'punch',
+    dueDate: '2027-03-12',
     roomId: 'kitchen',
     assigneeId: 'team',
     visibility: 'team',
@@ -102,7 +103,7 @@ test('the next punch item keeps only the room, assignee and audience', () => {
   const values = createTaskValues(
     createTask({ ...retainedFields, notes: 'Chip', mediaIds: ['photo'] }),
   );
-  expect(createNextPunchValues(values)).toEqual({ ...EMPTY_TASK_VALUES, ...retainedFields });
+  expect(createNextValues(values)).toEqual({ ...EMPTY_TASK_VALUES, ...retainedFields });
 });
 
 test('a form with only a room and an assignee is not kept as a draft', () => {

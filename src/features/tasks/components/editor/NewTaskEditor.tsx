@@ -38,9 +38,10 @@ export function NewTaskEditor(props: NewTaskEditorProps) {
               onPress={editor.saveAndPinNext}
             />
           )}
-          {type === 'punch' && !setup.isOnPinWalk && (
+          {!setup.isOnPinWalk && (
             <Button
               label="Save and add next"
+              variant={type === 'punch' ? 'primary' : 'secondary'}
               size="compact"
               isDisabled={isSubmitting}
               onPress={editor.saveAndAddNext}

@@ -11,6 +11,7 @@ import { canChangeAssignee } from '../../domain/assignment';
 import { typeLabels } from '../../domain/labels';
 import { getCurrentDecision } from '../../domain/status';
 import type { TaskForm } from '../../hooks/useTaskForm';
+import { AddSeveralButton } from './AddSeveralButton';
 import { AssigneeField } from './AssigneeField';
 import { ChangeOrderFields } from './ChangeOrderFields';
 import { DueFields } from './DueFields';
@@ -82,6 +83,12 @@ export function TaskFormFields(props: TaskFormFieldsProps) {
         control={control}
         name="title"
         label="Title"
+        labelAccessory={
+          !savedTask &&
+          (type === 'task' || type === 'punch') && (
+            <AddSeveralButton project={project} type={type} />
+          )
+        }
         placeholder={titlePlaceholders[type]}
         autoFocus={isTitleFocused}
         returnKeyType="done"

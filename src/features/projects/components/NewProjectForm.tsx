@@ -1,22 +1,28 @@
+import type { ReactNode } from 'react';
 import { EditorHeader, ScrollScreen, Text } from '../../../shared/ui';
-import { LabelNamesEditor } from '../components/LabelNamesEditor';
-import { ProjectDetailsFields } from '../components/ProjectDetailsFields';
-import { useNewProjectScreen } from '../hooks/useNewProjectScreen';
+import { useNewProjectForm, type NewProjectOptions } from '../hooks/useNewProjectForm';
+import { LabelNamesEditor } from './LabelNamesEditor';
+import { ProjectDetailsFields } from './ProjectDetailsFields';
 
-export function NewProjectScreen() {
-  const { form, submit, labelNames, hasDefaultsError, setLabelNames } = useNewProjectScreen();
+/** `children` are further fields, shown under the project's details. */
+export function NewProjectForm({
+  children,
+  ...options
+}: NewProjectOptions & { children: ReactNode }) {
+  const { form, submit, labelNames, hasDefaultsError, setLabelNames } = useNewProjectForm(options);
   return (
     <ScrollScreen
       header={
         <EditorHeader
           title="New project"
           submitLabel="Create"
-          isBusy={form.formState.isSubmitting}
+          isBusy={form.formState.isSubmitting || options.isOriginalLoading}
           onSubmit={submit}
         />
       }
     >
       <ProjectDetailsFields form={form} isNew />
+      {children}
       {labelNames && (
         <>
           <LabelNamesEditor kind="room" names={labelNames.rooms} onChange={setLabelNames} />

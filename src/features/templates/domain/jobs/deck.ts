@@ -1,0 +1,48 @@
+import {
+  createDeadline,
+  createInspection,
+  createOrder,
+  createSelection,
+  createWork,
+  placeInRoom,
+} from './steps';
+
+export const deckTasks = placeInRoom('Exterior', [
+  createDeadline(1, 'Measure and check the setbacks'),
+  createDeadline(
+    3,
+    'Apply for the permit',
+    'Send the plan to the homeowners association too, if there is one.',
+  ),
+  createSelection(4, 'decking'),
+  createSelection(4, 'railing and lights'),
+  createOrder(5, 'decking', '2 weeks'),
+  createOrder(5, 'railing and lights', '3 weeks'),
+  createOrder(10, 'framing lumber and connectors', '1 week'),
+  createDeadline(
+    11,
+    'Have the utilities marked',
+    'Call 811 at least three working days before digging.',
+  ),
+  createWork(16, 1, 'Carpenter', 'Clear the site and lay out', 'Post the permit first.'),
+  createWork(17, 1, 'Carpenter', 'Dig the footings', 'Go below the frost line.'),
+  createInspection(18, 'Footing inspection'),
+  createWork(
+    19,
+    1,
+    'Carpenter',
+    'Pour the footings',
+    'Let them cure for three days before loading them.',
+  ),
+  createWork(20, 1, 'Carpenter', 'Attach and flash the ledger'),
+  createWork(22, 3, 'Carpenter', 'Set the posts, beams and joists'),
+  createWork(25, 1, 'Carpenter', 'Frame the stairs'),
+  createWork(25, 1, 'Electrician', 'Wire the lights and outlet'),
+  createInspection(26, 'Framing inspection', 'The ledger and connectors must be visible.'),
+  createWork(27, 3, 'Carpenter', 'Lay the decking and treads'),
+  createWork(30, 2, 'Carpenter', 'Railing and fascia'),
+  createWork(32, 1, 'Electrician', 'Fit the lights'),
+  createInspection(33, 'Final inspection'),
+  createDeadline(34, 'Walk through and write the punch list'),
+  createDeadline(35, 'Clean up and hand over', 'Leave the care instructions and warranty.'),
+]);
