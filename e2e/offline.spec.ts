@@ -137,7 +137,8 @@ test('a refused comment keeps its text, which can be edited and resent', async (
 
   await pressButton(page, 'Edit');
   await fillField(page, 'Comment', 'Looks great');
-  await pressButton(page, 'Send again');
+  await pressButton(page, 'Save comment');
+  await pressButton(page, 'Back');
 
   await expect(findText(page, 'Everything is sent')).toBeVisible();
   expect(await listTexts('comments')).toEqual(['Looks great']);

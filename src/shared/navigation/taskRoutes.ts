@@ -1,5 +1,6 @@
 import type { Pin, Task, Visibility } from '../api/types';
 import type { LocalFile } from '../ports/fileStore';
+import type { ThreadParams } from './postRoutes';
 
 export type TaskRoutes = {
   TaskEditor: {
@@ -34,5 +35,5 @@ export type TaskRoutes = {
   CheckFixes: { projectId: string; taskIds: string[] };
   ChangeOrders: { projectId: string };
   /** The thread scrolls to `commentId`. */
-  TaskDetail: { projectId: string; taskId: string; commentId?: string };
+  TaskDetail: { projectId: string; taskId: string } & ThreadParams;
 };

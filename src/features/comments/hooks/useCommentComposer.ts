@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { createTextSchema } from '../../../shared/api/fields';
 import { limits } from '../../../shared/api/generated/rules';
+import type { Schemas } from '../../../shared/api/types';
+import { useFailedOperation } from '../../../shared/items/useFailedOperation';
 import { useSync } from '../../../shared/session/hooks';
 import type { Change } from '../../../shared/sync/changes';
 import type { CommentRow } from '../../../shared/sync/collections';
@@ -35,13 +37,30 @@ export interface CommentComposerOptions {
   onFinish: () => void;
 }
 
+/** Starts from a refused edit of the comment, if there is one, with the values that it was based on. */
+function createEditDraft(
+  comment: CommentRow,
+  refusedEdit: Schemas['UpdateComment'] = {},
+): CommentDraft {
+  const { base, ...fields } = refusedEdit;
+  return {
+    ...createMessageDraft({ ...comment, ...fields }),
+    isWrittenForTeam: base?.visibility === 'team',
+    baseMediaIds: fields.mediaIds && base?.mediaIds,
+  };
+}
+
 export function useCommentComposer(
   { thread: { project, parentType, parent }, editedComment, onFinish }: CommentComposerOptions,
   draft: Draft<CommentDraft>,
 ) {
   const sync = useSync();
+  const failedOperation = useFailedOperation(editedComment?.id ?? '');
+  const refusedEdit =
+    failedOperation?.change.type === 'comment.update' ? failedOperation.change.body : undefined;
   const [message, setMessage] = useState<CommentDraft>(
-    draft.initialValue ?? (editedComment ? createMessageDraft(editedComment) : EMPTY_MESSAGE),
+    draft.initialValue ??
+      (editedComment ? createEditDraft(editedComment, refusedEdit) : EMPTY_MESSAGE),
   );
   const baseMediaIds = message.baseMediaIds ?? editedComment?.mediaIds;
   const isWidened =
@@ -98,10 +117,10 @@ export function useCommentComposer(
     // the outbox has the comment.
     setMessage(EMPTY_MESSAGE);
     try {
-      await sync.enqueue(
-        ...createUploadChanges(project.id, message.attachments),
-        ...createChanges(),
-      );
+      const changes = [...createUploadChanges(project.id, message.attachments), ...createChanges()];
+      await (failedOperation && refusedEdit
+        ? sync.replaceOperation(failedOperation.id, ...changes)
+        : sync.enqueue(...changes));
     } catch (enqueueError) {
       setMessage(message);
       throw enqueueError;

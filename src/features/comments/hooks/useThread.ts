@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useMemo, useState } from 'react';
 import type { Comment, Visibility } from '../../../shared/api/types';
 import { useFailedSendActions } from '../../../shared/items/useFailedSendActions';
+import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSync } from '../../../shared/session/hooks';
 import type { CommentRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
@@ -24,8 +26,11 @@ export function useThread({ project, parent }: Thread) {
     () => rows.filter(comment => comment.parentId === parent.id).reverse(),
     [rows, parent.id],
   );
+  const { commentId, isEditingComment } = useRoute<ScreenProps<'PostDetail'>['route']>().params;
   // A copy of the row, so that typed text survives the comment's deletion by someone else.
-  const [editedComment, setEditedComment] = useState<CommentRow>();
+  const [editedComment, setEditedComment] = useState(() =>
+    isEditingComment ? comments.find(({ id }) => id === commentId) : undefined,
+  );
   // The comment outlives `isVisible`, so that the sheet keeps its actions while it closes.
   const [menu, setMenu] = useState<{ isVisible: boolean; comment?: CommentRow }>({
     isVisible: false,

@@ -8,7 +8,6 @@ import type { UnsentChange } from '../../../shared/sync/unsentChanges';
 import { requestConfirmation, showToast, withErrorToast } from '../../../shared/ui';
 import { useProjectList } from '../../projects';
 import { formatDiscardWarning, getRejectionMessage, getTypedText } from '../domain/descriptions';
-import { listEditableFields } from '../domain/editableFields';
 import { getReview, isFixOutdated, isRetryable } from '../domain/reviews';
 import { useChangedItem } from './useChangedItem';
 import { useDraftRecovery } from './useDraftRecovery';
@@ -21,7 +20,7 @@ export interface CardAction {
 /** The details and actions of one card. */
 export function useUnsentChange(
   { operation, uploads }: UnsentChange,
-  openTextEditor: (operation: Operation) => void,
+  openNameEditor: (operation: Operation) => void,
 ) {
   const navigation = useAppNavigation();
   const { fileSharer } = useServices();
@@ -42,7 +41,15 @@ export function useUnsentChange(
       return () => navigation.navigate('Compose', { projectId, postId: rowId });
     if (change.type === 'task.create' || change.type === 'task.update')
       return () => navigation.navigate('TaskEditor', { projectId, taskId: rowId });
-    return listEditableFields(change).length > 0 ? () => openTextEditor(operation) : undefined;
+    if (item?.collection === 'comments' && change.type !== 'comment.delete') {
+      const { parentType, parentId } = item.row;
+      const params = { projectId, commentId: rowId, isEditingComment: true };
+      return parentType === 'post'
+        ? () => navigation.navigate('PostDetail', { ...params, postId: parentId })
+        : () => navigation.navigate('TaskDetail', { ...params, taskId: parentId });
+    }
+    const isRename = change.type === 'media.update' && change.body.fileName !== undefined;
+    return isRename ? () => openNameEditor(operation) : undefined;
   }
 
   function openItem() {

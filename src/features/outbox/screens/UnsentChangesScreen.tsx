@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount } from '../../../shared/format/text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Button, EmptyState, Header, Screen, SectionLabel, Text } from '../../../shared/ui';
-import { EditTextSheet } from '../components/EditTextSheet';
+import { EditNameSheet } from '../components/EditNameSheet';
 import { OfflineCard } from '../components/OfflineCard';
 import { UnsentChangeCard } from '../components/UnsentChangeCard';
 import { useUnsentChangesScreen } from '../hooks/useUnsentChangesScreen';
@@ -73,7 +73,7 @@ export function UnsentChangesScreen({ navigation }: ScreenProps<'UnsentChanges'>
           )}
         />
       )}
-      {edit && <EditTextSheet key={edit.operation.id} {...edit} onClose={screen.closeEditor} />}
+      {edit && <EditNameSheet key={edit.operation.id} {...edit} onClose={screen.closeEditor} />}
     </Screen>
   );
 }
