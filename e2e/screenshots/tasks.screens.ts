@@ -122,6 +122,8 @@ test('empty, longest, done and deleted task', async ({ createUser, openPhone }) 
   await findTaskRow(page, task.title).click();
   await captureScreen(page, 'task-longest');
   await pressButton(page, 'Mark as done');
+  await pressButton(page, 'Close camera');
+  await pressButton(page, 'Done without a photo');
   await captureScreen(page, 'task-done');
   await pressButton(page, 'Edit');
   await expect(findText(page, 'Edit punch item')).toBeVisible();
