@@ -28,15 +28,16 @@ export interface ListFilter<Row> {
 
 /**
  * Filters `allRows`. The selection lasts until the app closes, under a `listKey` such as
- * `<projectId>/posts`. `fields` must be memoized.
+ * `<projectId>/posts`. `defaultSelection` applies until the user changes it. Memoize it and `fields`.
  */
 export function useListFilter<Row>(
   listKey: string,
   allRows: Row[],
   fields: FilterField<Row>[],
+  defaultSelection?: FilterSelection,
 ): ListFilter<Row> {
   const key = `${useCurrentUser().id}/${listKey}`;
-  const storedSelection = useSelections(selections => selections[key]);
+  const storedSelection = useSelections(selections => selections[key]) ?? defaultSelection;
   const selection = useMemo(
     () => normalizeSelection(fields, storedSelection ?? {}),
     [fields, storedSelection],

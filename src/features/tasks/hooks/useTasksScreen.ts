@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { useListFilter } from '../../../shared/filters/useListFilter';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useCurrentUser } from '../../../shared/session/hooks';
 import { useCollection, usePullToRefresh } from '../../../shared/sync/hooks';
-import type { ProjectView } from '../../projects';
+import { isAssignedTo, type ProjectView } from '../../projects';
 import { createTaskFilters, getListedType, selectSummaryTasks } from '../domain/filters';
 import { createTaskListItems } from '../domain/groups';
 import { useMultiSelect } from './useMultiSelect';
@@ -19,7 +20,15 @@ export function useTasksScreen(project: ProjectView) {
   const projectId = project.id;
   const { rows, isLoading, error } = useCollection(projectId, 'tasks');
   const fields = useMemo(() => createTaskFilters(project, rows), [project, rows]);
-  const filter = useListFilter(`${projectId}/tasks`, rows, fields);
+  const { id: userId } = useCurrentUser();
+  const { role } = project;
+  const isOwnListDefault =
+    role === 'client' && rows.some(task => isAssignedTo({ userId, role }, task));
+  const defaultSelection = useMemo(
+    () => (isOwnListDefault ? { assignee: [userId] } : undefined),
+    [isOwnListDefault, userId],
+  );
+  const filter = useListFilter(`${projectId}/tasks`, rows, fields, defaultSelection);
   const today = useToday(project.timeZone);
   const items = useMemo(
     () => createTaskListItems([{ project, today, tasks: filter.rows }]),
