@@ -1,4 +1,5 @@
 import { defineScreen, editorOptions } from '../../shared/navigation/routes';
+import { ArchiveProjectScreen } from './screens/ArchiveProjectScreen';
 import { DeleteProjectScreen } from './screens/DeleteProjectScreen';
 import { EditProjectScreen } from './screens/EditProjectScreen';
 import { LabelsScreen } from './screens/LabelsScreen';
@@ -52,6 +53,7 @@ export { ProjectsScreen } from './screens/ProjectsScreen';
 export const projectScreens = [
   defineScreen('ProjectSettings', ProjectSettingsScreen),
   defineScreen('EditProject', EditProjectScreen, editorOptions),
+  defineScreen('ArchiveProject', ArchiveProjectScreen),
   defineScreen('DeleteProject', DeleteProjectScreen),
   defineScreen('WorkingDays', WorkingDaysScreen, editorOptions),
   defineScreen('Labels', LabelsScreen),

@@ -1,6 +1,8 @@
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useCollection } from '../../../shared/sync/hooks';
 import { requestConfirmation, withErrorToast } from '../../../shared/ui';
 import type { LabelKind } from '../domain/labels';
+import { groupOpenItems } from '../domain/openItems';
 import type { ProjectView } from '../domain/projectView';
 import { ARCHIVING_EFFECT, useArchiving } from './useArchiving';
 import { useLeaveProject } from './useLeaveProject';
@@ -9,8 +11,11 @@ export function useProjectSettingsScreen(project: ProjectView) {
   const navigation = useAppNavigation();
   const projectId = project.id;
   const setArchived = useArchiving(projectId);
+  const tasks = useCollection(projectId, 'tasks');
 
   async function archiveProject() {
+    if (tasks.isLoading || groupOpenItems(tasks.rows).length > 0)
+      return navigation.navigate('ArchiveProject', { projectId });
     const isConfirmed = await requestConfirmation({
       title: `Archive ${project.name}?`,
       message: ARCHIVING_EFFECT,
