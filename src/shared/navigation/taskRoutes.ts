@@ -19,6 +19,8 @@ export type TaskRoutes = {
     pin?: Pin;
     /** A marked-up part of a sheet to attach to a new task, with its plan's audience. */
     markup?: { file: LocalFile; visibility: Visibility };
+    /** A photo of the project for a new task to reference, with its room and audience. */
+    photo?: { mediaId: string; roomId: string | null; visibility: Visibility };
   };
   MoveTasks: {
     projectId: string;

@@ -9,7 +9,12 @@ import type { MediaRow } from '../../../shared/sync/collections';
 import { useCollection } from '../../../shared/sync/hooks';
 import { showToast, withErrorToast } from '../../../shared/ui';
 import { usePhotoSource } from '../../photos';
-import { inheritFromSource, listPhotoSources, type PhotoSource } from '../domain/photoSources';
+import {
+  inheritFromSource,
+  isUnsentAttachment,
+  listPhotoSources,
+  type PhotoSource,
+} from '../domain/photoSources';
 
 /** The items that show the viewer's current photo, and the actions that start from it. */
 export function usePhotoDetails(row: MediaRow) {
@@ -56,6 +61,9 @@ export function usePhotoDetails(row: MediaRow) {
 
   async function makePunchItem() {
     const route = { projectId, type: 'punch' } as const;
+    if (!isUnsentAttachment(photo))
+      return navigation.push('TaskEditor', { ...route, photo: { mediaId, roomId, visibility } });
+    // The task could reach the server first and claim the photo, so it gets a copy.
     const file = await createEditedCopy();
     if (file) navigation.push('TaskEditor', { ...route, markup: { file, visibility } });
   }

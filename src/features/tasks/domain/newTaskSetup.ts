@@ -28,13 +28,22 @@ export function endPinWalk(projectId: string): void {
 /** Combines the saved draft, if any, with what the route brings from a sheet, task or post. */
 export function createFirstSetup(
   project: ProjectView,
-  { type = 'task', pin, markup, isCameraFirst }: TaskRoutes['TaskEditor'],
+  { type = 'task', pin, markup, photo, isCameraFirst }: TaskRoutes['TaskEditor'],
   draft: TaskValues | undefined,
   copiedValues?: Partial<TaskValues>,
 ): NewTaskSetup {
   const walkValues = pin && type === 'punch' ? pinWalkValues.get(project.id) : undefined;
+  const photoValues = photo && {
+    attachments: [{ mediaId: photo.mediaId }],
+    roomId: photo.roomId,
+    visibility: photo.visibility,
+  };
   // A draft of an earlier release lacks the newer fields.
-  const values = { ...EMPTY_TASK_VALUES, type, ...(draft ?? walkValues ?? copiedValues) };
+  const values = {
+    ...EMPTY_TASK_VALUES,
+    type,
+    ...(draft ?? walkValues ?? copiedValues ?? photoValues),
+  };
   return {
     values: {
       ...removeStaleReferences(values, project),

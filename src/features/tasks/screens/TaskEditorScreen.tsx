@@ -26,10 +26,12 @@ function getDraftName({
   sourcePostId,
   pin,
   markup,
+  photo,
   type = 'task',
 }: TaskRoutes['TaskEditor']): string {
   if (originalId) return `duplicateTask/${originalId}`;
   if (sourcePostId) return `postTask/${sourcePostId}/${type}`;
+  if (photo) return `photoTask/${photo.mediaId}`;
   if (pin || markup) return 'sheetTask';
   return type === 'task' ? TASK_DRAFT_NAME : `newTask/${type}`;
 }

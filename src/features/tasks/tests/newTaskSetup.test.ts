@@ -38,3 +38,12 @@ test('markup of a team-only plan starts a team-only task', () => {
   const { values } = createFirstSetup(project, { markup }, undefined);
   expect(values).toMatchObject({ attachments: [{ file: markup.file }], visibility: 'team' });
 });
+
+test('a team-only photo starts a team-only item in its room', () => {
+  const photo = { mediaId: 'photo', roomId: 'bath', visibility: 'team' };
+  expect(createFirstSetup(project, { type: 'punch', photo }, undefined).values).toMatchObject({
+    attachments: [{ mediaId: 'photo' }],
+    roomId: 'bath',
+    visibility: 'team',
+  });
+});
