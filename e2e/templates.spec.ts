@@ -29,7 +29,7 @@ test('a 35-task job with three trades assigned takes at most 15 taps', async ({
   });
   const sheet = page.getByRole('dialog');
 
-  await findButton(page, 'New project').first().click();
+  await pressButton(page, 'Create your first project');
   await expect(findField(page, 'Project name')).toBeFocused();
   await page.keyboard.insertText('Maple Ave');
   await chooseOption(page, 'Kitchen');

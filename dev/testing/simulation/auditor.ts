@@ -4,7 +4,7 @@ import { findBlockedIds } from '../../../src/shared/sync/sendOrder';
 import { RecordChecks } from './recordChecks';
 import { TeamTexts } from './teamTexts';
 
-const TABLES = ['posts', 'tasks', 'comments', 'media'];
+const TABLES = ['posts', 'tasks', 'comments', 'media', 'activities'];
 const SELECT_SHARED_IDS = TABLES.map(
   table => `select id from ${table} where visibility = 'everyone' and is_listed`,
 ).join(' union all ');

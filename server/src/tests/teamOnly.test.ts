@@ -4,11 +4,20 @@ import { downloadBytes, readPdfPages, readZipEntries } from '../testing/document
 import { setUpProject } from '../testing/testProject.js';
 
 const SECRET = 'SECRET';
-const LIST_PATHS = ['', '/members', '/posts', '/tasks', '/comments', '/media', '/trash'];
+const LIST_PATHS = [
+  '',
+  '/members',
+  '/posts',
+  '/tasks',
+  '/comments',
+  '/media',
+  '/activities',
+  '/trash',
+];
 
 /** Creates, edits, references, deletes and restores team-only items. Returns all of their ids. */
 async function createTeamOnlyItems(
-  { pro, team, createPost, createTask, createComment, uploadFile },
+  { pro, team, projectPath, createPost, createTask, createComment, uploadFile },
   afterEachStep,
 ) {
   const photoBytes = await sharp({
@@ -73,6 +82,13 @@ async function createTeamOnlyItems(
         .request('post', `/media/${quote.id}/versions`)
         .attach('file', Buffer.from(SECRET), `${SECRET}.txt`)
         .expect(201),
+    () =>
+      pro
+        .post(`${projectPath}/tasks/batch`, {
+          updates: [{ id: punchItem.id, dueDate: '2027-01-08', notes: SECRET }],
+          reason: SECRET,
+        })
+        .expect(200),
     () => pro.delete(`/posts/${post.id}`).expect(204),
     () => pro.post(`/posts/${post.id}/restore`).expect(200),
     () => pro.delete(`/media/${quote.id}`).expect(204),
@@ -159,4 +175,29 @@ test('the client packet holds nothing team-only at any step', async () => {
   expect(contents).toContain('Warranty terms');
   expect(contents.join()).toContain('$0.00 Approved so far');
   expect(contents.filter(content => content.includes(SECRET))).toEqual([]);
+});
+
+test('showing a task to everyone reveals neither its earlier wording nor its team-only history', async () => {
+  const { pro, client, projectPath, createTask } = await setUpProject();
+  const { id } = await createTask(pro, { title: SECRET, notes: SECRET, visibility: 'team' });
+  const { syncToken } = (await client.get(`${projectPath}/activities`)).body;
+  for (const [update, reason] of [
+    [{ title: 'Order the valve', notes: null, dueDate: '2027-03-12' }, SECRET],
+    [{ visibility: 'everyone', assigneeId: client.id }, SECRET],
+    [{ dueDate: '2027-03-19' }, 'Weather'],
+  ]) {
+    await pro
+      .post(`${projectPath}/tasks/batch`, { updates: [{ id, ...update }], reason })
+      .expect(200);
+  }
+  const paths = [
+    `${projectPath}/activities`,
+    `${projectPath}/activities?since=${syncToken}`,
+    '/notifications',
+  ];
+  for (const path of paths) {
+    const { text } = await client.get(path).expect(200);
+    expect(text).toContain('Weather');
+    expect(text).not.toContain(SECRET);
+  }
 });
