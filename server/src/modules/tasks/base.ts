@@ -60,7 +60,7 @@ export function assertOptionsUnchanged(task: TaskRow, baseOptions: TaskBase['opt
 
 /** Returns the fields that `input` sets on `task`, given the values that its author saw. */
 export function rebaseTaskInput(task: TaskRow, input: UpdateTaskInput, role: Role): TaskFields {
-  const { base, performedAt: _performedAt, ...fields } = input;
+  const { base, performedAt: _performedAt, currency: _currency, ...fields } = input;
   assertAudienceNotWidened(task, input);
   if (input.options) assertOptionsUnchanged(task, base?.options);
   return {

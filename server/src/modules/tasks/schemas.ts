@@ -187,6 +187,9 @@ const taskFieldsSchema = z.object({
   pin: pinSchema.nullable(),
   mediaIds: mediaIdsSchema,
   priceCents: priceSchema.nullable(),
+  currency: z
+    .string()
+    .describe("The currency of this write's prices. It is compared, never stored"),
   addedDayCount: z
     .int('Enter a whole number of days.')
     .min(0, 'Enter 0 or more days.')

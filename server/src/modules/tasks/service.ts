@@ -25,6 +25,7 @@ import { assertRevealedContentSeen } from '../writes/revealedContent.js';
 import { queueAssignmentNotices } from './assignment.js';
 import { authorizeTaskCreation, authorizeTaskUpdate } from './authorization.js';
 import { rebaseTaskInput } from './base.js';
+import { assertCurrencyUnchanged } from './currency.js';
 import { recordReopening } from './decisions.js';
 import { resolveFixState } from './fixes.js';
 import { assertOptionFilesArePhotos, mergeHiddenPhotos, resolveOptions } from './options.js';
@@ -85,6 +86,7 @@ export function insertTask(write: Write, member: Member, input: CreateTaskInput)
   const { projectId } = member;
   const { status = 'open', visibility = 'everyone', dueDate = null, dueTime = null } = input;
   authorizeTaskCreation(member, input);
+  assertCurrencyUnchanged(write, projectId, input.currency);
   const assigneeId =
     input.assigneeId && requireAssigneeId(write, { projectId, visibility }, input.assigneeId);
   const isChangeOrder = input.type === 'change_order';
@@ -169,6 +171,7 @@ export function applyTaskUpdate(
   reason?: string | null,
 ): TaskRow {
   authorizeTaskUpdate(member, row, input);
+  assertCurrencyUnchanged(write, row.projectId, input.currency);
   const roomId = resolveLabelId(write, row.projectId, 'room', input.roomId);
   const fields = rebaseTaskInput(row, { ...input, roomId }, member.role);
   const { status = row.status, dueDate = row.dueDate, dueTime = dueDate && row.dueTime } = fields;

@@ -15,9 +15,11 @@ interface AttachmentListProps {
   mediaIds: string[];
   /** Shows only the first files and counts the rest, as a feed row does. */
   isPreview?: boolean;
+  /** Keeps a single photo low, so that what follows it stays in view. */
+  isCompact?: boolean;
 }
 
-function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentListProps) {
+function AttachedFiles({ projectId, mediaIds, isPreview = false, isCompact }: AttachmentListProps) {
   const navigation = useAppNavigation();
   const { photos, documents, unavailableIds, isLoading } = useAttachedFiles(
     projectId,
@@ -36,6 +38,7 @@ function AttachedFiles({ projectId, mediaIds, isPreview = false }: AttachmentLis
       {photos.length > 0 && (
         <PhotoGrid
           photos={photos}
+          isCompact={isCompact}
           maxTileCount={isPreview ? PREVIEW_PHOTO_COUNT : photos.length}
           onOpen={openGallery}
         />

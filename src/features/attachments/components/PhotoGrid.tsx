@@ -6,16 +6,19 @@ import { arrangePhotoRows, getSinglePhotoAspectRatio } from '../domain/photoLayo
 
 /** Three photos form a mosaic: one large tile beside two small ones. */
 const MOSAIC_PHOTO_COUNT = 3;
+const BANNER_ASPECT_RATIO = 2.7;
 const MIN_ROW_ASPECT_RATIO = 1.9;
 
 interface PhotoGridProps {
   photos: MediaRow[];
   /** The last tile shows the number of photos beyond this count. */
   maxTileCount: number;
+  /** Crops a single photo to a banner. */
+  isCompact?: boolean;
   onOpen: (index: number) => void;
 }
 
-export function PhotoGrid({ photos, maxTileCount, onOpen }: PhotoGridProps) {
+export function PhotoGrid({ photos, maxTileCount, isCompact, onOpen }: PhotoGridProps) {
   const tileCount = Math.min(photos.length, maxTileCount);
 
   // Tiles are keyed by index, so that a recycled list row reuses their views.
@@ -41,7 +44,8 @@ export function PhotoGrid({ photos, maxTileCount, onOpen }: PhotoGridProps) {
   }
 
   function getRowAspectRatio(columnCount: number): number {
-    if (photos.length === 1) return getSinglePhotoAspectRatio(photos[0]!);
+    if (photos.length === 1)
+      return isCompact ? BANNER_ASPECT_RATIO : getSinglePhotoAspectRatio(photos[0]!);
     return Math.max(columnCount, MIN_ROW_ASPECT_RATIO);
   }
 

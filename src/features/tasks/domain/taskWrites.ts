@@ -81,3 +81,11 @@ export function createTaskBase(
     visibility,
   };
 }
+
+/** Names the currency of a write that has a price, so that it is never read in a later one. */
+export function addCurrency(fields: TaskFields, currency: string): TaskFields {
+  const hasPrice = [fields, ...(fields.options ?? [])].some(
+    ({ priceCents }) => typeof priceCents === 'number',
+  );
+  return hasPrice ? { ...fields, currency } : fields;
+}

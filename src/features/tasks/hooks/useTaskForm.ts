@@ -11,7 +11,7 @@ import { createUploadChanges, useAttachmentEditor, type DraftAttachment } from '
 import { useEditorAudience, type ProjectView, type SavedAudience } from '../../projects';
 import { createTaskSchema, listSavedOptions, type TaskValues } from '../domain/taskForm';
 import { EMPTY_TASK_VALUES, listFormFiles, removeStaleReferences } from '../domain/taskValues';
-import { createTaskBase, getChangedFields } from '../domain/taskWrites';
+import { addCurrency, createTaskBase, getChangedFields } from '../domain/taskWrites';
 
 export type TaskForm = UseFormReturn<TaskValues, unknown, TaskValues>;
 
@@ -84,7 +84,7 @@ export function useTaskForm(options: TaskFormOptions) {
       projectId: project.id,
       rowId: generateUuid(),
       body: {
-        ...getChangedFields(validValues, EMPTY_TASK_VALUES),
+        ...addCurrency(getChangedFields(validValues, EMPTY_TASK_VALUES), project.currency),
         title: values.title,
         ...(values.sourcePostId && { sourcePostId: values.sourcePostId }),
       },
@@ -102,7 +102,10 @@ export function useTaskForm(options: TaskFormOptions) {
         type: 'task.update',
         projectId: project.id,
         rowId: task.id,
-        body: { ...changes, base: createTaskBase(task, seenValues, changes) },
+        body: {
+          ...addCurrency(changes, project.currency),
+          base: createTaskBase(task, seenValues, changes),
+        },
       },
       failedOperationId,
     );

@@ -7007,6 +7007,8 @@ export interface components {
             pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
             priceCents?: number | null;
+            /** @description The currency of this write's prices. It is compared, never stored */
+            currency?: string;
             addedDayCount?: number;
             options?: {
                 /** Format: uuid */
@@ -7059,6 +7061,8 @@ export interface components {
             pin?: components["schemas"]["Pin"] | null;
             mediaIds?: string[];
             priceCents?: number | null;
+            /** @description The currency of this write's prices. It is compared, never stored */
+            currency?: string;
             addedDayCount?: number;
             options?: {
                 /** Format: uuid */
@@ -7177,6 +7181,8 @@ export interface components {
                 pin?: components["schemas"]["Pin"] | null;
                 mediaIds?: string[];
                 priceCents?: number | null;
+                /** @description The currency of this write's prices. It is compared, never stored */
+                currency?: string;
                 addedDayCount?: number;
                 options?: {
                     /** Format: uuid */

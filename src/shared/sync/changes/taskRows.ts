@@ -112,7 +112,7 @@ function isMoveObsolete(task: TaskRow, { status, base }: TaskEdit): boolean {
 /** Returns `task` as the server will have it after `edit`. */
 export function applyTaskEdit(task: TaskRow, edit: TaskEdit, context: ApplyContext): TaskRow {
   if (isMoveObsolete(task, edit)) return task;
-  const { base, options = task.options, ...fields } = edit;
+  const { base, currency: _currency, options = task.options, ...fields } = edit;
   const rebasedFields = {
     ...fields,
     status: resolveStatus(task, edit),

@@ -46,6 +46,19 @@ describe("a project's currency", () => {
     await pro.patch(projectPath, { currency: 'dollars' }).expect(400);
   });
 
+  test('refuses a queued price that was typed in the earlier one', async () => {
+    const { pro, projectPath } = await setUpProject();
+    await pro.patch(projectPath, { currency: 'JPY' }).expect(200);
+    const changeOrder = {
+      title: 'Valve',
+      type: 'change_order',
+      priceCents: 145_000,
+      currency: 'USD',
+    };
+    const { body } = await pro.post(`${projectPath}/tasks`, changeOrder).expect(409);
+    expect(body.error.code).toBe('currency_changed');
+  });
+
   test('is locked by the first price', async () => {
     const { pro, projectPath } = await setUpPricedSelection();
     const { body } = await pro.patch(projectPath, { currency: 'JPY' }).expect(409);

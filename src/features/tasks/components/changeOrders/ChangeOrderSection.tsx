@@ -56,7 +56,7 @@ export function ChangeOrderSection({ project, task, answer }: ChangeOrderProps) 
       {isMoveOffered && <MoveOffer project={project} task={task} />}
       {task.mediaIds.length > 0 && (
         <View className="mt-3">
-          <AttachmentList projectId={project.id} mediaIds={task.mediaIds} />
+          <AttachmentList projectId={project.id} mediaIds={task.mediaIds} isCompact />
           {decision && <ApprovedVersions projectId={project.id} decision={decision} />}
         </View>
       )}

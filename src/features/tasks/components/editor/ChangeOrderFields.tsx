@@ -37,7 +37,7 @@ export function ChangeOrderFields(props: ChangeOrderFieldsProps) {
           control={control}
           name="notes"
           label="Scope"
-          placeholder="What the price includes, and what it leaves out"
+          placeholder="What is included, and what is not"
           multiline
         />
         <PriceField form={form} name="price" currency={project.currency} label="Price" />

@@ -49,9 +49,9 @@ export function DueFields({ project, form }: { project: ProjectView; form: TaskF
   const { DateTimePicker } = useServices();
   const today = useToday(timeZone);
   const [openMode, setOpenMode] = useState<'start' | 'date' | 'time'>();
-  const [startDate, dueDate, dueTime] = useWatch({
+  const [startDate, dueDate, dueTime, type] = useWatch({
     control: form.control,
-    name: ['startDate', 'dueDate', 'dueTime'],
+    name: ['startDate', 'dueDate', 'dueTime', 'type'],
   });
   const startDateError = findStartDateError({ startDate, dueDate });
   const zoneLabel = formatForeignZone(timeZone);
@@ -63,21 +63,23 @@ export function DueFields({ project, form }: { project: ProjectView; form: TaskF
 
   return (
     <>
-      <View className="border-b border-border">
-        <FieldRow
-          icon={CalendarClock}
-          label="Start date"
-          value={startDate ? formatFullDate(startDate, today) : undefined}
-          placeholder="None"
-          onPress={() => setOpenMode('start')}
-          onClear={() => form.setValue('startDate', null)}
-        />
-        {startDateError ? (
-          <View className="-mt-3 px-4 pb-3">
-            <FieldError message={startDateError} />
-          </View>
-        ) : null}
-      </View>
+      {(type !== 'change_order' || startDate !== null) && (
+        <View className="border-b border-border">
+          <FieldRow
+            icon={CalendarClock}
+            label="Start date"
+            value={startDate ? formatFullDate(startDate, today) : undefined}
+            placeholder="None"
+            onPress={() => setOpenMode('start')}
+            onClear={() => form.setValue('startDate', null)}
+          />
+          {startDateError ? (
+            <View className="-mt-3 px-4 pb-3">
+              <FieldError message={startDateError} />
+            </View>
+          ) : null}
+        </View>
+      )}
       <FieldRow
         icon={Calendar}
         label="Due date"
