@@ -56,11 +56,15 @@ export class UserActions {
   async createTask() {
     const rowId = randomUUID();
     const option = { id: randomUUID(), name: 'Quartz', detail: null, mediaId: null };
+    const offers = [
+      { type: 'selection', options: [option] },
+      { type: 'change_order', priceCents: 145_000, isAssignedToClients: true },
+    ];
     const body = {
       title: this.intents.createMarker(rowId),
       visibility: this.pickVisibility(),
       type: this.random.pickItem(['task', 'punch']),
-      ...(this.random.isChosen(0.4) && { type: 'selection', options: [option] }),
+      ...(this.random.isChosen(0.4) && this.random.pickItem(offers)),
     };
     await this.enqueueFor(body.visibility, this.createChange('task.create', rowId, body));
   }
@@ -159,10 +163,14 @@ export class UserActions {
     const task = await this.pickRow('tasks');
     if (!task) return;
     const isDone = task.status === 'done';
-    if (task.options.length > 0 && !isDone) {
+    if ((task.options.length > 0 || task.type === 'change_order') && !isDone) {
       const id = randomUUID();
       this.auditor.recordChecks.recordApproval(id, task.title);
-      const body = { id, optionId: task.options[0].id, base: createDecisionBase(task, new Map()) };
+      const answer =
+        task.type === 'change_order'
+          ? { answer: this.random.pickItem(['approved', 'declined']), signedName: 'Signed' }
+          : { optionId: task.options[0].id };
+      const body = { ...answer, id, base: createDecisionBase(task, new Map()) };
       await this.phone.enqueue(this.createChange('task.decide', task.id, body));
     } else if (task.isToCheck) {
       const result = this.random.pickItem(['accepted', 'sent_back']);

@@ -64,8 +64,9 @@ export function removeBatchTasks(batch: TaskBatch, taskIds: string[]): TaskBatch
 /** Lists the changes to single tasks that `batch` equals, in the server's order. */
 export function listBatchParts(projectId: string, batch: TaskBatch) {
   const { creations = [], restorations = [], updates = [], deletions = [] } = batch;
+  const addedTasks: typeof creations = [...creations, ...restorations];
   return [
-    ...[...creations, ...restorations].map(({ id, ...body }) => ({
+    ...addedTasks.map(({ id, ...body }) => ({
       type: 'task.create' as const,
       projectId,
       rowId: id,
