@@ -127,6 +127,8 @@ async function openRoute(name, params) {
 
 test.each([
   ['NewProject', 'Project name', () => ({})],
+  ['AddTemplate', 'Who does the work', () => ({})],
+  ['PasteTasks', 'Your list', () => ({})],
   ['ProjectSettings', 'Export project', () => ({})],
   ['EditProject', 'Project name', () => ({})],
   ['Labels', 'General', () => ({ kind: 'room' })],
