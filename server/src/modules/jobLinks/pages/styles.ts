@@ -28,7 +28,7 @@ s{white-space:nowrap}
 .title{display:flex;flex-wrap:wrap;align-items:center;justify-content:space-between;gap:4px 8px;margin-bottom:2px}
 .tile{display:grid;flex:none;place-items:center;width:44px;height:44px;border-radius:12px;background:var(--muted)}
 .photos{display:flex;flex-wrap:wrap;gap:8px}
-.spot img{width:100%;height:auto;aspect-ratio:2;margin-bottom:4px;border:1px solid var(--border)}
+.spot img{width:100%;height:auto;margin-bottom:4px;border:1px solid var(--border)}
 .notes{color:var(--muted-text);font-size:.9375rem;white-space:pre-wrap}
 .actions{display:flex;flex-wrap:wrap;gap:8px}
 .actions>form,.actions>a.button{flex:1 1 auto;width:auto}
@@ -51,6 +51,7 @@ label{display:grid;gap:6px;margin-bottom:6px;font-size:.9375rem;font-weight:600}
 label small{font-weight:400}
 textarea,input{width:100%;padding:12px;border:1px solid var(--outline);border-radius:12px;background:none;color:inherit;font:400 1rem/1.4 Inter,system-ui,sans-serif;resize:vertical}
 input{border-style:dashed;color:var(--muted-text);font-size:.875rem}
+::placeholder{color:var(--muted-text)}
 ::file-selector-button{min-height:44px;margin-right:12px;padding:0 14px;border:0;border-radius:12px;background:var(--info-tint);color:var(--info);font:inherit;font-weight:600}
 footer{margin-top:16px;text-align:center}
 `);
