@@ -33,7 +33,7 @@ test.describe('the attachment editor', () => {
     const page = await openCompose(openPhone, workspace.team, workspace.project);
     await pressButton(page, 'From Docs');
     await fillField(page, 'Search by name or room', 'bano');
-    await expect(page.getByRole('checkbox')).toHaveText([/Baño\.pdf/]);
+    await expect(page.getByRole('dialog').getByRole('checkbox')).toHaveText([/Baño\.pdf/]);
   });
 
   test('an eleventh photo is refused with the limit', async ({ workspace, openPhone }) => {
@@ -67,6 +67,7 @@ test.describe('the attachment editor', () => {
     await pressButton(page, 'From Docs');
     await page.getByRole('checkbox', { name: /quote\.pdf/ }).click();
     await pressButton(page, 'Attach 1');
+    await fillField(page, 'Post text', 'The quote is in.');
     await pressButton(page, 'Post');
     await expect
       .poll(() => pro.listItems(project, 'posts'))

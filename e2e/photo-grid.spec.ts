@@ -76,7 +76,7 @@ test.describe('the grid', () => {
   });
 
   test('moves the selected photos', async ({ site }) => {
-    const target = await site.pro.createProject({ name: 'Garage' });
+    const target = await site.pro.createProject('Garage');
     const { page } = await openPostedPhotos(site);
     await selectAll(page);
     await pressButton(page, 'Move');

@@ -41,7 +41,7 @@ async function loadUprightImage(uri: string, trackImage: TrackImage): Promise<Im
   const header = await readHeader(uri);
   if (detectImageFormat(header) === 'heic')
     throw new Error(`"${uri}" is HEIC, whose orientation cannot be read on Android`);
-  const { rotation, isMirrored } = readOrientationCorrection(header);
+  const { rotation, isMirrored } = await readOrientationCorrection(header);
   let image = await loadImage();
   if (rotation !== 0) image = await trackImage(image.rotateAsync(rotation, false));
   return isMirrored ? trackImage(image.mirrorHorizontallyAsync()) : image;
