@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
@@ -32,4 +33,9 @@ export function cacheStatement<Statement>(prepare: (database: Database) => State
     statements.set(database, statement);
     return statement;
   };
+}
+
+/** Is `inArray` for a prepared statement, whose `ids` parameter takes a JSON array. */
+export function matchAnyId(column: Column): SQL {
+  return sql`${column} in (select value from json_each(${sql.placeholder('ids')}))`;
 }

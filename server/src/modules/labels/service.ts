@@ -1,9 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { media } from '../../database/tables/media.js';
-import { posts } from '../../database/tables/posts.js';
+import { collectionTables } from '../../database/tables/collections.js';
 import { deletedLabels, labels, type LabelKind } from '../../database/tables/projects.js';
-import { tasks } from '../../database/tables/tasks.js';
 import { runWrite, type Write } from '../../database/write.js';
 import {
   createConflictError,
@@ -14,10 +12,13 @@ import type { Caller } from '../../http/route.js';
 import { limits } from '../../limits.js';
 import { requireActiveManager, requireManager } from '../members/access.js';
 import { recordProjectChange } from '../sync/revisions.js';
-import { updateRow } from '../sync/rows.js';
+import { updateRows } from '../sync/rows.js';
 import { createDuplicateLabelError, findLabelByName, insertLabel, listLabels } from './rows.js';
 
 type LabelRow = typeof labels.$inferSelect;
+
+const labelledCollections = ['posts', 'tasks', 'media'] as const;
+type LabelledCollection = (typeof labelledCollections)[number];
 
 const pluralNames: Record<LabelKind, string> = { room: 'rooms', category: 'categories' };
 
@@ -32,14 +33,30 @@ function getLabel({ database }: Context, projectId: string, labelId: string): La
 }
 
 /** Includes deleted rows, because a restored item needs a label that exists. */
-function listLabelledRows({ database }: Context, { id, projectId, kind }: LabelRow) {
-  const hasLabel = (table: typeof posts | typeof media) =>
-    and(eq(table.projectId, projectId), eq(table[`${kind}Id`], id));
-  const hasRoom = and(eq(tasks.projectId, projectId), eq(tasks.roomId, id));
+function matchLabel(collection: LabelledCollection, { id, kind }: LabelRow) {
+  const table = collectionTables[collection];
+  if (kind === 'room') return eq(table.roomId, id);
+  return 'categoryId' in table ? eq(table.categoryId, id) : sql`false`;
+}
+
+function countUsage({ database }: Context, label: LabelRow) {
+  const countRows = (collection: LabelledCollection) => {
+    const table = collectionTables[collection];
+    return database
+      .select({
+        listed: count(sql`case when ${table.isListed} then 1 end`),
+        unlisted: count(sql`case when not ${table.isListed} then 1 end`),
+      })
+      .from(table)
+      .where(and(eq(table.projectId, label.projectId), matchLabel(collection, label)))
+      .get()!;
+  };
+  const [posts, tasks, files] = [countRows('posts'), countRows('tasks'), countRows('media')];
   return {
-    posts: database.select().from(posts).where(hasLabel(posts)).all(),
-    tasks: database.select().from(tasks).where(hasRoom).all(),
-    media: database.select().from(media).where(hasLabel(media)).all(),
+    postCount: posts.listed,
+    taskCount: tasks.listed,
+    fileCount: files.listed,
+    unlistedCount: posts.unlisted + tasks.unlisted + files.unlisted,
   };
 }
 
@@ -88,31 +105,24 @@ export function getLabelUsage(
   labelId: string,
 ) {
   requireManager(context, projectId, caller.userId);
-  const rows = listLabelledRows(context, getLabel(context, projectId, labelId));
-  const countListed = (items: { isListed: boolean }[]) => items.filter(row => row.isListed).length;
-  const allRows = Object.values(rows).flat();
-  return {
-    postCount: countListed(rows.posts),
-    taskCount: countListed(rows.tasks),
-    fileCount: countListed(rows.media),
-    unlistedCount: allRows.length - countListed(allRows),
-  };
+  return countUsage(context, getLabel(context, projectId, labelId));
 }
 
 function reassignRows(write: Write, label: LabelRow, replacementId: string | undefined): void {
-  const rows = listLabelledRows(write, label);
-  const rowCount = Object.values(rows).flat().length;
-  if (rowCount > 0 && !replacementId) {
+  if (replacementId) {
+    const changes = { [`${label.kind}Id`]: replacementId };
+    for (const name of labelledCollections)
+      updateRows(write, name, label.projectId, matchLabel(name, label), changes);
+    return;
+  }
+  const rowCount = Object.values(countUsage(write, label)).reduce((sum, value) => sum + value);
+  if (rowCount > 0) {
     throw createConflictError(
       'label_in_use',
       `Label "${label.id}" is used by ${rowCount} rows and replacementId is missing`,
       `“${label.name}” is in use. Move its items to another ${label.kind} first.`,
     );
   }
-  const changes = label.kind === 'room' ? { roomId: replacementId } : { categoryId: replacementId };
-  for (const row of rows.posts) updateRow(write, 'posts', row, changes);
-  for (const row of rows.tasks) updateRow(write, 'tasks', row, changes);
-  for (const row of rows.media) updateRow(write, 'media', row, changes);
 }
 
 export function deleteLabel(

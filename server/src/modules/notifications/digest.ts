@@ -35,7 +35,7 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
   await yieldToEventLoop();
   if (context.backgroundTasks.shutdownSignal.aborted) return;
   const isDue = lte(notifications.emailCheckAt, getTimestamp(context));
-  const rows = selectNotifications(context, and(eq(notifications.userId, userId), isDue))
+  const rows = selectNotifications(context.database, and(eq(notifications.userId, userId), isDue))
     .limit(MAX_BATCH_SIZE)
     .all();
   const oldestRow = rows.at(-1)?.row;

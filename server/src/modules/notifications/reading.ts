@@ -1,21 +1,19 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import type { Context } from '../../context.js';
+import type { Database } from '../../database/database.js';
 import { users } from '../../database/tables/auth.js';
 import { notifications, type NotificationRow } from '../../database/tables/notifications.js';
 import { projects } from '../../database/tables/projects.js';
-import { canRead, getAudience, isAssignedTo } from '../../policy.js';
-import { findMember, type Member } from '../members/access.js';
+import { canRead, isAssignedTo } from '../../policy.js';
+import type { Member } from '../members/access.js';
 import { findContact } from '../members/contacts.js';
-import { findRow } from '../sync/rows.js';
 import { getPreferences } from './preferences.js';
+import { loadReferences, type References } from './references.js';
 import { listRecipientIds, listSentKinds } from './reminderMarkers.js';
 import type { Notification, Preferences } from './schemas.js';
 import { getTaskDates } from './taskDates.js';
-import { isEntryObsolete, isGroupedKind, listTaskEntries, type TaskEntry } from './taskEntries.js';
+import { isEntryObsolete, type TaskEntry } from './taskEntries.js';
 import { formatNotification, type Item, type Subject } from './wording.js';
-
-const itemCollections = { post: 'posts', task: 'tasks', media: 'media' } as const;
 
 interface JoinedRow {
   row: NotificationRow;
@@ -24,7 +22,7 @@ interface JoinedRow {
 }
 
 /** Selects notifications, newest first, with the names that their wording needs. */
-export function selectNotifications({ database }: Context, condition: SQL | undefined) {
+export function selectNotifications(database: Database, condition: SQL | undefined) {
   return database
     .select({ row: notifications, projectName: projects.name, actorName: users.name })
     .from(notifications)
@@ -34,10 +32,10 @@ export function selectNotifications({ database }: Context, condition: SQL | unde
     .orderBy(desc(notifications.sequence));
 }
 
-function findItem(context: Context, { refType, refId }: NotificationRow): Item | undefined {
+function findItem({ items }: References, { refType, refId }: NotificationRow): Item | undefined {
   if (refType === 'project')
     return { type: refType, row: { projectId: refId, isListed: true, visibility: 'team' } };
-  const row = findRow(context, itemCollections[refType], refId);
+  const row = items[refType].get(refId);
   return row && ({ type: refType, row } as Item);
 }
 
@@ -85,16 +83,18 @@ function serializeTaskEntry({ task, oldDates, newDates }: TaskEntry) {
 function serializeIfReadable(
   context: Context,
   { row, projectName, actorName }: JoinedRow,
+  references: References,
   preferences: Preferences,
 ): Notification | undefined {
   const { id, userId, kind, projectId, refType, refId, sourceId, read, createdAt } = row;
-  const member = findMember(context, projectId, userId);
-  const item = findItem(context, row);
-  const comment = sourceId === refId ? undefined : findRow(context, 'comments', sourceId);
-  if (!member || item?.row.projectId !== projectId) return undefined;
+  const project = references.projects.get(projectId);
+  const item = findItem(references, row);
+  const comment = sourceId === refId ? undefined : references.comments.get(sourceId);
+  if (!project || item?.row.projectId !== projectId) return undefined;
+  const { member, now } = project;
   if (!(comment ?? item.row).isListed || !canRead(member.role, item.row.visibility))
     return undefined;
-  const entries = isGroupedKind(kind) ? listTaskEntries(context, id, getAudience(member.role)) : [];
+  const entries = references.entries.filter(entry => entry.notificationId === id);
   const subject: Subject = {
     item,
     entries,
@@ -104,7 +104,7 @@ function serializeIfReadable(
       entries.length > 0
         ? entries.every(entry => isEntryObsolete(entry, member))
         : isObsolete(context, row, item, member),
-    now: DateTime.fromMillis(context.clock.now(), { zone: member.timeZone }),
+    now,
     isDated: false,
   };
   return {
@@ -132,5 +132,10 @@ export function serializeNotifications(
   rows: JoinedRow[],
 ): Notification[] {
   const preferences = getPreferences(context, userId);
-  return rows.flatMap(row => serializeIfReadable(context, row, preferences) ?? []);
+  const references = loadReferences(
+    context,
+    userId,
+    rows.map(({ row }) => row),
+  );
+  return rows.flatMap(row => serializeIfReadable(context, row, references, preferences) ?? []);
 }

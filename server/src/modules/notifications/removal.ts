@@ -34,7 +34,7 @@ function withdrawNotifications(write: Write, condition: SQL | undefined): void {
     .where(isGrouped)
     .all()) {
     const member = findMember(write, projectId, userId);
-    const taskId = member && listTaskEntries(write, id, getAudience(member.role))[0]?.task.id;
+    const taskId = member && listTaskEntries(write, [id], getAudience(member.role))[0]?.task.id;
     if (!taskId) continue;
     write.database
       .update(notifications)

@@ -1,5 +1,6 @@
-import { and, count, eq, inArray, lt, lte, or } from 'drizzle-orm';
+import { and, count, eq, inArray, lt, lte, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { cacheStatement } from '../../database/database.js';
 import { notifications } from '../../database/tables/notifications.js';
 import { runWrite } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
@@ -7,31 +8,41 @@ import { findQuietHoursEnd } from './quietHours.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
 import type { MarkReadInput, NotificationPage, NotificationQuery } from './schemas.js';
 
-function matchUnread(userId: string) {
+function matchUnread(userId: string | Placeholder) {
   return and(eq(notifications.userId, userId), eq(notifications.read, false));
 }
 
-function countUnread({ database }: Context, userId: string): number {
-  return database.select({ count: count() }).from(notifications).where(matchUnread(userId)).get()!
-    .count;
-}
+const selectUnreadCount = cacheStatement(database =>
+  database
+    .select({ count: count() })
+    .from(notifications)
+    .where(matchUnread(sql.placeholder('userId')))
+    .prepare(),
+);
+
+const selectPage = cacheStatement(database =>
+  selectNotifications(
+    database,
+    and(
+      eq(notifications.userId, sql.placeholder('userId')),
+      lt(notifications.sequence, sql.placeholder('beforeSequence')),
+    ),
+  )
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
 
 export function listNotifications(
   context: Context,
   userId: string,
   { cursor, limit }: NotificationQuery,
 ): NotificationPage {
-  const condition = and(
-    eq(notifications.userId, userId),
-    cursor ? lt(notifications.sequence, Number(cursor)) : undefined,
-  );
-  const rows = selectNotifications(context, condition)
-    .limit(limit + 1)
-    .all();
+  const beforeSequence = cursor ? Number(cursor) : Number.MAX_SAFE_INTEGER;
+  const rows = selectPage(context.database).all({ userId, beforeSequence, limit: limit + 1 });
   const pageRows = rows.slice(0, limit);
   return {
     items: serializeNotifications(context, userId, pageRows),
-    unreadCount: countUnread(context, userId),
+    unreadCount: selectUnreadCount(context.database).get({ userId })!.count,
     isQuiet: findQuietHoursEnd(context, userId) !== undefined,
     nextCursor: rows.length > limit ? String(pageRows.at(-1)!.row.sequence) : null,
   };

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { cacheStatement, matchAnyId } from '../../database/database.js';
 import {
   groupedKinds,
   notificationTasks,
@@ -17,12 +18,12 @@ export function isGroupedKind(kind: NotificationKind): kind is GroupedKind {
   return (groupedKinds as readonly NotificationKind[]).includes(kind);
 }
 
-/** Lists the tasks of a notification that `audience` can read now, in the order of the action. */
-export function listTaskEntries({ database }: Context, notificationId: string, audience: Audience) {
-  const { kind, oldDates, newDates } = notificationTasks;
+const selectTaskEntries = cacheStatement(database => {
+  const { notificationId, kind, oldDates, newDates } = notificationTasks;
   const { id, title, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime } = tasks;
   return database
     .select({
+      notificationId,
       kind,
       oldDates,
       newDates,
@@ -32,13 +33,22 @@ export function listTaskEntries({ database }: Context, notificationId: string, a
     .innerJoin(tasks, eq(tasks.id, notificationTasks.taskId))
     .where(
       and(
-        eq(notificationTasks.notificationId, notificationId),
+        matchAnyId(notificationId),
         eq(tasks.isListed, true),
-        matchReadable(audience, tasks),
+        matchReadable(sql.placeholder('audience'), tasks),
       ),
     )
     .orderBy(sql`${notificationTasks}.rowid`)
-    .all();
+    .prepare();
+});
+
+/** Lists the tasks of notifications that `audience` can read now, in the order of each action. */
+export function listTaskEntries(
+  { database }: Context,
+  notificationIds: string[],
+  audience: Audience,
+) {
+  return selectTaskEntries(database).all({ ids: JSON.stringify(notificationIds), audience });
 }
 
 /** Whether a later change has made `entry` untrue for the recipient `member`. */

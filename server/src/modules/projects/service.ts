@@ -13,7 +13,7 @@ import { assertNotArchived, requireManager, requireMember } from '../members/acc
 import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { findRow } from '../sync/rows.js';
-import { rescheduleTasks } from '../tasks/rows.js';
+import { recheckReminders, recomputeDueInstants } from '../tasks/rows.js';
 import { mergeList } from '../writes/lists.js';
 import { addMember } from './addMember.js';
 import { assertCurrencyChangeable } from './currency.js';
@@ -130,7 +130,9 @@ export function updateProject(
     const { timeZone = member.timeZone } = input;
     if (isArchived) revokeJobTokensOfProject(write, projectId);
     const isUnarchived = member.isArchived && !isArchived;
-    if (isUnarchived || timeZone !== member.timeZone) rescheduleTasks(write, projectId, timeZone);
+    const hasZoneChanged = timeZone !== member.timeZone;
+    if (hasZoneChanged) recomputeDueInstants(write, projectId, timeZone);
+    if (hasZoneChanged || isUnarchived) recheckReminders(write, projectId);
     return getProject(write, projectId, caller.userId);
   });
 }

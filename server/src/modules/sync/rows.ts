@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context.js';
 import {
@@ -74,20 +74,21 @@ export function insertRow<Name extends Collection>(
   collection: Name,
   values: NewRow<Name>,
 ): Row<Name> {
-  if (findRow(write, collection, values.id)) {
+  const table: SQLiteTable = collectionTables[collection];
+  const version = getWriteVersion(write, values.projectId);
+  const row = write.database
+    .insert(table)
+    .values({ ...values, version, createdAt: getArrivalTime(write, collection, values.projectId) })
+    .onConflictDoNothing({ target: collectionTables[collection].id })
+    .returning()
+    .get() as Row<Name> | undefined;
+  if (!row) {
     throw createConflictError(
       'duplicate_id',
       `id "${values.id}" is already used in ${collection}`,
       'This was already saved.',
     );
   }
-  const table: SQLiteTable = collectionTables[collection];
-  const version = getWriteVersion(write, values.projectId);
-  const row = write.database
-    .insert(table)
-    .values({ ...values, version, createdAt: getArrivalTime(write, collection, values.projectId) })
-    .returning()
-    .get() as Row<Name>;
   recordAudienceChange(write, collection, row, [], getRowAudiences(row));
   return row;
 }
@@ -118,4 +119,25 @@ export function updateRow<Name extends Collection>(
     recordAudienceChange(write, collection, updatedRow, [], after);
   }
   return updatedRow;
+}
+
+/** Updates a project's matching rows in one statement. `changes` cannot alter who reads them. */
+export function updateRows<Name extends Collection>(
+  write: Write,
+  collection: Name,
+  projectId: string,
+  condition: SQL,
+  changes: Partial<Omit<Row<Name>, 'projectId' | 'visibility' | 'isListed'>>,
+): void {
+  const table: CollectionTable = collectionTables[collection];
+  const rows = write.database
+    .update(table)
+    .set({ ...changes, version: getWriteVersion(write, projectId) })
+    .where(and(eq(table.projectId, projectId), condition))
+    .returning({ id: table.id, visibility: table.visibility, isListed: table.isListed })
+    .all();
+  for (const row of rows) {
+    const audiences = getRowAudiences(row);
+    write.rowChanges.push({ projectId, resource: collection, id: row.id, isNew: false, audiences });
+  }
 }

@@ -1,11 +1,11 @@
-import { and, eq, isNotNull, ne, not, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, not, or, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
 import { getAudience, matchReadable, type Role } from '../../policy.js';
 import { recordActivities, type ChangeOrigin } from '../activities/recording.js';
 import { propagateToChildren } from '../attachments/inheritance.js';
-import { updateRow } from '../sync/rows.js';
+import { updateRow, updateRows } from '../sync/rows.js';
 import { getAssignmentChanges } from './assignment.js';
 import { resetReminders } from './reminderResets.js';
 
@@ -44,17 +44,33 @@ export function updateTaskRow(
   return task;
 }
 
-/** Recomputes the due instants of a project's tasks in `timeZone`. */
-export function rescheduleTasks(write: Write, projectId: string, timeZone: string): void {
-  const datedTasks = write.database
-    .select()
-    .from(tasks)
+/** Has the reminder job examine a project's dated tasks. Phones do not read this column. */
+export function recheckReminders({ database, now }: Write, projectId: string): void {
+  database
+    .update(tasks)
+    .set({ reminderCheckAt: now })
     .where(
       and(eq(tasks.projectId, projectId), or(isNotNull(tasks.startDate), isNotNull(tasks.dueDate))),
     )
+    .run();
+}
+
+/** Recomputes the due instants of a project's tasks in `timeZone`, once per date and time. */
+export function recomputeDueInstants(write: Write, projectId: string, timeZone: string): void {
+  const groups = write.database
+    .select({
+      dueDate: tasks.dueDate,
+      dueTime: tasks.dueTime,
+      ids: sql<string>`group_concat(${tasks.id})`,
+    })
+    .from(tasks)
+    .where(and(eq(tasks.projectId, projectId), isNotNull(tasks.dueDate)))
+    .groupBy(tasks.dueDate, tasks.dueTime)
     .all();
-  for (const task of datedTasks)
-    updateTaskRow(write, task, { dueAt: computeDueAt(task, timeZone) });
+  for (const group of groups) {
+    const dueAt = computeDueAt(group, timeZone);
+    updateRows(write, 'tasks', projectId, inArray(tasks.id, group.ids.split(',')), { dueAt });
+  }
 }
 
 /** Unassigns the open tasks that a user cannot read with `role`; null means no membership. */
