@@ -2,6 +2,7 @@ import {
   fillField,
   findButton,
   findCheckbox,
+  findRadio,
   findText,
   openProject,
   openTab,
@@ -194,4 +195,16 @@ test("a Pro's preview as a client holds nothing team-only", async ({ workspace, 
     await openTab(page, tabName);
     await expect(findText(page, /SECRET/)).toHaveCount(0);
   }
+});
+
+test('a Pro chooses the cover', async ({ workspace, openPhone }) => {
+  const { pro, client, project } = workspace;
+  const photo = await pro.uploadFile(project, createPhoto('house-exterior'));
+  await pro.uploadFile(project, createPhoto('bath-tile'));
+  const page = await openFeed(openPhone, pro, project);
+  await pressButton(page, 'Settings');
+  await pressRow(page, 'Cover photo');
+  await findRadio(page, 'house-exterior.jpg').click();
+  await pressButton(page, 'Save');
+  await expect.poll(async () => (await loadSummary(client, project)).cover.id).toBe(photo.id);
 });

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
 import { MediaImage } from '../../../shared/files/MediaImage';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import type { MediaRow, TaskRow } from '../../../shared/sync/collections';
 import {
   CardSegment,
@@ -34,21 +35,40 @@ const tabs = [
 ] as const;
 
 function PreviewTask({ task, timeZone }: { task: TaskRow; timeZone: string }) {
+  const navigation = useAppNavigation();
   const today = useToday(timeZone);
   const isDone = task.status === 'done';
   const subtitle =
     (!isDone && formatDueSentence(task, today, timeZone)) || statusLabels[task.status];
-  return <ListRow icon={isDone ? CircleCheck : Circle} title={task.title} subtitle={subtitle} />;
+  return (
+    <ListRow
+      icon={isDone ? CircleCheck : Circle}
+      title={task.title}
+      subtitle={subtitle}
+      onPress={() =>
+        navigation.navigate('TaskDetail', { projectId: task.projectId, taskId: task.id })
+      }
+    />
+  );
 }
 
 function PreviewFile({ file }: { file: MediaRow }) {
+  const navigation = useAppNavigation();
   const className = 'h-11 w-11 rounded-input';
   const thumbnail = file.hasThumbnail ? (
     <MediaImage media={file} variant="grid" className={className} />
   ) : (
     <IconTile icon={FileText} tone="info" className={className} />
   );
-  return <ListRow leading={thumbnail} title={file.fileName} />;
+  return (
+    <ListRow
+      leading={thumbnail}
+      title={file.fileName}
+      onPress={() =>
+        navigation.navigate('DocumentViewer', { projectId: file.projectId, mediaId: file.id })
+      }
+    />
+  );
 }
 
 function ClientPreview({ project }: { project: ProjectView }) {

@@ -47,7 +47,7 @@ export function usePostActions(project: ProjectView, post: PostRow): SheetAction
     showToast('Post deleted');
   }
 
-  const canLinkTask = !post.pending && !project.archived;
+  const canLinkTask = post.kind === 'message' && !post.pending && !project.archived;
   const openTaskEditor = (type: 'task' | 'change_order') =>
     navigation.navigate('TaskEditor', { projectId: project.id, type, sourcePostId: post.id });
 

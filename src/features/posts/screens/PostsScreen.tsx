@@ -10,7 +10,7 @@ interface PostsScreenProps {
   project: ProjectView;
   /** Shown above the posts, and scrolls with them. */
   header?: ReactElement;
-  /** Shown at the end of the filter bar. */
+  /** Shown at the end of the filter bar, while no filter needs the room. */
   accessory?: ReactElement;
 }
 
@@ -69,7 +69,7 @@ export function PostsScreen({ project, header, accessory }: PostsScreenProps) {
         <FilterBar
           filter={filter}
           title="Filter posts"
-          trailing={accessory}
+          trailing={!filter.isActive && accessory}
           submitLabel={`Show ${formatCount(filter.rows.length, 'post')}`}
         />
       )}
