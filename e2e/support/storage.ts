@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
-
-const COLLECTION_COUNT = 4;
+import { collections } from '../../src/shared/sync/collectionDefinitions';
 
 /** Calls `getAll` or `getAllKeys` on one of the preview's IndexedDB stores. */
 function readStore(page, databaseName, storeName, method) {
@@ -48,5 +47,5 @@ export function waitForStoredProject(page, project) {
     (await readStore(page, 'kingpost-storage', 'entries', 'getAllKeys')).filter(key =>
       manifestPattern.test(key),
     );
-  return expect.poll(listManifestKeys).toHaveLength(COLLECTION_COUNT);
+  return expect.poll(listManifestKeys).toHaveLength(collections.length);
 }
