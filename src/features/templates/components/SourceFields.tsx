@@ -76,9 +76,7 @@ export function SourceFields(props: SourceFieldsProps) {
             icon={CalendarClock}
             title={`Starts ${formatFullDate(startDate, today)}`}
             subtitle={
-              original
-                ? 'Its tasks keep their spacing'
-                : 'Selections and orders come first, then site work'
+              original ? 'Its tasks keep their spacing' : 'Selections and orders come first'
             }
             onPress={() => showPicker('date')}
           />

@@ -91,7 +91,7 @@ function AddTemplate({
       <Footer>
         {finishDate ? (
           <Text variant="secondary" color="mutedText" className="text-center">
-            {`Finishes ${formatFullDate(finishDate, today)}. You can change any task later.`}
+            {`Finishes ${formatFullDate(finishDate, today)}`}
           </Text>
         ) : null}
         <Button
