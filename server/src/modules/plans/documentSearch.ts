@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { media } from '../../database/tables/media.js';
 import { memberships } from '../../database/tables/members.js';
+import { projects } from '../../database/tables/projects.js';
 import { pdfPages } from '../../database/tables/sheets.js';
 import type { Caller } from '../../http/route.js';
 import { matchReadable } from '../../policy.js';
@@ -37,6 +38,7 @@ export function searchDocuments(
     select ${pdfPages.id} as id, ${media.id} as mediaId, ${media.projectId} as projectId,
       ${pdfPages.pageNumber} as pageNumber
     from ${memberships}
+    cross join ${projects} on ${projects.id} = ${memberships.projectId} and ${projects.deletedAt} is null
     cross join ${media} on ${media.projectId} = ${memberships.projectId} and ${media.kind} = 'document'
     cross join ${pdfPages} on ${pdfPages.mediaId} = ${media.id}
       and ${pdfPages.versionNumber} = ${media.versionNumber}

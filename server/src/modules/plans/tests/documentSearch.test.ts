@@ -77,3 +77,10 @@ test.each(['projectId', 'mediaId'])('%s limits the search', async filter => {
   expect(await search(pro, 'margin', { [filter]: id })).toHaveLength(1);
   expect(await search(pro, 'margin', { [filter]: 'other' })).toEqual([]);
 });
+
+test('a file of a deleted project is not found', async () => {
+  const { pro, client, project, projectPath } = await setUpWords('Margin');
+  await pro.patch(projectPath, { archived: true }).expect(200);
+  await pro.delete(projectPath, { name: project.name }).expect(204);
+  expect(await search(client, 'margin')).toEqual([]);
+});
