@@ -73,10 +73,10 @@ export function listPeople(context: Context, projectId: string) {
   ];
 }
 
-/** Lists the members as `reader` sees them: a client does not receive the team's phones. */
+/** Lists the members as `reader` sees them: a client does not receive the team's contact details. */
 export function listMembersFor(context: Context, reader: Member) {
   const isDetailed = canPerform(reader, 'readContactDetails');
   return listMembers(context, reader.projectId).map(member =>
-    member.role === 'team' && !isDetailed ? { ...member, phone: null } : member,
+    member.role === 'team' && !isDetailed ? { ...member, email: '', phone: null } : member,
   );
 }

@@ -7,7 +7,7 @@ export const personSchema = z
 
 export const memberSchema = personSchema
   .extend({
-    email: z.string(),
+    email: z.string().describe("A client receives an empty string for the team's"),
     role: roleSchema,
     joinedAt: timestampSchema,
     trade: z.string().nullable(),

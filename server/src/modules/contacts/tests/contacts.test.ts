@@ -121,3 +121,12 @@ test("a new name keeps a member's phone", async () => {
   await pro.patch('/me', { phone: '555 0100' }).expect(200);
   expect((await pro.patch('/me', { name: 'Dana R.' })).body.phone).toBe('555 0100');
 });
+
+test("a client gets a Pro's address, and not the team's", async () => {
+  const { pro, team, client, listItems } = await setUpProject();
+  expect(await listItems(client, 'members')).toMatchObject([
+    { userId: pro.id, email: pro.email },
+    { userId: team.id, email: '' },
+    { userId: client.id, email: client.email },
+  ]);
+});
