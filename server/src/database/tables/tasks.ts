@@ -113,7 +113,7 @@ export const tasks = sqliteTable(
     assignedBy: text().references(() => users.id),
     confirmation: text({ mode: 'json' }).$type<Confirmation>(),
     /** The dates before the last move, until the assignee answers or changes. */
-    movedFrom: text({ mode: 'json' }).$type<TaskDates>(),
+    movedFrom: text({ mode: 'json' }).$type<TaskDates & { isTeamOnly?: boolean }>(),
     startDate: text(),
     dueDate: text(),
     dueTime: text(),

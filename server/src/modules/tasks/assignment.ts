@@ -19,7 +19,8 @@ export function getAssignmentChanges(
     return { assignedBy: assigneeId && write.actorId, confirmation: null, movedFrom: null };
   }
   if (!assigneeId || haveSameDates(row, { startDate, dueDate, dueTime })) return {};
-  return { confirmation: null, movedFrom: hasDates(row) ? getTaskDates(row) : null };
+  const movedFrom = { ...getTaskDates(row), isTeamOnly: row.visibility === 'team' };
+  return { confirmation: null, movedFrom: hasDates(row) ? movedFrom : null };
 }
 
 /** Adds a new assignment or a move to the next e-mail of an assignee who is a contact. */

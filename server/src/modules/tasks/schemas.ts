@@ -24,7 +24,7 @@ import type { Role } from '../../policy.js';
 import { foldCase } from '../../text.js';
 import { getReadableMediaIds, isMediaHidden } from '../attachments/parents.js';
 import { mediaIdsSchema } from '../attachments/schemas.js';
-import { taskDatesSchema } from '../notifications/taskDates.js';
+import { getTaskDates, taskDatesSchema } from '../notifications/taskDates.js';
 import { pinSchema, serializePin } from '../sheets/schemas.js';
 import { performedAtSchema } from '../writes/performedAt.js';
 import { revealedContentSchema } from '../writes/revealedContent.js';
@@ -266,6 +266,11 @@ function omitTeamOnlyNote<Entry extends Confirmation | Review>(
   return isNoteTeamOnly && role === 'client' ? { ...fields, note: null } : fields;
 }
 
+/** A client does not receive the dates that a task had while it was team-only. */
+function serializeMovedFrom({ movedFrom }: TaskRow, role: Role) {
+  return !movedFrom || (movedFrom.isTeamOnly && role === 'client') ? null : getTaskDates(movedFrom);
+}
+
 export function serializeTask(row: TaskRow, role: Role): Task {
   const omitHiddenPhoto = <Choice extends SelectionOption>(choice: Choice): Choice =>
     choice.mediaId && isMediaHidden(row, choice.mediaId, role)
@@ -309,7 +314,7 @@ export function serializeTask(row: TaskRow, role: Role): Task {
     completedAt: row.completedAt,
     completedBy: row.completedBy,
     confirmation: row.confirmation && omitTeamOnlyNote(row.confirmation, role),
-    movedFrom: row.movedFrom,
+    movedFrom: serializeMovedFrom(row, role),
     fixNumber: row.fixNumber,
     fixCommentId: row.fixCommentId,
     isToCheck: row.isToCheck,
