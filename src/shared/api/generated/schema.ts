@@ -7362,6 +7362,7 @@ export interface components {
             userId: string;
             name: string;
             avatarUrl: string | null;
+            /** @description A client receives an empty string for the team's */
             email: string;
             role: components["schemas"]["Role"];
             /** Format: date-time */
