@@ -10,6 +10,7 @@ import { permissionTable } from '../policy.js';
 import { errorSchema } from './errors.js';
 import type { Route } from './route.js';
 import { idempotencyKeySchema } from './router.js';
+import { API_VERSION } from './version.js';
 
 function buildRequestBody({ body, isFormBody, multipartBody }: Route) {
   const bodyType = isFormBody ? 'application/x-www-form-urlencoded' : 'application/json';
@@ -58,7 +59,7 @@ export function createOpenApiDocument(routes: Route[]) {
     openapi: '3.1.0',
     info: {
       title: 'Kingpost API',
-      version: '1.0.0',
+      version: API_VERSION,
       description: 'A write that repeats an Idempotency-Key answers 204 and applies nothing.',
     },
     components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
