@@ -87,7 +87,7 @@ test.each(nameCases(contentCases))(
 
 /** Writes that leave the project's content unchanged, or that an archived project still accepts. */
 const ARCHIVE_EXEMPT_PATTERN =
-  /^GET |\/read$|\/media\/\{id\}\/(share|copy)$|\/members\/|^DELETE \/(invites|contacts)/;
+  /^GET |\/(read|thread-reads)$|\/media\/\{id\}\/(share|copy)$|\/members\/|^DELETE \/(invites|contacts)/;
 const contentWrites = projectCases.filter(
   ({ route, permitted, body }) =>
     permitted.includes('pro') && !ARCHIVE_EXEMPT_PATTERN.test(route) && !body?.archived,

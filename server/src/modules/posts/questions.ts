@@ -4,12 +4,14 @@ import { comments, type CommentRow } from '../../database/tables/comments.js';
 import { posts } from '../../database/tables/posts.js';
 import { runWrite, type Write } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
+import { authorize } from '../../policy.js';
 import { ellipsizeText } from '../../text.js';
-import { requireManager } from '../members/access.js';
+import { requireActiveMember } from '../members/access.js';
 import { listMemberIds, listPeople } from '../members/directory.js';
 import { notifyUsers, type Notice } from '../notifications/notify.js';
 import { updateRow } from '../sync/rows.js';
 import type { DismissalInput, Question } from './schemas.js';
+import { assertThreadReadable } from './threads.js';
 
 const EXCERPT_LENGTH = 200;
 /** Bounds a project's summary. Later messages appear as earlier ones are answered. */
@@ -91,7 +93,9 @@ export function dismissQuestions(
   { threadId, createdUntil }: DismissalInput,
 ): void {
   runWrite(context, caller, write => {
-    requireManager(write, projectId, caller.userId);
+    const member = requireActiveMember(write, projectId, caller.userId);
+    assertThreadReadable(write, member, threadId);
+    authorize(member, 'manageProject');
     closeQuestions(write, projectId, threadId, new Date(createdUntil).toISOString());
   });
 }

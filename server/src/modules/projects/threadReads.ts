@@ -3,8 +3,8 @@ import type { Context } from '../../context.js';
 import { threadReads } from '../../database/tables/threadReads.js';
 import { runWrite, type Write } from '../../database/write.js';
 import type { Caller } from '../../http/route.js';
-import { canRead } from '../../policy.js';
 import { requireMember, type Member } from '../members/access.js';
+import { assertThreadReadable } from '../posts/threads.js';
 import { getLatestReadTimeMs } from '../sync/arrivalTime.js';
 import { findRow, updateRow } from '../sync/rows.js';
 import type { ThreadReadInput } from './schemas.js';
@@ -22,7 +22,6 @@ function recordClientView(write: Write, { userId, role }: Member, postId: string
   updateRow(write, 'posts', post, { clientViews });
 }
 
-/** Ignores a thread that the caller cannot read, so that a queued request never fails. */
 export function markThreadRead(
   context: Context,
   caller: Caller,
@@ -31,8 +30,7 @@ export function markThreadRead(
 ): void {
   runWrite(context, caller, write => {
     const member = requireMember(write, projectId, caller.userId);
-    const thread = findRow(write, 'posts', threadId) ?? findRow(write, 'tasks', threadId);
-    if (thread?.projectId !== projectId || !canRead(member.role, thread.visibility)) return;
+    assertThreadReadable(write, member, threadId);
     recordClientView(write, member, threadId);
     const readAtMs = Math.min(Date.parse(readAt), getLatestReadTimeMs(write, projectId));
     if (readAtMs <= Date.parse(member.lastReadAt)) return;

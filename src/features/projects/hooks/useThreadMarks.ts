@@ -26,8 +26,8 @@ async function sendMark(
         : api.POST('/projects/{id}/dismissals', { params, body: { threadId, createdUntil } }),
     );
   } catch (error) {
-    // The user has lost the project or the role, so the mark no longer applies.
-    if (!hasStatus(error, 403) && !hasStatus(error, 404)) throw error;
+    // The user has lost the role or the thread, or the project is archived, so the mark no longer applies.
+    if (![403, 404, 409].some(status => hasStatus(error, status))) throw error;
   }
 }
 
