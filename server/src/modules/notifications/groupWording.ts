@@ -23,10 +23,12 @@ function listMoveParts({ task, oldDates, newDates }: TaskEntry): Part[] {
 /** Returns what follows the actor's name in a notification about `entries`. */
 export function listGroupParts(entries: TaskEntry[]): Part[] {
   const [first, ...others] = entries as [TaskEntry, ...TaskEntry[]];
+  const isOffer = first.kind === 'assigned' && first.task.type === 'change_order';
+  const verb = isOffer ? 'sent you the change order' : verbs[first.kind];
   const firstParts =
     first.kind === 'rescheduled'
       ? listMoveParts(first)
-      : [` ${verbs[first.kind]} `, emphasize(first.task.title)];
+      : [` ${verb} `, emphasize(first.task.title)];
   if (others.length === 0) return firstParts;
   const otherKinds = [...new Set(others.map(entry => entry.kind))];
   const isUniform = otherKinds.every(kind => kind === first.kind);

@@ -20,14 +20,25 @@ export function isGroupedKind(kind: NotificationKind): kind is GroupedKind {
 
 const selectTaskEntries = cacheStatement(database => {
   const { notificationId, kind, oldDates, newDates } = notificationTasks;
-  const { id, title, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime } = tasks;
+  const { id, title, type, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime } =
+    tasks;
   return database
     .select({
       notificationId,
       kind,
       oldDates,
       newDates,
-      task: { id, title, status, assigneeId, isAssignedToClients, startDate, dueDate, dueTime },
+      task: {
+        id,
+        title,
+        type,
+        status,
+        assigneeId,
+        isAssignedToClients,
+        startDate,
+        dueDate,
+        dueTime,
+      },
     })
     .from(notificationTasks)
     .innerJoin(tasks, eq(tasks.id, notificationTasks.taskId))

@@ -66,9 +66,7 @@ function listParts(row: NotificationRow, subject: Subject) {
     case 'comment':
       return [actor, ' commented on ', itemName, formatQuote(comment?.text)];
     case 'assigned':
-      return item.type === 'task' && item.row.type === 'change_order'
-        ? [actor, ' sent you the change order ', itemName]
-        : [actor, ' assigned you ', itemName];
+      return [actor, ' assigned you ', itemName];
     case 'rescheduled':
       return [actor, ' moved ', itemName];
     case 'overwritten':

@@ -36,7 +36,7 @@ export const kindStyles: Record<NotificationKind, KindStyle> = {
   starts_soon: { icon: CalendarClock, tone: 'info', label: 'Starts soon' },
   due_soon: { icon: Clock, tone: 'warning', label: 'Due soon' },
   overdue: { icon: AlarmClock, tone: 'danger', label: 'Overdue' },
-  decision: { icon: SwatchBook, tone: 'selection', label: 'Approved selections' },
+  decision: { icon: SwatchBook, tone: 'selection', label: 'Selections and change orders' },
   reopened: { icon: RotateCcw, tone: 'warning', label: 'Reopened approvals' },
   confirmed: { icon: CalendarCheck, tone: 'success', label: 'Confirmed dates' },
   declined: { icon: CalendarX, tone: 'danger', label: 'Can’t make it' },

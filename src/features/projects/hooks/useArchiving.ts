@@ -3,7 +3,7 @@ import { useSync } from '../../../shared/session/hooks';
 import { showToast } from '../../../shared/ui';
 
 export const ARCHIVING_EFFECT =
-  'Everyone can still read it, but no one can change it and reminders stop. You can unarchive it at any time.';
+  'Everyone can still read the project, but no one can change it and reminders stop. You can unarchive it at any time.';
 
 /** Returns a function that archives or unarchives a project. */
 export function useArchiving(projectId: string) {
