@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { and, desc, eq } from 'drizzle-orm';
 import {
   activities,
@@ -8,7 +7,7 @@ import {
 import type { TaskRow } from '../../database/tables/tasks.js';
 import type { Write } from '../../database/write.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { insertRow, updateRow } from '../sync/rows.js';
+import { insertRows, updateRow } from '../sync/rows.js';
 
 /** What the author of a change said about it. */
 export interface ChangeOrigin {
@@ -59,26 +58,24 @@ export function recordActivities(
 ): void {
   propagateAccess(write, previous, task);
   const isTaskTeamOnly = previous.visibility === 'team' || task.visibility === 'team';
-  for (const field of activityFields.filter(name => task[name] !== previous[name])) {
-    const isOverwrite = isUnseenText(previous, field, origin);
-    if (isOverwrite) {
-      const authorId = findAuthorId(write, previous, field);
-      notifyUsers(write, [authorId], { kind: 'overwritten', refType: 'task', item: task });
-    }
+  const changedFields = activityFields.filter(name => task[name] !== previous[name]);
+  const overwrittenFields = changedFields.filter(field => isUnseenText(previous, field, origin));
+  const authorIds = overwrittenFields.map(field => findAuthorId(write, previous, field));
+  notifyUsers(write, authorIds, { kind: 'overwritten', refType: 'task', item: task });
+  const rows = changedFields.map(field => {
     const isAlwaysTeamOnly = isTaskTeamOnly || isWordingField(field);
-    insertRow(write, 'activities', {
+    return {
       ...getAccess(task, isAlwaysTeamOnly),
-      id: randomUUID(),
-      projectId: task.projectId,
       taskId: task.id,
       actorId: write.actorId,
       field,
       oldValue: previous[field],
       newValue: task[field],
       reason: origin.reason || null,
-      isOverwrite,
+      isOverwrite: overwrittenFields.includes(field),
       isAlwaysTeamOnly,
       performedAt: origin.performedAt ?? write.now,
-    });
-  }
+    };
+  });
+  insertRows(write, 'activities', task.projectId, rows);
 }

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { contactNotices, type ContactNoticeRow } from '../../database/tables/contacts.js';
 import type { Write } from '../../database/write.js';
-import { getProjectRow } from '../members/access.js';
+import { findMember, getProjectRow } from '../members/access.js';
 import { findActiveContact, receivesMail } from '../members/contacts.js';
 
 const URGENT_DAY_COUNT = 2;
@@ -23,7 +23,8 @@ export function queueContactNotice(
   changedDates: (string | null)[] = [],
 ): void {
   const { id: taskId, projectId, assigneeId } = task;
-  const contact = assigneeId ? findActiveContact(write, projectId, assigneeId) : undefined;
+  if (!assigneeId || findMember(write, projectId, assigneeId)) return;
+  const contact = findActiveContact(write, projectId, assigneeId);
   if (!contact || !receivesMail(contact)) return;
   const isUrgent = changedDates.some(date => date && isWithinUrgentDays(write, projectId, date));
   write.database

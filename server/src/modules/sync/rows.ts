@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Context } from '../../context.js';
@@ -18,6 +19,8 @@ type NewRow<Name extends Collection> = Omit<
   (typeof collectionTables)[Name]['$inferInsert'],
   'sequence' | 'version' | 'createdAt'
 > & { id: string; projectId: string };
+
+type RowAccess = Pick<Row<Collection>, 'visibility' | 'isListed'>;
 
 export function findRow<Name extends Collection>(
   { database }: Context,
@@ -93,6 +96,31 @@ export function insertRow<Name extends Collection>(
   return row;
 }
 
+/** Inserts a project's rows in one statement. Their ids are generated, so none has a tombstone. */
+export function insertRows<Name extends Collection>(
+  write: Write,
+  collection: Name,
+  projectId: string,
+  rowValues: (Omit<NewRow<Name>, 'id' | 'projectId'> & RowAccess)[],
+): void {
+  if (rowValues.length === 0) return;
+  const table: SQLiteTable = collectionTables[collection];
+  const version = getWriteVersion(write, projectId);
+  const createdAt = getArrivalTime(write, collection, projectId);
+  const rows = rowValues.map(values => ({
+    ...values,
+    id: randomUUID(),
+    projectId,
+    version,
+    createdAt,
+  }));
+  write.database.insert(table).values(rows).run();
+  for (const row of rows) {
+    const audiences = getRowAudiences(row);
+    write.rowChanges.push({ projectId, resource: collection, id: row.id, isNew: true, audiences });
+  }
+}
+
 /**
  * Updates a synchronized row, stamped with the write's version. Undefined values are ignored.
  * `row` must be current, because the tombstones follow from its previous state.
@@ -127,7 +155,7 @@ export function updateRows<Name extends Collection>(
   collection: Name,
   projectId: string,
   condition: SQL,
-  changes: Partial<Omit<Row<Name>, 'projectId' | 'visibility' | 'isListed'>>,
+  changes: Partial<Omit<Row<Name>, 'projectId' | keyof RowAccess>>,
 ): void {
   const table: CollectionTable = collectionTables[collection];
   const rows = write.database
