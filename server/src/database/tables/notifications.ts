@@ -55,6 +55,7 @@ export const notifications = sqliteTable(
   table => [
     index('notifications_by_user').on(table.userId),
     index('notifications_by_read_state').on(table.userId, table.read),
+    index('notifications_by_project').on(table.projectId, table.userId),
     index('notifications_by_source').on(table.sourceId),
     index('notifications_by_email_check')
       .on(table.emailCheckAt)

@@ -155,13 +155,15 @@ export const tasks = sqliteTable(
     index('tasks_by_deletion')
       .on(table.projectId, table.deletedAt)
       .where(isNotNull(table.deletedAt)),
-    // Covers the open and overdue counts.
+    // Covers the open and overdue counts, also those of one client.
     index('tasks_by_status').on(
       table.projectId,
       table.status,
       table.isListed,
       table.visibility,
       table.dueDate,
+      table.assigneeId,
+      table.isAssignedToClients,
     ),
     index('tasks_by_source_post').on(table.sourcePostId).where(isNotNull(table.sourcePostId)),
     index('tasks_by_assignee').on(table.assigneeId, table.projectId),

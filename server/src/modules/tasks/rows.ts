@@ -61,7 +61,7 @@ export function recomputeDueInstants(write: Write, projectId: string, timeZone: 
     .select({
       dueDate: tasks.dueDate,
       dueTime: tasks.dueTime,
-      ids: sql<string>`group_concat(${tasks.id})`,
+      sequences: sql`json_group_array(${tasks.sequence})`.mapWith(JSON.parse),
     })
     .from(tasks)
     .where(and(eq(tasks.projectId, projectId), isNotNull(tasks.dueDate)))
@@ -69,7 +69,9 @@ export function recomputeDueInstants(write: Write, projectId: string, timeZone: 
     .all();
   for (const group of groups) {
     const dueAt = computeDueAt(group, timeZone);
-    updateRows(write, 'tasks', projectId, inArray(tasks.id, group.ids.split(',')), { dueAt });
+    updateRows(write, 'tasks', projectId, inArray(tasks.sequence, group.sequences as number[]), {
+      dueAt,
+    });
   }
 }
 
