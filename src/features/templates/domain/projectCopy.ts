@@ -16,11 +16,15 @@ function getTrade(project: ProjectView, assigneeId: string | null, userId: strin
   return assignee?.trade ?? project.getPerson(assigneeId).name;
 }
 
-/** Turns a project's tasks and selections into a template, without their progress and files. */
+/**
+ * Turns a project's tasks and selections into a template, without their progress and files. Prices
+ * are kept only when `targetCurrency` is the currency of `project`.
+ */
 export function copyProjectTasks(
   project: ProjectView,
   rows: Task[],
   userId: string,
+  targetCurrency: string,
 ): TemplateTask[] {
   const tasks = rows
     .filter(({ type }) => type === 'task' || type === 'selection')
@@ -38,10 +42,15 @@ export function copyProjectTasks(
     tags: task.tags,
     visibility: task.visibility,
     trade: getTrade(project, task.assigneeId, userId),
+    isAssignedToClients: task.isAssignedToClients,
     roomName: project.getLabelName(task.roomId),
     startOffset: getOffset(task.startDate),
     dueOffset: getOffset(task.dueDate),
     dueTime: task.dueTime,
-    options: task.options.map(({ id, ...option }) => ({ ...option, mediaId: null })),
+    options: task.options.map(({ id, ...option }) => ({
+      ...option,
+      mediaId: null,
+      priceCents: project.currency === targetCurrency ? option.priceCents : null,
+    })),
   }));
 }

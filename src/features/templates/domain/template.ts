@@ -13,7 +13,9 @@ export const CLIENT_TRADE = 'Client';
 export interface TemplateTask
   extends
     Pick<Task, 'title'>,
-    Partial<Pick<Task, 'type' | 'notes' | 'tags' | 'dueTime' | 'visibility'>> {
+    Partial<
+      Pick<Task, 'type' | 'notes' | 'tags' | 'dueTime' | 'visibility' | 'isAssignedToClients'>
+    > {
   trade: string | null;
   roomName?: string;
   /** Working days after the template's first day. */

@@ -35,8 +35,8 @@ export function useAddTemplateScreen(project: ProjectView, params: TemplateRoute
   const templateTasks = useMemo(() => {
     if ('jobName' in source) return jobTemplates[source.jobName];
     if (!original.project || !original.tasks || !isOriginalComplete) return undefined;
-    return copyProjectTasks(original.project, original.tasks, userId);
-  }, [source, original.project, original.tasks, isOriginalComplete, userId]);
+    return copyProjectTasks(original.project, original.tasks, userId, project.currency);
+  }, [source, original.project, original.tasks, isOriginalComplete, userId, project.currency]);
 
   const { trades, tasks } = useMemo(() => {
     const assignedTrades = listTrades(templateTasks ?? []).map(({ trade, taskCount }) => ({

@@ -73,7 +73,7 @@ describe('copying a project', () => {
       options: [],
       ...fields,
     }));
-    const template = copyProjectTasks(project, tasks, 'dana');
+    const template = copyProjectTasks({ ...project, currency: 'USD' }, tasks, 'dana', 'USD');
     return createTemplateTasks(template, project, '2027-06-02', new Map());
   }
 
@@ -89,6 +89,27 @@ describe('copying a project', () => {
 
   test('leaves out punch items and change orders', () => {
     expect(copyTasks({ type: 'punch' }, { type: 'change_order' })).toEqual([]);
+  });
+
+  test('keeps a selection assigned to all clients', () => {
+    expect(copyTasks({ type: 'selection', isAssignedToClients: true })).toMatchObject([
+      { assigneeId: null, isAssignedToClients: true },
+    ]);
+  });
+
+  test.each([
+    ['USD', 145_000],
+    ['JPY', null],
+  ])('a copy from USD to %s gives an option the price %s', (targetCurrency, priceCents) => {
+    const task = {
+      type: 'selection',
+      startDate: null,
+      dueDate: null,
+      options: [{ name: 'Quartz', priceCents: 145_000 }],
+    };
+    expect(
+      copyProjectTasks({ ...project, currency: 'USD' }, [task], 'dana', targetCurrency),
+    ).toMatchObject([{ options: [{ priceCents }] }]);
   });
 
   test('takes options without their decision, progress or files', () => {
