@@ -50,6 +50,8 @@ async function createProject(server, users, name: string) {
     options: [{ name: 'Quartz' }],
   };
   await post(users.dana, `${url}/tasks`, selection);
+  const work = { title: 'Set cabinets', assigneeId: users.marco.id, dueDate: '2027-03-10' };
+  await post(users.dana, `${url}/tasks`, work);
   return { id: project.id, labels };
 }
 

@@ -10,6 +10,7 @@ import {
   readServerView,
 } from './invariants';
 import { Races } from './races';
+import { ScheduleActions } from './scheduleActions';
 import { UserActions } from './userActions';
 import { World } from './world';
 
@@ -32,6 +33,7 @@ const userActionWeights = {
   confirmChange: 1,
   discardChange: 2,
 };
+const scheduleActionWeights = { confirmDates: 1, addDayOff: 1 };
 const raceWeights = { raceEdits: 2, raceApproval: 1, raceAudience: 2 };
 const disruptionWeights = {
   changeLink: 5,
@@ -45,6 +47,7 @@ const disruptionWeights = {
 };
 const stepNames = Object.entries({
   ...userActionWeights,
+  ...scheduleActionWeights,
   ...raceWeights,
   ...disruptionWeights,
 }).flatMap(([name, weight]) => Array(weight).fill(name));
@@ -65,6 +68,9 @@ async function runSteps(world: World, intents: Intents, { stepCount, log }: Sche
     log?.(`${scheduler.nowMs} ms: ${phone.user.name} ${name} in ${project.id}`);
     if (name in disruptionWeights) {
       await new Disruptions(phone, project)[name]();
+    } else if (name in scheduleActionWeights) {
+      phone.sync.puller.openProject(project.id);
+      await new ScheduleActions(phone, project)[name]();
     } else {
       phone.sync.puller.openProject(project.id);
       const Steps = name in raceWeights ? Races : UserActions;
