@@ -67,6 +67,8 @@ test('a client can complete only a task assigned to them', async ({ createUser, 
   await pro.createTask(project, { title: 'Empty the pantry', assigneeId: client.id });
 
   const page = await openTaskList(openPhone, client, project);
+  await expect(findCheckbox(page, 'Mine')).toBeChecked();
+  await findCheckbox(page, 'Mine').click();
 
   await expect(findCheckbox(page, 'Empty the pantry')).toBeEnabled();
   await expect(findCheckbox(page, title)).toBeDisabled();

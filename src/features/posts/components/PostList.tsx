@@ -59,9 +59,14 @@ export const PostList = memo(function PostList({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={header && posts.length === 0 ? { paddingTop: 12 } : undefined}
         ListEmptyComponent={
-          <Text color="mutedText" className="px-6 py-8 text-center">
-            No posts yet. Progress and photos from the job appear here.
-          </Text>
+          <View className="gap-1 px-6 py-8">
+            <Text role="heading" variant="heading" className="text-center">
+              No posts yet
+            </Text>
+            <Text color="mutedText" className="text-center">
+              Progress and photos from the job appear here.
+            </Text>
+          </View>
         }
         contentContainerStyle={padding}
         renderItem={renderItem}
