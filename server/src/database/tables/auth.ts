@@ -6,6 +6,9 @@ export const users = sqliteTable('users', {
   email: text().unique(),
   /** Whether the user has opened a link that was mailed to `email`. */
   isEmailConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
+  /** The digests and weekly updates that an unconfirmed address got on `mailCountDate` (UTC). */
+  mailCount: integer().notNull().default(0),
+  mailCountDate: text(),
   name: text().notNull(),
   phone: text(),
   passwordHash: text(),

@@ -10,6 +10,7 @@ import { composeDigest } from './digestMessage.js';
 import { EMAIL_DELAY_MS } from './notify.js';
 import { findQuietHoursEnd } from './quietHours.js';
 import { selectNotifications, serializeNotifications } from './reading.js';
+import { canReceiveMail, recordReceivedMail } from './recipientLimit.js';
 
 /** Bounds the number of SQL parameters. Further notifications go out in the next e-mail. */
 const MAX_BATCH_SIZE = 5000;
@@ -43,6 +44,8 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
   const ids = rows.map(({ row }) => row.id);
   const quietHoursEnd = findQuietHoursEnd(context, userId);
   if (quietHoursEnd) return setEmailCheck(context, ids, quietHoursEnd);
+  if (!canReceiveMail(context, getUser(context, userId)))
+    return setEmailCheck(context, ids, getTimestamp(context, HOUR_MS));
   // Scheduling the retry before the attempt covers a failure, a crash and an overlapping run.
   const oldestAgeMs = context.clock.now() - Date.parse(oldestRow.createdAt);
   setEmailCheck(context, ids, getTimestamp(context, Math.min(oldestAgeMs / 2, HOUR_MS)));
@@ -58,6 +61,7 @@ async function sendDigest(context: Context, userId: string): Promise<void> {
     return setEmailCheck(context, expiredIds, null);
   }
   setEmailCheck(context, ids, null);
+  recordReceivedMail(context, userId);
   postponeNextDigest(context, userId);
 }
 

@@ -9,6 +9,7 @@ import { getProjectRow } from '../members/access.js';
 import { findCompany } from '../members/company.js';
 import { getItemUrl } from '../notifications/links.js';
 import { getPreferences } from '../notifications/preferences.js';
+import { canReceiveMail, recordReceivedMail } from '../notifications/recipientLimit.js';
 import { findRow } from '../sync/rows.js';
 
 /** Splits text at blank lines. A block's first line is its heading if it ends with a colon. */
@@ -67,8 +68,10 @@ function composeWeeklyMail(write: Write, post: PostRow): Omit<MailMessage, 'to'>
 export function queueWeeklyMail(write: Write, post: PostRow, clientIds: string[]): void {
   const message = composeWeeklyMail(write, post);
   for (const clientId of clientIds) {
-    const { email } = getUser(write, clientId);
-    if (email && getPreferences(write, clientId).post)
-      queueMail(write, post.id, { ...message, to: email });
+    const client = getUser(write, clientId);
+    if (!client.email || !getPreferences(write, clientId).post || !canReceiveMail(write, client))
+      continue;
+    queueMail(write, post.id, { ...message, to: client.email });
+    recordReceivedMail(write, clientId);
   }
 }

@@ -67,6 +67,7 @@ export const limits = {
   "answerNoteLength": 500,
   "dailyInviteCount": 200,
   "unconfirmedDailyInviteCount": 10,
+  "unconfirmedDailyMailCount": 10,
   "unconfirmedStorageMegabytes": 500,
   "postTextLength": 10000,
   "commentTextLength": 2000,
