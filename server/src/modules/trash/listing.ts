@@ -12,6 +12,7 @@ import type { PostRow } from '../../database/tables/posts.js';
 import type { TaskRow } from '../../database/tables/tasks.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { Caller } from '../../http/route.js';
+import { mapInSlices } from '../../jobs/timeSlices.js';
 import { authorize, canPerform, canRead } from '../../policy.js';
 import { truncateText } from '../../text.js';
 import { requireMember, type Member } from '../members/access.js';
@@ -99,15 +100,15 @@ export function getDeletedThumbnailKey(context: Context, caller: Caller, mediaId
 }
 
 /** Lists the posts, tasks and files that the caller's role can restore, latest deletion first. */
-export function listDeletedItems(
+export async function listDeletedItems(
   context: Context,
   caller: Caller,
   projectId: string,
-): DeletedItem[] {
+): Promise<DeletedItem[]> {
   const member = requireMember(context, projectId, caller.userId);
-  return collections
+  const items = collections
     .flatMap(collection => listDeletedRows(context, projectId, collection))
     .filter(item => canRead(member.role, item.visibility) && canPerform(member, 'manageItem', item))
-    .map(item => ({ ...item, files: listFiles(context, member, item.id) }))
     .sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
+  return mapInSlices(items, item => ({ ...item, files: listFiles(context, member, item.id) }));
 }

@@ -16,6 +16,8 @@ import { getRetentionCutoff } from './retention.js';
 
 /** Bounds one transaction, so that a large project does not stall other requests. */
 const BATCH_SIZE = 200;
+/** Each file takes several statements, for its versions and sheets. */
+const FILE_BATCH_SIZE = 25;
 
 /** The tables that reference a project without `onDelete: 'cascade'`, in the order of deletion. */
 export const projectTables = [
@@ -32,8 +34,8 @@ export const projectTables = [
 
 type ProjectTable = (typeof projectTables)[number];
 
-function matchBatch(table: ProjectTable, projectId: string): SQL {
-  return sql`rowid in (select rowid from ${table} where ${table.projectId} = ${projectId} limit ${BATCH_SIZE})`;
+function matchBatch(table: ProjectTable, projectId: string, limit: number): SQL {
+  return sql`rowid in (select rowid from ${table} where ${table.projectId} = ${projectId} limit ${limit})`;
 }
 
 async function purgeProject(context: Context, projectId: string): Promise<void> {
@@ -41,12 +43,16 @@ async function purgeProject(context: Context, projectId: string): Promise<void> 
   const hasRows = (table: ProjectTable) =>
     database.select().from(table).where(eq(table.projectId, projectId)).get() !== undefined;
   while (hasRows(media)) {
-    const keys = runWrite(context, null, write => purgeFiles(write, matchBatch(media, projectId)));
+    const isInBatch = matchBatch(media, projectId, FILE_BATCH_SIZE);
+    const keys = runWrite(context, null, write => purgeFiles(write, isInBatch));
     await removeBlobs(context, keys);
   }
   for (const table of projectTables) {
     while (hasRows(table)) {
-      database.delete(table).where(matchBatch(table, projectId)).run();
+      database
+        .delete(table)
+        .where(matchBatch(table, projectId, BATCH_SIZE))
+        .run();
       await yieldToEventLoop();
     }
   }

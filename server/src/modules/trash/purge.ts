@@ -18,7 +18,7 @@ import { deleteSheets } from '../sheets/rows.js';
 import { getRetentionCutoff } from './retention.js';
 
 /** Rows per transaction. Each takes its comments and files along. */
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 5;
 
 /** Deletes the matching files with their versions, and returns the keys of their blobs. */
 export function purgeFiles(write: Write, condition: SQL | undefined): string[] {

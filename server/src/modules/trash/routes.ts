@@ -15,8 +15,8 @@ export const trashRoutes = [
     summary: 'List the deleted posts, tasks and files that the caller can restore',
     params: idParams,
     reply: createListSchema(deletedItemSchema),
-    handle: ({ context, caller, params }) => ({
-      items: listDeletedItems(context, caller, params.id),
+    handle: async ({ context, caller, params }) => ({
+      items: await listDeletedItems(context, caller, params.id),
     }),
   }),
   defineRoute({

@@ -161,6 +161,22 @@ describe('due dates', () => {
     expect(body).toMatchObject({ dueDate: null, dueTime: null, dueAt: null });
   });
 
+  test("a new time zone sends each task's own instant in the next delta", async () => {
+    const { pro, projectPath, createTask } = await setUpProject();
+    await createTask(pro, { dueDate: '2027-03-12', dueTime: '09:00' });
+    await createTask(pro, { dueDate: '2027-03-12' });
+    await createTask(pro, { dueDate: '2027-03-13' });
+    await createTask(pro);
+    const { syncToken } = (await pro.get(`${projectPath}/tasks`)).body;
+    await pro.patch(projectPath, { timeZone: 'Asia/Tokyo' }).expect(200);
+    const { items } = (await pro.get(`${projectPath}/tasks`).query({ since: syncToken })).body;
+    expect(items.map(task => task.dueAt)).toEqual([
+      '2027-03-13T08:00:00.000Z',
+      '2027-03-12T08:00:00.000Z',
+      '2027-03-12T00:00:00.000Z',
+    ]);
+  });
+
   test('a new time zone keeps the date and moves the instant', async () => {
     const { pro, projectPath, createTask, listItems } = await setUpProject();
     await createTask(pro, { dueDate: '2027-03-12' });
