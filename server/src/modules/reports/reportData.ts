@@ -5,6 +5,7 @@ import type { CommentRow } from '../../database/tables/comments.js';
 import { tasks, type TaskRow } from '../../database/tables/tasks.js';
 import { canRead, type Visibility } from '../../policy.js';
 import { foldCase } from '../../text.js';
+import { isMediaHidden } from '../attachments/parents.js';
 import { listAssigneeIds } from '../members/assignees.js';
 import { findCompany } from '../members/company.js';
 import type { Project } from '../projects/schemas.js';
@@ -61,6 +62,15 @@ function matchesFilter(task: TaskRow, assigneeIds: string[], query: ReportQuery)
   );
 }
 
+/** A decision that the team recorded can keep documents that clients cannot read. */
+function omitTeamOnlyDocuments(task: TaskRow): TaskRow {
+  const decisions = task.decisions.map(decision => ({
+    ...decision,
+    documents: decision.documents.filter(({ mediaId }) => !isMediaHidden(task, mediaId, 'client')),
+  }));
+  return { ...task, decisions };
+}
+
 export async function loadReportData(
   context: Context,
   userId: string,
@@ -91,9 +101,9 @@ export async function loadReportData(
     company: company && { name: company.name, logo },
     formatter,
     createdAt: getTimestamp(context),
-    tasks: listedTasks.filter(
-      task => isIncluded(task) && matchesFilter(task, listAssigneeIds(context, task), query),
-    ),
+    tasks: listedTasks
+      .filter(task => isIncluded(task) && matchesFilter(task, listAssigneeIds(context, task), query))
+      .map(task => (includesTeamOnly ? task : omitTeamOnlyDocuments(task))),
     includesTeamOnly,
     filterNames: [
       ...toArray(query.roomId).flatMap(id => formatter.getName(id) ?? []),
