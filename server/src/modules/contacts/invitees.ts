@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { activities } from '../../database/tables/activities.js';
 import { contacts, type ContactRow } from '../../database/tables/contacts.js';
 import type { InviteRow } from '../../database/tables/invites.js';
 import { memberships } from '../../database/tables/members.js';
@@ -46,6 +47,19 @@ export function removeInvitee(write: Write, { projectId, email }: InviteRow): vo
   else recordProjectChange(write, projectId);
 }
 
+/** Makes the assignments in the tasks' history name `userId` instead of `contact`. */
+function replaceAssigneeInHistory(write: Write, contact: ContactRow, userId: string): void {
+  for (const column of ['oldValue', 'newValue'] as const) {
+    const isAssignment = and(
+      eq(activities.projectId, contact.projectId),
+      eq(activities.field, 'assigneeId'),
+      eq(activities[column], contact.id),
+    );
+    for (const row of write.database.select().from(activities).where(isAssignment).all())
+      updateRow(write, 'activities', row, { [column]: userId });
+  }
+}
+
 /** Gives a new member the tasks, trade and phone of the contact with the invited address. */
 export function mergeContactIntoMember(write: Write, invite: InviteRow, userId: string): void {
   const { projectId } = invite;
@@ -68,6 +82,7 @@ export function mergeContactIntoMember(write: Write, invite: InviteRow, userId: 
     .set({ trade: contact.trade, contactPhone: contact.phone })
     .where(and(eq(memberships.projectId, projectId), eq(memberships.userId, userId)))
     .run();
+  replaceAssigneeInHistory(write, contact, userId);
   closeContact(write, contact, userId);
   unassignUnreadableTasks(write, projectId, userId, requireMember(write, projectId, userId).role);
 }

@@ -102,7 +102,9 @@ export async function loadReportData(
     formatter,
     createdAt: getTimestamp(context),
     tasks: listedTasks
-      .filter(task => isIncluded(task) && matchesFilter(task, listAssigneeIds(context, task), query))
+      .filter(
+        task => isIncluded(task) && matchesFilter(task, listAssigneeIds(context, task), query),
+      )
       .map(task => (includesTeamOnly ? task : omitTeamOnlyDocuments(task))),
     includesTeamOnly,
     filterNames: [

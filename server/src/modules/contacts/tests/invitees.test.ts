@@ -74,3 +74,15 @@ test("only a Pro gets an invitee's address", async () => {
   const { team, listItems } = await setUpInvite();
   expect(await listItems(team, 'contacts')).toMatchObject([{ isInvitee: true, email: null }]);
 });
+
+test("a task's history names the member that an invited person became", async () => {
+  const { pro, nonMember, assigneeId, createTask, acceptInvite, listItems } = await setUpInvite();
+  const task = await createTask(pro);
+  await pro.patch(`/tasks/${task.id}`, { assigneeId }).expect(200);
+  await pro.patch(`/tasks/${task.id}`, { assigneeId: null }).expect(200);
+  await acceptInvite();
+  expect(await listItems(pro, 'activities')).toMatchObject([
+    { oldValue: nonMember.id, newValue: null },
+    { oldValue: null, newValue: nonMember.id },
+  ]);
+});
