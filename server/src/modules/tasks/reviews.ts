@@ -50,17 +50,21 @@ function assertFixIsCurrent(task: TaskRow, fixNumber: number): void {
   }
 }
 
+function isClient(write: Write, { projectId }: TaskRow, userId: string | null): boolean {
+  return userId !== null && findAssigneeRole(write, projectId, userId) === 'client';
+}
+
 /** Reopens a fix, and tells the assignee and whoever made it. */
 function sendFixBack(write: Write, member: Member, row: TaskRow, note: string | null): TaskRow {
   const task = applyTaskUpdate(write, member, row, { status: 'open' });
   const notice = { kind: 'sent_back', refType: 'task', item: task, note } as const;
-  notifyUsers(write, [task.assigneeId, row.completedBy], notice);
+  notifyUsers(write, [task.assigneeId], notice);
+  // The note is team-only unless the assignee is a client.
+  const isNoteHidden =
+    !isClient(write, task, task.assigneeId) && isClient(write, task, row.completedBy);
+  notifyUsers(write, [row.completedBy], isNoteHidden ? { ...notice, note: null } : notice);
   queueContactNotice(write, task, 'sent_back');
   return task;
-}
-
-function hasClientAssignee(write: Write, { projectId, assigneeId }: TaskRow): boolean {
-  return assigneeId !== null && findAssigneeRole(write, projectId, assigneeId) === 'client';
 }
 
 /** Accepts a fix or sends it back. A repeated review changes nothing. */
@@ -74,7 +78,7 @@ function recordReview(write: Write, member: Member, row: TaskRow, input: ReviewI
     isToCheck: false,
     review: {
       ...verdict,
-      isNoteTeamOnly: !hasClientAssignee(write, row),
+      isNoteTeamOnly: !isClient(write, row, row.assigneeId),
       reviewedBy: member.userId,
       reviewedAt: resolvePerformedAt(write, input.performedAt),
     },
