@@ -4,7 +4,7 @@ import type { Context } from '../../context.js';
 import type { Content } from '../../database/tables/media.js';
 import { assertNotRepeated, runWrite, type Write } from '../../database/write.js';
 import { createValidationError } from '../../http/errors.js';
-import { createTextSchema, idSchema } from '../../http/fields.js';
+import { createTextSchema, idSchema, visibilitySchema } from '../../http/fields.js';
 import { limits } from '../../limits.js';
 import { insertComment } from '../comments/service.js';
 import { getMediaKind, processFile } from '../images/processing.js';
@@ -15,11 +15,13 @@ import type { ReceivedFile } from '../media/multipart.js';
 import { assertStorageAvailable } from '../media/storageLimit.js';
 import { insertRow } from '../sync/rows.js';
 import { applyTaskUpdate } from '../tasks/service.js';
+import { assertAudienceNotWidened } from '../writes/audience.js';
 import { createJobMember, requireJob, requireJobTask, type Job } from './access.js';
 import { formNoteSchema } from './answers.js';
 
 export const completionFormSchema = z.object({
   submissionId: idSchema.describe('A submission that repeats this id changes nothing'),
+  visibility: visibilitySchema.optional().describe("The task's audience when the form was shown"),
   note: formNoteSchema.pipe(createTextSchema('The note', limits.answerNoteLength).optional()),
 });
 
@@ -67,7 +69,7 @@ function insertPhoto(write: Write, { contact, project }: Job, photo: StoredPhoto
 
 /** Completes a task, and adds the photos and the note to its thread under the contact's name. */
 export async function completeJobTask(context: Context, completion: Completion): Promise<void> {
-  const { token, taskId, submissionId, note = '' } = completion;
+  const { token, taskId, submissionId, visibility, note = '' } = completion;
   const userId = requireJob(context, token).contact.id;
   const caller = { userId, idempotencyKey: submissionId };
   assertNotRepeated(context, caller);
@@ -81,6 +83,7 @@ export async function completeJobTask(context: Context, completion: Completion):
       const member = createJobMember(job);
       const row = requireJobTask(write, job, taskId);
       const id = note !== '' || photos.length > 0 ? randomUUID() : undefined;
+      if (id) assertAudienceNotWidened(row, { base: { visibility } });
       const task = applyTaskUpdate(write, member, row, { status: 'done', fixCommentId: id });
       if (!id) return;
       const mediaIds = photos.map(photo => insertPhoto(write, job, photo));

@@ -47,7 +47,7 @@ export function renderCompletionPage(view: JobView, task: TaskRow, refusal?: Ref
     task,
     'Mark as done',
     markup`${renderRefusal(refusal)}<form class="card" method="post" enctype="multipart/form-data" action="${getTaskPath(view, task)}/completion">
-<input type="hidden" name="submissionId" value="${randomUUID()}">
+<input type="hidden" name="submissionId" value="${randomUUID()}"><input type="hidden" name="visibility" value="${task.visibility}">
 <label>Photos of the finished work<input type="file" name="photos" accept="image/*" multiple><small>Up to ${limits.attachedPhotoCount}. On a weak signal, send one and keep this page open.</small></label>
 ${renderNoteField('Note (optional)', `Anything ${view.builder.firstName} should know`, refusal?.note)}
 ${task.visibility === 'everyone' && markup`<small>The homeowner can see your photos and note too.</small>`}

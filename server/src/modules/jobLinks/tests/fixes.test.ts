@@ -22,3 +22,13 @@ test('the page says why a fix came back', async () => {
   await pro.post(`/tasks/${task.id}/reviews`, { result: 'sent_back', note: 'Hazy' }).expect(201);
   expect(await readPage()).toContain('Sent back: Hazy');
 });
+
+test('a note from the form of a team-only task is refused once the client can read the task', async () => {
+  const { pro, client, task, taskPath, readPage, submitCompletion, listItems } = await setUpJob();
+  await pro.patch(`/tasks/${task.id}`, { visibility: 'team' }).expect(200);
+  expect(await readPage(`${taskPath}/completion`)).toContain('name="visibility" value="team"');
+  await pro.patch(`/tasks/${task.id}`, { visibility: 'everyone' }).expect(200);
+  const { text } = await submitCompletion().field({ visibility: 'team', note: 'Rot' }).expect(409);
+  expect(text).toContain('The homeowner can see your photos and note too.');
+  expect(await listItems(client, 'comments')).toEqual([]);
+});
