@@ -1,7 +1,9 @@
+import { and, eq, inArray } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import type { PostRow } from '../../database/tables/posts.js';
+import { posts, type PostRow } from '../../database/tables/posts.js';
 import type { Write } from '../../database/write.js';
 import { queueMail } from '../../mail/queue.js';
+import { queuedMail } from '../../mail/tables.js';
 import type { MailMessage } from '../../mail/transport.js';
 import { renderMailBody, type Section } from '../../pages/layout.js';
 import { getUser } from '../auth/users.js';
@@ -74,4 +76,13 @@ export function queueWeeklyMail(write: Write, post: PostRow, clientIds: string[]
     queueMail(write, post.id, { ...message, to: client.email });
     recordReceivedMail(write, clientId);
   }
+}
+
+/** Removes the unsent updates of a project that are addressed to a user. */
+export function cancelWeeklyMail(write: Write, projectId: string, userId: string): void {
+  const { database } = write;
+  const { email } = getUser(write, userId);
+  const postIds = database.select({ id: posts.id }).from(posts).where(eq(posts.projectId, projectId));
+  const isUpdate = inArray(queuedMail.referenceId, postIds);
+  if (email) database.delete(queuedMail).where(and(eq(queuedMail.to, email), isUpdate)).run();
 }

@@ -10,6 +10,7 @@ import { revokeInvitesOfInviter } from '../invites/revocation.js';
 import { findMember, requireMember, type Member } from '../members/access.js';
 import { listMembers } from '../members/directory.js';
 import { removeUnreadableNotifications } from '../notifications/removal.js';
+import { cancelWeeklyMail } from '../posts/weeklyMail.js';
 import { recordProjectChange } from '../sync/revisions.js';
 import { unassignUnreadableTasks } from '../tasks/rows.js';
 
@@ -26,6 +27,7 @@ export function setMemberRole(
   } else {
     write.database.delete(memberships).where(isMember).run();
     write.database.insert(formerMembers).values({ projectId, userId }).run();
+    cancelWeeklyMail(write, projectId, userId);
   }
   if (role !== 'pro') {
     revokeInvitesOfInviter(write, projectId, userId);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { HOUR_MS } from '../../../context.js';
 import { flushMailQueue } from '../../../mail/queue.js';
 import { setUpProject } from '../../../testing/testProject.js';
@@ -103,4 +103,15 @@ test('posting the update withdraws an unread reminder', async () => {
   pro.renewSession();
   await createPost(pro, UPDATE);
   expect(await listInboxKinds(pro)).toEqual([]);
+});
+
+test('an update is never sent to a client who is removed during a mail outage', async () => {
+  const send = vi.fn().mockRejectedValue(new Error('The SMTP server is unreachable'));
+  const { server, pro, client, projectPath, createPost } = await setUpProject({ mailTransport: { send } });
+  await createPost(pro, UPDATE);
+  await flushMailQueue(server.context);
+  await pro.delete(`${projectPath}/members/${client.id}`).expect(204);
+  server.clock.advance(HOUR_MS);
+  await flushMailQueue(server.context);
+  expect(send).toHaveBeenCalledTimes(1);
 });
