@@ -82,7 +82,14 @@ export function queueWeeklyMail(write: Write, post: PostRow, clientIds: string[]
 export function cancelWeeklyMail(write: Write, projectId: string, userId: string): void {
   const { database } = write;
   const { email } = getUser(write, userId);
-  const postIds = database.select({ id: posts.id }).from(posts).where(eq(posts.projectId, projectId));
+  const postIds = database
+    .select({ id: posts.id })
+    .from(posts)
+    .where(eq(posts.projectId, projectId));
   const isUpdate = inArray(queuedMail.referenceId, postIds);
-  if (email) database.delete(queuedMail).where(and(eq(queuedMail.to, email), isUpdate)).run();
+  if (email)
+    database
+      .delete(queuedMail)
+      .where(and(eq(queuedMail.to, email), isUpdate))
+      .run();
 }

@@ -3509,6 +3509,8 @@ export interface paths {
                          * @description A submission that repeats this id changes nothing
                          */
                         submissionId: string;
+                        /** @description The task's audience when the form was shown */
+                        visibility?: components["schemas"]["Visibility"];
                         note?: string;
                         photos?: string[];
                     };
@@ -6923,6 +6925,8 @@ export interface components {
             phone?: string | null;
             email?: (string) | null;
         };
+        /** @enum {string} */
+        Visibility: "everyone" | "team";
         CreatePost: {
             text?: string;
             /** Format: uuid */
@@ -6947,8 +6951,6 @@ export interface components {
              */
             kind?: "message" | "weekly_update";
         };
-        /** @enum {string} */
-        Visibility: "everyone" | "team";
         UpdatePost: {
             text?: string;
             /** Format: uuid */

@@ -107,7 +107,9 @@ test('posting the update withdraws an unread reminder', async () => {
 
 test('an update is never sent to a client who is removed during a mail outage', async () => {
   const send = vi.fn().mockRejectedValue(new Error('The SMTP server is unreachable'));
-  const { server, pro, client, projectPath, createPost } = await setUpProject({ mailTransport: { send } });
+  const { server, pro, client, projectPath, createPost } = await setUpProject({
+    mailTransport: { send },
+  });
   await createPost(pro, UPDATE);
   await flushMailQueue(server.context);
   await pro.delete(`${projectPath}/members/${client.id}`).expect(204);
