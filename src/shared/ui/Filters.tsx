@@ -68,7 +68,6 @@ function ChipRow({ filter, onOpenSheet, selectedChipCount = 0, children, trailin
     scrollView.current?.scrollTo({ x: 0 });
   }, [selectedChipCount]);
   const chips = Children.toArray(children);
-  if (isActive) chips.splice(selectedChipCount, 0, <ClearButton key="clear" onPress={clear} />);
   return (
     <View className="flex-row items-center py-1.5">
       <ScrollView
@@ -88,7 +87,9 @@ function ChipRow({ filter, onOpenSheet, selectedChipCount = 0, children, trailin
             onPress={() => toggleOption(fieldName, id)}
           />
         ))}
-        {chips}
+        {chips.slice(0, selectedChipCount)}
+        {isActive && <ClearButton onPress={clear} />}
+        {chips.slice(selectedChipCount)}
       </ScrollView>
       {trailing && <View className="pl-1 pr-2">{trailing}</View>}
     </View>

@@ -28,8 +28,7 @@ export function usePostForm(
   const values = useWatch({ control: form.control, compute: current => current });
 
   function updateValues(fields: Partial<PostForm>) {
-    for (const name of Object.keys(fields) as (keyof PostForm)[])
-      form.setValue(name, fields[name]!);
+    for (const name of Object.keys(fields) as (keyof PostForm)[]) form.setValue(name, fields[name]);
     // The length is checked while typing; the other rules wait for the first submission.
     const nextValues = form.getValues();
     const isTooLong = !postFormSchema.shape.text.safeParse(nextValues.text).success;
