@@ -77,16 +77,17 @@ test('a title that is too long is refused beside the field and kept', async ({
   await expect(findField(page, 'Title')).toHaveValue('x'.repeat(121));
 });
 
-test('a client creates a task without an assignee field', async ({ createUser, openPhone }) => {
+test('a client can assign a new task only to themselves', async ({ createUser, openPhone }) => {
   const { project, client } = await createStaffedProject(createUser);
   const page = await openTaskList(openPhone, client, project);
 
   await pressButton(page, 'New task');
   await fillField(page, 'Title', title);
-  await expect(findButton(page, /^Assignee,/)).toHaveCount(0);
-  await pressButton(page, 'Save');
+  await pressButton(page, /^Assignee,/);
+  const picker = page.getByRole('dialog');
+  await expect(findButton(picker, /Priya Shah/)).toBeVisible();
 
-  await expect.poll(() => loadTask(client, project, title)).toMatchObject({ createdBy: client.id });
+  await expect(findButton(picker, /Dana Reyes|Marco Ortiz/)).toHaveCount(0);
 });
 
 test('a draft survives a restart, and saving clears it', async ({ createUser, openPhone }) => {

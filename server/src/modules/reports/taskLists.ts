@@ -37,7 +37,7 @@ function createTaskRow(data: ReportData, task: TaskRow, photos: Figure[]): Repor
     lines,
     status: getStatus(data, task),
     figures: spot
-      ? [...photos, { size: 'spot', caption: 'On the plan', loadImage: spot.draw }]
+      ? [...photos, { size: 'spot', caption: 'On the plan', loadImage: () => spot.draw() }]
       : photos,
     notes: task.notes,
   };
