@@ -4,7 +4,13 @@ import path from 'node:path';
 
 const sharp = createRequire(path.resolve('server/package.json'))('sharp');
 
-const SCREEN_NAMES = ['projects', 'posts-feed', 'tasks', 'selection', 'photo-edit'];
+const SCREEN_NAMES = [
+  'client-overview',
+  'schedule',
+  'plan-sheet',
+  'change-order-offer',
+  'job-page',
+];
 const SCREEN = { width: 390, height: 844 };
 const GAP = 24;
 
