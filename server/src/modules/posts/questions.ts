@@ -1,4 +1,4 @@
-import { and, asc, eq, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import { MINUTE_MS, type Context } from '../../context.js';
 import { comments, type CommentRow } from '../../database/tables/comments.js';
 import { posts } from '../../database/tables/posts.js';
@@ -61,20 +61,21 @@ export function notifyProsOfQuestion(write: Write, notice: Notice): void {
 
 /** Clears `needsReply` on the messages of a thread that had arrived by `createdUntil`. */
 function closeQuestions(write: Write, projectId: string, threadId: string, createdUntil: string) {
-  const matchArrived = (table: typeof posts | typeof comments) =>
-    and(matchQuestions(table, projectId), lte(table.createdAt, createdUntil));
+  // In SQL, this condition makes SQLite scan the project's comments by creation time.
+  const hasArrived = (message: { createdAt: string }) => message.createdAt <= createdUntil;
   const post = write.database
     .select()
     .from(posts)
-    .where(and(matchArrived(posts), eq(posts.id, threadId)))
+    .where(and(matchQuestions(posts, projectId), eq(posts.id, threadId)))
     .get();
-  if (post) updateRow(write, 'posts', post, { needsReply: false });
+  if (post && hasArrived(post)) updateRow(write, 'posts', post, { needsReply: false });
   const thread = write.database
     .select()
     .from(comments)
-    .where(and(matchArrived(comments), eq(comments.parentId, threadId)))
+    .where(and(matchQuestions(comments, projectId), eq(comments.parentId, threadId)))
     .all();
-  for (const comment of thread) updateRow(write, 'comments', comment, { needsReply: false });
+  for (const comment of thread.filter(hasArrived))
+    updateRow(write, 'comments', comment, { needsReply: false });
 }
 
 /** Applies a comment of the team. One that was written offline does not answer a later question. */
