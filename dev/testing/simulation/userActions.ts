@@ -46,6 +46,9 @@ export class UserActions {
     const mediaIds = uploads.map(upload => upload.rowId).concat(document?.id ?? []);
     const text = this.intents.createMarker(rowId);
     const body = { ...this.project.labels, text, mediaIds, visibility: this.pickVisibility() };
+    // An author who attaches their own file to a post for everyone chooses that audience for it.
+    if (document && body.visibility === 'everyone')
+      this.auditor.teamTexts.recordSharing(this.phone.user, false, document);
     await this.enqueueFor(
       body.visibility,
       ...uploads,
