@@ -45,7 +45,7 @@ export class Auditor {
           // The sequences within which the order must hold: a thread, and a project's posts.
           sequenceIds: [
             ...listRowIds(operation.change).map(rowId => getParentId(operation) ?? rowId),
-            ...(type === 'post.create' ? [projectId] : []),
+            ...(type === 'post.create' ? [`posts/${projectId}`] : []),
           ],
         };
         // The queue continues past a failed, discarded or blocked operation.
