@@ -28,6 +28,11 @@ interface Transfer extends TransferMediaInput {
   mediaId: string;
 }
 
+/** An unclaimed attachment has no audience yet, and its item may be team-only. */
+function getTargetVisibility(row: MediaRow, transfer: Transfer) {
+  return transfer.visibility ?? (row.isUnclaimed ? 'team' : row.visibility);
+}
+
 /** Loads the source file if the caller is a Pro in both projects, or its uploader and in both. */
 function authorizeTransfer(context: Context, { userId }: Caller, transfer: Transfer) {
   const { mode, mediaId, targetProjectId } = transfer;
@@ -47,7 +52,7 @@ function authorizeTransfer(context: Context, { userId }: Caller, transfer: Trans
   }
   const targetMember = requireActiveMember(context, targetProjectId, userId);
   authorize(targetMember, 'manageItem', { ownerId: row.uploaderId });
-  authorizeNewItem(targetMember, transfer.visibility ?? row.visibility);
+  authorizeNewItem(targetMember, getTargetVisibility(row, transfer));
   // A Pro of the source must be able to undo what another role takes out of the project.
   const isCopyLeft = mode === 'move' && !row.isUnclaimed && !canPerform(member, 'manageItem');
   return { row, isCopyLeft };
@@ -65,7 +70,7 @@ function getTargetFields(context: Context, row: MediaRow, transfer: Transfer) {
     projectId: transfer.targetProjectId,
     roomId: mapLabel('room', row.roomId),
     categoryId: mapLabel('category', row.categoryId),
-    visibility: transfer.visibility ?? row.visibility,
+    visibility: getTargetVisibility(row, transfer),
     isListed: true,
     isUnclaimed: false,
     isAudienceLocked: false,

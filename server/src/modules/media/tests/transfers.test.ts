@@ -131,6 +131,15 @@ test.each(['copy', 'move'])('a %s keeps a team-only file team-only by default', 
   expect(body.visibility).toBe('team');
 });
 
+test.each(['copy', 'move'])(
+  'a %s of an unclaimed attachment is team-only by default',
+  async mode => {
+    const { pro, uploadFile, transfer } = await setUpTwoProjects();
+    const { body } = await transfer(pro, mode, await uploadFile(pro, { isAttachment: 'true' }));
+    expect(body.visibility).toBe('team');
+  },
+);
+
 test('an uploader who is a member of both projects can move the file', async () => {
   const { team, uploadFile, target, transfer } = await setUpTwoProjects();
   target.addMember(team, 'team');
